@@ -1,0 +1,59 @@
+import js from '@eslint/js';
+import reactNative from '@react-native/eslint-config/flat';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '.runtime/',
+    '.cache/',
+    'test-results/',
+    'app/android/',
+    'app/ios/',
+  ]),
+  js.configs.recommended,
+  {files: ['{app,console}/**/*.{ts,tsx}'], extends: [reactNative]},
+  {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
+  {files: ['**/*.{js,mjs,cjs}'], languageOptions: {globals: globals.node}},
+  {
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'max-lines': ['error', 350],
+    },
+  },
+  {
+    files: ['*/src/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {ignoreRestSiblings: true, argsIgnorePattern: '^_'},
+      ],
+    },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['app/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours come from the theme.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['core/src/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {object: 'Date', property: 'now', message: 'Pass the time in.'},
+      ],
+    },
+  },
+);
