@@ -1,0 +1,245 @@
+CREATE TABLE "cities" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name_en" text NOT NULL,
+	"name_el" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followed_id" uuid NOT NULL,
+	CONSTRAINT "follows_follower_id_followed_id_pk" PRIMARY KEY("follower_id","followed_id")
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"hall_id" uuid NOT NULL,
+	"at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hall_corrections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"hall_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"field" text NOT NULL,
+	"proposed" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hall_stars" (
+	"hall_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	CONSTRAINT "hall_stars_hall_id_player_id_pk" PRIMARY KEY("hall_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "halls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"city_id" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text,
+	"tables_pool" integer,
+	"tables_carom" integer,
+	"price_text" text,
+	"hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"amenities" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"links" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"source" text NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "join_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"match_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"ending" text,
+	"created_at" bigint NOT NULL,
+	"reminded_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "join_requests_matchId_playerId_unique" UNIQUE("match_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "late_cancels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"match_id" uuid NOT NULL,
+	"hall_id" uuid NOT NULL,
+	"start_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "match_sides" (
+	"match_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"opponent_id" uuid,
+	"discipline" text NOT NULL,
+	"hall_id" uuid NOT NULL,
+	"start_at" bigint NOT NULL,
+	"section" text,
+	"booked" boolean NOT NULL,
+	"awaiting" boolean NOT NULL,
+	"outcome" text,
+	CONSTRAINT "match_sides_match_id_player_id_pk" PRIMARY KEY("match_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"host_id" uuid NOT NULL,
+	"opponent_id" uuid,
+	"challenged_id" uuid,
+	"discipline" text NOT NULL,
+	"game" text NOT NULL,
+	"target_kind" text NOT NULL,
+	"target_value" integer,
+	"target_text" text,
+	"hall_id" uuid NOT NULL,
+	"city_id" text NOT NULL,
+	"start_at" bigint NOT NULL,
+	"note" text,
+	"mode" text NOT NULL,
+	"cat_min" text NOT NULL,
+	"cat_max" text NOT NULL,
+	"live_until" bigint,
+	"state" text NOT NULL,
+	"ending" text,
+	"source" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	"seated_at" bigint,
+	"host_category" text,
+	"opponent_category" text,
+	"still_on" jsonb,
+	"report_by" bigint,
+	"result_version" integer DEFAULT 0 NOT NULL,
+	"case_opened_at" bigint,
+	"decision" jsonb,
+	"story" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"messages" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"feed_rank" bigint GENERATED ALWAYS AS (case when live_until is null then start_at else start_at - 10000000000000 end) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "no_show_reports" (
+	"match_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"accused_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"reported_at" bigint NOT NULL,
+	"contest_text" text,
+	"appeal_until" bigint,
+	"appealed" boolean DEFAULT false NOT NULL,
+	"due_at" bigint,
+	"reminded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "no_show_reports_match_id_reporter_id_pk" PRIMARY KEY("match_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"match_id" uuid NOT NULL,
+	"rater_id" uuid NOT NULL,
+	"ratee_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"tags" jsonb NOT NULL,
+	"comment" text,
+	"rated_at" bigint NOT NULL,
+	"revealed" boolean NOT NULL,
+	CONSTRAINT "ratings_match_id_rater_id_pk" PRIMARY KEY("match_id","rater_id")
+);
+--> statement-breakpoint
+CREATE TABLE "results" (
+	"match_id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"played" boolean NOT NULL,
+	"winner_id" uuid,
+	"score_host" integer NOT NULL,
+	"score_opp" integer NOT NULL,
+	"innings" integer,
+	"high_run_host" integer,
+	"high_run_opp" integer,
+	"state" text NOT NULL,
+	"reported_at" bigint NOT NULL,
+	"confirmed_at" bigint,
+	"dispute_reason" text,
+	"counter" jsonb,
+	"due_at" bigint,
+	"reminded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "players" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"city_id" text,
+	"category" text NOT NULL,
+	"locale" text NOT NULL,
+	"role" text DEFAULT 'player' NOT NULL,
+	"completed_count" integer DEFAULT 0 NOT NULL,
+	"no_show_count" integer DEFAULT 0 NOT NULL,
+	"late_cancel_count" integer DEFAULT 0 NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "players_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_players_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_players_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_players_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followed_id_players_id_fk" FOREIGN KEY ("followed_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hall_corrections" ADD CONSTRAINT "hall_corrections_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hall_corrections" ADD CONSTRAINT "hall_corrections_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hall_stars" ADD CONSTRAINT "hall_stars_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hall_stars" ADD CONSTRAINT "hall_stars_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "halls" ADD CONSTRAINT "halls_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_cancels" ADD CONSTRAINT "late_cancels_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_cancels" ADD CONSTRAINT "late_cancels_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_cancels" ADD CONSTRAINT "late_cancels_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_sides" ADD CONSTRAINT "match_sides_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_sides" ADD CONSTRAINT "match_sides_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_host_id_players_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_opponent_id_players_id_fk" FOREIGN KEY ("opponent_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_challenged_id_players_id_fk" FOREIGN KEY ("challenged_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "no_show_reports" ADD CONSTRAINT "no_show_reports_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "no_show_reports" ADD CONSTRAINT "no_show_reports_reporter_id_players_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "no_show_reports" ADD CONSTRAINT "no_show_reports_accused_id_players_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rater_id_players_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ratee_id_players_id_fk" FOREIGN KEY ("ratee_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_reporter_id_players_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "players" ADD CONSTRAINT "players_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "follows_followed_id_index" ON "follows" USING btree ("followed_id");--> statement-breakpoint
+CREATE INDEX "check_ins_player_id_hall_id_at_index" ON "check_ins" USING btree ("player_id","hall_id","at");--> statement-breakpoint
+CREATE INDEX "hall_corrections_state_created_at_index" ON "hall_corrections" USING btree ("state","created_at");--> statement-breakpoint
+CREATE INDEX "hall_corrections_player_id_index" ON "hall_corrections" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "hall_stars_player_id_index" ON "hall_stars" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "halls_city_id_index" ON "halls" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "join_requests_player_id_created_at_index" ON "join_requests" USING btree ("player_id","created_at");--> statement-breakpoint
+CREATE INDEX "join_requests_pending" ON "join_requests" USING btree ("player_id","match_id") WHERE state = 'pending';--> statement-breakpoint
+CREATE INDEX "late_cancels_player_id_start_at_index" ON "late_cancels" USING btree ("player_id","start_at");--> statement-breakpoint
+CREATE INDEX "match_sides_lists" ON "match_sides" USING btree ("player_id","section","start_at","match_id");--> statement-breakpoint
+CREATE INDEX "match_sides_pairs" ON "match_sides" USING btree ("player_id","opponent_id","start_at");--> statement-breakpoint
+CREATE INDEX "match_sides_awaiting" ON "match_sides" USING btree ("player_id") WHERE awaiting;--> statement-breakpoint
+CREATE INDEX "match_sides_counted" ON "match_sides" USING btree ("start_at") WHERE outcome is not null;--> statement-breakpoint
+CREATE INDEX "matches_feed" ON "matches" USING btree ("feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
+CREATE INDEX "matches_feed_by_city" ON "matches" USING btree ("city_id","discipline","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
+CREATE INDEX "matches_feed_by_hall" ON "matches" USING btree ("hall_id","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
+CREATE INDEX "matches_open_challenges" ON "matches" USING btree ("challenged_id") WHERE state = 'open' and challenged_id is not null;--> statement-breakpoint
+CREATE INDEX "matches_cases" ON "matches" USING btree ("case_opened_at","id") WHERE case_opened_at is not null;--> statement-breakpoint
+CREATE INDEX "no_show_reports_accused_id_index" ON "no_show_reports" USING btree ("accused_id");--> statement-breakpoint
+CREATE INDEX "ratings_ratee_id_rated_at_index" ON "ratings" USING btree ("ratee_id","rated_at");--> statement-breakpoint
+CREATE INDEX "ratings_rater_id_index" ON "ratings" USING btree ("rater_id");

@@ -1,0 +1,70 @@
+import {
+  formerPlayer,
+  isVerified,
+  reliabilityOf,
+  type PlayerSummary,
+} from '@steka/core';
+import type {players} from '../tables/index.ts';
+
+type Field =
+  | 'id'
+  | 'displayName'
+  | 'category'
+  | 'completedCount'
+  | 'noShowCount'
+  | 'lateCancelCount'
+  | 'deleted';
+export type SummaryRow = Pick<typeof players.$inferSelect, Field>;
+
+/** Takes `players` or an alias of it. */
+export function summaryColumns<Table extends Record<Field, unknown>>(
+  table: Table,
+): Pick<Table, Field> {
+  const {
+    id,
+    displayName,
+    category,
+    completedCount,
+    noShowCount,
+    lateCancelCount,
+    deleted,
+  } = table;
+  return {
+    id,
+    displayName,
+    category,
+    completedCount,
+    noShowCount,
+    lateCancelCount,
+    deleted,
+  };
+}
+
+/** A player hidden by a block reads the same as a deleted one, so the block gives itself away to nobody. */
+export function toPlayerSummary(
+  row: SummaryRow,
+  hidden = false,
+): PlayerSummary {
+  if (row.deleted || hidden) {
+    return {
+      id: row.id,
+      displayName: formerPlayer.en,
+      category: 'E',
+      verified: false,
+      reliability: reliabilityOf(0, 0, 0),
+      former: true,
+    };
+  }
+  return {
+    id: row.id,
+    displayName: row.displayName,
+    category: row.category,
+    verified: isVerified(row.completedCount, row.noShowCount),
+    reliability: reliabilityOf(
+      row.completedCount,
+      row.noShowCount,
+      row.lateCancelCount,
+    ),
+    former: false,
+  };
+}

@@ -1,0 +1,28 @@
+import type {Category, Locale, Role} from '@steka/core';
+import {boolean, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {cities} from './cities.ts';
+import {instant, randomId} from './columns.ts';
+
+/** A deleted player stays as a row with no personal data, so that opponents keep their matches. */
+export const players = pgTable('players', {
+  id: randomId(),
+  email: text().unique(),
+  passwordHash: text(),
+  displayName: text().notNull(),
+  cityId: text().references(() => cities.id),
+  category: text().$type<Category>().notNull(),
+  locale: text().$type<Locale>().notNull(),
+  role: text().$type<Role>().notNull().default('player'),
+  /** The reliability record's counts stand here because every feed card shows them. */
+  completedCount: integer().notNull().default(0),
+  noShowCount: integer().notNull().default(0),
+  lateCancelCount: integer().notNull().default(0),
+  suspended: boolean().notNull().default(false),
+  deleted: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});
+
+export const playerId = () =>
+  uuid()
+    .notNull()
+    .references(() => players.id);

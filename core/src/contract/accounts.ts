@@ -1,0 +1,135 @@
+import * as z from 'zod';
+import {maxLength, passwordLength} from '../terms/limits.ts';
+import {locales, roles} from '../terms/players.ts';
+import type {Endpoint} from './endpoint.ts';
+import {category, cityId, id, nothing, requiredText} from './fields.ts';
+
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, 'required')
+  .max(254)
+  .check(z.email('badEmail'));
+const newPassword = z.string().min(passwordLength.min).max(passwordLength.max);
+const password = z.string().min(1, 'required').max(passwordLength.max);
+
+const profile = z.object({
+  displayName: requiredText(maxLength.displayName)
+    .regex(/^[^\t\n\r]*$/, 'badCharacter')
+    .regex(/[\p{L}\p{N}]/u),
+  cityId,
+  category,
+  locale: z.enum(locales),
+});
+
+const me = z
+  .object({
+    id,
+    email: z.string(),
+    displayName: z.string(),
+    cityId,
+    category,
+    locale: z.enum(locales),
+    role: z.enum(roles),
+    suspended: z.boolean(),
+  })
+  .meta({id: 'Me'});
+export type Me = z.output<typeof me>;
+
+const session = z.object({token: z.string(), player: me}).meta({id: 'Session'});
+export type Session = z.output<typeof session>;
+
+export const accountApi = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    access: 'anyone',
+    summary: 'Whether the server and its database answer',
+    answer: z.object({status: z.literal('ok')}),
+  },
+  signUp: {
+    method: 'POST',
+    path: '/accounts',
+    access: 'anyone',
+    summary: 'Create an account and sign in',
+    body: profile.extend({
+      email,
+      password: newPassword,
+      locale: z.enum(locales).default('en'),
+    }),
+    answer: session,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/sessions',
+    access: 'anyone',
+    summary: 'Sign in',
+    body: z.object({email, password}),
+    answer: session,
+  },
+  signOut: {
+    method: 'DELETE',
+    path: '/sessions/current',
+    access: 'player',
+    summary: 'Sign out, closing this session’s sockets and pushes',
+    answer: nothing,
+  },
+  registerPushToken: {
+    method: 'PUT',
+    path: '/sessions/current/push-token',
+    access: 'player',
+    summary: 'Say where this phone takes pushes',
+    body: z.object({pushToken: z.string().regex(/^[!-~]{1,500}$/)}),
+    answer: nothing,
+  },
+  me: {
+    method: 'GET',
+    path: '/me',
+    access: 'player',
+    summary: 'The caller’s own account',
+    answer: me,
+  },
+  editProfile: {
+    method: 'PATCH',
+    path: '/me',
+    access: 'player',
+    summary: 'Change name, city, category or language',
+    body: profile.partial(),
+    answer: me,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/me/password',
+    access: 'player',
+    summary: 'Change the password and end all other sessions',
+    body: z.object({password, newPassword}),
+    answer: nothing,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    access: 'player',
+    summary: 'Delete the account and its personal data',
+    body: z.object({password}),
+    answer: nothing,
+  },
+  askPasswordReset: {
+    method: 'POST',
+    path: '/password-resets',
+    access: 'anyone',
+    summary:
+      'Mail a reset link; `byMail` is false where a moderator must issue it',
+    body: z.object({email}),
+    answer: z.object({byMail: z.boolean()}),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/password-resets/finish',
+    access: 'anyone',
+    summary:
+      'Set a new password with a reset link’s token and end all sessions',
+    body: z.object({token: z.string().min(1).max(200), newPassword}),
+    answer: nothing,
+  },
+} as const satisfies Record<string, Endpoint>;

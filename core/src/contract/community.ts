@@ -1,0 +1,192 @@
+import * as z from 'zod';
+import {disciplines, games} from '../terms/games.ts';
+import {maxLength} from '../terms/limits.ts';
+import {reportReasons} from '../terms/players.ts';
+import type {Endpoint} from './endpoint.ts';
+import {
+  category,
+  cityId,
+  clockTime,
+  count,
+  id,
+  instant,
+  nothing,
+  page,
+  pageQuery,
+  userText,
+  weekday,
+} from './fields.ts';
+import {hallSummary} from './halls.ts';
+import {playerSummary} from './players.ts';
+import {postTemplate} from './posts.ts';
+
+const playerReport = z.object({
+  reason: z.enum(reportReasons),
+  /** Where the player was seen, such as `match:ID` or `card`. */
+  context: userText(80),
+  text: userText(maxLength.statement).nullish(),
+  appVersion: userText(40),
+});
+
+/** An empty `games` means every game of the discipline. */
+const searchTerms = z.object({
+  discipline: z.enum(disciplines),
+  games: z.array(z.enum(games)).max(games.length).default([]),
+  cityId: cityId.nullish(),
+  hallId: id.nullish(),
+  catMin: category.nullish(),
+  catMax: category.nullish(),
+});
+const savedSearch = searchTerms
+  .extend({id, hall: hallSummary.nullable()})
+  .meta({id: 'SavedSearch'});
+export type SavedSearch = z.output<typeof savedSearch>;
+
+const slotTerms = z.object({weekday, time: clockTime, template: postTemplate});
+const slot = slotTerms
+  .extend({
+    id,
+    paused: z.boolean(),
+    hall: hallSummary,
+    nextStartAt: instant.nullable(),
+  })
+  .meta({id: 'RecurringSlot'});
+export type RecurringSlot = z.output<typeof slot>;
+
+const invite = z
+  .object({code: z.string(), inviter: playerSummary, used: z.boolean()})
+  .meta({id: 'Invite'});
+export type Invite = z.output<typeof invite>;
+
+const rankings = z.object({
+  halls: z.array(z.object({hall: hallSummary, matches: count})),
+  players: z.array(z.object({player: playerSummary, matches: count})),
+});
+export type Rankings = z.output<typeof rankings>;
+
+export const communityApi = {
+  block: {
+    method: 'PUT',
+    path: '/players/:id/block',
+    access: 'player',
+    summary: 'Hide the two players from each other',
+    answer: nothing,
+  },
+  unblock: {
+    method: 'DELETE',
+    path: '/players/:id/block',
+    access: 'player',
+    summary: 'Lift one’s own block',
+    answer: nothing,
+  },
+  myBlocks: {
+    method: 'GET',
+    path: '/me/blocks',
+    access: 'player',
+    summary: 'The players that the caller has blocked',
+    query: pageQuery,
+    answer: page(playerSummary),
+  },
+  follow: {
+    method: 'PUT',
+    path: '/players/:id/follow',
+    access: 'player',
+    summary: 'Follow a player',
+    answer: nothing,
+  },
+  unfollow: {
+    method: 'DELETE',
+    path: '/players/:id/follow',
+    access: 'player',
+    summary: 'Stop following',
+    answer: nothing,
+  },
+  reportPlayer: {
+    method: 'POST',
+    path: '/players/:id/reports',
+    access: 'player',
+    summary: 'Report a player; only moderators see it',
+    body: playerReport,
+    answer: nothing,
+  },
+  mySearches: {
+    method: 'GET',
+    path: '/searches',
+    access: 'player',
+    summary: 'The caller’s saved searches',
+    answer: page(savedSearch),
+  },
+  saveSearch: {
+    method: 'POST',
+    path: '/searches',
+    access: 'player',
+    summary: 'Hear of new games that match',
+    body: searchTerms,
+    answer: savedSearch,
+  },
+  deleteSearch: {
+    method: 'DELETE',
+    path: '/searches/:id',
+    access: 'player',
+    summary: 'Delete a saved search',
+    answer: nothing,
+  },
+  mySlots: {
+    method: 'GET',
+    path: '/slots',
+    access: 'player',
+    summary: 'The caller’s recurring slots',
+    answer: page(slot),
+  },
+  createSlot: {
+    method: 'POST',
+    path: '/slots',
+    access: 'player',
+    summary: 'Post this game every week, 24 hours ahead',
+    body: slotTerms,
+    answer: slot,
+  },
+  pauseSlot: {
+    method: 'PATCH',
+    path: '/slots/:id',
+    access: 'player',
+    summary: 'Pause or unpause a slot',
+    body: z.object({paused: z.boolean()}),
+    answer: slot,
+  },
+  deleteSlot: {
+    method: 'DELETE',
+    path: '/slots/:id',
+    access: 'player',
+    summary: 'Delete a slot; its posts stay',
+    answer: nothing,
+  },
+  createInvite: {
+    method: 'POST',
+    path: '/invites',
+    access: 'player',
+    summary: 'The caller’s unused invite, made if there is none',
+    answer: invite,
+  },
+  invite: {
+    method: 'GET',
+    path: '/invites/:code',
+    access: 'anyone',
+    summary: 'Who an invite is from',
+    answer: invite,
+  },
+  acceptInvite: {
+    method: 'POST',
+    path: '/invites/:code/accept',
+    access: 'player',
+    summary: 'Use an invite: the two then follow each other',
+    answer: invite,
+  },
+  rankings: {
+    method: 'GET',
+    path: '/rankings',
+    access: 'anyone',
+    summary: 'Halls and players by matches completed in the last 30 days',
+    answer: rankings,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,143 @@
+import * as z from 'zod';
+import {
+  amenities,
+  correctionFields,
+  hallSources,
+  linkKinds,
+} from '../terms/halls.ts';
+import {maxLength} from '../terms/limits.ts';
+import type {Endpoint} from './endpoint.ts';
+import {
+  cityId,
+  clockTime,
+  id,
+  instant,
+  nothing,
+  page,
+  requiredText,
+  userText,
+  weekday,
+} from './fields.ts';
+
+const position = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Position = z.output<typeof position>;
+
+const city = position
+  .extend({id: cityId, nameEn: z.string(), nameEl: z.string()})
+  .meta({id: 'City'});
+export type City = z.output<typeof city>;
+
+/** `sample` marks a made-up hall, which must say so wherever it appears. */
+export const hallSummary = z
+  .object({id, name: z.string(), cityId, sample: z.boolean()})
+  .meta({id: 'HallSummary'});
+export type HallSummary = z.output<typeof hallSummary>;
+
+/** A `close` at or before `open` lies on the next day. */
+const openingHours = z.object({
+  day: weekday,
+  open: clockTime,
+  close: clockTime,
+});
+export type OpeningHours = z.output<typeof openingHours>;
+
+const tableCount = z.int().min(0).max(200).nullable();
+
+/** What staff and imports may set. Null and an empty list mean unknown. */
+export const hallFacts = position.extend({
+  name: requiredText(maxLength.hallName),
+  cityId,
+  address: userText(maxLength.priceText).nullable(),
+  tablesPool: tableCount,
+  tablesCarom: tableCount,
+  priceText: userText(maxLength.priceText).nullable(),
+  hours: z.array(openingHours).max(28),
+  amenities: z.array(z.enum(amenities)).max(amenities.length),
+  links: z
+    .array(
+      z.object({
+        kind: z.enum(linkKinds),
+        url: z
+          .url({protocol: /^https?$/})
+          .max(500)
+          .regex(/^[^\p{Cc}\p{Cs}]*$/u),
+      }),
+    )
+    .max(6),
+});
+export type HallFacts = z.output<typeof hallFacts>;
+
+export const hall = hallFacts
+  .extend({
+    id,
+    source: z.enum(hallSources),
+    sample: z.boolean(),
+    retired: z.boolean(),
+    starred: z.boolean(),
+  })
+  .meta({id: 'Hall'});
+export type Hall = z.output<typeof hall>;
+
+const hallDetail = hall.extend({checkedInAt: instant.nullable()});
+export type HallDetail = z.output<typeof hallDetail>;
+
+export const hallApi = {
+  cities: {
+    method: 'GET',
+    path: '/cities',
+    access: 'anyone',
+    summary: 'All cities, in one page',
+    answer: page(city),
+  },
+  halls: {
+    method: 'GET',
+    path: '/halls',
+    access: 'anyone',
+    summary: 'All halls, or a city’s, in one page',
+    query: z.object({cityId: cityId.optional()}),
+    answer: page(hall),
+  },
+  hall: {
+    method: 'GET',
+    path: '/halls/:id',
+    access: 'anyone',
+    summary: 'A hall, with the caller’s latest check-in',
+    answer: hallDetail,
+  },
+  starHall: {
+    method: 'PUT',
+    path: '/halls/:id/star',
+    access: 'player',
+    summary: 'Hear of games posted here',
+    answer: nothing,
+  },
+  unstarHall: {
+    method: 'DELETE',
+    path: '/halls/:id/star',
+    access: 'player',
+    summary: 'Remove the star',
+    answer: nothing,
+  },
+  checkIn: {
+    method: 'POST',
+    path: '/halls/:id/check-ins',
+    access: 'player',
+    summary: 'Check in within 200 m; the position is not stored',
+    body: position,
+    answer: z.object({at: instant}),
+  },
+  suggestCorrection: {
+    method: 'POST',
+    path: '/halls/:id/corrections',
+    access: 'player',
+    summary: 'Tell the moderators what is wrong',
+    body: z.object({
+      field: z.enum(correctionFields),
+      proposed: requiredText(maxLength.statement),
+    }),
+    answer: nothing,
+  },
+} as const satisfies Record<string, Endpoint>;

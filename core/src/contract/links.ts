@@ -1,0 +1,33 @@
+export const appScheme = 'steka://';
+
+/** The first part of each link's path. It follows both `steka://` and the server's address. */
+export const linkRoots = {
+  match: 'match',
+  hall: 'hall',
+  invite: 'invite',
+  reset: 'reset',
+} as const;
+export type LinkSubject = keyof typeof linkRoots;
+
+export function linkTo(
+  publicUrl: string,
+  subject: LinkSubject,
+  key: string,
+): string {
+  return `${publicUrl}/${linkRoots[subject]}/${key}`;
+}
+
+/** What a scanned text leads to, or null unless it is this server's link to a match, hall or invite. */
+export function readLink(
+  publicUrl: string,
+  text: string,
+): {subject: LinkSubject; key: string} | null {
+  const prefix = [appScheme, `${publicUrl}/`].find(start =>
+    text.startsWith(start),
+  );
+  const [, subject, key] =
+    (prefix &&
+      /^(match|hall|invite)\/([\w-]{1,64})$/.exec(text.slice(prefix.length))) ||
+    [];
+  return subject && key ? {subject: subject as LinkSubject, key} : null;
+}

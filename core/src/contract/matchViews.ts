@@ -1,0 +1,129 @@
+import * as z from 'zod';
+import {disciplines, games, targetKinds} from '../terms/games.ts';
+import {
+  decisionOutcomes,
+  endings,
+  matchActions,
+  matchSources,
+  matchStates,
+  messageCodes,
+  modes,
+  requestEndings,
+  requestStates,
+  storyKinds,
+} from '../terms/matches.ts';
+import {tags} from '../terms/players.ts';
+import {category, count, id, instant} from './fields.ts';
+import {hallSummary} from './halls.ts';
+import {headToHead, playerSummary, tagCounts} from './players.ts';
+import {noShow, result} from './scores.ts';
+
+/** A match as the feed shows it. */
+export const match = z
+  .object({
+    id,
+    hostId: id,
+    opponentId: id.nullable(),
+    discipline: z.enum(disciplines),
+    game: z.enum(games),
+    targetKind: z.enum(targetKinds),
+    targetValue: z.int().nullable(),
+    targetText: z.string().nullable(),
+    hallId: id,
+    startAt: instant,
+    note: z.string().nullable(),
+    mode: z.enum(modes),
+    catMin: category,
+    catMax: category,
+    live: z.boolean(),
+    state: z.enum(matchStates),
+    source: z.enum(matchSources),
+    createdAt: instant,
+    hall: hallSummary,
+    host: playerSummary,
+    opponent: playerSummary.nullable(),
+    result: result.nullable(),
+    /** The caller has a request waiting here. */
+    asked: z.boolean(),
+  })
+  .meta({id: 'Match'});
+export type Match = z.output<typeof match>;
+
+export const joinRequest = z
+  .object({
+    id,
+    matchId: id,
+    playerId: id,
+    state: z.enum(requestStates),
+    ending: z.enum(requestEndings).nullable(),
+    createdAt: instant,
+    remindedCount: count,
+  })
+  .meta({id: 'JoinRequest'});
+export type JoinRequest = z.output<typeof joinRequest>;
+
+/** A request with what the host needs to choose between the askers. */
+export const requestCard = joinRequest
+  .extend({
+    player: playerSummary,
+    tags: tagCounts,
+    headToHead,
+    /** The asker's general average at this carom game. */
+    average: z.string().nullable(),
+  })
+  .meta({id: 'RequestCard'});
+export type RequestCard = z.output<typeof requestCard>;
+
+/** A match with the caller's part in it. What only its two players may know is empty for everyone else. */
+export const matchDetail = match
+  .extend({
+    challenged: playerSummary.nullable(),
+    ending: z.enum(endings).nullable(),
+    actions: z.array(z.enum(matchActions)),
+    /** What waits for the caller's answer, and until when. */
+    awaiting: z
+      .object({
+        kind: z.enum(['stillOn', 'result', 'counterScore', 'noShow', 'report']),
+        until: instant.nullable(),
+      })
+      .nullable(),
+    myRequest: joinRequest.nullable(),
+    /** For the host: how many requests wait. */
+    pendingRequests: count,
+    /** A cancel from this moment on goes on the record as late. Null where none can. */
+    lateCancelFrom: instant.nullable(),
+    /** When the joiner will be asked if it is still on. Null once asked, or where the check is skipped. */
+    stillOnAt: instant.nullable(),
+    stillOn: z
+      .object({
+        kind: z.enum(['check', 'stillComing']),
+        askedAt: instant,
+        releaseAt: instant.nullable(),
+        confirmedAt: instant.nullable(),
+      })
+      .nullable(),
+    messages: z.array(
+      z.object({senderId: id, code: z.enum(messageCodes), sentAt: instant}),
+    ),
+    story: z.array(
+      z.object({kind: z.enum(storyKinds), at: instant, actorId: id.nullable()}),
+    ),
+    noShows: z.array(noShow),
+    withModerators: z.boolean(),
+    decision: z
+      .object({
+        outcome: z.enum(decisionOutcomes),
+        reason: z.string(),
+        at: instant,
+      })
+      .nullable(),
+    myRating: z
+      .object({
+        stars: z.int(),
+        tags: z.array(z.enum(tags)),
+        comment: z.string().nullable(),
+      })
+      .nullable(),
+  })
+  .meta({id: 'MatchDetail'});
+export type MatchDetail = z.output<typeof matchDetail>;

@@ -1,0 +1,169 @@
+import * as z from 'zod';
+import {disciplines, games} from '../terms/games.ts';
+import {messageCodes} from '../terms/matches.ts';
+import type {Endpoint} from './endpoint.ts';
+import {category, cityId, count, cursor, id, page} from './fields.ts';
+import {joinRequest, match, matchDetail, requestCard} from './matchViews.ts';
+import {post} from './posts.ts';
+
+const feedFilter = z.object({
+  discipline: z.enum(disciplines).optional(),
+  game: z.enum(games).optional(),
+  cityId: cityId.optional(),
+  hallId: id.optional(),
+  /** The host's category. */
+  category: category.optional(),
+});
+export type FeedFilter = z.output<typeof feedFilter>;
+
+const myMatchesQuery = z.object({
+  section: z.enum(['upcoming', 'history']).default('upcoming'),
+  discipline: z.enum(disciplines).optional(),
+  /** Only the matches against this player. */
+  opponentId: id.optional(),
+  cursor,
+});
+
+const myRequests = z.object({
+  /** The caller's posts with requests waiting, soonest first. */
+  incoming: z.array(
+    z.object({match: matchDetail, requests: z.array(requestCard)}),
+  ),
+  /** Direct challenges that wait for the caller. */
+  challenges: z.array(matchDetail),
+  /** The caller's own requests (see `myRequest`) and challenges, for games that lie ahead. */
+  outgoing: z.array(matchDetail),
+});
+export type MyRequests = z.output<typeof myRequests>;
+
+const summary = z.object({
+  /** Requests and challenges that wait for the caller. */
+  requests: count,
+  unreadNotices: count,
+  /** Matches whose `awaiting` is set, the most urgent first. */
+  awaiting: z.array(matchDetail),
+});
+export type Summary = z.output<typeof summary>;
+
+export const matchApi = {
+  feed: {
+    method: 'GET',
+    path: '/feed',
+    access: 'anyone',
+    summary: 'Open games: live tables first, then by start',
+    query: feedFilter.extend({cursor}),
+    answer: page(match),
+  },
+  match: {
+    method: 'GET',
+    path: '/matches/:id',
+    access: 'anyone',
+    summary: 'One match',
+    answer: matchDetail,
+  },
+  myMatches: {
+    method: 'GET',
+    path: '/me/matches',
+    access: 'player',
+    summary:
+      'Upcoming (own open posts and unsettled matches, soonest first) or history (latest first)',
+    query: myMatchesQuery,
+    answer: page(matchDetail),
+  },
+  myRequests: {
+    method: 'GET',
+    path: '/me/requests',
+    access: 'player',
+    summary: 'Incoming and outgoing requests and challenges',
+    answer: myRequests,
+  },
+  mySummary: {
+    method: 'GET',
+    path: '/me/summary',
+    access: 'player',
+    summary: 'All that waits for the caller',
+    answer: summary,
+  },
+  postMatch: {
+    method: 'POST',
+    path: '/matches',
+    access: 'player',
+    summary: 'Post a game or send a direct challenge',
+    body: post,
+    answer: matchDetail,
+  },
+  editMatch: {
+    method: 'PUT',
+    path: '/matches/:id',
+    access: 'player',
+    summary: 'Edit a post while the seat is free',
+    body: post,
+    answer: matchDetail,
+  },
+  cancelMatch: {
+    method: 'POST',
+    path: '/matches/:id/cancel',
+    access: 'player',
+    summary:
+      'Cancel, give the seat back, or decline a challenge or a logged game',
+    answer: matchDetail,
+  },
+  claimMatch: {
+    method: 'POST',
+    path: '/matches/:id/claim',
+    access: 'player',
+    summary: 'Claim an open challenge or accept a direct one',
+    answer: matchDetail,
+  },
+  askToJoin: {
+    method: 'POST',
+    path: '/matches/:id/requests',
+    access: 'player',
+    summary: 'Ask to join',
+    answer: joinRequest,
+  },
+  matchRequests: {
+    method: 'GET',
+    path: '/matches/:id/requests',
+    access: 'player',
+    summary: 'The host sees every request; anyone else their own',
+    answer: page(requestCard),
+  },
+  acceptRequest: {
+    method: 'POST',
+    path: '/requests/:id/accept',
+    access: 'player',
+    summary: 'Seat this player and decline the rest',
+    answer: joinRequest,
+  },
+  declineRequest: {
+    method: 'POST',
+    path: '/requests/:id/decline',
+    access: 'player',
+    summary: 'Decline a request',
+    answer: joinRequest,
+  },
+  withdrawRequest: {
+    method: 'POST',
+    path: '/requests/:id/withdraw',
+    access: 'player',
+    summary: 'Withdraw one’s own request',
+    answer: joinRequest,
+  },
+  answerStillOn: {
+    method: 'POST',
+    path: '/matches/:id/still-on',
+    access: 'player',
+    summary: 'Answer "Still on?" or "Still coming?"',
+    body: z.object({on: z.boolean()}),
+    answer: matchDetail,
+  },
+  sendMessage: {
+    method: 'POST',
+    path: '/matches/:id/messages',
+    access: 'player',
+    summary: 'Send a quick message',
+    body: z.object({code: z.enum(messageCodes)}),
+    answer: matchDetail,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import {games} from '../terms/games.ts';
+import {noticeKinds} from '../terms/notices.ts';
+import type {Endpoint} from './endpoint.ts';
+import {id, instant, nothing, page, pageQuery} from './fields.ts';
+import {hallSummary} from './halls.ts';
+
+export const notice = z
+  .object({
+    id,
+    kind: z.enum(noticeKinds),
+    matchId: id.nullable(),
+    createdAt: instant,
+    read: z.boolean(),
+    /** The message code, badge or title that the kind speaks of. */
+    detail: z.string().nullable(),
+    /** Null where the clock caused it, or the player is deleted or hidden. */
+    actor: z.object({id, displayName: z.string()}).nullable(),
+    /** Null where there is no match, or a block hides it. */
+    match: z
+      .object({game: z.enum(games), startAt: instant, hall: hallSummary})
+      .nullable(),
+  })
+  .meta({id: 'Notice'});
+export type Notice = z.output<typeof notice>;
+
+export const noticeApi = {
+  myNotices: {
+    method: 'GET',
+    path: '/me/notices',
+    access: 'player',
+    summary: 'The inbox, newest first',
+    query: pageQuery,
+    answer: page(notice),
+  },
+  readNotices: {
+    method: 'POST',
+    path: '/me/notices/read',
+    access: 'player',
+    summary: 'Mark this notice and all older ones as read',
+    body: z.object({upToId: id}),
+    answer: nothing,
+  },
+} as const satisfies Record<string, Endpoint>;

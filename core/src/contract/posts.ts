@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import {postTermsRefusal} from '../rules/post.ts';
+import {games, targetKinds} from '../terms/games.ts';
+import {maxLength} from '../terms/limits.ts';
+import {modes} from '../terms/matches.ts';
+import {addRefusal, category, id, instant, userText} from './fields.ts';
+
+export const gameFields = z.object({
+  game: z.enum(games),
+  targetKind: z.enum(targetKinds),
+  targetValue: z.int().nullish(),
+  targetText: userText(maxLength.targetText).nullish(),
+  hallId: id,
+});
+
+/** A post without its start, which is all that a recurring slot keeps. */
+export const postTemplate = gameFields
+  .extend({
+    mode: z.enum(modes),
+    note: userText(maxLength.note).nullish(),
+    catMin: category.nullish(),
+    catMax: category.nullish(),
+    challengedId: id.nullish(),
+  })
+  .superRefine((post, context) => addRefusal(context, postTermsRefusal(post)));
+export type PostTemplate = z.output<typeof postTemplate>;
+
+export const post = postTemplate.safeExtend({
+  startAt: instant.nullish(),
+  live: z.boolean().nullish(),
+});
+export type Post = z.output<typeof post>;

@@ -1,0 +1,113 @@
+import * as z from 'zod';
+import {targetRefusal} from '../rules/post.ts';
+import {maxLength} from '../terms/limits.ts';
+import {tags} from '../terms/players.ts';
+import type {Endpoint} from './endpoint.ts';
+import {addRefusal, count, id, instant, userText} from './fields.ts';
+import {matchDetail} from './matchViews.ts';
+import {gameFields} from './posts.ts';
+import {result, scoreInput, statement} from './scores.ts';
+
+const seenVersion = z.object({version: count});
+
+/** Whoever logs a game is its host. */
+const loggedGame = gameFields
+  .extend({...scoreInput.shape, opponentId: id, startAt: instant})
+  .superRefine((game, context) => addRefusal(context, targetRefusal(game)));
+export type LoggedGame = z.output<typeof loggedGame>;
+
+const rating = z.object({
+  stars: z.int().min(1).max(5),
+  tags: z.array(z.enum(tags)).max(tags.length).default([]),
+  comment: userText(maxLength.comment).nullish(),
+});
+export type RatingInput = z.output<typeof rating>;
+
+export const resultApi = {
+  reportResult: {
+    method: 'POST',
+    path: '/matches/:id/result',
+    access: 'player',
+    summary: 'Report a result; the reporter’s second is a correction',
+    body: scoreInput,
+    answer: result,
+  },
+  reportNotPlayed: {
+    method: 'POST',
+    path: '/matches/:id/not-played',
+    access: 'player',
+    summary: 'Report "We didn’t play", which is confirmed like a result',
+    answer: result,
+  },
+  withdrawResult: {
+    method: 'POST',
+    path: '/matches/:id/result/withdraw',
+    access: 'player',
+    summary: 'Withdraw one’s pending result',
+    answer: matchDetail,
+  },
+  confirmResult: {
+    method: 'POST',
+    path: '/matches/:id/result/confirm',
+    access: 'player',
+    summary: 'Confirm the version that was seen',
+    body: seenVersion,
+    answer: matchDetail,
+  },
+  disputeResult: {
+    method: 'POST',
+    path: '/matches/:id/result/dispute',
+    access: 'player',
+    summary: 'Dispute it, with another score if wanted',
+    body: seenVersion.extend({
+      reason: statement,
+      counter: scoreInput.optional(),
+    }),
+    answer: matchDetail,
+  },
+  acceptCounterScore: {
+    method: 'POST',
+    path: '/matches/:id/result/accept-counter',
+    access: 'player',
+    summary: 'Close a dispute by accepting the opponent’s score',
+    answer: matchDetail,
+  },
+  logGame: {
+    method: 'POST',
+    path: '/logged-games',
+    access: 'player',
+    summary: 'Log a game that had no post',
+    body: loggedGame,
+    answer: matchDetail,
+  },
+  rateOpponent: {
+    method: 'POST',
+    path: '/matches/:id/rating',
+    access: 'player',
+    summary: 'Rate the opponent',
+    body: rating,
+    answer: matchDetail,
+  },
+  reportNoShow: {
+    method: 'POST',
+    path: '/matches/:id/no-show',
+    access: 'player',
+    summary: 'Report that the opponent did not come',
+    answer: matchDetail,
+  },
+  withdrawNoShow: {
+    method: 'POST',
+    path: '/matches/:id/no-show/withdraw',
+    access: 'player',
+    summary: 'Withdraw an open no-show report',
+    answer: matchDetail,
+  },
+  contestNoShow: {
+    method: 'POST',
+    path: '/matches/:id/no-show/contest',
+    access: 'player',
+    summary: 'Contest a no-show, or appeal one upheld through silence',
+    body: z.object({contestText: statement}),
+    answer: matchDetail,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,149 @@
+import type {Category, CategoryRange} from '../terms/categories.ts';
+import type {Discipline, Game, Target} from '../terms/games.ts';
+import type {
+  DecisionOutcome,
+  Ending,
+  MatchSource,
+  MatchState,
+  MessageCode,
+  Mode,
+  NoShowState,
+  RequestEnding,
+  RequestState,
+  ResultState,
+  StoryKind,
+} from '../terms/matches.ts';
+import type {Tag} from '../terms/players.ts';
+import type {Instant} from '../time/durations.ts';
+
+export interface StillOnQuestion {
+  kind: 'check' | 'stillComing';
+  askedAt: Instant;
+  /** When silence costs the seat. Null where it never does. */
+  releaseAt: Instant | null;
+  confirmedAt: Instant | null;
+}
+
+export interface StoryEntry {
+  kind: StoryKind;
+  at: Instant;
+  actorId: string | null;
+}
+
+export interface QuickMessage {
+  senderId: string;
+  code: MessageCode;
+  sentAt: Instant;
+}
+
+export interface Decision {
+  outcome: DecisionOutcome;
+  reason: string;
+  at: Instant;
+}
+
+export interface MatchEntry extends Target, CategoryRange {
+  id: string;
+  hostId: string;
+  opponentId: string | null;
+  challengedId: string | null;
+  discipline: Discipline;
+  game: Game;
+  hallId: string;
+  cityId: string;
+  startAt: Instant;
+  note: string | null;
+  mode: Mode;
+  /** Set while the table is live. */
+  liveUntil: Instant | null;
+  state: MatchState;
+  ending: Ending | null;
+  source: MatchSource;
+  createdAt: Instant;
+  seatedAt: Instant | null;
+  /** Both categories as they were when the seat was taken. */
+  hostCategory: Category | null;
+  opponentCategory: Category | null;
+  stillOn: StillOnQuestion | null;
+  /** When a started match with nothing reported expires. */
+  reportBy: Instant | null;
+  /** Outlives a withdrawn result, so that no version is ever used twice. */
+  resultVersion: number;
+  /** Set while the match waits for a moderator. */
+  caseOpenedAt: Instant | null;
+  decision: Decision | null;
+  story: StoryEntry[];
+  messages: QuickMessage[];
+}
+
+/** One for each player and match; asking again brings it back to pending. */
+export interface RequestEntry {
+  id: string;
+  matchId: string;
+  playerId: string;
+  state: RequestState;
+  ending: RequestEnding | null;
+  createdAt: Instant;
+  remindedCount: number;
+}
+
+export interface Score {
+  /** False for "We didn't play". */
+  played: boolean;
+  winnerId: string | null;
+  scoreHost: number;
+  scoreOpp: number;
+  innings: number | null;
+  highRunHost: number | null;
+  highRunOpp: number | null;
+}
+
+/** A deadline for someone's answer. `dueAt` is null while it is stopped. */
+export interface AnswerClock {
+  dueAt: Instant | null;
+  reminded: boolean;
+}
+
+export interface ResultEntry extends Score, AnswerClock {
+  matchId: string;
+  reporterId: string;
+  state: ResultState;
+  reportedAt: Instant;
+  confirmedAt: Instant | null;
+  disputeReason: string | null;
+  counter: Score | null;
+}
+
+export interface NoShowEntry extends AnswerClock {
+  matchId: string;
+  reporterId: string;
+  accusedId: string;
+  state: NoShowState;
+  reportedAt: Instant;
+  contestText: string | null;
+  /** Set on one upheld through silence, until it is appealed. */
+  appealUntil: Instant | null;
+  /** An appeal waits for a moderator; the no-show counts meanwhile. */
+  appealed: boolean;
+}
+
+export interface RatingEntry {
+  matchId: string;
+  raterId: string;
+  rateeId: string;
+  stars: number;
+  tags: Tag[];
+  comment: string | null;
+  ratedAt: Instant;
+  /** Whether the stars and the comment may show. */
+  revealed: boolean;
+}
+
+/** Everything that the rules need to know about one match. It is read, changed and stored as a whole. */
+export interface MatchFile {
+  match: MatchEntry;
+  requests: RequestEntry[];
+  result: ResultEntry | null;
+  noShows: NoShowEntry[];
+  ratings: RatingEntry[];
+}

@@ -1,0 +1,9 @@
+import {refusal} from './define.ts';
+
+export const hallRefusals = {
+  tooFarToCheckIn: refusal(
+    409,
+    'Check in when you are within 200 m of the hall',
+    'Κάνε check-in όταν είσαι έως 200 μ. από την αίθουσα',
+  ),
+};

@@ -1,0 +1,45 @@
+export const disciplines = ['pool', 'carom'] as const;
+export type Discipline = (typeof disciplines)[number];
+
+export const games = [
+  '8ball',
+  '9ball',
+  '10ball',
+  '3cushion',
+  '1cushion',
+] as const;
+export type Game = (typeof games)[number];
+
+export const targetKinds = ['race', 'points', 'custom'] as const;
+export type TargetKind = (typeof targetKinds)[number];
+
+export interface Target {
+  targetKind: TargetKind;
+  targetValue: number | null;
+  targetText: string | null;
+}
+
+/** The only targets that are not custom. */
+export const listedTargets = {
+  pool: {kind: 'race', values: [3, 5, 7, 9, 11]},
+  carom: {kind: 'points', values: [20, 30, 40]},
+} as const satisfies Record<
+  Discipline,
+  {kind: TargetKind; values: readonly number[]}
+>;
+
+export const defaultTarget: Record<Game, number> = {
+  '8ball': 9,
+  '9ball': 9,
+  '10ball': 9,
+  '3cushion': 30,
+  '1cushion': 40,
+};
+
+export function disciplineOf(game: Game): Discipline {
+  return game.endsWith('cushion') ? 'carom' : 'pool';
+}
+
+export function gamesOf(discipline: Discipline): Game[] {
+  return games.filter(game => disciplineOf(game) === discipline);
+}

@@ -1,0 +1,27 @@
+/** Lengths in characters as a person counts them. */
+export const maxLength = {
+  displayName: 30,
+  note: 140,
+  targetText: 20,
+  comment: 280,
+  statement: 1000,
+  hallName: 80,
+  priceText: 120,
+  search: 60,
+} as const;
+
+export const passwordLength = {min: 8, max: 200} as const;
+
+/** Each is set well above what a real player reaches. */
+export const limits = {
+  score: 999,
+  openPosts: 50,
+  pendingRequests: 100,
+  requestsPerMatch: 300,
+  messagesPerPlayer: 30,
+  resultVersions: 30,
+  loggedPerPairPerDay: 3,
+  savedSearches: 30,
+  slots: 20,
+  pageSize: 20,
+} as const;

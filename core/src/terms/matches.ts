@@ -1,0 +1,122 @@
+export const modes = ['pick', 'open', 'direct'] as const;
+export type Mode = (typeof modes)[number];
+
+export const matchStates = [
+  'open',
+  'confirmed',
+  'awaitingResult',
+  'completed',
+  'disputed',
+  'cancelled',
+  'expired',
+] as const;
+export type MatchState = (typeof matchStates)[number];
+
+export const matchSources = ['post', 'recurring', 'logged'] as const;
+export type MatchSource = (typeof matchSources)[number];
+
+/** Why a match is cancelled or expired. */
+export const endings = [
+  'cancelled',
+  'declined',
+  'released',
+  'noOpponent',
+  'noReport',
+  'lapsed',
+  'notPlayed',
+  'noShow',
+  'voided',
+] as const;
+export type Ending = (typeof endings)[number];
+
+export const requestStates = [
+  'pending',
+  'accepted',
+  'declined',
+  'withdrawn',
+] as const;
+export type RequestState = (typeof requestStates)[number];
+
+/** Why a request is no longer pending or accepted. Only `host` bars asking again. */
+export const requestEndings = [
+  'host',
+  'player',
+  'seatFilled',
+  'postChanged',
+  'clash',
+  'closed',
+] as const;
+export type RequestEnding = (typeof requestEndings)[number];
+
+export const messageCodes = [
+  'onMyWay',
+  'running10',
+  'arrived',
+  'cantMake',
+] as const;
+export type MessageCode = (typeof messageCodes)[number];
+
+export const resultStates = ['pending', 'confirmed', 'disputed'] as const;
+export type ResultState = (typeof resultStates)[number];
+
+export const noShowStates = [
+  'open',
+  'upheld',
+  'contested',
+  'overturned',
+  'withdrawn',
+] as const;
+export type NoShowState = (typeof noShowStates)[number];
+
+export const decisionOutcomes = [
+  'keep',
+  'correct',
+  'void',
+  'uphold',
+  'overturn',
+] as const;
+export type DecisionOutcome = (typeof decisionOutcomes)[number];
+
+export const storyKinds = [
+  'posted',
+  'logged',
+  'accepted',
+  'claimed',
+  'challengeAccepted',
+  'stillOn',
+  'reported',
+  'corrected',
+  'withdrawn',
+  'disputed',
+  'confirmed',
+  'autoConfirmed',
+  'noShowReported',
+  'noShowWithdrawn',
+  'noShowContested',
+  'noShowAppealed',
+  'noShowUpheld',
+  'decided',
+  'ended',
+] as const;
+export type StoryKind = (typeof storyKinds)[number];
+
+/** What a player may do on a match. The server lists the ones that are open to the caller now. */
+export const matchActions = [
+  'edit',
+  'cancel',
+  'request',
+  'withdrawRequest',
+  'claim',
+  'answerStillOn',
+  'message',
+  'report',
+  'withdrawResult',
+  'confirm',
+  'dispute',
+  'acceptCounter',
+  'reportNoShow',
+  'withdrawNoShow',
+  'contestNoShow',
+  'rate',
+] as const;
+export type MatchAction = (typeof matchActions)[number];

@@ -1,0 +1,193 @@
+import type {Notice} from '../contract/notices.ts';
+import type {NoticeKind} from '../terms/notices.ts';
+import type {Locale} from '../terms/players.ts';
+import type {Instant} from '../time/durations.ts';
+import {dayAndTime} from './dates.ts';
+import {gameNames} from './games.ts';
+import {badgeNames, hallName, messageNames, titleNames} from './players.ts';
+
+/** English, then Greek. The Greek needs no article before a name, so it suits any player. */
+const headlines: Record<NoticeKind, [string, string]> = {
+  postAtStarredHall: [
+    'New game at a hall you starred',
+    'Νέο παιχνίδι σε αγαπημένη σου αίθουσα',
+  ],
+  postForSavedSearch: [
+    'New game for your saved search',
+    'Νέο παιχνίδι για την αναζήτησή σου',
+  ],
+  requestReceived: [
+    '{name} asks to join your game',
+    '{name}: αίτημα για το παιχνίδι σου',
+  ],
+  requestReminder: [
+    '{name} is still waiting for your answer',
+    '{name}: περιμένει ακόμη την απάντησή σου',
+  ],
+  requestAccepted: [
+    '{name} accepted you. The match is on',
+    '{name}: δέχτηκε το αίτημά σου. Ο αγώνας έκλεισε',
+  ],
+  requestDeclined: ['Your request was declined', 'Το αίτημά σου απορρίφθηκε'],
+  seatFilled: [
+    'The seat went to another player',
+    'Η θέση δόθηκε σε άλλον παίκτη',
+  ],
+  seatReopened: [
+    'The seat is free again. You can ask again',
+    'Η θέση ελευθερώθηκε. Μπορείς να στείλεις ξανά αίτημα',
+  ],
+  seatClaimed: [
+    '{name} claimed your challenge',
+    '{name}: πήρε τη θέση στην πρόκλησή σου',
+  ],
+  postChanged: [
+    'The game was changed. Check that it still suits you',
+    'Το παιχνίδι άλλαξε. Δες αν σε βολεύει ακόμη',
+  ],
+  postExpired: [
+    'The game expired with no opponent',
+    'Το παιχνίδι έληξε χωρίς αντίπαλο',
+  ],
+  challengeReceived: ['{name} challenges you', '{name}: σε προκαλεί σε αγώνα'],
+  challengeAccepted: [
+    '{name} accepted your challenge',
+    '{name}: δέχτηκε την πρόκλησή σου',
+  ],
+  challengeDeclined: [
+    'Your challenge was declined',
+    'Η πρόκλησή σου απορρίφθηκε',
+  ],
+  stillOn: [
+    'Still on? Answer to keep your seat',
+    'Ισχύει ο αγώνας; Απάντησε για να κρατήσεις τη θέση σου',
+  ],
+  stillComing: [
+    'You were accepted. Still coming?',
+    'Το αίτημά σου έγινε δεκτό. Θα έρθεις;',
+  ],
+  stillOnConfirmed: [
+    '{name} confirmed: the match is still on',
+    '{name}: επιβεβαίωσε ότι ο αγώνας ισχύει',
+  ],
+  inviteUsed: [
+    '{name} used your invite. You now follow each other',
+    '{name}: δέχτηκε την πρόσκλησή σου. Ακολουθείτε πλέον ο ένας τον άλλον',
+  ],
+  matchCancelled: ['The match was cancelled', 'Ο αγώνας ακυρώθηκε'],
+  seatGivenBack: [
+    'Your opponent cancelled. Your game is open again',
+    'Ο αντίπαλός σου ακύρωσε. Το παιχνίδι σου είναι ξανά ανοιχτό',
+  ],
+  seatReleased: [
+    'Your opponent did not confirm. Your game is open again',
+    'Ο αντίπαλός σου δεν επιβεβαίωσε. Το παιχνίδι σου είναι ξανά ανοιχτό',
+  ],
+  seatLost: [
+    'You did not answer in time, so your seat was released',
+    'Δεν απάντησες εγκαίρως και η θέση σου ελευθερώθηκε',
+  ],
+  resultReported: [
+    '{name} reported the result. Confirm or dispute it',
+    '{name}: δήλωσε αποτέλεσμα. Επιβεβαίωσε ή αμφισβήτησέ το',
+  ],
+  resultCorrected: [
+    '{name} corrected the result. Check it again',
+    '{name}: διόρθωσε το αποτέλεσμα. Έλεγξέ το ξανά',
+  ],
+  resultWithdrawn: [
+    '{name} withdrew the result',
+    '{name}: απέσυρε το αποτέλεσμα',
+  ],
+  resultReminder: [
+    'A result has less than 24 hours left for your answer',
+    'Έχεις λιγότερο από 24 ώρες για να απαντήσεις σε ένα αποτέλεσμα',
+  ],
+  resultConfirmed: [
+    'Result confirmed. Rate your opponent',
+    'Το αποτέλεσμα επιβεβαιώθηκε. Αξιολόγησε τον αντίπαλό σου',
+  ],
+  resultDisputed: [
+    '{name} disputes the result',
+    '{name}: αμφισβητεί το αποτέλεσμα',
+  ],
+  notPlayedReported: [
+    '{name} says you did not play. Confirm or dispute it',
+    '{name}: δήλωσε ότι δεν παίξατε. Επιβεβαίωσε ή αμφισβήτησέ το',
+  ],
+  notPlayedConfirmed: [
+    'The match is closed as not played',
+    'Ο αγώνας έκλεισε χωρίς να παιχτεί',
+  ],
+  noShowReported: [
+    '{name} reported that you did not come. You can contest it',
+    '{name}: δήλωσε ότι δεν ήρθες. Μπορείς να το αμφισβητήσεις',
+  ],
+  noShowReminder: [
+    'Less than 24 hours left to contest a no-show',
+    'Έχεις λιγότερο από 24 ώρες για να αμφισβητήσεις μια απουσία',
+  ],
+  noShowWithdrawn: [
+    'The no-show report was withdrawn',
+    'Η δήλωση απουσίας αποσύρθηκε',
+  ],
+  noShowContested: [
+    '{name} contests the no-show. A moderator will decide',
+    '{name}: αμφισβητεί την απουσία. Θα αποφασίσει συντονιστής',
+  ],
+  noShowUpheld: ['The no-show was upheld', 'Η απουσία επικυρώθηκε'],
+  caseDecided: [
+    'A moderator has decided. Read why',
+    'Ο συντονιστής αποφάσισε. Δες γιατί',
+  ],
+  message: ['{name}: {detail}', '{name}: {detail}'],
+  gameLogged: [
+    '{name} logged a game with you. Confirm it to make it count',
+    '{name}: καταχώρισε παιχνίδι μαζί σου. Επιβεβαίωσέ το για να μετρήσει',
+  ],
+  logLapsed: [
+    'A logged game was not confirmed and does not count',
+    'Ένα καταχωρισμένο παιχνίδι δεν επιβεβαιώθηκε και δεν μετρά',
+  ],
+  badgeEarned: ['New badge: {detail}', 'Νέο παράσημο: {detail}'],
+  titleEarned: ['New title: {detail}', 'Νέος τίτλος: {detail}'],
+  verifiedEarned: [
+    'You have earned the verified mark',
+    'Κέρδισες το σήμα επαλήθευσης',
+  ],
+};
+
+const unnamed: Record<Locale, string> = {
+  en: 'Your opponent',
+  el: 'Ο αντίπαλός σου',
+};
+
+/** The same words serve the inbox and the push. */
+export function noticeText(
+  notice: Notice,
+  now: Instant,
+  locale: Locale,
+): {title: string; body: string} {
+  const details: Record<string, string> = {
+    ...messageNames[locale],
+    ...badgeNames[locale],
+    ...titleNames[locale],
+  };
+  const [en, el] = headlines[notice.kind];
+  const title = {en, el}[locale].replace(
+    /\{(name|detail)\}/g,
+    (_, part: string) =>
+      part === 'name'
+        ? (notice.actor?.displayName ?? unnamed[locale])
+        : (details[notice.detail ?? ''] ?? ''),
+  );
+  const {match} = notice;
+  const parts = match
+    ? [
+        gameNames[locale][match.game],
+        dayAndTime(Date.parse(match.startAt), now, locale),
+        hallName(match.hall, locale),
+      ]
+    : [];
+  return {title, body: parts.join(' · ')};
+}
