@@ -1,1 +1,3 @@
-export {};
+export * from './distance.ts';
+export * from './hours.ts';
+export * from './names.ts';

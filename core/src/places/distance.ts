@@ -1,0 +1,29 @@
+import type {Position} from '../contract/halls.ts';
+import type {Refusal} from '../refusals/index.ts';
+
+const earthRadiusMetres = 6_371_008.8;
+const checkInRadiusMetres = 200;
+
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+/** Along the Earth's surface, by the haversine formula. */
+export function metresBetween(from: Position, to: Position): number {
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) *
+      Math.cos(radians(to.lat)) *
+      Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+  return 2 * earthRadiusMetres * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function checkInRefusal(
+  hall: Position & {retired: boolean},
+  player: Position,
+): Refusal | null {
+  if (hall.retired) {
+    return {code: 'hallRetired'};
+  }
+  return metresBetween(hall, player) > checkInRadiusMetres
+    ? {code: 'tooFarToCheckIn'}
+    : null;
+}
