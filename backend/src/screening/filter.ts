@@ -1,0 +1,63 @@
+import {plainLetters} from '@steka/core';
+import {englishWordTest} from './english.ts';
+import {greekPhraseTest, greekWordTest} from './greek.ts';
+import type {WordList} from './wordList.ts';
+
+/** Each cuts a text into words another way, so that "m4l4kas!", "malakas99" and "μαλ-άκας" all show theirs. */
+const wordShapes = [
+  /[\p{L}\p{M}]+/gu,
+  /[\p{L}\p{M}\p{N}]+/gu,
+  /[\p{L}\p{N}@$][\p{L}\p{M}\p{N}@$€!*._-]*[\p{L}\p{M}\p{N}@$]/gu,
+];
+const spacedLetters =
+  /(?<![\p{L}\p{N}'’])(?:[\p{L}\p{N}@$][\s.,_*-]+){2,}[\p{L}\p{N}@$](?![\p{L}\p{N}])/gu;
+const joiners = /[\s.,_-]/g;
+
+function wordsOf(text: string): Set<string> {
+  const words = wordShapes.flatMap(shape => text.match(shape) ?? []);
+  const runTogether = words.flatMap(word =>
+    word.split(/(?<=\p{Ll}{3})(?=\p{Lu}\p{Ll})/u),
+  );
+  // A one-letter word, such as "a" or "ο", may stand just before the spaced-out one.
+  const spacedOut = (text.match(spacedLetters) ?? [])
+    .map(run => run.replaceAll('*', ''))
+    .flatMap(run => [run, run.slice(1)]);
+  return new Set(
+    [...words, ...runTogether, ...spacedOut].map(word =>
+      word.replace(joiners, ''),
+    ),
+  );
+}
+
+/** Scores, times and prices are never read as letters. */
+const isNumber = (word: string): boolean =>
+  /^\p{N}[\p{N}@$€!*]*\p{L}?$/u.test(word);
+
+export function offenceTest(list: WordList): (text: string) => boolean {
+  const allowed = new Set(list.allowed.map(word => word.normalize()));
+  const isGreekOffence = greekWordTest(list);
+  const isEnglishOffence = englishWordTest(list);
+  const hasPhrase = greekPhraseTest(list);
+
+  function isOffence(word: string): boolean {
+    if (
+      allowed.has(word) ||
+      allowed.has(word.toLowerCase()) ||
+      isNumber(word)
+    ) {
+      return false;
+    }
+    const letters = plainLetters(word);
+    return isGreekOffence(letters) || isEnglishOffence(letters);
+  }
+
+  return typed => {
+    const text = typed
+      .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+      .normalize('NFKC');
+    return (
+      [...wordsOf(text)].some(isOffence) ||
+      hasPhrase(plainLetters(text).replace(/\s+|[.!?;,]+$/g, ' '))
+    );
+  };
+}

@@ -1,0 +1,90 @@
+import {plainLetters} from '@steka/core';
+import type {WordList} from './wordList.ts';
+
+/** How each Greek letter or pair gets typed: in Greeklish, with a look-alike, or with a digit. */
+const spellings: Record<string, string> = {
+  ου: '[οo0о*][υuyу]|[uȣ*]',
+  αι: '[αa4@][ιi1]|e',
+  ει: '[εe3][ιi1]|i',
+  οι: '[οo0][ιi1]|i',
+  αυ: '[αa4@][υuyvfbβ]',
+  ευ: '[εe3][υuyvfφ]',
+  μπ: '[μm][πpb]|b',
+  ντ: '[νn][τtd]|d',
+  γκ: '[γgn][κk]|n?g',
+  α: '[αa4@а*]',
+  β: '[βvb]',
+  γ: '[γg]h?',
+  δ: '[δd]h?',
+  ε: '[εe3€е*]',
+  ζ: '[ζz]',
+  η: '[ηhi1*]',
+  θ: '[θ89]|th',
+  ι: '[ιi1!і*]',
+  κ: '[κkк]',
+  λ: '[λl1]',
+  μ: '[μmм]',
+  ν: '[νnv]',
+  ξ: '[ξx3]|ks',
+  ο: '[οo0о*]',
+  π: '[πpп]',
+  ρ: '[ρrpр]',
+  σ: '[σs5$]',
+  τ: '[τt7т]',
+  υ: '[υyui]',
+  φ: '[φf]|ph',
+  χ: '[χxhх]|[ck]h',
+  ψ: '[ψ4]|ps',
+  ω: '[ωwo0*]',
+};
+
+/** Vowels that sound the same. Only a long stem may be misspelt so, since a short one would become another word. */
+const homophones = [
+  ['ι', 'η', 'υ', 'ει', 'οι'],
+  ['ο', 'ω'],
+];
+const longStem = 5;
+
+const letterOrPair = new RegExp(Object.keys(spellings).join('|'), 'g');
+
+const withoutRepeats = (word: string): string => word.replace(/(.)\1+/gu, '$1');
+
+function spelt(greek: string, misspelt = false): string {
+  return withoutRepeats(plainLetters(greek)).replace(letterOrPair, letter => {
+    const alike = misspelt && homophones.find(set => set.includes(letter));
+    return anyOf((alike || [letter]).map(each => spellings[each] ?? each));
+  });
+}
+
+/** With no choices it matches nothing. */
+const anyOf = (choices: string[]): string =>
+  `(?:${choices.join('|') || '(?!)'})`;
+
+function endingPattern(ending: string): string {
+  return {'*': '\\p{L}*', '-': ''}[ending] ?? spelt(ending);
+}
+
+/** Tests one whole word, given in plain letters, against the stems with their prefixes and endings. */
+export function greekWordTest(list: WordList): (word: string) => boolean {
+  const prefix = anyOf(list.greekPrefixes.map(each => spelt(each)));
+  const groups = list.greek.map(({stems, endings}) => {
+    const stem = anyOf(stems.map(each => spelt(each, each.length >= longStem)));
+    return new RegExp(
+      `^${prefix}?${stem}${anyOf(endings.map(endingPattern))}$`,
+      'u',
+    );
+  });
+  return word => {
+    const letters = withoutRepeats(word);
+    return groups.some(group => group.test(letters));
+  };
+}
+
+/** Tests a text's words, in plain letters with one space between them. */
+export function greekPhraseTest(list: WordList): (words: string) => boolean {
+  const phrase = anyOf(
+    list.phrases.map(words => words.map(word => spelt(word)).join(' ')),
+  );
+  const pattern = new RegExp(`(?:^| )${phrase}(?: |$)`, 'u');
+  return words => pattern.test(withoutRepeats(words));
+}

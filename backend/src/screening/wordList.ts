@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+/** Words with spaces between them, which is easier to edit than a JSON list. */
+const spaced = (word: RegExp, message: string) =>
+  z
+    .string()
+    .transform(text => text.split(/\s+/).filter(Boolean))
+    .pipe(z.array(z.string().regex(word, message)));
+
+const greekWords = spaced(/^\p{Script=Greek}+$/u, 'Write it in Greek letters');
+const englishWords = spaced(/^[a-z]+$/, 'Write it in small Latin letters');
+
+export const wordList = z.strictObject({
+  greekPrefixes: greekWords.default([]),
+  greek: z
+    .array(
+      z.strictObject({
+        about: z.string().optional(),
+        stems: greekWords,
+        endings: spaced(
+          /^(\p{Script=Greek}+|[*-])$/u,
+          'Write Greek letters, * for any ending or - for none',
+        ),
+      }),
+    )
+    .default([]),
+  phrases: z.array(greekWords).default([]),
+  english: englishWords.default([]),
+  englishPrefixes: englishWords.default([]),
+  englishEndings: englishWords.default([]),
+  allowed: spaced(/./, '').default([]),
+});
+export type WordList = z.output<typeof wordList>;
