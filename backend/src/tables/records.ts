@@ -1,1 +1,28 @@
-export {};
+import type {Honour, PlayerRecord} from '@steka/core';
+import {index, integer, jsonb, pgTable, primaryKey} from 'drizzle-orm/pg-core';
+import {playerId} from './players.ts';
+
+/** The latest recount of a player's matches, so that a card is one row to read. None until the first. */
+export const records = pgTable('records', {
+  playerId: playerId().primaryKey(),
+  record: jsonb().$type<PlayerRecord>().notNull(),
+  /** Every badge, title and mark that the player has been told of. */
+  announced: jsonb().$type<Honour[]>().notNull(),
+});
+
+/** Head-to-head from `playerId`'s side, written by the same recount. */
+export const rivalries = pgTable(
+  'rivalries',
+  {
+    playerId: playerId(),
+    opponentId: playerId(),
+    played: integer().notNull(),
+    wins: integer().notNull(),
+    draws: integer().notNull(),
+    losses: integer().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.playerId, table.opponentId]}),
+    index().on(table.playerId, table.played, table.opponentId),
+  ],
+);

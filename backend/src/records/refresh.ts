@@ -1,0 +1,104 @@
+import {
+  headToHeads,
+  isVerified,
+  newHonours,
+  recordOf,
+  type Honour,
+  type RecordFacts,
+} from '@steka/core';
+import {sql} from 'drizzle-orm';
+import {sendNotices} from '../notices/send.ts';
+import {prepared, type Work} from '../platform/index.ts';
+
+interface Facts extends RecordFacts {
+  playerId: string;
+  noShows: number;
+  lateCancels: number;
+  announced: Honour[];
+}
+
+const loadFacts = prepared<{playerIds: string[]}, Facts>(
+  'record_facts',
+  sql`select p.id as "playerId",
+    coalesce((select announced from records where player_id = p.id), '[]') as announced,
+    (select count(*) from no_show_reports where accused_id = p.id and state = 'upheld') as "noShows",
+    (select count(*) from late_cancels where player_id = p.id) as "lateCancels",
+    (select coalesce(json_agg(counted), '[]') from (
+      select s.match_id as "matchId", s.opponent_id as "opponentId", s.hall_id as "hallId",
+        s.start_at as "startAt", s.outcome, m.game, m.target_kind as "targetKind", r.innings,
+        m.host_id = p.id as hosted,
+        case when m.host_id = p.id then r.score_host else r.score_opp end as score,
+        case when m.host_id = p.id then r.score_opp else r.score_host end as "opponentScore",
+        case when m.host_id = p.id then r.high_run_host else r.high_run_opp end as "highRun",
+        case when m.host_id = p.id then m.host_category else m.opponent_category end as category,
+        case when m.host_id = p.id then m.opponent_category else m.host_category end as "opponentCategory"
+      from match_sides s
+      join matches m on m.id = s.match_id
+      join results r on r.match_id = s.match_id
+      where s.player_id = p.id and s.outcome is not null) counted) as matches,
+    (select coalesce(json_agg(received), '[]') from (
+      select match_id as "matchId", rater_id as "raterId", stars, tags, comment, rated_at as "ratedAt", revealed
+      from ratings where ratee_id = p.id) received) as ratings
+  from players p
+  where p.id = any(${sql.placeholder('playerIds')}::uuid[]) and not p.deleted`,
+);
+
+const storeRecounts = prepared<{recounts: string}, never>(
+  'store_recounts',
+  sql`with recount as (
+    select * from jsonb_to_recordset(${sql.placeholder('recounts')}::text::jsonb) as given(
+      "playerId" uuid, completed int, "noShows" int, "lateCancels" int, record jsonb, announced jsonb, rivals jsonb)
+  ), rival as (
+    select "playerId", given.* from recount,
+      jsonb_to_recordset(rivals) as given("opponentId" uuid, wins int, draws int, losses int)
+  ), counts as (
+    update players set completed_count = completed, no_show_count = "noShows", late_cancel_count = "lateCancels"
+    from recount
+    where id = "playerId" and id = any(array(select "playerId" from recount))
+      and (completed_count, no_show_count, late_cancel_count) <> (completed, "noShows", "lateCancels")
+  ), gone as (
+    delete from rivalries
+    where player_id = any(array(select "playerId" from recount))
+      and (player_id, opponent_id) not in (select "playerId", "opponentId" from rival)
+  ), changed as (
+    insert into rivalries (player_id, opponent_id, played, wins, draws, losses)
+    select "playerId", "opponentId", wins + draws + losses, wins, draws, losses from rival
+    except select player_id, opponent_id, played, wins, draws, losses from rivalries
+      where player_id = any(array(select "playerId" from recount))
+    on conflict (player_id, opponent_id) do update
+    set played = excluded.played, wins = excluded.wins, draws = excluded.draws, losses = excluded.losses
+  )
+  insert into records (player_id, record, announced)
+  select "playerId", record, announced from recount
+  on conflict (player_id) do update set record = excluded.record, announced = excluded.announced`,
+);
+
+/** Counts these players' records anew from their matches. The caller holds their locks and has stored the match. */
+export async function refreshRecords(
+  work: Work,
+  playerIds: string[],
+): Promise<void> {
+  const recounts = (await loadFacts(work.db, {playerIds})).map(facts => {
+    const {playerId, noShows, lateCancels, announced, matches} = facts;
+    const record = recordOf(facts);
+    const completed = matches.length;
+    const news = newHonours(record, isVerified(completed, noShows), announced);
+    return {
+      playerId,
+      completed,
+      noShows,
+      lateCancels,
+      record,
+      news,
+      announced: [...announced, ...news],
+      rivals: headToHeads(matches),
+    };
+  });
+  await storeRecounts(work.db, {recounts: JSON.stringify(recounts)});
+  await sendNotices(
+    work,
+    recounts.flatMap(({playerId, news}) =>
+      news.map(honour => ({...honour, playerId, matchId: null, actorId: null})),
+    ),
+  );
+}
