@@ -190,6 +190,33 @@ CREATE TABLE "players" (
 	CONSTRAINT "players_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "records" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"record" jsonb NOT NULL,
+	"announced" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rivalries" (
+	"player_id" uuid NOT NULL,
+	"opponent_id" uuid NOT NULL,
+	"played" integer NOT NULL,
+	"wins" integer NOT NULL,
+	"draws" integer NOT NULL,
+	"losses" integer NOT NULL,
+	CONSTRAINT "rivalries_player_id_opponent_id_pk" PRIMARY KEY("player_id","opponent_id")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"at" bigint NOT NULL,
+	"moderator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"player_id" uuid,
+	"match_id" uuid,
+	"hall_id" uuid,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_players_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_players_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_players_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -221,6 +248,13 @@ ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ratee_id_players_id_fk" FOREIGN KE
 ALTER TABLE "results" ADD CONSTRAINT "results_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_reporter_id_players_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalries" ADD CONSTRAINT "rivalries_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalries" ADD CONSTRAINT "rivalries_opponent_id_players_id_fk" FOREIGN KEY ("opponent_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_moderator_id_players_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followed_id_index" ON "follows" USING btree ("followed_id");--> statement-breakpoint
 CREATE INDEX "check_ins_player_id_hall_id_at_index" ON "check_ins" USING btree ("player_id","hall_id","at");--> statement-breakpoint
@@ -242,4 +276,8 @@ CREATE INDEX "matches_open_challenges" ON "matches" USING btree ("challenged_id"
 CREATE INDEX "matches_cases" ON "matches" USING btree ("case_opened_at","id") WHERE case_opened_at is not null;--> statement-breakpoint
 CREATE INDEX "no_show_reports_accused_id_index" ON "no_show_reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "ratings_ratee_id_rated_at_index" ON "ratings" USING btree ("ratee_id","rated_at");--> statement-breakpoint
-CREATE INDEX "ratings_rater_id_index" ON "ratings" USING btree ("rater_id");
+CREATE INDEX "ratings_rater_id_index" ON "ratings" USING btree ("rater_id");--> statement-breakpoint
+CREATE INDEX "rivalries_player_id_played_opponent_id_index" ON "rivalries" USING btree ("player_id","played","opponent_id");--> statement-breakpoint
+CREATE INDEX "staff_actions_at_id_index" ON "staff_actions" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "staff_actions_player_id_at_index" ON "staff_actions" USING btree ("player_id","at") WHERE player_id is not null;--> statement-breakpoint
+CREATE INDEX "staff_actions_match_id_at_index" ON "staff_actions" USING btree ("match_id","at") WHERE match_id is not null;
