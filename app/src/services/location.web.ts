@@ -1,0 +1,5 @@
+import {readPosition} from './readPosition';
+import type {CurrentPosition} from './types';
+
+export const currentPosition: CurrentPosition = () =>
+  readPosition(navigator.geolocation);

@@ -1,0 +1,135 @@
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  type NotificationSettings,
+  TriggerType,
+} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {attempt, orElse} from './attempt';
+import {localPushToken} from './localPushToken';
+import {channelFor} from './pushChannels';
+import {storage} from './storage';
+import type {
+  GuardedOutcome,
+  PushGateway,
+  PushMessage,
+  PushPermission,
+  PushTarget,
+} from './types';
+
+const askedKey = 'steka.pushAsked';
+
+let openTarget: ((target: PushTarget) => void) | null = null;
+let waitingTap: Notification | null = null;
+
+function open(notification: Notification): void {
+  const matchId = notification.data?.matchId;
+  waitingTap = openTarget ? null : notification;
+  openTarget?.({matchId: typeof matchId === 'string' ? matchId : null});
+}
+
+async function hearEvent({type, detail}: Event): Promise<void> {
+  if (type === EventType.PRESS && detail.notification) {
+    open(detail.notification);
+  }
+}
+
+// A tap can arrive before any screen exists, so these start with the bundle.
+notifee.onBackgroundEvent(hearEvent);
+notifee.onForegroundEvent(hearEvent);
+
+/** Android keeps the tap that started the app; iOS sends it as an ordinary event. */
+async function openEarlierTap(): Promise<void> {
+  const launch =
+    Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
+  const tap = waitingTap ?? launch?.notification;
+  if (tap) {
+    open(tap);
+  }
+}
+
+async function readPermission({
+  authorizationStatus,
+}: NotificationSettings): Promise<PushPermission> {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undecided';
+  }
+  if (authorizationStatus !== AuthorizationStatus.DENIED) {
+    return 'granted';
+  }
+  // Android says "denied" before it has ever asked.
+  const unasked =
+    Platform.OS === 'android' && !(await storage.getItem(askedKey));
+  return unasked ? 'undecided' : 'denied';
+}
+
+/** Android reads a notification's text as HTML, and it holds players' names. */
+function asPlainText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+}
+
+function deliver(
+  {id, kind, locale, title, body, matchId}: PushMessage,
+  send: (notification: Notification) => Promise<string>,
+): Promise<GuardedOutcome> {
+  return orElse<GuardedOutcome>('failed', async () => {
+    const settings = await notifee.getNotificationSettings();
+    if ((await readPermission(settings)) !== 'granted') {
+      return 'denied';
+    }
+    const channel = channelFor(kind, locale);
+    await notifee.createChannel(channel);
+    await send({
+      id,
+      title: asPlainText(title),
+      body: asPlainText(body),
+      data: matchId ? {matchId} : {},
+      android: {
+        channelId: channel.id,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
+      ios: {sound: 'default'},
+    });
+    return 'done';
+  });
+}
+
+export const pushGateway: PushGateway = {
+  permission: () =>
+    orElse('denied', async () =>
+      readPermission(await notifee.getNotificationSettings()),
+    ),
+  requestPermission: () =>
+    orElse('denied', async () => {
+      await storage.setItem(askedKey, 'yes');
+      return readPermission(await notifee.requestPermission());
+    }),
+  registerToken: localPushToken,
+  receiveMessage: message =>
+    deliver(message, notification => notifee.displayNotification(notification)),
+  schedule: (message, at) =>
+    deliver(message, notification =>
+      notifee.createTriggerNotification(notification, {
+        type: TriggerType.TIMESTAMP,
+        timestamp: at,
+        // Wakes a dozing phone without the permission for exact alarms.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      }),
+    ),
+  scheduledIds: () => orElse([], () => notifee.getTriggerNotificationIds()),
+  cancel: id => attempt(() => notifee.cancelNotification(id)),
+  cancelAll: () => attempt(() => notifee.cancelAllNotifications()),
+  onOpenTarget: listener => {
+    openTarget = listener;
+    attempt(openEarlierTap);
+    return () => {
+      openTarget = null;
+    };
+  },
+};

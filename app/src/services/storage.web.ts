@@ -1,0 +1,7 @@
+import type {KeyValueStorage} from './types';
+
+export const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};

@@ -1,0 +1,108 @@
+// What each device adapter promises. The phone's version and the browser's twin are both held to these.
+import type {Instant, Locale, NoticeKind} from '@steka/core';
+
+export type Outcome = 'done' | 'failed';
+/** The outcome of something that needs the player's permission. */
+export type GuardedOutcome = Outcome | 'denied';
+export type Unsubscribe = () => void;
+
+export interface BuildInfo {
+  /** With no slash at the end. */
+  serverUrl: string;
+  /** Such as "ios 0.1.0 (1)". */
+  appVersion: string;
+}
+
+export interface TokenStore {
+  /** Null when signed out, or when the store cannot be read. */
+  read(): Promise<string | null>;
+  save(token: string): Promise<Outcome>;
+  clear(): Promise<Outcome>;
+}
+
+/** The shape that redux-persist asks for, which also handles its rejections. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Calls back with the present state, then at each change. */
+export type WatchNetwork = (listener: (online: boolean) => void) => Unsubscribe;
+
+export type DeviceLocale = () => Locale;
+
+export type PushPermission = 'granted' | 'denied' | 'undecided';
+
+export interface PushMessage {
+  /** A message replaces an earlier one with the same id, shown or scheduled. */
+  id: string;
+  kind: NoticeKind;
+  title: string;
+  body: string;
+  locale: Locale;
+  matchId: string | null;
+}
+
+export type PushTarget = Pick<PushMessage, 'matchId'>;
+
+export interface PushGateway {
+  permission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** The address of this device, to give to the server. */
+  registerToken(): Promise<string>;
+  /** Shows a message now. */
+  receiveMessage(message: PushMessage): Promise<GuardedOutcome>;
+  /** Shows a message at a later time: on a phone, even if the app is closed. */
+  schedule(message: PushMessage, at: Instant): Promise<GuardedOutcome>;
+  scheduledIds(): Promise<string[]>;
+  cancel(id: string): Promise<Outcome>;
+  cancelAll(): Promise<Outcome>;
+  /** Hears of taps, including one that came before this call, such as the tap that started the app. */
+  onOpenTarget(listener: (target: PushTarget) => void): Unsubscribe;
+}
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export type PositionOutcome =
+  {status: 'granted'; position: Position} | {status: 'denied' | 'failed'};
+
+export type CurrentPosition = () => Promise<PositionOutcome>;
+
+export interface CalendarEntry {
+  title: string;
+  startAt: Instant;
+  endAt: Instant;
+  location: string;
+  url: string;
+}
+
+export type AddToCalendar = (entry: CalendarEntry) => Promise<GuardedOutcome>;
+
+/** A browser with no share sheet copies the link instead. */
+export type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
+
+export type ShareLink = (link: {
+  message: string;
+  url: string;
+}) => Promise<ShareOutcome>;
+
+export type CopyText = (text: string) => Promise<Outcome>;
+
+export type Feedback = 'tick' | 'success' | 'error';
+export type Haptic = (feedback: Feedback) => void;
+
+export type OpenDirections = (
+  place: Position & {name: string},
+) => Promise<Outcome>;
+
+/** Null where the app cannot open its own settings. */
+export type OpenAppSettings = (() => Promise<Outcome>) | null;
+
+export interface CrashReports {
+  start(): void;
+  report(error: unknown): void;
+}
