@@ -16,6 +16,7 @@ export * from './terms/players.ts';
 export * from './text/index.ts';
 export * from './time/durations.ts';
 export * from './time/hallTime.ts';
+export * from './time/slotDates.ts';
 export * from './time/windows.ts';
 export * from './wording/dates.ts';
 export * from './wording/games.ts';

@@ -1,6 +1,45 @@
-import {index, pgTable, primaryKey} from 'drizzle-orm/pg-core';
-import {instant} from './columns.ts';
-import {playerId} from './players.ts';
+import type {
+  Category,
+  Discipline,
+  Game,
+  PostTemplate,
+  ReportReason,
+} from '@steka/core';
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {cities} from './cities.ts';
+import {instant, randomId} from './columns.ts';
+import {hallId, halls} from './halls.ts';
+import {playerId, players} from './players.ts';
+
+/** One row for each way that a word of a player's name may be searched for. */
+export const nameKeys = pgTable(
+  'name_keys',
+  {
+    key: text().notNull(),
+    playerId: playerId(),
+    /** Every key of the name, each after a space, so that a search of several words needs no join. */
+    allKeys: text().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.playerId, table.key]}),
+    // In code point order, a prefix is one range of the index, whatever the database's locale.
+    index('name_keys_by_prefix').on(
+      sql`${table.key} collate "C"`,
+      table.playerId,
+    ),
+  ],
+);
 
 export const blocks = pgTable(
   'blocks',
@@ -21,5 +60,79 @@ export const follows = pgTable(
   table => [
     primaryKey({columns: [table.followerId, table.followedId]}),
     index().on(table.followedId),
+  ],
+);
+
+export const playerReports = pgTable(
+  'player_reports',
+  {
+    id: randomId(),
+    reporterId: playerId(),
+    targetId: playerId(),
+    reason: text().$type<ReportReason>().notNull(),
+    context: text().notNull(),
+    text: text(),
+    appVersion: text().notNull(),
+    createdAt: instant().notNull(),
+    /** Set when a moderator has dealt with it. */
+    closedAt: instant(),
+  },
+  table => [
+    index('player_reports_open')
+      .on(table.createdAt, table.id)
+      .where(sql`closed_at is null`),
+    index().on(table.targetId),
+    index().on(table.reporterId),
+  ],
+);
+
+export const savedSearches = pgTable(
+  'saved_searches',
+  {
+    id: randomId(),
+    playerId: playerId(),
+    discipline: text().$type<Discipline>().notNull(),
+    games: jsonb().$type<Game[]>().notNull(),
+    cityId: text().references(() => cities.id),
+    hallId: uuid().references(() => halls.id),
+    catMin: text().$type<Category>(),
+    catMax: text().$type<Category>(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index().on(table.playerId),
+    index().on(table.hallId, table.cityId, table.discipline),
+  ],
+);
+
+export const slots = pgTable(
+  'slots',
+  {
+    id: randomId(),
+    playerId: playerId(),
+    weekday: integer().notNull(),
+    time: text().notNull(),
+    hallId: hallId(),
+    template: jsonb().$type<Omit<PostTemplate, 'hallId'>>().notNull(),
+    paused: boolean().notNull(),
+    /** The start of the next game to post. */
+    nextStartAt: instant().notNull(),
+  },
+  table => [index().on(table.playerId)],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    code: text().primaryKey(),
+    inviterId: playerId(),
+    usedBy: uuid().references(() => players.id),
+  },
+  table => [
+    uniqueIndex('invites_one_unused')
+      .on(table.inviterId)
+      .where(sql`used_by is null`),
+    index().on(table.inviterId),
+    index().on(table.usedBy),
   ],
 );

@@ -2,4 +2,34 @@ import {refusal} from './define.ts';
 
 export const communityRefusals = {
   notYourself: refusal(422, 'Choose another player', 'Διάλεξε άλλον παίκτη'),
+  tooManySearches: refusal(
+    409,
+    'You can keep {max} saved searches. Delete one first',
+    'Μπορείς να έχεις έως {max} αποθηκευμένες αναζητήσεις. Διάγραψε πρώτα μία',
+  ),
+  tooManySlots: refusal(
+    409,
+    'You can keep {max} weekly slots. Delete one first',
+    'Μπορείς να έχεις έως {max} εβδομαδιαία παιχνίδια. Διάγραψε πρώτα ένα',
+  ),
+  tooManyFollows: refusal(
+    409,
+    'You can follow {max} players. Unfollow one first',
+    'Μπορείς να ακολουθείς έως {max} παίκτες. Σταμάτα πρώτα να ακολουθείς κάποιον',
+  ),
+  slotNotPublic: refusal(
+    422,
+    'A weekly slot posts to everyone, so it cannot be a direct challenge',
+    'Το εβδομαδιαίο παιχνίδι δημοσιεύεται σε όλους, άρα δεν γίνεται να είναι προσωπική πρόκληση',
+  ),
+  ownInvite: refusal(
+    422,
+    'This is your own invite. Send it to an opponent',
+    'Αυτή είναι η δική σου πρόσκληση. Στείλε τη σε έναν αντίπαλο',
+  ),
+  inviteSpent: refusal(
+    409,
+    'This invite has been used. Ask for a new one',
+    'Η πρόσκληση έχει χρησιμοποιηθεί. Ζήτησε νέα',
+  ),
 };

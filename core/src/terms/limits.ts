@@ -23,5 +23,8 @@ export const limits = {
   loggedPerPairPerDay: 3,
   savedSearches: 30,
   slots: 20,
+  follows: 1000,
+  playerReportsPerDay: 20,
+  rankingRows: 20,
   pageSize: 20,
 } as const;

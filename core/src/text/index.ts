@@ -1,1 +1,2 @@
+export * from './nameKeys.ts';
 export * from './plainLetters.ts';
