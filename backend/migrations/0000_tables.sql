@@ -19,6 +19,54 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_follower_id_followed_id_pk" PRIMARY KEY("follower_id","followed_id")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"code" text PRIMARY KEY NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"used_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "name_keys" (
+	"key" text NOT NULL,
+	"player_id" uuid NOT NULL,
+	"all_keys" text NOT NULL,
+	CONSTRAINT "name_keys_player_id_key_pk" PRIMARY KEY("player_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "player_reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"context" text NOT NULL,
+	"text" text,
+	"app_version" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	"closed_at" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"discipline" text NOT NULL,
+	"games" jsonb NOT NULL,
+	"city_id" text,
+	"hall_id" uuid,
+	"cat_min" text,
+	"cat_max" text,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"time" text NOT NULL,
+	"hall_id" uuid NOT NULL,
+	"template" jsonb NOT NULL,
+	"paused" boolean NOT NULL,
+	"next_start_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "check_ins" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"player_id" uuid NOT NULL,
@@ -221,6 +269,16 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_players_id_fk" FOREIGN KE
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_players_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_players_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followed_id_players_id_fk" FOREIGN KEY ("followed_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_players_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_players_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "name_keys" ADD CONSTRAINT "name_keys_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_reports" ADD CONSTRAINT "player_reports_reporter_id_players_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_reports" ADD CONSTRAINT "player_reports_target_id_players_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hall_corrections" ADD CONSTRAINT "hall_corrections_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -257,6 +315,16 @@ ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_match_id_matches_id_fk
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_hall_id_halls_id_fk" FOREIGN KEY ("hall_id") REFERENCES "public"."halls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followed_id_index" ON "follows" USING btree ("followed_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_unused" ON "invites" USING btree ("inviter_id") WHERE used_by is null;--> statement-breakpoint
+CREATE INDEX "invites_inviter_id_index" ON "invites" USING btree ("inviter_id");--> statement-breakpoint
+CREATE INDEX "invites_used_by_index" ON "invites" USING btree ("used_by");--> statement-breakpoint
+CREATE INDEX "name_keys_by_prefix" ON "name_keys" USING btree ("key" collate "C","player_id");--> statement-breakpoint
+CREATE INDEX "player_reports_open" ON "player_reports" USING btree ("created_at","id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "player_reports_target_id_index" ON "player_reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "player_reports_reporter_id_index" ON "player_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "saved_searches_player_id_index" ON "saved_searches" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "saved_searches_hall_id_city_id_discipline_index" ON "saved_searches" USING btree ("hall_id","city_id","discipline");--> statement-breakpoint
+CREATE INDEX "slots_player_id_index" ON "slots" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "check_ins_player_id_hall_id_at_index" ON "check_ins" USING btree ("player_id","hall_id","at");--> statement-breakpoint
 CREATE INDEX "hall_corrections_state_created_at_index" ON "hall_corrections" USING btree ("state","created_at");--> statement-breakpoint
 CREATE INDEX "hall_corrections_player_id_index" ON "hall_corrections" USING btree ("player_id");--> statement-breakpoint
