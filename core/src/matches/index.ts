@@ -1,1 +1,36 @@
+export {answerStillOn, sendMessage, stillOnDueAt} from './beforeTheGame.ts';
+export {
+  cancelMatch,
+  lateCancelFrom,
+  leaveMatch,
+  partPlayers,
+} from './cancelling.ts';
+export {caseVersion, decide, outcomesFor} from './cases.ts';
+export {nextDeadline} from './deadlines.ts';
 export type * from './file.ts';
+export {draftLog, publishLog} from './logging.ts';
+export {contestNoShow, reportNoShow, withdrawNoShow} from './noShows.ts';
+export {play, wake, type Move} from './play.ts';
+export {draftPost, editPost, publishPost} from './posting.ts';
+export {rateOpponent} from './ratings.ts';
+export {
+  acceptRequest,
+  askToJoin,
+  declineRequest,
+  dropRequest,
+  pendingRequests,
+  requestClashes,
+  requestOf,
+  withdrawRequest,
+} from './requests.ts';
+export {
+  acceptCounterScore,
+  confirmResult,
+  disputeResult,
+  reportNotPlayed,
+  reportResult,
+  withdrawResult,
+} from './results.ts';
+export {claimSeat, startIfSeated, type Pairing} from './seat.ts';
+export * from './standpoint.ts';
+export {found, nextStates, plays, type Turn} from './turn.ts';

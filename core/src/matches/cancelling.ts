@@ -1,0 +1,127 @@
+import {enforce} from '../refusals/index.ts';
+import type {Instant} from '../time/durations.ts';
+import {windows} from '../time/windows.ts';
+import type {MatchEntry} from './file.ts';
+import {dropRequest, endPendingRequests, endRequest} from './requests.ts';
+import {closesAt} from './seat.ts';
+import {
+  end,
+  enter,
+  otherPlayer,
+  plays,
+  tell,
+  tellOther,
+  type Guard,
+  type Turn,
+} from './turn.ts';
+
+/** The moment after which a cancel is late. Null where the seat was taken inside those two hours. */
+export function lateCancelFrom({
+  state,
+  startAt,
+  seatedAt,
+}: MatchEntry): Instant | null {
+  const from = startAt - windows.lateCancel;
+  return state === 'confirmed' && seatedAt !== null && seatedAt <= from
+    ? from
+    : null;
+}
+
+/** The joiner leaves: a posted game is open again, and a direct challenge is cancelled. */
+export function freeSeat(turn: Turn, cause: 'cancelled' | 'released'): void {
+  const {match} = turn;
+  const joinerId = match.opponentId;
+  if (match.mode === 'direct') {
+    end(turn, cause, cause === 'cancelled' ? joinerId : null);
+    tell(turn, match.hostId, 'matchCancelled', joinerId);
+    return;
+  }
+  enter(turn, 'open');
+  // The next opponent reads nothing of this one.
+  Object.assign(match, {
+    opponentId: null,
+    seatedAt: null,
+    hostCategory: null,
+    opponentCategory: null,
+    stillOn: null,
+    messages: [],
+    story: match.story.slice(0, 1),
+  });
+  tell(
+    turn,
+    match.hostId,
+    cause === 'cancelled' ? 'seatGivenBack' : 'seatReleased',
+    joinerId,
+  );
+  for (const request of turn.requests) {
+    if (request.state === 'accepted') {
+      endRequest(request, 'player');
+    } else if (request.ending === 'seatFilled' && turn.now < closesAt(match)) {
+      tell(turn, request.playerId, 'seatReopened', match.hostId);
+    }
+  }
+}
+
+export const mayCancel: Guard = ({match, result}, playerId) => {
+  if (!plays(match, playerId) && playerId !== match.challengedId) {
+    return 'notYourMatch';
+  }
+  const unconfirmedLog =
+    match.source === 'logged' && result?.state === 'pending';
+  if (match.state === 'open' || match.state === 'confirmed' || unconfirmedLog) {
+    return null;
+  }
+  return match.state === 'awaitingResult' || match.state === 'disputed'
+    ? 'tooLateToCancel'
+    : 'matchOver';
+};
+
+export function cancelMatch(turn: Turn, playerId: string): void {
+  const {match, now} = turn;
+  enforce(mayCancel(turn, playerId, now));
+  if (now > (lateCancelFrom(match) ?? Infinity)) {
+    turn.lateCancelBy = playerId;
+  }
+  if (match.state === 'confirmed' && playerId === match.opponentId) {
+    freeSeat(turn, 'cancelled');
+    return;
+  }
+  const declined = playerId !== match.hostId;
+  const notice =
+    declined && match.state === 'open' ? 'challengeDeclined' : 'matchCancelled';
+  turn.result = null;
+  end(turn, declined ? 'declined' : 'cancelled', playerId);
+  endPendingRequests(turn, 'closed', 'matchCancelled');
+  tellOther(turn, playerId, notice);
+}
+
+function liesAhead({state}: MatchEntry): boolean {
+  return state === 'open' || state === 'confirmed';
+}
+
+/** What a block does to a match of either player. One that has started is left to be settled. */
+export function partPlayers(
+  turn: Turn,
+  blockerId: string,
+  blockedId: string,
+): void {
+  const {match} = turn;
+  const pair = [blockerId, blockedId];
+  if (!pair.includes(match.hostId)) {
+    return;
+  }
+  const guestId = match.hostId === blockerId ? blockedId : blockerId;
+  dropRequest(turn, guestId, 'closed');
+  if (liesAhead(match) && otherPlayer(match, match.hostId) === guestId) {
+    cancelMatch(turn, blockerId);
+  }
+}
+
+/** What deletion or suspension does to a match. It marks nobody's record. */
+export function leaveMatch(turn: Turn, playerId: string): void {
+  dropRequest(turn, playerId, 'player');
+  if (liesAhead(turn.match) && !mayCancel(turn, playerId, turn.now)) {
+    cancelMatch(turn, playerId);
+    turn.lateCancelBy = null;
+  }
+}

@@ -1,0 +1,133 @@
+import type {Post} from '../contract/posts.ts';
+import {enforce} from '../refusals/index.ts';
+import {startRefusal, targetOf} from '../rules/post.ts';
+import {orderedRange} from '../terms/categories.ts';
+import {disciplineOf} from '../terms/games.ts';
+import type {MatchSource} from '../terms/matches.ts';
+import type {Instant} from '../time/durations.ts';
+import {windows} from '../time/windows.ts';
+import type {MatchEntry, MatchFile} from './file.ts';
+import {endPendingRequests} from './requests.ts';
+import {openRefusal} from './seat.ts';
+import {tell, type Guard, type Turn} from './turn.ts';
+
+/** A post with its hall's city. */
+export type PlacedPost = Post & {cityId: string};
+
+export interface Origin {
+  id: string;
+  hostId: string;
+  source: MatchSource;
+}
+
+function termsOf(post: PlacedPost) {
+  const {game, hallId, cityId, mode} = post;
+  const range =
+    mode === 'open'
+      ? orderedRange(post.catMin ?? undefined, post.catMax ?? undefined)
+      : orderedRange();
+  return {
+    game,
+    discipline: disciplineOf(game),
+    hallId,
+    cityId,
+    mode,
+    note: post.note || null,
+    ...targetOf(post),
+    ...range,
+  };
+}
+
+function checkedStart(post: Post, now: Instant): Instant {
+  const startAt = post.startAt ? Date.parse(post.startAt) : null;
+  enforce(startRefusal(startAt, Boolean(post.live), now));
+  return Math.max(startAt ?? now, now);
+}
+
+export function blankFile(
+  origin: Origin,
+  post: PlacedPost,
+  startAt: Instant,
+  now: Instant,
+): MatchFile {
+  const match: MatchEntry = {
+    ...origin,
+    ...termsOf(post),
+    startAt,
+    opponentId: null,
+    challengedId: post.challengedId ?? null,
+    liveUntil: post.live ? now + windows.live : null,
+    state: 'open',
+    ending: null,
+    createdAt: now,
+    seatedAt: null,
+    hostCategory: null,
+    opponentCategory: null,
+    stillOn: null,
+    reportBy: null,
+    resultVersion: 0,
+    caseOpenedAt: null,
+    decision: null,
+    story: [
+      {
+        kind: origin.source === 'logged' ? 'logged' : 'posted',
+        at: now,
+        actorId: origin.hostId,
+      },
+    ],
+    messages: [],
+  };
+  return {match, requests: [], result: null, noShows: [], ratings: []};
+}
+
+export function draftPost(
+  origin: Origin,
+  post: PlacedPost,
+  now: Instant,
+): MatchFile {
+  enforce(
+    post.challengedId === origin.hostId
+      ? {code: 'chooseOpponent', field: 'challengedId'}
+      : null,
+  );
+  return blankFile(origin, post, checkedStart(post, now), now);
+}
+
+export function publishPost(turn: Turn): void {
+  tell(turn, turn.match.challengedId, 'challengeReceived', turn.match.hostId);
+}
+
+export const mayEdit: Guard = ({match}, playerId) => {
+  if (playerId !== match.hostId) {
+    return 'hostOnly';
+  }
+  const refusal = openRefusal(match);
+  return refusal === 'seatTaken' ? 'seatHeld' : refusal;
+};
+
+export function editPost(turn: Turn, playerId: string, post: PlacedPost): void {
+  const {match, now} = turn;
+  enforce(mayEdit(turn, playerId, now));
+  enforce(
+    (post.challengedId ?? null) === match.challengedId
+      ? null
+      : {code: 'challengeFixed', field: 'mode'},
+  );
+
+  // A start that is left alone is not judged again, or the note could not be fixed in the last quarter of an hour.
+  const wasLive = match.liveUntil !== null;
+  const keepsStart =
+    Boolean(post.live) === wasLive &&
+    (post.startAt ? Date.parse(post.startAt) === match.startAt : wasLive);
+  const startAt = keepsStart ? match.startAt : checkedStart(post, now);
+  const moved = startAt !== match.startAt || post.hallId !== match.hallId;
+
+  if (moved || post.mode !== match.mode) {
+    endPendingRequests(turn, 'postChanged', 'postChanged');
+  }
+  Object.assign(match, termsOf(post), {
+    startAt,
+    liveUntil: post.live ? (match.liveUntil ?? now + windows.live) : null,
+  });
+  tell(turn, match.challengedId, 'postChanged', playerId);
+}

@@ -1,0 +1,175 @@
+// A match from one player's side: what they see, what they may do, and where it stands in their lists.
+import {matchActions, type MatchAction} from '../terms/matches.ts';
+import type {Instant} from '../time/durations.ts';
+import {isOn, mayAnswerStillOn, mayMessage} from './beforeTheGame.ts';
+import {mayCancel} from './cancelling.ts';
+import type {MatchEntry, MatchFile} from './file.ts';
+import {
+  liveNoShows,
+  mayContestNoShow,
+  mayReportNoShow,
+  mayWithdrawNoShow,
+  noShowAgainst,
+} from './noShows.ts';
+import {mayEdit} from './posting.ts';
+import {counts, mayRate} from './ratings.ts';
+import {mayAsk, mayWithdrawRequest} from './requests.ts';
+import {
+  mayAcceptCounter,
+  mayAnswerResult,
+  mayReport,
+  mayWithdrawResult,
+} from './results.ts';
+import {mayClaim} from './seat.ts';
+import {plays, type Guard} from './turn.ts';
+
+const guards: Record<MatchAction, Guard> = {
+  edit: mayEdit,
+  cancel: mayCancel,
+  request: mayAsk,
+  withdrawRequest: mayWithdrawRequest,
+  claim: mayClaim,
+  answerStillOn: mayAnswerStillOn,
+  message: mayMessage,
+  report: mayReport,
+  withdrawResult: mayWithdrawResult,
+  confirm: mayAnswerResult,
+  dispute: mayAnswerResult,
+  acceptCounter: mayAcceptCounter,
+  reportNoShow: mayReportNoShow,
+  withdrawNoShow: mayWithdrawNoShow,
+  contestNoShow: mayContestNoShow,
+  rate: mayRate,
+};
+
+/** A no-show is offered from the start, so that an open screen need not be told when the first 15 minutes are over. */
+export function actionsFor(
+  file: MatchFile,
+  playerId: string,
+  now: Instant,
+): MatchAction[] {
+  return matchActions.filter(action =>
+    [null, 'noShowTooEarly'].includes(guards[action](file, playerId, now)),
+  );
+}
+
+export interface Awaiting {
+  kind: 'stillOn' | 'result' | 'counterScore' | 'noShow' | 'report';
+  until: Instant | null;
+}
+
+export function awaitingFrom(
+  file: MatchFile,
+  playerId: string,
+  now: Instant,
+): Awaiting | null {
+  const {match, result} = file;
+  const accusation = noShowAgainst(file, playerId);
+  if (accusation?.state === 'open') {
+    return {kind: 'noShow', until: accusation.dueAt};
+  }
+  if (!mayAnswerResult(file, playerId, now)) {
+    return {kind: 'result', until: result?.dueAt ?? null};
+  }
+  if (!mayAcceptCounter(file, playerId, now)) {
+    return {kind: 'counterScore', until: null};
+  }
+  if (match.state === 'confirmed') {
+    return mayAnswerStillOn(file, playerId, now)
+      ? null
+      : {kind: 'stillOn', until: match.stillOn?.releaseAt ?? null};
+  }
+  return plays(match, playerId) && isOn(file) && liveNoShows(file).length === 0
+    ? {kind: 'report', until: match.reportBy}
+    : null;
+}
+
+export function hasStarted({reportBy, source}: MatchEntry): boolean {
+  return reportBy !== null || source === 'logged';
+}
+
+export function isSettled(file: MatchFile): boolean {
+  const {match} = file;
+  const over = counts(file) || match.ending !== null;
+  return over && match.caseOpenedAt === null && liveNoShows(file).length === 0;
+}
+
+export function inFeed({state, mode}: MatchEntry): boolean {
+  return state === 'open' && mode !== 'direct';
+}
+
+/** `hiddenIds` are those of the match's players whom a block hides from the viewer. */
+export function maySee(
+  match: MatchEntry,
+  viewerId: string | null,
+  hiddenIds: string[],
+): boolean {
+  const direct = match.mode === 'direct';
+  if (
+    direct &&
+    !plays(match, viewerId) &&
+    (viewerId === null || viewerId !== match.challengedId)
+  ) {
+    return false;
+  }
+  // Nobody escapes a loss or a no-show by blocking, and a host keeps sight of their own public post.
+  const keepsSight =
+    plays(match, viewerId) &&
+    (hasStarted(match) || (viewerId === match.hostId && !direct));
+  return hiddenIds.length === 0 || keepsSight;
+}
+
+function sectionOf({
+  state,
+  source,
+  reportBy,
+}: MatchEntry): 'upcoming' | 'history' | null {
+  if (state === 'cancelled' || state === 'expired') {
+    return reportBy === null ? null : 'history';
+  }
+  return state === 'completed' || source === 'logged' ? 'history' : 'upcoming';
+}
+
+function outcomeFor(
+  file: MatchFile,
+  playerId: string,
+): 'win' | 'draw' | 'loss' | null {
+  if (!counts(file)) {
+    return null;
+  }
+  const winnerId = file.result?.winnerId;
+  return winnerId ? (winnerId === playerId ? 'win' : 'loss') : 'draw';
+}
+
+export interface MatchSide extends Pick<
+  MatchEntry,
+  'discipline' | 'hallId' | 'startAt' | 'opponentId'
+> {
+  matchId: string;
+  playerId: string;
+  section: ReturnType<typeof sectionOf>;
+  booked: boolean;
+  awaiting: boolean;
+  outcome: ReturnType<typeof outcomeFor>;
+}
+
+/** The host's side, and the opponent's if there is one. */
+export function sidesOf(file: MatchFile, now: Instant): MatchSide[] {
+  const {id, hostId, opponentId, discipline, hallId, startAt} = file.match;
+  const side = (playerId: string, otherId: string | null): MatchSide => ({
+    matchId: id,
+    playerId,
+    opponentId: otherId,
+    discipline,
+    hallId,
+    startAt,
+    section: sectionOf(file.match),
+    // A withdrawn result does not book the time again: a rematch may have taken it since.
+    booked: isOn(file) && file.match.resultVersion === 0,
+    awaiting: awaitingFrom(file, playerId, now) !== null,
+    outcome: outcomeFor(file, playerId),
+  });
+  return opponentId
+    ? [side(hostId, opponentId), side(opponentId, hostId)]
+    : [side(hostId, null)];
+}
