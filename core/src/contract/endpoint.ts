@@ -13,6 +13,8 @@ export interface Endpoint {
   summary: string;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Where the body may be larger than the server's usual limit. */
+  maxBodyBytes?: number;
   answer: z.ZodType;
 }
 

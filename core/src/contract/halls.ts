@@ -63,7 +63,7 @@ export const hallFacts = position.extend({
         url: z
           .url({protocol: /^https?$/})
           .max(500)
-          .regex(/^[^\p{Cc}\p{Cs}]*$/u),
+          .regex(/^[^\s\p{Cc}\p{Cs}]*$/u),
       }),
     )
     .max(6),

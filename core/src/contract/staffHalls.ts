@@ -1,3 +1,160 @@
+import * as z from 'zod';
+import {hallColumns} from '../places/columns.ts';
+import {refusalCodes} from '../refusals/index.ts';
+import {correctionFields} from '../terms/halls.ts';
+import {maxLength} from '../terms/limits.ts';
 import type {Endpoint} from './endpoint.ts';
+import {
+  cityId,
+  count,
+  id,
+  instant,
+  nothing,
+  page,
+  pageQuery,
+  requiredText,
+} from './fields.ts';
+import {hall, hallFacts} from './halls.ts';
 
-export const staffHallApi = {} as const satisfies Record<string, Endpoint>;
+/** The largest file that the console may upload. The operator's command takes any size. */
+export const maxHallFileBytes = 6_000_000;
+/** Base64 is a third longer than the file; the rest is room for the reason. */
+const maxBodyBytes = maxHallFileBytes * 1.4;
+
+const degreesWithin = (min: number, max: number): z.ZodNumber =>
+  z.number().min(min, 'outsideGreece').max(max, 'outsideGreece');
+
+/** A hall as staff enter it. The box around Greece catches swapped coordinates and lost decimal points. */
+export const hallEntry = hallFacts.extend({
+  lat: degreesWithin(34.5, 42),
+  lng: degreesWithin(19, 30),
+  retired: z.boolean().default(false),
+});
+export type HallEntry = z.output<typeof hallEntry>;
+
+const reason = requiredText(maxLength.statement);
+const hallEdit = hallEntry.extend({reason});
+const upload = z.object({file: z.base64().describe('The file, in base64')});
+
+const hallColumn = z.enum(hallColumns);
+
+const importIssue = z.object({
+  /** A row's number as a spreadsheet shows it, or an element such as `node/42`. Absent for the whole file. */
+  row: z.union([z.int(), z.string()]).optional(),
+  column: hallColumn.optional(),
+  value: z.string().optional(),
+  code: z.enum(refusalCodes),
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
+export type ImportIssue = z.output<typeof importIssue>;
+
+const importedHall = z.object({name: z.string(), cityId});
+
+const importReport = z
+  .object({
+    added: z.array(importedHall),
+    changed: z.array(
+      importedHall.extend({
+        changes: z.array(
+          z.object({column: hallColumn, before: z.string(), after: z.string()}),
+        ),
+      }),
+    ),
+    unchanged: count,
+    retiredSamples: count,
+    /** The file holds OpenStreetMap's data, which must be credited. */
+    osm: z.boolean(),
+    /** Any of these stops the whole import. */
+    problems: z.array(importIssue),
+    /** What is left out or looks odd; the import can go ahead. */
+    notes: z.array(importIssue),
+  })
+  .meta({id: 'ImportReport'});
+export type ImportReport = z.output<typeof importReport>;
+
+const correction = z
+  .object({
+    id,
+    hall,
+    field: z.enum(correctionFields),
+    proposed: z.string(),
+    playerName: z.string(),
+    createdAt: instant,
+  })
+  .meta({id: 'HallCorrection'});
+export type HallCorrection = z.output<typeof correction>;
+
+export const staffHallApi = {
+  staffHalls: {
+    method: 'GET',
+    path: '/staff/halls',
+    access: 'staff',
+    summary: 'All halls, retired ones too, in one page',
+    answer: page(hall),
+  },
+  createHall: {
+    method: 'POST',
+    path: '/staff/halls',
+    access: 'staff',
+    summary: 'Add a hall',
+    body: hallEdit,
+    answer: hall,
+  },
+  editHall: {
+    method: 'PUT',
+    path: '/staff/halls/:id',
+    access: 'staff',
+    summary: 'Edit a hall, retire it or list it again',
+    body: hallEdit,
+    answer: hall,
+  },
+  previewHallImport: {
+    method: 'POST',
+    path: '/staff/hall-imports/preview',
+    access: 'staff',
+    summary: 'What a CSV or Overpass JSON file of up to 6 MB would change',
+    body: upload,
+    maxBodyBytes,
+    answer: importReport,
+  },
+  importHalls: {
+    method: 'POST',
+    path: '/staff/hall-imports',
+    access: 'staff',
+    summary: 'Import such a file, all or nothing',
+    body: upload.extend({reason}),
+    maxBodyBytes,
+    answer: importReport,
+  },
+  exportHalls: {
+    method: 'GET',
+    path: '/staff/hall-export',
+    access: 'staff',
+    summary: 'The directory as a CSV that imports back unchanged',
+    answer: z.object({csv: z.string()}),
+  },
+  hallCorrections: {
+    method: 'GET',
+    path: '/staff/corrections',
+    access: 'staff',
+    summary: 'Open corrections, oldest first',
+    query: pageQuery,
+    answer: page(correction),
+  },
+  applyCorrection: {
+    method: 'POST',
+    path: '/staff/corrections/:id/apply',
+    access: 'staff',
+    summary: 'Save the corrected hall and close the correction',
+    body: hallEdit,
+    answer: hall,
+  },
+  rejectCorrection: {
+    method: 'POST',
+    path: '/staff/corrections/:id/reject',
+    access: 'staff',
+    summary: 'Close a correction without a change',
+    body: z.object({reason}),
+    answer: nothing,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -11,4 +11,156 @@ export const hallRefusals = {
     'This hall is no longer listed. Choose another',
     'Η αίθουσα δεν είναι πια στον κατάλογο. Διάλεξε άλλη',
   ),
+  tooManyStars: refusal(
+    429,
+    'You have starred {max} halls. Remove a star first',
+    'Έχεις {max} αγαπημένες αίθουσες. Αφαίρεσε πρώτα μία',
+  ),
+  correctionClosed: refusal(
+    409,
+    'Another moderator has already dealt with this correction',
+    'Άλλος συντονιστής έχει ήδη χειριστεί αυτή τη διόρθωση',
+  ),
+  hallExists: refusal(
+    409,
+    'A hall of this name already stands there. Edit that one',
+    'Υπάρχει ήδη εκεί αίθουσα με αυτό το όνομα. Άλλαξε εκείνη',
+  ),
+  sampleKeepsName: refusal(
+    422,
+    'A sample hall cannot become a real one. Add the real hall as new, with no id',
+    'Ένα δείγμα δεν γίνεται πραγματική αίθουσα. Πρόσθεσέ την ως νέα, χωρίς id',
+  ),
+  unknownHallCity: refusal(
+    422,
+    'This is not one of the directory’s cities. Name the nearest of them, in Greek or English',
+    'Η πόλη δεν είναι στον κατάλογο. Γράψε την πλησιέστερη από τις πόλεις του, στα ελληνικά ή στα αγγλικά',
+  ),
+  badDegrees: refusal(
+    422,
+    'Write decimal degrees, such as 37.9838 or 37,9838',
+    'Γράψε δεκαδικές μοίρες, όπως 37,9838 ή 37.9838',
+  ),
+  outsideGreece: refusal(
+    422,
+    'This lies outside Greece. Check the decimal point, and that latitude and longitude are not swapped',
+    'Το σημείο είναι εκτός Ελλάδας. Έλεγξε την υποδιαστολή και μήπως πλάτος και μήκος είναι ανάποδα',
+  ),
+  badTableCount: refusal(
+    422,
+    'Write a whole number, or leave it empty if unknown',
+    'Γράψε ακέραιο αριθμό ή άφησέ το κενό αν δεν ξέρεις',
+  ),
+  badHours: refusal(
+    422,
+    'Write hours like “Mo-Fr 17:00-01:00; Sa-Su 12:00-03:00”',
+    'Γράψε το ωράριο όπως «Δε-Πα 17:00-01:00; Σα-Κυ 12:00-03:00»',
+  ),
+  unknownAmenity: refusal(
+    422,
+    'Choose from Bar, Food, Wi-Fi, Parking, Air conditioning, Wheelchair access, Lessons and Cue hire, with commas between',
+    'Διάλεξε από Μπαρ, Φαγητό, Wi-Fi, Πάρκινγκ, Κλιματισμός, Πρόσβαση ΑμεΑ, Μαθήματα και Ενοικίαση στέκας, με κόμματα ανάμεσα',
+  ),
+  badLink: refusal(
+    422,
+    'Write a web address that starts with https:// or http://',
+    'Γράψε διεύθυνση που αρχίζει με https:// ή http://',
+  ),
+  badYesOrNo: refusal(422, 'Write yes or no', 'Γράψε ναι ή όχι'),
+  fileNotUtf8: refusal(
+    422,
+    'The file is not UTF-8 text. In Excel choose Save As, then “CSV UTF-8”',
+    'Το αρχείο δεν είναι κείμενο UTF-8. Στο Excel διάλεξε «Αποθήκευση ως» και μετά «CSV UTF-8»',
+  ),
+  fileNotOverpass: refusal(
+    422,
+    'This is not a complete Overpass JSON export. Run the query with [out:json] and “out center”, and save the raw data',
+    'Δεν είναι πλήρης εξαγωγή Overpass JSON. Τρέξε το ερώτημα με [out:json] και «out center» και αποθήκευσε τα ακατέργαστα δεδομένα',
+  ),
+  fileNoHeader: refusal(
+    422,
+    'No header row was found. One of the first rows must name the columns name, city, lat and lng',
+    'Δεν βρέθηκε γραμμή επικεφαλίδων. Μία από τις πρώτες γραμμές πρέπει να έχει τις στήλες Όνομα, Πόλη, Πλάτος και Μήκος',
+  ),
+  fileNoHalls: refusal(
+    422,
+    'The file holds no hall that can be imported',
+    'Το αρχείο δεν έχει καμία αίθουσα για εισαγωγή',
+  ),
+  fileHasProblems: refusal(
+    422,
+    'Nothing was imported. Fix the rows that the preview names',
+    'Δεν έγινε εισαγωγή. Διόρθωσε τις γραμμές που δείχνει η προεπισκόπηση',
+  ),
+  columnMissing: refusal(422, 'This column is missing', 'Λείπει αυτή η στήλη'),
+  columnTwice: refusal(
+    422,
+    'This column appears twice. Remove one',
+    'Η στήλη υπάρχει δύο φορές. Αφαίρεσε τη μία',
+  ),
+  columnIgnored: refusal(
+    422,
+    'This column is not known and is left out',
+    'Η στήλη δεν αναγνωρίζεται και παραλείπεται',
+  ),
+  rowOpenQuote: refusal(
+    422,
+    'A quotation mark is opened and never closed',
+    'Ένα εισαγωγικό ανοίγει και δεν κλείνει ποτέ',
+  ),
+  rowTooWide: refusal(
+    422,
+    'The row has more cells than the header. Put quotation marks around a cell that holds the separator',
+    'Η γραμμή έχει περισσότερα κελιά από τις επικεφαλίδες. Βάλε σε εισαγωγικά το κελί που περιέχει το διαχωριστικό',
+  ),
+  rowBadId: refusal(
+    422,
+    'This is not a hall’s id. Empty the id cell for a new hall',
+    'Δεν είναι id αίθουσας. Για νέα αίθουσα άφησε κενό το κελί id',
+  ),
+  rowRepeats: refusal(
+    422,
+    'This is the same hall as in row {row}',
+    'Είναι η ίδια αίθουσα με τη γραμμή {row}',
+  ),
+  rowIsTitle: refusal(
+    422,
+    'Taken as a title and left out',
+    'Θεωρήθηκε τίτλος και παραλείπεται',
+  ),
+  rowIsSample: refusal(
+    422,
+    'A sample hall that is not listed here is left out',
+    'Δείγμα αίθουσας που δεν είναι στον κατάλογο, παραλείπεται',
+  ),
+  rowFarFromCity: refusal(
+    422,
+    'The position is {km} km from this city. Check both',
+    'Το σημείο απέχει {km} χλμ. από αυτή την πόλη. Έλεγξέ τα και τα δύο',
+  ),
+  osmNoName: refusal(
+    422,
+    'Left out: it has no name',
+    'Παραλείπεται: δεν έχει όνομα',
+  ),
+  osmNoPosition: refusal(
+    422,
+    'Left out: it has no position. End the query with “out center”',
+    'Παραλείπεται: δεν έχει θέση. Κλείσε το ερώτημα με «out center»',
+  ),
+  osmNoCity: refusal(
+    422,
+    'Left out: no city of the directory lies within {km} km. Add it in the editor',
+    'Παραλείπεται: καμία πόλη του καταλόγου δεν είναι έως {km} χλμ. μακριά. Πρόσθεσέ τη από τη φόρμα',
+  ),
+  osmRepeats: refusal(
+    422,
+    'Left out: it is the same hall as {row}',
+    'Παραλείπεται: είναι η ίδια αίθουσα με το {row}',
+  ),
+  osmTagIgnored: refusal(
+    422,
+    'This value cannot be read, so the hall is imported without it',
+    'Η τιμή δεν διαβάζεται, οπότε η αίθουσα εισάγεται χωρίς αυτήν',
+  ),
 };

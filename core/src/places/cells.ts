@@ -1,0 +1,166 @@
+// A hall as the texts that a person types, in a spreadsheet or in the editor, and back.
+import {check} from '../contract/fields.ts';
+import type {City} from '../contract/halls.ts';
+import {hallEntry, type HallEntry} from '../contract/staffHalls.ts';
+import type {Refusal, RefusalCode} from '../refusals/index.ts';
+import {amenities, linkKinds, type Amenity} from '../terms/halls.ts';
+import {locales} from '../terms/players.ts';
+import {hallColumns, nameKey, type HallColumn} from './columns.ts';
+import {readHours, writeHours} from './hoursText.ts';
+import {amenityNames} from './names.ts';
+
+export type HallCells = Record<HallColumn, string>;
+export type CellRefusal = Refusal & {field: HallColumn};
+
+export const emptyCells = Object.fromEntries(
+  hallColumns.map(column => [column, '']),
+) as HallCells;
+
+const unknown = /^(|[-–—?]|n\/a)$/i;
+const yes = ['yes', 'true', '1', 'ναι', 'αληθεσ'];
+const no = ['', 'no', 'false', '0', 'οχι', 'ψευδεσ'];
+
+const amenityByKey = new Map<string, Amenity>(
+  amenities.flatMap(amenity =>
+    [amenity, ...locales.map(locale => amenityNames[locale][amenity])].map(
+      name => [nameKey(name), amenity] as const,
+    ),
+  ),
+);
+
+/** Finds a city's id by that id or by its name in either language. */
+export type CityFinder = (name: string) => string | undefined;
+
+export function cityFinder(cities: City[]): CityFinder {
+  const idByKey = new Map(
+    cities.flatMap(({id, nameEn, nameEl}) =>
+      [id, nameEn, nameEl].map(name => [nameKey(name), id] as const),
+    ),
+  );
+  return name => idByKey.get(nameKey(name));
+}
+
+export function toCells(hall: HallEntry): HallCells {
+  const urls = (kind: string): string =>
+    hall.links
+      .filter(link => link.kind === kind)
+      .map(link => link.url)
+      .join(' ');
+  return {
+    name: hall.name,
+    city: hall.cityId,
+    address: hall.address ?? '',
+    lat: String(hall.lat),
+    lng: String(hall.lng),
+    tablesPool: String(hall.tablesPool ?? ''),
+    tablesCarom: String(hall.tablesCarom ?? ''),
+    priceText: hall.priceText ?? '',
+    hours: writeHours(hall.hours),
+    amenities: amenities
+      .filter(name => hall.amenities.includes(name))
+      .join(', '),
+    website: urls('website'),
+    facebook: urls('facebook'),
+    instagram: urls('instagram'),
+    retired: hall.retired ? 'yes' : 'no',
+  };
+}
+
+function readDegrees(text: string): number | undefined {
+  const digits = /^([+-]?\d+(?:[.,]\d+)?) ?°?$/.exec(text)?.[1];
+  return digits === undefined ? undefined : Number(digits.replace(',', '.'));
+}
+
+/** "8,00" is eight, but "8.000" could be thousands. */
+function readCount(text: string): number | undefined {
+  return /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : undefined;
+}
+
+function readAmenities(text: string): Amenity[] | undefined {
+  const named = text
+    .split(/[,;|\n]/)
+    .map(nameKey)
+    .filter(Boolean)
+    .map(key => amenityByKey.get(key));
+  return named.includes(undefined)
+    ? undefined
+    : amenities.filter(amenity => named.includes(amenity));
+}
+
+function readYesOrNo(text: string): boolean | undefined {
+  const word = nameKey(text);
+  return [...yes, ...no].includes(word) ? yes.includes(word) : undefined;
+}
+
+/** People leave out the "https://". */
+function withScheme(url: string): string {
+  return /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?]|$)/u.test(url)
+    ? `https://${url}`
+    : url;
+}
+
+/** The column behind a refusal of the hall's schema. */
+function inColumn(refusal: Refusal, links: HallEntry['links']): CellRefusal {
+  const [name, index] = refusal.field?.split('.') ?? [];
+  if (name !== 'links') {
+    return {
+      ...refusal,
+      field: (name === 'cityId' ? 'city' : name) as HallColumn,
+    };
+  }
+  const link = links[Number(index)];
+  return link
+    ? {code: 'badLink', field: link.kind}
+    : {...refusal, field: 'website'};
+}
+
+export function fromCells(
+  cells: HallCells,
+  findCity: CityFinder,
+): {hall: HallEntry; refusals?: undefined} | {refusals: CellRefusal[]} {
+  const refusals: CellRefusal[] = [];
+
+  function read<Value>(
+    field: HallColumn,
+    reader: (text: string) => Value | undefined,
+    code: RefusalCode = 'invalid',
+  ): Value | null | undefined {
+    const text = cells[field].trim();
+    const value = unknown.test(text) ? null : reader(text);
+    if (value === undefined) {
+      refusals.push({code, field});
+    }
+    return value;
+  }
+
+  const links = linkKinds.flatMap(kind =>
+    (read(kind, text => text.split(/[,;]?\s+/)) ?? []).map(url => ({
+      kind,
+      url: withScheme(url),
+    })),
+  );
+  const checked = check(hallEntry, {
+    name: cells.name,
+    cityId: read('city', findCity, 'unknownHallCity') ?? undefined,
+    address: read('address', String),
+    lat: read('lat', readDegrees, 'badDegrees') ?? undefined,
+    lng: read('lng', readDegrees, 'badDegrees') ?? undefined,
+    tablesPool: read('tablesPool', readCount, 'badTableCount'),
+    tablesCarom: read('tablesCarom', readCount, 'badTableCount'),
+    priceText: read('priceText', String),
+    hours:
+      read('hours', text => readHours(text) ?? undefined, 'badHours') ?? [],
+    amenities: read('amenities', readAmenities, 'unknownAmenity') ?? [],
+    links,
+    retired: read('retired', readYesOrNo, 'badYesOrNo') ?? false,
+  });
+  for (const refusal of checked.refusals ?? []) {
+    const placed = inColumn(refusal, links);
+    if (!refusals.some(({field}) => field === placed.field)) {
+      refusals.push(placed);
+    }
+  }
+  return checked.refusals || refusals.length > 0
+    ? {refusals}
+    : {hall: checked.value};
+}
