@@ -1,0 +1,24 @@
+import {build} from 'esbuild';
+import manifest from '../../package.json' with {type: 'json'};
+import {root} from '../runtime.js';
+
+/**
+ * Bundles the server with its libraries, at their locked versions. Only those that
+ * bring native code or WebAssembly stay out, as the package's dependencies.
+ */
+export async function bundleServer(outfile: string): Promise<void> {
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['backend/src/cli.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node24',
+    external: [...Object.keys(manifest.dependencies), 'pg-native'],
+    banner: {
+      js: "import {createRequire as requireFrom} from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+}
