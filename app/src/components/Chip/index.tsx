@@ -1,0 +1,135 @@
+import {Icon, type IconName} from 'components/Icon';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {makeStyles} from 'theme';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  /** One of several, any of several, or a chip that does something. */
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+  /** Shows the icon alone; the label is then for screen readers. */
+  iconOnly?: boolean;
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  role = 'button',
+  icon,
+  iconOnly,
+  disabled,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const tone = selected ? 'onAccent' : 'text';
+  return (
+    <Tappable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.area}>
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        {!iconOnly && (
+          <Text variant="small" weight="bold" tone={tone}>
+            {label}
+          </Text>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+interface RowProps {
+  children: ReactNode;
+  label?: string;
+  role?: 'radiogroup' | 'group';
+  /** One line that scrolls sideways, in place of wrapping. */
+  scroll?: boolean;
+}
+
+export function ChipRow({
+  children,
+  label,
+  role = 'group',
+  scroll,
+}: RowProps): ReactNode {
+  const styles = useStyles();
+  const chips = (
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.row, !scroll && styles.wrap]}>
+      {children}
+    </View>
+  );
+  return scroll ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}>
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
+  );
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A row of chips of which one is chosen. */
+export function ChipChoice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <ChipRow role="radiogroup" label={label}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  area: {maxWidth: '100%', paddingVertical: 3},
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 38,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.chip,
+  },
+  selected: {borderColor: colors.chosen, backgroundColor: colors.chosen},
+  row: {flexDirection: 'row', columnGap: space.sm, rowGap: 2},
+  wrap: {flexWrap: 'wrap'},
+  scroller: {flexGrow: 0, flexShrink: 0},
+}));

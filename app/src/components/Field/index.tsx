@@ -1,0 +1,149 @@
+import {countCharacters} from '@steka/core';
+import {Icon, type IconName} from 'components/Icon';
+import {IconButton} from 'components/IconButton';
+import {Row, Stack} from 'components/Layout';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {useTheme, type TextVariant} from 'theme';
+import {useStyles} from './styles';
+
+interface Props extends Omit<TextInputProps, 'style' | 'maxLength'> {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Shows a counter. Typing past it is refused by the form, never cut off. */
+  max?: number;
+  icon?: IconName;
+  variant?: Extract<TextVariant, 'body' | 'heading'>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function FieldError({
+  text,
+}: {
+  text: string | null | undefined;
+}): ReactNode {
+  return text ? (
+    <Text role="alert" aria-live="polite" variant="small" tone="accentText">
+      {text}
+    </Text>
+  ) : null;
+}
+
+export function Field({
+  label,
+  error,
+  hint,
+  max,
+  icon,
+  variant = 'body',
+  secureTextEntry,
+  ...input
+}: Props): ReactNode {
+  const styles = useStyles();
+  const {colors, scheme} = useTheme();
+  const t = useT();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const used = max ? countCharacters(input.value ?? '') : 0;
+  return (
+    <Stack gap="xs">
+      <Row spread>
+        <Text aria-hidden variant="small" tone="muted">
+          {label}
+        </Text>
+        {max !== undefined && (
+          <Text
+            accessibilityHint={t('common.characters', {used, max})}
+            variant="small"
+            tone={used > max ? 'accentText' : 'muted'}
+            style={styles.counter}>
+            {used}/{max}
+          </Text>
+        )}
+      </Row>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          !!error && styles.invalid,
+        ]}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} tone="muted" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.muted}
+          secureTextEntry={secureTextEntry && !revealed}
+          {...input}
+          onFocus={event => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            styles[variant],
+            input.multiline && styles.multiline,
+          ]}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? 'eye-off' : 'eye'}
+            tone="muted"
+            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+      <FieldError text={error} />
+      {hint && !error && (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface FormProps<Values extends FieldValues, Output> extends Omit<
+  Props,
+  'value' | 'onChangeText' | 'ref'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A Field bound to react-hook-form. It shows the field's error message as it is. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormProps<Values, Output>): ReactNode {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <Field
+      error={fieldState.error?.message}
+      {...props}
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+    />
+  );
+}

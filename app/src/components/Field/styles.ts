@@ -1,0 +1,30 @@
+import {makeStyles, typeStyle} from 'theme';
+
+export const useStyles = makeStyles(({colors, space, radius}) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: {borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}`},
+  invalid: {borderColor: colors.accentText},
+  icon: {paddingLeft: space.md},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    color: colors.text,
+    // The box around it shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  body: typeStyle('body'),
+  heading: typeStyle('heading'),
+  multiline: {minHeight: 96, textAlignVertical: 'top'},
+  counter: {flexShrink: 0},
+}));

@@ -1,0 +1,1 @@
+export {Lucide as Glyph} from '@react-native-vector-icons/lucide/static';

@@ -1,0 +1,18 @@
+import type {ReactNode} from 'react';
+import {glyphs, type IconName} from './glyphs';
+
+interface Props {
+  name: IconName;
+  size: number;
+  color: string;
+}
+
+/** Drawn from a cut of the Lucide font. The character is CSS content, so it is no part of the page's text. */
+export function Glyph({name, size, color}: Props): ReactNode {
+  return (
+    <span
+      data-glyph={String.fromCodePoint(glyphs[name])}
+      style={{fontSize: size, color}}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import {Icon, type IconName} from 'components/Icon';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {makeStyles} from 'theme';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Replaces the chevron. A string is shown muted. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes it one of a list of choices, ticked when true. */
+  selected?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+}
+
+export function RowWords({
+  title,
+  detail,
+  danger,
+}: Pick<Props, 'title' | 'detail' | 'danger'>): ReactNode {
+  return (
+    <View style={useStyles().words}>
+      <Text variant="label" tone={danger ? 'accentText' : 'text'}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ListRow({
+  icon,
+  trailing,
+  onPress,
+  selected,
+  disabled,
+  ...words
+}: Props): ReactNode {
+  const styles = useStyles();
+  const choice = selected !== undefined;
+  const content = (
+    <>
+      {icon && (
+        <Icon name={icon} tone={words.danger ? 'accentText' : 'muted'} />
+      )}
+      <RowWords {...words} />
+      {typeof trailing === 'string' ? (
+        <Text variant="small" tone="muted">
+          {trailing}
+        </Text>
+      ) : (
+        trailing
+      )}
+      {selected && <Icon name="check" tone="accentText" />}
+      {onPress && !choice && !trailing && (
+        <Icon name="chevron-right" tone="muted" />
+      )}
+    </>
+  );
+  return onPress ? (
+    <Tappable
+      role={choice ? 'radio' : 'button'}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+  },
+  words: {flex: 1},
+}));

@@ -1,0 +1,108 @@
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Stack} from 'components/Layout';
+import {useOffline} from 'components/Offline';
+import {StateView, type EmptyState, type LoadState} from 'components/StateView';
+import {useT} from 'i18n';
+import {useState, type ReactNode} from 'react';
+import {FlatList, RefreshControl} from 'react-native';
+import {makeStyles, useTheme} from 'theme';
+
+export interface Paged<Item> extends LoadState {
+  items: readonly Item[];
+  /** The spinner of a pull stays until what this returns has settled. */
+  onRefresh?: () => unknown;
+  /** Absent on the last page. */
+  onMore?: () => void;
+  loadingMore?: boolean;
+}
+
+interface Props<Item> extends Paged<Item> {
+  renderItem: (item: Item, index: number) => ReactNode;
+  keyOf: (item: Item) => string;
+  empty: EmptyState;
+  /** Scrolls with the items. */
+  header?: ReactNode;
+  /** Leaves room at the end for a floating button. */
+  underFloating?: boolean;
+  /** For rows, which need less room between them than cards. */
+  dense?: boolean;
+}
+
+export function PagedList<Item>({
+  items,
+  renderItem,
+  keyOf,
+  empty,
+  header,
+  underFloating,
+  dense,
+  onRefresh,
+  onMore,
+  loadingMore,
+  loading,
+  error,
+  onRetry,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const t = useT();
+  const offline = useOffline();
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = async (): Promise<void> => {
+    setRefreshing(true);
+    await Promise.allSettled([onRefresh?.()]);
+    setRefreshing(false);
+  };
+  const failure = items.length > 0 && !offline && !!error && (
+    <Banner tone="error" text={error}>
+      {onRetry && (
+        <Button variant="outline" label={t('common.retry')} onPress={onRetry} />
+      )}
+    </Banner>
+  );
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({item, index}) => <Stack>{renderItem(item, index)}</Stack>}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        dense && styles.dense,
+        underFloating && styles.underFloating,
+      ]}
+      ListHeaderComponent={header ? <Stack>{header}</Stack> : undefined}
+      ListEmptyComponent={
+        <StateView
+          loading={loading}
+          error={error}
+          onRetry={onRetry}
+          empty={empty}
+        />
+      }
+      ListFooterComponent={
+        loadingMore ? <StateView loading /> : failure || undefined
+      }
+      onEndReached={loadingMore || error ? undefined : () => onMore?.()}
+      onEndReachedThreshold={1}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={refresh}
+            tintColor={colors.accentText}
+            colors={[colors.accent]}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  content: {flexGrow: 1, gap: space.md, padding: space.md},
+  dense: {gap: space.xs},
+  underFloating: {paddingBottom: 96},
+}));

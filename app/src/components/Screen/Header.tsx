@@ -1,0 +1,52 @@
+import {Icon} from 'components/Icon';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useStyles} from './styles';
+
+export interface HeaderProps {
+  title: string;
+  onBack?: () => void;
+  /** Icon buttons, where there is no back button. */
+  leading?: ReactNode;
+  /** Icon buttons on the right. */
+  actions?: ReactNode;
+}
+
+export function Header({
+  title,
+  onBack,
+  leading,
+  actions,
+}: HeaderProps): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {onBack ? (
+          <Tappable
+            aria-label={t('common.back')}
+            onPress={onBack}
+            style={styles.back}>
+            <View style={styles.slant} />
+            <Icon name="chevron-left" />
+          </Tappable>
+        ) : (
+          leading
+        )}
+      </View>
+      <Text
+        role="heading"
+        variant="heading"
+        center
+        maxScale={1.4}
+        numberOfLines={2}>
+        {title}
+      </Text>
+      <View style={[styles.side, styles.end]}>{actions}</View>
+    </View>
+  );
+}

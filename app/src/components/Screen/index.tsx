@@ -1,0 +1,78 @@
+import {Banner} from 'components/Banner';
+import {useOffline} from 'components/Offline';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Header, type HeaderProps} from './Header';
+import {useStyles} from './styles';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** The body neither scrolls nor is padded: for a PagedList or a map. */
+  fixed?: boolean;
+  /** Stays under the header while the body scrolls. */
+  top?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the bottom right corner. */
+  floating?: ReactNode;
+  /** The tab bar already keeps clear of the home bar. */
+  tab?: boolean;
+}
+
+export function Screen({
+  children,
+  fixed,
+  top,
+  footer,
+  floating,
+  tab,
+  ...header
+}: Props): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const offline = useOffline();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: tab ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <Header {...header} />
+        {offline && (
+          <View style={styles.top}>
+            <Banner
+              tone="warning"
+              icon="wifi-off"
+              title={t('common.offline')}
+              text={t('common.offlineHint')}
+            />
+          </View>
+        )}
+        {top && <View style={styles.top}>{top}</View>}
+        <View style={styles.body}>
+          {fixed ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                !!floating && styles.underFloating,
+              ]}>
+              {children}
+            </ScrollView>
+          )}
+          {floating && <View style={styles.floating}>{floating}</View>}
+        </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type {ChoiceProps} from 'components/Chip';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {makeStyles} from 'theme';
+
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              {minWidth: `${Math.floor(80 / options.length)}%`},
+              selected && styles.selected,
+            ]}>
+            <Text
+              variant={options.length > 2 ? 'small' : 'label'}
+              weight="bold"
+              center
+              tone={selected ? 'onAccent' : 'text'}>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.chip,
+  },
+  segment: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm},
+  selected: {backgroundColor: colors.chosen},
+}));

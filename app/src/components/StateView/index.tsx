@@ -1,0 +1,91 @@
+import {Button, type ButtonProps} from 'components/Button';
+import {Icon, type IconName} from 'components/Icon';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import {makeStyles, useTheme} from 'theme';
+
+export interface EmptyState {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  text?: string;
+  action?: ButtonProps;
+}
+
+export interface LoadState {
+  loading?: boolean;
+  /** In words, ready to show. */
+  error?: string | null;
+  onRetry?: () => void;
+}
+
+/** Stands in for content that is loading, has failed or is empty, in that order. */
+export function StateView({
+  loading,
+  error,
+  onRetry,
+  empty,
+}: LoadState & {empty?: EmptyState}): ReactNode {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const t = useT();
+  if (loading) {
+    return (
+      <View style={styles.state}>
+        <ActivityIndicator
+          size="large"
+          color={colors.accentText}
+          aria-label={t('common.loading')}
+        />
+      </View>
+    );
+  }
+  const shown: EmptyState | undefined = error
+    ? {
+        icon: 'circle-alert',
+        title: t('common.loadFailed'),
+        text: error,
+        action: onRetry && {
+          label: t('common.retry'),
+          onPress: onRetry,
+          online: false,
+        },
+      }
+    : empty;
+  return (
+    shown && (
+      <View style={styles.state}>
+        <View style={styles.disc}>
+          <Icon name={shown.icon} size={28} tone="accentText" />
+        </View>
+        <Text variant="heading" center>
+          {shown.title}
+        </Text>
+        {!!shown.text && (
+          <Text role={error ? 'alert' : undefined} tone="muted" center>
+            {shown.text}
+          </Text>
+        )}
+        {shown.action && <Button variant="outline" {...shown.action} />}
+      </View>
+    )
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxl,
+  },
+  disc: {
+    padding: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: colors.accentSoft,
+  },
+}));

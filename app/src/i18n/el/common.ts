@@ -1,0 +1,25 @@
+import type {common as english} from '../en/common';
+import type {Translation} from '../translation';
+
+export const common: Translation<typeof english> = {
+  back: 'Πίσω',
+  close: 'Κλείσιμο',
+  cancel: 'Άκυρο',
+  save: 'Αποθήκευση',
+  send: 'Αποστολή',
+  retry: 'Δοκίμασε ξανά',
+  loading: 'Φόρτωση',
+  loadFailed: 'Η φόρτωση απέτυχε',
+  offline: 'Εκτός σύνδεσης',
+  offlineHint:
+    'Μπορείς να περιηγηθείς. Οι ενέργειες επιστρέφουν μόλις συνδεθείς.',
+  optional: 'προαιρετικά',
+  you: 'Εσύ',
+  category: 'Κατηγορία {{category}}',
+  verified: 'Επαληθευμένος παίκτης',
+  reliable: 'Αξιοπιστία {{percent}}% σε {{total}}',
+  newPlayer: 'Νέος',
+  characters: '{{used}} από {{max}} χαρακτήρες',
+  showPassword: 'Εμφάνιση κωδικού',
+  hidePassword: 'Απόκρυψη κωδικού',
+};

@@ -1,0 +1,21 @@
+import {account} from './account';
+import {common} from './common';
+import {community} from './community';
+import {device} from './device';
+import {play} from './play';
+import {players} from './players';
+import {results} from './results';
+import {settings} from './settings';
+import {venues} from './venues';
+
+export const el = {
+  account,
+  common,
+  community,
+  device,
+  play,
+  players,
+  results,
+  settings,
+  venues,
+};

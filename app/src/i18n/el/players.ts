@@ -1,0 +1,4 @@
+import type {players as english} from '../en/players';
+import type {Translation} from '../translation';
+
+export const players: Translation<typeof english> = {};

@@ -1,0 +1,23 @@
+import {useWindowDimensions} from 'react-native';
+import {textSize, useTextScale} from './textSize';
+import {fonts, typeScale, type TextVariant, type Weight} from './tokens';
+
+export function typeStyle(
+  variant: TextVariant,
+  weight: Weight = typeScale[variant].weight,
+  maxScale: number | undefined = typeScale[variant].maxScale,
+): {fontFamily: string; fontSize: number; lineHeight: number} {
+  const {size, line} = typeScale[variant];
+  return {
+    fontFamily: fonts[weight],
+    fontSize: textSize(size, maxScale),
+    lineHeight: textSize(line, maxScale),
+  };
+}
+
+const narrowestRoomyWidth = 280;
+
+/** True where the text is so large for the screen that side-by-side parts should stack. */
+export function useCramped(): boolean {
+  return useWindowDimensions().width / useTextScale() < narrowestRoomyWidth;
+}
