@@ -1,4 +1,5 @@
 import {plainLetters} from '@steka/core';
+import {anyOf} from './anyOf.ts';
 import {englishWordTest} from './english.ts';
 import {greekPhraseTest, greekWordTest} from './greek.ts';
 import type {WordList} from './wordList.ts';
@@ -33,31 +34,45 @@ function wordsOf(text: string): Set<string> {
 const isNumber = (word: string): boolean =>
   /^\p{N}[\p{N}@$€!*]*\p{L}?$/u.test(word);
 
+/** An entry with a capital or an accent allows only that spelling; a plain one allows any. */
+function allowedTest(entries: string[]): (word: string) => boolean {
+  const pattern = new RegExp(
+    `^${anyOf(entries.map(entry => entry.replace('*', '.*')))}$`,
+    'u',
+  );
+  return word =>
+    [word, word.toLowerCase(), plainLetters(word)].some(form =>
+      pattern.test(form),
+    );
+}
+
 export function offenceTest(list: WordList): (text: string) => boolean {
-  const allowed = new Set(list.allowed.map(word => word.normalize()));
+  const isAllowed = allowedTest(list.allowed);
+  const allowedPhrase = new RegExp(
+    `(?<!\\p{L})${anyOf(list.allowedPhrases.map(words => words.join(' ')))}(?!\\p{L})`,
+    'giu',
+  );
   const isGreekOffence = greekWordTest(list);
   const isEnglishOffence = englishWordTest(list);
   const hasPhrase = greekPhraseTest(list);
 
   function isOffence(word: string): boolean {
-    if (
-      allowed.has(word) ||
-      allowed.has(word.toLowerCase()) ||
-      isNumber(word)
-    ) {
-      return false;
-    }
     const letters = plainLetters(word);
-    return isGreekOffence(letters) || isEnglishOffence(letters);
+    return (
+      (isGreekOffence(letters) || isEnglishOffence(letters)) &&
+      !isAllowed(word) &&
+      !isNumber(word)
+    );
   }
 
   return typed => {
     const text = typed
       .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-      .normalize('NFKC');
+      .normalize('NFKC')
+      .replace(allowedPhrase, ' ');
     return (
       [...wordsOf(text)].some(isOffence) ||
-      hasPhrase(plainLetters(text).replace(/\s+|[.!?;,]+$/g, ' '))
+      hasPhrase(plainLetters(text).replace(/[\s.!?;]+/g, ' '))
     );
   };
 }

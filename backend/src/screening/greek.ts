@@ -1,4 +1,5 @@
 import {plainLetters} from '@steka/core';
+import {anyOf} from './anyOf.ts';
 import type {WordList} from './wordList.ts';
 
 /** How each Greek letter or pair gets typed: in Greeklish, with a look-alike, or with a digit. */
@@ -56,9 +57,11 @@ function spelt(greek: string, misspelt = false): string {
   });
 }
 
-/** With no choices it matches nothing. */
-const anyOf = (choices: string[]): string =>
-  `(?:${choices.join('|') || '(?!)'})`;
+function stemPattern(stem: string, exact = false): string {
+  return exact
+    ? spelt(stem).replaceAll(spellings.ω ?? '', '[ωw]')
+    : spelt(stem, stem.length >= longStem);
+}
 
 function endingPattern(ending: string): string {
   return {'*': '\\p{L}*', '-': ''}[ending] ?? spelt(ending);
@@ -67,8 +70,8 @@ function endingPattern(ending: string): string {
 /** Tests one whole word, given in plain letters, against the stems with their prefixes and endings. */
 export function greekWordTest(list: WordList): (word: string) => boolean {
   const prefix = anyOf(list.greekPrefixes.map(each => spelt(each)));
-  const groups = list.greek.map(({stems, endings}) => {
-    const stem = anyOf(stems.map(each => spelt(each, each.length >= longStem)));
+  const groups = list.greek.map(({stems, endings, exact}) => {
+    const stem = anyOf(stems.map(each => stemPattern(each, exact)));
     return new RegExp(
       `^${prefix}?${stem}${anyOf(endings.map(endingPattern))}$`,
       'u',

@@ -16,6 +16,7 @@ export const wordList = z.strictObject({
     .array(
       z.strictObject({
         about: z.string().optional(),
+        exact: z.boolean().optional(),
         stems: greekWords,
         endings: spaced(
           /^(\p{Script=Greek}+|[*-])$/u,
@@ -28,6 +29,12 @@ export const wordList = z.strictObject({
   english: englishWords.default([]),
   englishPrefixes: englishWords.default([]),
   englishEndings: englishWords.default([]),
-  allowed: spaced(/./, '').default([]),
+  allowed: spaced(
+    /^[\p{L}']+\*?$/u,
+    'Write letters, and * only at the end',
+  ).default([]),
+  allowedPhrases: z
+    .array(spaced(/^\p{L}+$/u, 'Write letters only'))
+    .default([]),
 });
 export type WordList = z.output<typeof wordList>;
