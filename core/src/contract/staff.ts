@@ -1,21 +1,130 @@
-import {decisionOutcomes} from '../terms/matches.ts';
+import * as z from 'zod';
 import type {Endpoint} from './endpoint.ts';
+import {count, id, nothing, page, pageQuery, requiredText} from './fields.ts';
+import {decisionInput, statement} from './scores.ts';
+import {
+  auditEntry,
+  caseFile,
+  playerFile,
+  staffMatch,
+  staffPlayer,
+  staffReport,
+} from './staffViews.ts';
 
-export const staffActionKinds = [
-  ...decisionOutcomes,
-  'reportClosed',
-  'suspended',
-  'restored',
-  'commentRemoved',
-  'resetLinkIssued',
-  'hallCreated',
-  'hallEdited',
-  'hallRetired',
-  'hallReopened',
-  'hallsImported',
-  'correctionApplied',
-  'correctionRejected',
-] as const;
-export type StaffAction = (typeof staffActionKinds)[number];
+export type * from './staffViews.ts';
 
-export const staffApi = {} as const satisfies Record<string, Endpoint>;
+const longestEmail = 254;
+const reasoned = z.object({reason: statement});
+
+export const staffApi = {
+  staffQueues: {
+    method: 'GET',
+    path: '/staff/queues',
+    access: 'staff',
+    summary: 'How much waits in each queue',
+    answer: z.object({cases: count, reports: count, corrections: count}),
+  },
+  staffCases: {
+    method: 'GET',
+    path: '/staff/cases',
+    access: 'staff',
+    summary: 'Disputes and no-show cases, oldest first',
+    query: pageQuery,
+    answer: page(staffMatch),
+  },
+  staffCase: {
+    method: 'GET',
+    path: '/staff/matches/:id',
+    access: 'staff',
+    summary: 'Any match, with both sides and the evidence',
+    answer: caseFile,
+  },
+  decideCase: {
+    method: 'POST',
+    path: '/staff/matches/:id/decision',
+    access: 'staff',
+    summary: 'Decide a case, or correct or void a confirmed result',
+    body: decisionInput,
+    answer: nothing,
+  },
+  removeComment: {
+    method: 'POST',
+    path: '/staff/matches/:id/remove-comment',
+    access: 'staff',
+    summary: 'Remove the comment of a rating; its stars and tags stay',
+    body: reasoned.extend({raterId: id}),
+    answer: nothing,
+  },
+  staffReports: {
+    method: 'GET',
+    path: '/staff/reports',
+    access: 'staff',
+    summary: 'Open player reports, oldest first, but for those on the caller',
+    query: pageQuery,
+    answer: page(staffReport),
+  },
+  closeReport: {
+    method: 'POST',
+    path: '/staff/reports/:id/close',
+    access: 'staff',
+    summary: 'Close a report',
+    body: reasoned,
+    answer: nothing,
+  },
+  staffPlayers: {
+    method: 'GET',
+    path: '/staff/players',
+    access: 'staff',
+    summary: 'The first players with this name, email or id',
+    query: z.object({q: requiredText(longestEmail)}),
+    answer: page(staffPlayer),
+  },
+  staffPlayer: {
+    method: 'GET',
+    path: '/staff/players/:id',
+    access: 'staff',
+    summary: 'A player’s account, reports and comments',
+    answer: playerFile,
+  },
+  staffPlayerMatches: {
+    method: 'GET',
+    path: '/staff/players/:id/matches',
+    access: 'staff',
+    summary: 'A player’s history, latest first',
+    query: pageQuery,
+    answer: page(staffMatch),
+  },
+  suspendPlayer: {
+    method: 'POST',
+    path: '/staff/players/:id/suspend',
+    access: 'staff',
+    summary:
+      'Suspend a player, ending their upcoming matches and closing the reports on them',
+    body: reasoned,
+    answer: nothing,
+  },
+  restorePlayer: {
+    method: 'POST',
+    path: '/staff/players/:id/restore',
+    access: 'staff',
+    summary: 'Lift a suspension',
+    body: reasoned,
+    answer: nothing,
+  },
+  issueResetLink: {
+    method: 'POST',
+    path: '/staff/players/:id/reset-link',
+    access: 'staff',
+    summary: 'A single-use password reset link, never for a moderator',
+    body: reasoned,
+    answer: z.object({link: z.string()}),
+  },
+  auditLog: {
+    method: 'GET',
+    path: '/staff/log',
+    access: 'staff',
+    summary: 'Every staff action with who, when and why, newest first',
+    query: pageQuery,
+    answer: page(auditEntry),
+  },
+} as const satisfies Record<string, Endpoint>;

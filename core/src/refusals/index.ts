@@ -5,6 +5,7 @@ import {generalRefusals} from './general.ts';
 import {hallRefusals} from './halls.ts';
 import {matchRefusals} from './matches.ts';
 import {resultRefusals} from './results.ts';
+import {staffRefusals} from './staff.ts';
 
 const entries = {
   ...generalRefusals,
@@ -13,6 +14,7 @@ const entries = {
   ...resultRefusals,
   ...communityRefusals,
   ...hallRefusals,
+  ...staffRefusals,
 };
 
 export type RefusalCode = keyof typeof entries;

@@ -1,0 +1,54 @@
+import {
+  useEffect,
+  useId,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from './Button.tsx';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. The browser holds the focus inside and closes it on Escape. */
+export function Dialog({title, onClose, children}: Props): ReactElement {
+  const dialog = useRef<HTMLDialogElement>(null);
+  const titleId = useId();
+  useEffect(() => {
+    const opener = document.activeElement as HTMLElement | null;
+    dialog.current?.showModal();
+    return () => opener?.focus();
+  }, []);
+  return (
+    <dialog ref={dialog} aria-labelledby={titleId} onClose={onClose}>
+      <div className="stack">
+        <h2 id={titleId}>{title}</h2>
+        {children}
+      </div>
+    </dialog>
+  );
+}
+
+export function DialogButtons({
+  label,
+  busy,
+  onCancel,
+}: {
+  label: string;
+  busy: boolean;
+  onCancel: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <div className="row end">
+      <Button onClick={onCancel}>{t('common.cancel')}</Button>
+      <Button type="submit" tone="primary" busy={busy}>
+        {label}
+      </Button>
+    </div>
+  );
+}

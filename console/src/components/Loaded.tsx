@@ -1,0 +1,63 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Pages, Read} from '../data/hooks.ts';
+import {Button} from './Button.tsx';
+import {ErrorText} from './fields.tsx';
+
+/** Shows loading and failure. What was read before stays on the page, with any form in it. */
+export function Loaded<Data>({
+  read: {data, error, refetch},
+  children,
+}: {
+  read: Read<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      {error && (
+        <div className="card row spread">
+          <ErrorText>{error}</ErrorText>
+          <Button onClick={refetch}>{t('common.retry')}</Button>
+        </div>
+      )}
+      {data === undefined
+        ? !error && <Empty>{t('common.loading')}</Empty>
+        : children(data)}
+    </>
+  );
+}
+
+export function Empty({children}: {children: string}): ReactElement {
+  return (
+    <p className="empty" role="status">
+      {children}
+    </p>
+  );
+}
+
+export function Paged<Item>({
+  pages,
+  empty,
+  children,
+}: {
+  pages: Pages<Item>;
+  empty: string;
+  children: (items: Item[]) => ReactNode;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Loaded read={pages}>
+      {items => (
+        <>
+          {items.length === 0 ? <Empty>{empty}</Empty> : children(items)}
+          {pages.loadMore && (
+            <Button busy={pages.busy} onClick={pages.loadMore}>
+              {t('common.more')}
+            </Button>
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,110 @@
+import {locales, minutes, type Locale, type Me} from '@steka/core';
+import {Flag, MapPin, PencilLine, Scale, ScrollText, Users} from 'lucide-react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {NavLink} from 'react-router';
+import {Button} from '../components/Button.tsx';
+import {useRead, useWrite} from '../data/hooks.ts';
+import {themes} from '../data/preferences.ts';
+import {usePreferences} from '../data/store.ts';
+
+const sections = [
+  ['cases', Scale],
+  ['reports', Flag],
+  ['players', Users],
+  ['halls', MapPin],
+  ['corrections', PencilLine],
+  ['log', ScrollText],
+] as const;
+
+const languageNames: Record<Locale, string> = {en: 'English', el: 'Ελληνικά'};
+
+export function Brand(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <p className="brand">
+      <strong>Steka</strong>
+      <span className="muted small">{t('frame.console')}</span>
+    </p>
+  );
+}
+
+export function LookChoices(): ReactElement {
+  const {t} = useTranslation();
+  const {locale, theme, choose} = usePreferences();
+  return (
+    <div className="look">
+      <div className="switch" role="group" aria-label={t('frame.language')}>
+        {locales.map(option => (
+          <button
+            key={option}
+            lang={option}
+            aria-pressed={option === locale}
+            onClick={() => choose({locale: option})}>
+            {languageNames[option]}
+          </button>
+        ))}
+      </div>
+      <div className="switch" role="group" aria-label={t('frame.theme')}>
+        {themes.map(option => (
+          <button
+            key={option}
+            aria-pressed={option === theme}
+            onClick={() => choose({theme: option})}>
+            {t(`frame.${option}`)}
+          </button>
+        ))}
+      </div>
+    </div>
+  );
+}
+
+export function SignOutButton(): ReactElement {
+  const {t} = useTranslation();
+  const {choose} = usePreferences();
+  const signOut = useWrite('signOut');
+  return (
+    <Button
+      busy={signOut.busy}
+      onClick={() => signOut.run({}).then(() => choose({token: null}))}>
+      {t('frame.signOut')}
+    </Button>
+  );
+}
+
+export function Sidebar({me}: {me: Me}): ReactElement {
+  const {t} = useTranslation();
+  const waiting: Record<string, number> =
+    useRead('staffQueues', {}, {pollingInterval: minutes(1)}).data ?? {};
+  return (
+    <header className="sidebar">
+      <Brand />
+      <nav aria-label={t('frame.sections')}>
+        {sections.map(([name, Icon]) => (
+          <NavLink key={name} to={`/${name}`}>
+            <Icon className="icon" aria-hidden />
+            <span className="grow">
+              <strong>{t(`nav.${name}.label`)}</strong>
+              <span className="hint">{t(`nav.${name}.hint`)}</span>
+            </span>
+            {!!waiting[name] && (
+              <span
+                className="count"
+                role="img"
+                aria-label={t('frame.waiting', {count: waiting[name]})}>
+                {waiting[name]}
+              </span>
+            )}
+          </NavLink>
+        ))}
+      </nav>
+      <div className="account">
+        <LookChoices />
+        <div className="row spread">
+          <strong className="small">{me.displayName}</strong>
+          <SignOutButton />
+        </div>
+      </div>
+    </header>
+  );
+}

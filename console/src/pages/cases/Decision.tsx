@@ -1,0 +1,157 @@
+import {playerName, type CaseFile, type PlayerSummary} from '@steka/core';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Link} from 'react-router';
+import {Button} from '../../components/Button.tsx';
+import {
+  Choice,
+  ErrorText,
+  Select,
+  TextArea,
+  TextField,
+} from '../../components/fields.tsx';
+import {Empty} from '../../components/Loaded.tsx';
+import {asNumber, type ApiForm} from '../../data/forms.ts';
+import {usePreferences} from '../../data/store.ts';
+import {
+  accuseEachOther,
+  both,
+  draw,
+  useDecision,
+  type DecisionValues,
+} from './useDecision.ts';
+
+interface FieldsProps {
+  file: CaseFile;
+  field: ApiForm<DecisionValues>['field'];
+}
+
+function PlayerOptions({file}: {file: CaseFile}): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = usePreferences();
+  return (
+    <>
+      <option value="">{t('decision.choose')}</option>
+      {[file.host, file.opponent].map(
+        player =>
+          player && (
+            <option key={player.id} value={player.id}>
+              {playerName(player, locale)}
+            </option>
+          ),
+      )}
+    </>
+  );
+}
+
+function ScoreFields({file, field}: FieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = usePreferences();
+  const carom = file.discipline === 'carom';
+  const seats: ['Host' | 'Opp', PlayerSummary | null][] = [
+    ['Host', file.host],
+    ['Opp', file.opponent],
+  ];
+  const pair = (figure: 'score' | 'highRun'): ReactElement => (
+    <div className="pair">
+      {seats.map(([seat, player]) => (
+        <TextField
+          key={seat}
+          type="number"
+          min={0}
+          label={t(`decision.${figure}`, {
+            name: player ? playerName(player, locale) : '',
+          })}
+          {...field(`score.${figure}${seat}`, asNumber)}
+        />
+      ))}
+    </div>
+  );
+  return (
+    <>
+      <Select label={t('decision.winner')} {...field('score.winnerId')}>
+        <PlayerOptions file={file} />
+        {carom && <option value={draw}>{t('sides.draw')}</option>}
+      </Select>
+      {pair('score')}
+      {carom && (
+        <>
+          <TextField
+            type="number"
+            min={1}
+            label={t('decision.innings')}
+            {...field('score.innings', asNumber)}
+          />
+          {pair('highRun')}
+        </>
+      )}
+    </>
+  );
+}
+
+function DecisionForm({
+  file,
+  onDone,
+}: {
+  file: CaseFile;
+  onDone: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {form, field, submit, busy, error} = useDecision(file, onDone);
+  const {error: outcomeError, ...outcomeField} = field('outcome');
+  const chosen = form.watch('outcome');
+  return (
+    <form className="card glow stack" onSubmit={submit} noValidate>
+      <fieldset className="stack tight">
+        <legend className="unseen">{t('decision.outcome')}</legend>
+        {file.outcomes.map(outcome => (
+          <Choice
+            key={outcome}
+            type="radio"
+            value={outcome}
+            label={t(`decision.outcomes.${outcome}.label`)}
+            hint={t(`decision.outcomes.${outcome}.hint`)}
+            {...outcomeField}
+          />
+        ))}
+        <ErrorText>{outcomeError && t('decision.chooseOutcome')}</ErrorText>
+      </fieldset>
+      {chosen === 'correct' && <ScoreFields file={file} field={field} />}
+      {chosen === 'uphold' && accuseEachOther(file) && (
+        <Select label={t('decision.absent')} {...field('absentIds')}>
+          <PlayerOptions file={file} />
+          <option value={both}>{t('decision.both')}</option>
+        </Select>
+      )}
+      <TextArea
+        label={t('common.reason')}
+        hint={t('decision.reasonHint')}
+        {...field('reason')}
+      />
+      <ErrorText>{error}</ErrorText>
+      <Button type="submit" tone="primary" busy={busy}>
+        {t('decision.send')}
+      </Button>
+    </form>
+  );
+}
+
+export function Decision({file}: {file: CaseFile}): ReactElement {
+  const {t} = useTranslation();
+  const [sent, setSent] = useState(false);
+  if (sent) {
+    return (
+      <div className="card stack">
+        <p role="status">{t('decision.sent')}</p>
+        <Link className="button primary" to="/cases" autoFocus>
+          {t('decision.next')}
+        </Link>
+      </div>
+    );
+  }
+  return file.outcomes.length === 0 ? (
+    <Empty>{t('decision.none')}</Empty>
+  ) : (
+    <DecisionForm file={file} onDone={() => setSent(true)} />
+  );
+}

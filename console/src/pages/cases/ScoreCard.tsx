@@ -1,0 +1,51 @@
+import {decimal, playerName, type CaseFile, type ScoreView} from '@steka/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePreferences} from '../../data/store.ts';
+
+/** The host always stands on the left, so that two scores can be compared at a glance. */
+export function ScoreCard({
+  file,
+  score,
+}: {
+  file: CaseFile;
+  score: ScoreView;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = usePreferences();
+  if (!score.played || !file.opponent) {
+    return <strong>{t('sides.notPlayed')}</strong>;
+  }
+  const seats = [
+    ['Host', file.host],
+    ['Opp', file.opponent],
+  ] as const;
+  const winner = seats.find(([, player]) => player.id === score.winnerId)?.[1];
+  return (
+    <div className="stack tight">
+      <div className={`tiles ${file.discipline}`}>
+        {seats.map(([seat, player]) => {
+          const average = score[`average${seat}`];
+          const run = score[`highRun${seat}`];
+          const figures = [
+            average && t('sides.average', {average: decimal(average, locale)}),
+            run !== null && t('sides.run', {run}),
+          ];
+          return (
+            <div key={seat} className="tile">
+              <span>{playerName(player, locale)}</span>
+              <strong>{score[`score${seat}`]}</strong>
+              <span>{figures.filter(Boolean).join(' · ')}</span>
+            </div>
+          );
+        })}
+      </div>
+      <p className="small">
+        {winner
+          ? t('sides.won', {name: playerName(winner, locale)})
+          : t('sides.draw')}
+        {score.innings && ` · ${t('sides.innings', {count: score.innings})}`}
+      </p>
+    </div>
+  );
+}

@@ -1,0 +1,98 @@
+.case {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 24px;
+}
+
+@media (width >= 78rem) {
+  .case {
+    grid-template-columns: minmax(0, 1fr) 22rem;
+  }
+}
+
+.statement {
+  padding-top: 12px;
+  border-top: 1px solid var(--hairline);
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 14rem));
+  gap: 8px;
+}
+
+.tile {
+  display: flex;
+  flex-direction: column;
+  padding: 8px;
+  border: 1px solid var(--outline);
+  border-radius: 13px;
+  background: var(--chip);
+  font-size: 0.75rem;
+  text-align: center;
+}
+
+.tile strong {
+  font-size: 2.375rem;
+  font-weight: 900;
+  line-height: 1.15;
+}
+
+.carom .tile {
+  background: var(--white-ball);
+  color: var(--on-ball);
+}
+
+.carom .tile + .tile {
+  background: var(--yellow-ball);
+}
+
+.timeline {
+  padding: 0;
+  font-size: 0.875rem;
+  list-style: none;
+}
+
+.timeline li {
+  position: relative;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 12px;
+  margin-left: 5px;
+  padding: 6px 0 6px 20px;
+  border-left: 2px solid var(--hairline);
+}
+
+.timeline li::before {
+  position: absolute;
+  top: 0.7rem;
+  left: -6px;
+  width: 10px;
+  height: 10px;
+  border-radius: 50%;
+  background: var(--outline);
+  content: '';
+}
+
+.timeline time {
+  min-width: 9.5rem;
+  color: var(--muted);
+}
+
+.timeline .evidence::before {
+  background: var(--gold);
+}
+
+.timeline .evidence {
+  color: var(--gold);
+}
+
+.timeline .start::before {
+  background: var(--rule);
+}
+
+.timeline .start {
+  color: var(--red-text);
+  font-weight: 900;
+}

@@ -1,0 +1,2 @@
+/** The routes under `halls` and `corrections`. */
+export const hallRoutes = <></>;

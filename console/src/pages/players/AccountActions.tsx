@@ -1,0 +1,45 @@
+import type {StaffPlayer} from '@steka/core';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button.tsx';
+import {Dialog} from '../../components/Dialog.tsx';
+import {TextField} from '../../components/fields.tsx';
+import {ReasonButton} from '../../components/ReasonButton.tsx';
+
+export function AccountActions({player}: {player: StaffPlayer}): ReactElement {
+  const {t} = useTranslation();
+  const [link, setLink] = useState('');
+  const {id, displayName: name, email, suspended} = player;
+  const step = suspended ? 'restore' : 'suspend';
+  return (
+    <>
+      <ReasonButton
+        write="issueResetLink"
+        input={{id}}
+        label={t('players.resetLink')}
+        hint={t('players.resetLinkHint')}
+        onDone={answer => setLink(answer.link)}
+      />
+      <ReasonButton
+        write={`${step}Player`}
+        input={{id}}
+        tone={suspended ? 'plain' : 'danger'}
+        label={t(`players.${step}`)}
+        title={t(`players.${step}Title`, {name})}
+        hint={t(`players.${step}Hint`)}
+      />
+      {link && (
+        <Dialog title={name} onClose={() => setLink('')}>
+          <TextField
+            label={t('players.linkLabel')}
+            hint={t('players.linkHint', {email})}
+            value={link}
+            readOnly
+            onFocus={event => event.target.select()}
+          />
+          <Button onClick={() => setLink('')}>{t('common.close')}</Button>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type {StaffReport} from '@steka/core';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Link} from 'react-router';
+import {PlayerLink} from '../../components/PlayerLink.tsx';
+import {ReasonButton} from '../../components/ReasonButton.tsx';
+import {StateBadge} from '../../components/StateBadge.tsx';
+import {When} from '../../components/When.tsx';
+
+export function ReportCard({
+  report,
+  children,
+}: {
+  report: StaffReport;
+  /** Further actions. */
+  children?: ReactNode;
+}): ReactElement {
+  const {t} = useTranslation();
+  const matchId = /^match:([\da-f-]{36})$/.exec(report.context)?.[1];
+  return (
+    <article className="card stack">
+      <div className="row spread">
+        <div className="row">
+          <PlayerLink player={report.target} />
+          <StateBadge tone={report.open ? 'red' : 'grey'}>
+            {t(`reports.reasons.${report.reason}`)}
+          </StateBadge>
+          {!report.open && (
+            <StateBadge tone="grey">{t('reports.closed')}</StateBadge>
+          )}
+          {report.own && (
+            <StateBadge tone="grey">{t('reports.own')}</StateBadge>
+          )}
+        </div>
+        <span className="muted small">
+          <When at={report.createdAt} />
+        </span>
+      </div>
+      {report.text && <blockquote>{report.text}</blockquote>}
+      <div className="row spread">
+        <div className="row muted small">
+          {t('reports.from')} <PlayerLink player={report.reporter} />
+          {report.context && (
+            <span>
+              · {t('reports.seenIn')}:{' '}
+              {matchId ? (
+                <Link to={`/cases/${matchId}`}>{t('log.match')}</Link>
+              ) : (
+                report.context
+              )}
+            </span>
+          )}
+          <span>· {t('reports.appVersion', {version: report.appVersion})}</span>
+        </div>
+        {report.open && !report.own && (
+          <div className="row">
+            <ReasonButton
+              write="closeReport"
+              input={{id: report.id}}
+              label={t('reports.close')}
+              hint={t('reports.closeHint')}
+            />
+            {children}
+          </div>
+        )}
+      </div>
+    </article>
+  );
+}
