@@ -10,4 +10,14 @@ Geolocation.setRNConfiguration({
   locationProvider: 'playServices',
 });
 
-export const currentPosition: CurrentPosition = () => readPosition(Geolocation);
+/** Play services ignores the timeout and may never answer. This leaves time for the permission question too. */
+const deadline = 30_000;
+
+export const currentPosition: CurrentPosition = () =>
+  new Promise(resolve => {
+    const timer = setTimeout(() => resolve({status: 'failed'}), deadline);
+    readPosition(Geolocation).then(outcome => {
+      clearTimeout(timer);
+      resolve(outcome);
+    });
+  });

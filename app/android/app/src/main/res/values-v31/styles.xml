@@ -1,0 +1,5 @@
+<resources>
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/ground</item>
+    </style>
+</resources>

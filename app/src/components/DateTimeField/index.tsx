@@ -1,0 +1,18 @@
+import {FieldError} from 'components/Field';
+import {Stack} from 'components/Layout';
+import {Text} from 'components/Text';
+import type {ReactNode} from 'react';
+import {Picker} from './Picker';
+import type {DateTimeProps} from './types';
+
+export function DateTimeField(props: DateTimeProps): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Text aria-hidden variant="small" tone="muted">
+        {props.label}
+      </Text>
+      <Picker {...props} />
+      <FieldError text={props.error} />
+    </Stack>
+  );
+}

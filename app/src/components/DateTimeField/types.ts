@@ -1,0 +1,11 @@
+export interface DateTimeProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** Hall time, as YYYY-MM-DD or HH:mm. Empty until one is chosen. */
+  value: string;
+  onChange: (value: string) => void;
+  /** The first and last date on offer. */
+  min?: string;
+  max?: string;
+  error?: string;
+}

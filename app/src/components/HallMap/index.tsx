@@ -1,0 +1,35 @@
+import {StateView} from 'components/StateView';
+import {lazy, Suspense, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {makeStyles} from 'theme';
+import {mapAvailable} from './available';
+import type {HallMapProps} from './types';
+
+export {mapAvailable};
+
+const Surface = lazy(async () => ({default: (await import('./Surface')).Surface}));
+
+export function HallMap(props: HallMapProps): ReactNode {
+  const styles = useStyles();
+  return (
+    mapAvailable && (
+      <View style={styles.frame}>
+        <Suspense fallback={<StateView loading />}>
+          <Surface {...props} />
+        </Suspense>
+      </View>
+    )
+  );
+}
+
+const useStyles = makeStyles(({colors, radius}) => ({
+  frame: {
+    flex: 1,
+    minHeight: 240,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

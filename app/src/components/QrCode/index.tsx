@@ -1,0 +1,33 @@
+import {lazy, Suspense, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {makeStyles, useTheme} from 'theme';
+
+const Pattern = lazy(() => import('react-native-qrcode-svg'));
+
+interface Props {
+  value: string;
+  label: string;
+  size?: number;
+}
+
+/** Dark on white in both themes, with the margin that scanners need. */
+export function QrCode({value, label, size = 200}: Props): ReactNode {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <View accessible role="img" aria-label={label} style={styles.tile}>
+      <Suspense fallback={<View style={{width: size, height: size}} />}>
+        <Pattern value={value} size={size} color={colors.ink} backgroundColor={colors.white} />
+      </Suspense>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  tile: {
+    alignSelf: 'center',
+    padding: space.xl,
+    borderRadius: radius.lg,
+    backgroundColor: colors.white,
+  },
+}));
