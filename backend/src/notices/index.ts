@@ -1,0 +1,64 @@
+import {api, days, enforce, limits} from '@steka/core';
+import {eq, sql} from 'drizzle-orm';
+import * as z from 'zod';
+import {
+  decodeCursor,
+  read,
+  toPage,
+  write,
+  type Subject,
+} from '../platform/index.ts';
+import {notices} from '../tables/index.ts';
+import {socketGateway} from './pushGateway.ts';
+import {markRead, selectBatch, selectInbox, toNotice} from './queries.ts';
+
+const keptFor = days(180);
+const sweptAtOnce = 50_000;
+
+const inboxCursor = z.tuple([z.int()]);
+
+export const noticeSubject: Subject = {
+  routes: [
+    read(api.myNotices, async ({db, caller, query}) => {
+      const [before] = decodeCursor(query.cursor, inboxCursor) ?? [
+        Number.MAX_SAFE_INTEGER,
+      ];
+      const rows = await selectInbox(db, {
+        playerId: caller.id,
+        before,
+        limit: limits.pageSize + 1,
+      });
+      const {items, next} = toPage(rows, limits.pageSize, row => [row.serial]);
+      return {items: items.map(toNotice), next};
+    }),
+    write(api.readNotices, async ({work, caller, body}) => {
+      const found = await markRead(work.db, {playerId: caller.id, ...body});
+      enforce(found.length > 0 ? null : {code: 'notFound', field: 'upToId'});
+      return {};
+    }),
+  ],
+
+  async onSignal(signal, hub, db) {
+    if (signal.kind !== 'notices') {
+      return;
+    }
+    const gateway = socketGateway(hub);
+    const playerIds = gateway.reachable(signal.playerIds);
+    if (playerIds.length > 0) {
+      for (const row of await selectBatch(db, {...signal, playerIds})) {
+        gateway.push(row.playerId, toNotice(row));
+      }
+    }
+  },
+
+  async erase({db}, playerId) {
+    await db.delete(notices).where(eq(notices.playerId, playerId));
+  },
+
+  async upkeep({db, now}) {
+    await db.execute(
+      sql`delete from notices where ctid = any(array(
+        select ctid from notices where created_at < ${now - keptFor} limit ${sweptAtOnce}))`,
+    );
+  },
+};

@@ -1,0 +1,75 @@
+import {randomUUID} from 'node:crypto';
+import {unblockableKinds, type NewNotice} from '@steka/core';
+import {sql, type SQLWrapper} from 'drizzle-orm';
+import {prepared, type Work} from '../platform/index.ts';
+import {visibleTo} from '../players/visibility.ts';
+
+type Stored = {first: number | null};
+
+const insertNotices = prepared<
+  {list: string; batchId: string; now: number},
+  Stored
+>(
+  'insertNotices',
+  sql`with stored as (
+      insert into notices (player_id, kind, match_id, actor_id, detail, batch_id, created_at)
+      select "playerId", kind, "matchId", "actorId", detail,
+        ${sql.placeholder('batchId')}::uuid, ${sql.placeholder('now')}::bigint
+      from json_to_recordset(${sql.placeholder('list')}::text::json)
+        as given ("playerId" uuid, kind text, "matchId" uuid, "actorId" uuid, detail text)
+      where not (select deleted from players where id = "playerId")
+        and ("actorId" is null or kind = any(${sql.param(unblockableKinds)}::text[])
+          or ${visibleTo(sql`"playerId"`, sql`"actorId"`)})
+      returning serial)
+    select min(serial) as first from stored`,
+);
+
+function announce(
+  work: Work,
+  batchId: string,
+  [stored]: Stored[],
+  playerIds: string[] | null,
+): void {
+  if (stored?.first) {
+    work.publish({kind: 'notices', batchId, firstSerial: stored.first, playerIds});
+  }
+}
+
+/** Stores the notices, in this order. They are pushed once the transaction has committed. */
+export async function sendNotices(
+  work: Work,
+  list: NewNotice[],
+): Promise<void> {
+  if (list.length > 0) {
+    const batchId = randomUUID();
+    const stored = await insertNotices(work.db, {
+      list: JSON.stringify(list),
+      batchId,
+      now: work.now,
+    });
+    announce(work, batchId, stored, [...new Set(list.map(one => one.playerId))]);
+  }
+}
+
+/**
+ * Tells everyone whom a query names, in one statement. Its two columns are the player's id and the kind of notice.
+ * A player who is named twice gets one notice, and the actor none.
+ */
+export async function sendNoticeToAll(
+  work: Work,
+  recipients: SQLWrapper,
+  {matchId, actorId}: {matchId: string; actorId: string},
+): Promise<void> {
+  const batchId = randomUUID();
+  const {rows} = await work.db.execute<Stored>(
+    sql`with stored as (
+        insert into notices (player_id, kind, match_id, actor_id, batch_id, created_at)
+        select player_id, min(kind), ${matchId}::uuid, ${actorId}::uuid, ${batchId}::uuid, ${work.now}::bigint
+        from (${recipients.getSQL()}) as named (player_id, kind)
+        where player_id <> ${actorId} and ${visibleTo(actorId, sql`player_id`)}
+        group by player_id
+        returning serial)
+      select min(serial) as first from stored`,
+  );
+  announce(work, batchId, rows, null);
+}

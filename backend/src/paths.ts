@@ -1,0 +1,12 @@
+import {fileURLToPath} from 'node:url';
+
+/** Right both from `backend/src` and from the packaged bundle in `backend/dist`. */
+const fromRoot = (path: string): string =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+/** Every folder that the server reads from its own installation. */
+export const paths = {
+  migrations: fromRoot('backend/migrations'),
+  app: fromRoot('app/dist'),
+  console: fromRoot('console/dist'),
+};

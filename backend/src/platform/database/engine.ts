@@ -1,0 +1,33 @@
+import {randomUUID} from 'node:crypto';
+import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
+
+/** What the results of both drivers have in common. */
+interface Rows extends PgQueryResultHKT {
+  type: {rows: this['row'][]};
+}
+
+/** The database, or a transaction on it. */
+export type Db = PgDatabase<Rows>;
+export type EngineName = 'embedded' | 'postgres';
+
+export const dialectOptions = {casing: 'snake_case'} as const;
+
+export const newProcessName = (): string => `steka-${randomUUID()}`;
+
+export interface Listener {
+  onMessage(message: string): void;
+  /** Messages sent while it was not hearing are lost. */
+  onHearing(hearing: boolean): void;
+}
+
+export interface Engine {
+  name: EngineName;
+  /** Tells this process from the others on the same database. */
+  processName: string;
+  db: Db;
+  transaction<Value>(run: (db: Db) => Promise<Value>): Promise<Value>;
+  /** Sends an ASCII message to the other processes, if and when the transaction commits. */
+  broadcast(transaction: Db, message: string): Promise<void>;
+  listen(listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,62 @@
+import {minutes} from '@steka/core';
+import {isDatabaseAway} from './database/errors.ts';
+import {reportError} from './log.ts';
+import type {Store} from './store.ts';
+import type {Subject} from './subject.ts';
+import {runDueTimers} from './timers.ts';
+
+/** Polling, where a timeout to the next due time would miss a clock that jumps. */
+const pollEvery = 250;
+const upkeepEvery = minutes(10);
+
+export interface DueWork {
+  /** Ends once all that is due at this moment has run. */
+  run(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+function reportUnlessAway(error: unknown): void {
+  if (!isDatabaseAway(error)) {
+    reportError(error, 'due work');
+  }
+}
+
+export function startDueWork(store: Store, subjects: Subject[]): DueWork {
+  const handlers = Object.fromEntries(
+    subjects.flatMap(({timers = {}}) => Object.entries(timers)),
+  );
+  const stopping = new AbortController();
+  let latestPass = Promise.resolve();
+  let lastUpkeep = -Infinity;
+
+  async function pass(): Promise<void> {
+    await runDueTimers(store, handlers, stopping.signal);
+    if (Math.abs(store.clock() - lastUpkeep) >= upkeepEvery) {
+      lastUpkeep = store.clock();
+      for (const upkeep of subjects.flatMap(subject => subject.upkeep ?? [])) {
+        await store.work(upkeep).catch(reportUnlessAway);
+      }
+    }
+  }
+
+  function run(): Promise<void> {
+    latestPass = latestPass.then(pass).catch(reportUnlessAway);
+    return latestPass;
+  }
+
+  const poll = setTimeout(async () => {
+    await run();
+    if (!stopping.signal.aborted) {
+      poll.refresh();
+    }
+  }, pollEvery);
+
+  return {
+    run,
+    async stop() {
+      stopping.abort();
+      clearTimeout(poll);
+      await latestPass;
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import {apiBase, enforce, Refused, type Endpoint} from '@steka/core';
+import express, {
+  type Express,
+  type Request,
+  type RequestHandler,
+} from 'express';
+import {log} from '../log.ts';
+import type {Caller, Callers} from '../sessions.ts';
+import {publicUrlOf} from '../settings.ts';
+import type {Store} from '../store.ts';
+import {addressOf} from './address.ts';
+import {answerError, sendJson} from './answers.ts';
+import {bodyOf, paramsOf, queryOf} from './input.ts';
+import {describeApi} from './openApi.ts';
+import {pages} from './pages.ts';
+import type {Route} from './route.ts';
+import {runWrite} from './writes.ts';
+
+/** A dead token is refused even where guests may read, so that the app learns it is signed out. */
+async function admit(
+  callers: Callers,
+  {access, method}: Endpoint,
+  {headers: {authorization}}: Request,
+): Promise<Caller | null> {
+  if (access === 'anyone' && (!authorization || method !== 'GET')) {
+    return null;
+  }
+  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  const caller = token && (await callers.find(token));
+  if (!caller) {
+    throw new Refused('signInNeeded');
+  }
+  if (access === 'staff') {
+    enforce(caller.role === 'moderator' ? null : 'forbidden');
+    enforce(caller.suspended ? 'suspended' : null);
+  }
+  return caller;
+}
+
+function handlerOf(route: Route, store: Store, callers: Callers): RequestHandler {
+  const {endpoint} = route;
+  return async (request, response) => {
+    const caller = await admit(callers, endpoint, request);
+    const params = paramsOf(request);
+    if (route.kind === 'read') {
+      const answer = await route.answer({
+        db: store.db,
+        now: store.clock(),
+        caller,
+        params,
+        query: queryOf(request, endpoint) as never,
+        publicUrl: publicUrlOf(store.settings),
+      });
+      sendJson(response, 200, JSON.stringify(answer));
+    } else {
+      const address = addressOf(request, store.settings.TRUST_PROXY);
+      const body = (await bodyOf(request, response, endpoint)) as never;
+      const input = {caller, params, body, address};
+      sendJson(response, 200, await runWrite(store, route, input, request));
+    }
+  };
+}
+
+const logRequest: RequestHandler = (request, response, next) => {
+  const start = performance.now();
+  response.on('finish', () =>
+    log.debug({
+      method: request.method,
+      route: request.route?.path,
+      status: response.statusCode,
+      ms: Math.round(performance.now() - start),
+    }),
+  );
+  next();
+};
+
+const notFound: RequestHandler = () => {
+  throw new Refused('notFound');
+};
+
+const paramCount = ({endpoint}: Route): number =>
+  endpoint.path.split(':').length;
+
+export function createApp(
+  store: Store,
+  callers: Callers,
+  routes: Route[],
+): Express {
+  const app = express().disable('x-powered-by').disable('etag');
+  if (log.isLevelEnabled('debug')) {
+    app.use(logRequest);
+  }
+  // Fixed paths come first, so that `/halls/:id` never takes `/halls/export`.
+  for (const route of routes.toSorted((a, b) => paramCount(a) - paramCount(b))) {
+    const {method, path} = route.endpoint;
+    app[method.toLowerCase() as Lowercase<typeof method>](
+      apiBase + path,
+      handlerOf(route, store, callers),
+    );
+  }
+  let openApi: string | undefined;
+  app.get(`${apiBase}/openapi.json`, (_, response) => {
+    openApi ??= JSON.stringify(describeApi());
+    sendJson(response, 200, openApi);
+  });
+  app.use('/api', notFound);
+  app.use(pages(store.settings));
+  app.use(notFound);
+  app.use(answerError);
+  return app;
+}

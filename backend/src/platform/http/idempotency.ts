@@ -1,0 +1,107 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  hash,
+  randomBytes,
+  scrypt,
+  type BinaryLike,
+} from 'node:crypto';
+import {promisify} from 'node:util';
+import {days, Refused, type Instant} from '@steka/core';
+import {lt, sql} from 'drizzle-orm';
+import {storedAnswers} from '../../tables/index.ts';
+import type {Db} from '../database/engine.ts';
+import {prepared} from '../database/prepared.ts';
+import {digest} from '../secrets.ts';
+import {Retry, type Work} from '../store.ts';
+
+const keptFor = days(2);
+const cipher = 'aes-256-gcm';
+const slowHash = promisify<BinaryLike, BinaryLike, number, Buffer>(scrypt);
+
+const id = sql.placeholder('id');
+const selectAnswer = prepared<{id: string}, {sealed: string}>(
+  'selectAnswer',
+  sql`select sealed from stored_answers where id = ${id}`,
+);
+const insertAnswer = prepared<
+  {id: string; sealed: string; now: Instant},
+  unknown
+>(
+  'insertAnswer',
+  sql`insert into stored_answers (id, sealed, created_at)
+    values (${id}, ${sql.placeholder('sealed')}, ${sql.placeholder('now')})
+    on conflict do nothing returning 1`,
+);
+
+/**
+ * Where the answer to one `Idempotency-Key` is kept. It is encrypted with a secret made from the request itself,
+ * so the table holds no readable token or name, and only the very same request opens it.
+ */
+export class AnswerSlot {
+  readonly #id: string;
+  readonly #secret: Buffer;
+
+  constructor(slotId: string, secret: Buffer) {
+    this.#id = slotId;
+    this.#secret = secret;
+  }
+
+  static async of(
+    owner: string,
+    key: string,
+    request: string,
+  ): Promise<AnswerSlot> {
+    if (key.length > 255) {
+      throw new Refused({
+        code: 'tooLong',
+        field: 'Idempotency-Key',
+        params: {max: 255},
+      });
+    }
+    const salt = `${owner} ${key}`;
+    // With a quick hash, a stolen table would be a quick way to try passwords.
+    const secret = /password":/i.test(request)
+      ? await slowHash(request, salt, 32)
+      : hash('sha256', `${salt} ${request}`, 'buffer');
+    return new AnswerSlot(digest(salt), secret);
+  }
+
+  async read(db: Db): Promise<string | undefined> {
+    const [row] = await selectAnswer(db, {id: this.#id});
+    if (!row) {
+      return undefined;
+    }
+    const sealed = Buffer.from(row.sealed, 'base64');
+    const opener = createDecipheriv(cipher, this.#secret, sealed.subarray(0, 12));
+    opener.setAuthTag(sealed.subarray(12, 28));
+    try {
+      return Buffer.concat([
+        opener.update(sealed.subarray(28)),
+        opener.final(),
+      ]).toString();
+    } catch {
+      throw new Refused('keyReused');
+    }
+  }
+
+  async keep(work: Work, answer: string): Promise<void> {
+    const nonce = randomBytes(12);
+    const sealer = createCipheriv(cipher, this.#secret, nonce);
+    const text = Buffer.concat([sealer.update(answer), sealer.final()]);
+    const inserted = await insertAnswer(work.db, {
+      id: this.#id,
+      sealed: Buffer.concat([nonce, sealer.getAuthTag(), text]).toString('base64'),
+      now: work.now,
+    });
+    if (inserted.length === 0) {
+      throw new Retry();
+    }
+  }
+}
+
+export async function sweepAnswers(work: Work): Promise<void> {
+  await work.db
+    .delete(storedAnswers)
+    .where(lt(storedAnswers.createdAt, work.now - keptFor));
+}

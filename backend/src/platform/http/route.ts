@@ -1,0 +1,81 @@
+import type {
+  AnswerOf,
+  BodyOf,
+  Endpoint,
+  Instant,
+  ParamsOf,
+  QueryOf,
+} from '@steka/core';
+import type {Db} from '../database/engine.ts';
+import type {Caller} from '../sessions.ts';
+import type {Store, Work} from '../store.ts';
+
+type CallerOf<E extends Endpoint> = 'anyone' extends E['access']
+  ? Caller | null
+  : Caller;
+
+interface ReadInput<E extends Endpoint> {
+  db: Db;
+  now: Instant;
+  caller: CallerOf<E>;
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  /** What links start with. */
+  publicUrl: string;
+}
+
+export interface WriteInput<E extends Endpoint> {
+  caller: CallerOf<E>;
+  params: ParamsOf<E>;
+  body: BodyOf<E>;
+  /** The caller's network address, as a key for rate limits. */
+  address: string;
+}
+
+type Commit<E extends Endpoint> = (work: Work) => Promise<AnswerOf<E>>;
+
+export interface ReadRoute<E extends Endpoint = Endpoint> {
+  kind: 'read';
+  endpoint: E;
+  answer(input: ReadInput<E>): Promise<AnswerOf<E>>;
+}
+
+export interface WriteRoute<E extends Endpoint = Endpoint> {
+  kind: 'write' | 'slowWrite';
+  endpoint: E;
+  prepare(input: WriteInput<E> & {store: Store}): Promise<Commit<E>>;
+}
+
+export type Route = ReadRoute | WriteRoute;
+
+export function read<E extends Endpoint>(
+  endpoint: E,
+  answer: (input: ReadInput<E>) => Promise<NoInfer<AnswerOf<E>>>,
+): Route {
+  return {kind: 'read', endpoint, answer} as Route;
+}
+
+/** One transaction, which may be run more than once before it commits. */
+export function write<E extends Endpoint>(
+  endpoint: E,
+  answer: (
+    input: WriteInput<E> & {work: Work},
+  ) => Promise<NoInfer<AnswerOf<E>>>,
+): Route {
+  const route: WriteRoute<E> = {
+    kind: 'write',
+    endpoint,
+    prepare: async input => work => answer({...input, work}),
+  };
+  return route as Route;
+}
+
+/** A write with a slow step, such as hashing a password. That step comes first, and gives the transaction to run. */
+export function slowWrite<E extends Endpoint>(
+  endpoint: E,
+  prepare: (
+    input: WriteInput<E> & {store: Store},
+  ) => Promise<NoInfer<Commit<E>>>,
+): Route {
+  return {kind: 'slowWrite', endpoint, prepare} as Route;
+}

@@ -1,0 +1,65 @@
+import {Refused} from '@steka/core';
+import {eq, lt, sql} from 'drizzle-orm';
+import {rateCounts} from '../tables/index.ts';
+import {prepared} from './database/prepared.ts';
+import {digest} from './secrets.ts';
+import type {Work} from './store.ts';
+
+/** At most `max` uses in the `per` milliseconds from the first. */
+export interface Allowance {
+  name: string;
+  max: number;
+  per: number;
+}
+
+const now = sql.placeholder('now');
+
+const countUse = prepared<
+  {key: string; now: number; per: number},
+  {used: number; resets_at: number}
+>(
+  'countUse',
+  sql`insert into rate_counts as counted (key, used, resets_at)
+    values (${sql.placeholder('key')}, 1, ${now}::bigint + ${sql.placeholder('per')}::bigint)
+    on conflict (key) do update set
+      used = case when counted.resets_at > ${now} then counted.used + 1 else 1 end,
+      resets_at = case when counted.resets_at > ${now}
+        then least(counted.resets_at, excluded.resets_at) else excluded.resets_at end
+    returning used, resets_at`,
+);
+
+const keyOf = ({name}: Allowance, key: string): string =>
+  digest(`${name} ${key}`);
+
+/** Counts one use across all processes, or refuses it. A use is taken back if the transaction is. */
+export async function spend(
+  work: Work,
+  allowance: Allowance,
+  key: string,
+): Promise<void> {
+  const [count] = await countUse(work.db, {
+    key: keyOf(allowance, key),
+    now: work.now,
+    per: allowance.per,
+  });
+  if (count && count.used > allowance.max) {
+    const seconds = Math.ceil((count.resets_at - work.now) / 1000);
+    throw new Refused({code: 'tooFast', params: {seconds}});
+  }
+}
+
+/** Takes back one use, where only failures should count. */
+export async function refund(
+  work: Work,
+  allowance: Allowance,
+  key: string,
+): Promise<void> {
+  await work.db
+    .update(rateCounts)
+    .set({used: sql`greatest(${rateCounts.used} - 1, 0)`})
+    .where(eq(rateCounts.key, keyOf(allowance, key)));
+}
+
+export async function sweepRateCounts(work: Work): Promise<void> {
+  await work.db.delete(rateCounts).where(lt(rateCounts.resetsAt, work.now));
+}

@@ -1,0 +1,128 @@
+import {once} from 'node:events';
+import {createServer, type Server} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {Background} from './background.ts';
+import {rootCause} from './database/errors.ts';
+import {startDueWork} from './dueWork.ts';
+import {createApp} from './http/app.ts';
+import {sweepAnswers} from './http/idempotency.ts';
+import {OperatorError} from './operatorError.ts';
+import {sweepRateCounts} from './rateLimits.ts';
+import {Callers} from './sessions.ts';
+import {localUrlOf, type Settings} from './settings.ts';
+import type {Signal} from './signals.ts';
+import {SocketServer} from './sockets/server.ts';
+import type {Store} from './store.ts';
+import type {Subject} from './subject.ts';
+
+/** How long requests in flight get to finish when the server stops. */
+const stopWithin = 10_000;
+
+export interface RunningServer {
+  url: string;
+  store: Store;
+  /** Ends once all that is due has run and has been told to this process's sockets. */
+  runDueWork(): Promise<void>;
+  close(): Promise<void>;
+}
+
+async function listen(server: Server, settings: Settings): Promise<void> {
+  const {HOST, PORT} = settings;
+  try {
+    await once(server.listen(PORT, HOST), 'listening');
+  } catch (error) {
+    const {code} = rootCause(error);
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `PORT ${PORT} is in use. Stop what listens there, or choose another PORT.`
+        : `Cannot listen on HOST ${HOST} and PORT ${PORT} (${code}).`,
+    );
+  }
+  // Port 0 has now become a real one, which links need.
+  settings.PORT = (server.address() as AddressInfo).port;
+}
+
+async function finishRequests(server: Server): Promise<void> {
+  // A kept-alive connection would otherwise stay open after its last answer.
+  const closeIdle = setInterval(() => server.closeIdleConnections(), 20);
+  const giveUp = setTimeout(() => server.closeAllConnections(), stopWithin);
+  server.prependListener('request', (_, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  await new Promise(done => server.close(done));
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
+}
+
+/** Serves the subjects' routes, sockets and timers, and closes the store when it stops. */
+export async function serve(
+  store: Store,
+  subjects: Subject[],
+): Promise<RunningServer> {
+  const background = new Background();
+  const callers = new Callers(store);
+  const sockets = new SocketServer(store, callers, background);
+
+  // One match's signals are told in order, so that an older view of it never arrives last.
+  const turns = new Map<string, Promise<void>>();
+  const tell = async (signal: Signal): Promise<void> => {
+    for (const {onSignal} of subjects) {
+      await background.run(`signal ${signal.kind}`, () =>
+        onSignal?.(signal, sockets, store.db),
+      );
+    }
+  };
+  store.on('signal', signal => {
+    const key = signal.kind === 'match' ? signal.matchId : signal.kind;
+    const turn: Promise<void> = background.run('signal', async () => {
+      await turns.get(key);
+      await tell(signal);
+      if (turns.get(key) === turn) {
+        turns.delete(key);
+      }
+    });
+    turns.set(key, turn);
+  });
+
+  const routes = subjects.flatMap(subject => subject.routes);
+  const server = createServer(
+    // Longer than a proxy keeps its idle connections, so that it never reuses one that is closing.
+    {keepAliveTimeout: 65_000, requestTimeout: 60_000},
+    createApp(store, callers, routes),
+  );
+  server.on('upgrade', (request, stream, head) =>
+    sockets.upgrade(request, stream, head),
+  );
+  try {
+    await store.listen();
+    await listen(server, store.settings);
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+
+  const dueWork = startDueWork(store, [
+    ...subjects,
+    {
+      routes: [],
+      async upkeep(work) {
+        await sweepAnswers(work);
+        await sockets.places.sweep(work.db);
+        await sweepRateCounts(work);
+      },
+    },
+  ]);
+  return {
+    url: localUrlOf(store.settings),
+    store,
+    async runDueWork() {
+      await dueWork.run();
+      await background.finished();
+    },
+    async close() {
+      await Promise.all([finishRequests(server), sockets.close(), dueWork.stop()]);
+      await background.finished();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,14 @@
+/** What a committed transaction tells every process. It carries ids alone: each process reads the rest itself. */
+export type Signal =
+  | {kind: 'match'; matchId: string; playerIds: string[]; feedCityIds: string[]}
+  /** What these players may see has changed as a whole. */
+  | {kind: 'refresh'; playerIds: string[]}
+  /** A player's sessions, profile or standing have changed. */
+  | {kind: 'account'; playerId: string}
+  /** New notices, from `firstSerial` on. `playerIds` is null where they are too many to list. */
+  | {
+      kind: 'notices';
+      batchId: string;
+      firstSerial: number;
+      playerIds: string[] | null;
+    };

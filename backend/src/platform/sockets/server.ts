@@ -1,0 +1,202 @@
+import type {IncomingMessage} from 'node:http';
+import type {Duplex} from 'node:stream';
+import {
+  socketClose,
+  socketPath,
+  type ClientEvent,
+  type ServerEvent,
+} from '@steka/core';
+import {WebSocketServer, type WebSocket} from 'ws';
+import type {Background} from '../background.ts';
+import {addressOf} from '../http/address.ts';
+import type {Callers} from '../sessions.ts';
+import type {Signal} from '../signals.ts';
+import type {Store} from '../store.ts';
+import {Connection} from './connection.ts';
+import {Groups, type Hub, type Watcher} from './hub.ts';
+import {SocketPlaces} from './places.ts';
+
+const maxPerPlayer = 20;
+/** Mobile networks put many phones behind one address. */
+const maxGuestsPerAddress = 1000;
+const maxMessageBytes = 1024;
+const helloWithin = 10_000;
+const beatEvery = 30_000;
+
+const goingAway = 1001;
+const tryAgainLater = 1013;
+
+export class SocketServer implements Hub {
+  readonly places: SocketPlaces;
+  readonly #store: Store;
+  readonly #callers: Callers;
+  readonly #background: Background;
+  readonly #server = new WebSocketServer({
+    noServer: true,
+    path: socketPath,
+    maxPayload: maxMessageBytes,
+    closeTimeout: 2000,
+  });
+  readonly #all = new Set<Connection>();
+  readonly #beforeHello = new Groups<string, Connection>();
+  readonly #byPlayer = new Groups<string, Connection>();
+  readonly #byCity = new Groups<string | null | undefined, Connection>();
+  readonly #heartbeat = setInterval(
+    () => this.#all.forEach(connection => connection.beat()),
+    beatEvery,
+  ).unref();
+
+  constructor(store: Store, callers: Callers, background: Background) {
+    this.#store = store;
+    this.#callers = callers;
+    this.#background = background;
+    this.places = new SocketPlaces(store);
+    store.on('signal', signal => this.#onSignal(signal));
+    store.on('hearing', hearing => hearing && this.#catchUp());
+  }
+
+  toPlayer(playerId: string, event: ServerEvent): void {
+    this.#byPlayer.get(playerId)?.forEach(connection => connection.tell(event));
+  }
+
+  watchers(cityId: string): Watcher[] {
+    return [...this.#byCity.of(cityId), ...this.#byCity.of(null)];
+  }
+
+  hasPlayer(playerId: string): boolean {
+    return this.#byPlayer.has(playerId);
+  }
+
+  playerIds(): string[] {
+    return [...this.#byPlayer.keys()];
+  }
+
+  upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
+    const address = addressOf(request, this.#store.settings.TRUST_PROXY);
+    this.#server.handleUpgrade(request, stream, head, socket =>
+      this.#accept(socket, new Connection(socket, address)),
+    );
+  }
+
+  #accept(socket: WebSocket, connection: Connection): void {
+    const waiting = this.#beforeHello.get(connection.address)?.size ?? 0;
+    if (waiting >= maxGuestsPerAddress) {
+      return connection.close(socketClose.overLimit);
+    }
+    this.#all.add(connection);
+    this.#beforeHello.join(connection.address, connection);
+    const deadline = setTimeout(
+      () => connection.close(socketClose.badMessage),
+      helloWithin,
+    );
+    // A client need not wait for `ready`, so each step waits for the one before.
+    let steps = Promise.resolve();
+    const inTurn = (step: () => Promise<void>): void => {
+      const before = steps;
+      steps = this.#guarded(connection, () => before.then(step));
+    };
+    socket.on('message', data => {
+      clearTimeout(deadline);
+      const event = connection.read(data);
+      if (event) {
+        inTurn(() => this.#onEvent(connection, event));
+      }
+    });
+    socket.on('close', () => {
+      clearTimeout(deadline);
+      inTurn(() => this.#remove(connection));
+    });
+  }
+
+  /** A socket whose step fails is closed, and its client tries again. */
+  #guarded(connection: Connection, step: () => Promise<void>): Promise<void> {
+    return this.#background.run('socket', () =>
+      step().catch(error => {
+        connection.close(tryAgainLater);
+        throw error;
+      }),
+    );
+  }
+
+  async #onEvent(connection: Connection, event: ClientEvent): Promise<void> {
+    if (!connection.open) {
+      return;
+    }
+    const isFirst = this.#beforeHello.get(connection.address)?.has(connection);
+    if (event.type === 'hello' && isFirst) {
+      await this.#greet(connection, event.token);
+    } else if (event.type === 'watch' && !isFirst) {
+      this.#byCity.leave(connection.cityId, connection);
+      connection.cityId = event.cityId;
+      this.#byCity.join(connection.cityId, connection);
+    } else {
+      connection.close(socketClose.badMessage);
+    }
+  }
+
+  async #greet(connection: Connection, token?: string): Promise<void> {
+    const caller = token ? await this.#callers.find(token) : undefined;
+    if (caller === null) {
+      return connection.close(socketClose.signedOut);
+    }
+    const hasPlace = await (caller
+      ? this.places.take(connection.id, caller.id, maxPerPlayer)
+      : this.places.take(connection.id, connection.address, maxGuestsPerAddress));
+    if (!hasPlace) {
+      return connection.close(socketClose.overLimit);
+    }
+    this.#beforeHello.leave(connection.address, connection);
+    if (caller) {
+      connection.playerId = caller.id;
+      connection.token = token;
+      this.#byPlayer.join(caller.id, connection);
+      // A sign-out during the steps above found no socket to close.
+      await this.#closeIfSignedOut(connection);
+    }
+    connection.tell({type: 'ready'});
+  }
+
+  async #closeIfSignedOut(connection: Connection): Promise<void> {
+    if (connection.token && !(await this.#callers.find(connection.token))) {
+      connection.close(socketClose.signedOut);
+    }
+  }
+
+  async #remove(connection: Connection): Promise<void> {
+    this.#all.delete(connection);
+    this.#beforeHello.leave(connection.address, connection);
+    this.#byCity.leave(connection.cityId, connection);
+    if (connection.playerId) {
+      this.#byPlayer.leave(connection.playerId, connection);
+    }
+    await this.places.giveBack(connection.id);
+  }
+
+  #onSignal(signal: Signal): void {
+    if (signal.kind === 'refresh') {
+      signal.playerIds.forEach(id => this.toPlayer(id, {type: 'refresh'}));
+    } else if (signal.kind === 'account') {
+      for (const connection of this.#byPlayer.of(signal.playerId)) {
+        this.#guarded(connection, () => this.#closeIfSignedOut(connection));
+      }
+    }
+  }
+
+  /** Signals were missed: any session may have ended, and any screen may be stale. */
+  #catchUp(): void {
+    for (const connection of this.#all) {
+      this.#guarded(connection, async () => {
+        await this.#closeIfSignedOut(connection);
+        if (!this.#beforeHello.get(connection.address)?.has(connection)) {
+          connection.tell({type: 'refresh'});
+        }
+      });
+    }
+  }
+
+  close(): Promise<void> {
+    clearInterval(this.#heartbeat);
+    this.#all.forEach(connection => connection.close(goingAway));
+    return new Promise(done => this.#server.close(() => done()));
+  }
+}

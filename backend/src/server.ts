@@ -1,0 +1,16 @@
+import {startReporting} from './platform/log.ts';
+import {serve, type RunningServer} from './platform/serve.ts';
+import type {Settings} from './platform/settings.ts';
+import {openStore, type Clock} from './platform/store.ts';
+import {subjects} from './subjects.ts';
+
+export async function startServer({
+  settings,
+  clock,
+}: {
+  settings: Settings;
+  clock?: Clock;
+}): Promise<RunningServer> {
+  await startReporting(settings);
+  return serve(await openStore({...settings}, subjects, clock), subjects);
+}
