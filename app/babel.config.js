@@ -10,7 +10,10 @@ function inlineSettings() {
     STEKA_ANDROID_MAP_KEY: androidMapKey,
   };
   Object.assign(process.env, values);
-  return ['transform-inline-environment-variables', {include: Object.keys(values)}];
+  return [
+    'transform-inline-environment-variables',
+    {include: Object.keys(values)},
+  ];
 }
 
 module.exports = api => ({
@@ -25,7 +28,10 @@ module.exports = api => ({
     {
       exclude: file => file?.includes('node_modules'),
       plugins: [
-        ['module-resolver', {root: [path.join(__dirname, 'src')], extensions: ['.ts', '.tsx']}],
+        [
+          'module-resolver',
+          {root: [path.join(__dirname, 'src')], extensions: ['.ts', '.tsx']},
+        ],
       ],
     },
   ],

@@ -11,8 +11,14 @@ const variables = z.object({
     .pipe(z.string().regex(/^\w+:\/\/[^/?#@]+\/?$/, 'Must have no path'))
     .default('http://localhost:3000'),
   STEKA_SENTRY_DSN: address.default(''),
-  STEKA_ANDROID_MAP_KEY: z.string().regex(/^[\w-]+$/).default(''),
-  STEKA_APPLE_TEAM: z.string().regex(/^[A-Z\d]{10}$/).default(''),
+  STEKA_ANDROID_MAP_KEY: z
+    .string()
+    .regex(/^[\w-]+$/)
+    .default(''),
+  STEKA_APPLE_TEAM: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/)
+    .default(''),
   STEKA_BUILD_NUMBER: z.coerce.number().int().positive().default(1),
 });
 
@@ -45,7 +51,9 @@ if (require.main === module) {
   if (!process.argv.includes('--check-release')) {
     console.log(JSON.stringify(settings));
   } else if (!settings.serverUrl.startsWith('https://')) {
-    console.error('error: A release needs an https address in STEKA_SERVER_URL.');
+    console.error(
+      'error: A release needs an https address in STEKA_SERVER_URL.',
+    );
     process.exitCode = 1;
   }
 }

@@ -10,7 +10,8 @@ const world = createRequire(import.meta.url)('world-atlas/countries-10m.json');
 const greece = feature(
   world,
   world.objects.countries.geometries.find(
-    (country: {properties: {name: string}}) => country.properties.name === 'Greece',
+    (country: {properties: {name: string}}) =>
+      country.properties.name === 'Greece',
   ),
 );
 const projection = geoMercator().fitSize([size, size], greece);

@@ -25,12 +25,16 @@ const svg = (body: string): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${body}\n</svg>\n`;
 
 const png = (body: string, size: number): Buffer =>
-  new Resvg(svg(body), {fitTo: {mode: 'width', value: size}, font: {loadSystemFonts: false}})
+  new Resvg(svg(body), {
+    fitTo: {mode: 'width', value: size},
+    font: {loadSystemFonts: false},
+  })
     .render()
     .asPng();
 
 /** The App Store refuses an icon with an alpha channel. */
-const opaque = (image: Buffer): Buffer => PNG.sync.write(PNG.sync.read(image), {colorType: 2});
+const opaque = (image: Buffer): Buffer =>
+  PNG.sync.write(PNG.sync.read(image), {colorType: 2});
 
 const square = ground + mark(0.88);
 const rounded = `
@@ -48,7 +52,10 @@ const files = {
   [`${android}/mipmap-xxxhdpi/ic_launcher.png`]: png(rounded, 192),
   [`${android}/mipmap-xxxhdpi/ic_launcher_background.png`]: png(ground, 432),
   // Launchers crop an adaptive icon to its middle three fifths.
-  [`${android}/mipmap-xxxhdpi/ic_launcher_foreground.png`]: png(mark(0.54), 432),
+  [`${android}/mipmap-xxxhdpi/ic_launcher_foreground.png`]: png(
+    mark(0.54),
+    432,
+  ),
   [`${android}/drawable-xxxhdpi/launch_mark.png`]: png(rounded, 480),
   [`${android}/drawable-xxxhdpi/ic_notification.png`]: png(mark(1.05), 96),
 };

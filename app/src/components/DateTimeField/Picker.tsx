@@ -1,4 +1,6 @@
-import NativePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import NativePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import {fromHallTime, fullDayName, toHallTime} from '@steka/core';
 import {Button} from 'components/Button';
 import {useStyles} from 'components/Field/styles';
@@ -18,18 +20,29 @@ const plainDay = '2027-01-15';
 
 function toDate(mode: DateTimeProps['mode'], value: string): Date {
   return new Date(
-    mode === 'date' ? fromHallTime(value, '12:00') : fromHallTime(plainDay, value),
+    mode === 'date'
+      ? fromHallTime(value, '12:00')
+      : fromHallTime(plainDay, value),
   );
 }
 
-export function Picker({mode, label, value, onChange, min, max, error}: DateTimeProps): ReactNode {
+export function Picker({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  error,
+}: DateTimeProps): ReactNode {
   const styles = useStyles();
   const {scheme, colors, space} = useTheme();
   const t = useT();
   const locale = useLocale();
   const [draft, setDraft] = useState<Date | null>(null);
 
-  const choose = (date: Date): void => onChange(toHallTime(date.getTime())[mode]);
+  const choose = (date: Date): void =>
+    onChange(toHallTime(date.getTime())[mode]);
   const options = {
     mode,
     timeZoneName: 'Europe/Athens',

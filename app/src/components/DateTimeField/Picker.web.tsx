@@ -2,7 +2,15 @@ import type {ReactNode} from 'react';
 import {typeStyle, useTheme} from 'theme';
 import type {DateTimeProps} from './types';
 
-export function Picker({mode, label, value, onChange, min, max, error}: DateTimeProps): ReactNode {
+export function Picker({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  error,
+}: DateTimeProps): ReactNode {
   const {scheme, colors, space, radius} = useTheme();
   return (
     <input
@@ -27,4 +35,8 @@ export function Picker({mode, label, value, onChange, min, max, error}: DateTime
   );
 }
 
-const filling = {boxSizing: 'border-box', width: '100%', minHeight: 48} as const;
+const filling = {
+  boxSizing: 'border-box',
+  width: '100%',
+  minHeight: 48,
+} as const;

@@ -5,7 +5,12 @@ import MapView, {Marker, type Region} from 'react-native-maps';
 import {useTheme} from 'theme';
 import type {HallMapProps} from './types';
 
-const greece: Region = {latitude: 38.3, longitude: 24, latitudeDelta: 7.5, longitudeDelta: 9.5};
+const greece: Region = {
+  latitude: 38.3,
+  longitude: 24,
+  latitudeDelta: 7.5,
+  longitudeDelta: 9.5,
+};
 const citySpan = {latitudeDelta: 0.15, longitudeDelta: 0.15};
 
 export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
@@ -14,7 +19,10 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
   const map = useRef<MapView>(null);
   const {lat, lng} = centre ?? {};
   const region = useMemo(
-    () => (lat === undefined || lng === undefined ? greece : {latitude: lat, longitude: lng, ...citySpan}),
+    () =>
+      lat === undefined || lng === undefined
+        ? greece
+        : {latitude: lat, longitude: lng, ...citySpan},
     [lat, lng],
   );
   useEffect(() => map.current?.animateToRegion(region), [region]);

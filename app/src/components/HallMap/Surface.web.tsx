@@ -19,11 +19,16 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
   const t = useT();
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const [neighbours, setNeighbours] = useState<HallPin[]>([]);
-  const {surface, transform, closest, zoomBy} = useOutlineView(centre, Math.min(width, height));
-
-  const inView = gatherPins(pins, pin => transform.apply(onOutline(pin)), touch).filter(
-    ({x, y}) => x > 0 && x < width && y > 0 && y < height,
+  const {surface, transform, closest, zoomBy} = useOutlineView(
+    centre,
+    Math.min(width, height),
   );
+
+  const inView = gatherPins(
+    pins,
+    pin => transform.apply(onOutline(pin)),
+    touch,
+  ).filter(({x, y}) => x > 0 && x < width && y > 0 && y < height);
 
   const press = (cluster: Cluster): void => {
     if (cluster.pins.length === 1) {
@@ -40,9 +45,16 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
       role="group"
       aria-label={t('device.map')}
       // A screen that is covered measures nothing, and must keep its view for the way back.
-      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setSize(layout)}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setSize(layout)
+      }
       style={StyleSheet.absoluteFill}>
-      <svg ref={surface} aria-hidden width={width} height={height} cursor="grab">
+      <svg
+        ref={surface}
+        aria-hidden
+        width={width}
+        height={height}
+        cursor="grab">
         <path
           d={greece.path}
           transform={transform.toString()}
@@ -57,12 +69,21 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
         return (
           <Tappable
             key={cluster.lead.id}
-            aria-label={total > 1 ? t('device.hallsHere', {total}) : cluster.lead.name}
+            aria-label={
+              total > 1 ? t('device.hallsHere', {total}) : cluster.lead.name
+            }
             onPress={() => press(cluster)}
-            style={[styles.place, {left: cluster.x - touch / 2, top: cluster.y - touch / 2}]}>
+            style={[
+              styles.place,
+              {left: cluster.x - touch / 2, top: cluster.y - touch / 2},
+            ]}>
             <View style={styles.pin}>
               {total > 1 ? (
-                <Text variant="small" weight="black" tone="onAccent" maxScale={1}>
+                <Text
+                  variant="small"
+                  weight="black"
+                  tone="onAccent"
+                  maxScale={1}>
                   {total}
                 </Text>
               ) : (
@@ -73,8 +94,16 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
         );
       })}
       <View style={styles.zoom}>
-        <IconButton icon="plus" label={t('device.zoomIn')} onPress={() => zoomBy(2)} />
-        <IconButton icon="minus" label={t('device.zoomOut')} onPress={() => zoomBy(0.5)} />
+        <IconButton
+          icon="plus"
+          label={t('device.zoomIn')}
+          onPress={() => zoomBy(2)}
+        />
+        <IconButton
+          icon="minus"
+          label={t('device.zoomOut')}
+          onPress={() => zoomBy(0.5)}
+        />
       </View>
       <Text variant="caption" tone="muted" maxScale={1.2} style={styles.credit}>
         {t('device.mapCredit')}
@@ -119,5 +148,10 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  credit: {position: 'absolute', left: space.lg, bottom: space.xs, pointerEvents: 'none'},
+  credit: {
+    position: 'absolute',
+    left: space.lg,
+    bottom: space.xs,
+    pointerEvents: 'none',
+  },
 }));

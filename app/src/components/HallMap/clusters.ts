@@ -17,7 +17,9 @@ export function gatherPins(
   const clusters: Cluster[] = [];
   for (const pin of pins) {
     const [x, y] = place(pin);
-    const near = clusters.find(other => Math.abs(other.x - x) < size && Math.abs(other.y - y) < size);
+    const near = clusters.find(
+      other => Math.abs(other.x - x) < size && Math.abs(other.y - y) < size,
+    );
     if (near) {
       near.pins.push(pin);
     } else {

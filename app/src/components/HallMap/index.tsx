@@ -7,7 +7,9 @@ import type {HallMapProps} from './types';
 
 export {mapAvailable};
 
-const Surface = lazy(async () => ({default: (await import('./Surface')).Surface}));
+const Surface = lazy(async () => ({
+  default: (await import('./Surface')).Surface,
+}));
 
 export function HallMap(props: HallMapProps): ReactNode {
   const styles = useStyles();

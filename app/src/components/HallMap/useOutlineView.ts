@@ -1,11 +1,18 @@
 import {geoMercator} from 'd3-geo';
 import {select} from 'd3-selection';
-import {zoom, type D3ZoomEvent, type ZoomTransform, zoomIdentity} from 'd3-zoom';
+import {
+  zoom,
+  type D3ZoomEvent,
+  type ZoomTransform,
+  zoomIdentity,
+} from 'd3-zoom';
 import {useCallback, useEffect, useRef, useState, type RefObject} from 'react';
 import type {Position} from 'services/types';
 import greece from './greece.json';
 
-const projection = geoMercator().scale(greece.scale).translate([greece.x, greece.y]);
+const projection = geoMercator()
+  .scale(greece.scale)
+  .translate([greece.x, greece.y]);
 
 /** Where a position lies on the outline's own square. */
 export function onOutline({lat, lng}: Position): [number, number] {
@@ -25,7 +32,10 @@ interface OutlineView {
 }
 
 /** Pans and zooms the outline by drag, wheel and pinch. `side` is the map's shorter side. */
-export function useOutlineView(centre: Position | null, side: number): OutlineView {
+export function useOutlineView(
+  centre: Position | null,
+  side: number,
+): OutlineView {
   const surface = useRef<SVGSVGElement>(null);
   const [transform, setTransform] = useState(zoomIdentity);
   const [gestures] = useState(() =>
@@ -35,7 +45,9 @@ export function useOutlineView(centre: Position | null, side: number): OutlineVi
         [-100, -100],
         [greece.size + 100, greece.size + 100],
       ])
-      .on('zoom', (event: D3ZoomEvent<SVGSVGElement, unknown>) => setTransform(event.transform)),
+      .on('zoom', (event: D3ZoomEvent<SVGSVGElement, unknown>) =>
+        setTransform(event.transform),
+      ),
   );
 
   const show = useCallback(
@@ -51,7 +63,9 @@ export function useOutlineView(centre: Position | null, side: number): OutlineVi
     [gestures],
   );
 
-  const [x, y] = centre ? onOutline(centre) : [greece.size / 2, greece.size / 2];
+  const [x, y] = centre
+    ? onOutline(centre)
+    : [greece.size / 2, greece.size / 2];
   const width = centre ? cityWidth : greece.size * 1.1;
   useEffect(() => show(side / width, [x, y]), [show, side, width, x, y]);
 
@@ -59,6 +73,7 @@ export function useOutlineView(centre: Position | null, side: number): OutlineVi
     surface,
     transform,
     closest: transform.k >= scales.closest,
-    zoomBy: (factor, onto) => show(transform.k * factor, onto && onOutline(onto)),
+    zoomBy: (factor, onto) =>
+      show(transform.k * factor, onto && onOutline(onto)),
   };
 }

@@ -17,7 +17,12 @@ export function QrCode({value, label, size = 200}: Props): ReactNode {
   return (
     <View accessible role="img" aria-label={label} style={styles.tile}>
       <Suspense fallback={<View style={{width: size, height: size}} />}>
-        <Pattern value={value} size={size} color={colors.ink} backgroundColor={colors.white} />
+        <Pattern
+          value={value}
+          size={size}
+          color={colors.ink}
+          backgroundColor={colors.white}
+        />
       </Suspense>
     </View>
   );

@@ -1,6 +1,10 @@
 import {useEffect, useMemo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera, useCameraDevice, useCameraPermission} from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevice,
+  useCameraPermission,
+} from 'react-native-vision-camera';
 import type {ViewfinderProps} from './types';
 import {useQrOutput} from './useQrOutput';
 

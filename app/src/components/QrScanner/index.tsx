@@ -1,12 +1,22 @@
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
-import {lazy, Suspense, useCallback, useEffect, useRef, useState, type ReactNode} from 'react';
+import {
+  lazy,
+  Suspense,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {AppState, View} from 'react-native';
 import {openAppSettings} from 'services/appSettings';
 import {makeStyles} from 'theme';
 import type {CameraProblem} from './types';
 
-const Viewfinder = lazy(async () => ({default: (await import('./Viewfinder')).Viewfinder}));
+const Viewfinder = lazy(async () => ({
+  default: (await import('./Viewfinder')).Viewfinder,
+}));
 
 interface Props {
   /** The camera is off while this is false. */
@@ -58,14 +68,20 @@ function Scanning({onScan}: Pick<Props, 'onScan'>): ReactNode {
         empty={{
           icon: 'camera',
           title: t(denied ? 'device.cameraDenied' : 'device.cameraFailed'),
-          text: t(denied ? 'device.cameraDeniedHint' : 'device.cameraFailedHint'),
+          text: t(
+            denied ? 'device.cameraDeniedHint' : 'device.cameraFailedHint',
+          ),
           action: {...action, online: false},
         }}
       />
     );
   }
   return (
-    <View accessible role="img" aria-label={t('device.camera')} style={styles.lens}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('device.camera')}
+      style={styles.lens}>
       <Suspense>
         <Viewfinder onCode={onCode} onProblem={setProblem} />
       </Suspense>

@@ -7,7 +7,10 @@ import type {ViewfinderProps} from './types';
 
 const barcodeFormats: TargetBarcodeFormat[] = ['qr-code'];
 
-export function useQrOutput({onCode, onProblem}: ViewfinderProps): CameraOutput {
+export function useQrOutput({
+  onCode,
+  onProblem,
+}: ViewfinderProps): CameraOutput {
   return useBarcodeScannerOutput({
     barcodeFormats,
     onBarcodeScanned: ([code]) => {

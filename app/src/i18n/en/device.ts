@@ -8,7 +8,8 @@ export const device = {
   hallsHere: '{{total}} halls here',
   camera: 'Camera view for scanning a QR code',
   cameraDenied: 'Steka can’t use the camera',
-  cameraDeniedHint: 'Allow the camera for Steka in your settings to scan a code.',
+  cameraDeniedHint:
+    'Allow the camera for Steka in your settings to scan a code.',
   cameraFailed: 'The camera didn’t start',
   cameraFailedHint: 'Try again, or scan the code with your phone’s camera app.',
   openSettings: 'Open settings',
