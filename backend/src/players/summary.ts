@@ -4,6 +4,7 @@ import {
   reliabilityOf,
   type PlayerSummary,
 } from '@steka/core';
+import {sql} from 'drizzle-orm';
 import type {players} from '../tables/index.ts';
 
 type Field =
@@ -39,6 +40,10 @@ export function summaryColumns<Table extends Record<Field, unknown>>(
     deleted,
   };
 }
+
+/** The same columns for SQL written by hand, in which `players` is called `p`. */
+export const summarySql = sql`p.id, p.display_name as "displayName", p.category, p.deleted,
+  p.completed_count as "completedCount", p.no_show_count as "noShowCount", p.late_cancel_count as "lateCancelCount"`;
 
 /** A player hidden by a block reads the same as a deleted one, so the block gives itself away to nobody. */
 export function toPlayerSummary(

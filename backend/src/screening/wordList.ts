@@ -38,3 +38,10 @@ export const wordList = z.strictObject({
     .default([]),
 });
 export type WordList = z.output<typeof wordList>;
+
+export function joinLists(one: WordList, other: WordList): WordList {
+  const parts = wordList
+    .keyof()
+    .options.map(part => [part, [...one[part], ...other[part]]]);
+  return Object.fromEntries(parts) as WordList;
+}
