@@ -1,6 +1,7 @@
 import type {Locale} from '../terms/players.ts';
 import {accountRefusals} from './accounts.ts';
 import {communityRefusals} from './community.ts';
+import {connectionRefusals} from './connection.ts';
 import {generalRefusals} from './general.ts';
 import {hallRefusals} from './halls.ts';
 import {matchRefusals} from './matches.ts';
@@ -9,6 +10,7 @@ import {staffRefusals} from './staff.ts';
 
 const entries = {
   ...generalRefusals,
+  ...connectionRefusals,
   ...accountRefusals,
   ...matchRefusals,
   ...resultRefusals,

@@ -1,4 +1,47 @@
 import type {account as english} from '../en/account';
 import type {Translation} from '../translation';
 
-export const account: Translation<typeof english> = {};
+export const account: Translation<typeof english> = {
+  appName: 'Steka',
+  crashed: 'Κάτι πήγε στραβά σε αυτή την οθόνη.',
+  tabs: {
+    Discover: 'Παιχνίδια',
+    Matches: 'Αγώνες',
+    Venues: 'Αίθουσες',
+    Profile: 'Προφίλ',
+  },
+  waiting: '{{label}}, {{count}} σε αναμονή',
+  leave: {
+    title: 'Να σβηστούν όσα έγραψες;',
+    text: 'Δεν έχουν σταλεί.',
+    discard: 'Σβήσ’ τα',
+    stay: 'Συνεχίζω',
+  },
+  tagline: 'Βρες παιχνίδι για απόψε',
+  promise: {
+    post: 'Άνοιξε παιχνίδι αμερικάνικο ή γαλλικό, ή μπες σε ένα στην πόλη σου',
+    trust: 'Δες ποιος είναι συνεπής πριν πεις το ναι',
+    record: 'Κράτα αποτελέσματα που επιβεβαιώνετε και οι δύο',
+  },
+  language: 'Γλώσσα',
+  lookAround: 'Ρίξε πρώτα μια ματιά',
+  signIn: 'Σύνδεση',
+  signInTitle: 'Συνδέσου για να παίξεις',
+  signInText: 'Άνοιξε παιχνίδια, στείλε αιτήματα και κράτα τα σκορ σου.',
+  welcomeBack: 'Καλώς ήρθες ξανά',
+  createAccount: 'Φτιάξε λογαριασμό',
+  newHere: 'Πρώτη φορά εδώ;',
+  forgot: 'Ξέχασες τον κωδικό σου;',
+  email: 'Email',
+  emailHint: 'Οι άλλοι παίκτες δεν το βλέπουν ποτέ',
+  password: 'Κωδικός',
+  passwordHint: 'Τουλάχιστον {{min}} χαρακτήρες',
+  profile: 'Η κάρτα σου',
+  signInDetails: 'Στοιχεία σύνδεσης',
+  displayName: 'Όνομα παίκτη',
+  displayNameHint: 'Όπως θα το βλέπουν οι αντίπαλοι, π.χ. Νίκος Π.',
+  homeCity: 'Η πόλη σου',
+  category: 'Κατηγορία',
+  categoryHint:
+    'Η Pro είναι η πιο δυνατή και η E για αρχάριους. Αλλάζει και αργότερα.',
+};

@@ -1,0 +1,69 @@
+import {ConfirmProvider} from 'components/Confirm';
+import {ErrorBoundary} from 'components/ErrorBoundary';
+import {OfflineContext} from 'components/Offline';
+import {ToastProvider} from 'components/Toast';
+import {useAppSelector} from 'data/hooks';
+import {useSettings} from 'data/settings';
+import {connection} from 'data/state';
+import {store, storeReady} from 'data/store';
+import {useAccountSync} from 'data/useAccountSync';
+import {i18n} from 'i18n';
+import {Navigator} from 'navigation/Navigator';
+import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {crashReports} from 'services/crashReports';
+import {GestureRoot} from 'services/GestureRoot';
+import {followLook} from 'services/pageLook';
+import {ThemeProvider} from 'theme';
+
+/** A component of its own, so that what it reads redraws nothing else. */
+function AccountSync(): null {
+  useAccountSync();
+  return null;
+}
+
+function Shell(): ReactNode {
+  const {locale, theme} = useSettings();
+  const offline = useAppSelector(connection.selectors.offline);
+  const deviceScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = theme === 'system' ? deviceScheme : theme;
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(locale);
+    followLook(locale, scheme);
+  }, [locale, scheme]);
+
+  return (
+    <ThemeProvider scheme={scheme}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <OfflineContext value={offline}>
+        <ErrorBoundary onError={crashReports.report}>
+          <ToastProvider>
+            <ConfirmProvider>
+              <AccountSync />
+              <Navigator />
+            </ConfirmProvider>
+          </ToastProvider>
+        </ErrorBoundary>
+      </OfflineContext>
+    </ThemeProvider>
+  );
+}
+
+export function App(): ReactNode {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    storeReady.then(() => setReady(true));
+  }, []);
+  return (
+    <GestureRoot>
+      <SafeAreaProvider>
+        <Provider store={store}>{ready && <Shell />}</Provider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,43 @@
+import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
+import {useT} from 'i18n';
+import {Component, type ReactNode} from 'react';
+
+interface Props {
+  children: ReactNode;
+  onError: (error: unknown) => void;
+  onBack?: () => void;
+}
+
+function Failure(props: {onRetry: () => void; onBack?: () => void}): ReactNode {
+  const t = useT();
+  return (
+    <Screen title={t('account.appName')} onBack={props.onBack}>
+      <StateView error={t('account.crashed')} onRetry={props.onRetry} />
+    </Screen>
+  );
+}
+
+/** Shows a way out in place of a part that failed to draw. */
+export class ErrorBoundary extends Component<Props, {failed: boolean}> {
+  state = {failed: false};
+
+  static getDerivedStateFromError(): {failed: boolean} {
+    return {failed: true};
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
+  render(): ReactNode {
+    return this.state.failed ? (
+      <Failure
+        onRetry={() => this.setState({failed: false})}
+        onBack={this.props.onBack}
+      />
+    ) : (
+      this.props.children
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import type {City, Locale} from '@steka/core';
+import {useMemo} from 'react';
+import {useAppSelector} from './hooks';
+import {useRead, type Loading} from './reads';
+import {localeOf} from './settings';
+
+interface Cities extends Loading {
+  /** In the reader's alphabetical order. */
+  cities: City[];
+  /** Empty until the cities have loaded. */
+  cityName: (id: string | null | undefined) => string;
+}
+
+function nameOf(city: City, locale: Locale): string {
+  return locale === 'el' ? city.nameEl : city.nameEn;
+}
+
+export function useCities(): Cities {
+  const locale = useAppSelector(localeOf);
+  const {data, ...loading} = useRead('cities', {});
+  const named = useMemo(() => {
+    const {compare} = new Intl.Collator(locale);
+    const cities = [...(data?.items ?? [])].sort((one, other) =>
+      compare(nameOf(one, locale), nameOf(other, locale)),
+    );
+    const names = new Map(cities.map(city => [city.id, nameOf(city, locale)]));
+    return {
+      cities,
+      cityName: (id: string | null | undefined): string =>
+        names.get(id ?? '') ?? '',
+    };
+  }, [data, locale]);
+  return {...loading, ...named};
+}

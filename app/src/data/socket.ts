@@ -1,0 +1,81 @@
+import {
+  socketClose,
+  socketPath,
+  type ClientEvent,
+  type ServerEvent,
+} from '@steka/core';
+import {buildInfo} from 'services/buildInfo';
+import {waitAfter} from './backoff';
+
+interface SocketUser {
+  token: string | null;
+  watchedCityId: () => string | null;
+  onEvent: (event: ServerEvent) => void;
+  /** The line broke, or the server ended the session. */
+  onBreak: () => void;
+}
+
+export interface LiveSocket {
+  /** Tells the server that the watched city has changed. */
+  watch: () => void;
+  close: () => void;
+}
+
+/** The longest step of the backoff, for a server that has asked for a pause. */
+const manyFailures = 10;
+
+/** Keeps a socket open for one session, until it is closed or the session ends. */
+export function openSocket(user: SocketUser): LiveSocket {
+  let socket: WebSocket;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  function send(event: ClientEvent): void {
+    if (socket.readyState === WebSocket.OPEN) {
+      socket.send(JSON.stringify(event));
+    }
+  }
+
+  function watch(): void {
+    send({type: 'watch', cityId: user.watchedCityId()});
+  }
+
+  function connect(): void {
+    socket = new WebSocket(
+      buildInfo.serverUrl.replace(/^http/, 'ws') + socketPath,
+    );
+    socket.onopen = () => {
+      send({type: 'hello', token: user.token ?? undefined});
+      watch();
+    };
+    socket.onmessage = ({data}) => {
+      failures = 0;
+      user.onEvent(JSON.parse(data) as ServerEvent);
+    };
+    socket.onclose = ({code}) => {
+      if (code === socketClose.overLimit || code === socketClose.badMessage) {
+        failures = manyFailures;
+      }
+      if (code !== socketClose.signedOut) {
+        retry = setTimeout(connect, waitAfter(failures++));
+      }
+      user.onBreak();
+    };
+  }
+
+  connect();
+  return {
+    watch,
+    close() {
+      clearTimeout(retry);
+      socket.onclose = null;
+      socket.onmessage = null;
+      if (socket.readyState === WebSocket.CONNECTING) {
+        // Closing a socket that is still connecting is reported as an error.
+        socket.onopen = () => socket.close();
+      } else {
+        socket.close();
+      }
+    },
+  };
+}

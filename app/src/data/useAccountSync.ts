@@ -1,0 +1,49 @@
+import {useEffect} from 'react';
+import {pushGateway} from 'services/pushGateway';
+import {useMe} from './account';
+import {useAppDispatch, useAppSelector} from './hooks';
+import {goLive} from './live';
+import {scheduleStillOnPrompts} from './pushes';
+import {usePages, useRead} from './reads';
+import {useSettings} from './settings';
+import {connection} from './state';
+import {sendWrite} from './writes';
+
+/** Keeps the device and the server in step for as long as the app is open. */
+export function useAccountSync(): void {
+  const dispatch = useAppDispatch();
+  const {locale} = useSettings();
+  const offline = useAppSelector(connection.selectors.offline);
+  const me = useMe();
+  const playerId = me?.id;
+  useRead('me', {});
+  const upcoming = usePages('myMatches', {section: 'upcoming'});
+  const known = !upcoming.loading && !upcoming.error;
+
+  useEffect(() => dispatch(goLive), [dispatch]);
+
+  useEffect(() => {
+    if (playerId && known) {
+      scheduleStillOnPrompts(upcoming.items, playerId, locale);
+    }
+  }, [playerId, known, upcoming.items, locale]);
+
+  const writable = Boolean(me) && !me?.suspended && !offline;
+  useEffect(() => {
+    if (writable) {
+      pushGateway.registerToken().then(pushToken => {
+        const input = {pushToken};
+        dispatch(sendWrite({name: 'registerPushToken', input}));
+      });
+    }
+  }, [dispatch, playerId, writable]);
+
+  // Only a change on this device is sent, so two phones in different languages do not undo each other.
+  const stale = writable && me?.locale !== locale;
+  useEffect(() => {
+    if (stale) {
+      dispatch(sendWrite({name: 'editProfile', input: {locale}}));
+    }
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [dispatch, playerId, writable, locale]);
+}

@@ -1,0 +1,87 @@
+import {appApi, refusalMessage, refusalStatus, type Refusal} from '@steka/core';
+import {openSignIn} from 'navigation/root';
+import {useRef, useState} from 'react';
+import {randomId} from 'services/randomId';
+import {api} from './api';
+import type {Answer, Call, Input, WriteName} from './endpoints';
+import {useAppDispatch, useAppSelector} from './hooks';
+import {staleAfter} from './refreshes';
+import {localeOf} from './settings';
+import {connection} from './state';
+import type {AppThunk} from './store';
+
+export interface Write<Name extends WriteName> {
+  /** Gives the answer, or undefined where it was refused or not sent. It never throws. */
+  run: (input: Input<Name>) => Promise<Answer<Name> | undefined>;
+  busy: boolean;
+  /** Busy or offline. */
+  disabled: boolean;
+  /** The last refusal, in the reader's language. */
+  error: string | undefined;
+  refusal: Refusal | undefined;
+  reset: () => void;
+}
+
+type Outcome = {data?: unknown; error?: Refusal};
+
+export const sendWrite =
+  (call: Call<WriteName>): AppThunk<Promise<Outcome>> =>
+  async dispatch => {
+    const outcome = await dispatch(
+      api.endpoints.write.initiate(call, {track: false}),
+    );
+    if (staleAfter[call.name].includes('match')) {
+      // Stay busy until the match is fresh, or the button just used would flash back.
+      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    }
+    return outcome as Outcome;
+  };
+
+const isGuest: AppThunk<boolean> = (_, getState) => getState().token === null;
+
+/** Sends a write of the API. A guest is asked to sign in first. */
+export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
+  const dispatch = useAppDispatch();
+  const locale = useAppSelector(localeOf);
+  const offline = useAppSelector(connection.selectors.offline);
+  const [busy, setBusy] = useState(false);
+  const [refusal, setRefusal] = useState<Refusal>();
+  const sending = useRef(false);
+  // The key of a write whose fate is unknown is used again, so that a retry cannot do it twice.
+  const unanswered = useRef(new Map<string, string>());
+
+  async function run(input: Input<Name>): Promise<Answer<Name> | undefined> {
+    if (appApi[name].access !== 'anyone' && dispatch(isGuest)) {
+      openSignIn();
+      return undefined;
+    }
+    if (sending.current) {
+      return undefined;
+    }
+    const fingerprint = name + JSON.stringify(input);
+    const idempotencyKey = unanswered.current.get(fingerprint) ?? randomId();
+    unanswered.current.set(fingerprint, idempotencyKey);
+    sending.current = true;
+    setBusy(true);
+    setRefusal(undefined);
+    const {data, error} = await dispatch(
+      sendWrite({name, input, idempotencyKey}),
+    );
+    if (!error || refusalStatus(error.code) < 500) {
+      unanswered.current.delete(fingerprint);
+    }
+    sending.current = false;
+    setBusy(false);
+    setRefusal(error);
+    return data as Answer<Name> | undefined;
+  }
+
+  return {
+    run,
+    busy,
+    disabled: busy || offline,
+    error: refusal && refusalMessage(refusal, locale),
+    refusal,
+    reset: () => setRefusal(undefined),
+  };
+}

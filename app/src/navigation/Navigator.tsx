@@ -1,0 +1,101 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useAppSelector} from 'data/hooks';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {View} from 'react-native';
+import {pushGateway} from 'services/pushGateway';
+import {makeStyles, useTheme} from 'theme';
+import {linking, stackRoutes} from './linking';
+import {openNotice, root} from './root';
+import type {StackParams, StackRoute} from './routes';
+import {SceneFrame} from './SceneFrame';
+import {scenes} from './scenes';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const frame = ({
+  route,
+  children,
+}: {
+  route: {name: string};
+  children: ReactNode;
+}): ReactElement => (
+  <SceneFrame route={route.name as StackRoute}>{children}</SceneFrame>
+);
+
+/** Another match or player opens over the present one, so that Back returns to it. */
+const idOf = ({params}: {params?: object}): string | undefined =>
+  params && 'id' in params ? String(params.id) : undefined;
+
+export function Navigator(): ReactNode {
+  const styles = useStyles();
+  const {scheme, colors} = useTheme();
+  const firstRun = useAppSelector(state => state.settings.locale === null);
+  const [ready, setReady] = useState(false);
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return {...base, colors: {...base.colors, background: colors.screen}};
+  }, [scheme, colors]);
+
+  useEffect(() => {
+    if (ready) {
+      return pushGateway.onOpenTarget(({matchId}) => openNotice(matchId));
+    }
+  }, [ready]);
+
+  function start(): void {
+    // A link goes straight to what it names, even on the first run.
+    if (firstRun && root.getCurrentRoute()?.name === 'Discover') {
+      root.navigate('Welcome');
+    }
+    setReady(true);
+  }
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.column}>
+        <NavigationContainer
+          ref={root}
+          theme={theme}
+          linking={linking}
+          documentTitle={{enabled: false}}
+          onReady={start}>
+          <Stack.Navigator screenOptions={{headerShown: false}}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {stackRoutes.map(name => {
+              const scene = scenes[name];
+              return (
+                scene && (
+                  <Stack.Screen
+                    key={name}
+                    name={name}
+                    component={scene}
+                    layout={frame}
+                    getId={idOf}
+                    options={name === 'Welcome' ? {animation: 'none'} : {}}
+                  />
+                )
+              );
+            })}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  page: {flex: 1, alignItems: 'center', backgroundColor: colors.screen},
+  column: {flex: 1, width: '100%', maxWidth: 480},
+}));

@@ -1,0 +1,50 @@
+import {ErrorBoundary} from 'components/ErrorBoundary';
+import {Screen} from 'components/Screen';
+import {useMe} from 'data/account';
+import {useT} from 'i18n';
+import {SignInPrompt} from 'parts/SignInPrompt';
+import {useState, type ReactNode} from 'react';
+import {crashReports} from 'services/crashReports';
+import {useAppNavigation} from './hooks';
+import type {StackRoute} from './routes';
+
+const openToGuests: StackRoute[] = [
+  'Welcome',
+  'SignIn',
+  'SignUp',
+  'ForgotPassword',
+  'ResetPassword',
+  'Match',
+  'Player',
+  'Hall',
+  'Scan',
+  'Invite',
+  'Rankings',
+  'Settings',
+];
+
+interface Props {
+  route: StackRoute;
+  children: ReactNode;
+}
+
+/** Stands round each scene of the stack: it catches a failure, and asks a guest to sign in where that is needed. */
+export function SceneFrame({route, children}: Props): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const allowed = useMe() !== null || openToGuests.includes(route);
+  // A scene stays mounted when its session expires, so what was typed there outlives signing in again.
+  const [admitted, setAdmitted] = useState(allowed);
+  if (allowed && !admitted) {
+    setAdmitted(true);
+  }
+  return admitted ? (
+    <ErrorBoundary onError={crashReports.report} onBack={goBack}>
+      {children}
+    </ErrorBoundary>
+  ) : (
+    <Screen title={t('account.appName')} onBack={goBack}>
+      <SignInPrompt />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import type {SceneGroup} from 'navigation/routes';
+
+export const resultsScenes = {} satisfies SceneGroup;

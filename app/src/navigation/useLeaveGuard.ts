@@ -1,0 +1,22 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useConfirm} from 'components/Confirm';
+import {useT} from 'i18n';
+
+/** While `typed`, leaving the scene asks first. */
+export function useLeaveGuard(typed: boolean): void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const t = useT();
+  usePreventRemove(typed, async ({data}) => {
+    const discard = await confirm({
+      title: t('account.leave.title'),
+      text: t('account.leave.text'),
+      confirmLabel: t('account.leave.discard'),
+      cancelLabel: t('account.leave.stay'),
+      danger: true,
+    });
+    if (discard) {
+      navigation.dispatch(data.action);
+    }
+  });
+}

@@ -1,0 +1,26 @@
+import {makeStyles} from 'theme';
+
+export const useStyles = makeStyles(({colors, space, radius}) => ({
+  games: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  game: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: 48,
+    paddingHorizontal: 6,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.chip,
+  },
+  // Three pool games fill one row and two carom games the next.
+  pool: {minWidth: '30%'},
+  carom: {minWidth: '45%'},
+  selected: {
+    borderColor: colors.chosen,
+    backgroundColor: colors.accentSoft,
+    boxShadow: `inset 0 0 0 1px ${colors.chosen}`,
+  },
+}));

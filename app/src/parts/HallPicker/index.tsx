@@ -1,0 +1,56 @@
+import {dataCredits} from '@steka/core';
+import {Text} from 'components/Text';
+import {useLocale, useT} from 'i18n';
+import {PickerField, type PickerProps} from 'parts/PickerField';
+import {SearchSheet, type ChoiceSheetProps} from 'parts/SearchSheet';
+import type {ReactNode} from 'react';
+import {useHallChoices} from './useHallChoices';
+
+export function HallSheet({
+  cityId,
+  ...props
+}: ChoiceSheetProps & {cityId?: string}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const {choices, loading, error, onRetry} = useHallChoices();
+  const offered = choices.filter(({hall}) => !cityId || hall.cityId === cityId);
+  return (
+    <SearchSheet
+      {...props}
+      {...{loading, error, onRetry}}
+      choices={offered}
+      title={t('play.pick.chooseHall')}
+      searchLabel={t('play.pick.searchHalls')}
+      clearLabel={t('play.pick.allHalls')}
+      footer={
+        offered.some(({hall}) => hall.source === 'osm') && (
+          <Text variant="caption" tone="muted">
+            {dataCredits[locale].osm}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+export function HallPicker({
+  value,
+  onChange,
+  ...field
+}: PickerProps): ReactNode {
+  const t = useT();
+  const chosen = useHallChoices().choices.find(({id}) => id === value);
+  return (
+    <PickerField
+      {...field}
+      name={t('play.pick.hall')}
+      icon="map-pin"
+      chosen={chosen?.title}
+      detail={chosen?.detail}
+      placeholder={t('play.pick.chooseHall')}
+      sheet={close => (
+        <HallSheet value={value} onChange={onChange} onClose={close} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type {ListedPlayer} from '@steka/core';
+import {Field} from 'components/Field';
+import {Stack} from 'components/Layout';
+import {PagedList} from 'components/PagedList';
+import {PlayerLine} from 'components/PlayerLine';
+import {Text} from 'components/Text';
+import {useCities} from 'data/cities';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {Card} from 'components/Card';
+import type {PlayerSearch} from './usePlayerSearch';
+
+export function PlayerSearchField({search}: {search: PlayerSearch}): ReactNode {
+  return (
+    <Field
+      {...search.field}
+      icon="search"
+      inputMode="search"
+      autoCorrect={false}
+    />
+  );
+}
+
+interface Props {
+  search: PlayerSearch;
+  onPick: (player: ListedPlayer) => void;
+}
+
+export function PlayerList({search, onPick}: Props): ReactNode {
+  const t = useT();
+  const {cityName} = useCities();
+  return (
+    <PagedList
+      {...search.list}
+      keyOf={({id}) => id}
+      renderItem={player => (
+        <Card onPress={() => onPick(player)}>
+          <Stack gap="xs">
+            <PlayerLine player={player} />
+            <Text variant="small" tone="muted">
+              {cityName(player.cityId)}
+              {player.following && ` · ${t('play.search.following')}`}
+            </Text>
+          </Stack>
+        </Card>
+      )}
+    />
+  );
+}

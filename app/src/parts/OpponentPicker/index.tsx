@@ -1,0 +1,52 @@
+import {Sheet} from 'components/Sheet';
+import {useRead} from 'data/reads';
+import {useT} from 'i18n';
+import {PickerField, type PickerProps} from 'parts/PickerField';
+import type {ChoiceSheetProps} from 'parts/SearchSheet';
+import type {ReactNode} from 'react';
+import {PlayerList, PlayerSearchField} from './PlayerList';
+import {usePlayerSearch} from './usePlayerSearch';
+
+function OpponentSheet({
+  onChange,
+  onClose,
+}: Pick<ChoiceSheetProps, 'onChange' | 'onClose'>): ReactNode {
+  const t = useT();
+  const search = usePlayerSearch();
+  return (
+    <Sheet
+      visible
+      fixed
+      title={t('play.pick.chooseOpponent')}
+      onClose={onClose}
+      top={<PlayerSearchField search={search} />}>
+      <PlayerList
+        search={search}
+        onPick={({id}) => {
+          onChange(id);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+export function OpponentPicker({
+  value,
+  onChange,
+  ...field
+}: PickerProps): ReactNode {
+  const t = useT();
+  const player = useRead('player', {id: value ?? ''}, {skip: !value}).data;
+  return (
+    <PickerField
+      {...field}
+      name={t('play.pick.opponent')}
+      icon="user"
+      chosen={player?.displayName}
+      detail={player && t('common.category', {category: player.category})}
+      placeholder={t('play.pick.chooseOpponent')}
+      sheet={close => <OpponentSheet onChange={onChange} onClose={close} />}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import {FieldError} from 'components/Field';
+import {Icon, type IconName} from 'components/Icon';
+import {Stack} from 'components/Layout';
+import {RowWords} from 'components/ListRow';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import {useState, type ReactNode} from 'react';
+import {makeStyles} from 'theme';
+
+export interface PickerProps {
+  value: string | null | undefined;
+  onChange: (id: string) => void;
+  error?: string;
+  /** Shown above the field. Leave it out under a section title that says the same. */
+  label?: string;
+}
+
+interface Props extends Pick<PickerProps, 'error' | 'label'> {
+  /** What is being picked, for screen readers. */
+  name: string;
+  icon: IconName;
+  chosen: string | undefined;
+  detail?: string;
+  placeholder: string;
+  /** Draws the sheet of choices. */
+  sheet: (close: () => void) => ReactNode;
+}
+
+/** A field whose value is chosen in a sheet. */
+export function PickerField({
+  name,
+  label,
+  icon,
+  chosen,
+  detail,
+  placeholder,
+  error,
+  sheet,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  return (
+    <Stack gap="xs">
+      {!!label && (
+        <Text aria-hidden variant="small" tone="muted">
+          {label}
+        </Text>
+      )}
+      <Tappable
+        aria-label={`${label ?? name}: ${chosen || placeholder}`}
+        onPress={() => setOpen(true)}
+        style={[styles.box, !!error && styles.invalid]}>
+        <Icon name={icon} tone={chosen ? 'accentText' : 'muted'} />
+        {chosen ? (
+          <RowWords title={chosen} detail={detail} />
+        ) : (
+          <Text tone="muted" style={styles.placeholder}>
+            {placeholder}
+          </Text>
+        )}
+        <Icon name="chevron-down" tone="muted" />
+      </Tappable>
+      <FieldError text={error} />
+      {open && sheet(() => setOpen(false))}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  invalid: {borderColor: colors.accentText},
+  placeholder: {flex: 1},
+}));

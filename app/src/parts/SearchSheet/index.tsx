@@ -1,0 +1,112 @@
+import {plainLetters} from '@steka/core';
+import {Field} from 'components/Field';
+import {ListRow} from 'components/ListRow';
+import {PagedList} from 'components/PagedList';
+import {Sheet} from 'components/Sheet';
+import type {LoadState} from 'components/StateView';
+import {useT} from 'i18n';
+import {useState, type ReactNode} from 'react';
+
+export interface Choice {
+  id: string;
+  title: string;
+  detail?: string;
+  trailing?: ReactNode;
+  /** What a search looks in. */
+  words: string;
+}
+
+export interface ChoiceSheetProps {
+  value: string | null | undefined;
+  onChange: (id: string) => void;
+  onClose: () => void;
+  /** Offers "all of them" as the first row. */
+  onClear?: () => void;
+}
+
+interface Props extends ChoiceSheetProps, LoadState {
+  title: string;
+  searchLabel: string;
+  clearLabel: string;
+  choices: Choice[];
+  footer?: ReactNode;
+}
+
+/** A sheet for choosing one of a list that is already on the device. */
+export function SearchSheet({
+  title,
+  searchLabel,
+  clearLabel,
+  choices,
+  footer,
+  value,
+  onChange,
+  onClear,
+  onClose,
+  loading,
+  error,
+  onRetry,
+}: Props): ReactNode {
+  const t = useT();
+  const [query, setQuery] = useState('');
+  const wanted = plainLetters(query).split(/\s+/);
+  const found = choices.filter(({words}) => {
+    const plain = plainLetters(words);
+    return wanted.every(part => plain.includes(part));
+  });
+  return (
+    <Sheet
+      visible
+      fixed
+      title={title}
+      onClose={onClose}
+      footer={footer}
+      top={
+        <Field
+          label={searchLabel}
+          icon="search"
+          autoCorrect={false}
+          inputMode="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }>
+      <PagedList
+        dense
+        items={found}
+        keyOf={({id}) => id}
+        loading={loading}
+        error={choices.length ? undefined : error}
+        onRetry={onRetry}
+        empty={{
+          icon: 'search',
+          title: t('play.pick.nothingFound'),
+          text: t('play.pick.tryOtherWords'),
+        }}
+        header={
+          onClear &&
+          !query && (
+            <ListRow
+              title={clearLabel}
+              selected={!value}
+              onPress={() => {
+                onClear();
+                onClose();
+              }}
+            />
+          )
+        }
+        renderItem={({id, words, ...row}) => (
+          <ListRow
+            {...row}
+            selected={id === value}
+            onPress={() => {
+              onChange(id);
+              onClose();
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type {Category} from '@steka/core';
+import type {Input} from 'data/endpoints';
+import {useApiForm, type ApiForm} from 'data/forms';
+import {useLocale} from 'i18n';
+import {leaveSignIn} from 'navigation/root';
+
+interface Values {
+  displayName: string;
+  cityId: string;
+  category: Category | '';
+  email: string;
+  password: string;
+}
+
+export function useSignUp(): ApiForm<Values> {
+  const locale = useLocale();
+  return useApiForm<'signUp', Values>('signUp', {
+    defaultValues: {
+      displayName: '',
+      cityId: '',
+      category: '',
+      email: '',
+      password: '',
+    },
+    toInput: values => ({...values, locale}) as Input<'signUp'>,
+    guard: true,
+    onDone: leaveSignIn,
+  });
+}

@@ -1,0 +1,48 @@
+import react from '@vitejs/plugin-react';
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {brotliCompressSync, gzipSync} from 'node:zlib';
+import {defineConfig, type Plugin} from 'vite';
+
+const outDir = join(import.meta.dirname, 'dist');
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+const webFirst = [...extensions.map(end => `.web${end}`), ...extensions];
+// react-native-qrcode-svg publishes JSX in .js files.
+const moduleTypes = {'.js': 'jsx'} as const;
+
+/** Writes a gzip and a brotli copy beside each file, for the server to send as they are. */
+const precompress: Plugin = {
+  name: 'precompress',
+  writeBundle() {
+    for (const name of readdirSync(outDir, {recursive: true}) as string[]) {
+      if (/\.(js|css|html|svg|ttf)$/.test(name)) {
+        const file = join(outDir, name);
+        const bytes = readFileSync(file);
+        writeFileSync(`${file}.gz`, gzipSync(bytes, {level: 9}));
+        writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+      }
+    }
+  },
+};
+
+export default defineConfig(({mode}) => ({
+  root: join(import.meta.dirname, 'web'),
+  plugins: [react(), precompress],
+  define: {__DEV__: mode === 'development', global: 'globalThis'},
+  resolve: {
+    alias: {'react-native': 'react-native-web'},
+    extensions: webFirst,
+    tsconfigPaths: true,
+  },
+  optimizeDeps: {
+    rolldownOptions: {moduleTypes, resolve: {extensions: webFirst}},
+  },
+  build: {
+    outDir,
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1600,
+    rolldownOptions: {moduleTypes},
+  },
+  server: {proxy: {'/api': {target: 'http://127.0.0.1:3000', ws: true}}},
+}));
