@@ -1,5 +1,5 @@
 // Coordinates: GeoNames (geonames.org), CC BY 4.0.
-import type {City} from '@steka/core';
+import {cityFinder, type City} from '@steka/core';
 
 const rows: [string, string, string, number, number][] = [
   ['athens', 'Athens', 'Αθήνα', 37.98376, 23.72784],
@@ -62,3 +62,5 @@ export const cityList: City[] = rows.map(([id, nameEn, nameEl, lat, lng]) => ({
   lat,
   lng,
 }));
+
+export const findCity = cityFinder(cityList);

@@ -2,6 +2,7 @@
 import {createHash} from 'node:crypto';
 import {
   amenities,
+  weekFromMonday,
   type City,
   type HallFacts,
   type OpeningHours,
@@ -16,6 +17,7 @@ const hallsPerCity = [
   ...Array<number>(9).fill(3),
   ...Array<number>(17).fill(2),
 ];
+const idPrefix = '5a3b1e00-0000-4000-8000-';
 const unknownShare = 0.15;
 const degreesPerHall = 0.002;
 
@@ -31,7 +33,7 @@ function chance(number: number, question: string): number {
 }
 
 function sampleHours(late: boolean): OpeningHours[] {
-  return [0, 1, 2, 3, 4, 5, 6].map(day => ({
+  return weekFromMonday.map(day => ({
     day,
     open: late ? '17:00' : '11:00',
     close: day >= 5 ? '03:00' : '01:00',
@@ -53,7 +55,7 @@ function sampleHall(
     Number((centre + (chance(number, axis) - 0.5) * spread).toFixed(5));
 
   return {
-    id: `5a3b1e00-0000-4000-8000-${String(number).padStart(12, '0')}`,
+    id: `${idPrefix}${String(number).padStart(12, '0')}`,
     name: `Sample Hall ${number}`,
     cityId: city.id,
     lat: near(city.lat, 'lat'),
@@ -80,3 +82,5 @@ export function sampleHalls(): (HallFacts & {id: string})[] {
     );
   });
 }
+
+export const isSampleId = (id: string): boolean => id.startsWith(idPrefix);

@@ -46,14 +46,18 @@ export type OpeningHours = z.output<typeof openingHours>;
 
 const tableCount = z.int().min(0).max(200).nullable();
 
+/** Line breaks and no-break spaces come along when a text is pasted. */
+const oneLine = (text: z.ZodString): z.ZodString =>
+  text.overwrite(value => value.replace(/\s+/g, ' '));
+
 /** What staff and imports may set. Null and an empty list mean unknown. */
 export const hallFacts = position.extend({
-  name: requiredText(maxLength.hallName),
+  name: oneLine(requiredText(maxLength.hallName)),
   cityId,
-  address: userText(maxLength.priceText).nullable(),
+  address: oneLine(userText(maxLength.priceText)).nullable(),
   tablesPool: tableCount,
   tablesCarom: tableCount,
-  priceText: userText(maxLength.priceText).nullable(),
+  priceText: oneLine(userText(maxLength.priceText)).nullable(),
   hours: z.array(openingHours).max(28),
   amenities: z.array(z.enum(amenities)).max(amenities.length),
   links: z

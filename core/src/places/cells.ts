@@ -67,7 +67,7 @@ export function toCells(hall: HallEntry): HallCells {
 }
 
 function readDegrees(text: string): number | undefined {
-  const digits = /^([+-]?\d+(?:[.,]\d+)?) ?°?$/.exec(text)?.[1];
+  const digits = /^([+-]?\d+(?:[.,]\d+)?(?:E\+\d+)?) ?°?$/.exec(text)?.[1];
   return digits === undefined ? undefined : Number(digits.replace(',', '.'));
 }
 
@@ -123,7 +123,7 @@ export function fromCells(
   function read<Value>(
     field: HallColumn,
     reader: (text: string) => Value | undefined,
-    code: RefusalCode = 'invalid',
+    code: RefusalCode,
   ): Value | null | undefined {
     const text = cells[field].trim();
     const value = unknown.test(text) ? null : reader(text);
@@ -134,7 +134,7 @@ export function fromCells(
   }
 
   const links = linkKinds.flatMap(kind =>
-    (read(kind, text => text.split(/[,;]?\s+/)) ?? []).map(url => ({
+    (read(kind, text => text.split(/[,;]?\s+/), 'badLink') ?? []).map(url => ({
       kind,
       url: withScheme(url),
     })),
@@ -142,12 +142,12 @@ export function fromCells(
   const checked = check(hallEntry, {
     name: cells.name,
     cityId: read('city', findCity, 'unknownHallCity') ?? undefined,
-    address: read('address', String),
+    address: cells.address.trim() || null,
     lat: read('lat', readDegrees, 'badDegrees') ?? undefined,
     lng: read('lng', readDegrees, 'badDegrees') ?? undefined,
     tablesPool: read('tablesPool', readCount, 'badTableCount'),
     tablesCarom: read('tablesCarom', readCount, 'badTableCount'),
-    priceText: read('priceText', String),
+    priceText: cells.priceText.trim() || null,
     hours:
       read('hours', text => readHours(text) ?? undefined, 'badHours') ?? [],
     amenities: read('amenities', readAmenities, 'unknownAmenity') ?? [],

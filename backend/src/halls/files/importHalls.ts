@@ -1,0 +1,27 @@
+import type {ImportReport} from '@steka/core';
+import type {Db, Work} from '../../platform/index.ts';
+import {allHalls, lockDirectory, saveHalls} from '../store.ts';
+import {planImport} from './planImport.ts';
+import {readHallFile} from './readHallFile.ts';
+
+export async function previewImport(
+  db: Db,
+  bytes: Uint8Array,
+): Promise<ImportReport> {
+  return planImport(readHallFile(bytes), await allHalls(db)).report;
+}
+
+/** Stores the whole file, or nothing where the report has problems. */
+export async function importHalls(
+  work: Work,
+  bytes: Uint8Array,
+): Promise<ImportReport> {
+  const file = readHallFile(bytes);
+  await lockDirectory(work.db);
+  const stored = await allHalls(work.db);
+  const {report, writes} = planImport(file, stored);
+  if (report.problems.length === 0) {
+    await saveHalls(work, writes, stored);
+  }
+  return report;
+}

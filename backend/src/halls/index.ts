@@ -1,0 +1,24 @@
+import {eq} from 'drizzle-orm';
+import type {Subject} from '../platform/index.ts';
+import {checkIns, hallCorrections, hallStars} from '../tables/index.ts';
+import {routes} from './routes.ts';
+import {addCities, addSampleHalls} from './seed.ts';
+import {staffRoutes} from './staffRoutes.ts';
+
+export const hallSubject: Subject = {
+  routes: [...routes, ...staffRoutes],
+
+  async onStart({db}, engine) {
+    await addCities(db);
+    // PostgreSQL means production, where made-up halls come only on request.
+    if (engine === 'embedded') {
+      await addSampleHalls(db);
+    }
+  },
+
+  async erase({db}, playerId) {
+    for (const table of [hallStars, checkIns, hallCorrections]) {
+      await db.delete(table).where(eq(table.playerId, playerId));
+    }
+  },
+};

@@ -1,0 +1,136 @@
+import {
+  api,
+  checkInRefusal,
+  days,
+  enforce,
+  Refused,
+  toIso,
+  toIsoOrNull,
+  type Instant,
+} from '@steka/core';
+import {and, desc, eq} from 'drizzle-orm';
+import {
+  read,
+  spend,
+  write,
+  type Allowance,
+  type Db,
+  type Route,
+} from '../platform/index.ts';
+import {checkIns, hallCorrections, halls, hallStars} from '../tables/index.ts';
+import {cityList} from './cityList.ts';
+import {hallById, inListOrder} from './store.ts';
+import {toHall} from './views.ts';
+
+const maxStars = 200;
+const checkInAllowance: Allowance = {name: 'checkIn', max: 50, per: days(1)};
+const correctionAllowance: Allowance = {
+  name: 'correction',
+  max: 50,
+  per: days(1),
+};
+
+async function starredBy(db: Db, playerId?: string): Promise<Set<string>> {
+  const stars = playerId
+    ? await db
+        .select({hallId: hallStars.hallId})
+        .from(hallStars)
+        .where(eq(hallStars.playerId, playerId))
+    : [];
+  return new Set(stars.map(star => star.hallId));
+}
+
+async function latestCheckIn(
+  db: Db,
+  playerId: string,
+  hallId: string,
+): Promise<Instant | null> {
+  const [latest] = await db
+    .select({at: checkIns.at})
+    .from(checkIns)
+    .where(and(eq(checkIns.playerId, playerId), eq(checkIns.hallId, hallId)))
+    .orderBy(desc(checkIns.at))
+    .limit(1);
+  return latest?.at ?? null;
+}
+
+export const routes: Route[] = [
+  read(api.cities, async () => ({items: cityList, next: null})),
+
+  read(api.halls, async ({db, caller, query: {cityId}}) => {
+    const [rows, starred] = await Promise.all([
+      db
+        .select()
+        .from(halls)
+        .where(
+          and(
+            eq(halls.retired, false),
+            cityId ? eq(halls.cityId, cityId) : undefined,
+          ),
+        ),
+      starredBy(db, caller?.id),
+    ]);
+    return {
+      items: inListOrder(rows).map(row => toHall(row, starred.has(row.id))),
+      next: null,
+    };
+  }),
+
+  read(api.hall, async ({db, caller, params}) => {
+    const [hall, starred, checkedInAt] = await Promise.all([
+      hallById(db, params.id),
+      starredBy(db, caller?.id),
+      caller && latestCheckIn(db, caller.id, params.id),
+    ]);
+    return {
+      ...toHall(hall, starred.has(hall.id)),
+      checkedInAt: toIsoOrNull(checkedInAt),
+    };
+  }),
+
+  write(api.starHall, async ({work: {db}, caller, params}) => {
+    const hall = await hallById(db, params.id);
+    const starred = await starredBy(db, caller.id);
+    if (!starred.has(hall.id) && starred.size >= maxStars) {
+      throw new Refused({code: 'tooManyStars', params: {max: maxStars}});
+    }
+    enforce(hall.retired ? 'hallRetired' : null);
+    await db
+      .insert(hallStars)
+      .values({hallId: hall.id, playerId: caller.id})
+      .onConflictDoNothing();
+    return {};
+  }),
+
+  write(api.unstarHall, async ({work: {db}, caller, params}) => {
+    const hall = await hallById(db, params.id);
+    await db
+      .delete(hallStars)
+      .where(
+        and(eq(hallStars.hallId, hall.id), eq(hallStars.playerId, caller.id)),
+      );
+    return {};
+  }),
+
+  write(api.checkIn, async ({work, caller, params, body}) => {
+    const hall = await hallById(work.db, params.id);
+    enforce(checkInRefusal(hall, body));
+    await spend(work, checkInAllowance, caller.id);
+    await work.db
+      .insert(checkIns)
+      .values({playerId: caller.id, hallId: hall.id, at: work.now});
+    return {at: toIso(work.now)};
+  }),
+
+  write(api.suggestCorrection, async ({work, caller, params, body}) => {
+    const hall = await hallById(work.db, params.id);
+    await spend(work, correctionAllowance, caller.id);
+    await work.db.insert(hallCorrections).values({
+      ...body,
+      hallId: hall.id,
+      playerId: caller.id,
+      createdAt: work.now,
+    });
+    return {};
+  }),
+];

@@ -1,0 +1,84 @@
+import {api, Refused} from '@steka/core';
+import {read, write, type Route} from '../platform/index.ts';
+import {logStaffAction} from '../staff/audit.ts';
+import {closeCorrection, openCorrections} from './corrections.ts';
+import {createHall, editHall} from './editor.ts';
+import {importHalls, previewImport} from './files/importHalls.ts';
+import {writeCsv} from './files/writeCsv.ts';
+import {allHalls} from './store.ts';
+import {toHall} from './views.ts';
+
+export const staffRoutes: Route[] = [
+  read(api.staffHalls, async ({db}) => ({
+    items: (await allHalls(db)).map(hall => toHall(hall)),
+    next: null,
+  })),
+
+  write(api.createHall, async ({work, caller, body: {reason, ...entry}}) => {
+    const hall = await createHall(work, entry);
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action: 'hallCreated',
+      hallId: hall.id,
+      reason,
+    });
+    return toHall(hall);
+  }),
+
+  write(api.editHall, async ({work, caller, params, body}) => {
+    const {reason, ...entry} = body;
+    const {hall, action} = await editHall(work, params.id, entry);
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action,
+      hallId: hall.id,
+      reason,
+    });
+    return toHall(hall);
+  }),
+
+  write(api.previewHallImport, ({work, body}) =>
+    previewImport(work.db, Buffer.from(body.file, 'base64')),
+  ),
+
+  write(api.importHalls, async ({work, caller, body: {file, reason}}) => {
+    const report = await importHalls(work, Buffer.from(file, 'base64'));
+    if (report.problems.length > 0) {
+      throw new Refused({code: 'fileHasProblems', field: 'file'});
+    }
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action: 'hallsImported',
+      reason,
+    });
+    return report;
+  }),
+
+  read(api.exportHalls, async ({db}) => ({csv: writeCsv(await allHalls(db))})),
+
+  read(api.hallCorrections, ({db, query}) => openCorrections(db, query.cursor)),
+
+  write(api.applyCorrection, async ({work, caller, params, body}) => {
+    const {reason, ...entry} = body;
+    const hallId = await closeCorrection(work, params.id, 'applied');
+    const {hall} = await editHall(work, hallId, entry);
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action: 'correctionApplied',
+      hallId,
+      reason,
+    });
+    return toHall(hall);
+  }),
+
+  write(api.rejectCorrection, async ({work, caller, params, body}) => {
+    const hallId = await closeCorrection(work, params.id, 'rejected');
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action: 'correctionRejected',
+      hallId,
+      reason: body.reason,
+    });
+    return {};
+  }),
+];
