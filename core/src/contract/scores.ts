@@ -43,7 +43,7 @@ export const result = score
     reportedAt: instant,
     /** When it confirms by itself, or a logged game lapses. Null while the clock is stopped. */
     dueAt: instant.nullable(),
-    /** For the two players only. */
+    /** For the two players only; the reason is for its author and the moderators. */
     dispute: z
       .object({reason: z.string().nullable(), counter: score.nullable()})
       .nullable(),

@@ -12,7 +12,7 @@ export {draftLog, publishLog} from './logging.ts';
 export {contestNoShow, reportNoShow, withdrawNoShow} from './noShows.ts';
 export {play, wake, type Move} from './play.ts';
 export {draftPost, editPost, publishPost} from './posting.ts';
-export {rateOpponent} from './ratings.ts';
+export {counts, rateOpponent} from './ratings.ts';
 export {
   acceptRequest,
   askToJoin,
@@ -33,4 +33,4 @@ export {
 } from './results.ts';
 export {claimSeat, startIfSeated, type Pairing} from './seat.ts';
 export * from './standpoint.ts';
-export {found, nextStates, plays, type Turn} from './turn.ts';
+export {found, nextStates, otherPlayer, plays, type Turn} from './turn.ts';

@@ -1,0 +1,150 @@
+import * as fc from 'fast-check';
+import {expect, test} from 'vitest';
+import * as core from '../../src/index.ts';
+import {pairing, player, raceToFive, refusalOf, score, Table} from './table.ts';
+
+const version = table => table.match.resultVersion;
+
+/** Each offered action, made with input that is in order. */
+const actions = {
+  edit: (table, id) =>
+    table.do(core.editPost, id, {
+      ...table.post,
+      startAt: core.toIso(table.now + core.minutes(40)),
+    }),
+  cancel: (table, id) => table.do(core.cancelMatch, id),
+  request: (table, id) => table.ask(id),
+  withdrawRequest: (table, id) => table.do(core.withdrawRequest, id),
+  claim: (table, id) => table.do(core.claimSeat, pairing(player(id))),
+  answerStillOn: (table, id) => table.do(core.answerStillOn, id, true),
+  message: (table, id) => table.do(core.sendMessage, id, 'onMyWay'),
+  report: (table, id, pick) =>
+    table.do(core.reportResult, id, score(5, pick % 2)),
+  withdrawResult: (table, id) => table.do(core.withdrawResult, id),
+  confirm: (table, id) => table.do(core.confirmResult, id, version(table)),
+  dispute: (table, id) =>
+    table.do(core.disputeResult, id, {
+      version: version(table),
+      reason: 'No',
+      counter: score(5, 4),
+    }),
+  acceptCounter: (table, id) => table.do(core.acceptCounterScore, id),
+  reportNoShow: (table, id) => table.do(core.reportNoShow, id),
+  withdrawNoShow: (table, id) => table.do(core.withdrawNoShow, id),
+  contestNoShow: (table, id) => table.do(core.contestNoShow, id, 'I came'),
+  rate: (table, id) => table.do(core.rateOpponent, id, {stars: 4, tags: []}),
+};
+
+const pauses = [
+  core.minutes(20),
+  core.minutes(50),
+  core.hours(5),
+  core.hours(23),
+  core.days(3),
+];
+const from = (list, pick) => list[pick % list.length];
+
+function offeredAction(table, id, pick) {
+  const action = from(
+    core
+      .actionsFor(table.file, id, table.now)
+      .filter(name => name !== 'cancel' || pick % 7 === 0),
+    pick,
+  );
+  if (action) {
+    expect([null, 'noShowTooEarly']).toContain(
+      refusalOf(() => actions[action](table, id, pick)),
+    );
+  }
+}
+
+const steps = [
+  ...Array(6).fill(offeredAction),
+  (table, id, pick) =>
+    refusalOf(() => from(Object.values(actions), pick)(table, id, pick)),
+  (table, id) => refusalOf(() => table.accept(id)),
+  (table, id) => refusalOf(() => table.do(core.reportNotPlayed, id)),
+  (table, _, pick) =>
+    table.until(table.now + from(pauses, pick), {outage: pick % 4 === 0}),
+  (table, _, pick) => {
+    const outcome = from(core.outcomesFor(table.file), pick);
+    return (
+      outcome &&
+      table.decide(outcome, {
+        score: score(2, 5),
+        absentIds: table.file.noShows
+          .filter(
+            noShow =>
+              ['open', 'contested'].includes(noShow.state) || noShow.appealed,
+          )
+          .map(noShow => noShow.accusedId),
+      })
+    );
+  },
+];
+
+function expectSound({file, match, now}) {
+  const {requests, result, noShows} = file;
+  expect(core.nextDeadline(file)?.at ?? Infinity).toBeGreaterThan(now - 1);
+  expect(
+    match.state === 'open' || core.pendingRequests(file).length === 0,
+  ).toBe(true);
+  expect(
+    requests
+      .filter(({state}) => state === 'accepted')
+      .every(({playerId}) => playerId === match.opponentId),
+  ).toBe(true);
+  expect(match.state === 'disputed').toBe(result?.state === 'disputed');
+  expect(match.ending !== null).toBe(
+    ['cancelled', 'expired'].includes(match.state),
+  );
+  expect(
+    core.counts(file) &&
+      noShows.some(({state}) =>
+        ['open', 'contested', 'upheld'].includes(state),
+      ),
+  ).toBe(false);
+  // Nothing is left hanging: a match that is not settled waits for a deadline or for a moderator.
+  expect(
+    core.isSettled(file) ||
+      match.caseOpenedAt !== null ||
+      core.nextDeadline(file) !== undefined,
+  ).toBe(true);
+}
+
+test('whatever players, moderators and the clock do, the file stays sound and every offered action works', () => {
+  const openings = [
+    () => [new Table(), {}],
+    ...[
+      {mode: 'open', live: true, startAt: null},
+      {mode: 'direct', challengedId: 'ben'},
+    ].map(post => () => [new Table(post), post]),
+    () => [Table.seated(), {}],
+    ...Array(3).fill(() => [Table.started(), {}]),
+    () => [Table.logged(), {}],
+  ];
+  const step = fc.tuple(
+    fc.constantFrom(...steps),
+    fc.constantFrom('ana', 'ben', 'ben', 'cleo'),
+    fc.nat(1000),
+  );
+  const reached = new Set();
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...openings),
+      fc.array(step, {minLength: 25, maxLength: 25}),
+      (opening, moves) => {
+        const [table, post] = opening();
+        table.post = {...raceToFive, ...post};
+        for (const [move, id, pick] of moves) {
+          move(table, id, pick);
+          table.wait(0);
+          expectSound(table);
+          reached.add(table.match.state);
+        }
+      },
+    ),
+    {seed: 2027, numRuns: 300},
+  );
+  expect([...reached].sort()).toEqual([...core.matchStates].sort());
+});
