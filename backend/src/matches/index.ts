@@ -1,0 +1,14 @@
+import type {Subject} from '../platform/index.ts';
+import {eraseFromMatches} from './erase.ts';
+import {onMatchSignal} from './live.ts';
+import {runMatchTimer} from './moves.ts';
+import {requestRoutes} from './requestRoutes.ts';
+import {resultRoutes} from './resultRoutes.ts';
+import {matchRoutes} from './routes.ts';
+
+export const matchSubject: Subject = {
+  routes: [...matchRoutes, ...requestRoutes, ...resultRoutes],
+  timers: {match: runMatchTimer},
+  onSignal: onMatchSignal,
+  erase: eraseFromMatches,
+};

@@ -1,0 +1,78 @@
+import {found, maySee, type MatchFile} from '@steka/core';
+import {sql, type SQL} from 'drizzle-orm';
+import type {PgTable} from 'drizzle-orm/pg-core';
+import {hallSummaryColumns, type HallSummaryRow} from '../halls/summary.ts';
+import {prepared, type Db} from '../platform/index.ts';
+import {summaryColumns, type SummaryRow} from '../players/summary.ts';
+import {visibleTo} from '../players/visibility.ts';
+import {
+  joinRequests,
+  matches,
+  noShowReports,
+  players,
+  ratings,
+  results,
+} from '../tables/index.ts';
+import {jsonOfFields, jsonOfRow} from './rowJson.ts';
+
+/** A match file with what it takes to show it to one viewer. */
+export interface LoadedMatch extends MatchFile {
+  hall: HallSummaryRow;
+  /** Its host, opponent and challenged player. */
+  people: SummaryRow[];
+  /** Those of them whom a block hides from the viewer. */
+  hiddenIds: string[];
+}
+
+function partsOf(table: PgTable, order: string): SQL {
+  return sql`(select coalesce(json_agg(${jsonOfRow('part', table)} order by ${sql.raw(order)}), '[]')
+    from ${table} part where part.match_id = m.id)`;
+}
+
+const load = prepared<{ids: string[]; viewerId: string | null}, LoadedMatch>(
+  'load_matches',
+  sql`select ${jsonOfRow('m', matches)} as match,
+    ${partsOf(joinRequests, 'created_at, id')} as requests,
+    (select ${jsonOfRow('r', results)} from results r where r.match_id = m.id) as result,
+    ${partsOf(noShowReports, 'reported_at')} as "noShows",
+    ${partsOf(ratings, 'rated_at')} as ratings,
+    (select ${jsonOfFields('h', Object.keys(hallSummaryColumns))} from halls h where h.id = m.hall_id) as hall,
+    (select json_agg(${jsonOfFields('p', Object.keys(summaryColumns(players)))})
+      from players p where p.id in (m.host_id, m.opponent_id, m.challenged_id)) as people,
+    (select coalesce(json_agg(person), '[]') from unnest(array[m.host_id, m.opponent_id, m.challenged_id]) person
+      where person is not null and not ${visibleTo(sql.placeholder('viewerId'), sql`person`)}) as "hiddenIds"
+  from matches m where m.id = any(${sql.placeholder('ids')}::uuid[])`,
+);
+
+/** In the order of `ids`, whether or not the viewer may see them. */
+export async function loadMatches(
+  db: Db,
+  ids: string[],
+  viewerId: string | null = null,
+): Promise<LoadedMatch[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const byId = new Map(
+    (await load(db, {ids, viewerId})).map(loaded => [loaded.match.id, loaded]),
+  );
+  return ids.flatMap(id => byId.get(id.toLowerCase()) ?? []);
+}
+
+export async function loadVisibleMatches(
+  db: Db,
+  ids: string[],
+  viewerId: string | null,
+): Promise<LoadedMatch[]> {
+  return (await loadMatches(db, ids, viewerId)).filter(({match, hiddenIds}) =>
+    maySee(match, viewerId, hiddenIds),
+  );
+}
+
+export async function loadVisibleMatch(
+  db: Db,
+  id: string,
+  viewerId: string | null,
+): Promise<LoadedMatch> {
+  return found((await loadVisibleMatches(db, [id], viewerId))[0], 'notFound');
+}

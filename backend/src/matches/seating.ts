@@ -1,0 +1,104 @@
+import {
+  dropRequest,
+  found,
+  play,
+  requestClashes,
+  requestOf,
+  startIfSeated,
+  type Instant,
+  type Pairing,
+  type Turn,
+} from '@steka/core';
+import {sql} from 'drizzle-orm';
+import {prepared, type Work} from '../platform/index.ts';
+import {activePlayer, lockPlayers} from '../players/locks.ts';
+import {loadMatches, loadVisibleMatch} from './load.ts';
+import {commit, lockMatches} from './moves.ts';
+import {storeTurn} from './store.ts';
+
+interface Plans {
+  hostId: string;
+  startAt: Instant;
+  booked: {playerId: string; startAt: Instant}[];
+  asked: {matchId: string; startAt: Instant}[];
+}
+
+const joiner = sql.placeholder('joinerId');
+
+/** The seats that the two players hold, and the other games that they have asked to join. */
+const loadPlans = prepared<{matchId: string; joinerId: string}, Plans>(
+  'seat_plans',
+  sql`select m.host_id as "hostId", m.start_at as "startAt",
+    (select coalesce(json_agg(json_build_object('playerId', s.player_id, 'startAt', s.start_at)), '[]')
+      from match_sides s where s.player_id in (m.host_id, ${joiner}) and s.section = 'upcoming' and s.booked) as booked,
+    (select coalesce(json_agg(json_build_object('matchId', other.id, 'startAt', other.start_at)), '[]')
+      from join_requests r join matches other on other.id = r.match_id
+      where r.player_id in (m.host_id, ${joiner}) and r.state = 'pending' and r.match_id <> m.id) as asked
+  from matches m where m.id = ${sql.placeholder('matchId')}`,
+);
+
+async function withdrawRequests(
+  work: Work,
+  matchIds: string[],
+  playerIds: string[],
+): Promise<void> {
+  for (const file of await loadMatches(work.db, matchIds)) {
+    if (playerIds.some(id => requestOf(file, id)?.state === 'pending')) {
+      await storeTurn(
+        work,
+        file,
+        play(file, work.now, turn =>
+          playerIds.forEach(id => dropRequest(turn, id, 'clash')),
+        ),
+      );
+    }
+  }
+}
+
+export interface Seating {
+  actorId: string;
+  matchId: string;
+  joinerId: string;
+}
+
+/** Every way in comes through here. With both players locked, neither can take another seat or ask elsewhere meanwhile. */
+export async function seat(
+  work: Work,
+  {actorId, matchId, joinerId}: Seating,
+  move: (turn: Turn, pairing: Pairing) => void,
+): Promise<Turn> {
+  const {db, now} = work;
+  const locked = await lockPlayers(work, [actorId, joinerId], [matchId]);
+  activePlayer(locked, actorId);
+  const plans = found(
+    (await loadPlans(db, {matchId, joinerId}))[0],
+    'notFound',
+  );
+  const seatStart = startIfSeated(plans.startAt, now);
+  const clashing = [
+    ...new Set(
+      plans.asked
+        .filter(({startAt}) => requestClashes(startAt, seatStart, now))
+        .map(asked => asked.matchId),
+    ),
+  ];
+  await lockMatches(work, [matchId, ...clashing]);
+
+  const contender = (id: string) => ({
+    id,
+    category: found(locked.get(id), 'notFound').category,
+    booked: plans.booked
+      .filter(({playerId}) => playerId === id)
+      .map(({startAt}) => startAt),
+  });
+  const pairing = {host: contender(plans.hostId), joiner: contender(joinerId)};
+  const file = await loadVisibleMatch(db, matchId, actorId);
+  const seated = await commit(
+    work,
+    locked,
+    file,
+    play(file, now, turn => move(turn, pairing)),
+  );
+  await withdrawRequests(work, clashing, [plans.hostId, joinerId]);
+  return seated;
+}

@@ -1,0 +1,277 @@
+import {
+  actionsFor,
+  average,
+  awaitingFrom,
+  found,
+  hasStarted,
+  isSettled,
+  lateCancelFrom,
+  otherPlayer,
+  pendingRequests,
+  plays,
+  requestOf,
+  stillOnDueAt,
+  toIso,
+  toIsoOrNull,
+  type Instant,
+  type JoinRequest,
+  type Match,
+  type MatchDetail,
+  type MatchFile,
+  type NoShow,
+  type NoShowEntry,
+  type PlayerSummary,
+  type RequestEntry,
+  type Result,
+  type Score,
+  type ScoreView,
+} from '@steka/core';
+import {toHallSummary} from '../halls/summary.ts';
+import {toPlayerSummary} from '../players/summary.ts';
+import type {LoadedMatch} from './load.ts';
+
+export function toJoinRequest(request: RequestEntry): JoinRequest {
+  const {id, matchId, playerId, state, ending, createdAt, remindedCount} =
+    request;
+  return {
+    id,
+    matchId,
+    playerId,
+    state,
+    ending,
+    remindedCount,
+    createdAt: toIso(createdAt),
+  };
+}
+
+function toScore({
+  played,
+  winnerId,
+  scoreHost,
+  scoreOpp,
+  innings,
+  highRunHost,
+  highRunOpp,
+}: Score): ScoreView {
+  const averageOf = (points: number) =>
+    innings ? average(points, innings) : null;
+  return {
+    played,
+    winnerId,
+    scoreHost,
+    scoreOpp,
+    innings,
+    highRunHost,
+    highRunOpp,
+    averageHost: averageOf(scoreHost),
+    averageOpp: averageOf(scoreOpp),
+  };
+}
+
+/** Whether the viewer may read what this player wrote for the moderators, which is not screened. */
+type ReadsWordsOf = (authorId: string | null) => boolean;
+
+export function toResult(
+  {match, result}: MatchFile,
+  readsWordsOf: ReadsWordsOf = () => false,
+): Result | null {
+  if (!result) {
+    return null;
+  }
+  const {
+    matchId,
+    reporterId,
+    state,
+    reportedAt,
+    dueAt,
+    disputeReason,
+    counter,
+  } = result;
+  return {
+    ...toScore(result),
+    matchId,
+    reporterId,
+    state,
+    version: match.resultVersion,
+    reportedAt: toIso(reportedAt),
+    dueAt: toIsoOrNull(dueAt),
+    dispute:
+      state === 'disputed'
+        ? {
+            reason: readsWordsOf(otherPlayer(match, reporterId))
+              ? disputeReason
+              : null,
+            counter: counter && toScore(counter),
+          }
+        : null,
+  };
+}
+
+function toNoShow(noShow: NoShowEntry, withText: boolean): NoShow {
+  const {reporterId, accusedId, state, appealed} = noShow;
+  return {
+    reporterId,
+    accusedId,
+    state,
+    appealed,
+    reportedAt: toIso(noShow.reportedAt),
+    dueAt: toIsoOrNull(noShow.dueAt),
+    appealUntil: toIsoOrNull(noShow.appealUntil),
+    contestText: withText ? noShow.contestText : null,
+  };
+}
+
+/** A blocked opponent keeps their name only while a started match is being settled. */
+function personOf(loaded: LoadedMatch, playerId: string): PlayerSummary {
+  const hidden =
+    loaded.hiddenIds.includes(playerId) &&
+    (!hasStarted(loaded.match) || isSettled(loaded));
+  return toPlayerSummary(
+    found(
+      loaded.people.find(({id}) => id === playerId),
+      'serverError',
+    ),
+    hidden,
+  );
+}
+
+export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
+  const {match} = loaded;
+  const {
+    id,
+    hostId,
+    opponentId,
+    discipline,
+    game,
+    targetKind,
+    targetValue,
+    targetText,
+    hallId,
+    note,
+    mode,
+    catMin,
+    catMax,
+    state,
+    source,
+  } = match;
+  return {
+    id,
+    hostId,
+    opponentId,
+    discipline,
+    game,
+    targetKind,
+    targetValue,
+    targetText,
+    hallId,
+    note,
+    mode,
+    catMin,
+    catMax,
+    state,
+    source,
+    startAt: toIso(match.startAt),
+    createdAt: toIso(match.createdAt),
+    live: match.liveUntil !== null,
+    hall: toHallSummary(loaded.hall),
+    host: personOf(loaded, hostId),
+    opponent: opponentId ? personOf(loaded, opponentId) : null,
+    // Others see a result only once it is confirmed.
+    result: loaded.result?.state === 'confirmed' ? toResult(loaded) : null,
+    asked: requestOf(loaded, viewerId)?.state === 'pending',
+  };
+}
+
+const outsiders = {
+  lateCancelFrom: null,
+  stillOnAt: null,
+  stillOn: null,
+  messages: [],
+  story: [],
+  noShows: [],
+  withModerators: false,
+  decision: null,
+} satisfies Partial<MatchDetail>;
+
+/** What only the two players and the moderators may know. */
+function insiders(
+  file: MatchFile,
+  readsWordsOf: ReadsWordsOf,
+): Pick<MatchDetail, keyof typeof outsiders | 'result' | 'ending'> {
+  const {match} = file;
+  const {stillOn, decision} = match;
+  return {
+    result: toResult(file, readsWordsOf),
+    ending: match.ending,
+    lateCancelFrom: toIsoOrNull(lateCancelFrom(match)),
+    stillOnAt: toIsoOrNull(stillOnDueAt(match)),
+    stillOn: stillOn && {
+      kind: stillOn.kind,
+      askedAt: toIso(stillOn.askedAt),
+      releaseAt: toIsoOrNull(stillOn.releaseAt),
+      confirmedAt: toIsoOrNull(stillOn.confirmedAt),
+    },
+    messages: match.messages.map(({senderId, code, sentAt}) => ({
+      senderId,
+      code,
+      sentAt: toIso(sentAt),
+    })),
+    story: match.story.map(({kind, actorId, at}) => ({
+      kind,
+      actorId,
+      at: toIso(at),
+    })),
+    noShows: file.noShows.map(noShow =>
+      toNoShow(noShow, readsWordsOf(noShow.accusedId)),
+    ),
+    withModerators: match.caseOpenedAt !== null,
+    decision: decision && {
+      outcome: decision.outcome,
+      reason: decision.reason,
+      at: toIso(decision.at),
+    },
+  };
+}
+
+export function toMatchDetail(
+  loaded: LoadedMatch,
+  viewerId: string | null,
+  now: Instant,
+): MatchDetail {
+  const {match} = loaded;
+  const request = requestOf(loaded, viewerId);
+  const rating = loaded.ratings.find(({raterId}) => raterId === viewerId);
+  const awaiting = viewerId ? awaitingFrom(loaded, viewerId, now) : null;
+  return {
+    ...toMatch(loaded, viewerId),
+    ...(plays(match, viewerId)
+      ? insiders(loaded, authorId => authorId === viewerId)
+      : {...outsiders, ending: hasStarted(match) ? null : match.ending}),
+    challenged: match.challengedId
+      ? personOf(loaded, match.challengedId)
+      : null,
+    // A guest is offered what a stranger could do, and signs in to do it.
+    actions: actionsFor(loaded, viewerId ?? 'guest', now),
+    awaiting: awaiting && {
+      kind: awaiting.kind,
+      until: toIsoOrNull(awaiting.until),
+    },
+    myRequest: request ? toJoinRequest(request) : null,
+    pendingRequests:
+      viewerId === match.hostId ? pendingRequests(loaded).length : 0,
+    myRating: rating
+      ? {stars: rating.stars, tags: rating.tags, comment: rating.comment}
+      : null,
+  };
+}
+
+export function toStaffMatchDetail(
+  loaded: LoadedMatch,
+  now: Instant,
+): MatchDetail {
+  return {
+    ...toMatchDetail(loaded, null, now),
+    ...insiders(loaded, () => true),
+    actions: [],
+  };
+}

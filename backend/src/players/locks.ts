@@ -1,0 +1,45 @@
+import {enforce, found, type Category} from '@steka/core';
+import {sql} from 'drizzle-orm';
+import {prepared, type Work} from '../platform/index.ts';
+
+export interface LockedPlayer {
+  id: string;
+  category: Category;
+  deleted: boolean;
+  suspended: boolean;
+}
+
+export type LockedPlayers = Map<string, LockedPlayer>;
+
+const lock = prepared<{playerIds: string[]; matchIds: string[]}, LockedPlayer>(
+  'lock_players',
+  sql`select id, category, deleted, suspended from players
+    where id = any(${sql.placeholder('playerIds')}::uuid[] || array(
+      select unnest(array[host_id, opponent_id]) from matches where id = any(${sql.placeholder('matchIds')}::uuid[])))
+    order by id for no key update`,
+);
+
+/**
+ * Locks these players, and those of `matchIds`, until the transaction ends.
+ * Players come before matches, and both in id order, so that no two requests wait for each other.
+ */
+export async function lockPlayers(
+  work: Work,
+  playerIds: string[],
+  matchIds: string[] = [],
+): Promise<LockedPlayers> {
+  const rows = await lock(work.db, {playerIds, matchIds});
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** The acting player, who may have been deleted or suspended while their request waited for the lock. */
+export function activePlayer(
+  locked: LockedPlayers,
+  playerId: string,
+): LockedPlayer {
+  const player = found(locked.get(playerId), 'signInNeeded');
+  enforce(
+    player.deleted ? 'signInNeeded' : player.suspended ? 'suspended' : null,
+  );
+  return player;
+}
