@@ -220,6 +220,64 @@ CREATE TABLE "results" (
 	"reminded" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"player_id" uuid NOT NULL,
+	"serial" bigserial NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"match_id" uuid,
+	"actor_id" uuid,
+	"detail" text,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "notices_player_id_serial_pk" PRIMARY KEY("player_id","serial")
+);
+--> statement-breakpoint
+CREATE TABLE "open_sockets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"holder" text NOT NULL,
+	"process_name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_links" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" bigint NOT NULL,
+	CONSTRAINT "reset_links_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"player_id" uuid NOT NULL,
+	"push_token" text,
+	"used_at" bigint NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "stored_answers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sealed" text NOT NULL,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "timers" (
+	"kind" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"due_at" bigint NOT NULL,
+	"run_at" bigint NOT NULL,
+	"version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "timers_kind_subject_id_pk" PRIMARY KEY("kind","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "players" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text,
@@ -305,6 +363,8 @@ ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rater_id_players_id_fk" FOREIGN KE
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_ratee_id_players_id_fk" FOREIGN KEY ("ratee_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_reporter_id_players_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_links" ADD CONSTRAINT "reset_links_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rivalries" ADD CONSTRAINT "rivalries_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -345,6 +405,13 @@ CREATE INDEX "matches_cases" ON "matches" USING btree ("case_opened_at","id") WH
 CREATE INDEX "no_show_reports_accused_id_index" ON "no_show_reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "ratings_ratee_id_rated_at_index" ON "ratings" USING btree ("ratee_id","rated_at");--> statement-breakpoint
 CREATE INDEX "ratings_rater_id_index" ON "ratings" USING btree ("rater_id");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("player_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "open_sockets_holder_index" ON "open_sockets" USING btree ("holder");--> statement-breakpoint
+CREATE INDEX "sessions_player_id_index" ON "sessions" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "sessions_used_at_index" ON "sessions" USING btree ("used_at");--> statement-breakpoint
+CREATE INDEX "stored_answers_created_at_index" ON "stored_answers" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "timers_run_at_index" ON "timers" USING btree ("run_at");--> statement-breakpoint
 CREATE INDEX "rivalries_player_id_played_opponent_id_index" ON "rivalries" USING btree ("player_id","played","opponent_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_at_id_index" ON "staff_actions" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_player_id_at_index" ON "staff_actions" USING btree ("player_id","at") WHERE player_id is not null;--> statement-breakpoint

@@ -12,3 +12,5 @@ export type {Hub, Watcher} from './sockets/hub.ts';
 export {Retry, type Clock, type Store, type Work} from './store.ts';
 export type {Subject} from './subject.ts';
 export {setTimer, type TimerHandler} from './timers.ts';
+export {sendMail} from './mail.ts';
+export {OperatorError} from './operatorError.ts';

@@ -1,9 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
 
+interface Result<Row> {
+  rows: Row[];
+}
+
 /** What the results of both drivers have in common. */
 interface Rows extends PgQueryResultHKT {
-  type: {rows: this['row'][]};
+  type: Result<this['row']>;
 }
 
 /** The database, or a transaction on it. */

@@ -4,14 +4,7 @@ import express, {type Request, type Response} from 'express';
 import * as z from 'zod';
 
 const maxDepth = 10;
-
-const jsonParser = (
-  limit: string,
-): ((request: Request, response: Response) => Promise<void>) =>
-  promisify(express.json({limit, type: () => true, inflate: false}));
-const parsePlayerBody = jsonParser('64kb');
-/** A hall import carries a whole file. */
-const parseStaffBody = jsonParser('8mb');
+const usualMaxBodyBytes = 64 * 1024;
 
 function valid(schema: z.ZodType, input: unknown): unknown {
   const checked = check(schema, input);
@@ -61,9 +54,9 @@ export function queryOf(request: Request, {query}: Endpoint): unknown {
 export async function bodyOf(
   request: Request,
   response: Response,
-  {access, body}: Endpoint,
+  {body, maxBodyBytes = usualMaxBodyBytes}: Endpoint,
 ): Promise<unknown> {
-  const parse = access === 'staff' ? parseStaffBody : parsePlayerBody;
+  const parse = promisify(express.json({limit: maxBodyBytes, type: () => true, inflate: false}));
   await parse(request, response).catch(({status}: {status: number}) => {
     throw new Refused(status === 413 ? 'bodyTooLarge' : 'badJson');
   });

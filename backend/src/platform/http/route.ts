@@ -52,7 +52,7 @@ export function read<E extends Endpoint>(
   endpoint: E,
   answer: (input: ReadInput<E>) => Promise<NoInfer<AnswerOf<E>>>,
 ): Route {
-  return {kind: 'read', endpoint, answer} as Route;
+  return {kind: 'read', endpoint, answer} as unknown as Route;
 }
 
 /** One transaction, which may be run more than once before it commits. */

@@ -6,7 +6,7 @@ import {
   type ClientEvent,
   type ServerEvent,
 } from '@steka/core';
-import {WebSocketServer, type WebSocket} from 'ws';
+import {WebSocketServer, type ServerOptions, type WebSocket} from 'ws';
 import type {Background} from '../background.ts';
 import {addressOf} from '../http/address.ts';
 import type {Callers} from '../sessions.ts';
@@ -36,7 +36,7 @@ export class SocketServer implements Hub {
     path: socketPath,
     maxPayload: maxMessageBytes,
     closeTimeout: 2000,
-  });
+  } as ServerOptions);
   readonly #all = new Set<Connection>();
   readonly #beforeHello = new Groups<string, Connection>();
   readonly #byPlayer = new Groups<string, Connection>();

@@ -1,0 +1,22 @@
+import {hours, minutes} from '@steka/core';
+import type {Allowance} from '../platform/index.ts';
+
+const allowance = (name: string, max: number, per: number): Allowance => ({
+  name,
+  max,
+  per,
+});
+
+/** Those by address are loose, since a whole hall may share one Wi-Fi. */
+export const allowances = {
+  signUpsByAddress: allowance('signUps', 1000, minutes(1)),
+  signInsByAddress: allowance('signIns', 1000, minutes(1)),
+  /** A stranger's guesses use this one up first, which locks out nobody at another address. */
+  guessesAtAccountByAddress: allowance('guessesHere', 10, minutes(15)),
+  guessesAtAccount: allowance('guessesAtAccount', 100, minutes(15)),
+  guessesByAddress: allowance('guessesByAddress', 200, minutes(15)),
+  /** Where a signed-in player is asked for the password again. */
+  guessesBySession: allowance('guessesBySession', 10, minutes(15)),
+  resetMailsByAccount: allowance('resetMails', 5, hours(1)),
+  resetsByAddress: allowance('resets', 60, hours(1)),
+};

@@ -1,0 +1,64 @@
+import {enforce, Refused, type Me} from '@steka/core';
+import {and, eq, type SQL} from 'drizzle-orm';
+import type {Db, Work} from '../platform/index.ts';
+import {cities, players} from '../tables/index.ts';
+
+export type Account = typeof players.$inferSelect;
+
+export function toMe(account: Account): Me {
+  const {id, email, displayName, cityId, category, locale, role, suspended} =
+    account;
+  return {
+    id,
+    email: email ?? '',
+    displayName,
+    cityId: cityId ?? '',
+    category,
+    locale,
+    role,
+    suspended,
+  };
+}
+
+export async function findByEmail(
+  db: Db,
+  email: string,
+): Promise<Account | undefined> {
+  const [account] = await db.select().from(players).where(eq(players.email, email));
+  return account;
+}
+
+const living = (id: string): SQL | undefined =>
+  and(eq(players.id, id), eq(players.deleted, false));
+
+function found([account]: Account[]): Account {
+  if (!account) {
+    throw new Refused('signInNeeded');
+  }
+  return account;
+}
+
+export async function loadAccount(db: Db, id: string): Promise<Account> {
+  return found(await db.select().from(players).where(living(id)));
+}
+
+export async function lockAccount({db}: Work, id: string): Promise<Account> {
+  return found(
+    await db.select().from(players).where(living(id)).for('no key update'),
+  );
+}
+
+export async function updateAccount(
+  {db}: Work,
+  id: string,
+  change: Partial<Account>,
+): Promise<Account> {
+  return found(
+    await db.update(players).set(change).where(living(id)).returning(),
+  );
+}
+
+export async function requireCity(db: Db, cityId: string): Promise<void> {
+  const known = await db.$count(cities, eq(cities.id, cityId));
+  enforce(known ? null : {code: 'unknownCity', field: 'cityId'});
+}

@@ -1,0 +1,36 @@
+import {hours, linkTo, Refused} from '@steka/core';
+import {and, eq, gt} from 'drizzle-orm';
+import {digest, newToken, type Db, type Work} from '../platform/index.ts';
+import {resetLinks} from '../tables/index.ts';
+
+/** Long enough for a moderator to pass the link on by hand. */
+export const resetLinkHours = 24;
+
+/** Gives the whole link. It works once, and replaces any earlier one. */
+export async function issueResetLink(
+  {db, now, publicUrl}: Work,
+  playerId: string,
+): Promise<string> {
+  const token = newToken();
+  const link = {tokenHash: digest(token), expiresAt: now + hours(resetLinkHours)};
+  await db
+    .insert(resetLinks)
+    .values({playerId, ...link})
+    .onConflictDoUpdate({target: resetLinks.playerId, set: link});
+  return linkTo(publicUrl, 'reset', token);
+}
+
+export async function withdrawResetLink({db}: Work, playerId: string): Promise<void> {
+  await db.delete(resetLinks).where(eq(resetLinks.playerId, playerId));
+}
+
+export async function ownerOfResetLink(db: Db, token: string, now: number): Promise<string> {
+  const [link] = await db
+    .select()
+    .from(resetLinks)
+    .where(and(eq(resetLinks.tokenHash, digest(token)), gt(resetLinks.expiresAt, now)));
+  if (!link) {
+    throw new Refused('resetLinkSpent');
+  }
+  return link.playerId;
+}

@@ -1,0 +1,55 @@
+import {days, type Session} from '@steka/core';
+import {and, desc, eq, inArray, lt, ne, type SQL} from 'drizzle-orm';
+import {
+  digest,
+  dropCachedSessions,
+  newToken,
+  type Work,
+} from '../platform/index.ts';
+import {sessions} from '../tables/index.ts';
+import {toMe, type Account} from './queries.ts';
+
+const longestIdle = days(730);
+const maxPerPlayer = 100;
+
+async function end(work: Work, playerId: string, which?: SQL): Promise<void> {
+  const ended = await work.db
+    .delete(sessions)
+    .where(and(eq(sessions.playerId, playerId), which))
+    .returning({id: sessions.id});
+  if (ended.length > 0) {
+    dropCachedSessions(work, playerId);
+  }
+}
+
+export const endSession = (work: Work, playerId: string, id: string): Promise<void> =>
+  end(work, playerId, eq(sessions.id, id));
+
+export const endOtherSessions = (work: Work, playerId: string, keptId: string): Promise<void> =>
+  end(work, playerId, ne(sessions.id, keptId));
+
+export const endAllSessions = (work: Work, playerId: string): Promise<void> =>
+  end(work, playerId);
+
+/** Makes room for one more by ending the sessions that were used longest ago. */
+export function endSurplusSessions(work: Work, playerId: string): Promise<void> {
+  const surplus = work.db
+    .select({id: sessions.id})
+    .from(sessions)
+    .where(eq(sessions.playerId, playerId))
+    .orderBy(desc(sessions.usedAt))
+    .offset(maxPerPlayer - 1);
+  return end(work, playerId, inArray(sessions.id, surplus));
+}
+
+export async function endIdleSessions({db, now}: Work): Promise<void> {
+  await db.delete(sessions).where(lt(sessions.usedAt, now - longestIdle));
+}
+
+export async function startSession({db, now}: Work, account: Account): Promise<Session> {
+  const token = newToken();
+  await db
+    .insert(sessions)
+    .values({tokenHash: digest(token), playerId: account.id, usedAt: now});
+  return {token, player: toMe(account)};
+}

@@ -1,0 +1,78 @@
+import {api, enforce, Refused} from '@steka/core';
+import {eq} from 'drizzle-orm';
+import {
+  refund,
+  slowWrite,
+  spend,
+  write,
+  type Allowance,
+  type Route,
+} from '../platform/index.ts';
+import {screen} from '../screening/index.ts';
+import {players, sessions} from '../tables/index.ts';
+import {allowances} from './allowances.ts';
+import {hashPassword, isPassword} from './passwords.ts';
+import {findByEmail, lockAccount, requireCity} from './queries.ts';
+import {endSession, endSurplusSessions, startSession} from './sessions.ts';
+
+const signUp = slowWrite(api.signUp, async ({store, body, address}) => {
+  const {password, ...profile} = body;
+  screen({displayName: profile.displayName});
+  await store.work(work => spend(work, allowances.signUpsByAddress, address));
+  const passwordHash = await hashPassword(password);
+  return async work => {
+    await requireCity(work.db, profile.cityId);
+    const [account] = await work.db
+      .insert(players)
+      .values({...profile, passwordHash, createdAt: work.now})
+      .onConflictDoNothing()
+      .returning();
+    if (!account) {
+      throw new Refused({code: 'emailTaken', field: 'email'});
+    }
+    //INDEX
+    return startSession(work, account);
+  };
+});
+
+const signIn = slowWrite(api.signIn, async ({store, body, address}) => {
+  const guesses: [Allowance, string][] = [
+    [allowances.guessesByAddress, address],
+    [allowances.guessesAtAccountByAddress, `${body.email} ${address}`],
+    [allowances.guessesAtAccount, body.email],
+  ];
+  // Counted before the check, so that guesses sent all at once are limited too, and given back if it is right.
+  const account = await store.work(async work => {
+    for (const guess of guesses) {
+      await spend(work, ...guess);
+    }
+    await spend(work, allowances.signInsByAddress, address);
+    return findByEmail(work.db, body.email);
+  });
+  if (!(await isPassword(account?.passwordHash, body.password)) || !account) {
+    throw new Refused('wrongSignIn');
+  }
+  return async work => {
+    for (const guess of guesses) {
+      await refund(work, ...guess);
+    }
+    const current = await lockAccount(work, account.id);
+    // A reset that came in between has ended all sessions, and this one must not slip past it.
+    enforce(current.passwordHash === account.passwordHash ? null : 'wrongSignIn');
+    await endSurplusSessions(work, account.id);
+    return startSession(work, current);
+  };
+});
+
+export const signInRoutes: Route[] = [
+  signUp,
+  signIn,
+  write(api.signOut, async ({work, caller}) => {
+    await endSession(work, caller.id, caller.sessionId);
+    return {};
+  }),
+  write(api.registerPushToken, async ({work, caller, body}) => {
+    await work.db.update(sessions).set(body).where(eq(sessions.id, caller.sessionId));
+    return {};
+  }),
+];

@@ -1,0 +1,53 @@
+import {text} from 'node:stream/consumers';
+import promptPassword from '@inquirer/password';
+import {api, check, refusalMessage} from '@steka/core';
+import type {Command} from 'commander';
+import type * as z from 'zod';
+import {addModerator, promote} from '../accounts/moderators.ts';
+import {hashPassword} from '../accounts/passwords.ts';
+import {OperatorError} from '../platform/index.ts';
+import {withStore} from './withStore.ts';
+
+const fields = api.signUp.body.shape;
+
+function valid(name: string, schema: z.ZodType<string>, input: string): string {
+  const checked = check(schema, input);
+  if (checked.refusals) {
+    throw new OperatorError(`${name}: ${refusalMessage(checked.refusals[0], 'en')}.`);
+  }
+  return checked.value;
+}
+
+async function readPassword(): Promise<string> {
+  return process.stdin.isTTY
+    ? promptPassword({message: 'Password for the new account', mask: true})
+    : (await text(process.stdin)).replace(/\r?\n$/, '');
+}
+
+async function add(address: string, options: {name: string}): Promise<void> {
+  const email = valid('Email', fields.email, address);
+  const displayName = valid('Name', fields.displayName, options.name);
+  await withStore(async store => {
+    if (await store.work(work => promote(work, email))) {
+      console.log(`${email} is now a moderator. The password is unchanged.`);
+      return;
+    }
+    const password = valid('Password', fields.password, await readPassword());
+    const passwordHash = await hashPassword(password);
+    await store.work(work => addModerator(work, {email, displayName, passwordHash}));
+    console.log(`${email} can now sign in at /staff.`);
+  });
+}
+
+export function addStaffCommand(program: Command): void {
+  program
+    .command('staff')
+    .description('manage moderators')
+    .command('add')
+    .argument('<email>')
+    .option('--name <name>', 'what a new account is called in the log of staff actions', 'Moderator')
+    .description(
+      'make an account a moderator; a new one takes its password from a prompt or standard input',
+    )
+    .action(add);
+}

@@ -1,0 +1,3 @@
+import type {Subject} from '../platform/index.ts';
+
+export const communitySubject: Subject = {routes: []};

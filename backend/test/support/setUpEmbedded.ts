@@ -1,0 +1,5 @@
+import {embeddedTemplate} from './databases.ts';
+
+export default async function setUp() {
+  await embeddedTemplate();
+}

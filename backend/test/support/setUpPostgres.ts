@@ -1,0 +1,8 @@
+import type {TestProject} from 'vitest/node';
+import {preparePostgres} from './databases.ts';
+
+export default async function setUp(project: TestProject) {
+  const {environment, remove} = await preparePostgres();
+  Object.assign(project.config.env, environment);
+  return remove;
+}
