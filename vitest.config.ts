@@ -1,7 +1,32 @@
 import {defineConfig} from 'vitest/config';
 
+/** The API tests run once on each engine. Those named `.cluster` need several processes, and so PostgreSQL. */
+const apiTests = {
+  include: ['backend/test/**/*.test.ts'],
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+};
+
 export default defineConfig({
   test: {
-    projects: [{test: {name: 'rules', include: ['core/test/**/*.test.ts']}}],
+    projects: [
+      {test: {name: 'rules', include: ['core/test/**/*.test.ts']}},
+      {
+        test: {
+          ...apiTests,
+          name: 'embedded',
+          exclude: ['**/*.cluster.test.ts'],
+          globalSetup: 'backend/test/support/setUpEmbedded.ts',
+        },
+      },
+      {
+        test: {
+          ...apiTests,
+          name: 'postgres',
+          exclude: ['**/*.embedded.test.ts'],
+          globalSetup: 'backend/test/support/setUpPostgres.ts',
+        },
+      },
+    ],
   },
 });

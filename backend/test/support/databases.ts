@@ -25,7 +25,7 @@ async function migrateOnly(environment: Record<string, string>) {
 /** Creating an embedded database takes seconds, so one is kept for as long as the migrations stay the same. */
 export async function embeddedTemplate() {
   const migrations = readMigrationFiles({migrationsFolder: paths.migrations});
-  const version = hash('sha256', JSON.stringify(migrations) + import.meta.resolve('@electric-sql/pglite')).slice(0, 16);
+  const version = hash('sha256', JSON.stringify(migrations)).slice(0, 16);
   const folder = fileURLToPath(new URL(`../../../.cache/test-database/${version}`, import.meta.url));
   if (!fs.existsSync(folder)) {
     const draft = `${folder}-${randomBytes(4).toString('hex')}`;
