@@ -2,19 +2,21 @@
 import {program} from 'commander';
 import {addBackupCommand} from './commands/backup.ts';
 import {addHallsCommand} from './commands/halls.ts';
-import {addScreenCommand} from './commands/screen.ts';
+import {screenCommand} from './commands/screen.ts';
 import {addServeCommand} from './commands/serve.ts';
 import {addStaffCommand} from './commands/staff.ts';
 import {OperatorError, reportError} from './platform/index.ts';
 
 program
   .name('steka')
-  .description('Runs and looks after a Steka server. Settings come from the environment.');
+  .description(
+    'Runs and looks after a Steka server. Settings come from the environment.',
+  );
 addServeCommand(program);
 addStaffCommand(program);
 addHallsCommand(program);
 addBackupCommand(program);
-addScreenCommand(program);
+program.addCommand(screenCommand);
 
 try {
   await program.parseAsync();

@@ -4,13 +4,13 @@ import {hallSubject} from './halls/index.ts';
 import {matchSubject} from './matches/index.ts';
 import {noticeSubject} from './notices/index.ts';
 import type {Subject} from './platform/index.ts';
-import {playerSubject} from './players/index.ts';
+import {playerSearch} from './players/index.ts';
 import {recordSubject} from './records/index.ts';
 import {staffSubject} from './staff/index.ts';
 
 const others = [
   matchSubject,
-  playerSubject,
+  playerSearch,
   communitySubject,
   hallSubject,
   recordSubject,

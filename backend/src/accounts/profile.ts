@@ -12,6 +12,7 @@ import {
   type Subject,
   type Work,
 } from '../platform/index.ts';
+import {indexName} from '../players/nameIndex.ts';
 import {screen} from '../screening/index.ts';
 import {allowances} from './allowances.ts';
 import {hashPassword, isPassword} from './passwords.ts';
@@ -53,8 +54,13 @@ export const profileRoutes: Route[] = [
     if (body.cityId) {
       await requireCity(work.db, body.cityId);
     }
-    const account = await updateAccount(work, caller.id, {deleted: false, ...body});
-    //REINDEX
+    const account = await updateAccount(work, caller.id, {
+      deleted: false,
+      ...body,
+    });
+    if (body.displayName) {
+      await indexName(work, caller.id, body.displayName);
+    }
     dropCachedSessions(work, caller.id);
     return toMe(account);
   }),
@@ -76,7 +82,6 @@ export const deletionRoute = (others: Subject[]): Route =>
   slowWrite(api.deleteAccount, async ({store, caller, body}) => {
     const recheck = await confirmPassword(store, caller, body.password);
     return async work => {
-      //LEAVE
       await recheck(work);
       for (const {erase} of others) {
         await erase?.(work, caller.id);

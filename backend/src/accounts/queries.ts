@@ -24,7 +24,10 @@ export async function findByEmail(
   db: Db,
   email: string,
 ): Promise<Account | undefined> {
-  const [account] = await db.select().from(players).where(eq(players.email, email));
+  const [account] = await db
+    .select()
+    .from(players)
+    .where(eq(players.email, email));
   return account;
 }
 

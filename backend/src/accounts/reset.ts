@@ -3,27 +3,36 @@ import {sendMail, slowWrite, spend, type Route} from '../platform/index.ts';
 import {allowances} from './allowances.ts';
 import {hashPassword} from './passwords.ts';
 import {findByEmail, lockAccount, updateAccount} from './queries.ts';
-import {issueResetLink, ownerOfResetLink, withdrawResetLink} from './resetLinks.ts';
+import {
+  issueResetLink,
+  ownerOfResetLink,
+  withdrawResetLink,
+} from './resetLinks.ts';
 import {resetMail} from './resetMail.ts';
 import {endAllSessions} from './sessions.ts';
 
 /** It answers the same, and as quickly, whether or not the email has an account. */
-const askReset = slowWrite(api.askPasswordReset, async ({store, body, address}) => {
-  await store.work(work => spend(work, allowances.resetsByAddress, address));
-  const {settings} = store;
-  return async work => {
-    if (!settings.SMTP_URL) {
-      return {byMail: false};
-    }
-    await spend(work, allowances.resetMailsByAccount, body.email);
-    const account = await findByEmail(work.db, body.email);
-    if (account) {
-      const mail = resetMail[account.locale](await issueResetLink(work, account.id));
-      work.afterCommit(() => sendMail(settings, {to: body.email, ...mail}));
-    }
-    return {byMail: true};
-  };
-});
+const askReset = slowWrite(
+  api.askPasswordReset,
+  async ({store, body, address}) => {
+    await store.work(work => spend(work, allowances.resetsByAddress, address));
+    const {settings} = store;
+    return async work => {
+      if (!settings.SMTP_URL) {
+        return {byMail: false};
+      }
+      await spend(work, allowances.resetMailsByAccount, body.email);
+      const account = await findByEmail(work.db, body.email);
+      if (account) {
+        const mail = resetMail[account.locale](
+          await issueResetLink(work, account.id),
+        );
+        work.afterCommit(() => sendMail(settings, {to: body.email, ...mail}));
+      }
+      return {byMail: true};
+    };
+  },
+);
 
 const finishReset = slowWrite(api.resetPassword, async ({store, body}) => {
   const playerId = await ownerOfResetLink(store.db, body.token, store.clock());

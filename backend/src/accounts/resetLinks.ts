@@ -12,7 +12,10 @@ export async function issueResetLink(
   playerId: string,
 ): Promise<string> {
   const token = newToken();
-  const link = {tokenHash: digest(token), expiresAt: now + hours(resetLinkHours)};
+  const link = {
+    tokenHash: digest(token),
+    expiresAt: now + hours(resetLinkHours),
+  };
   await db
     .insert(resetLinks)
     .values({playerId, ...link})
@@ -20,15 +23,27 @@ export async function issueResetLink(
   return linkTo(publicUrl, 'reset', token);
 }
 
-export async function withdrawResetLink({db}: Work, playerId: string): Promise<void> {
+export async function withdrawResetLink(
+  {db}: Work,
+  playerId: string,
+): Promise<void> {
   await db.delete(resetLinks).where(eq(resetLinks.playerId, playerId));
 }
 
-export async function ownerOfResetLink(db: Db, token: string, now: number): Promise<string> {
+export async function ownerOfResetLink(
+  db: Db,
+  token: string,
+  now: number,
+): Promise<string> {
   const [link] = await db
     .select()
     .from(resetLinks)
-    .where(and(eq(resetLinks.tokenHash, digest(token)), gt(resetLinks.expiresAt, now)));
+    .where(
+      and(
+        eq(resetLinks.tokenHash, digest(token)),
+        gt(resetLinks.expiresAt, now),
+      ),
+    );
   if (!link) {
     throw new Refused('resetLinkSpent');
   }

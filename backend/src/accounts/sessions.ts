@@ -22,17 +22,26 @@ async function end(work: Work, playerId: string, which?: SQL): Promise<void> {
   }
 }
 
-export const endSession = (work: Work, playerId: string, id: string): Promise<void> =>
-  end(work, playerId, eq(sessions.id, id));
+export const endSession = (
+  work: Work,
+  playerId: string,
+  id: string,
+): Promise<void> => end(work, playerId, eq(sessions.id, id));
 
-export const endOtherSessions = (work: Work, playerId: string, keptId: string): Promise<void> =>
-  end(work, playerId, ne(sessions.id, keptId));
+export const endOtherSessions = (
+  work: Work,
+  playerId: string,
+  keptId: string,
+): Promise<void> => end(work, playerId, ne(sessions.id, keptId));
 
 export const endAllSessions = (work: Work, playerId: string): Promise<void> =>
   end(work, playerId);
 
 /** Makes room for one more by ending the sessions that were used longest ago. */
-export function endSurplusSessions(work: Work, playerId: string): Promise<void> {
+export function endSurplusSessions(
+  work: Work,
+  playerId: string,
+): Promise<void> {
   const surplus = work.db
     .select({id: sessions.id})
     .from(sessions)
@@ -46,7 +55,10 @@ export async function endIdleSessions({db, now}: Work): Promise<void> {
   await db.delete(sessions).where(lt(sessions.usedAt, now - longestIdle));
 }
 
-export async function startSession({db, now}: Work, account: Account): Promise<Session> {
+export async function startSession(
+  {db, now}: Work,
+  account: Account,
+): Promise<Session> {
   const token = newToken();
   await db
     .insert(sessions)

@@ -8,6 +8,7 @@ import {
   type Allowance,
   type Route,
 } from '../platform/index.ts';
+import {indexName} from '../players/nameIndex.ts';
 import {screen} from '../screening/index.ts';
 import {players, sessions} from '../tables/index.ts';
 import {allowances} from './allowances.ts';
@@ -30,7 +31,7 @@ const signUp = slowWrite(api.signUp, async ({store, body, address}) => {
     if (!account) {
       throw new Refused({code: 'emailTaken', field: 'email'});
     }
-    //INDEX
+    await indexName(work, account.id, account.displayName);
     return startSession(work, account);
   };
 });
@@ -58,7 +59,9 @@ const signIn = slowWrite(api.signIn, async ({store, body, address}) => {
     }
     const current = await lockAccount(work, account.id);
     // A reset that came in between has ended all sessions, and this one must not slip past it.
-    enforce(current.passwordHash === account.passwordHash ? null : 'wrongSignIn');
+    enforce(
+      current.passwordHash === account.passwordHash ? null : 'wrongSignIn',
+    );
     await endSurplusSessions(work, account.id);
     return startSession(work, current);
   };
@@ -72,7 +75,10 @@ export const signInRoutes: Route[] = [
     return {};
   }),
   write(api.registerPushToken, async ({work, caller, body}) => {
-    await work.db.update(sessions).set(body).where(eq(sessions.id, caller.sessionId));
+    await work.db
+      .update(sessions)
+      .set(body)
+      .where(eq(sessions.id, caller.sessionId));
     return {};
   }),
 ];

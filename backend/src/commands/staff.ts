@@ -13,7 +13,9 @@ const fields = api.signUp.body.shape;
 function valid(name: string, schema: z.ZodType<string>, input: string): string {
   const checked = check(schema, input);
   if (checked.refusals) {
-    throw new OperatorError(`${name}: ${refusalMessage(checked.refusals[0], 'en')}.`);
+    throw new OperatorError(
+      `${name}: ${refusalMessage(checked.refusals[0], 'en')}.`,
+    );
   }
   return checked.value;
 }
@@ -34,7 +36,9 @@ async function add(address: string, options: {name: string}): Promise<void> {
     }
     const password = valid('Password', fields.password, await readPassword());
     const passwordHash = await hashPassword(password);
-    await store.work(work => addModerator(work, {email, displayName, passwordHash}));
+    await store.work(work =>
+      addModerator(work, {email, displayName, passwordHash}),
+    );
     console.log(`${email} can now sign in at /staff.`);
   });
 }
@@ -45,7 +49,11 @@ export function addStaffCommand(program: Command): void {
     .description('manage moderators')
     .command('add')
     .argument('<email>')
-    .option('--name <name>', 'what a new account is called in the log of staff actions', 'Moderator')
+    .option(
+      '--name <name>',
+      'what a new account is called in the log of staff actions',
+      'Moderator',
+    )
     .description(
       'make an account a moderator; a new one takes its password from a prompt or standard input',
     )

@@ -16,9 +16,10 @@ import {openSocket} from './socket.ts';
 
 type Name = keyof Api;
 type Headers = Record<string, string>;
-type Arguments<N extends Name> = object extends InputOf<Api[N]>
-  ? [input?: InputOf<Api[N]>, headers?: Headers]
-  : [input: InputOf<Api[N]>, headers?: Headers];
+type Arguments<N extends Name> =
+  object extends InputOf<Api[N]>
+    ? [input?: InputOf<Api[N]>, headers?: Headers]
+    : [input: InputOf<Api[N]>, headers?: Headers];
 
 export const testPassword = 'a made-up password';
 
@@ -33,7 +34,12 @@ export class Client {
   }
 
   /** Any request below `/api/v1`. A string body goes as it is. */
-  async send(method: string, path: string, body?: unknown, headers: Headers = {}) {
+  async send(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers: Headers = {},
+  ) {
     const response = await fetch(this.url + apiBase + path, {
       method,
       body: typeof body === 'string' ? body : JSON.stringify(body),
@@ -51,7 +57,11 @@ export class Client {
   }
 
   /** Gives the status and the body, whatever they are. The input may be anything. */
-  async attempt<N extends Name>(name: N, input: object = {}, headers?: Headers) {
+  async attempt<N extends Name>(
+    name: N,
+    input: object = {},
+    headers?: Headers,
+  ) {
     const endpoint: Endpoint = api[name];
     const {method, url, params = {}, data} = toHttpRequest(endpoint, input);
     const query = new URLSearchParams(
@@ -59,9 +69,18 @@ export class Client {
         .filter(([, value]) => value !== undefined && value !== null)
         .map(([key, value]) => [key, String(value)] as [string, string]),
     );
-    const answer = await this.send(method, query.size ? `${url}?${query}` : url, data, headers);
+    const answer = await this.send(
+      method,
+      query.size ? `${url}?${query}` : url,
+      data,
+      headers,
+    );
     const schema = answer.status === 200 ? endpoint.answer : errorBody;
-    deepStrictEqual(answer.body, schema.parse(answer.body), `${name} gave fields that its contract lacks`);
+    deepStrictEqual(
+      answer.body,
+      schema.parse(answer.body),
+      `${name} gave fields that its contract lacks`,
+    );
     return {...answer, body: answer.body as AnswerOf<Api[N]> & ErrorBody};
   }
 
@@ -116,7 +135,10 @@ export class Player extends Client {
 
   /** Another session, as on a second phone. */
   async signInAgain(password = this.password) {
-    const {token, player} = await new Client(this.url).call('signIn', {email: this.email, password});
+    const {token, player} = await new Client(this.url).call('signIn', {
+      email: this.email,
+      password,
+    });
     return new Player(this.url, token, player, password);
   }
 }

@@ -14,9 +14,11 @@ const templateUrl = () => process.env.TEST_TEMPLATE_URL;
 
 export const testEngine = () => (templateUrl() ? 'postgres' : 'embedded');
 
-export const temporaryFolder = () => fs.mkdtempSync(join(tmpdir(), 'steka-test-'));
+export const temporaryFolder = () =>
+  fs.mkdtempSync(join(tmpdir(), 'steka-test-'));
 
-const removeFolder = (folder: string) => fs.rmSync(folder, {recursive: true, force: true});
+const removeFolder = (folder: string) =>
+  fs.rmSync(folder, {recursive: true, force: true});
 
 async function migrateOnly(environment: Record<string, string>) {
   await (await openStore(readSettings(environment), [])).close();
@@ -26,7 +28,9 @@ async function migrateOnly(environment: Record<string, string>) {
 export async function embeddedTemplate() {
   const migrations = readMigrationFiles({migrationsFolder: paths.migrations});
   const version = hash('sha256', JSON.stringify(migrations)).slice(0, 16);
-  const folder = fileURLToPath(new URL(`../../../.cache/test-database/${version}`, import.meta.url));
+  const folder = fileURLToPath(
+    new URL(`../../../.cache/test-database/${version}`, import.meta.url),
+  );
   if (!fs.existsSync(folder)) {
     const draft = `${folder}-${randomBytes(4).toString('hex')}`;
     await migrateOnly({DATA_DIR: draft});
@@ -41,14 +45,17 @@ async function createDatabase(serverUrl: string, template: string) {
   await runSql(serverUrl, `create database ${name} template ${template}`);
   return {
     url: Object.assign(new URL(serverUrl), {pathname: name}).href,
-    remove: async () => void (await runSql(serverUrl, `drop database ${name} with (force)`)),
+    remove: async () =>
+      void (await runSql(serverUrl, `drop database ${name} with (force)`)),
   };
 }
 
 /** Gives the variables that make `newDatabase` use PostgreSQL: a throwaway server, or the one at TEST_DATABASE_URL. */
 export async function preparePostgres() {
   const given = process.env.TEST_DATABASE_URL;
-  const server = given ? {url: given, remove: async () => {}} : await startPostgres();
+  const server = given
+    ? {url: given, remove: async () => {}}
+    : await startPostgres();
   const template = await createDatabase(server.url, 'template0');
   const remove = () => template.remove().finally(server.remove);
   await migrateOnly({DATABASE_URL: template.url}).catch(async error => {
@@ -78,5 +85,8 @@ export async function newDatabase({empty = false} = {}): Promise<{
   if (!empty) {
     fs.cpSync(await embeddedTemplate(), folder, {recursive: true});
   }
-  return {environment: {DATA_DIR: folder}, remove: async () => removeFolder(folder)};
+  return {
+    environment: {DATA_DIR: folder},
+    remove: async () => removeFolder(folder),
+  };
 }

@@ -47,7 +47,18 @@ export async function startPostgres({durable = false} = {}) {
   const options = {...user, cwd: folder};
   execFileSync(
     postgresProgram('initdb'),
-    ['-D', folder, '-U', 'steka', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync'],
+    [
+      '-D',
+      folder,
+      '-U',
+      'steka',
+      '-A',
+      'trust',
+      '-E',
+      'UTF8',
+      '--locale=C',
+      '--no-sync',
+    ],
     options,
   );
   const port = await freePort();
@@ -64,10 +75,19 @@ export async function startPostgres({durable = false} = {}) {
   async function start() {
     child = spawn(
       postgresProgram('postgres'),
-      ['-D', folder, ...Object.entries(settings).map(([name, value]) => `--${name}=${value}`)],
+      [
+        '-D',
+        folder,
+        ...Object.entries(settings).map(
+          ([name, value]) => `--${name}=${value}`,
+        ),
+      ],
       {...options, stdio: 'ignore'},
     );
-    await until(() => runSql(url, 'select 1').catch(() => null), 'PostgreSQL to start');
+    await until(
+      () => runSql(url, 'select 1').catch(() => null),
+      'PostgreSQL to start',
+    );
   }
 
   /** As in a crash: no checkpoint, and every connection is cut. */

@@ -14,12 +14,19 @@ function spawnSteka(args: string[], environment: Record<string, string>) {
   const output = {stdout: '', stderr: ''};
   child.stdout.setEncoding('utf8').on('data', text => (output.stdout += text));
   child.stderr.setEncoding('utf8').on('data', text => (output.stderr += text));
-  const ended = once(child, 'close').then(([code]) => ({code: code as number | null, ...output}));
+  const ended = once(child, 'close').then(([code]) => ({
+    code: code as number | null,
+    ...output,
+  }));
   return {child, output, ended};
 }
 
 /** Runs the operator's command to its end. */
-export function runSteka(args: string[], environment: Record<string, string> = {}, input = '') {
+export function runSteka(
+  args: string[],
+  environment: Record<string, string> = {},
+  input = '',
+) {
   const {child, ended} = spawnSteka(args, environment);
   child.stdin.end(input);
   return ended;
@@ -27,7 +34,10 @@ export function runSteka(args: string[], environment: Record<string, string> = {
 
 /** `steka serve` as a real process, on the real clock. Give several the `environment` of one database to make a cluster. */
 export async function startProcess(environment: Record<string, string>) {
-  const {child, output, ended} = spawnSteka(['serve'], {PORT: '0', ...environment});
+  const {child, output, ended} = spawnSteka(['serve'], {
+    PORT: '0',
+    ...environment,
+  });
   const stop = (signal: NodeJS.Signals = 'SIGKILL') => {
     child.kill(signal);
     return ended;

@@ -75,7 +75,10 @@ export class TestServer {
   }
 
   async moderator(profile?: Profile) {
-    const player = await this.player({displayName: 'Test Moderator', ...profile});
+    const player = await this.player({
+      displayName: 'Test Moderator',
+      ...profile,
+    });
     await this.store.work(work => promote(work, player.email));
     return player;
   }
@@ -84,7 +87,14 @@ export class TestServer {
   async hall(facts: Partial<typeof halls.$inferInsert> = {}) {
     const [hall] = await this.db
       .insert(halls)
-      .values({name: 'Test Hall', cityId: 'athens', lat: 37.98, lng: 23.73, source: 'staff', ...facts})
+      .values({
+        name: 'Test Hall',
+        cityId: 'athens',
+        lat: 37.98,
+        lng: 23.73,
+        source: 'staff',
+        ...facts,
+      })
       .returning();
     return hall!;
   }
@@ -98,7 +108,11 @@ export class TestServer {
   }
 
   async #listen(PORT: string) {
-    const settings = readSettings({PORT, ...this.environment, ...this.#options.settings});
+    const settings = readSettings({
+      PORT,
+      ...this.environment,
+      ...this.#options.settings,
+    });
     this.#running = await startServer({settings, clock: () => this.now()});
   }
 
@@ -117,4 +131,5 @@ export class TestServer {
   }
 }
 
-export const startTestServer = (options?: ServerOptions) => new TestServer(options).start();
+export const startTestServer = (options?: ServerOptions) =>
+  new TestServer(options).start();

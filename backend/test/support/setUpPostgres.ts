@@ -3,6 +3,6 @@ import {preparePostgres} from './databases.ts';
 
 export default async function setUp(project: TestProject) {
   const {environment, remove} = await preparePostgres();
-  Object.assign(project.config.env, environment);
+  project.config.env = {...project.config.env, ...environment};
   return remove;
 }

@@ -6,7 +6,10 @@ import {until} from './until.ts';
 type EventOf<Type> = Extract<ServerEvent, {type: Type}>;
 
 /** A socket that has not said hello yet. */
-export async function openSocket(url: string, headers: Record<string, string> = {}) {
+export async function openSocket(
+  url: string,
+  headers: Record<string, string> = {},
+) {
   const raw = new WebSocket(url.replace('http', 'ws') + socketPath, {headers});
   /** What has arrived and `next` has not taken. */
   const events: ServerEvent[] = [];
@@ -39,7 +42,9 @@ export async function openSocket(url: string, headers: Record<string, string> = 
     ) {
       return until(
         () => {
-          const at = events.findIndex(event => event.type === type && fits(event as EventOf<Type>));
+          const at = events.findIndex(
+            event => event.type === type && fits(event as EventOf<Type>),
+          );
           if (at < 0 && closeCode) {
             throw new Error(`The socket closed with ${closeCode}`);
           }

@@ -8,14 +8,17 @@ import type {Db} from './engine.ts';
  * Runs inside the caller's transaction, and holds off every other starting process until it ends.
  * Drizzle's own migrator does neither, and would run on a database newer than itself.
  */
-export async function migrate(db: Db, migrationsFolder = paths.migrations): Promise<void> {
+export async function migrate(
+  db: Db,
+  migrationsFolder = paths.migrations,
+): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('start'), 0)`);
-  await db.execute(sql`create schema if not exists steka`);
+  await db.execute(sql`create schema if not exists migrations`);
   await db.execute(
-    sql`create table if not exists steka.migrations (written_at bigint primary key)`,
+    sql`create table if not exists migrations.applied (written_at bigint primary key)`,
   );
   const {rows: applied} = await db.execute<{written_at: number}>(
-    sql`select written_at from steka.migrations order by written_at`,
+    sql`select written_at from migrations.applied order by written_at`,
   );
   const known = readMigrationFiles({migrationsFolder});
   if (applied.some((row, at) => row.written_at !== known[at]?.folderMillis)) {
@@ -28,7 +31,7 @@ export async function migrate(db: Db, migrationsFolder = paths.migrations): Prom
       await db.execute(sql.raw(statement));
     }
     await db.execute(
-      sql`insert into steka.migrations values (${migration.folderMillis})`,
+      sql`insert into migrations.applied values (${migration.folderMillis})`,
     );
   }
 }

@@ -56,7 +56,9 @@ export async function bodyOf(
   response: Response,
   {body, maxBodyBytes = usualMaxBodyBytes}: Endpoint,
 ): Promise<unknown> {
-  const parse = promisify(express.json({limit: maxBodyBytes, type: () => true, inflate: false}));
+  const parse = promisify(
+    express.json({limit: maxBodyBytes, type: () => true, inflate: false}),
+  );
   await parse(request, response).catch(({status}: {status: number}) => {
     throw new Refused(status === 413 ? 'bodyTooLarge' : 'badJson');
   });

@@ -141,7 +141,11 @@ export class SocketServer implements Hub {
     }
     const hasPlace = await (caller
       ? this.places.take(connection.id, caller.id, maxPerPlayer)
-      : this.places.take(connection.id, connection.address, maxGuestsPerAddress));
+      : this.places.take(
+          connection.id,
+          connection.address,
+          maxGuestsPerAddress,
+        ));
     if (!hasPlace) {
       return connection.close(socketClose.overLimit);
     }
