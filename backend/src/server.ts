@@ -2,6 +2,7 @@ import {startReporting} from './platform/log.ts';
 import {serve, type RunningServer} from './platform/serve.ts';
 import type {Settings} from './platform/settings.ts';
 import {openStore, type Clock} from './platform/store.ts';
+import {addOperatorWords} from './screening/index.ts';
 import {subjects} from './subjects.ts';
 
 export async function startServer({
@@ -12,5 +13,6 @@ export async function startServer({
   clock?: Clock;
 }): Promise<RunningServer> {
   await startReporting(settings);
+  addOperatorWords(settings.DATA_DIR);
   return serve(await openStore({...settings}, subjects, clock), subjects);
 }

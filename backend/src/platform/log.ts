@@ -37,6 +37,9 @@ export function reportError(error: unknown, during: string): void {
     name: cause.name,
     stack: withoutEmails(cause.stack ?? ''),
   });
-  log.error({during, code: cause.code, stack: reported.stack}, reported.message);
+  log.error(
+    {during, code: cause.code, stack: reported.stack},
+    reported.message,
+  );
   sentry?.captureException(reported, {tags: {during}});
 }

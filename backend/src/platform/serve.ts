@@ -120,7 +120,11 @@ export async function serve(
       await background.finished();
     },
     async close() {
-      await Promise.all([finishRequests(server), sockets.close(), dueWork.stop()]);
+      await Promise.all([
+        finishRequests(server),
+        sockets.close(),
+        dueWork.stop(),
+      ]);
       await background.finished();
       await store.close();
     },

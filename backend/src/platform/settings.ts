@@ -67,6 +67,8 @@ const variables = z.object({
     .describe('SHA-256 fingerprints such as 14:6D:...:E5, separated by commas'),
 });
 
+export const settingNames = Object.keys(variables.shape);
+
 export type Settings = z.output<typeof variables>;
 
 /** An empty variable counts as not set. No message repeats a value, since some hold passwords. */

@@ -1,8 +1,12 @@
 import {sql} from 'drizzle-orm';
-import {readMigrationFiles} from 'drizzle-orm/migrator';
+import {readMigrationFiles, type MigrationMeta} from 'drizzle-orm/migrator';
 import {OperatorError} from '../operatorError.ts';
 import {paths} from '../../paths.ts';
 import type {Db} from './engine.ts';
+
+export const knownMigrations = (
+  migrationsFolder = paths.migrations,
+): MigrationMeta[] => readMigrationFiles({migrationsFolder});
 
 /**
  * Runs inside the caller's transaction, and holds off every other starting process until it ends.
@@ -10,7 +14,7 @@ import type {Db} from './engine.ts';
  */
 export async function migrate(
   db: Db,
-  migrationsFolder = paths.migrations,
+  known = knownMigrations(),
 ): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('start'), 0)`);
   await db.execute(sql`create schema if not exists migrations`);
@@ -20,7 +24,6 @@ export async function migrate(
   const {rows: applied} = await db.execute<{written_at: number}>(
     sql`select written_at from migrations.applied order by written_at`,
   );
-  const known = readMigrationFiles({migrationsFolder});
   if (applied.some((row, at) => row.written_at !== known[at]?.folderMillis)) {
     throw new OperatorError(
       'The database was written by a newer version of Steka. Upgrade this server, or restore a backup made with this version.',

@@ -37,7 +37,11 @@ async function admit(
   return caller;
 }
 
-function handlerOf(route: Route, store: Store, callers: Callers): RequestHandler {
+function handlerOf(
+  route: Route,
+  store: Store,
+  callers: Callers,
+): RequestHandler {
   const {endpoint} = route;
   return async (request, response) => {
     const caller = await admit(callers, endpoint, request);
@@ -91,7 +95,9 @@ export function createApp(
     app.use(logRequest);
   }
   // Fixed paths come first, so that `/halls/:id` never takes `/halls/export`.
-  for (const route of routes.toSorted((a, b) => paramCount(a) - paramCount(b))) {
+  for (const route of routes.toSorted(
+    (a, b) => paramCount(a) - paramCount(b),
+  )) {
     const {method, path} = route.endpoint;
     app[method.toLowerCase() as Lowercase<typeof method>](
       apiBase + path,

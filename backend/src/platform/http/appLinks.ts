@@ -14,7 +14,9 @@ export function appLinks({
       '/': `/${root}/*`,
     }));
     router.get('/apple-app-site-association', (_, response) => {
-      response.json({applinks: {details: [{appIDs: [IOS_APP_ID], components}]}});
+      response.json({
+        applinks: {details: [{appIDs: [IOS_APP_ID], components}]},
+      });
     });
   }
   if (ANDROID_PACKAGE) {

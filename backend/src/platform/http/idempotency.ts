@@ -73,7 +73,11 @@ export class AnswerSlot {
       return undefined;
     }
     const sealed = Buffer.from(row.sealed, 'base64');
-    const opener = createDecipheriv(cipher, this.#secret, sealed.subarray(0, 12));
+    const opener = createDecipheriv(
+      cipher,
+      this.#secret,
+      sealed.subarray(0, 12),
+    );
     opener.setAuthTag(sealed.subarray(12, 28));
     try {
       return Buffer.concat([
@@ -91,7 +95,9 @@ export class AnswerSlot {
     const text = Buffer.concat([sealer.update(answer), sealer.final()]);
     const inserted = await insertAnswer(work.db, {
       id: this.#id,
-      sealed: Buffer.concat([nonce, sealer.getAuthTag(), text]).toString('base64'),
+      sealed: Buffer.concat([nonce, sealer.getAuthTag(), text]).toString(
+        'base64',
+      ),
       now: work.now,
     });
     if (inserted.length === 0) {
