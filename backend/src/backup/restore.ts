@@ -29,7 +29,7 @@ async function makeRoom(db: Db, replace: boolean): Promise<void> {
         'The database already holds data. Restore into a new one, or add --replace to delete all that is in this one.',
       );
     }
-    await db.execute(sql`drop schema if exists public, steka cascade`);
+    await db.execute(sql`drop schema if exists public, migrations cascade`);
     await db.execute(sql`create schema public`);
   }
 }
@@ -137,7 +137,9 @@ export async function restoreBackup(
       return {rows, createdAt};
     });
   } catch (error) {
-    throw new OperatorError(`Nothing was restored. ${rootCause(error).message}`);
+    throw new OperatorError(
+      `Nothing was restored. ${rootCause(error).message}`,
+    );
   } finally {
     await lines.return(undefined);
   }

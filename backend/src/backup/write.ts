@@ -57,7 +57,7 @@ async function writeSnapshot(
       'The database is empty. Give this command the same DATA_DIR or DATABASE_URL as the server.',
     );
   }
-  const {rows: applied} = await db.execute(sql`select from steka.migrations`);
+  const {rows: applied} = await db.execute(sql`select from migrations.applied`);
 
   let rows = 0;
   async function* lines(): AsyncGenerator<string> {
