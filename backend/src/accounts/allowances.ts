@@ -9,8 +9,6 @@ const allowance = (name: string, max: number, per: number): Allowance => ({
 
 /** Those by address are loose, since a whole hall may share one Wi-Fi. */
 export const allowances = {
-  signUpsByAddress: allowance('signUps', 1000, minutes(1)),
-  signInsByAddress: allowance('signIns', 1000, minutes(1)),
   /** A stranger's guesses use this one up first, which locks out nobody at another address. */
   guessesAtAccountByAddress: allowance('guessesHere', 10, minutes(15)),
   guessesAtAccount: allowance('guessesAtAccount', 100, minutes(15)),
@@ -20,3 +18,13 @@ export const allowances = {
   resetMailsByAccount: allowance('resetMails', 5, hours(1)),
   resetsByAddress: allowance('resets', 60, hours(1)),
 };
+
+/** What one try at signing in counts against, in the order in which the counts are locked. */
+export const guessesOf = (
+  email: string,
+  address: string,
+): [Allowance, string][] => [
+  [allowances.guessesByAddress, address],
+  [allowances.guessesAtAccountByAddress, `${email} ${address}`],
+  [allowances.guessesAtAccount, email],
+];

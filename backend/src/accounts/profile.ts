@@ -1,4 +1,5 @@
 import {api, enforce, formerPlayer, type Refusal} from '@steka/core';
+import {leaveMatches} from '../matches/service.ts';
 import {
   dropCachedSessions,
   read,
@@ -54,12 +55,19 @@ export const profileRoutes: Route[] = [
     if (body.cityId) {
       await requireCity(work.db, body.cityId);
     }
+    const {displayName, cityId, category, locale} = await lockAccount(
+      work,
+      caller.id,
+    );
     const account = await updateAccount(work, caller.id, {
-      deleted: false,
+      displayName,
+      cityId,
+      category,
+      locale,
       ...body,
     });
-    if (body.displayName) {
-      await indexName(work, caller.id, body.displayName);
+    if (account.displayName !== displayName) {
+      await indexName(work, caller.id, account.displayName);
     }
     dropCachedSessions(work, caller.id);
     return toMe(account);
@@ -82,6 +90,8 @@ export const deletionRoute = (others: Subject[]): Route =>
   slowWrite(api.deleteAccount, async ({store, caller, body}) => {
     const recheck = await confirmPassword(store, caller, body.password);
     return async work => {
+      // First, since it takes the players' locks in their order.
+      await leaveMatches(work, caller.id);
       await recheck(work);
       for (const {erase} of others) {
         await erase?.(work, caller.id);

@@ -1,8 +1,19 @@
 import {api} from '@steka/core';
-import {sendMail, slowWrite, spend, type Route} from '../platform/index.ts';
-import {allowances} from './allowances.ts';
+import {
+  refund,
+  sendMail,
+  slowWrite,
+  spend,
+  type Route,
+} from '../platform/index.ts';
+import {allowances, guessesOf} from './allowances.ts';
 import {hashPassword} from './passwords.ts';
-import {findByEmail, lockAccount, updateAccount} from './queries.ts';
+import {
+  findByEmail,
+  loadAccount,
+  lockAccount,
+  updateAccount,
+} from './queries.ts';
 import {
   issueResetLink,
   ownerOfResetLink,
@@ -34,18 +45,30 @@ const askReset = slowWrite(
   },
 );
 
-const finishReset = slowWrite(api.resetPassword, async ({store, body}) => {
-  const playerId = await ownerOfResetLink(store.db, body.token, store.clock());
-  const passwordHash = await hashPassword(body.newPassword);
-  return async work => {
-    await lockAccount(work, playerId);
-    // Of two uses at once, the second finds the link gone.
-    await ownerOfResetLink(work.db, body.token, work.now);
-    await withdrawResetLink(work, playerId);
-    await updateAccount(work, playerId, {passwordHash});
-    await endAllSessions(work, playerId);
-    return {};
-  };
-});
+const finishReset = slowWrite(
+  api.resetPassword,
+  async ({store, body, address}) => {
+    const playerId = await ownerOfResetLink(
+      store.db,
+      body.token,
+      store.clock(),
+    );
+    const passwordHash = await hashPassword(body.newPassword);
+    return async work => {
+      // Whoever has just guessed at their own password can sign in with the new one at once.
+      const {email} = await loadAccount(work.db, playerId);
+      for (const [allowance, key] of guessesOf(email ?? '', address).slice(1)) {
+        await refund(work, allowance, key, allowance.max);
+      }
+      await lockAccount(work, playerId);
+      // Of two uses at once, the second finds the link gone.
+      await ownerOfResetLink(work.db, body.token, work.now);
+      await withdrawResetLink(work, playerId);
+      await updateAccount(work, playerId, {passwordHash});
+      await endAllSessions(work, playerId);
+      return {};
+    };
+  },
+);
 
 export const resetRoutes: Route[] = [askReset, finishReset];

@@ -5,21 +5,20 @@ import {
   slowWrite,
   spend,
   write,
-  type Allowance,
   type Route,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
 import {screen} from '../screening/index.ts';
 import {players, sessions} from '../tables/index.ts';
-import {allowances} from './allowances.ts';
+import {guessesOf} from './allowances.ts';
 import {hashPassword, isPassword} from './passwords.ts';
 import {findByEmail, lockAccount, requireCity} from './queries.ts';
 import {endSession, endSurplusSessions, startSession} from './sessions.ts';
 
-const signUp = slowWrite(api.signUp, async ({store, body, address}) => {
+const signUp = slowWrite(api.signUp, async ({body}) => {
   const {password, ...profile} = body;
   screen({displayName: profile.displayName});
-  await store.work(work => spend(work, allowances.signUpsByAddress, address));
+
   const passwordHash = await hashPassword(password);
   return async work => {
     await requireCity(work.db, profile.cityId);
@@ -37,17 +36,13 @@ const signUp = slowWrite(api.signUp, async ({store, body, address}) => {
 });
 
 const signIn = slowWrite(api.signIn, async ({store, body, address}) => {
-  const guesses: [Allowance, string][] = [
-    [allowances.guessesByAddress, address],
-    [allowances.guessesAtAccountByAddress, `${body.email} ${address}`],
-    [allowances.guessesAtAccount, body.email],
-  ];
+  const guesses = guessesOf(body.email, address);
   // Counted before the check, so that guesses sent all at once are limited too, and given back if it is right.
   const account = await store.work(async work => {
     for (const guess of guesses) {
       await spend(work, ...guess);
     }
-    await spend(work, allowances.signInsByAddress, address);
+
     return findByEmail(work.db, body.email);
   });
   if (!(await isPassword(account?.passwordHash, body.password)) || !account) {

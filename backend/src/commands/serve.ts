@@ -1,7 +1,13 @@
 import type {Command} from 'commander';
-import {flushReports} from '../platform/log.ts';
+import {flushReports, reportError} from '../platform/log.ts';
 import {readSettings} from '../platform/settings.ts';
 import {startServer} from '../server.ts';
+
+async function crash(error: unknown): Promise<void> {
+  reportError(error, 'crash');
+  await flushReports();
+  process.exit(1);
+}
 
 export function addServeCommand(program: Command): void {
   program
@@ -13,6 +19,7 @@ export function addServeCommand(program: Command): void {
         process.on('SIGTERM', stop).on('SIGINT', stop),
       );
       const server = await startServer({settings: readSettings()});
+      process.on('uncaughtException', crash);
       console.log(`Steka is running at ${server.url}`);
       await askedToStop;
       await server.close();

@@ -1,5 +1,5 @@
 import {Refused} from '@steka/core';
-import {eq, lt, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {rateCounts} from '../tables/index.ts';
 import {prepared} from './database/prepared.ts';
 import {digest} from './secrets.ts';
@@ -48,18 +48,20 @@ export async function spend(
   }
 }
 
-/** Takes back one use, where only failures should count. */
+/** Takes back uses, where only failures should count. */
 export async function refund(
   work: Work,
   allowance: Allowance,
   key: string,
+  uses = 1,
 ): Promise<void> {
   await work.db
     .update(rateCounts)
-    .set({used: sql`greatest(${rateCounts.used} - 1, 0)`})
+    .set({used: sql`greatest(${rateCounts.used} - ${uses}, 0)`})
     .where(eq(rateCounts.key, keyOf(allowance, key)));
 }
 
 export async function sweepRateCounts(work: Work): Promise<void> {
-  await work.db.delete(rateCounts).where(lt(rateCounts.resetsAt, work.now));
+  await work.db.execute(sql`delete from rate_counts where key in
+    (select key from rate_counts where resets_at < ${work.now} for update skip locked)`);
 }

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {socketPath} from '@steka/core';
 import {Background} from './background.ts';
 import {rootCause} from './database/errors.ts';
 import {startDueWork} from './dueWork.ts';
@@ -10,7 +11,7 @@ import {OperatorError} from './operatorError.ts';
 import {sweepRateCounts} from './rateLimits.ts';
 import {Callers} from './sessions.ts';
 import {localUrlOf, type Settings} from './settings.ts';
-import type {Signal} from './signals.ts';
+
 import {SocketServer} from './sockets/server.ts';
 import type {Store} from './store.ts';
 import type {Subject} from './subject.ts';
@@ -63,31 +64,23 @@ export async function serve(
   const callers = new Callers(store);
   const sockets = new SocketServer(store, callers, background);
 
-  // One match's signals are told in order, so that an older view of it never arrives last.
-  const turns = new Map<string, Promise<void>>();
-  const tell = async (signal: Signal): Promise<void> => {
+  store.on('signal', signal => {
     for (const {onSignal} of subjects) {
-      await background.run(`signal ${signal.kind}`, () =>
+      background.run(`signal ${signal.kind}`, () =>
         onSignal?.(signal, sockets, store.db),
       );
     }
-  };
-  store.on('signal', signal => {
-    const key = signal.kind === 'match' ? signal.matchId : signal.kind;
-    const turn: Promise<void> = background.run('signal', async () => {
-      await turns.get(key);
-      await tell(signal);
-      if (turns.get(key) === turn) {
-        turns.delete(key);
-      }
-    });
-    turns.set(key, turn);
   });
 
   const routes = subjects.flatMap(subject => subject.routes);
   const server = createServer(
-    // Longer than a proxy keeps its idle connections, so that it never reuses one that is closing.
-    {keepAliveTimeout: 65_000, requestTimeout: 60_000},
+    {
+      // Longer than a proxy keeps its idle connections, so that it never reuses one that is closing.
+      keepAliveTimeout: 65_000,
+      requestTimeout: 60_000,
+      // Some HTTP clients offer an upgrade to HTTP/2 with every request.
+      shouldUpgradeCallback: request => request.url === socketPath,
+    },
     createApp(store, callers, routes),
   );
   server.on('upgrade', (request, stream, head) =>

@@ -1,5 +1,6 @@
 import {
   days,
+  found,
   type Category,
   type Instant,
   type Locale,
@@ -32,6 +33,21 @@ const selectCaller = prepared<{tokenHash: string}, Caller & {usedAt: Instant}>(
     from sessions join players on players.id = sessions.player_id
     where token_hash = ${sql.placeholder('tokenHash')} and not deleted`,
 );
+
+const selectStanding = prepared<{sessionId: string}, {suspended: boolean}>(
+  'selectStanding',
+  sql`select suspended from sessions join players on players.id = sessions.player_id
+    where sessions.id = ${sql.placeholder('sessionId')}`,
+);
+
+/** Asks the database itself, since the session may have ended while the request waited. */
+export async function isSuspendedNow(
+  {db}: Work,
+  {sessionId}: Caller,
+): Promise<boolean> {
+  const [standing] = await selectStanding(db, {sessionId});
+  return found(standing, 'signInNeeded').suspended;
+}
 
 /** Call it after any change to a player's sessions, or to what `Caller` holds. */
 export function dropCachedSessions(work: Work, playerId: string): void {

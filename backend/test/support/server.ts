@@ -55,9 +55,14 @@ export class TestServer {
     return toIso(this.now() + ms);
   }
 
+  /** Moves the clock, and leaves the server to notice. */
+  jump(ms: number) {
+    this.#offset += ms;
+  }
+
   /** Moves the clock in one jump, and ends once the work that fell due is done and pushed. */
   async advance(ms: number) {
-    this.#offset += ms;
+    this.jump(ms);
     await this.settle();
   }
 

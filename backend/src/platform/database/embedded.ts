@@ -16,7 +16,7 @@ import {
 } from './engine.ts';
 import {rootCause} from './errors.ts';
 
-const tidyEvery = minutes(5);
+const tidyEvery = minutes(1);
 
 function openLockFile(dataDir: string): number {
   try {

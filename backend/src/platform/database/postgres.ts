@@ -35,7 +35,10 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   pool.on('error', leaveToQuery);
   pool.on('connect', client => client.on('error', leaveToQuery));
   try {
-    await pool.query('select 1');
+    const {rows} = await pool.query('show server_encoding');
+    if (rows[0].server_encoding !== 'UTF8') {
+      throw new Error('it must be created with the encoding UTF8');
+    }
   } catch (error) {
     await pool.end();
     const {message, code} = rootCause(error);

@@ -24,7 +24,7 @@ const anyFieldCodes: RefusalCode[] = [
   'badCharacter',
 ];
 
-/** Past Express's `json`, which costs the feed a tenth of its speed. */
+/** Without Express's `json`, which works these headers out afresh for every answer. */
 export function sendJson(
   response: ServerResponse,
   status: number,

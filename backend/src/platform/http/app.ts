@@ -60,7 +60,8 @@ function handlerOf(
       const address = addressOf(request, store.settings.TRUST_PROXY);
       const body = (await bodyOf(request, response, endpoint)) as never;
       const input = {caller, params, body, address};
-      sendJson(response, 200, await runWrite(store, route, input, request));
+      const key = request.get('Idempotency-Key');
+      sendJson(response, 200, await runWrite(store, route, input, key));
     }
   };
 }

@@ -13,7 +13,7 @@ import {storedAnswers} from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
 import {prepared} from '../database/prepared.ts';
 import {digest} from '../secrets.ts';
-import {Retry, type Work} from '../store.ts';
+import type {Work} from '../store.ts';
 
 const keptFor = days(2);
 const cipher = 'aes-256-gcm';
@@ -30,8 +30,7 @@ const insertAnswer = prepared<
 >(
   'insertAnswer',
   sql`insert into stored_answers (id, sealed, created_at)
-    values (${id}, ${sql.placeholder('sealed')}, ${sql.placeholder('now')})
-    on conflict do nothing returning 1`,
+    values (${id}, ${sql.placeholder('sealed')}, ${sql.placeholder('now')})`,
 );
 
 /**
@@ -93,16 +92,13 @@ export class AnswerSlot {
     const nonce = randomBytes(12);
     const sealer = createCipheriv(cipher, this.#secret, nonce);
     const text = Buffer.concat([sealer.update(answer), sealer.final()]);
-    const inserted = await insertAnswer(work.db, {
+    await insertAnswer(work.db, {
       id: this.#id,
       sealed: Buffer.concat([nonce, sealer.getAuthTag(), text]).toString(
         'base64',
       ),
       now: work.now,
     });
-    if (inserted.length === 0) {
-      throw new Retry();
-    }
   }
 }
 

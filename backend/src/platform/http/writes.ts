@@ -1,12 +1,15 @@
-import {api, enforce, minutes, type Endpoint} from '@steka/core';
-import type {Request} from 'express';
+import {api, minutes, Refused, type Endpoint} from '@steka/core';
 import {spend, type Allowance} from '../rateLimits.ts';
+import {isSuspendedNow} from '../sessions.ts';
 import type {Store} from '../store.ts';
 import {AnswerSlot} from './idempotency.ts';
 import type {WriteInput, WriteRoute} from './route.ts';
 
 const writes: Allowance = {name: 'writes', max: 1200, per: minutes(1)};
+/** Sign-ups, sign-ins and whatever else hashes a password, from one address. */
+const slowWrites: Allowance = {name: 'slowWrites', max: 1200, per: minutes(1)};
 
+/** Those that touch nobody but the player. */
 const openToSuspended: Endpoint[] = [
   api.signOut,
   api.deleteAccount,
@@ -14,7 +17,7 @@ const openToSuspended: Endpoint[] = [
   api.registerPushToken,
 ];
 
-/** A guest's keys are told apart by the account that they ask about, since a phone's address changes between tries. */
+/** A guest is known by the account that they ask about, since a phone's address changes between tries. */
 function ownerOf({caller, body}: WriteInput<Endpoint>): string {
   const {email, token} = (body ?? {}) as {email?: string; token?: string};
   return caller?.id ?? `guest ${email ?? token}`;
@@ -25,35 +28,41 @@ export async function runWrite(
   store: Store,
   route: WriteRoute,
   input: WriteInput<Endpoint>,
-  request: Request,
+  idempotencyKey: string | undefined,
 ): Promise<string> {
   const {endpoint} = route;
-  const {caller, params, body} = input;
-  enforce(
-    caller?.suspended && !openToSuspended.includes(endpoint)
-      ? 'suspended'
-      : null,
-  );
-  const key = request.get('Idempotency-Key');
-  const slot = key
+  const {caller, params, body, address} = input;
+  const owner = ownerOf(input);
+  const slow = route.kind === 'slowWrite';
+  if (slow) {
+    await store.work(work => spend(work, slowWrites, address));
+  }
+  const slot = idempotencyKey
     ? await AnswerSlot.of(
-        ownerOf(input),
-        key,
+        owner,
+        idempotencyKey,
         JSON.stringify([endpoint.method, endpoint.path, params, body]),
       )
     : undefined;
   // A repeat must not reach the slow step, which may refuse it: the password that it checks has changed.
-  const earlier = route.kind === 'slowWrite' && (await slot?.read(store.db));
+  const earlier = slow && (await slot?.read(store.db));
   if (earlier) {
     return earlier;
   }
   const commit = await route.prepare({...input, store});
   return store.work(async work => {
-    // Counting locks the caller's row of counts, so a repeat sent at the same moment waits here for the first.
-    await spend(work, writes, ownerOf(input));
+    // This locks the owner's count, so their writes take turns and a repeat finds the first one's answer.
+    await spend(work, writes, owner);
     const stored = await slot?.read(work.db);
     if (stored) {
       return stored;
+    }
+    if (
+      caller &&
+      (await isSuspendedNow(work, caller)) &&
+      !openToSuspended.includes(endpoint)
+    ) {
+      throw new Refused('suspended');
     }
     const answer = JSON.stringify(await commit(work));
     await slot?.keep(work, answer);

@@ -1,11 +1,6 @@
 import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
-import {
-  socketClose,
-  socketPath,
-  type ClientEvent,
-  type ServerEvent,
-} from '@steka/core';
+import {socketClose, type ClientEvent, type ServerEvent} from '@steka/core';
 import {WebSocketServer, type ServerOptions, type WebSocket} from 'ws';
 import type {Background} from '../background.ts';
 import {addressOf} from '../http/address.ts';
@@ -33,8 +28,9 @@ export class SocketServer implements Hub {
   readonly #background: Background;
   readonly #server = new WebSocketServer({
     noServer: true,
-    path: socketPath,
+
     maxPayload: maxMessageBytes,
+    // A client that never answers a close must not hold up a stop. The typings lack this option.
     closeTimeout: 2000,
   } as ServerOptions);
   readonly #all = new Set<Connection>();
