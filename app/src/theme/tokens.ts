@@ -1,4 +1,12 @@
-export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+export const space = {
+  none: 0,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 export const radius = {sm: 8, md: 13, lg: 18, xl: 24, round: 999} as const;
 
 /** The smallest side of anything that can be tapped. */

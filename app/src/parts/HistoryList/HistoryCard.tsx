@@ -1,0 +1,51 @@
+import {dateName, matchTitle, type MatchDetail} from '@steka/core';
+import {Card} from 'components/Card';
+import {Row, Stack} from 'components/Layout';
+import {ScoreTiles} from 'components/ScoreTiles';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {Afterwards} from 'parts/ResultPanel/Afterwards';
+import {OutcomeLabel} from 'parts/ResultPanel/Outcome';
+import {useContest} from 'parts/ResultPanel/useContest';
+import type {ReactNode} from 'react';
+
+/** `offerRating` adds Rate and Rematch for as long as the opponent can be rated. */
+export function HistoryCard({
+  match,
+  offerRating,
+}: {
+  match: MatchDetail;
+  offerRating?: boolean;
+}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const {myId, name} = useContest(match);
+  return (
+    <Card>
+      <Tappable onPress={() => navigation.navigate('Match', {id: match.id})}>
+        <Stack gap="sm">
+          <Row spread wrap>
+            <Text variant="small" tone="muted">
+              {matchTitle(match, locale)} ·{' '}
+              {dateName(Date.parse(match.startAt), now, locale)}
+            </Text>
+            <OutcomeLabel match={match} playerId={myId} />
+          </Row>
+          {match.result?.played ? (
+            <ScoreTiles match={match} score={match.result} viewerId={myId} />
+          ) : (
+            <Text variant="label">{t('results.against', {name})}</Text>
+          )}
+        </Stack>
+      </Tappable>
+      {offerRating && match.actions.includes('rate') && (
+        <Afterwards match={match} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import {dateName, decimal, type CaromFigures} from '@steka/core';
+import {Row, Stack} from 'components/Layout';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import Svg, {Circle, Line, Polyline} from 'react-native-svg';
+import {useTheme} from 'theme';
+
+const height = 84;
+const margin = 8;
+
+/** The latest averages, against a dashed line at the general average. It takes two matches to draw one. */
+export function AverageChart({
+  figures: {trend, generalAverage},
+}: {
+  figures: CaromFigures;
+}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const {colors} = useTheme();
+  const [width, setWidth] = useState(0);
+  if (trend.length < 2) {
+    return null;
+  }
+  const averages = trend.map(({average}) => Number(average));
+  const general = Number(generalAverage);
+  const low = Math.min(general, ...averages);
+  const span = Math.max(general, ...averages) - low;
+  const y = (average: number): number =>
+    height -
+    margin -
+    (span ? (average - low) / span : 0.5) * (height - 2 * margin);
+  const points = averages.map((average, index) => ({
+    x: margin + (index * (width - 2 * margin)) / (averages.length - 1),
+    y: y(average),
+  }));
+  const spoken = trend.map(({average}) => decimal(average, locale)).join('; ');
+  return (
+    <Stack gap="xs">
+      <Text aria-hidden variant="small" tone="muted">
+        {t('players.stats.trend')}
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label={t('players.stats.trendSpoken', {averages: spoken})}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        <Svg width="100%" height={height}>
+          <Line
+            x1={0}
+            x2={width}
+            y1={y(general)}
+            y2={y(general)}
+            stroke={colors.outline}
+            strokeDasharray="4 5"
+          />
+          <Polyline
+            points={points.map(point => `${point.x},${point.y}`).join(' ')}
+            fill="none"
+            stroke={colors.rule}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+          {points.map((point, index) => (
+            <Circle
+              key={index}
+              cx={point.x}
+              cy={point.y}
+              r={3.5}
+              fill={colors.gold}
+            />
+          ))}
+        </Svg>
+      </View>
+      <Row spread>
+        {trend
+          .filter((_, index) => index === 0 || index === trend.length - 1)
+          .map(({at, average}, index) => (
+            <Text key={index} variant="caption" tone="muted">
+              {dateName(Date.parse(at), now, locale)} ·{' '}
+              {decimal(average, locale)}
+            </Text>
+          ))}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  matchesForTitle,
+  titleNames,
+  titles,
+  type PlayerCard,
+} from '@steka/core';
+import {Card} from 'components/Card';
+import {CategoryBadge} from 'components/CategoryBadge';
+import {Icon} from 'components/Icon';
+import {Row, Stack} from 'components/Layout';
+import {Meter} from 'components/Meter';
+import {Text} from 'components/Text';
+import {useCities} from 'data/cities';
+import {useLocale, useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {useCramped} from 'theme';
+
+/** `own` adds how far the next title is. */
+export function Identity({
+  player,
+  own,
+}: {
+  player: PlayerCard;
+  own?: boolean;
+}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const cramped = useCramped();
+  const {cityName} = useCities();
+  const [title = 'rookie', next] = titles.slice(player.titleIdx);
+  const {completed} = player.reliability;
+  return (
+    <Card accent>
+      <Row gap="md">
+        <CategoryBadge category={player.category} large={!cramped} />
+        <Stack grow gap="none">
+          <Row>
+            <Text role="heading" aria-level={2} variant="title" maxScale={1.4}>
+              {player.displayName}
+            </Text>
+            {player.verified && (
+              <Icon
+                name="badge-check"
+                tone="gold"
+                label={t('common.verified')}
+              />
+            )}
+          </Row>
+          <Text variant="small" tone="muted">
+            <Text variant="small" tone="gold">
+              {titleNames[locale][title]}
+            </Text>
+            {` · ${cityName(player.cityId)}`}
+          </Text>
+        </Stack>
+      </Row>
+      {own && next && (
+        <>
+          <Meter tone="gold" share={completed / matchesForTitle[next]} />
+          <Text variant="small" tone="muted">
+            {t('players.nextTitle', {
+              count: matchesForTitle[next] - completed,
+              title: titleNames[locale][next],
+            })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type {MatchDetail, Result} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {ScoreTiles} from 'components/ScoreTiles';
+import {Text} from 'components/Text';
+import {useWrite} from 'data/writes';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {useContest} from './useContest';
+import {useSettle} from './useSettle';
+
+export function DisputedResult({
+  match,
+  result,
+}: {
+  match: MatchDetail;
+  result: Result;
+}): ReactNode {
+  const t = useT();
+  const {myId, name} = useContest(match);
+  const settle = useSettle();
+  const accept = useWrite('acceptCounterScore');
+  const reporter = result.reporterId === myId;
+  const caption = (own: boolean): ReactNode => (
+    <Text variant="small" tone="muted">
+      {own
+        ? t('results.dispute.myScore')
+        : t('results.dispute.theirScore', {name})}
+    </Text>
+  );
+  return (
+    <>
+      <Text variant="label">
+        {reporter
+          ? t('results.dispute.byThem', {name})
+          : t('results.dispute.byMe')}
+      </Text>
+      <Banner icon="message-circle" text={result.dispute?.reason} />
+      {caption(reporter)}
+      <ScoreTiles match={match} score={result} viewerId={myId} />
+      {result.dispute?.counter && (
+        <>
+          {caption(!reporter)}
+          <ScoreTiles
+            match={match}
+            score={result.dispute.counter}
+            viewerId={myId}
+          />
+        </>
+      )}
+      <Banner tone="error" text={accept.error} />
+      {match.actions.includes('acceptCounter') && (
+        <>
+          <Button
+            label={t('results.dispute.accept')}
+            busy={accept.busy}
+            onPress={() => accept.run({id: match.id}).then(settle)}
+          />
+          <Text variant="small" tone="muted" center>
+            {t('results.dispute.acceptHint')}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}

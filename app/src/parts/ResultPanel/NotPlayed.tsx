@@ -1,0 +1,84 @@
+import {hours, windows, type MatchDetail} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Stack} from 'components/Layout';
+import {Sheet} from 'components/Sheet';
+import {Text} from 'components/Text';
+import {useToast} from 'components/Toast';
+import {useWrite} from 'data/writes';
+import {useT} from 'i18n';
+import {useState, type ReactNode} from 'react';
+import {useContest} from './useContest';
+
+interface Props {
+  match: MatchDetail;
+  /** Leaves out "We called it off". */
+  absenceOnly?: boolean;
+  onSent?: () => void;
+}
+
+/** The two ways to say that no game took place, each with what it means for the players' records. */
+export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
+  const t = useT();
+  const toast = useToast();
+  const {name} = useContest(match);
+  const [open, setOpen] = useState(false);
+  const agreed = useWrite('reportNotPlayed');
+  const absent = useWrite('reportNoShow');
+  const ways = [
+    {
+      key: 'agreed',
+      write: agreed,
+      offered:
+        !absenceOnly &&
+        match.actions.includes('report') &&
+        match.source !== 'logged',
+    },
+    {
+      key: 'absent',
+      write: absent,
+      offered: match.actions.includes('reportNoShow'),
+    },
+  ] as const;
+  const offered = ways.filter(way => way.offered);
+  const title = t(
+    absenceOnly ? 'results.notPlayed.absent' : 'results.notPlayed.title',
+  );
+
+  async function send({write}: (typeof ways)[number]): Promise<void> {
+    if (await write.run({id: match.id})) {
+      setOpen(false);
+      toast(t('results.notPlayed.sent'));
+      onSent?.();
+    }
+  }
+
+  return (
+    offered.length > 0 && (
+      <>
+        <Button variant="text" label={title} onPress={() => setOpen(true)} />
+        <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
+          <Stack gap="xl">
+            {offered.map(way => (
+              <Stack key={way.key} gap="sm">
+                <Button
+                  variant={way.key === 'absent' ? 'danger' : 'outline'}
+                  label={t(`results.notPlayed.${way.key}`)}
+                  busy={way.write.busy}
+                  onPress={() => send(way)}
+                />
+                <Text variant="small" tone="muted" center>
+                  {t(`results.notPlayed.${way.key}Hint`, {
+                    name,
+                    hours: windows.answer / hours(1),
+                  })}
+                </Text>
+                <Banner tone="error" text={way.write.error} />
+              </Stack>
+            ))}
+          </Stack>
+        </Sheet>
+      </>
+    )
+  );
+}

@@ -1,0 +1,41 @@
+import {refusalMessage, winnerHasLowerScore} from '@steka/core';
+import {useConfirm} from 'components/Confirm';
+import {useLocale, useT} from 'i18n';
+import {draftRefusal, toScore, type DraftTerms, type ScoreDraft} from './draft';
+
+export interface ScoreCheck {
+  /** Why the score cannot be sent. */
+  blocked: string | undefined;
+  /** Sends, after asking once more if the winner has the lower score. */
+  send: () => void;
+}
+
+/** A null draft is a form that sends no score. */
+export function useScoreCheck(
+  draft: ScoreDraft | null,
+  terms: DraftTerms,
+  submit: () => void,
+): ScoreCheck {
+  const t = useT();
+  const locale = useLocale();
+  const confirm = useConfirm();
+  const refusal = draft && draftRefusal(draft, terms);
+  return {
+    blocked: refusal ? refusalMessage(refusal, locale) : undefined,
+    async send() {
+      const doubtful =
+        draft && winnerHasLowerScore(terms.hostId, toScore(draft, terms));
+      const meant =
+        !doubtful ||
+        (await confirm({
+          title: t('results.editor.lowerTitle'),
+          text: t('results.editor.lowerText'),
+          confirmLabel: t('results.editor.lowerYes'),
+          cancelLabel: t('results.editor.lowerNo'),
+        }));
+      if (meant) {
+        submit();
+      }
+    },
+  };
+}

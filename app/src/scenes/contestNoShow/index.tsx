@@ -1,0 +1,63 @@
+import {maxLength, type MatchDetail} from '@steka/core';
+import {Card} from 'components/Card';
+import {Field} from 'components/Field';
+import {MatchHeading} from 'components/MatchHeading';
+import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
+import {useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import {MatchForm} from 'parts/MatchForm';
+import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
+import {useContest} from 'parts/ResultPanel/useContest';
+import type {ReactNode} from 'react';
+import {useContestNoShow} from './useContestNoShow';
+
+function Statement({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {lines} = useContest(match);
+  const {accusation, ...form} = useContestNoShow(match);
+  return (
+    <Screen
+      title={t(
+        accusation?.state === 'upheld'
+          ? 'results.noShow.appealTitle'
+          : 'results.noShow.contestTitle',
+      )}
+      onBack={goBack}
+      footer={
+        <SubmitBar
+          {...form}
+          label={t('results.noShow.send')}
+          onPress={form.submit}
+        />
+      }>
+      <Card accent>
+        <MatchHeading match={match} lines={lines} />
+        {accusation && (
+          <NoShowNote match={match} noShow={accusation} readOnly />
+        )}
+      </Card>
+      <Field
+        label={t('results.noShow.statement')}
+        hint={t('results.noShow.statementHint')}
+        max={maxLength.statement}
+        multiline
+        {...form.field('contestText')}
+      />
+    </Screen>
+  );
+}
+
+export function ContestNoShowScene(): ReactNode {
+  const t = useT();
+  const {id} = useParams('ContestNoShow');
+  return (
+    <MatchForm
+      id={id}
+      action="contestNoShow"
+      title={t('results.noShow.contestTitle')}
+      form={Statement}
+    />
+  );
+}

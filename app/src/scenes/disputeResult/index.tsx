@@ -1,0 +1,74 @@
+import {maxLength, type MatchDetail} from '@steka/core';
+import {Field} from 'components/Field';
+import {ScoreTiles} from 'components/ScoreTiles';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
+import {SwitchRow} from 'components/SwitchRow';
+import {useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import {MatchForm} from 'parts/MatchForm';
+import {useContest} from 'parts/ResultPanel/useContest';
+import {ScoreEditor} from 'parts/ScoreEditor';
+import type {ReactNode} from 'react';
+import {useDisputeResult} from './useDisputeResult';
+
+function Dispute({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {myId, name} = useContest(match);
+  const dispute = useDisputeResult(match);
+  const {withScore, score} = dispute.values;
+  return (
+    <Screen
+      title={t('results.dispute.title')}
+      onBack={goBack}
+      footer={
+        <SubmitBar
+          {...dispute}
+          label={t('results.dispute.send')}
+          onPress={dispute.send}
+        />
+      }>
+      {match.result && (
+        <Section title={t('results.dispute.reported', {name})}>
+          <ScoreTiles match={match} score={match.result} viewerId={myId} />
+        </Section>
+      )}
+      <Field
+        label={t('results.dispute.reason')}
+        hint={t('results.dispute.reasonHint')}
+        max={maxLength.statement}
+        multiline
+        {...dispute.field('reason')}
+      />
+      <SwitchRow
+        label={t('results.dispute.giveScore')}
+        detail={t('results.dispute.giveScoreHint', {name})}
+        value={withScore}
+        onChange={on => dispute.change('withScore', on)}
+      />
+      {withScore && (
+        <ScoreEditor
+          scoring={match}
+          opponentName={name}
+          value={score}
+          onChange={draft => dispute.change('score', draft)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function DisputeResultScene(): ReactNode {
+  const t = useT();
+  const {id} = useParams('DisputeResult');
+  return (
+    <MatchForm
+      id={id}
+      action="dispute"
+      title={t('results.dispute.title')}
+      form={Dispute}
+    />
+  );
+}

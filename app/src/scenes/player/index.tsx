@@ -1,0 +1,69 @@
+import {Banner} from 'components/Banner';
+import {Button, ButtonRow} from 'components/Button';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {StateView} from 'components/StateView';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {HistoryCard} from 'parts/HistoryList/HistoryCard';
+import {PlayerRecord} from 'parts/PlayerRecord';
+import type {ReactNode} from 'react';
+import {usePlayer} from './usePlayer';
+
+export function PlayerScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {card, own, meetings, challenge, follow} = usePlayer();
+  const player = card.data;
+  const frame = {title: t('players.player'), onBack: goBack};
+  if (!player) {
+    return (
+      <Screen {...frame}>
+        <StateView {...card} />
+      </Screen>
+    );
+  }
+  const {wins = 0, draws = 0, losses = 0} = player.headToHead ?? {};
+  return (
+    <Screen
+      {...frame}
+      footer={
+        !own && (
+          <>
+            <Banner tone="error" text={follow.error} />
+            <ButtonRow>
+              <Button
+                variant="outline"
+                label={t(
+                  player.following ? 'players.unfollow' : 'players.follow',
+                )}
+                busy={follow.busy}
+                onPress={follow.toggle}
+              />
+              <Button
+                variant="hero"
+                label={t('players.challenge')}
+                onPress={challenge}
+              />
+            </ButtonRow>
+          </>
+        )
+      }>
+      <PlayerRecord player={player}>
+        {wins + draws + losses > 0 && (
+          <Section
+            title={t('players.headToHead', {
+              name: player.displayName,
+              wins,
+              losses,
+            })}
+            aside={draws > 0 && t('players.stats.drawCount', {count: draws})}>
+            {meetings.map(match => (
+              <HistoryCard key={match.id} match={match} />
+            ))}
+          </Section>
+        )}
+      </PlayerRecord>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type {IconName} from 'components/Icon';
+import {IconButton} from 'components/IconButton';
+import {Stack} from 'components/Layout';
+import {ListRow} from 'components/ListRow';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {StateView} from 'components/StateView';
+import {useMe} from 'data/account';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {PlayerRecord} from 'parts/PlayerRecord';
+import {useMyCard} from 'parts/PlayerRecord/useMyCard';
+import {SignInPrompt} from 'parts/SignInPrompt';
+import type {ReactNode} from 'react';
+
+const links = [
+  {route: 'MyRecord', icon: 'shield-check'},
+  {route: 'Rivals', icon: 'swords'},
+  {route: 'Slots', icon: 'repeat'},
+  {route: 'SavedSearches', icon: 'bookmark'},
+  {route: 'MyInvite', icon: 'qr-code'},
+  {route: 'Blocked', icon: 'ban'},
+] as const satisfies {route: string; icon: IconName}[];
+
+export function ProfileScene(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const card = useMyCard();
+  return (
+    <Screen
+      tab
+      title={t('players.profile')}
+      actions={
+        <IconButton
+          icon="settings"
+          label={t('players.links.Settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
+      {me ? (
+        <>
+          {card.data ? (
+            <PlayerRecord player={card.data} />
+          ) : (
+            <StateView {...card} />
+          )}
+          <Section title={t('players.links.title')}>
+            <Stack gap="none">
+              {links.map(({route, icon}) => (
+                <ListRow
+                  key={route}
+                  icon={icon}
+                  title={t(`players.links.${route}`)}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+            </Stack>
+          </Section>
+        </>
+      ) : (
+        <SignInPrompt />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  hours,
+  maxLength,
+  tagNames,
+  tags,
+  windows,
+  type MatchDetail,
+} from '@steka/core';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Chip, ChipRow} from 'components/Chip';
+import {Field} from 'components/Field';
+import {ScoreTiles} from 'components/ScoreTiles';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Star} from 'components/Star';
+import {SubmitBar} from 'components/SubmitBar';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import {MatchForm} from 'parts/MatchForm';
+import {useContest} from 'parts/ResultPanel/useContest';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useStyles} from './styles';
+import {useRate} from './useRate';
+
+function Rating({match}: {match: MatchDetail}): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const locale = useLocale();
+  const {goBack} = useAppNavigation();
+  const {myId, name} = useContest(match);
+  const rate = useRate(match.id);
+  const {stars} = rate.values;
+  return (
+    <Screen
+      title={t('results.rate.title')}
+      onBack={goBack}
+      footer={
+        <>
+          <SubmitBar
+            {...rate}
+            error={
+              rate.errorAt('stars') ? t('results.rate.chooseStars') : rate.error
+            }
+            label={t('common.send')}
+            onPress={rate.submit}
+          />
+          <Button
+            variant="text"
+            online={false}
+            label={t('results.rate.later')}
+            onPress={goBack}
+          />
+        </>
+      }>
+      <Card accent>
+        {match.result && (
+          <ScoreTiles match={match} score={match.result} viewerId={myId} />
+        )}
+        <Text variant="heading" center>
+          {t('results.rate.question', {name})}
+        </Text>
+        <View
+          role="radiogroup"
+          aria-label={t('results.rate.starGroup')}
+          style={styles.stars}>
+          {[1, 2, 3, 4, 5].map(count => (
+            <Tappable
+              key={count}
+              role="radio"
+              aria-label={t('results.rate.stars', {count})}
+              aria-checked={count === stars}
+              onPress={() => rate.giveStars(count)}
+              style={styles.star}>
+              <Star size={42} filled={count <= stars} />
+            </Tappable>
+          ))}
+        </View>
+      </Card>
+      <Section title={t('results.rate.tags')} aside={t('common.optional')}>
+        <ChipRow label={t('results.rate.tags')}>
+          {tags.map(tag => (
+            <Chip
+              key={tag}
+              role="checkbox"
+              label={tagNames[locale][tag]}
+              selected={rate.values.tags.includes(tag)}
+              onPress={() => rate.toggleTag(tag)}
+            />
+          ))}
+        </ChipRow>
+      </Section>
+      <Field
+        label={t('results.rate.comment')}
+        hint={t('results.rate.privacy', {
+          hours: windows.ratingReveal / hours(1),
+        })}
+        max={maxLength.comment}
+        multiline
+        {...rate.field('comment')}
+      />
+    </Screen>
+  );
+}
+
+export function RateScene(): ReactNode {
+  const t = useT();
+  const {id} = useParams('Rate');
+  return (
+    <MatchForm
+      id={id}
+      action="rate"
+      title={t('results.rate.title')}
+      form={Rating}
+    />
+  );
+}

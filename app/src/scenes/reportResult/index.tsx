@@ -1,0 +1,87 @@
+import {
+  gameNames,
+  hours,
+  targetName,
+  windows,
+  type MatchDetail,
+} from '@steka/core';
+import {BallMark} from 'components/BallMark';
+import {Row} from 'components/Layout';
+import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
+import {Text} from 'components/Text';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import {MatchForm} from 'parts/MatchForm';
+import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
+import {useContest} from 'parts/ResultPanel/useContest';
+import {ScoreEditor} from 'parts/ScoreEditor';
+import type {ReactNode} from 'react';
+import {useCramped} from 'theme';
+import {useStyles} from './styles';
+import {useReportResult} from './useReportResult';
+
+function Report({match}: {match: MatchDetail}): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const locale = useLocale();
+  const cramped = useCramped();
+  const {goBack} = useAppNavigation();
+  const {name} = useContest(match);
+  const report = useReportResult(match);
+  const notPlayed = <NotPlayed match={match} onSent={goBack} />;
+  return (
+    <Screen
+      title={t(report.correcting ? 'results.correct' : 'results.report')}
+      onBack={goBack}
+      footer={
+        <>
+          <SubmitBar
+            {...report}
+            label={t('results.send')}
+            onPress={report.send}
+            hint={
+              match.source === 'logged'
+                ? t('results.log.hint')
+                : t('results.answerTime', {
+                    name,
+                    hours: windows.answer / hours(1),
+                  })
+            }
+          />
+          {!cramped && notPlayed}
+        </>
+      }>
+      <Row style={styles.game}>
+        <BallMark game={match.game} size={30} />
+        <Text variant="heading">
+          {gameNames[locale][match.game]}
+          {' · '}
+          <Text variant="heading" tone="accentText">
+            {targetName(match, locale)}
+          </Text>
+        </Text>
+      </Row>
+      <ScoreEditor
+        scoring={match}
+        opponentName={name}
+        value={report.values.score}
+        onChange={score => report.change('score', score)}
+      />
+      {cramped && notPlayed}
+    </Screen>
+  );
+}
+
+export function ReportResultScene(): ReactNode {
+  const t = useT();
+  const {id} = useParams('ReportResult');
+  return (
+    <MatchForm
+      id={id}
+      action="report"
+      title={t('results.report')}
+      form={Report}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import {makeStyles} from 'theme';
+
+export const useStyles = makeStyles(() => ({
+  game: {justifyContent: 'center'},
+}));

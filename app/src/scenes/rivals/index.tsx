@@ -1,0 +1,56 @@
+import type {Rival} from '@steka/core';
+import {Card} from 'components/Card';
+import {Meter} from 'components/Meter';
+import {PagedList} from 'components/PagedList';
+import {PlayerLine} from 'components/PlayerLine';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {usePages} from 'data/reads';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+
+export function RivalsScene(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const rivals = usePages('myRivals', {});
+
+  function renderRival({player, wins, draws, losses}: Rival): ReactNode {
+    return (
+      <Card
+        onPress={
+          player.former
+            ? undefined
+            : () => navigation.navigate('Player', {id: player.id})
+        }>
+        <PlayerLine player={player} />
+        <Meter tone="win" share={wins / (wins + draws + losses)} />
+        <Text variant="small" weight="bold">
+          {t('players.rivals.tally', {wins, losses})}
+          {draws > 0 && ` · ${t('players.stats.drawCount', {count: draws})}`}
+        </Text>
+      </Card>
+    );
+  }
+
+  return (
+    <Screen fixed title={t('players.links.Rivals')} onBack={navigation.goBack}>
+      <PagedList
+        {...rivals}
+        keyOf={rival => rival.player.id}
+        renderItem={renderRival}
+        empty={{
+          icon: 'swords',
+          title: t('players.rivals.empty'),
+          text: t('players.rivals.emptyHint'),
+          action: {
+            label: t('players.findGame'),
+            online: false,
+            onPress: () =>
+              navigation.navigate('Tabs', {screen: 'Discover'}, {pop: true}),
+          },
+        }}
+      />
+    </Screen>
+  );
+}
