@@ -1,1 +1,42 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  theme: 'Theme',
+  themes: {system: 'As the phone', dark: 'Dark', light: 'Light'},
+  account: 'Account',
+  editProfile: 'Edit profile',
+  profileSaved: 'Profile saved',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  changeHint: 'Your other phones will be signed out.',
+  passwordChanged: 'Password changed',
+  signOut: 'Sign out',
+  about: 'About',
+  version: 'Steka {{version}}. No adverts and no advertising ID.',
+  forgot: {
+    title: 'Forgotten password',
+    intro:
+      'Enter your account’s email, and we will send a link to set a new password.',
+    send: 'Send link',
+    mailed: 'Check your mail',
+    mailedText:
+      'If {{email}} has an account, a link is on its way. It works once.',
+    noMail: 'Ask a moderator',
+    noMailText:
+      'This server sends no mail. A moderator can give you a link to set a new password.',
+  },
+  reset: {
+    title: 'New password',
+    intro:
+      'You will be signed out everywhere, and can then sign in with the new password.',
+    save: 'Set password',
+    again: 'Ask for a new link',
+  },
+  delete: {
+    title: 'Delete account',
+    warning: 'This cannot be undone',
+    text: 'Your name, email and comments are removed, and your upcoming matches are cancelled. Opponents keep their results, with “Former player” in place of your name.',
+    confirm: 'Delete my account',
+    done: 'Your account is deleted',
+  },
+} as const;

@@ -1,0 +1,47 @@
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {PagedList} from 'components/PagedList';
+import {PlayerLine} from 'components/PlayerLine';
+import {Screen} from 'components/Screen';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+import {useBlocked} from './useBlocked';
+
+export function BlockedScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {list, unblock} = useBlocked();
+  return (
+    <Screen
+      fixed
+      title={t('community.blocked.title')}
+      onBack={goBack}
+      top={unblock.error && <Banner tone="error" text={unblock.error} />}>
+      <PagedList
+        {...list}
+        keyOf={player => player.id}
+        empty={{
+          icon: 'ban',
+          title: t('community.blocked.empty'),
+          text: t('community.blocked.emptyText'),
+        }}
+        renderItem={player => (
+          <Card>
+            <PlayerLine player={player} />
+            <Button
+              variant="outline"
+              label={t('community.blocked.unblock')}
+              spokenLabel={t('community.blocked.unblockName', {
+                name: player.displayName,
+              })}
+              disabled={unblock.busy}
+              onPress={() => unblock.run({id: player.id})}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

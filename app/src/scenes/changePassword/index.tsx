@@ -1,0 +1,32 @@
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import {PasswordField} from 'parts/PasswordField';
+import type {ReactNode} from 'react';
+import {useChangePassword} from './useChangePassword';
+
+export function ChangePasswordScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const form = useChangePassword();
+  return (
+    <Screen
+      title={t('settings.changePassword')}
+      onBack={goBack}
+      footer={<FormFooter form={form} label={t('common.save')} />}>
+      <Text tone="muted">{t('settings.changeHint')}</Text>
+      <PasswordField
+        label={t('settings.currentPassword')}
+        {...form.field('password')}
+      />
+      <PasswordField
+        fresh
+        label={t('settings.newPassword')}
+        onSubmitEditing={form.submit}
+        {...form.field('newPassword')}
+      />
+    </Screen>
+  );
+}

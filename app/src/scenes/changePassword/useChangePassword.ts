@@ -1,0 +1,14 @@
+import {useApiForm, type ApiForm} from 'data/forms';
+import {useT} from 'i18n';
+import {useSent} from 'parts/MatchForm/useSent';
+
+export function useChangePassword(): ApiForm<{
+  password: string;
+  newPassword: string;
+}> {
+  const t = useT();
+  return useApiForm('changePassword', {
+    defaultValues: {password: '', newPassword: ''},
+    onDone: useSent(t('settings.passwordChanged')),
+  });
+}

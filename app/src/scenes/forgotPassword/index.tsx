@@ -1,0 +1,47 @@
+import {Field} from 'components/Field';
+import {emailKeys} from 'components/Field/emailKeys';
+import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import type {ReactNode} from 'react';
+import {useForgotPassword} from './useForgotPassword';
+
+export function ForgotPasswordScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const form = useForgotPassword();
+  const {outcome} = form;
+  return (
+    <Screen
+      title={t('settings.forgot.title')}
+      onBack={goBack}
+      footer={
+        !outcome && <FormFooter form={form} label={t('settings.forgot.send')} />
+      }>
+      {outcome ? (
+        <StateView
+          empty={{
+            icon: 'mail',
+            title: t(`settings.forgot.${outcome}`),
+            text: t(`settings.forgot.${outcome}Text`, {
+              email: form.values.email,
+            }),
+          }}
+        />
+      ) : (
+        <>
+          <Text tone="muted">{t('settings.forgot.intro')}</Text>
+          <Field
+            label={t('account.email')}
+            onSubmitEditing={form.submit}
+            {...emailKeys}
+            {...form.field('email')}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import {Banner} from 'components/Banner';
+import {Card} from 'components/Card';
+import {PlayerLine} from 'components/PlayerLine';
+import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import {PlayerMenu} from 'parts/PlayerMenu';
+import type {ReactNode} from 'react';
+import {useInvite} from './useInvite';
+
+export function InviteScene(): ReactNode {
+  const t = useT();
+  const {goBack, navigate} = useAppNavigation();
+  const {invite, obstacle, form} = useInvite();
+  const inviter = invite.data?.inviter;
+  return (
+    <Screen
+      title={t('community.invite.title')}
+      onBack={goBack}
+      footer={
+        inviter &&
+        !obstacle && (
+          <FormFooter form={form} label={t('community.invite.accept')} />
+        )
+      }>
+      {inviter ? (
+        <>
+          <Card accent>
+            <Text variant="heading">
+              {t('community.invite.from', {name: inviter.displayName})}
+            </Text>
+            <PlayerLine
+              player={inviter}
+              onPress={() => navigate('Player', {id: inviter.id})}
+              trailing={
+                <PlayerMenu
+                  player={inviter}
+                  context="invite"
+                  onBlocked={goBack}
+                />
+              }
+            />
+          </Card>
+          <Banner
+            tone={obstacle ? 'warning' : 'info'}
+            text={obstacle ?? t('community.invite.text')}
+          />
+        </>
+      ) : (
+        <StateView {...invite} />
+      )}
+    </Screen>
+  );
+}

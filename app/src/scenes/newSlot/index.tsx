@@ -1,0 +1,74 @@
+import {dayAndTime, maxLength, weekdayNames} from '@steka/core';
+import {ChipChoice} from 'components/Chip';
+import {DateTimeField} from 'components/DateTimeField';
+import {Field} from 'components/Field';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useT, useLocale} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import {GamePicker} from 'parts/GamePicker';
+import {HallPicker} from 'parts/HallPicker';
+import {ModePicker} from 'parts/ModePicker';
+import type {ReactNode} from 'react';
+import {useNewSlot} from './useNewSlot';
+
+const fromMonday = [1, 2, 3, 4, 5, 6, 0];
+
+export function NewSlotScene(): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const {goBack} = useAppNavigation();
+  const form = useNewSlot();
+  const {values, change, changeTemplate, errorAt} = form;
+  return (
+    <Screen
+      title={t('community.slots.add')}
+      onBack={goBack}
+      footer={<FormFooter form={form} label={t('community.slots.save')} />}>
+      <Section title={t('community.slots.when')}>
+        <ChipChoice
+          label={t('community.slots.weekday')}
+          options={fromMonday.map(value => ({
+            value,
+            label: weekdayNames[locale][value] ?? '',
+          }))}
+          value={values.weekday}
+          onChange={weekday => change('weekday', weekday)}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('community.slots.time')}
+          value={values.time}
+          onChange={time => change('time', time)}
+          error={errorAt('time')}
+        />
+        <Text variant="small" tone="muted">
+          {t('community.slots.first', {
+            when: dayAndTime(form.firstStart, now, locale),
+          })}
+        </Text>
+      </Section>
+      <HallPicker
+        value={values.template.hallId || null}
+        onChange={hallId => changeTemplate({hallId})}
+        error={errorAt('template.hallId')}
+      />
+      <GamePicker
+        value={values.template}
+        onChange={changeTemplate}
+        error={errorAt('template.targetText')}
+      />
+      <ModePicker value={values.template} onChange={changeTemplate} />
+      <Field
+        multiline
+        label={t('community.slots.note')}
+        max={maxLength.note}
+        {...form.field('template.note')}
+      />
+    </Screen>
+  );
+}

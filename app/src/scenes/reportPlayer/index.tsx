@@ -1,0 +1,43 @@
+import {maxLength, reportReasons} from '@steka/core';
+import {ChipChoice} from 'components/Chip';
+import {Field, FieldError} from 'components/Field';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import type {ReactNode} from 'react';
+import {useReportPlayer} from './useReportPlayer';
+
+export function ReportPlayerScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const form = useReportPlayer();
+  return (
+    <Screen
+      title={t('community.report.title')}
+      onBack={goBack}
+      footer={<FormFooter form={form} label={t('community.report.send')} />}>
+      <Text tone="muted">{t('community.report.intro')}</Text>
+      <Section title={t('community.report.reason')}>
+        <ChipChoice
+          label={t('community.report.reason')}
+          options={reportReasons.map(value => ({
+            value,
+            label: t(`community.report.reasons.${value}`),
+          }))}
+          value={form.values.reason || null}
+          onChange={reason => form.change('reason', reason)}
+        />
+        <FieldError text={form.errorAt('reason')} />
+      </Section>
+      <Field
+        multiline
+        label={t('community.report.text')}
+        max={maxLength.statement}
+        {...form.field('text')}
+      />
+    </Screen>
+  );
+}

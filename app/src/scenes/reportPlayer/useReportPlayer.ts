@@ -1,0 +1,30 @@
+import type {ReportReason} from '@steka/core';
+import type {Input} from 'data/endpoints';
+import {useApiForm, type ApiForm} from 'data/forms';
+import {useT} from 'i18n';
+import {useSent} from 'parts/MatchForm/useSent';
+import {useParams} from 'navigation/hooks';
+import {buildInfo} from 'services/buildInfo';
+
+interface Values {
+  reason: ReportReason | '';
+  text: string;
+}
+
+export function useReportPlayer(): ApiForm<Values> {
+  const t = useT();
+  // A typed address may name no context.
+  const {id, context = 'link'} = useParams('ReportPlayer');
+  return useApiForm<'reportPlayer', Values>('reportPlayer', {
+    defaultValues: {reason: '', text: ''},
+    toInput: values =>
+      ({
+        ...values,
+        id,
+        context,
+        appVersion: buildInfo.appVersion,
+      }) as Input<'reportPlayer'>,
+    guard: values => values.text !== '',
+    onDone: useSent(t('community.report.sent')),
+  });
+}

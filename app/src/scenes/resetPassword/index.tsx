@@ -1,0 +1,36 @@
+import {Button} from 'components/Button';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import {PasswordField} from 'parts/PasswordField';
+import type {ReactNode} from 'react';
+import {useResetPassword} from './useResetPassword';
+
+export function ResetPasswordScene(): ReactNode {
+  const t = useT();
+  const {goBack, replace} = useAppNavigation();
+  const form = useResetPassword();
+  return (
+    <Screen
+      title={t('settings.reset.title')}
+      onBack={goBack}
+      footer={<FormFooter form={form} label={t('settings.reset.save')} />}>
+      <Text tone="muted">{t('settings.reset.intro')}</Text>
+      <PasswordField
+        fresh
+        label={t('settings.newPassword')}
+        onSubmitEditing={form.submit}
+        {...form.field('newPassword')}
+      />
+      {!!form.error && (
+        <Button
+          variant="outline"
+          label={t('settings.reset.again')}
+          onPress={() => replace('ForgotPassword')}
+        />
+      )}
+    </Screen>
+  );
+}

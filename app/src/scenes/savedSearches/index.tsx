@@ -1,0 +1,61 @@
+import {Banner} from 'components/Banner';
+import {IconButton} from 'components/IconButton';
+import {ListRow} from 'components/ListRow';
+import {PagedList} from 'components/PagedList';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+import {useSavedSearches} from './useSavedSearches';
+
+export function SavedSearchesScene(): ReactNode {
+  const t = useT();
+  const {goBack, popTo} = useAppNavigation();
+  const {list, remove} = useSavedSearches();
+  return (
+    <Screen
+      fixed
+      title={t('community.searches.title')}
+      onBack={goBack}
+      top={remove.error && <Banner tone="error" text={remove.error} />}>
+      <PagedList
+        {...list}
+        dense
+        keyOf={search => search.id}
+        header={
+          list.items.length > 0 && (
+            <Text tone="muted">{t('community.searches.intro')}</Text>
+          )
+        }
+        empty={{
+          icon: 'bookmark',
+          title: t('community.searches.empty'),
+          text: t('community.searches.emptyText'),
+          action: {
+            label: t('community.searches.discover'),
+            online: false,
+            onPress: () => popTo('Tabs', {screen: 'Discover'}),
+          },
+        }}
+        renderItem={({id, title, detail}) => (
+          <ListRow
+            icon="bookmark-check"
+            title={title}
+            detail={detail}
+            trailing={
+              <IconButton
+                icon="trash-2"
+                label={t('community.searches.deleteName', {
+                  name: `${title}, ${detail}`,
+                })}
+                disabled={remove.disabled}
+                onPress={() => remove.run({id})}
+              />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

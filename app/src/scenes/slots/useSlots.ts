@@ -1,0 +1,42 @@
+import type {RecurringSlot} from '@steka/core';
+import {useConfirm} from 'components/Confirm';
+import {useRead, type Loading} from 'data/reads';
+import {useWrite} from 'data/writes';
+import {useT} from 'i18n';
+
+interface Slots {
+  list: Loading & {items: RecurringSlot[]};
+  busy: boolean;
+  error: string | undefined;
+  togglePause: (slot: RecurringSlot) => void;
+  remove: (slot: RecurringSlot) => void;
+}
+
+export function useSlots(): Slots {
+  const t = useT();
+  const confirm = useConfirm();
+  const {data, ...loading} = useRead('mySlots', {});
+  const pause = useWrite('pauseSlot');
+  const remove = useWrite('deleteSlot');
+  return {
+    list: {...loading, items: data?.items ?? []},
+    busy: pause.busy || remove.busy,
+    error: pause.error ?? remove.error,
+    togglePause({id, paused}) {
+      remove.reset();
+      pause.run({id, paused: !paused});
+    },
+    async remove({id}) {
+      const agreed = await confirm({
+        title: t('community.slots.deleteTitle'),
+        text: t('community.slots.deleteText'),
+        confirmLabel: t('community.delete'),
+        danger: true,
+      });
+      if (agreed) {
+        pause.reset();
+        remove.run({id});
+      }
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import {categories, categoriesAbove} from '@steka/core';
+import {and, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
+import {sendNoticeToAll} from '../notices/send.ts';
+import type {Work} from '../platform/index.ts';
+import {hallStars, matches, players, savedSearches} from '../tables/index.ts';
+
+/** Tells those who starred the hall or saved a search that fits. */
+export async function announce(work: Work, matchId: string): Promise<void> {
+  const {hostId, hallId, cityId, discipline, game} = matches;
+  const [post] = await work.db
+    .select({
+      hostId,
+      hallId,
+      cityId,
+      discipline,
+      game,
+      category: players.category,
+    })
+    .from(matches)
+    .innerJoin(players, eq(players.id, hostId))
+    .where(
+      and(
+        eq(matches.id, matchId),
+        eq(matches.state, 'open'),
+        ne(matches.mode, 'direct'),
+      ),
+    );
+  if (!post) {
+    return;
+  }
+  const search = savedSearches;
+  const fits = and(
+    or(
+      eq(search.hallId, post.hallId),
+      and(isNull(search.hallId), eq(search.cityId, post.cityId)),
+      and(isNull(search.hallId), isNull(search.cityId)),
+    ),
+    eq(search.discipline, post.discipline),
+    sql`(${search.games} = '[]' or ${search.games} ? ${post.game})`,
+    or(
+      isNull(search.catMin),
+      and(
+        inArray(
+          search.catMin,
+          categories.filter(end => categoriesAbove(end, post.category) >= 0),
+        ),
+        inArray(
+          search.catMax,
+          categories.filter(end => categoriesAbove(end, post.category) <= 0),
+        ),
+      ),
+    ),
+  );
+  await sendNoticeToAll(
+    work,
+    sql`select player_id, 'postAtStarredHall' from ${hallStars} where ${hallStars.hallId} = ${post.hallId}
+      union all select player_id, 'postForSavedSearch' from ${search} where ${fits}`,
+    {matchId, actorId: post.hostId},
+  );
+}

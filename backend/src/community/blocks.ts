@@ -1,0 +1,64 @@
+import {api, limits} from '@steka/core';
+import {and, asc, eq, gt, or} from 'drizzle-orm';
+import * as z from 'zod';
+import {endMatchesBetween} from '../matches/service.ts';
+import {decodeCursor, read, toPage, write} from '../platform/index.ts';
+import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
+import {blocks, follows, players} from '../tables/index.ts';
+import {followOf} from './follows.ts';
+import {lockMembers} from './members.ts';
+
+const position = z.tuple([z.guid()]);
+
+export const blockRoutes = [
+  write(api.block, async ({work, caller, params}) => {
+    const [blockerId, blockedId] = [caller.id, params.id];
+    await lockMembers(work, blockerId, blockedId);
+    await endMatchesBetween(work, blockerId, blockedId);
+    await work.db
+      .insert(blocks)
+      .values({blockerId, blockedId, createdAt: work.now})
+      .onConflictDoNothing();
+    await work.db
+      .delete(follows)
+      .where(
+        or(followOf(blockerId, blockedId), followOf(blockedId, blockerId)),
+      );
+    work.publish({kind: 'refresh', playerIds: [blockerId, blockedId]});
+    return {};
+  }),
+
+  write(api.unblock, async ({work, caller, params}) => {
+    const lifted = await work.db
+      .delete(blocks)
+      .where(
+        and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, params.id)),
+      )
+      .returning();
+    if (lifted.length > 0) {
+      work.publish({kind: 'refresh', playerIds: [caller.id, params.id]});
+    }
+    return {};
+  }),
+
+  read(api.myBlocks, async ({db, caller, query}) => {
+    const [after] = decodeCursor(query.cursor, position) ?? [];
+    const rows = await db
+      .select(summaryColumns(players))
+      .from(blocks)
+      .innerJoin(players, eq(players.id, blocks.blockedId))
+      .where(
+        and(
+          eq(blocks.blockerId, caller.id),
+          after ? gt(blocks.blockedId, after) : undefined,
+        ),
+      )
+      .orderBy(asc(blocks.blockedId))
+      .limit(limits.pageSize + 1);
+    return toPage(
+      rows.map(row => toPlayerSummary(row)),
+      limits.pageSize,
+      player => [player.id],
+    );
+  }),
+];

@@ -1,0 +1,92 @@
+import {randomBytes} from 'node:crypto';
+import {api, enforce, Refused, type Invite} from '@steka/core';
+import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {sendNotices} from '../notices/send.ts';
+import {read, write, type Db} from '../platform/index.ts';
+import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
+import {visibleTo} from '../players/visibility.ts';
+import {follows, invites, players} from '../tables/index.ts';
+import {lockMembers} from './members.ts';
+
+/** Short, so that the QR code stays coarse enough for a dim hall. */
+const newCode = (): string => randomBytes(12).toString('hex');
+const withCode = (code: string): SQL =>
+  /^[0-9a-f]+$/.test(code) ? eq(invites.code, code) : sql`false`;
+
+async function loadInvite(
+  db: Db,
+  viewerId: string | null,
+  which: SQL | undefined,
+): Promise<{invite: Invite; usedBy: string | null}> {
+  const [row] = await db
+    .select({
+      code: invites.code,
+      usedBy: invites.usedBy,
+      inviter: summaryColumns(players),
+    })
+    .from(invites)
+    .innerJoin(players, eq(players.id, invites.inviterId))
+    .where(
+      and(which, eq(players.suspended, false), visibleTo(viewerId, players.id)),
+    );
+  if (!row) {
+    throw new Refused('notFound');
+  }
+  const {code, inviter, usedBy} = row;
+  return {
+    invite: {code, inviter: toPlayerSummary(inviter), used: usedBy !== null},
+    usedBy,
+  };
+}
+
+export const inviteRoutes = [
+  write(api.createInvite, async ({work, caller}) => {
+    await lockMembers(work, caller.id);
+    await work.db
+      .insert(invites)
+      .values({code: newCode(), inviterId: caller.id})
+      .onConflictDoNothing();
+    const unused = and(
+      eq(invites.inviterId, caller.id),
+      isNull(invites.usedBy),
+    );
+    return (await loadInvite(work.db, caller.id, unused)).invite;
+  }),
+
+  read(
+    api.invite,
+    async ({db, caller, params}) =>
+      (await loadInvite(db, caller?.id ?? null, withCode(params.code))).invite,
+  ),
+
+  write(api.acceptInvite, async ({work, caller, params}) => {
+    const which = withCode(params.code);
+    const inviterId = (await loadInvite(work.db, caller.id, which)).invite
+      .inviter.id;
+    enforce(inviterId === caller.id ? 'ownInvite' : null);
+    await lockMembers(work, caller.id, inviterId);
+    const {invite, usedBy} = await loadInvite(work.db, caller.id, which);
+    if (usedBy !== caller.id) {
+      enforce(invite.used ? 'inviteSpent' : null);
+      await work.db.update(invites).set({usedBy: caller.id}).where(which);
+      await work.db
+        .insert(follows)
+        .values([
+          {followerId: caller.id, followedId: inviterId},
+          {followerId: inviterId, followedId: caller.id},
+        ])
+        .onConflictDoNothing();
+      await sendNotices(work, [
+        {
+          playerId: inviterId,
+          kind: 'inviteUsed',
+          matchId: null,
+          actorId: caller.id,
+          detail: null,
+        },
+      ]);
+      work.publish({kind: 'refresh', playerIds: [inviterId]});
+    }
+    return {...invite, used: true};
+  }),
+];

@@ -1,0 +1,107 @@
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+import {
+  api,
+  enforce,
+  gamesOf,
+  limits,
+  orderedRange,
+  type BodyOf,
+  type SavedSearch,
+} from '@steka/core';
+import {and, asc, eq} from 'drizzle-orm';
+import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {read, write, type Db} from '../platform/index.ts';
+import {cities, halls, savedSearches} from '../tables/index.ts';
+import {listedHall} from './listedHall.ts';
+import {lockMembers} from './members.ts';
+
+type Terms = Required<Omit<SavedSearch, 'id' | 'hall'>>;
+
+/** One form for each search, so that saving it twice keeps one. A hall makes the city needless. */
+function termsOf(body: BodyOf<typeof api.saveSearch>): Terms {
+  const offered = gamesOf(body.discipline);
+  enforce(
+    body.games.every(game => offered.includes(game))
+      ? null
+      : {code: 'invalid', field: 'games'},
+  );
+  return {
+    discipline: body.discipline,
+    games: offered.filter(game => body.games.includes(game)),
+    cityId: body.hallId ? null : (body.cityId ?? null),
+    hallId: body.hallId ?? null,
+    ...(body.catMin || body.catMax
+      ? orderedRange(body.catMin ?? undefined, body.catMax ?? undefined)
+      : {catMin: null, catMax: null}),
+  };
+}
+
+async function searchesOf(db: Db, playerId: string): Promise<SavedSearch[]> {
+  const {id, discipline, games, cityId, hallId, catMin, catMax} = savedSearches;
+  const rows = await db
+    .select({
+      id,
+      discipline,
+      games,
+      cityId,
+      hallId,
+      catMin,
+      catMax,
+      hall: hallSummaryColumns,
+    })
+    .from(savedSearches)
+    .leftJoin(halls, eq(halls.id, hallId))
+    .where(eq(savedSearches.playerId, playerId))
+    .orderBy(asc(savedSearches.createdAt), asc(id));
+  return rows.map(row => ({...row, hall: row.hall && toHallSummary(row.hall)}));
+}
+
+export const searchRoutes = [
+  read(api.mySearches, async ({db, caller}) => ({
+    items: await searchesOf(db, caller.id),
+    next: null,
+  })),
+
+  write(api.saveSearch, async ({work, caller, body}) => {
+    const terms = termsOf(body);
+    const hall = terms.hallId
+      ? await listedHall(work.db, terms.hallId, 'hallId')
+      : null;
+    if (terms.cityId) {
+      const known = await work.db.$count(cities, eq(cities.id, terms.cityId));
+      enforce(known ? null : {code: 'unknownCity', field: 'cityId'});
+    }
+    await lockMembers(work, caller.id);
+    const saved = await searchesOf(work.db, caller.id);
+    const same = saved.find(search =>
+      isDeepStrictEqual(search, {...search, ...terms}),
+    );
+    if (same) {
+      return same;
+    }
+    const max = limits.savedSearches;
+    enforce(
+      saved.length < max ? null : {code: 'tooManySearches', params: {max}},
+    );
+    const id = randomUUID();
+    await work.db
+      .insert(savedSearches)
+      .values({...terms, id, playerId: caller.id, createdAt: work.now});
+    return {...terms, id, hall};
+  }),
+
+  write(api.deleteSearch, async ({work, caller, params}) => {
+    const deleted = await work.db
+      .delete(savedSearches)
+      .where(
+        and(
+          eq(savedSearches.id, params.id),
+          eq(savedSearches.playerId, caller.id),
+        ),
+      )
+      .returning();
+    enforce(deleted.length > 0 ? null : 'notFound');
+    return {};
+  }),
+];
