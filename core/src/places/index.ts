@@ -5,3 +5,4 @@ export * from './hours.ts';
 export * from './hoursText.ts';
 export * from './importWording.ts';
 export * from './names.ts';
+export * from './search.ts';

@@ -1,0 +1,101 @@
+import {dataCredits, hallName} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button, ButtonRow} from 'components/Button';
+import {Card} from 'components/Card';
+import {ListRow} from 'components/ListRow';
+import {OpenPill} from 'components/OpenPill';
+import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
+import {Text} from 'components/Text';
+import {useCities} from 'data/cities';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {CheckIn} from './CheckIn';
+import {Facts} from './Facts';
+import {OpenGames} from './OpenGames';
+import {useHall} from './useHall';
+
+export function HallScene(): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const {cityName} = useCities();
+  const model = useHall();
+  const {hall, starred} = model;
+  const header = {title: t('venues.hall.title'), onBack: model.goBack};
+
+  if (!hall) {
+    return (
+      <Screen {...header}>
+        <StateView {...model.loading} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...header}
+      footer={
+        !hall.retired && (
+          <Button
+            variant="hero"
+            label={t('venues.hall.post')}
+            onPress={model.postGame}
+          />
+        )
+      }>
+      <Card accent>
+        <Text role="heading" aria-level={2} variant="title">
+          {hallName(hall, locale)}
+        </Text>
+        <Text tone="muted">
+          {[hall.address, cityName(hall.cityId)].filter(Boolean).join(', ')}
+        </Text>
+        {!hall.retired && <OpenPill hours={hall.hours} now={now} />}
+      </Card>
+      {hall.retired && (
+        <Banner tone="warning" text={t('venues.hall.retired')} />
+      )}
+      {hall.sample && (
+        <Banner
+          title={t('venues.hall.sampleTitle')}
+          text={t('venues.hall.sample')}
+        />
+      )}
+      <ButtonRow>
+        {(starred || !hall.retired) && (
+          <Button
+            variant={starred ? 'primary' : 'outline'}
+            icon="star"
+            label={t(starred ? 'venues.hall.unstar' : 'venues.hall.star')}
+            disabled={model.starBusy}
+            onPress={model.toggleStar}
+          />
+        )}
+        <Button
+          variant="outline"
+          icon="navigation"
+          label={t('venues.hall.directions')}
+          online={false}
+          onPress={model.showDirections}
+        />
+      </ButtonRow>
+      <Banner tone="error" text={model.starError} />
+      {!hall.retired && (
+        <CheckIn hallId={hall.id} checkedInAt={model.checkedInAt} />
+      )}
+      <OpenGames hallId={hall.id} retired={hall.retired} />
+      <Facts hall={hall} now={now} onLink={model.openLink} />
+      <ListRow
+        icon="pencil"
+        title={t('venues.correction.title')}
+        onPress={model.suggestCorrection}
+      />
+      {hall.source === 'osm' && (
+        <Text variant="caption" tone="muted">
+          {dataCredits[locale].osm}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import {hallName, type Hall} from '@steka/core';
+import {useToast} from 'components/Toast';
+import {useRead, type Loading} from 'data/reads';
+import {useWrite} from 'data/writes';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation, useParams, useSignedIn} from 'navigation/hooks';
+import {useState} from 'react';
+import {openDirections} from 'services/directions';
+import type {Outcome} from 'services/types';
+import {openWebLink} from 'services/webLinks';
+
+interface HallModel {
+  hall: Hall | undefined;
+  loading: Loading;
+  checkedInAt: string | null;
+  starred: boolean;
+  starBusy: boolean;
+  starError: string | undefined;
+  toggleStar: () => void;
+  showDirections: () => void;
+  openLink: (url: string) => void;
+  postGame: () => void;
+  suggestCorrection: () => void;
+  goBack: () => void;
+}
+
+export function useHall(): HallModel {
+  const {id} = useParams('Hall');
+  const t = useT();
+  const locale = useLocale();
+  const toast = useToast();
+  const navigation = useAppNavigation();
+  const signedIn = useSignedIn();
+  const {data: detail, ...loading} = useRead('hall', {id});
+  // The directory's copy opens the page at once, and offline.
+  const listed = useRead('halls', {}).data?.items.find(hall => hall.id === id);
+  const hall = detail ?? listed;
+  const star = useWrite('starHall');
+  const unstar = useWrite('unstarHall');
+  // Shown from the tap until the hall has been fetched again.
+  const [tapped, setTapped] = useState<boolean>();
+  const starred = tapped ?? hall?.starred ?? false;
+
+  async function setStar(wanted: boolean): Promise<void> {
+    setTapped(wanted);
+    if (await (wanted ? star : unstar).run({id})) {
+      if (wanted) {
+        toast(t('venues.hall.starDone'));
+      }
+      await loading.onRefresh();
+    }
+    setTapped(undefined);
+  }
+
+  function reportFailure(outcome: Outcome): void {
+    if (outcome === 'failed') {
+      toast(t('venues.hall.openFailed'), 'error');
+    }
+  }
+
+  return {
+    hall,
+    loading,
+    checkedInAt: detail?.checkedInAt ?? null,
+    starred,
+    starBusy: tapped !== undefined,
+    starError: (starred ? unstar : star).error,
+    toggleStar: () => signedIn(() => setStar(!starred)),
+    showDirections: () =>
+      hall &&
+      openDirections({...hall, name: hallName(hall, locale)}).then(
+        reportFailure,
+      ),
+    openLink: url => openWebLink(url).then(reportFailure),
+    postGame: () =>
+      signedIn(() => navigation.navigate('PostGame', {hallId: id})),
+    suggestCorrection: () =>
+      signedIn(() => navigation.navigate('SuggestCorrection', {id})),
+    goBack: navigation.goBack,
+  };
+}

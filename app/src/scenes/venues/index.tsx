@@ -1,0 +1,153 @@
+import {dataCredits} from '@steka/core';
+import {Chip, ChipRow} from 'components/Chip';
+import {Field} from 'components/Field';
+import {HallMap, mapAvailable} from 'components/HallMap';
+import {IconButton} from 'components/IconButton';
+import {PagedList} from 'components/PagedList';
+import {Screen} from 'components/Screen';
+import {Segmented} from 'components/Segmented';
+import type {EmptyState} from 'components/StateView';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {CitySheet} from 'parts/CityPicker';
+import {useState, type ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+import {HallCard} from './HallCard';
+import {useStyles} from './styles';
+import {useVenues} from './useVenues';
+
+const views = ['list', 'map'] as const;
+
+export function VenuesScene(): ReactNode {
+  const t = useT();
+  const credits = dataCredits[useLocale()];
+  const styles = useStyles();
+  const now = useNow();
+  const venues = useVenues();
+  const {found, cityId, query} = venues;
+  const [choosingCity, setChoosingCity] = useState(false);
+
+  const credit = (text: string): ReactNode => (
+    <Text variant="caption" tone="muted">
+      {text}
+    </Text>
+  );
+  const osmCredit =
+    found.some(({hall}) => hall.source === 'osm') && credit(credits.osm);
+  const filters = (
+    <ChipRow label={t('venues.filters')}>
+      <Chip
+        icon="map-pin"
+        label={cityId ? venues.cityName : t('play.pick.allCities')}
+        selected={!!cityId}
+        onPress={() => setChoosingCity(true)}
+      />
+      {venues.view === 'map' && !!query && (
+        <Chip
+          selected
+          icon="x"
+          label={query}
+          onPress={() => venues.setQuery('')}
+        />
+      )}
+    </ChipRow>
+  );
+  const empty: EmptyState = venues.directoryEmpty
+    ? {
+        icon: 'map-pin',
+        title: t('venues.noDirectory'),
+        text: t('venues.noDirectoryHint'),
+      }
+    : {
+        icon: 'search',
+        title: t('venues.noHalls'),
+        text: t('venues.noHallsHint'),
+        action: {
+          label: t('venues.showAll'),
+          onPress: venues.clearFilters,
+          online: false,
+        },
+      };
+
+  return (
+    <Screen
+      tab
+      fixed
+      title={t('venues.title')}
+      actions={
+        <IconButton
+          icon="scan-line"
+          label={t('venues.scan.title')}
+          onPress={venues.openScanner}
+        />
+      }
+      top={
+        mapAvailable && (
+          <Segmented
+            label={t('venues.view')}
+            options={views.map(value => ({value, label: t(`venues.${value}`)}))}
+            value={venues.view}
+            onChange={venues.changeView}
+          />
+        )
+      }>
+      {venues.view === 'map' && found.length > 0 ? (
+        <ScrollView contentContainerStyle={styles.mapPage}>
+          {filters}
+          <HallMap
+            pins={found.map(({hall: {id, lat, lng}, title}) => ({
+              id,
+              lat,
+              lng,
+              name: title,
+            }))}
+            centre={venues.centre}
+            onOpen={venues.openHall}
+          />
+          {osmCredit}
+          {credit(credits.geoNames)}
+        </ScrollView>
+      ) : (
+        <PagedList
+          {...venues.directory}
+          error={venues.directoryEmpty ? venues.directory.error : undefined}
+          items={found}
+          keyOf={({id}) => id}
+          empty={empty}
+          header={
+            <>
+              {venues.view === 'list' && (
+                <Field
+                  label={t('play.pick.searchHalls')}
+                  icon="search"
+                  inputMode="search"
+                  autoCorrect={false}
+                  value={query}
+                  onChangeText={venues.setQuery}
+                />
+              )}
+              {filters}
+              {osmCredit}
+            </>
+          }
+          renderItem={choice => (
+            <HallCard
+              choice={choice}
+              now={now}
+              onPress={() => venues.openHall(choice.id)}
+            />
+          )}
+        />
+      )}
+      {choosingCity && (
+        <CitySheet
+          value={cityId}
+          onChange={venues.setCityId}
+          onClear={() => venues.setCityId(null)}
+          onClose={() => setChoosingCity(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import {hasWords, metresBetween, type Position} from '@steka/core';
+import {useMe} from 'data/account';
+import {useCities} from 'data/cities';
+import {usePosition} from 'data/position';
+import type {Loading} from 'data/reads';
+import {useAppNavigation} from 'navigation/hooks';
+import {useHallChoices, type HallChoice} from 'parts/HallPicker/useHallChoices';
+import {useMemo, useState} from 'react';
+
+export type VenuesView = 'list' | 'map';
+
+/** From farther away than this, a map around the player would show no hall. */
+const nearHallsMetres = 30_000;
+
+interface Venues {
+  directory: Loading;
+  directoryEmpty: boolean;
+  found: HallChoice[];
+  view: VenuesView;
+  changeView: (view: VenuesView) => void;
+  query: string;
+  setQuery: (query: string) => void;
+  cityId: string | null;
+  cityName: string;
+  setCityId: (id: string | null) => void;
+  clearFilters: () => void;
+  centre: Position | null;
+  openHall: (id: string) => void;
+  openScanner: () => void;
+}
+
+export function useVenues(): Venues {
+  const navigation = useAppNavigation();
+  const homeCityId = useMe()?.cityId;
+  const {cities, cityName} = useCities();
+  const {choices, ...directory} = useHallChoices();
+  const {outcome, locate} = usePosition();
+  const [view, setView] = useState<VenuesView>('list');
+  const [query, setQuery] = useState('');
+  const [cityId, setCityId] = useState<string | null>(null);
+
+  const found = useMemo(
+    () =>
+      choices.filter(
+        ({hall, words}) =>
+          (!cityId || hall.cityId === cityId) && hasWords(words, query),
+      ),
+    [choices, cityId, query],
+  );
+
+  function centre(): Position | null {
+    if (query.trim() && found[0]) {
+      const {hall} = found[0];
+      return found.every(other => other.hall.cityId === hall.cityId)
+        ? hall
+        : null;
+    }
+    const here = outcome?.status === 'granted' && !cityId && outcome.position;
+    return here &&
+      found.some(({hall}) => metresBetween(hall, here) < nearHallsMetres)
+      ? here
+      : (cities.find(({id}) => id === (cityId ?? homeCityId)) ?? null);
+  }
+
+  return {
+    directory,
+    directoryEmpty: choices.length === 0,
+    found,
+    view,
+    changeView(next) {
+      setView(next);
+      if (next === 'map' && !outcome) {
+        locate();
+      }
+    },
+    query,
+    setQuery,
+    cityId,
+    cityName: cityName(cityId),
+    setCityId,
+    clearFilters() {
+      setQuery('');
+      setCityId(null);
+    },
+    centre: centre(),
+    openHall: id => navigation.navigate('Hall', {id}),
+    openScanner: () => navigation.navigate('Scan'),
+  };
+}
