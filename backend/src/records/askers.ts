@@ -1,10 +1,9 @@
 import type {Game, HeadToHead, PlayerRecord, RequestCard} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {prepared, type Db} from '../platform/index.ts';
+import {headToHeadOf, neverMet} from './rivals.ts';
 
-export type AskerFacts = Pick<RequestCard, 'tags' | 'headToHead' | 'average'>;
-
-export const neverMet: HeadToHead = {wins: 0, draws: 0, losses: 0};
+type AskerFacts = Pick<RequestCard, 'tags' | 'headToHead' | 'average'>;
 
 const loadRecords = prepared<
   {hostId: string; playerIds: string[]},
@@ -12,8 +11,7 @@ const loadRecords = prepared<
 >(
   'asker_records',
   sql`select r.player_id as "playerId", r.record,
-    (select json_build_object('wins', wins, 'draws', draws, 'losses', losses) from rivalries
-      where player_id = ${sql.placeholder('hostId')} and opponent_id = r.player_id) as "headToHead"
+    ${headToHeadOf(sql.placeholder('hostId'), sql`r.player_id`)} as "headToHead"
   from records r where r.player_id = any(${sql.placeholder('playerIds')}::uuid[])`,
 );
 

@@ -1,3 +1,33 @@
-import type {Subject} from '../platform/index.ts';
+import {api} from '@steka/core';
+import {eq, or} from 'drizzle-orm';
+import {read, type Subject, type Work} from '../platform/index.ts';
+import {ratings, records, rivalries} from '../tables/index.ts';
+import {loadCard} from './card.ts';
+import {removeComments} from './comments.ts';
+import {loadEntries} from './entries.ts';
+import {loadRivals} from './rivals.ts';
 
-export const recordSubject: Subject = {routes: []};
+/** Opponents keep their wins and losses, and the stars and tags that they were given. */
+async function erase(work: Work, playerId: string): Promise<void> {
+  await removeComments(
+    work,
+    or(eq(ratings.raterId, playerId), eq(ratings.rateeId, playerId)),
+  );
+  await work.db.delete(records).where(eq(records.playerId, playerId));
+  await work.db.delete(rivalries).where(eq(rivalries.playerId, playerId));
+}
+
+export const recordSubject: Subject = {
+  routes: [
+    read(api.player, ({db, caller, params}) =>
+      loadCard(db, params.id, caller?.id ?? null),
+    ),
+    read(api.myRecord, ({db, caller, query}) =>
+      loadEntries(db, caller.id, query.cursor),
+    ),
+    read(api.myRivals, ({db, caller, query}) =>
+      loadRivals(db, caller.id, query.cursor),
+    ),
+  ],
+  erase,
+};

@@ -30,12 +30,8 @@ export function accuseEachOther({noShows}: CaseFile): boolean {
 }
 
 /** A correction starts from the other player's score where there is one, since that is the usual remedy. */
-function startingScore({result, state}: CaseFile): DecisionValues['score'] {
-  const known = [
-    state !== 'completed' && result?.dispute?.counter,
-    result,
-  ].find(score => score && score.played);
-  const score = known || null;
+function startingScore({result}: CaseFile): DecisionValues['score'] {
+  const score = [result?.dispute?.counter, result].find(known => known?.played);
   return {
     winnerId: score ? (score.winnerId ?? draw) : '',
     scoreHost: score?.scoreHost ?? null,

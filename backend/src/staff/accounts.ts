@@ -1,0 +1,103 @@
+import {api, enforce, found, type StaffAction} from '@steka/core';
+import {and, eq, isNotNull, isNull, not, or, type SQL} from 'drizzle-orm';
+import {issueResetLink} from '../accounts/resetLinks.ts';
+import {leaveMatches} from '../matches/service.ts';
+import {
+  dropCachedSessions,
+  write,
+  type Caller,
+  type Db,
+  type Route,
+  type Work,
+} from '../platform/index.ts';
+import {matches, playerReports, players} from '../tables/index.ts';
+import {logStaffAction} from './audit.ts';
+
+interface Order {
+  work: Work;
+  caller: Caller;
+  params: {id: string};
+  body: {reason: string};
+}
+
+const openReportsOn = (playerId: string): SQL | undefined =>
+  and(eq(playerReports.targetId, playerId), isNull(playerReports.closedAt));
+
+/** The moderator has an open report on this player, or an open case against them. */
+async function areAtOdds(
+  db: Db,
+  moderatorId: string,
+  playerId: string,
+): Promise<boolean> {
+  const {hostId, opponentId, caseOpenedAt} = matches;
+  const reports = await db.$count(
+    playerReports,
+    and(openReportsOn(playerId), eq(playerReports.reporterId, moderatorId)),
+  );
+  const cases = await db.$count(
+    matches,
+    and(
+      isNotNull(caseOpenedAt),
+      or(
+        and(eq(hostId, moderatorId), eq(opponentId, playerId)),
+        and(eq(hostId, playerId), eq(opponentId, moderatorId)),
+      ),
+    ),
+  );
+  return reports + cases > 0;
+}
+
+/** Locks the account, checks that this moderator may act on it, and logs the action. */
+async function beginAction(
+  {work, caller, params, body}: Order,
+  action: StaffAction,
+): Promise<{id: string; suspended: boolean}> {
+  const [row] = await work.db
+    .select({id: players.id, role: players.role, suspended: players.suspended})
+    .from(players)
+    .where(and(eq(players.id, params.id), not(players.deleted)))
+    .for('no key update');
+  const player = found(row, 'notFound');
+  enforce(player.role === 'moderator' ? 'moderatorAccount' : null);
+  enforce((await areAtOdds(work.db, caller.id, player.id)) ? 'ownCase' : null);
+  await logStaffAction(work, {
+    moderatorId: caller.id,
+    action,
+    playerId: player.id,
+    reason: body.reason,
+  });
+  return player;
+}
+
+async function setSuspended(order: Order, suspended: boolean): Promise<void> {
+  const {work} = order;
+  const player = await beginAction(order, suspended ? 'suspended' : 'restored');
+  enforce(player.suspended === suspended ? 'alreadyDone' : null);
+  await work.db.update(players).set({suspended}).where(eq(players.id, player.id));
+  dropCachedSessions(work, player.id);
+  work.publish({kind: 'refresh', playerIds: [player.id]});
+}
+
+export const accountRoutes: Route[] = [
+  write(api.suspendPlayer, async order => {
+    const {work, params} = order;
+    // First, since it takes the players' locks in their order. A refusal further down undoes it.
+    await leaveMatches(work, params.id);
+    await setSuspended(order, true);
+    await work.db
+      .update(playerReports)
+      .set({closedAt: work.now})
+      .where(openReportsOn(params.id));
+    return {};
+  }),
+
+  write(api.restorePlayer, async order => {
+    await setSuspended(order, false);
+    return {};
+  }),
+
+  write(api.issueResetLink, async order => {
+    const {id} = await beginAction(order, 'resetLinkIssued');
+    return {link: await issueResetLink(order.work, id)};
+  }),
+];

@@ -1,0 +1,116 @@
+import {
+  api,
+  caseVersion,
+  enforce,
+  found,
+  hours,
+  outcomesFor,
+  plays,
+  toIso,
+  type CaseFile,
+  type MatchEntry,
+} from '@steka/core';
+import {and, between, eq, inArray, isNotNull} from 'drizzle-orm';
+import {loadMatches, type LoadedMatch} from '../matches/load.ts';
+import {decideCase} from '../matches/service.ts';
+import {toStaffMatchDetail} from '../matches/views.ts';
+import {read, write, type Db, type Route} from '../platform/index.ts';
+import {removeComments} from '../records/comments.ts';
+import {timeKeyset} from '../records/timeKeyset.ts';
+import {checkIns, matches, ratings, staffActions} from '../tables/index.ts';
+import {loadLog, logStaffAction} from './audit.ts';
+import {loadMatchPage, toStaffMatch} from './matchViews.ts';
+
+/** A check-in further from the start says nothing about the match, and is none of a moderator's business. */
+const checkInReach = hours(6);
+
+async function loadCheckIns(
+  db: Db,
+  {hostId, opponentId, hallId, startAt}: MatchEntry,
+): Promise<CaseFile['checkIns']> {
+  const rows = await db
+    .select({playerId: checkIns.playerId, at: checkIns.at})
+    .from(checkIns)
+    .where(
+      and(
+        inArray(checkIns.playerId, [hostId, opponentId ?? hostId]),
+        eq(checkIns.hallId, hallId),
+        between(checkIns.at, startAt - checkInReach, startAt + checkInReach),
+      ),
+    )
+    .orderBy(checkIns.at);
+  return rows.map(({playerId, at}) => ({playerId, at: toIso(at)}));
+}
+
+/** A moderator's own match would show them what its other player told the moderators alone. */
+async function loadOthersMatch(
+  db: Db,
+  id: string,
+  moderatorId: string,
+): Promise<LoadedMatch> {
+  const loaded = found((await loadMatches(db, [id]))[0], 'notFound');
+  enforce(plays(loaded.match, moderatorId) ? 'ownCase' : null);
+  return loaded;
+}
+
+export const caseRoutes: Route[] = [
+  read(api.staffCases, async input => {
+    const {id, caseOpenedAt: at} = matches;
+    const page = timeKeyset('oldest', [at, id], input.query.cursor);
+    const rows = await input.db
+      .select({id, at})
+      .from(matches)
+      .where(and(isNotNull(at), page.beyond))
+      .orderBy(...page.order)
+      .limit(page.limit);
+    return loadMatchPage(input, rows);
+  }),
+
+  read(api.staffCase, async ({db, now, caller, params}) => {
+    const loaded = await loadOthersMatch(db, params.id, caller.id);
+    const {story, messages, stillOn, noShows} = toStaffMatchDetail(loaded, now);
+    return {
+      ...toStaffMatch(loaded, caller.id, now),
+      story,
+      messages,
+      stillOn,
+      noShows,
+      version: caseVersion(loaded),
+      outcomes: outcomesFor(loaded),
+      checkIns: await loadCheckIns(db, loaded.match),
+      log: await loadLog(db, eq(staffActions.matchId, params.id)),
+    };
+  }),
+
+  write(api.decideCase, async ({work, caller, params, body}) => {
+    await decideCase(work, caller.id, params.id, body);
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action: body.outcome,
+      matchId: params.id,
+      reason: body.reason,
+    });
+    return {};
+  }),
+
+  write(api.removeComment, async ({work, caller, params, body}) => {
+    const loaded = await loadOthersMatch(work.db, params.id, caller.id);
+    const {matchId, raterId} = found(
+      loaded.ratings.find(rating => rating.raterId === body.raterId),
+      'notFound',
+    );
+    const rateeIds = await removeComments(
+      work,
+      and(eq(ratings.matchId, matchId), eq(ratings.raterId, raterId)),
+    );
+    enforce(rateeIds.length === 0 ? 'alreadyDone' : null);
+    await logStaffAction(work, {
+      moderatorId: caller.id,
+      action: 'commentRemoved',
+      playerId: raterId,
+      matchId,
+      reason: body.reason,
+    });
+    return {};
+  }),
+];

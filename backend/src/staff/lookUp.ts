@@ -1,0 +1,134 @@
+import {
+  api,
+  enforce,
+  fields,
+  found,
+  limits,
+  nameKeysOf,
+  toIso,
+  type StaffComment,
+  type StaffPlayer,
+} from '@steka/core';
+import {and, desc, eq, isNotNull, ne, not, or, sql, type SQL} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
+import {read, type Db, type Route} from '../platform/index.ts';
+import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
+import {timeKeyset} from '../records/timeKeyset.ts';
+import {
+  matchSides,
+  playerReports,
+  players,
+  ratings,
+  staffActions,
+} from '../tables/index.ts';
+import {loadLog} from './audit.ts';
+import {loadMatchPage} from './matchViews.ts';
+import {loadReports} from './reports.ts';
+
+/** Far more than a card shows. */
+const commentsListed = 200;
+/** A name has several keys, so more are read than a page has rows. */
+const namesRead = limits.pageSize * 10;
+
+/** Unlike the players' own search, it finds suspended and blocked players too. */
+function matching(text: string): SQL {
+  if (fields.id.safeParse(text).success) {
+    return eq(players.id, text);
+  }
+  if (text.includes('@')) {
+    return eq(players.email, text.toLowerCase());
+  }
+  const words = nameKeysOf(text);
+  const patterns = words.map(keys => ` (${keys.join('|')})`);
+  return sql`${players.id} = any(array(
+    select player_id from unnest(${sql.param(words[0] ?? [])}::text[]) as prefix, lateral (
+      select player_id from name_keys
+      where key collate "C" between prefix and prefix || chr(1114111) and all_keys ~ all(${sql.param(patterns)}::text[])
+      order by key collate "C" limit ${namesRead}) as hit))`;
+}
+
+async function loadPlayers(db: Db, which: SQL): Promise<StaffPlayer[]> {
+  const {email, cityId, role, suspended, createdAt} = players;
+  const rows = await db
+    .select({summary: summaryColumns(players), email, cityId, role, suspended, createdAt})
+    .from(players)
+    .where(and(which, not(players.deleted)))
+    .orderBy(players.displayName, players.id)
+    .limit(limits.pageSize);
+  return rows.map(({summary, ...account}) => ({
+    ...toPlayerSummary(summary),
+    ...account,
+    email: account.email ?? '',
+    cityId: account.cityId ?? '',
+    createdAt: toIso(account.createdAt),
+  }));
+}
+
+/** Comments from the moderator's own matches are left out: a player is never told who wrote what about them. */
+async function loadComments(
+  db: Db,
+  playerId: string,
+  moderatorId: string,
+): Promise<StaffComment[]> {
+  const raters = alias(players, 'rater');
+  const {matchId, raterId, rateeId, comment, ratedAt} = ratings;
+  const rows = await db
+    .select({
+      matchId,
+      comment: sql<string>`${comment}`,
+      ratedAt,
+      rater: summaryColumns(raters),
+      ratee: summaryColumns(players),
+    })
+    .from(ratings)
+    .innerJoin(raters, eq(raters.id, raterId))
+    .innerJoin(players, eq(players.id, rateeId))
+    .where(
+      and(
+        or(eq(raterId, playerId), eq(rateeId, playerId)),
+        isNotNull(comment),
+        ne(raterId, moderatorId),
+        ne(rateeId, moderatorId),
+      ),
+    )
+    .orderBy(desc(ratedAt))
+    .limit(commentsListed);
+  return rows.map(row => ({
+    ...row,
+    ratedAt: toIso(row.ratedAt),
+    rater: toPlayerSummary(row.rater),
+    ratee: toPlayerSummary(row.ratee),
+  }));
+}
+
+export const lookUpRoutes: Route[] = [
+  read(api.staffPlayers, async ({db, query}) => ({
+    items: await loadPlayers(db, matching(query.q)),
+    next: null,
+  })),
+
+  read(api.staffPlayer, async ({db, caller, params}) => {
+    const [row] = await loadPlayers(db, eq(players.id, params.id));
+    const player = found(row, 'notFound');
+    enforce(player.id === caller.id ? 'ownCase' : null);
+    const reportsOn = eq(playerReports.targetId, player.id);
+    return {
+      ...player,
+      reports: await loadReports(db, caller.id, reportsOn, 'newest'),
+      comments: await loadComments(db, player.id, caller.id),
+      log: await loadLog(db, eq(staffActions.playerId, player.id)),
+    };
+  }),
+
+  read(api.staffPlayerMatches, async input => {
+    const {matchId: id, startAt: at, playerId, section} = matchSides;
+    const page = timeKeyset('newest', [at, id], input.query.cursor);
+    const rows = await input.db
+      .select({id, at})
+      .from(matchSides)
+      .where(and(eq(playerId, input.params.id), eq(section, 'history'), page.beyond))
+      .orderBy(...page.order)
+      .limit(page.limit);
+    return loadMatchPage(input, rows);
+  }),
+];

@@ -1,0 +1,56 @@
+import {
+  limits,
+  plays,
+  toIso,
+  type CaseKind,
+  type Instant,
+  type MatchFile,
+  type Page,
+  type StaffMatch,
+} from '@steka/core';
+import {loadMatches, type LoadedMatch} from '../matches/load.ts';
+import {toStaffMatchDetail} from '../matches/views.ts';
+import {toPage, type Caller, type Db} from '../platform/index.ts';
+
+function caseKindOf({noShows, result}: MatchFile): CaseKind {
+  if (noShows.some(noShow => noShow.appealed)) {
+    return 'appeal';
+  }
+  const standing = noShows.filter(
+    ({state}) => state === 'open' || state === 'contested',
+  ).length;
+  if (standing === 0) {
+    return 'dispute';
+  }
+  return standing > 1 || result?.played ? 'conflict' : 'noShow';
+}
+
+export function toStaffMatch(
+  loaded: LoadedMatch,
+  moderatorId: string,
+  now: Instant,
+): StaffMatch {
+  const {match} = loaded;
+  const {id, discipline, game, targetKind, targetValue, targetText} = match;
+  const {startAt, state, ending, hall, host, opponent, result} =
+    toStaffMatchDetail(loaded, now);
+  return {
+    ...{id, discipline, game, targetKind, targetValue, targetText},
+    ...{startAt, state, ending, hall, host, opponent, result},
+    openCase:
+      match.caseOpenedAt === null
+        ? null
+        : {kind: caseKindOf(loaded), openedAt: toIso(match.caseOpenedAt)},
+    own: plays(match, moderatorId),
+  };
+}
+
+/** Takes the rows of a `timeKeyset` query over matches. */
+export async function loadMatchPage(
+  {db, now, caller}: {db: Db; now: Instant; caller: Caller},
+  rows: {id: string; at: Instant | null}[],
+): Promise<Page<StaffMatch>> {
+  const {items, next} = toPage(rows, limits.pageSize, ({at, id}) => [at, id]);
+  const loaded = await loadMatches(db, items.map(({id}) => id));
+  return {items: loaded.map(file => toStaffMatch(file, caller.id, now)), next};
+}
