@@ -11,8 +11,14 @@ export async function removeComments(
 ): Promise<string[]> {
   const commented = and(which, isNotNull(ratings.comment));
   const rated = {rateeId: ratings.rateeId};
-  const seen = await work.db.selectDistinct(rated).from(ratings).where(commented);
-  await lockPlayers(work, seen.map(({rateeId}) => rateeId));
+  const seen = await work.db
+    .selectDistinct(rated)
+    .from(ratings)
+    .where(commented);
+  await lockPlayers(
+    work,
+    seen.map(({rateeId}) => rateeId),
+  );
   const cleared = await work.db
     .update(ratings)
     .set({comment: null})

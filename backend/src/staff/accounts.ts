@@ -73,7 +73,10 @@ async function setSuspended(order: Order, suspended: boolean): Promise<void> {
   const {work} = order;
   const player = await beginAction(order, suspended ? 'suspended' : 'restored');
   enforce(player.suspended === suspended ? 'alreadyDone' : null);
-  await work.db.update(players).set({suspended}).where(eq(players.id, player.id));
+  await work.db
+    .update(players)
+    .set({suspended})
+    .where(eq(players.id, player.id));
   dropCachedSessions(work, player.id);
   work.publish({kind: 'refresh', playerIds: [player.id]});
 }

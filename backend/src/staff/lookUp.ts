@@ -9,7 +9,17 @@ import {
   type StaffComment,
   type StaffPlayer,
 } from '@steka/core';
-import {and, desc, eq, isNotNull, ne, not, or, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  isNotNull,
+  ne,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {read, type Db, type Route} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
@@ -50,7 +60,14 @@ function matching(text: string): SQL {
 async function loadPlayers(db: Db, which: SQL): Promise<StaffPlayer[]> {
   const {email, cityId, role, suspended, createdAt} = players;
   const rows = await db
-    .select({summary: summaryColumns(players), email, cityId, role, suspended, createdAt})
+    .select({
+      summary: summaryColumns(players),
+      email,
+      cityId,
+      role,
+      suspended,
+      createdAt,
+    })
     .from(players)
     .where(and(which, not(players.deleted)))
     .orderBy(players.displayName, players.id)
@@ -126,7 +143,9 @@ export const lookUpRoutes: Route[] = [
     const rows = await input.db
       .select({id, at})
       .from(matchSides)
-      .where(and(eq(playerId, input.params.id), eq(section, 'history'), page.beyond))
+      .where(
+        and(eq(playerId, input.params.id), eq(section, 'history'), page.beyond),
+      )
       .orderBy(...page.order)
       .limit(page.limit);
     return loadMatchPage(input, rows);

@@ -51,6 +51,9 @@ export async function loadMatchPage(
   rows: {id: string; at: Instant | null}[],
 ): Promise<Page<StaffMatch>> {
   const {items, next} = toPage(rows, limits.pageSize, ({at, id}) => [at, id]);
-  const loaded = await loadMatches(db, items.map(({id}) => id));
+  const loaded = await loadMatches(
+    db,
+    items.map(({id}) => id),
+  );
   return {items: loaded.map(file => toStaffMatch(file, caller.id, now)), next};
 }

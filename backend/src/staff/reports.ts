@@ -72,7 +72,10 @@ export const reportRoutes: Route[] = [
     const report = found(row, 'notFound');
     enforce(report.reporterId === caller.id ? 'ownCase' : null);
     enforce(report.closedAt === null ? null : 'alreadyDone');
-    await work.db.update(playerReports).set({closedAt: work.now}).where(thisOne);
+    await work.db
+      .update(playerReports)
+      .set({closedAt: work.now})
+      .where(thisOne);
     await logStaffAction(work, {
       moderatorId: caller.id,
       action: 'reportClosed',
