@@ -15,7 +15,7 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   {files: ['{app,console}/**/*.{ts,tsx}'], extends: [reactNative]},
-  {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
+  {files: ['**/*.{ts,mts,tsx}'], extends: [typescript.configs.recommended]},
   {files: ['**/*.{js,mjs,cjs}'], languageOptions: {globals: globals.node}},
   {
     rules: {

@@ -36,9 +36,6 @@ function buildIfStale(workspace: string): void {
 
 /** Builds the browser version of the app and the staff console, where missing or stale. */
 export function buildPages(): void {
-  ['app', 'console']
-    .filter(
-      workspace => globSync(join(root, workspace, 'vite.config.*')).length,
-    )
-    .forEach(buildIfStale);
+  buildIfStale('app');
+  buildIfStale('console');
 }

@@ -29,7 +29,10 @@ const failed = await runJobs(
       'format',
       'prettier --check . --log-level warn --cache --cache-location .cache/prettier',
     ),
-    job('imports', 'depcruise core/src backend/src app/src console/src'),
+    job(
+      'imports',
+      'depcruise core/src backend/src app/src app/web console/src',
+    ),
     job('unused', 'knip --no-progress --cache --cache-location .cache/knip'),
   ],
   availableParallelism(),

@@ -1,6 +1,7 @@
 import {existsSync, mkdirSync, readFileSync, rmSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
+import {settingNames} from '../../backend/src/platform/settings.ts';
 import {runJobs, type Job} from '../jobs.ts';
 import {fail, root} from '../runtime.js';
 import {buildPages} from '../setup/builds.ts';
@@ -60,16 +61,7 @@ if (!asked.every(name => names.includes(name))) {
 const chosen = suites.filter(({name}) => !asked.length || asked.includes(name));
 
 // No test may reach the data or the services of a real server.
-for (const setting of [
-  'DATABASE_URL',
-  'DATA_DIR',
-  'PORT',
-  'HOST',
-  'PUBLIC_URL',
-  'TRUST_PROXY',
-  'SMTP_URL',
-  'SENTRY_DSN',
-]) {
+for (const setting of settingNames) {
   delete process.env[setting];
 }
 provideBrowser();
