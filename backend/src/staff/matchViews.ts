@@ -31,17 +31,28 @@ export function toStaffMatch(
   now: Instant,
 ): StaffMatch {
   const {match} = loaded;
-  const {id, discipline, game, targetKind, targetValue, targetText} = match;
-  const {startAt, state, ending, hall, host, opponent, result} =
-    toStaffMatchDetail(loaded, now);
+  const own = plays(match, moderatorId);
+  const detail = toStaffMatchDetail(loaded, now);
   return {
-    ...{id, discipline, game, targetKind, targetValue, targetText},
-    ...{startAt, state, ending, hall, host, opponent, result},
+    id: match.id,
+    discipline: match.discipline,
+    game: match.game,
+    targetKind: match.targetKind,
+    targetValue: match.targetValue,
+    targetText: match.targetText,
+    state: match.state,
+    ending: match.ending,
+    startAt: detail.startAt,
+    hall: detail.hall,
+    host: detail.host,
+    opponent: detail.opponent,
+    // It would carry the reason for a dispute, which the other player may not read.
+    result: own ? null : detail.result,
     openCase:
       match.caseOpenedAt === null
         ? null
         : {kind: caseKindOf(loaded), openedAt: toIso(match.caseOpenedAt)},
-    own: plays(match, moderatorId),
+    own,
   };
 }
 

@@ -173,7 +173,10 @@ test('a moderator can neither read nor decide their own case, nor suspend its ot
   const id = await dispute(moderator, rival);
   const {version} = await (await server.moderator()).call('staffCase', {id});
   const reason = 'Because I say so';
-  expect((await queue()).find(match => match.id === id)?.own).toBe(true);
+  expect((await queue()).find(match => match.id === id)).toMatchObject({
+    own: true,
+    result: null,
+  });
   for (const refusal of [
     await moderator.refusal('staffCase', {id}),
     await moderator.refusal('decideCase', {

@@ -6,6 +6,7 @@ import {
   history,
   loss,
   recordAfter,
+  times,
   win,
   type Changes,
 } from './histories.ts';
