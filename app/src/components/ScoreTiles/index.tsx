@@ -12,7 +12,7 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles} from 'theme';
+import {makeStyles, useCramped} from 'theme';
 import {usePanelLook} from './panelLook';
 
 interface TileProps {
@@ -36,6 +36,7 @@ function Tile({
 }: TileProps): ReactNode {
   const styles = useStyles();
   const t = useT();
+  const cramped = useCramped();
   const locale = useLocale();
   const {box, ink} = usePanelLook(discipline, left, won);
   const figures = [
@@ -56,7 +57,12 @@ function Tile({
       style={[styles.tile, box]}>
       <Row gap="xs" style={styles.name}>
         {won && <Icon name="trophy" size={14} tone={ink} />}
-        <Text variant="small" weight="bold" tone={ink} center>
+        <Text
+          variant="small"
+          weight="bold"
+          tone={ink}
+          center
+          numberOfLines={cramped ? undefined : 1}>
           {name}
         </Text>
       </Row>

@@ -35,7 +35,7 @@ export function Header({
             <Icon name="chevron-left" />
           </Tappable>
         ) : (
-          leading
+          <View style={styles.slot}>{leading}</View>
         )}
       </View>
       <Text
@@ -46,7 +46,9 @@ export function Header({
         numberOfLines={2}>
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{actions}</View>
+      <View style={[styles.side, styles.end]}>
+        <View style={[styles.slot, styles.end]}>{actions}</View>
+      </View>
     </View>
   );
 }

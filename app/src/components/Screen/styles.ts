@@ -18,7 +18,9 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
     backgroundColor: colors.header,
     boxShadow: `0 3px 14px ${colors.glow}`,
   },
-  side: {flexDirection: 'row', flexGrow: 1, flexShrink: 0, minWidth: 60},
+  side: {flexDirection: 'row', flexGrow: 1, flexShrink: 0},
+  // As wide as the back button, so the title stays in the middle.
+  slot: {flexDirection: 'row', minWidth: 60},
   end: {justifyContent: 'flex-end'},
   back: {width: 60, alignItems: 'center'},
   slant: {

@@ -148,7 +148,7 @@ export const results = {
   rematch: 'Rematch',
   rate: {
     title: 'Rate opponent',
-    question: 'How was playing {{name}}?',
+    question: 'How was the game with {{name}}?',
     starGroup: 'Stars',
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',

@@ -4,7 +4,7 @@ import {Figures} from 'components/Figures';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useCramped, useTheme} from 'theme';
 import type {ScoreDraft} from './draft';
@@ -25,8 +25,14 @@ function Detail({
   const styles = useStyles();
   const {colors} = useTheme();
   const cramped = useCramped();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.detail, cramped && styles.wholeLine]}>
+    <View
+      style={[
+        styles.detail,
+        cramped && styles.wholeLine,
+        focused && styles.focused,
+      ]}>
       <Text
         aria-hidden
         variant="caption"
@@ -38,6 +44,8 @@ function Detail({
         aria-label={label}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         placeholder="–"
         placeholderTextColor={colors.muted}
         style={styles.detailInput}

@@ -7,7 +7,7 @@ import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {haptic} from 'services/haptics';
-import {typeScale, useTheme} from 'theme';
+import {typeScale, useTheme, useCramped} from 'theme';
 import type {Scoring, Side} from './draft';
 import {NumberInput} from './NumberInput';
 import {useStyles} from './styles';
@@ -36,6 +36,7 @@ export function PlayerPanel({
   const styles = useStyles();
   const {colors} = useTheme();
   const t = useT();
+  const cramped = useCramped();
   const {box, ink} = usePanelLook(scoring.discipline, side === 'mine', won);
   const score = t(`results.editor.${side}.score`);
   const claim = t(`results.editor.${side}.won`);
@@ -46,7 +47,12 @@ export function PlayerPanel({
   };
   return (
     <View style={[styles.panel, box]}>
-      <Text variant="label" tone={ink} center style={styles.name}>
+      <Text
+        variant="label"
+        tone={ink}
+        center
+        style={styles.name}
+        numberOfLines={cramped ? undefined : 1}>
         {name}
       </Text>
       <NumberInput

@@ -3,7 +3,7 @@ import {makeStyles, typeScale, typeStyle} from 'theme';
 export const useStyles = makeStyles(({colors, space, radius, touch}) => ({
   panels: {flexDirection: 'row', gap: space.sm},
   panel: {flex: 1, gap: space.sm, padding: 10, borderRadius: radius.xl},
-  name: {flexGrow: 1, marginBottom: -space.sm},
+  name: {flexGrow: 1, marginBottom: -space.xs},
   numeral: {
     ...typeStyle('scoreboard'),
     width: '100%',
@@ -41,6 +41,7 @@ export const useStyles = makeStyles(({colors, space, radius, touch}) => ({
     borderColor: colors.outline,
     backgroundColor: colors.chip,
   },
+  focused: {borderColor: colors.text},
   wholeLine: {flexBasis: '100%'},
   detailLabel: {
     flexGrow: 1,
@@ -54,7 +55,8 @@ export const useStyles = makeStyles(({colors, space, radius, touch}) => ({
     minHeight: touch,
     paddingHorizontal: 10,
     paddingVertical: 0,
-    borderRadius: radius.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     color: colors.text,
   },
 }));
