@@ -1,11 +1,11 @@
-import {api, Refused} from '@steka/core';
+import {api, linkTo, Refused} from '@steka/core';
 import {read, write, type Route} from '../platform/index.ts';
 import {logStaffAction} from '../staff/audit.ts';
 import {closeCorrection, openCorrections} from './corrections.ts';
 import {createHall, editHall} from './editor.ts';
 import {importHalls, previewImport} from './files/importHalls.ts';
 import {writeCsv} from './files/writeCsv.ts';
-import {allHalls} from './store.ts';
+import {allHalls, hallById} from './store.ts';
 import {toHall} from './views.ts';
 
 export const staffRoutes: Route[] = [
@@ -35,6 +35,11 @@ export const staffRoutes: Route[] = [
       reason,
     });
     return toHall(hall);
+  }),
+
+  read(api.hallPoster, async ({db, params, publicUrl}) => {
+    const hall = toHall(await hallById(db, params.id));
+    return {hall, url: linkTo(publicUrl, 'hall', hall.id)};
   }),
 
   write(api.previewHallImport, ({work, body}) =>

@@ -108,6 +108,13 @@ export const staffHallApi = {
     body: hallEdit,
     answer: hall,
   },
+  hallPoster: {
+    method: 'GET',
+    path: '/staff/halls/:id/poster',
+    access: 'staff',
+    summary: 'A hall and the public link for its QR poster',
+    answer: z.object({hall, url: z.string()}),
+  },
   previewHallImport: {
     method: 'POST',
     path: '/staff/hall-imports/preview',

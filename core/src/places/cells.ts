@@ -117,7 +117,9 @@ function inColumn(refusal: Refusal, links: HallEntry['links']): CellRefusal {
 export function fromCells(
   cells: HallCells,
   findCity: CityFinder,
-): {hall: HallEntry; refusals?: undefined} | {refusals: CellRefusal[]} {
+):
+  | {hall: HallEntry; refusals?: undefined}
+  | {hall?: undefined; refusals: CellRefusal[]} {
   const refusals: CellRefusal[] = [];
 
   function read<Value>(

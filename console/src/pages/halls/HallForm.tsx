@@ -1,0 +1,124 @@
+import {amenities, amenityNames, hallColumnNames, type City} from '@steka/core';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button.tsx';
+import {
+  Choice,
+  ErrorText,
+  Select,
+  TextArea,
+  TextField,
+} from '../../components/fields.tsx';
+import {Loaded} from '../../components/Loaded.tsx';
+import {useCityName} from '../../data/cities.ts';
+import {useRead} from '../../data/hooks.ts';
+import {usePreferences} from '../../data/store.ts';
+import {useHallForm, type HallTask, type TextColumn} from './useHallForm.ts';
+
+interface Props extends HallTask {
+  submitLabel: string;
+  /** Stands beside the submit button. */
+  children?: ReactNode;
+}
+
+function Fields({
+  cities,
+  submitLabel,
+  children,
+  ...task
+}: Props & {cities: City[]}): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = usePreferences();
+  const cityName = useCityName();
+  const {form, submit, busy, error, field, cell} = useHallForm(task, cities);
+  const names = hallColumnNames[locale];
+  const cityIds = cities
+    .map(city => city.id)
+    .sort((a, b) => cityName(a).localeCompare(cityName(b), locale));
+  const text = (
+    column: TextColumn,
+    props?: Partial<ComponentProps<typeof TextField>>,
+  ): ReactElement => (
+    <TextField
+      label={names[column]}
+      autoComplete="off"
+      {...props}
+      {...cell(column)}
+    />
+  );
+
+  return (
+    <form className="stack" onSubmit={submit} noValidate>
+      <div className="columns">
+        {text('name')}
+        <Select label={names.city} {...cell('city')}>
+          <option value="">{t('halls.chooseCity')}</option>
+          {cityIds.map(id => (
+            <option key={id} value={id}>
+              {cityName(id)}
+            </option>
+          ))}
+        </Select>
+      </div>
+      <div className="columns">
+        {text('lat', {inputMode: 'decimal', hint: t('halls.hints.lat')})}
+        {text('lng', {inputMode: 'decimal', hint: t('halls.hints.lng')})}
+      </div>
+      <p className="muted">{t('halls.emptyIsUnknown')}</p>
+      {text('address')}
+      <div className="columns">
+        {text('tablesPool', {inputMode: 'numeric'})}
+        {text('tablesCarom', {inputMode: 'numeric'})}
+        {text('priceText')}
+      </div>
+      {text('hours', {hint: t('halls.hints.hours')})}
+      <fieldset>
+        <legend>{names.amenities}</legend>
+        <div className="hall-amenities">
+          {amenities.map(amenity => (
+            <Choice
+              key={amenity}
+              type="checkbox"
+              value={amenity}
+              label={amenityNames[locale][amenity]}
+              {...form.register('amenities')}
+            />
+          ))}
+        </div>
+      </fieldset>
+      <div className="columns">
+        {text('website', {inputMode: 'url'})}
+        {text('facebook', {inputMode: 'url'})}
+        {text('instagram', {inputMode: 'url'})}
+      </div>
+      {task.hall && (
+        <Choice
+          type="checkbox"
+          label={names.retired}
+          hint={t('halls.hints.retired')}
+          {...form.register('retired')}
+        />
+      )}
+      <TextArea
+        label={t('common.reason')}
+        hint={t('common.reasonHint')}
+        {...field('reason')}
+      />
+      <ErrorText>{error}</ErrorText>
+      <div className="row end">
+        {children}
+        <Button type="submit" tone="primary" busy={busy}>
+          {submitLabel}
+        </Button>
+      </div>
+    </form>
+  );
+}
+
+export function HallForm(props: Props): ReactElement {
+  return (
+    <Loaded read={useRead('cities', {})}>
+      {({items}) => <Fields {...props} cities={items} />}
+    </Loaded>
+  );
+}

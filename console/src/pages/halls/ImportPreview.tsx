@@ -1,0 +1,60 @@
+import {
+  hallColumnNames,
+  importIssueText,
+  importSummary,
+  type ImportReport,
+} from '@steka/core';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCityName} from '../../data/cities.ts';
+import {usePreferences} from '../../data/store.ts';
+import {OsmCredit} from './OsmCredit.tsx';
+
+function Lines({title, lines}: {title: string; lines: string[]}): ReactNode {
+  return (
+    lines.length > 0 && (
+      <div className="stack tight">
+        <h3>
+          {title} ({lines.length})
+        </h3>
+        <ul className="card import-lines" aria-label={title} tabIndex={0}>
+          {lines.map((line, index) => (
+            <li key={index}>{line}</li>
+          ))}
+        </ul>
+      </div>
+    )
+  );
+}
+
+export function ImportPreview({report}: {report: ImportReport}): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = usePreferences();
+  const cityName = useCityName();
+  const named = (hall: ImportReport['added'][number]): string =>
+    `${hall.name}, ${cityName(hall.cityId)}`;
+  const changes = report.changed.flatMap(hall =>
+    hall.changes.map(
+      ({column, before, after}) =>
+        `${named(hall)} · ${hallColumnNames[locale][column]}: ${before || t('halls.unknown')} → ${after || t('halls.unknown')}`,
+    ),
+  );
+  return (
+    <>
+      {report.problems.length === 0 && (
+        <p role="status">{importSummary(report, locale)}</p>
+      )}
+      <Lines
+        title={t('halls.import.problems')}
+        lines={report.problems.map(issue => importIssueText(issue, locale))}
+      />
+      <Lines
+        title={t('halls.import.notes')}
+        lines={report.notes.map(issue => importIssueText(issue, locale))}
+      />
+      <Lines title={t('halls.import.added')} lines={report.added.map(named)} />
+      <Lines title={t('halls.import.changed')} lines={changes} />
+      <OsmCredit shown={report.osm} />
+    </>
+  );
+}
