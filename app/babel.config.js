@@ -21,7 +21,9 @@ module.exports = api => ({
   plugins: [
     // zod uses `export * as`, which React Native's preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    ...(api.env('test') ? [] : [inlineSettings()]),
+    ...(api.env('test')
+      ? ['@babel/plugin-transform-dynamic-import']
+      : [inlineSettings()]),
     ...(api.env('production') ? ['transform-remove-console'] : []),
   ],
   overrides: [

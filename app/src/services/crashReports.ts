@@ -2,15 +2,13 @@ import * as Sentry from '@sentry/react-native';
 import {buildSettings} from './buildSettings';
 import type {CrashReports} from './types';
 
-const {sentryDsn} = buildSettings;
-
 export const crashReports: CrashReports = {
   start: () => {
-    if (!sentryDsn) {
+    if (!buildSettings.sentryDsn) {
       return;
     }
     Sentry.init({
-      dsn: sentryDsn,
+      dsn: buildSettings.sentryDsn,
       sendDefaultPii: false,
       enableAutoSessionTracking: false,
       enableAutoPerformanceTracing: false,
@@ -20,7 +18,7 @@ export const crashReports: CrashReports = {
     });
   },
   report: error => {
-    if (sentryDsn) {
+    if (buildSettings.sentryDsn) {
       Sentry.captureException(error);
     }
   },

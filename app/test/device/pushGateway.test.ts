@@ -1,0 +1,173 @@
+import {beforeEach, describe, expect, jest, test} from '@jest/globals';
+import {AlarmType, AuthorizationStatus, EventType} from '@notifee/react-native';
+import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
+import {pushGateway} from 'services/pushGateway';
+import type {PushMessage} from 'services/types';
+import {phone, stored} from '../support/phone';
+
+const android = Platform.OS === 'android';
+const native = phone.NotifeeApiModule;
+const broken = new Error('The native side failed');
+const message: PushMessage = {
+  id: 'stillOn:m1',
+  kind: 'stillOn',
+  title: 'Ισχύει ο αγώνας;',
+  body: '9-Ball',
+  locale: 'el',
+  matchId: 'm1',
+};
+const later = Date.now() + 3_600_000;
+
+const setStatus = (authorizationStatus: AuthorizationStatus) => {
+  native.getNotificationSettings.mockResolvedValue({authorizationStatus});
+  native.requestPermission.mockResolvedValue({authorizationStatus});
+};
+
+beforeEach(() => {
+  stored.clear();
+  setStatus(AuthorizationStatus.AUTHORIZED);
+});
+
+describe('permission', () => {
+  test('is undecided until asked, and then denied or granted', async () => {
+    setStatus(
+      android ? AuthorizationStatus.DENIED : AuthorizationStatus.NOT_DETERMINED,
+    );
+    expect(await pushGateway.permission()).toBe('undecided');
+    setStatus(AuthorizationStatus.DENIED);
+    expect(await pushGateway.requestPermission()).toBe('denied');
+    expect(await pushGateway.permission()).toBe('denied');
+    setStatus(AuthorizationStatus.AUTHORIZED);
+    expect(await pushGateway.permission()).toBe('granted');
+  });
+
+  test('counts as denied when the phone cannot say', async () => {
+    native.getNotificationSettings.mockRejectedValueOnce(broken);
+    native.requestPermission.mockRejectedValueOnce(broken);
+    expect(await pushGateway.permission()).toBe('denied');
+    expect(await pushGateway.requestPermission()).toBe('denied');
+  });
+
+  test('without it nothing is shown or scheduled', async () => {
+    setStatus(AuthorizationStatus.DENIED);
+    expect(await pushGateway.receiveMessage(message)).toBe('denied');
+    expect(await pushGateway.schedule(message, later)).toBe('denied');
+    expect(native.displayNotification).not.toHaveBeenCalled();
+    expect(native.createTriggerNotification).not.toHaveBeenCalled();
+  });
+});
+
+test('the phone keeps one token', async () => {
+  const token = await pushGateway.registerToken();
+  expect(token).toMatch(/^local:[\w-]{21}$/);
+  expect(await pushGateway.registerToken()).toBe(token);
+});
+
+test('a message is shown with its match, on Android in a channel named in its language', async () => {
+  expect(
+    await pushGateway.receiveMessage({...message, kind: 'postAtStarredHall'}),
+  ).toBe('done');
+  expect(native.displayNotification.mock.calls[0]?.[0]).toMatchObject({
+    id: message.id,
+    title: message.title,
+    data: {matchId: 'm1'},
+    ...(android && {
+      android: {
+        channelId: 'newGames',
+        pressAction: {launchActivity: 'default'},
+      },
+    }),
+  });
+  expect(native.createChannel.mock.calls.flat()).toMatchObject(
+    android ? [{id: 'newGames', name: 'Νέα παιχνίδια'}] : [],
+  );
+});
+
+test('a player’s name is never read as markup', async () => {
+  await pushGateway.receiveMessage({...message, title: '<b>A&B'});
+  expect(native.displayNotification.mock.calls[0]?.[0]).toMatchObject({
+    title: android ? '&lt;b>A&amp;B' : '<b>A&B',
+  });
+});
+
+test('a message is scheduled with no exact alarm, and cancelled by its id', async () => {
+  expect(await pushGateway.schedule(message, later)).toBe('done');
+  expect(native.createTriggerNotification.mock.calls[0]).toMatchObject([
+    {id: message.id},
+    {
+      timestamp: later,
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    },
+  ]);
+  native.getTriggerNotificationIds.mockResolvedValueOnce([message.id]);
+  expect(await pushGateway.scheduledIds()).toEqual([message.id]);
+
+  expect(await pushGateway.cancel(message.id)).toBe('done');
+  const cancel = android
+    ? native.cancelAllNotificationsWithIds
+    : native.cancelNotification;
+  expect(cancel.mock.calls.flat(2)).toContain(message.id);
+  expect(await pushGateway.cancelAll()).toBe('done');
+  expect(native.cancelAllNotifications).toHaveBeenCalled();
+});
+
+test('failures are reported, never thrown', async () => {
+  native.displayNotification.mockRejectedValueOnce(broken);
+  native.cancelAllNotifications.mockRejectedValueOnce(broken);
+  native.getTriggerNotificationIds.mockRejectedValueOnce(broken);
+  expect(await pushGateway.receiveMessage(message)).toBe('failed');
+  expect(await pushGateway.schedule(message, Date.now() - 1)).toBe('failed');
+  expect(await pushGateway.cancelAll()).toBe('failed');
+  expect(await pushGateway.scheduledIds()).toEqual([]);
+});
+
+describe('a tap', () => {
+  const notification = {id: 'n1', data: {matchId: 'm1'}};
+  const press = {type: EventType.PRESS, detail: {notification}};
+  const inForeground = (event: object) =>
+    DeviceEventEmitter.emit('app.notifee.notification-event', event);
+
+  function inBackground(event: object) {
+    if (android) {
+      AppRegistry.startHeadlessTask(1, 'app.notifee.notification-event', event);
+    } else {
+      DeviceEventEmitter.emit(
+        'app.notifee.notification-event-background',
+        event,
+      );
+    }
+  }
+
+  async function listen() {
+    const listener = jest.fn();
+    const stop = pushGateway.onOpenTarget(listener);
+    await new Promise(setImmediate);
+    return {opened: () => listener.mock.calls.flat(), stop};
+  }
+
+  test('opens its match from the foreground and the background, and a swipe opens nothing', async () => {
+    const {opened, stop} = await listen();
+    inForeground({...press, type: EventType.DISMISSED});
+    inForeground(press);
+    inBackground({...press, detail: {notification: {id: 'n2'}}});
+    expect(opened()).toEqual([{matchId: 'm1'}, {matchId: null}]);
+    stop();
+  });
+
+  test('that came before the screens is opened once', async () => {
+    inBackground(press);
+    native.getInitialNotification.mockResolvedValueOnce({notification});
+    const first = await listen();
+    first.stop();
+    const second = await listen();
+    second.stop();
+    expect([first.opened(), second.opened()]).toEqual([[{matchId: 'm1'}], []]);
+  });
+
+  test('that started the app is asked for on Android, which may send no event', async () => {
+    native.getInitialNotification.mockResolvedValueOnce({notification});
+    const {opened, stop} = await listen();
+    stop();
+    expect(opened()).toEqual(android ? [{matchId: 'm1'}] : []);
+  });
+});

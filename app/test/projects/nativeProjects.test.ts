@@ -1,0 +1,211 @@
+import {describe, expect, test} from '@jest/globals';
+import {linkRoots} from '@steka/core';
+import {existsSync, globSync, readdirSync} from 'node:fs';
+import path from 'node:path';
+import {fonts} from 'theme/tokens';
+import {dependencies} from '../../package.json';
+import {
+  captures,
+  inApp,
+  inModules,
+  read,
+  run,
+  runNode,
+  scratchFolder,
+} from '../support/tools';
+
+const folder = scratchFolder();
+const fontFiles = Object.values(fonts).map(name => `${name}.ttf`);
+const nativeLibraries = Object.keys(dependencies)
+  .filter(
+    name => name !== 'react-native' && existsSync(inModules(`${name}/android`)),
+  )
+  .sort();
+
+test('autolinking finds every native library, and leaves ML Kit off iOS', async () => {
+  const {stdout} = await runNode([inModules('react-native/cli.js'), 'config']);
+  const config = JSON.parse(stdout);
+  const linked = (platform: string) =>
+    Object.keys(config.dependencies)
+      .filter(name => config.dependencies[name].platforms[platform])
+      .sort();
+  expect(linked('android')).toEqual(nativeLibraries);
+  expect(linked('ios')).toEqual(
+    nativeLibraries.filter(name => !name.endsWith('barcode-scanner')),
+  );
+  expect(config.project.android.applicationId).toBe('gr.steka.app');
+  expect(config.project.ios.xcodeProject.name).toMatch(/^Steka\./);
+});
+
+test('codegen writes the libraries’ bindings for both phones', async () => {
+  await runNode([
+    inModules('react-native/scripts/generate-codegen-artifacts.js'),
+    ...['--path', inApp(), '--targetPlatform', 'all', '--outputPath', folder],
+  ]);
+  expect(
+    globSync('**/*', {cwd: folder}).map(file => path.basename(file)),
+  ).toEqual(
+    expect.arrayContaining([
+      'RNKeychainSpec.h',
+      'NativeKeychainManagerSpec.java',
+      'RCTAppDependencyProvider.mm',
+    ]),
+  );
+});
+
+test('each patch is for the installed version', () => {
+  const patches = readdirSync(inApp('../patches'));
+  expect(patches).not.toEqual([]);
+  for (const patch of patches) {
+    const name = patch.split('+').slice(0, -1).join('/');
+    const {version} = JSON.parse(read(inModules(`${name}/package.json`)));
+    expect(patch).toBe(`${name.replace('/', '+')}+${version}.patch`);
+  }
+});
+
+test('no key is committed', async () => {
+  const {stdout} = await run('git', ['ls-files']);
+  expect(
+    stdout.match(/.*\.(keystore|jks|p12|mobileprovision)$|^\.env$/gm),
+  ).toBeNull();
+});
+
+describe('Android', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+
+  test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])(
+    'each path in %s exists',
+    name => {
+      const file = inApp('android', name);
+      const paths = captures(read(file), /"(\.\.[^"]*)"/g);
+      expect(paths).not.toEqual([]);
+      expect(
+        paths.filter(
+          named => !existsSync(path.join(path.dirname(file), named)),
+        ),
+      ).toEqual([]);
+    },
+  );
+
+  test('each resource that is named exists', () => {
+    const files = globSync(inApp('android/app/src/main/**/*.{xml,png}'));
+    const xml = files
+      .filter(file => file.endsWith('.xml'))
+      .map(read)
+      .join();
+    const named = [
+      ...captures(xml, /[">]@\w+\/(?!abc_)(\w+)/g),
+      'ic_notification',
+    ];
+    const defined = [
+      ...files.map(file => path.parse(file).name),
+      ...captures(xml, /name="(\w+)"/g),
+    ];
+    expect(named.filter(name => !defined.includes(name))).toEqual([]);
+  });
+
+  test('each permission that a library asks for is either wanted or removed', () => {
+    const permission = /<uses-permission[^>]*android:name="([\w.]+)"/g;
+    const asked = nativeLibraries
+      .flatMap(name =>
+        globSync(inModules(`${name}/android/src/main/AndroidManifest*.xml`)),
+      )
+      .flatMap(file => captures(read(file), permission));
+    expect(captures(manifest, permission)).toEqual(
+      expect.arrayContaining(asked),
+    );
+    expect(
+      captures(manifest, /permission\.(\w+)" tools:node="remove"/g),
+    ).toEqual(
+      expect.arrayContaining([
+        'AD_ID',
+        'FOREGROUND_SERVICE',
+        'SCHEDULE_EXACT_ALARM',
+      ]),
+    );
+  });
+
+  test('every kind of link opens the app', () => {
+    expect(captures(manifest, /pathPrefix="\/(\w+)\/"/g)).toEqual(
+      Object.values(linkRoots),
+    );
+    expect(captures(manifest, /scheme="(\w+)"/g)).toEqual(['steka', 'https']);
+  });
+
+  test('a release is never signed with the debug key', () => {
+    expect(
+      captures(read('android/app/build.gradle'), /signingConfig = (.*)/g),
+    ).toEqual(['signingConfigs.findByName("release")']);
+  });
+});
+
+describe('iOS', () => {
+  const project = read('ios/Steka.xcodeproj/project.pbxproj');
+  const info = read('ios/Steka/Info.plist');
+
+  test('each file in the project exists', () => {
+    const paths = captures(project, /path = "?((?:Steka|\.\.)\/[^";]+)/g);
+    expect(paths.length).toBeGreaterThan(10);
+    expect(paths.filter(named => !existsSync(inApp('ios', named)))).toEqual([]);
+  });
+
+  test('the fonts are copied and declared', () => {
+    expect(captures(info, /<string>(.*\.ttf)</g)).toEqual([
+      ...fontFiles,
+      'Lucide.ttf',
+    ]);
+    expect(captures(project, /(\S+\.ttf) in Resources \*\/,/g)).toEqual(
+      fontFiles,
+    );
+  });
+
+  test.each([
+    ['en', /^[A-Z].*\.$/],
+    ['el', /[α-ω]/],
+  ])('each permission is explained in %s', (language, wording) => {
+    const strings = read(`ios/Steka/${language}.lproj/InfoPlist.strings`);
+    expect(captures(strings, /^"(\w+)"/gm)).toEqual(
+      captures(info, /<key>(\w+UsageDescription)</g),
+    );
+    captures(strings, /[=] "(.*)";/g).forEach(text =>
+      expect(text).toMatch(wording),
+    );
+  });
+});
+
+describe('the settings', () => {
+  test('give the server’s address, its host and the build number', async () => {
+    const {stdout} = await runNode(['settings.js'], {
+      STEKA_SERVER_URL: 'https://Steka.example:8443/',
+      STEKA_BUILD_NUMBER: '12',
+    });
+    expect(JSON.parse(stdout)).toMatchObject({
+      serverUrl: 'https://steka.example:8443',
+      linkHost: 'steka.example',
+      buildNumber: 12,
+    });
+  });
+
+  test.each([
+    ['STEKA_SERVER_URL', 'steka.example'],
+    ['STEKA_SERVER_URL', 'https://steka.example/app'],
+    ['STEKA_SENTRY_DSN', 'key'],
+    ['STEKA_BUILD_NUMBER', '1.5'],
+  ])('refuse %s=%s by name', async (name, value) => {
+    await expect(runNode(['settings.js'], {[name]: value})).rejects.toThrow(
+      name,
+    );
+  });
+
+  test('allow a release only for an https server', async () => {
+    const check = (address: string) =>
+      runNode(['settings.js', '--check-release'], {STEKA_SERVER_URL: address});
+    await expect(check('http://steka.example')).rejects.toThrow(
+      'needs an https address',
+    );
+    await expect(check('https://steka.example')).resolves.toEqual({
+      stdout: '',
+      stderr: '',
+    });
+  });
+});

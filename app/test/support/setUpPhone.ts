@@ -1,0 +1,37 @@
+import {jest} from '@jest/globals';
+import {NativeModules} from 'react-native';
+import {phone} from './phone';
+
+Object.assign(NativeModules, phone);
+
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+}));
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView:
+    jest.requireActual<typeof import('react-native')>('react-native').View,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{default: object}>(
+      'react-native-safe-area-context/jest/mock',
+    ).default,
+);
+
+// Hermes lacks these, so code that needs them must fail here too.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(globalThis, 'crypto');
+Reflect.deleteProperty(globalThis, 'Iterator');
+Reflect.deleteProperty(Array, 'fromAsync');
+Reflect.deleteProperty(Array.prototype, 'toSorted');
