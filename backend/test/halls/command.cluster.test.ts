@@ -7,7 +7,8 @@ import {runSteka} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 
 const server = useServer();
-const halls = (...args: string[]) => runSteka(['halls', ...args], server.environment);
+const halls = (...args: string[]) =>
+  runSteka(['halls', ...args], server.environment);
 const listed = async () => (await server.guest.call('halls')).items.length;
 const overpass = fileURLToPath(new URL('files/overpass.json', import.meta.url));
 
@@ -19,7 +20,9 @@ test('the operator adds samples, previews, imports and exports beside a running 
   expect(await listed()).toBe(0);
   await halls('samples');
   const preview = await halls('import', overpass, '--dry-run');
-  expect(preview.stdout).toMatch(/\+ Test Cue \(patras\)[^]+ODbL[^]+nothing was changed/);
+  expect(preview.stdout).toMatch(
+    /\+ Test Cue \(patras\)[^]+ODbL[^]+nothing was changed/,
+  );
   expect(await listed()).toBe(137);
 
   expect(await halls('import', overpass)).toMatchObject({code: 0});
@@ -29,6 +32,8 @@ test('the operator adds samples, previews, imports and exports beside a running 
   await writeFile(file, `${csv};Νέα;Ατλαντίδα;;38;23\r\n`);
   expect(await halls('import', file, '--language', 'el')).toMatchObject({
     code: 1,
-    stderr: expect.stringMatching(/^Γραμμή 4, Πόλη "Ατλαντίδα": .+\nΔεν έγινε εισαγωγή/),
+    stderr: expect.stringMatching(
+      /^Γραμμή 4, Πόλη "Ατλαντίδα": .+\nΔεν έγινε εισαγωγή/,
+    ),
   });
 });
