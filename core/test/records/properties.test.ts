@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {recordOf} from '../../src/index.ts';
-import {history} from './histories.ts';
+import {categories, games, recordOf, tags} from '../../src/index.ts';
+import {history, loss} from './histories.ts';
 
 describe('for any history', () => {
   const settings = {seed: 14, numRuns: 150};
