@@ -6,6 +6,7 @@ import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {HistoryCard} from 'parts/HistoryList/HistoryCard';
+import {PlayerMenu} from 'parts/PlayerMenu';
 import {PlayerRecord} from 'parts/PlayerRecord';
 import type {ReactNode} from 'react';
 import {usePlayer} from './usePlayer';
@@ -27,6 +28,7 @@ export function PlayerScene(): ReactNode {
   return (
     <Screen
       {...frame}
+      actions={<PlayerMenu player={player} context="card" onBlocked={goBack} />}
       footer={
         !own && (
           <>
