@@ -12,7 +12,7 @@ export const radius = {sm: 8, md: 13, lg: 18, xl: 24, round: 999} as const;
 /** The smallest side of anything that can be tapped. */
 export const touch = 44;
 
-/** PostScript names, which are also the file names and the web's family names. */
+/** M PLUS Rounded 1c, cut to Latin and Greek. PostScript names, which are also the file names and the web's family names. */
 export const fonts = {
   medium: 'RoundedMplus1c-Medium',
   bold: 'RoundedMplus1c-Bold',

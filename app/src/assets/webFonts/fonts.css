@@ -16,6 +16,7 @@
   font-display: swap;
 }
 
+/*! Icons: Lucide (lucide.dev), ISC licence. Typeface: M PLUS Rounded 1c, SIL Open Font License 1.1. */
 @font-face {
   font-family: Lucide;
   src: url('./Lucide.woff2') format('woff2');

@@ -9,6 +9,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import {Keyboard} from 'react-native';
 
 interface Question {
   title: string;
@@ -32,10 +33,10 @@ export function ConfirmProvider({children}: {children: ReactNode}): ReactNode {
   const [open, setOpen] = useState<
     (Question & {resolve: (agreed: boolean) => void}) | null
   >(null);
-  const ask = useCallback<Ask>(
-    question => new Promise(resolve => setOpen({...question, resolve})),
-    [],
-  );
+  const ask = useCallback<Ask>(question => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setOpen({...question, resolve}));
+  }, []);
   const answer = (agreed: boolean): void => {
     open?.resolve(agreed);
     setOpen(null);
@@ -46,6 +47,7 @@ export function ConfirmProvider({children}: {children: ReactNode}): ReactNode {
       {open && (
         <Sheet
           visible
+          overSheets
           title={open.title}
           onClose={() => answer(false)}
           footer={

@@ -5,12 +5,6 @@ import {Row, Stack} from 'components/Layout';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme, type TextVariant} from 'theme';
 import {useStyles} from './styles';
@@ -118,32 +112,5 @@ export function Field({
         </Text>
       )}
     </Stack>
-  );
-}
-
-interface FormProps<Values extends FieldValues, Output> extends Omit<
-  Props,
-  'value' | 'onChangeText' | 'ref'
-> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
-
-/** A Field bound to react-hook-form. It shows the field's error message as it is. */
-export function FormField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormProps<Values, Output>): ReactNode {
-  const {field, fieldState} = useController({control, name});
-  return (
-    <Field
-      error={fieldState.error?.message}
-      {...props}
-      ref={field.ref}
-      value={field.value ?? ''}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-    />
   );
 }

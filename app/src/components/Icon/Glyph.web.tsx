@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {glyphs, type IconName} from './glyphs';
+import glyphs from './glyphs.json';
 
 interface Props {
-  name: IconName;
+  name: keyof typeof glyphs;
   size: number;
   color: string;
 }

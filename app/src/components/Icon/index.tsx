@@ -3,9 +3,10 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'theme';
 import {Glyph} from './Glyph';
-import type {IconName} from './glyphs';
+import type glyphs from './glyphs.json';
 
-export type {IconName};
+/** Add one with `npm run glyphs -w app -- NAME`. */
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;

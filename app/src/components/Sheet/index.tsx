@@ -5,7 +5,6 @@ import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -13,12 +12,10 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, space} from 'theme';
+import {Layer, type LayerProps} from './Layer';
 
-interface Props {
+interface Props extends LayerProps {
   visible: boolean;
-  title: string;
-  onClose: () => void;
-  children?: ReactNode;
   /** Tall, with a body that neither scrolls nor is padded: for a PagedList. */
   fixed?: boolean;
   /** Stays under the title, as a search field should. */
@@ -34,6 +31,7 @@ export function Sheet({
   fixed,
   top,
   footer,
+  overSheets,
 }: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
@@ -42,12 +40,7 @@ export function Sheet({
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Layer title={title} onClose={onClose} overSheets={overSheets}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, {paddingTop: insets.top + space.xxl}]}>
@@ -87,7 +80,7 @@ export function Sheet({
           {footer && <View style={styles.part}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

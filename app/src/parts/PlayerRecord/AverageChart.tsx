@@ -78,10 +78,9 @@ export function AverageChart({
       <Row spread>
         {trend
           .filter((_, index) => index === 0 || index === trend.length - 1)
-          .map(({at, average}, index) => (
+          .map(({at}, index) => (
             <Text key={index} variant="caption" tone="muted">
-              {dateName(Date.parse(at), now, locale)} ·{' '}
-              {decimal(average, locale)}
+              {dateName(Date.parse(at), now, locale)}
             </Text>
           ))}
       </Row>

@@ -1,4 +1,4 @@
-import {dayAndTime, hallName, type RecordEntry} from '@steka/core';
+import {dateName, hallName, type RecordEntry} from '@steka/core';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
@@ -34,7 +34,7 @@ export function MyRecordScene(): ReactNode {
     return (
       <ListRow
         title={t(`players.record.${outcome}`)}
-        detail={`${dayAndTime(Date.parse(startAt), now, locale)} · ${hallName(hall, locale)}`}
+        detail={`${dateName(Date.parse(startAt), now, locale)} · ${hallName(hall, locale)}`}
         trailing={<Icon {...marks[outcome]} />}
         onPress={() => navigation.navigate('Match', {id: matchId})}
       />
