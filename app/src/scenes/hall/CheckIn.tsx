@@ -1,14 +1,8 @@
-import {dayAndTime, hours} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
-import {useNow} from 'data/clock';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {openAppSettings} from 'services/appSettings';
 import {useCheckIn} from './useCheckIn';
-
-/** After this, a check-in belongs to an earlier visit. */
-const visitLength = hours(12);
 
 interface Props {
   hallId: string;
@@ -17,10 +11,7 @@ interface Props {
 
 export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
   const t = useT();
-  const locale = useLocale();
-  const now = useNow();
-  const {denied, busy, error, checkIn} = useCheckIn(hallId);
-  const at = Date.parse(checkedInAt ?? '');
+  const {denied, busy, error, when, checkIn, openSettings} = useCheckIn(hallId, checkedInAt);
   return (
     <>
       <Button
@@ -34,29 +25,15 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
       {denied && (
         <Banner tone="warning" text={t('venues.hall.locationDenied')}>
           <ButtonRow>
-            {openAppSettings && (
-              <Button
-                variant="outline"
-                label={t('device.openSettings')}
-                online={false}
-                onPress={openAppSettings}
-              />
+            {openSettings && (
+              <Button variant="outline" label={t('device.openSettings')} online={false} onPress={openSettings} />
             )}
-            <Button
-              variant="outline"
-              label={t('common.retry')}
-              onPress={checkIn}
-            />
+            <Button variant="outline" label={t('common.retry')} onPress={checkIn} />
           </ButtonRow>
         </Banner>
       )}
       <Banner tone="error" text={error} />
-      {now - at < visitLength && (
-        <Banner
-          tone="success"
-          text={t('venues.hall.checkedIn', {when: dayAndTime(at, now, locale)})}
-        />
-      )}
+      <Banner tone="success" text={when && t('venues.hall.checkedIn', {when})} />
     </>
   );
 }

@@ -1,55 +1,33 @@
-import {dayName, type Match} from '@steka/core';
 import {Button} from 'components/Button';
 import {useOffline} from 'components/Offline';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
-import {usePages} from 'data/reads';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
 import {MatchCard} from 'parts/MatchCard';
-import {Fragment, useState, type ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
+import {useOpenGames} from './useOpenGames';
 
-/** So that a busy hall's own details stay within reach. */
-const firstGames = 3;
-
-export function OpenGames({
-  hallId,
-  retired,
-}: {
-  hallId: string;
-  retired: boolean;
-}): ReactNode {
+export function OpenGames({hallId, retired}: {hallId: string; retired: boolean}): ReactNode {
   const t = useT();
-  const locale = useLocale();
-  const now = useNow();
   const offline = useOffline();
-  const {items, onMore, loadingMore, ...state} = usePages('feed', {hallId});
-  const [expanded, setExpanded] = useState(false);
-  const shown = expanded ? items : items.slice(0, firstGames);
-  const showMore =
-    shown.length < items.length ? () => setExpanded(true) : onMore;
-  const dayOf = (match?: Match): string | undefined =>
-    match && !match.live
-      ? dayName(Date.parse(match.startAt), now, locale)
-      : undefined;
-
-  if (items.length === 0 && (retired || offline)) {
+  const {games, state, showMore, loadingMore} = useOpenGames(hallId);
+  if (games.length === 0 && (retired || offline)) {
     return null;
   }
   return (
     <Section title={t('venues.hall.games')}>
-      {items.length === 0 &&
+      {games.length === 0 &&
         (state.loading || state.error ? (
           <StateView {...state} />
         ) : (
           <Text tone="muted">{t('venues.hall.noGames')}</Text>
         ))}
-      {shown.map((match, index) => (
+      {games.map(({match, day}) => (
         <Fragment key={match.id}>
-          {dayOf(match) !== dayOf(shown[index - 1]) && (
+          {!!day && (
             <Text variant="small" weight="bold" tone="muted">
-              {dayOf(match)}
+              {day}
             </Text>
           )}
           <MatchCard match={match} />
@@ -60,7 +38,7 @@ export function OpenGames({
           variant="outline"
           label={t('venues.hall.moreGames')}
           busy={loadingMore}
-          online={expanded}
+          online={false}
           onPress={() => showMore()}
         />
       )}

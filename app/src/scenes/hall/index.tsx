@@ -7,8 +7,6 @@ import {OpenPill} from 'components/OpenPill';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {Text} from 'components/Text';
-import {useCities} from 'data/cities';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {CheckIn} from './CheckIn';
@@ -19,10 +17,8 @@ import {useHall} from './useHall';
 export function HallScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
-  const {cityName} = useCities();
   const model = useHall();
-  const {hall, starred} = model;
+  const {hall, starred, now} = model;
   const header = {title: t('venues.hall.title'), onBack: model.goBack};
 
   if (!hall) {
@@ -49,7 +45,7 @@ export function HallScene(): ReactNode {
           {hallName(hall, locale)}
         </Text>
         <Text tone="muted">
-          {[hall.address, cityName(hall.cityId)].filter(Boolean).join(', ')}
+          {model.address}
         </Text>
         {!hall.retired && <OpenPill hours={hall.hours} now={now} />}
       </Card>

@@ -1,18 +1,30 @@
+import {dayAndTime, hours} from '@steka/core';
+import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
 import {useWrite} from 'data/writes';
-import {useT} from 'i18n';
+import {useLocale, useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
+import {openAppSettings} from 'services/appSettings';
 import {haptic} from 'services/haptics';
+
+/** After this, a check-in belongs to an earlier visit. */
+const visitLength = hours(12);
 
 interface CheckInModel {
   denied: boolean;
   busy: boolean;
   error: string | undefined;
+  /** When the player checked in on this visit. */
+  when: string | undefined;
   checkIn: () => void;
+  openSettings: (() => void) | null;
 }
 
-export function useCheckIn(id: string): CheckInModel {
+export function useCheckIn(id: string, checkedInAt: string | null): CheckInModel {
   const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const at = Date.parse(checkedInAt ?? '');
   const signedIn = useSignedIn();
   const {outcome, locating, locate} = usePosition();
   const write = useWrite('checkIn');
@@ -32,6 +44,8 @@ export function useCheckIn(id: string): CheckInModel {
       outcome?.status === 'failed'
         ? t('venues.hall.locationFailed')
         : write.error,
+    when: now - at < visitLength ? dayAndTime(at, now, locale) : undefined,
     checkIn: () => signedIn(checkIn),
+    openSettings: openAppSettings,
   };
 }

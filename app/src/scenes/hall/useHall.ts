@@ -1,5 +1,7 @@
-import {hallName, type Hall} from '@steka/core';
+import {hallName, type Hall, type Instant} from '@steka/core';
 import {useToast} from 'components/Toast';
+import {useCities} from 'data/cities';
+import {useNow} from 'data/clock';
 import {useRead, type Loading} from 'data/reads';
 import {useWrite} from 'data/writes';
 import {useLocale, useT} from 'i18n';
@@ -11,6 +13,8 @@ import {openWebLink} from 'services/webLinks';
 
 interface HallModel {
   hall: Hall | undefined;
+  address: string;
+  now: Instant;
   loading: Loading;
   checkedInAt: string | null;
   starred: boolean;
@@ -30,6 +34,7 @@ export function useHall(): HallModel {
   const locale = useLocale();
   const toast = useToast();
   const navigation = useAppNavigation();
+  const {cityName} = useCities();
   const signedIn = useSignedIn();
   const {data: detail, ...loading} = useRead('hall', {id});
   // The directory's copy opens the page at once, and offline.
@@ -60,6 +65,8 @@ export function useHall(): HallModel {
 
   return {
     hall,
+    address: [hall?.address, cityName(hall?.cityId)].filter(Boolean).join(', '),
+    now: useNow(),
     loading,
     checkedInAt: detail?.checkedInAt ?? null,
     starred,

@@ -8,7 +8,6 @@ import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import type {EmptyState} from 'components/StateView';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
 import {useState, type ReactNode} from 'react';
@@ -23,9 +22,8 @@ export function VenuesScene(): ReactNode {
   const t = useT();
   const credits = dataCredits[useLocale()];
   const styles = useStyles();
-  const now = useNow();
   const venues = useVenues();
-  const {found, cityId, query} = venues;
+  const {found, cityId, query, now} = venues;
   const [choosingCity, setChoosingCity] = useState(false);
 
   const credit = (text: string): ReactNode => (

@@ -1,6 +1,7 @@
-import {hasWords, metresBetween, type Position} from '@steka/core';
+import {hasWords, metresBetween, type Instant, type Position} from '@steka/core';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
+import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
 import type {Loading} from 'data/reads';
 import {useAppNavigation} from 'navigation/hooks';
@@ -13,6 +14,7 @@ export type VenuesView = 'list' | 'map';
 const nearHallsMetres = 30_000;
 
 interface Venues {
+  now: Instant;
   directory: Loading;
   directoryEmpty: boolean;
   found: HallChoice[];
@@ -63,6 +65,7 @@ export function useVenues(): Venues {
   }
 
   return {
+    now: useNow(),
     directory,
     directoryEmpty: choices.length === 0,
     found,
