@@ -77,7 +77,11 @@ export async function listen(
     if (!lost && !stopped) {
       listener.onHearing(true);
       // A connection that dies without a word would otherwise go unnoticed.
-      timer = setInterval(() => current.query('').catch(onLost), pingEvery);
+      const ping = setTimeout(
+        () => current.query('').then(() => ping.refresh(), onLost),
+        pingEvery,
+      );
+      timer = ping;
     }
   }
 
