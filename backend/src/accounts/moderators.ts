@@ -1,12 +1,17 @@
+import type {Role} from '@steka/core';
 import {dropCachedSessions, type Work} from '../platform/index.ts';
 import {players} from '../tables/index.ts';
 import {findByEmail, updateAccount} from './queries.ts';
 
 /** False if the email has no account. */
-export async function promote(work: Work, email: string): Promise<boolean> {
+export async function setRole(
+  work: Work,
+  email: string,
+  role: Role,
+): Promise<boolean> {
   const account = await findByEmail(work.db, email);
   if (account) {
-    await updateAccount(work, account.id, {role: 'moderator'});
+    await updateAccount(work, account.id, {role});
     dropCachedSessions(work, account.id);
   }
   return account !== undefined;

@@ -3,7 +3,7 @@ import promptPassword from '@inquirer/password';
 import {api, check, refusalMessage} from '@steka/core';
 import type {Command} from 'commander';
 import type * as z from 'zod';
-import {addModerator, promote} from '../accounts/moderators.ts';
+import {addModerator, setRole} from '../accounts/moderators.ts';
 import {hashPassword} from '../accounts/passwords.ts';
 import {OperatorError} from '../platform/index.ts';
 import {withStore} from './withStore.ts';
@@ -30,7 +30,7 @@ async function add(address: string, options: {name: string}): Promise<void> {
   const email = valid('Email', fields.email, address);
   const displayName = valid('Name', fields.displayName, options.name);
   await withStore(async store => {
-    if (await store.work(work => promote(work, email))) {
+    if (await store.work(work => setRole(work, email, 'moderator'))) {
       console.log(`${email} is now a moderator. The password is unchanged.`);
       return;
     }
@@ -43,10 +43,21 @@ async function add(address: string, options: {name: string}): Promise<void> {
   });
 }
 
+async function remove(address: string): Promise<void> {
+  const email = valid('Email', fields.email, address);
+  if (
+    !(await withStore(store =>
+      store.work(work => setRole(work, email, 'player')),
+    ))
+  ) {
+    throw new OperatorError(`${email} has no account.`);
+  }
+  console.log(`${email} is now an ordinary player.`);
+}
+
 export function addStaffCommand(program: Command): void {
-  program
-    .command('staff')
-    .description('manage moderators')
+  const staff = program.command('staff').description('manage moderators');
+  staff
     .command('add')
     .argument('<email>')
     .option(
@@ -58,4 +69,9 @@ export function addStaffCommand(program: Command): void {
       'make an account a moderator; a new one takes its password from a prompt or standard input',
     )
     .action(add);
+  staff
+    .command('remove')
+    .argument('<email>')
+    .description('make a moderator an ordinary player')
+    .action(remove);
 }

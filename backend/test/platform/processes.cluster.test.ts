@@ -69,12 +69,15 @@ test('a notice and a signal far over the size of one NOTIFY reach the other proc
   }
 });
 
-test('a promotion and a sign-out count in the other process too', async () => {
+test('a promotion, its end and a sign-out count in the other process too', async () => {
   const ana = (await one.player()).at(two.url);
   const socket = await ana.socket();
   expect((await ana.refusal('staffQueues')).status).toBe(403);
   await runSteka(['staff', 'add', ana.email], environment);
   await until(async () => (await ana.attempt('staffQueues')).status === 200);
+
+  await runSteka(['staff', 'remove', ana.email], environment);
+  await until(async () => (await ana.attempt('staffQueues')).status === 403);
 
   await ana.at(one.url).call('signOut');
   expect(await socket.closed()).toBe(socketClose.signedOut);

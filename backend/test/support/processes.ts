@@ -6,10 +6,18 @@ import {until} from './until.ts';
 
 const cli = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
+const compileCache = fileURLToPath(
+  new URL('../../../.cache/compiled', import.meta.url),
+);
+
 /** The child gets no setting of the machine's, so it can never reach a real database or mail server. */
 function spawnSteka(args: string[], environment: Record<string, string>) {
   const child = spawn(process.execPath, [cli, ...args], {
-    env: {PATH: process.env.PATH, ...environment},
+    env: {
+      PATH: process.env.PATH,
+      NODE_COMPILE_CACHE: compileCache,
+      ...environment,
+    },
   });
   const output = {stdout: '', stderr: ''};
   child.stdout.setEncoding('utf8').on('data', text => (output.stdout += text));

@@ -1,5 +1,5 @@
 import {toIso, type Instant} from '@steka/core';
-import {promote} from '../../src/accounts/moderators.ts';
+import {setRole} from '../../src/accounts/moderators.ts';
 import {readSettings} from '../../src/platform/settings.ts';
 import type {RunningServer} from '../../src/platform/serve.ts';
 import {startServer} from '../../src/server.ts';
@@ -84,7 +84,7 @@ export class TestServer {
       displayName: 'Test Moderator',
       ...profile,
     });
-    await this.store.work(work => promote(work, player.email));
+    await this.store.work(work => setRole(work, player.email, 'moderator'));
     return player;
   }
 

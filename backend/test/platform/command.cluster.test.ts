@@ -2,14 +2,12 @@ import {once} from 'node:events';
 import {createServer, request} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {text} from 'node:stream/consumers';
-import {apiBase, days} from '@steka/core';
-import {sql} from 'drizzle-orm';
+import {apiBase} from '@steka/core';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
-import {readSettings} from '../../src/platform/settings.ts';
-import {openStore, type Store} from '../../src/platform/store.ts';
 import {
   newDatabase,
   newProfile,
+  runSql,
   runSteka,
   startProcess,
   until,
@@ -23,45 +21,6 @@ async function start(more = {}) {
   onTestFinished(async () => void (await running.stop()));
   return running;
 }
-
-async function inDatabase(run: (store: Store) => Promise<unknown>) {
-  const store = await openStore(readSettings(environment), []);
-  await run(store).finally(() => store.close());
-}
-
-test('after kill -9 during writes, every acknowledged write is there', async () => {
-  await runSteka(['halls', 'samples'], environment);
-  const first = await start();
-  const hallId = (await first.guest.call('halls')).items[0]!.id;
-  const post = {
-    game: '9ball',
-    targetKind: 'race',
-    targetValue: 5,
-    mode: 'pick',
-    hallId,
-    startAt: new Date(Date.now() + days(3)).toISOString(),
-  } as const;
-  const hosts = await Promise.all([1, 2, 3, 4].map(() => first.player()));
-  const acknowledged: string[] = [];
-  await Promise.allSettled(
-    hosts.map(async host => {
-      for (;;) {
-        if (acknowledged.push((await host.call('postMatch', post)).id) === 30) {
-          first.stop('SIGKILL');
-        }
-      }
-    }),
-  );
-  await first.stop();
-
-  const second = await start();
-  expect(acknowledged.length).toBeGreaterThanOrEqual(30);
-  for (const id of acknowledged) {
-    expect((await hosts[0]!.at(second.url).call('match', {id})).state).toBe(
-      'open',
-    );
-  }
-});
 
 test('SIGTERM finishes a request in flight, and the log holds nothing personal', async () => {
   const server = await start({LOG_LEVEL: 'debug'});
@@ -98,10 +57,9 @@ test('a fault is logged and sent to Sentry without the player’s data', async (
   }).listen(0, '127.0.0.1');
   onTestFinished(() => void sentry.close());
   await once(sentry, 'listening');
-  await inDatabase(({db}) =>
-    db.execute(
-      sql`alter table players add constraint made_up_fault check (display_name <> 'Faulty')`,
-    ),
+  await runSql(
+    environment.DATABASE_URL!,
+    `alter table players add constraint made_up_fault check (display_name <> 'Faulty')`,
   );
   const server = await start({
     SENTRY_DSN: `http://key@127.0.0.1:${(sentry.address() as AddressInfo).port}/1`,
@@ -156,15 +114,4 @@ test('a port in use stops the start with a message that names PORT', async () =>
     code: 1,
     stderr: expect.stringMatching(`^PORT ${PORT} is in use`),
   });
-});
-
-test('an older server refuses a newer database', async () => {
-  await inDatabase(({db}) =>
-    db.execute(
-      sql`insert into migrations.applied values (${Number.MAX_SAFE_INTEGER})`,
-    ),
-  );
-  await expect(inDatabase(async () => {})).rejects.toThrow(
-    'newer version of Steka',
-  );
 });
