@@ -13,7 +13,7 @@ import {
   type Instant,
   type MatchDetail,
 } from '@steka/core';
-import {promote} from '../../backend/src/accounts/moderators.ts';
+import {setRole} from '../../backend/src/accounts/moderators.ts';
 import type {RunningServer} from '../../backend/src/platform/serve.ts';
 import {readSettings} from '../../backend/src/platform/settings.ts';
 import {startServer} from '../../backend/src/server.ts';
@@ -79,7 +79,9 @@ export async function openStage(
       (Object.keys(cast) as Name[]).map(name => signUp(server.url, name)),
     ),
   ) as Stage['players'];
-  await server.store.work(work => promote(work, emailOf('moderator')));
+  await server.store.work(work =>
+    setRole(work, emailOf('moderator'), 'moderator'),
+  );
 
   const halls = (await clientOf(server.url).halls()).items
     .filter(({tablesPool, tablesCarom}) => tablesPool && tablesCarom)
