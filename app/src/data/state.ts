@@ -1,5 +1,6 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Locale, Me, PostTemplate, Session} from '@steka/core';
+import type {Discipline, Locale, Me, PostTemplate, Session} from '@steka/core';
+import type {PushPermission} from 'services/types';
 import type {ReadName} from './endpoints';
 
 export type ThemeChoice = 'system' | 'dark' | 'light';
@@ -12,11 +13,17 @@ interface Settings {
   /** Null until the player picks one. */
   locale: Locale | null;
   theme: ThemeChoice;
+  /** Which feed Discover shows. */
+  discipline: Discipline;
 }
 
 export const settings = createSlice({
   name: 'settings',
-  initialState: (): Settings => ({locale: null, theme: 'system'}),
+  initialState: (): Settings => ({
+    locale: null,
+    theme: 'system',
+    discipline: 'pool',
+  }),
   reducers: {
     changed: (state, {payload}: PayloadAction<Partial<Settings>>) => ({
       ...state,
@@ -76,6 +83,8 @@ interface Connection {
   serverReachable: boolean;
   /** The city whose feed the socket reports on; null for all. */
   watchedCityId: string | null;
+  /** Null until the device has said. */
+  pushPermission: PushPermission | null;
 }
 
 export const connection = createSlice({
@@ -84,6 +93,7 @@ export const connection = createSlice({
     deviceOnline: true,
     serverReachable: true,
     watchedCityId: null,
+    pushPermission: null,
   }),
   reducers: {
     changed(state, {payload}: PayloadAction<Partial<Connection>>) {

@@ -3,6 +3,7 @@ import {pushGateway} from 'services/pushGateway';
 import {useMe} from './account';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {goLive} from './live';
+import {followPushPermission} from './pushPermission';
 import {scheduleStillOnPrompts} from './pushes';
 import {usePages, useRead} from './reads';
 import {useSettings} from './settings';
@@ -16,17 +17,21 @@ export function useAccountSync(): void {
   const offline = useAppSelector(connection.selectors.offline);
   const me = useMe();
   const playerId = me?.id;
+  const permitted = useAppSelector(
+    state => state.connection.pushPermission === 'granted',
+  );
   useRead('me', {});
   const upcoming = usePages('myMatches', {section: 'upcoming'});
   const known = !upcoming.loading && !upcoming.error;
 
   useEffect(() => dispatch(goLive), [dispatch]);
+  useEffect(() => dispatch(followPushPermission), [dispatch]);
 
   useEffect(() => {
-    if (playerId && known) {
+    if (playerId && known && permitted) {
       scheduleStillOnPrompts(upcoming.items, playerId, locale);
     }
-  }, [playerId, known, upcoming.items, locale]);
+  }, [playerId, known, permitted, upcoming.items, locale]);
 
   const writable = Boolean(me) && !me?.suspended && !offline;
   useEffect(() => {

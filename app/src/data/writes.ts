@@ -40,7 +40,10 @@ export const sendWrite =
 const isGuest: AppThunk<boolean> = (_, getState) => getState().token === null;
 
 /** Sends a write of the API. A guest is asked to sign in first. */
-export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
+export function useWrite<Name extends WriteName>(
+  name: Name,
+  onRefused?: (message: string) => void,
+): Write<Name> {
   const dispatch = useAppDispatch();
   const locale = useAppSelector(localeOf);
   const offline = useAppSelector(connection.selectors.offline);
@@ -73,6 +76,9 @@ export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
     sending.current = false;
     setBusy(false);
     setRefusal(error);
+    if (error) {
+      onRefused?.(refusalMessage(error, locale));
+    }
     return data as Answer<Name> | undefined;
   }
 

@@ -7,7 +7,7 @@ import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from 'theme';
-import type {TabParams} from './routes';
+import type {MatchesSection, TabParams} from './routes';
 
 const icons: Record<keyof TabParams, IconName> = {
   Discover: 'compass',
@@ -27,6 +27,10 @@ export function TabBar({
   const t = useT();
   const summary = useRead('mySummary', {}).data;
   const waiting = summary ? summary.requests + summary.awaiting.length : 0;
+  // The count leads to what it counts.
+  const section: MatchesSection = summary?.awaiting.length
+    ? 'upcoming'
+    : 'requests';
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>
@@ -41,7 +45,12 @@ export function TabBar({
               role="tab"
               aria-selected={selected}
               aria-label={count ? t('account.waiting', {label, count}) : label}
-              onPress={() => navigation.navigate(name)}
+              onPress={() =>
+                navigation.navigate(
+                  name,
+                  count ? {section} : state.routes[index]?.params,
+                )
+              }
               style={styles.tab}>
               <View>
                 <Icon name={icons[name]} size={22} tone={tone} />

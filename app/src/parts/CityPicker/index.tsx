@@ -46,7 +46,7 @@ export function CityPicker({
       icon="map-pin"
       chosen={cityName(value)}
       placeholder={t('play.pick.chooseCity')}
-      sheet={close => (
+      renderSheet={close => (
         <CitySheet value={value} onChange={onChange} onClose={close} />
       )}
     />

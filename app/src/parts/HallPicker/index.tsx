@@ -48,7 +48,7 @@ export function HallPicker({
       chosen={chosen?.title}
       detail={chosen?.detail}
       placeholder={t('play.pick.chooseHall')}
-      sheet={close => (
+      renderSheet={close => (
         <HallSheet value={value} onChange={onChange} onClose={close} />
       )}
     />

@@ -46,7 +46,9 @@ export function OpponentPicker({
       chosen={player?.displayName}
       detail={player && t('common.category', {category: player.category})}
       placeholder={t('play.pick.chooseOpponent')}
-      sheet={close => <OpponentSheet onChange={onChange} onClose={close} />}
+      renderSheet={close => (
+        <OpponentSheet onChange={onChange} onClose={close} />
+      )}
     />
   );
 }

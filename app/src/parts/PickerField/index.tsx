@@ -23,7 +23,7 @@ interface Props extends Pick<PickerProps, 'error' | 'label'> {
   detail?: string;
   placeholder: string;
   /** Draws the sheet of choices. */
-  sheet: (close: () => void) => ReactNode;
+  renderSheet: (close: () => void) => ReactNode;
 }
 
 /** A field whose value is chosen in a sheet. */
@@ -35,7 +35,7 @@ export function PickerField({
   detail,
   placeholder,
   error,
-  sheet,
+  renderSheet,
 }: Props): ReactNode {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -61,7 +61,7 @@ export function PickerField({
         <Icon name="chevron-down" tone="muted" />
       </Tappable>
       <FieldError text={error} />
-      {open && sheet(() => setOpen(false))}
+      {open && renderSheet(() => setOpen(false))}
     </Stack>
   );
 }

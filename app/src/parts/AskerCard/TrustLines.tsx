@@ -1,0 +1,62 @@
+import {
+  decimal,
+  type HeadToHead,
+  type PlayerSummary,
+  type TagCounts,
+} from '@steka/core';
+import {PlayerLine} from 'components/PlayerLine';
+import {TagPills} from 'components/TagPills';
+import {Text} from 'components/Text';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {PlayerMenu} from 'parts/PlayerMenu';
+import type {ReactNode} from 'react';
+
+interface Props {
+  player: PlayerSummary;
+  matchId: string;
+  tags?: TagCounts;
+  headToHead?: HeadToHead | null;
+  average?: string | null;
+}
+
+const shownTags = 3;
+
+/** What tells one player whether to play another. */
+export function TrustLines({
+  player,
+  matchId,
+  tags = {},
+  headToHead,
+  average,
+}: Props): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const navigation = useAppNavigation();
+  const {noShows, lateCancels} = player.reliability;
+  const met = headToHead && Object.values(headToHead).some(Boolean);
+  const facts = [
+    headToHead &&
+      (met
+        ? t('play.trust.between', {...headToHead})
+        : t('play.trust.firstMeeting')),
+    average && t('play.trust.average', {average: decimal(average, locale)}),
+    noShows && t('play.trust.noShows', {count: noShows}),
+    lateCancels && t('play.trust.lateCancels', {count: lateCancels}),
+  ].filter(Boolean);
+  return (
+    <>
+      <PlayerLine
+        player={player}
+        onPress={() => navigation.navigate('Player', {id: player.id})}
+        trailing={<PlayerMenu player={player} context={`match:${matchId}`} />}
+      />
+      <TagPills counts={tags} top={shownTags} />
+      {facts.length > 0 && (
+        <Text variant="small" tone="muted">
+          {facts.join(' · ')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import {useToast} from 'components/Toast';
+import type {WriteName} from 'data/endpoints';
+import {useWrite, type Write} from 'data/writes';
+import {haptic} from 'services/haptics';
+
+/**
+ * A write that tells its outcome in a toast. Either outcome may remove the card that it was sent from,
+ * so the card cannot be the one to tell it.
+ */
+export function useToldWrite<Name extends WriteName>(
+  name: Name,
+  doneText?: string,
+): Write<Name> {
+  const toast = useToast();
+  const write = useWrite(name, message => {
+    haptic('error');
+    toast(message, 'error');
+  });
+  return {
+    ...write,
+    async run(input) {
+      const answer = await write.run(input);
+      if (answer && doneText) {
+        haptic('success');
+        toast(doneText);
+      }
+      return answer;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {toHallTime, type MatchDetail} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button, ButtonRow} from 'components/Button';
+import {useT} from 'i18n';
+import {useLeaveQuestion} from 'parts/SeatActions/useLeaveQuestion';
+import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import type {ReactNode} from 'react';
+
+/** Asks the joiner whether they are coming, for as long as the question waits. */
+export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const yes = useToldWrite('answerStillOn', t('play.stillOn.confirmed'));
+  const no = useToldWrite('answerStillOn', t('play.leave.seat.done'));
+  const agrees = useLeaveQuestion(match);
+  const {id, stillOn} = match;
+  if (!stillOn || !match.actions.includes('answerStillOn')) {
+    return null;
+  }
+
+  async function leave(): Promise<void> {
+    if (await agrees()) {
+      await no.run({id, on: false});
+    }
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      icon="clock"
+      title={t(`play.stillOn.${stillOn.kind}`)}
+      text={
+        stillOn.releaseAt
+          ? t('play.stillOn.answerBy', {
+              time: toHallTime(Date.parse(stillOn.releaseAt)).time,
+            })
+          : t('play.stillOn.letThemKnow')
+      }>
+      <ButtonRow>
+        {match.state === 'confirmed' && (
+          <Button
+            variant="outline"
+            label={t('play.stillOn.no')}
+            busy={no.busy}
+            onPress={leave}
+          />
+        )}
+        <Button
+          label={t('play.stillOn.yes')}
+          busy={yes.busy}
+          onPress={() => yes.run({id, on: true})}
+        />
+      </ButtonRow>
+    </Banner>
+  );
+}

@@ -1,0 +1,139 @@
+import {dayName, disciplineNames, disciplines, type Match} from '@steka/core';
+import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
+import {PagedList} from 'components/PagedList';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Segmented} from 'components/Segmented';
+import type {EmptyState} from 'components/StateView';
+import {useCities} from 'data/cities';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation, useSignedIn} from 'navigation/hooks';
+import {MatchCard} from 'parts/MatchCard';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {FilterChips} from './FilterChips';
+import {useStyles} from './styles';
+import {useDiscover} from './useDiscover';
+
+export function DiscoverScene(): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const signedIn = useSignedIn();
+  const {cityName} = useCities();
+  const {filter, feed, unreadNotices, narrowed, setDiscipline, narrow, widen} =
+    useDiscover();
+
+  const post = (): void =>
+    signedIn(() =>
+      navigation.navigate(
+        'PostGame',
+        filter.hallId ? {hallId: filter.hallId} : undefined,
+      ),
+    );
+  const dayOf = (match?: Match): string | undefined =>
+    match && !match.live
+      ? dayName(Date.parse(match.startAt), now, locale)
+      : undefined;
+
+  const empty: EmptyState = narrowed
+    ? {
+        icon: 'sliders-horizontal',
+        title: t('play.discover.noneFit'),
+        text: t('play.discover.noneFitText'),
+        action: {
+          label: t('play.discover.clear'),
+          online: false,
+          onPress: widen,
+        },
+      }
+    : {
+        icon: 'compass',
+        title: t(`play.discover.none.${filter.discipline}`),
+        text: t('play.discover.noneText'),
+        action: {label: t('play.discover.postFirst'), onPress: post},
+      };
+
+  return (
+    <Screen
+      tab
+      fixed
+      title={t('account.tabs.Discover')}
+      leading={
+        <View style={styles.leading}>
+          <IconButton
+            icon="trophy"
+            label={t('play.discover.rankings')}
+            onPress={() => navigation.navigate('Rankings')}
+          />
+        </View>
+      }
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label={t('play.search.title')}
+            onPress={() => signedIn(() => navigation.navigate('PlayerSearch'))}
+          />
+          <IconButton
+            icon="bell"
+            count={unreadNotices}
+            label={
+              unreadNotices
+                ? t('play.inbox.unread', {count: unreadNotices})
+                : t('play.inbox.title')
+            }
+            onPress={() => signedIn(() => navigation.navigate('Inbox'))}
+          />
+        </>
+      }
+      top={
+        <>
+          <Segmented
+            label={t('play.discover.discipline')}
+            options={disciplines.map(value => ({
+              value,
+              label: disciplineNames[locale][value],
+            }))}
+            value={filter.discipline}
+            onChange={setDiscipline}
+          />
+          <FilterChips filter={filter} narrow={narrow} />
+        </>
+      }
+      floating={
+        <Button
+          variant="hero"
+          icon="plus"
+          label={t('play.post.title')}
+          onPress={post}
+        />
+      }>
+      <PagedList
+        key={JSON.stringify(filter)}
+        {...feed}
+        underFloating
+        empty={empty}
+        keyOf={({id}) => id}
+        renderItem={(match, index) => {
+          const day = dayOf(match);
+          return (
+            <>
+              {day && day !== dayOf(feed.items[index - 1]) && (
+                <Section title={day} />
+              )}
+              <MatchCard
+                match={match}
+                city={filter.cityId ? undefined : cityName(match.hall.cityId)}
+              />
+            </>
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type {Discipline, FeedFilter, Match} from '@steka/core';
+import {useMe} from 'data/account';
+import {useNow} from 'data/clock';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {usePages, useRead, type Pages} from 'data/reads';
+import {connection, settings} from 'data/state';
+import {useEffect, useMemo, useState} from 'react';
+
+export type Filter = FeedFilter & {discipline: Discipline};
+type Chips = Omit<FeedFilter, 'discipline'>;
+
+interface Discover {
+  filter: Filter;
+  feed: Pages<Match>;
+  unreadNotices: number;
+  /** Whether a chip other than the city narrows the feed. */
+  narrowed: boolean;
+  setDiscipline: (discipline: Discipline) => void;
+  narrow: (chips: Chips) => void;
+  widen: () => void;
+}
+
+export function useDiscover(): Discover {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const homeCityId = useMe()?.cityId;
+  const discipline = useAppSelector(state => state.settings.discipline);
+  const [chips, setChips] = useState<Chips>({});
+  const [games, setGames] = useState<
+    Partial<Record<Discipline, Chips['game']>>
+  >({});
+  const filter = {
+    cityId: homeCityId,
+    ...chips,
+    discipline,
+    game: games[discipline],
+  };
+  const feed = usePages('feed', filter);
+  // The other half of the toggle is fetched too, so that it opens at once, even offline.
+  const other = discipline === 'pool' ? 'carom' : 'pool';
+  usePages('feed', {...filter, discipline: other, game: games[other]});
+
+  const watchedCityId = filter.cityId ?? null;
+  useEffect(() => {
+    dispatch(connection.actions.changed({watchedCityId}));
+  }, [dispatch, watchedCityId]);
+
+  // A copy kept for use offline may hold games that have started since.
+  const items = useMemo(
+    () =>
+      feed.items.filter(({live, startAt}) => live || Date.parse(startAt) > now),
+    [feed.items, now],
+  );
+
+  return {
+    filter,
+    feed: {...feed, items},
+    unreadNotices: useRead('mySummary', {}).data?.unreadNotices ?? 0,
+    narrowed: Boolean(filter.game ?? filter.hallId ?? filter.category),
+    setDiscipline: chosen =>
+      dispatch(settings.actions.changed({discipline: chosen})),
+    narrow(change) {
+      if ('game' in change) {
+        setGames({...games, [discipline]: change.game});
+      } else {
+        setChips({...chips, ...change});
+      }
+    },
+    widen() {
+      setGames({});
+      setChips({...chips, hallId: undefined, category: undefined});
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import {dayName, noticeText, toHallTime, type Notice} from '@steka/core';
+import {BallMark} from 'components/BallMark';
+import {Card} from 'components/Card';
+import {Icon} from 'components/Icon';
+import {Row} from 'components/Layout';
+import {RowWords} from 'components/ListRow';
+import {PagedList} from 'components/PagedList';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {openNotice} from 'navigation/root';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useStyles} from './styles';
+import {useInbox} from './useInbox';
+
+export function InboxScene(): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const {notices, isNew} = useInbox();
+
+  const dayOf = (notice?: Notice): string =>
+    notice ? dayName(Date.parse(notice.createdAt), now, locale) : '';
+  const open = ({kind, matchId, actor}: Notice): void =>
+    kind === 'inviteUsed' && actor
+      ? navigation.navigate('Player', {id: actor.id})
+      : openNotice(matchId);
+
+  function renderNotice(notice: Notice, index: number): ReactNode {
+    const {title, body} = noticeText(notice, now, locale);
+    return (
+      <>
+        {dayOf(notice) !== dayOf(notices.items[index - 1]) && (
+          <Section title={dayOf(notice)} />
+        )}
+        <Card accent={isNew(notice)} onPress={() => open(notice)}>
+          <Row gap="md">
+            {notice.match ? (
+              <BallMark game={notice.match.game} size={32} />
+            ) : (
+              <Icon
+                name={notice.matchId ? 'bell' : 'award'}
+                size={32}
+                tone="gold"
+              />
+            )}
+            <RowWords title={title} detail={body} />
+            <View style={styles.stamp}>
+              <Text variant="caption" tone="muted" maxScale={1.3}>
+                {toHallTime(Date.parse(notice.createdAt)).time}
+              </Text>
+              {isNew(notice) && (
+                <View
+                  role="img"
+                  aria-label={t('play.inbox.new')}
+                  style={styles.dot}
+                />
+              )}
+            </View>
+          </Row>
+        </Card>
+      </>
+    );
+  }
+
+  return (
+    <Screen fixed title={t('play.inbox.title')} onBack={navigation.goBack}>
+      <PagedList
+        {...notices}
+        keyOf={({id}) => id}
+        renderItem={renderNotice}
+        empty={{
+          icon: 'bell',
+          title: t('play.inbox.none'),
+          text: t('play.inbox.noneText'),
+        }}
+      />
+    </Screen>
+  );
+}

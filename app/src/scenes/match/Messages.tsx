@@ -1,0 +1,70 @@
+import {
+  messageCodes,
+  messageNames,
+  playerName,
+  toHallTime,
+  type MessageCode,
+} from '@steka/core';
+import {Chip, ChipRow} from 'components/Chip';
+import {Stack} from 'components/Layout';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useLocale, useT} from 'i18n';
+import {useCancel} from 'parts/SeatActions';
+import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {haptic} from 'services/haptics';
+import {useStyles} from './styles';
+import type {MatchView} from './useMatch';
+
+/** Each message is a code, so each player reads it in their own language. */
+export function Messages({view}: {view: MatchView}): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const locale = useLocale();
+  const {match, myId, others} = view;
+  const message = useToldWrite('sendMessage');
+  const cancel = useCancel(match);
+  const theirName = others[0] && playerName(others[0], locale);
+
+  async function send(code: MessageCode): Promise<void> {
+    haptic('tick');
+    const sent = await message.run({id: match.id, code});
+    if (code === 'cantMake' && sent?.actions.includes('cancel')) {
+      cancel.onPress();
+    }
+  }
+
+  return (
+    <Section title={t('play.match.messages')}>
+      <Stack gap="sm" role="log" aria-live="polite">
+        {match.messages.map(({senderId, code, sentAt}, index) => {
+          const mine = senderId === myId;
+          const {time} = toHallTime(Date.parse(sentAt));
+          return (
+            <View
+              key={index}
+              accessible
+              style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
+              <Text variant="label">{messageNames[locale][code]}</Text>
+              <Text variant="caption" tone="muted">
+                {mine ? t('common.you') : theirName} · {time}
+              </Text>
+            </View>
+          );
+        })}
+      </Stack>
+      <ChipRow label={t('play.match.messages')}>
+        {messageCodes.map(code => (
+          <Chip
+            key={code}
+            label={messageNames[locale][code]}
+            disabled={message.disabled}
+            onPress={() => send(code)}
+          />
+        ))}
+      </ChipRow>
+    </Section>
+  );
+}

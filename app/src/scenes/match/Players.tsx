@@ -1,0 +1,43 @@
+import type {MatchDetail, PlayerSummary} from '@steka/core';
+import {Card} from 'components/Card';
+import {Section} from 'components/Section';
+import {useRead} from 'data/reads';
+import {useT} from 'i18n';
+import {TrustLines} from 'parts/AskerCard/TrustLines';
+import type {ReactNode} from 'react';
+import {useStyles} from './styles';
+import type {MatchView} from './useMatch';
+
+interface Props {
+  match: MatchDetail;
+  player: PlayerSummary;
+}
+
+function PlayerSection({match, player}: Props): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const card = useRead('player', {id: player.id}, {skip: player.former}).data;
+  const figures = card?.stats.carom.averages.find(
+    ({game}) => game === match.game,
+  );
+  const hosts = player.id === match.hostId;
+  return (
+    <Section title={t(hosts ? 'play.match.host' : 'play.pick.opponent')}>
+      <Card style={styles.player}>
+        <TrustLines
+          player={player}
+          matchId={match.id}
+          tags={card?.tags}
+          headToHead={card?.headToHead}
+          average={figures?.generalAverage}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function Players({view}: {view: MatchView}): ReactNode {
+  return view.others.map(player => (
+    <PlayerSection key={player.id} match={view.match} player={player} />
+  ));
+}

@@ -1,0 +1,56 @@
+import {dayAndTime, playerName} from '@steka/core';
+import {Banner, type BannerTone} from 'components/Banner';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {standingOf, type Standing} from 'parts/SeatActions/standing';
+import {StillOnPrompt} from 'parts/StillOnPrompt';
+import type {ReactNode} from 'react';
+import type {MatchView} from './useMatch';
+
+const tones: Partial<Record<Standing, BannerTone>> = {
+  confirmed: 'success',
+  asked: 'success',
+  challenged: 'warning',
+  postChanged: 'warning',
+};
+
+/** Says where the match stands for the viewer, and what happens next. */
+export function Status({view}: {view: MatchView}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const {match, myId, hosting, others} = view;
+  const {stillOn, stillOnAt} = match;
+  const standing = standingOf(match, myId);
+  const name = others[0] ? playerName(others[0], locale) : '';
+  const when = (iso: string): string =>
+    dayAndTime(Date.parse(iso), now, locale);
+
+  function stillOnText(): string | undefined {
+    const side = hosting ? 'host' : 'joiner';
+    if (stillOnAt) {
+      return t(`play.stillOn.planned.${side}`, {name, when: when(stillOnAt)});
+    }
+    if (stillOn?.confirmedAt) {
+      return t(`play.stillOn.answered.${side}`, {name});
+    }
+    return stillOn ? t('play.stillOn.unanswered', {name}) : undefined;
+  }
+
+  if (match.actions.includes('answerStillOn')) {
+    return <StillOnPrompt match={match} />;
+  }
+  return (
+    standing &&
+    standing !== 'waitingForRequests' && (
+      <Banner
+        tone={tones[standing]}
+        title={t(`play.standing.${standing}.title`)}
+        text={
+          (standing === 'confirmed' && stillOnText()) ||
+          t(`play.standing.${standing}.text`, {name})
+        }
+      />
+    )
+  );
+}

@@ -1,0 +1,72 @@
+import {rangeName} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Chip, ChipRow} from 'components/Chip';
+import {Row} from 'components/Layout';
+import {MatchHeading} from 'components/MatchHeading';
+import {Pill} from 'components/Pill';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+import {openAppSettings} from 'services/appSettings';
+import type {MatchView} from './useMatch';
+
+/** What is played, when and where. */
+export function Subject({view}: {view: MatchView}): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const {match, when, place, playing} = view;
+  const open = match.state === 'open';
+  const range = match.mode === 'open' ? ` · ${rangeName(match)}` : '';
+  return (
+    <>
+      <Card accent>
+        <MatchHeading large match={match} lines={[when, place]} />
+        {open && (match.live || match.mode !== 'pick') && (
+          <Row wrap>
+            {match.live && (
+              <Row>
+                <Pill tone="live" label={t('play.live')} />
+              </Row>
+            )}
+            {match.mode !== 'pick' && (
+              <Pill label={t(`play.mode.${match.mode}`) + range} />
+            )}
+          </Row>
+        )}
+        {!!match.note && <Text>{match.note}</Text>}
+        <ChipRow>
+          <Chip
+            icon="map-pin"
+            label={t('play.match.hall')}
+            onPress={() => navigation.navigate('Hall', {id: match.hallId})}
+          />
+          {playing && match.state === 'confirmed' && (
+            <Chip
+              icon="calendar-plus"
+              label={t('play.match.calendar')}
+              onPress={view.addToCalendar}
+            />
+          )}
+        </ChipRow>
+      </Card>
+      {view.calendarDenied && (
+        <Banner
+          tone="warning"
+          icon="calendar"
+          text={t('play.match.calendarDenied')}>
+          {openAppSettings && (
+            <Button
+              variant="outline"
+              online={false}
+              label={t('play.openSettings')}
+              onPress={openAppSettings}
+            />
+          )}
+        </Banner>
+      )}
+    </>
+  );
+}

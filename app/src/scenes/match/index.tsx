@@ -1,0 +1,79 @@
+import type {MatchDetail} from '@steka/core';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
+import {useRead} from 'data/reads';
+import {useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import {MatchStory} from 'parts/MatchStory';
+import {ResultPanel} from 'parts/ResultPanel';
+import type {ReactNode} from 'react';
+import {Messages} from './Messages';
+import {Players} from './Players';
+import {Requests} from './Requests';
+import {Status} from './Status';
+import {Subject} from './Subject';
+import {useMatch} from './useMatch';
+import {useNextStep} from './useNextStep';
+
+function MatchScreen({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const view = useMatch(match);
+  const nextStep = useNextStep(view);
+  const choosing =
+    view.hosting && match.state === 'open' && match.mode === 'pick';
+  return (
+    <Screen
+      title={t(view.playing ? 'play.match.yours' : 'play.match.title')}
+      onBack={goBack}
+      actions={
+        view.share && (
+          <IconButton
+            icon="share-2"
+            label={t('play.match.share')}
+            onPress={view.share}
+          />
+        )
+      }
+      footer={nextStep}>
+      <Subject view={view} />
+      <Status view={view} />
+      <ResultPanel match={match} />
+      {choosing && <Requests view={view} />}
+      <Players view={view} />
+      {match.actions.includes('message') && <Messages view={view} />}
+      <MatchStory match={match} />
+    </Screen>
+  );
+}
+
+export function MatchScene(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const {id} = useParams('Match');
+  const read = useRead('match', {id});
+  if (read.data) {
+    return <MatchScreen match={read.data} />;
+  }
+  return (
+    <Screen title={t('play.match.title')} onBack={navigation.goBack}>
+      {read.refusal?.code === 'notFound' ? (
+        <StateView
+          empty={{
+            icon: 'compass',
+            title: t('play.match.missing'),
+            text: t('play.match.missingText'),
+            action: {
+              label: t('play.match.findAnother'),
+              online: false,
+              onPress: () => navigation.popTo('Tabs', {screen: 'Discover'}),
+            },
+          }}
+        />
+      ) : (
+        <StateView {...read} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {makeStyles} from 'theme';
+
+export const useStyles = makeStyles(({colors, space, radius}) => ({
+  // The player's line is a touch area with room of its own around the name.
+  player: {gap: space.xs, paddingVertical: space.sm},
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+  },
+  mine: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.accentSoft,
+  },
+  theirs: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: space.xs,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

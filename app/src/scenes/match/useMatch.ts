@@ -1,0 +1,111 @@
+import {
+  fullDayName,
+  toHallTime,
+  hallName,
+  linkTo,
+  matchTitle,
+  playerName,
+  startsClash,
+  windows,
+  type MatchDetail,
+  type PlayerSummary,
+} from '@steka/core';
+import {useToast} from 'components/Toast';
+import {useMe} from 'data/account';
+import {useCities} from 'data/cities';
+import {usePages} from 'data/reads';
+import {useLocale, useT} from 'i18n';
+import {useState} from 'react';
+import {buildInfo} from 'services/buildInfo';
+import {addToCalendar} from 'services/calendar';
+import {shareLink} from 'services/share';
+
+export interface MatchView {
+  match: MatchDetail;
+  myId: string | undefined;
+  hosting: boolean;
+  playing: boolean;
+  /** The players of the match other than the viewer. */
+  others: PlayerSummary[];
+  /** "Thursday 11 March, 20:00" */
+  when: string;
+  /** "Sample Hall 1, Athens" */
+  place: string;
+  /** One of the viewer's own matches that is too near this one to play both. */
+  clash: MatchDetail | undefined;
+  /** Absent where the link would show others nothing. */
+  share: (() => void) | undefined;
+  addToCalendar: () => void;
+  calendarDenied: boolean;
+}
+
+export function useMatch(match: MatchDetail): MatchView {
+  const t = useT();
+  const locale = useLocale();
+  const toast = useToast();
+  const myId = useMe()?.id;
+  const {cityName} = useCities();
+  const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
+  const [calendarDenied, setCalendarDenied] = useState(false);
+
+  const startAt = Date.parse(match.startAt);
+  // The day is spelled out, since a shared message may be read tomorrow.
+  const when = `${fullDayName(startAt, Date.now(), locale)}, ${toHallTime(startAt).time}`;
+  const title = matchTitle(match, locale);
+  const url = linkTo(buildInfo.serverUrl, 'match', match.id);
+  const place = [hallName(match.hall, locale), cityName(match.hall.cityId)]
+    .filter(Boolean)
+    .join(', ');
+  const others = [match.host, match.opponent ?? match.challenged].filter(
+    (player): player is PlayerSummary => player !== null && player.id !== myId,
+  );
+
+  async function share(): Promise<void> {
+    const outcome = await shareLink({
+      message: `${title} · ${when} · ${place}`,
+      url,
+    });
+    if (outcome === 'copied') {
+      toast(t('play.match.linkCopied'));
+    } else if (outcome === 'failed') {
+      toast(t('play.match.shareFailed'), 'error');
+    }
+  }
+
+  async function putInCalendar(): Promise<void> {
+    const names = others.map(player => playerName(player, locale));
+    const outcome = await addToCalendar({
+      title: [title, ...names].join(' · '),
+      startAt,
+      endAt: startAt + windows.clash,
+      location: place,
+      url,
+    });
+    setCalendarDenied(outcome === 'denied');
+    if (outcome === 'done') {
+      toast(t('play.match.calendarDone'));
+    } else if (outcome === 'failed') {
+      toast(t('play.match.calendarFailed'), 'error');
+    }
+  }
+
+  return {
+    match,
+    myId,
+    hosting: match.hostId === myId,
+    playing: match.hostId === myId || match.opponentId === myId,
+    others,
+    when,
+    place,
+    clash: upcoming.find(
+      other =>
+        other.id !== match.id &&
+        other.opponent &&
+        !other.result &&
+        startsClash(Date.parse(other.startAt), Math.max(startAt, Date.now())),
+    ),
+    share: match.mode === 'direct' ? undefined : share,
+    addToCalendar: putInCalendar,
+    calendarDenied,
+  };
+}

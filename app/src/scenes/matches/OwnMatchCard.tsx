@@ -1,0 +1,86 @@
+import {dayAndTime, hallName, type MatchDetail} from '@steka/core';
+import {Card} from 'components/Card';
+import {Divider, Row, Stack} from 'components/Layout';
+import {MatchHeading} from 'components/MatchHeading';
+import {Pill} from 'components/Pill';
+import {PlayerLine} from 'components/PlayerLine';
+import {Tappable} from 'components/Tappable';
+import {useMe} from 'data/account';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {standingOf} from 'parts/SeatActions/standing';
+import type {ComponentProps, ReactNode} from 'react';
+
+interface Props {
+  match: MatchDetail;
+  accent?: boolean;
+  /** Buttons that answer it on the spot. */
+  children?: ReactNode;
+}
+
+function useStatePill(match: MatchDetail): ComponentProps<typeof Pill> {
+  const t = useT();
+  const standing = standingOf(match, useMe()?.id);
+  if (match.pendingRequests > 0) {
+    return {
+      label: t('play.matches.waiting', {count: match.pendingRequests}),
+      tone: 'gold',
+      icon: 'users',
+    };
+  }
+  if (!standing) {
+    const stage = match.withModerators ? 'withModerators' : 'settling';
+    return {label: t(`play.matches.${stage}`), tone: 'plain'};
+  }
+  const label = t(`play.standing.${standing}.title`);
+  if (standing === 'confirmed') {
+    return {label, tone: 'win', icon: 'check'};
+  }
+  return {
+    label,
+    tone: standing === 'asked' || standing === 'challenged' ? 'gold' : 'plain',
+  };
+}
+
+/** A match that the player has a part in, with where it stands. */
+export function OwnMatchCard({match, accent, children}: Props): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const pill = useStatePill(match);
+  const hosting = match.hostId === useMe()?.id;
+  const other = hosting ? (match.opponent ?? match.challenged) : match.host;
+  const live = match.live && match.state === 'open';
+  return (
+    <Card accent={accent || live}>
+      <Tappable onPress={() => navigation.navigate('Match', {id: match.id})}>
+        <Stack gap="sm">
+          <MatchHeading
+            match={match}
+            lines={[
+              dayAndTime(Date.parse(match.startAt), now, locale),
+              hallName(match.hall, locale),
+            ]}
+            aside={
+              live && (
+                <Row>
+                  <Pill tone="live" label={t('play.live')} />
+                </Row>
+              )
+            }
+          />
+          {!match.awaiting && <Pill {...pill} />}
+          {other && (
+            <>
+              <Divider />
+              <PlayerLine player={other} />
+            </>
+          )}
+        </Stack>
+      </Tappable>
+      {children}
+    </Card>
+  );
+}

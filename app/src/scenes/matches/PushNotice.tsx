@@ -1,0 +1,35 @@
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {useAppDispatch} from 'data/hooks';
+import {askForPushes} from 'data/pushPermission';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {openAppSettings} from 'services/appSettings';
+
+/** Says what a player misses without notifications, and how to turn them on. */
+export function PushNotice({
+  permission,
+}: {
+  permission: 'denied' | 'undecided';
+}): ReactNode {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const denied = permission === 'denied';
+  const turnOn = denied ? openAppSettings : () => dispatch(askForPushes);
+  return (
+    <Banner
+      tone={denied ? 'warning' : 'info'}
+      icon="bell-off"
+      title={t('play.pushes.title')}
+      text={t(`play.pushes.${permission}`)}>
+      {turnOn && (
+        <Button
+          variant="outline"
+          online={false}
+          label={t(denied ? 'play.openSettings' : 'play.pushes.turnOn')}
+          onPress={turnOn}
+        />
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,89 @@
+import type {MatchDetail, MyRequests, RequestCard} from '@steka/core';
+import {Button, ButtonRow} from 'components/Button';
+import {PagedList} from 'components/PagedList';
+import {Section} from 'components/Section';
+import {useAppSelector} from 'data/hooks';
+import {useRead} from 'data/reads';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {AskerCard} from 'parts/AskerCard';
+import {CancelButton, WithdrawButton} from 'parts/SeatActions';
+import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import type {ReactNode} from 'react';
+import {OwnMatchCard} from './OwnMatchCard';
+import {PushNotice} from './PushNotice';
+
+interface Entry {
+  group: keyof MyRequests;
+  match: MatchDetail;
+  requests?: RequestCard[];
+}
+
+function entriesOf({challenges, incoming, outgoing}: MyRequests): Entry[] {
+  return [
+    ...challenges.map((match): Entry => ({group: 'challenges', match})),
+    ...incoming.map((entry): Entry => ({group: 'incoming', ...entry})),
+    ...outgoing.map((match): Entry => ({group: 'outgoing', match})),
+  ];
+}
+
+function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const name = match.host.displayName;
+  const accept = useToldWrite('claimMatch', t('play.asker.accepted', {name}));
+  return (
+    <ButtonRow>
+      <CancelButton match={match} />
+      <Button
+        label={t('play.match.join.direct')}
+        busy={accept.busy}
+        onPress={() => accept.run({id: match.id})}
+      />
+    </ButtonRow>
+  );
+}
+
+export function RequestList(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const permission = useAppSelector(state => state.connection.pushPermission);
+  const {data, ...loading} = useRead('myRequests', {});
+  const entries = data ? entriesOf(data) : [];
+  return (
+    <PagedList
+      {...loading}
+      items={entries}
+      keyOf={({match}) => match.id}
+      header={
+        permission &&
+        permission !== 'granted' && <PushNotice permission={permission} />
+      }
+      renderItem={({group, match, requests}, index) => (
+        <>
+          {group !== entries[index - 1]?.group && (
+            <Section title={t(`play.matches.${group}`)} />
+          )}
+          <OwnMatchCard match={match} accent={group !== 'outgoing'}>
+            {group === 'challenges' && <ChallengeButtons match={match} />}
+            {match.actions.includes('withdrawRequest') && (
+              <WithdrawButton match={match} />
+            )}
+          </OwnMatchCard>
+          {requests?.map(request => (
+            <AskerCard key={request.id} request={request} />
+          ))}
+        </>
+      )}
+      empty={{
+        icon: 'inbox',
+        title: t('play.matches.noRequests'),
+        text: t('play.matches.noRequestsText'),
+        action: {
+          label: t('play.matches.challengeSomeone'),
+          icon: 'swords',
+          onPress: () => navigation.navigate('PlayerSearch'),
+        },
+      }}
+    />
+  );
+}

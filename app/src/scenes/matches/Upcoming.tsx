@@ -1,0 +1,62 @@
+import type {MatchDetail} from '@steka/core';
+import {PagedList} from 'components/PagedList';
+import {Section} from 'components/Section';
+import {usePages} from 'data/reads';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {AwaitingCard} from 'parts/AwaitingCard';
+import {StillOnPrompt} from 'parts/StillOnPrompt';
+import type {ReactNode} from 'react';
+import {OwnMatchCard} from './OwnMatchCard';
+
+function MatchEntry({match}: {match: MatchDetail}): ReactNode {
+  if (!match.awaiting) {
+    return <OwnMatchCard match={match} />;
+  }
+  return match.awaiting.kind === 'stillOn' ? (
+    <OwnMatchCard accent match={match}>
+      <StillOnPrompt match={match} />
+    </OwnMatchCard>
+  ) : (
+    <AwaitingCard match={match} />
+  );
+}
+
+/** What waits for the player's answer, then the rest, soonest first. */
+export function Upcoming({awaiting}: {awaiting: MatchDetail[]}): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const upcoming = usePages('myMatches', {section: 'upcoming'});
+  const rest = upcoming.items.filter(
+    ({id}) => !awaiting.some(match => match.id === id),
+  );
+  return (
+    <PagedList
+      {...upcoming}
+      items={[...awaiting, ...rest]}
+      keyOf={({id}) => id}
+      renderItem={(match, index) => (
+        <>
+          {index === 0 && awaiting.length > 0 && (
+            <Section title={t('play.matches.awaiting')} />
+          )}
+          {index > 0 && index === awaiting.length && (
+            <Section title={t('play.matches.later')} />
+          )}
+          <MatchEntry match={match} />
+        </>
+      )}
+      empty={{
+        icon: 'calendar',
+        title: t('play.matches.noneUpcoming'),
+        text: t('play.matches.noneUpcomingText'),
+        action: {
+          label: t('play.post.title'),
+          variant: 'hero',
+          icon: 'plus',
+          onPress: () => navigation.navigate('PostGame'),
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {Segmented} from 'components/Segmented';
+import {useMe} from 'data/account';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {HistoryList} from 'parts/HistoryList';
+import {SignInPrompt} from 'parts/SignInPrompt';
+import type {ReactNode} from 'react';
+import {RequestList} from './RequestList';
+import {Upcoming} from './Upcoming';
+import {useMatches} from './useMatches';
+
+export function MatchesScene(): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const {section, setSection, options, awaiting} = useMatches();
+  const title = t('account.tabs.Matches');
+  if (!me) {
+    return (
+      <Screen tab title={title}>
+        <SignInPrompt />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      tab
+      fixed
+      title={title}
+      actions={
+        <IconButton
+          icon="search"
+          label={t('play.search.title')}
+          onPress={() => navigation.navigate('PlayerSearch')}
+        />
+      }
+      top={
+        <Segmented
+          label={title}
+          options={options}
+          value={section}
+          onChange={setSection}
+        />
+      }>
+      {section === 'upcoming' && <Upcoming awaiting={awaiting} />}
+      {section === 'requests' && <RequestList />}
+      {section === 'history' && <HistoryList />}
+    </Screen>
+  );
+}

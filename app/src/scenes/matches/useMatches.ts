@@ -1,0 +1,39 @@
+import {useNavigation, type NavigationProp} from '@react-navigation/native';
+import type {MatchDetail} from '@steka/core';
+import {useRead} from 'data/reads';
+import {useT} from 'i18n';
+import {useParams} from 'navigation/hooks';
+import type {MatchesSection, TabParams} from 'navigation/routes';
+
+const sections: MatchesSection[] = ['upcoming', 'requests', 'history'];
+
+interface Matches {
+  section: MatchesSection;
+  setSection: (section: MatchesSection) => void;
+  options: {value: MatchesSection; label: string}[];
+  awaiting: MatchDetail[];
+}
+
+export function useMatches(): Matches {
+  const t = useT();
+  const navigation = useNavigation<NavigationProp<TabParams, 'Matches'>>();
+  const named = useParams('Matches').section;
+  const summary = useRead('mySummary', {}).data;
+  const awaiting = summary?.awaiting ?? [];
+  const counts = {
+    upcoming: awaiting.length,
+    requests: summary?.requests,
+    history: 0,
+  };
+  return {
+    section: sections.find(section => section === named) ?? 'upcoming',
+    setSection: section => navigation.setParams({section}),
+    options: sections.map(value => ({
+      value,
+      label:
+        t(`play.matches.${value}`) +
+        (counts[value] ? ` (${counts[value]})` : ''),
+    })),
+    awaiting,
+  };
+}

@@ -1,0 +1,61 @@
+import {dayAndTime, matchTitle, targetOf} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {toPost} from './draft';
+import type {PostGame} from './usePostGame';
+
+const fieldNames = {
+  targetText: 'play.pick.target',
+  hallId: 'play.pick.hall',
+  startAt: 'play.post.when',
+  challengedId: 'play.pick.opponent',
+  mode: 'play.pick.opponent',
+  note: 'play.post.note',
+} as const;
+
+/** Says what is about to be posted, or which fields stand in the way: they may have scrolled out of sight. */
+export function PostFooter({post}: {post: PostGame}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const {values, errorAt, edited} = post;
+  const wrong = (Object.keys(fieldNames) as (keyof typeof fieldNames)[])
+    .filter(errorAt)
+    .map(field => t(fieldNames[field]));
+  const {startAt} = toPost(values);
+  const summary = [
+    matchTitle({game: values.game, ...targetOf(values)}, locale),
+    startAt
+      ? dayAndTime(Date.parse(startAt), now, locale)
+      : values.live && t('play.now'),
+  ];
+  const send =
+    values.mode === 'direct' ? 'play.post.sendChallenge' : 'play.post.send';
+  return (
+    <>
+      <Banner tone="error" text={post.error} />
+      {post.endsRequests && (
+        <Banner tone="warning" text={t('play.post.endsRequests')} />
+      )}
+      <Text
+        variant="small"
+        tone={wrong.length ? 'accentText' : 'muted'}
+        center
+        maxScale={1.3}>
+        {wrong.length
+          ? t('play.post.check', {fields: wrong.join(', ')})
+          : summary.filter(Boolean).join(' · ')}
+      </Text>
+      <Button
+        variant="hero"
+        label={t(edited ? 'common.save' : send)}
+        busy={post.busy}
+        onPress={post.submit}
+      />
+    </>
+  );
+}

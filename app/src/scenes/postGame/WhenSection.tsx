@@ -1,0 +1,49 @@
+import {minutes} from '@steka/core';
+import {ChipChoice} from 'components/Chip';
+import {FieldError} from 'components/Field';
+import {Section} from 'components/Section';
+import {SwitchRow} from 'components/SwitchRow';
+import {useT} from 'i18n';
+import {WhenPicker} from 'parts/WhenPicker';
+import type {ReactNode} from 'react';
+import type {PostGame} from './usePostGame';
+
+const liveLeads = [0, 15, 30, 45];
+
+export function WhenSection({post}: {post: PostGame}): ReactNode {
+  const t = useT();
+  const {values, change, errorAt, edited} = post;
+  return (
+    <Section title={t('play.post.when')}>
+      <SwitchRow
+        label={t('play.post.playNow')}
+        detail={t('play.post.playNowHint')}
+        value={values.live}
+        onChange={live => change('live', live)}
+      />
+      {!values.live && (
+        <WhenPicker
+          value={values.startAt}
+          onChange={startAt => change('startAt', startAt)}
+        />
+      )}
+      {values.live && !edited?.live && (
+        <ChipChoice
+          label={t('play.post.liveStart')}
+          options={liveLeads.map(lead => ({
+            value: lead,
+            label: lead ? t('play.post.inMinutes', {lead}) : t('play.now'),
+          }))}
+          value={values.liveStart?.lead ?? 0}
+          onChange={lead =>
+            change(
+              'liveStart',
+              lead ? {lead, at: Date.now() + minutes(lead)} : null,
+            )
+          }
+        />
+      )}
+      <FieldError text={errorAt('startAt')} />
+    </Section>
+  );
+}

@@ -1,0 +1,114 @@
+import {
+  addDays,
+  fromHallTime,
+  minutes,
+  orderedRange,
+  startRefusal,
+  targetOf,
+  toHallTime,
+  toIso,
+  windows,
+  type Instant,
+  type Match,
+  type Mode,
+  type PostTemplate,
+  type Refusal,
+} from '@steka/core';
+import type {Input} from 'data/endpoints';
+import type {GameChoice} from 'parts/GamePicker';
+import type {ModeChoice} from 'parts/ModePicker';
+import type {When} from 'parts/WhenPicker';
+
+export type Draft = Required<GameChoice> &
+  ModeChoice & {
+    hallId: string;
+    startAt: When;
+    live: boolean;
+    /** A Play Now start that is not now. It is fixed when chosen, so a retry sends the very same post. */
+    liveStart: {lead: number; at: Instant} | null;
+    challengedId: string | null;
+    note: string;
+  };
+
+export type Terms = GameChoice &
+  Pick<PostTemplate, 'hallId' | 'mode' | 'catMin' | 'catMax'>;
+
+const usualTime = '20:00';
+/** Time to fill in the form before the suggested start comes too near. */
+const fillingTime = minutes(10);
+
+/** The next moment at this time of day for which a game can be posted. */
+export function nextStart(time: string | null | undefined, now: Instant): When {
+  const chosen = time ?? usualTime;
+  const earliest = now + windows.earliestStart + fillingTime;
+  const {date} = toHallTime(earliest);
+  const passed = fromHallTime(date, chosen) < earliest;
+  return {date: passed ? addDays(date, 1) : date, time: chosen};
+}
+
+export function draftOf(
+  terms: Terms,
+  startAt: When,
+  challengedId: string | null,
+): Draft {
+  const publicMode: Mode = terms.mode === 'direct' ? 'pick' : terms.mode;
+  return {
+    game: terms.game,
+    ...targetOf(terms),
+    hallId: terms.hallId,
+    mode: challengedId ? 'direct' : publicMode,
+    ...orderedRange(terms.catMin ?? undefined, terms.catMax ?? undefined),
+    challengedId,
+    startAt,
+    live: false,
+    liveStart: null,
+    note: '',
+  };
+}
+
+function startOf({live, liveStart, startAt}: Draft): Instant | null {
+  if (live) {
+    return liveStart?.at ?? null;
+  }
+  const {date, time} = startAt;
+  const at = date && time ? fromHallTime(date, time) : NaN;
+  return Number.isNaN(at) ? null : at;
+}
+
+/** The form knows minutes only, so an edit that leaves them alone sends the post's exact start. */
+function exactStart(draft: Draft, edited?: Match): Instant | null {
+  const at = startOf(draft);
+  const before = edited && Date.parse(edited.startAt);
+  return at !== null && before && before >= at && before - at < minutes(1)
+    ? before
+    : at;
+}
+
+export function toPost(draft: Draft, edited?: Match): Input<'postMatch'> {
+  const {liveStart, ...post} = draft;
+  const at = exactStart(draft, edited);
+  return {
+    ...post,
+    startAt: at === null ? null : toIso(at),
+    challengedId: draft.mode === 'direct' ? draft.challengedId : null,
+  };
+}
+
+export function keepsStart(post: Input<'postMatch'>, edited: Match): boolean {
+  return (
+    post.live === edited.live &&
+    (post.startAt ? post.startAt === edited.startAt : edited.live)
+  );
+}
+
+export function startProblem(
+  post: Input<'postMatch'>,
+  edited: Match | undefined,
+  now: Instant,
+): Refusal | null {
+  if (edited && keepsStart(post, edited)) {
+    return null;
+  }
+  const at = post.startAt ? Date.parse(post.startAt) : null;
+  return startRefusal(at, Boolean(post.live), now);
+}

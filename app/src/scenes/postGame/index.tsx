@@ -1,0 +1,105 @@
+import {maxLength, modes, type MatchDetail} from '@steka/core';
+import {Field} from 'components/Field';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {StateView} from 'components/StateView';
+import {useRead} from 'data/reads';
+import {useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import {GamePicker} from 'parts/GamePicker';
+import {HallPicker} from 'parts/HallPicker';
+import {ModePicker} from 'parts/ModePicker';
+import {OpponentPicker} from 'parts/OpponentPicker';
+import type {ReactNode} from 'react';
+import {PostFooter} from './PostFooter';
+import {usePostGame, type PostGame} from './usePostGame';
+import {WhenSection} from './WhenSection';
+
+function OpponentSection({post}: {post: PostGame}): ReactNode {
+  const t = useT();
+  const {values, change, changeAll, errorAt, edited, challenge} = post;
+  const picker = (
+    <OpponentPicker
+      value={values.challengedId}
+      onChange={id => change('challengedId', id)}
+      error={errorAt('challengedId') ?? errorAt('mode')}
+    />
+  );
+  if (challenge) {
+    // A challenge that has been sent keeps its opponent.
+    return (
+      !edited && <Section title={t('play.pick.opponent')}>{picker}</Section>
+    );
+  }
+  return (
+    <ModePicker
+      value={values}
+      onChange={changeAll}
+      modes={edited ? undefined : modes}>
+      {picker}
+    </ModePicker>
+  );
+}
+
+interface Props {
+  title: string;
+  source: MatchDetail | undefined;
+}
+
+function PostForm({title, source}: Props): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const post = usePostGame(source);
+  const {values, change, changeAll, errorAt, field, challenge} = post;
+  return (
+    <Screen title={title} onBack={goBack} footer={<PostFooter post={post} />}>
+      {challenge && <OpponentSection post={post} />}
+      <GamePicker
+        value={values}
+        onChange={changeAll}
+        error={errorAt('targetText') ?? errorAt('targetValue')}
+      />
+      <Section title={t('play.pick.hall')}>
+        <HallPicker
+          value={values.hallId}
+          onChange={id => change('hallId', id)}
+          error={
+            values.hallId
+              ? errorAt('hallId')
+              : errorAt('hallId') && t('play.post.hallNeeded')
+          }
+        />
+      </Section>
+      <WhenSection post={post} />
+      {!challenge && <OpponentSection post={post} />}
+      <Section title={t('play.post.more')} aside={t('common.optional')}>
+        <Field
+          multiline
+          label={t('play.post.note')}
+          placeholder={t('play.post.noteExample')}
+          max={maxLength.note}
+          {...field('note')}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+export function PostGameScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {editId, againId, challengedId} = useParams('PostGame');
+  const sourceId = editId ?? againId;
+  const source = useRead('match', {id: sourceId ?? ''}, {skip: !sourceId});
+  const newTitle = challengedId
+    ? 'play.post.challengeTitle'
+    : 'play.post.title';
+  const title = t(editId ? 'play.post.editTitle' : newTitle);
+  return sourceId && !source.data ? (
+    <Screen title={title} onBack={goBack}>
+      <StateView {...source} />
+    </Screen>
+  ) : (
+    <PostForm title={title} source={source.data} />
+  );
+}

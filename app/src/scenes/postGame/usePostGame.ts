@@ -1,0 +1,124 @@
+import {
+  gamesOf,
+  toHallTime,
+  type Discipline,
+  type MatchDetail,
+} from '@steka/core';
+import {useToast} from 'components/Toast';
+import type {Input} from 'data/endpoints';
+import {useApiForm, type ApiForm} from 'data/forms';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {account, settings, type LastPost} from 'data/state';
+import {useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import type {StackParams} from 'navigation/routes';
+import {usualChoice} from 'parts/GamePicker';
+import {useState} from 'react';
+import {haptic} from 'services/haptics';
+import {
+  draftOf,
+  keepsStart,
+  nextStart,
+  startProblem,
+  toPost,
+  type Draft,
+  type Terms,
+} from './draft';
+
+type Params = NonNullable<StackParams['PostGame']>;
+
+function firstTerms(discipline: Discipline): Terms {
+  const [game = '8ball'] = gamesOf(discipline);
+  return {...usualChoice(game), hallId: '', mode: 'pick'};
+}
+
+function firstDraft(
+  {editId, challengedId, hallId}: Params,
+  source: MatchDetail | undefined,
+  lastPost: LastPost | null,
+  discipline: Discipline,
+): Draft {
+  const now = Date.now();
+  if (!source) {
+    const terms = lastPost?.template ?? firstTerms(discipline);
+    return draftOf(
+      {...terms, hallId: hallId ?? terms.hallId},
+      nextStart(lastPost?.time, now),
+      challengedId ?? null,
+    );
+  }
+  const {date, time} = toHallTime(Date.parse(source.startAt));
+  const soon = nextStart(source.live ? null : time, now);
+  if (!editId) {
+    return draftOf(source, soon, challengedId ?? null);
+  }
+  const when = source.live ? soon : {date, time};
+  return {
+    ...draftOf(source, when, source.challenged?.id ?? null),
+    live: source.live,
+    note: source.note ?? '',
+  };
+}
+
+export interface PostGame extends ApiForm<Draft> {
+  edited: MatchDetail | undefined;
+  /** Opened for one opponent, who therefore comes first on the form. */
+  challenge: boolean;
+  /** Saving would end the requests that wait. */
+  endsRequests: boolean;
+  changeAll: (values: Partial<Draft>) => void;
+}
+
+/** `source` is the match that is edited or posted again. */
+export function usePostGame(source: MatchDetail | undefined): PostGame {
+  const t = useT();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const params = useParams('PostGame');
+  const lastPost = useAppSelector(state => state.account.lastPost);
+  const discipline = useAppSelector(state => state.settings.discipline);
+  const [first] = useState(() =>
+    firstDraft(params, source, lastPost, discipline),
+  );
+  const edited = params.editId ? source : undefined;
+
+  const form = useApiForm(edited ? 'editMatch' : 'postMatch', {
+    defaultValues: first,
+    toInput: draft =>
+      ({...toPost(draft, edited), id: edited?.id}) as Input<'editMatch'>,
+    rule: post => startProblem(post, edited, Date.now()),
+    guard: ({note, targetText}) =>
+      note !== first.note || (targetText ?? '') !== (first.targetText ?? ''),
+    onDone(match, {note, startAt, live, ...template}) {
+      haptic('success');
+      if (edited) {
+        toast(t('play.post.saved'));
+        navigation.popTo('Match', {id: match.id});
+        return;
+      }
+      const time = live ? null : toHallTime(Date.parse(match.startAt)).time;
+      dispatch(account.actions.posted({template, time}));
+      dispatch(settings.actions.changed({discipline: match.discipline}));
+      navigation.replace('Match', {id: match.id});
+    },
+  });
+
+  const {values} = form;
+  const moved =
+    edited !== undefined &&
+    (!keepsStart(toPost(values, edited), edited) ||
+      values.hallId !== edited.hallId ||
+      values.mode !== edited.mode);
+  return {
+    ...form,
+    edited,
+    challenge: first.mode === 'direct',
+    endsRequests: moved && edited.pendingRequests > 0,
+    changeAll(changes) {
+      for (const [field, value] of Object.entries(changes)) {
+        form.change(field as keyof Draft, value);
+      }
+    },
+  };
+}
