@@ -6,7 +6,7 @@ import {
   type Endpoint,
   type Refusal,
 } from '@steka/core';
-import {useState, type FormEventHandler} from 'react';
+import {useRef, useState, type FormEventHandler} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -35,6 +35,8 @@ export interface ApiForm<Values extends FieldValues> {
   busy: boolean;
   /** A refusal that belongs to no field. */
   error: string | undefined;
+  /** For a `LeaveGuard`. */
+  unsaved: () => boolean;
   /** Spread it on a `TextField`, `TextArea` or `Select`. */
   field: (
     name: Path<Values>,
@@ -58,6 +60,8 @@ export function useApiForm<N extends WriteName, Values extends FieldValues>(
   const [unplaced, setUnplaced] = useState<Refusal>();
   const form = useForm({defaultValues: defaultValues as DefaultValues<Values>});
   const {formState} = form;
+  const {isDirty} = formState;
+  const sent = useRef('');
   const shown = new Set<string>();
 
   function show(refusal: Refusal, index = 0): void {
@@ -88,6 +92,7 @@ export function useApiForm<N extends WriteName, Values extends FieldValues>(
     if (error) {
       show(error);
     } else {
+      sent.current = JSON.stringify(form.getValues());
       onDone(data as Answer<N>);
     }
   }
@@ -97,6 +102,7 @@ export function useApiForm<N extends WriteName, Values extends FieldValues>(
     submit: form.handleSubmit(send),
     busy: write.busy,
     error: useRefusalText(unplaced),
+    unsaved: () => isDirty && sent.current !== JSON.stringify(form.getValues()),
     field: (fieldName, options) => {
       shown.add(fieldName);
       return {

@@ -45,6 +45,16 @@
   gap: 12px;
 }
 
+/* Both inputs stay level when one label takes two lines. */
+.pair > .field {
+  grid-row: span 3;
+  grid-template-rows: subgrid;
+}
+
+.pair label {
+  align-self: end;
+}
+
 .block {
   display: block;
 }
@@ -214,7 +224,7 @@ blockquote {
 .figures {
   display: flex;
   flex-wrap: wrap;
-  gap: 4px 16px;
+  gap: 4px 12px;
 }
 
 .figures dt {
@@ -223,6 +233,5 @@ blockquote {
 }
 
 .figures dd {
-  font-size: 1.125rem;
   font-weight: 900;
 }

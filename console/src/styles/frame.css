@@ -15,7 +15,7 @@ body {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: clamp(1.375rem, 3vw, 1.75rem);
   font-weight: 900;
   line-height: 1.25;
 }

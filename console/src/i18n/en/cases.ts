@@ -58,8 +58,8 @@ export const cases = {
     intro: 'Hall time. A check-in is optional, so its absence proves nothing.',
     start: 'The match starts',
     checkIn: 'Checked in at the hall',
-    check: 'Asked “Still on?”',
-    stillComing: 'Asked “Still coming?”',
+    check: 'Was asked “Still on?”',
+    stillComing: 'Was asked “Still coming?”',
     unanswered: '{{question}}, and never answered',
     story: {
       posted: 'Posted the game',

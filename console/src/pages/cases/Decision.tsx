@@ -10,6 +10,7 @@ import {
   TextArea,
   TextField,
 } from '../../components/fields.tsx';
+import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Empty} from '../../components/Loaded.tsx';
 import {asNumber, type ApiForm} from '../../data/forms.ts';
 import {usePreferences} from '../../data/store.ts';
@@ -97,7 +98,7 @@ function DecisionForm({
   onDone: () => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const {form, field, submit, busy, error} = useDecision(file, onDone);
+  const {form, field, submit, busy, error, unsaved} = useDecision(file, onDone);
   const {error: outcomeError, ...outcomeField} = field('outcome');
   const chosen = form.watch('outcome');
   return (
@@ -132,6 +133,7 @@ function DecisionForm({
       <Button type="submit" tone="primary" busy={busy}>
         {t('decision.send')}
       </Button>
+      <LeaveGuard unsaved={unsaved} />
     </form>
   );
 }

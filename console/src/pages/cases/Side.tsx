@@ -87,11 +87,11 @@ export function Side({file, player}: Props): ReactElement {
   const checkIn = file.checkIns.find(entry => entry.playerId === player.id);
   return (
     <div className="card stack">
-      <div className="row spread">
-        <PlayerLink player={player} />
+      <div className="stack tight">
         <span className="muted small">
           {t(player.id === file.host.id ? 'sides.host' : 'sides.opponent')}
         </span>
+        <PlayerLink player={player} />
       </div>
       {!player.former && <RecordFigures reliability={player.reliability} />}
       <StateBadge tone={checkIn ? 'green' : 'grey'}>

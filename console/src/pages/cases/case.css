@@ -19,12 +19,16 @@
 .tiles {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 14rem));
-  gap: 8px;
+  gap: 0 8px;
 }
 
 .tile {
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-row: span 3;
+  grid-template-rows: subgrid;
+  align-items: center;
+  gap: 0;
+  overflow-wrap: anywhere;
   padding: 8px;
   border: 1px solid var(--outline);
   border-radius: 13px;
@@ -76,7 +80,7 @@
 }
 
 .timeline time {
-  min-width: 9.5rem;
+  min-width: min(9.5rem, 100%);
   color: var(--muted);
 }
 
