@@ -10,7 +10,12 @@ const apiTests = {
 export default defineConfig({
   test: {
     projects: [
-      {test: {name: 'rules', include: ['core/test/**/*.test.ts']}},
+      {
+        test: {
+          name: 'rules',
+          include: ['core/test/**/*.test.ts', 'app/test/rules/*.test.ts'],
+        },
+      },
       {
         test: {
           ...apiTests,
