@@ -92,8 +92,8 @@ test.each([
     expect(average(points, innings)).toBe(expected),
 );
 
-test('an average is cut, never rounded up', () => {
-  fc.assert(
+test('an average is cut, never rounded up', async () => {
+  await fc.assert(
     fc.property(
       fc.nat(200_000),
       fc.integer({min: 1, max: 200_000}),

@@ -112,7 +112,7 @@ function expectSound({file, match, now}) {
   ).toBe(true);
 }
 
-test('whatever players, moderators and the clock do, the file stays sound and every offered action works', () => {
+test('whatever players, moderators and the clock do, the file stays sound and every offered action works', async () => {
   const openings = [
     () => [new Table(), {}],
     ...[
@@ -129,7 +129,7 @@ test('whatever players, moderators and the clock do, the file stays sound and ev
     fc.nat(1000),
   );
   const reached = new Set();
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.constantFrom(...openings),
       fc.array(step, {minLength: 25, maxLength: 25}),
