@@ -11,7 +11,10 @@ interface Props {
 
 export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
   const t = useT();
-  const {denied, busy, error, when, checkIn, openSettings} = useCheckIn(hallId, checkedInAt);
+  const {denied, busy, error, when, checkIn, openSettings} = useCheckIn(
+    hallId,
+    checkedInAt,
+  );
   return (
     <>
       <Button
@@ -26,14 +29,26 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
         <Banner tone="warning" text={t('venues.hall.locationDenied')}>
           <ButtonRow>
             {openSettings && (
-              <Button variant="outline" label={t('device.openSettings')} online={false} onPress={openSettings} />
+              <Button
+                variant="outline"
+                label={t('device.openSettings')}
+                online={false}
+                onPress={openSettings}
+              />
             )}
-            <Button variant="outline" label={t('common.retry')} onPress={checkIn} />
+            <Button
+              variant="outline"
+              label={t('common.retry')}
+              onPress={checkIn}
+            />
           </ButtonRow>
         </Banner>
       )}
       <Banner tone="error" text={error} />
-      <Banner tone="success" text={when && t('venues.hall.checkedIn', {when})} />
+      <Banner
+        tone="success"
+        text={when && t('venues.hall.checkedIn', {when})}
+      />
     </>
   );
 }

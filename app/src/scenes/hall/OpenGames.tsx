@@ -8,7 +8,13 @@ import {MatchCard} from 'parts/MatchCard';
 import {Fragment, type ReactNode} from 'react';
 import {useOpenGames} from './useOpenGames';
 
-export function OpenGames({hallId, retired}: {hallId: string; retired: boolean}): ReactNode {
+export function OpenGames({
+  hallId,
+  retired,
+}: {
+  hallId: string;
+  retired: boolean;
+}): ReactNode {
   const t = useT();
   const offline = useOffline();
   const {games, state, showMore, loadingMore} = useOpenGames(hallId);

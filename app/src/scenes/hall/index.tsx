@@ -44,9 +44,7 @@ export function HallScene(): ReactNode {
         <Text role="heading" aria-level={2} variant="title">
           {hallName(hall, locale)}
         </Text>
-        <Text tone="muted">
-          {model.address}
-        </Text>
+        <Text tone="muted">{model.address}</Text>
         {!hall.retired && <OpenPill hours={hall.hours} now={now} />}
       </Card>
       {hall.retired && (

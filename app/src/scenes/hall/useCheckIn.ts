@@ -20,7 +20,10 @@ interface CheckInModel {
   openSettings: (() => void) | null;
 }
 
-export function useCheckIn(id: string, checkedInAt: string | null): CheckInModel {
+export function useCheckIn(
+  id: string,
+  checkedInAt: string | null,
+): CheckInModel {
   const t = useT();
   const locale = useLocale();
   const now = useNow();

@@ -1,4 +1,9 @@
-import {hasWords, metresBetween, type Instant, type Position} from '@steka/core';
+import {
+  hasWords,
+  metresBetween,
+  type Instant,
+  type Position,
+} from '@steka/core';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
