@@ -36,7 +36,10 @@ const prefixes = sql`${value('prefixes')}::text[]`;
 const isMatch = sql`k.all_keys ~ all(${value('patterns')}::text[])
   and k.key = (select min(key collate "C") from string_to_table(k.all_keys, ' ') as key where key ^@ any(${prefixes}))`;
 
-/** Each prefix is one range of the index, read only as far as a page needs. */
+/**
+ * The prefixes, sorted, are ranges of the index, read in turn and only as far as a page needs.
+ * The limit that is none makes the planner walk the range in order, where it would fetch and sort all of it.
+ */
 const findByName = prepared<
   Place & {
     prefixes: string[];
@@ -50,14 +53,15 @@ const findByName = prepared<
   pageOf(sql`select 0, k.key, k.player_id from follows f
       join lateral (select * from name_keys where player_id = f.followed_id offset 0) k on ${isMatch}
       where f.follower_id = ${viewer}
-    union all select 1, hit.key, hit.player_id from unnest(${prefixes}) as prefix, lateral (
-      select k.key, k.player_id from name_keys k
-      where k.key collate "C" >= greatest(prefix collate "C", ${value('fromKey')}::text)
-        and k.key collate "C" < prefix || chr(1114111)
-        and (k.key <> ${value('fromKey')}::text or k.player_id > ${value('fromId')}::uuid)
-        and ${isMatch} and k.player_id not in ${followed}
+    union all (select 1, k.key, k.player_id from unnest(${prefixes}) as prefix, lateral (
+        select * from name_keys
+        where key collate "C" >= greatest(prefix collate "C", ${value('fromKey')}::text)
+          and key collate "C" < prefix || chr(1114111)
+          and (key <> ${value('fromKey')}::text or player_id > ${value('fromId')}::uuid)
+        order by key collate "C", player_id limit (select null::int)) as k
+      where ${isMatch} and k.player_id not in ${followed}
         and (select ${listable} from players p where p.id = k.player_id)
-      order by k.key collate "C", k.player_id limit ${size}) as hit`),
+      limit ${size})`),
 );
 
 /** Opponents are keyed so that the latest comes first. */
@@ -82,9 +86,11 @@ function findRows(db: Db, place: Place, text: string): Promise<Row[]> {
   );
   return findByName(db, {
     ...place,
-    prefixes: longest.filter(
-      key => !longest.some(other => other !== key && key.startsWith(other)),
-    ),
+    prefixes: longest
+      .filter(
+        key => !longest.some(other => other !== key && key.startsWith(other)),
+      )
+      .sort(),
     patterns: words.map(keys => ` (${keys.join('|')})`),
     fromKey: place.rank === 1 ? place.key : '',
     fromId: place.id,

@@ -72,15 +72,10 @@ export function greekWordTest(list: WordList): (word: string) => boolean {
   const prefix = anyOf(list.greekPrefixes.map(each => spelt(each)));
   const groups = list.greek.map(({stems, endings, exact}) => {
     const stem = anyOf(stems.map(each => stemPattern(each, exact)));
-    return new RegExp(
-      `^${prefix}?${stem}${anyOf(endings.map(endingPattern))}$`,
-      'u',
-    );
+    return stem + anyOf(endings.map(endingPattern));
   });
-  return word => {
-    const letters = withoutRepeats(word);
-    return groups.some(group => group.test(letters));
-  };
+  const pattern = new RegExp(`^${prefix}?${anyOf(groups)}$`, 'u');
+  return word => pattern.test(withoutRepeats(word));
 }
 
 /** Tests a text's words, in plain letters with one space between them. */

@@ -22,7 +22,7 @@ const ambiguous: [RegExp, ...string[]][] = [
 ];
 
 const spelling: Rewrite[] = [
-  [/^y(?=[aeiou])i?/g, 'gi'],
+  [/^y(?=[aeiou])i?|yi/g, 'gi'],
   [/[89]/g, 'th'],
   [/3/g, 'ks'],
   [/4/g, 'ps'],

@@ -1,0 +1,130 @@
+import {randomUUID} from 'node:crypto';
+import {days, hours} from '@steka/core';
+import {sql} from 'drizzle-orm';
+import {expect, test} from 'vitest';
+import {useServer} from '../support/useServer.ts';
+import {post, raceToFive, twoPlayers, win} from './games.ts';
+
+const server = useServer();
+
+/** The tables in which any column of any row holds the text. */
+async function tablesHolding(text: string) {
+  const {rows} = await server.db.execute<{name: string}>(
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+  );
+  const holding = [];
+  for (const {name} of rows) {
+    const found = await server.db.execute(
+      sql`select 1 from ${sql.identifier(name)} as one where one::text ilike ${`%${text}%`} limit 1`,
+    );
+    holding.push(...found.rows.map(() => name));
+  }
+  return holding;
+}
+
+test('after a deletion no table holds the name, email or words, and the opponent’s record is unchanged', async () => {
+  const {id: hallId} = await server.hall();
+  const leaver = await server.player({
+    displayName: 'Zebedee',
+    email: 'quillon@example.com',
+  });
+  const [opponent, other] = await twoPlayers(server);
+  const moderator = await server.moderator();
+  const words = 'marzipan';
+  // Answers are stored under their keys, and some of them name the player.
+  const keyed = () => ({'Idempotency-Key': randomUUID()});
+
+  const won = await win(server, leaver, opponent, hallId);
+  await win(server, opponent, leaver, hallId);
+  await leaver.call(
+    'rateOpponent',
+    {id: won.id, stars: 4, tags: ['punctual'], comment: words},
+    keyed(),
+  );
+  await opponent.call(
+    'rateOpponent',
+    {id: won.id, stars: 5, tags: []},
+    keyed(),
+  );
+  const missed = await post(server, other, {
+    hallId,
+    startAt: server.in(hours(1)),
+  });
+  await leaver.call('claimMatch', {id: missed.id}, keyed());
+  await server.advance(hours(2));
+  await other.call('reportNoShow', {id: missed.id}, keyed());
+  await leaver.call(
+    'contestNoShow',
+    {id: missed.id, contestText: words},
+    keyed(),
+  );
+  const upcoming = await post(server, leaver, {
+    hallId,
+    note: words,
+    targetKind: 'custom',
+    targetText: words,
+  });
+  await opponent.call('claimMatch', {id: upcoming.id}, keyed());
+  await leaver.call(
+    'createSlot',
+    {
+      weekday: 5,
+      time: '21:00',
+      template: {...raceToFive, hallId, mode: 'pick', note: words},
+    },
+    keyed(),
+  );
+  await leaver.call('suggestCorrection', {
+    id: hallId,
+    field: 'name',
+    proposed: words,
+  });
+  await leaver.call('saveSearch', {discipline: 'pool'});
+  await leaver.call('starHall', {id: hallId});
+  await other.call(
+    'acceptInvite',
+    {code: (await leaver.call('createInvite')).code},
+    keyed(),
+  );
+  await leaver.call('block', {id: moderator.id});
+  const report = {reason: 'other', context: 'card', appVersion: '1'} as const;
+  await leaver.call('reportPlayer', {...report, id: other.id, text: words});
+  await other.call('reportPlayer', {
+    ...report,
+    id: leaver.id,
+    text: 'Zebedee is rude',
+  });
+
+  const recordOf = async () => {
+    const {stats, reliability, opponents, verified, badges} =
+      await opponent.call('player', {id: opponent.id});
+    return {stats, reliability, opponents, verified, badges};
+  };
+  const record = await recordOf();
+  expect(record.stats.pool).toMatchObject({played: 2, wins: 1});
+  expect(await tablesHolding(words)).toEqual(
+    expect.arrayContaining(['matches', 'ratings', 'slots']),
+  );
+
+  await leaver.call('deleteAccount', {password: leaver.password}, keyed());
+  for (const text of ['zebed', 'quillon', words]) {
+    expect(await tablesHolding(text), text).toEqual([]);
+  }
+  const linked = await tablesHolding(leaver.id);
+  for (const table of [
+    'blocks',
+    'follows',
+    'invites',
+    'saved_searches',
+    'hall_stars',
+    'sessions',
+  ]) {
+    expect(linked).not.toContain(table);
+  }
+  await server.advance(days(8));
+  expect(await recordOf()).toEqual(record);
+  expect((await opponent.call('match', {id: won.id})).host).toMatchObject({
+    displayName: 'Former player',
+  });
+  expect((await opponent.call('feed', {hallId})).items).toEqual([]);
+});

@@ -1,0 +1,80 @@
+import {expect, test} from 'vitest';
+import {indexName} from '../../src/players/nameIndex.ts';
+import {players} from '../../src/tables/index.ts';
+import {useServer} from '../support/useServer.ts';
+import {idsOf, twoPlayers, win} from './games.ts';
+
+const server = useServer();
+
+test('finds the start of any word, across scripts, and never the caller', async () => {
+  const me = await server.player({displayName: 'Χρήστος Άλλος'});
+  const {id} = await server.player({displayName: 'Χρήστος Παπαδάκης'});
+  for (const q of ['χρη', 'ΧΡΗΣ', 'xristos', 'christos', 'papad', 'παπ xri']) {
+    expect(idsOf(await me.call('searchPlayers', {q})), q).toEqual([id]);
+  }
+  for (const q of ['στος', 'χρη νικ', '%', '.*', "');--"]) {
+    expect(idsOf(await me.call('searchPlayers', {q})), q).toEqual([]);
+  }
+});
+
+test('follows a change of name', async () => {
+  const me = await server.player();
+  const other = await server.player({displayName: 'Ορέστης'});
+  await other.call('editProfile', {displayName: 'Πυλάδης'});
+  expect(idsOf(await me.call('searchPlayers', {q: 'orest'}))).toEqual([]);
+  expect(idsOf(await me.call('searchPlayers', {q: 'pylad'}))).toEqual([
+    other.id,
+  ]);
+});
+
+test('pages list each player once, followed players first', async () => {
+  const me = await server.player();
+  const names = ['Βασίλης Βήτα', 'Vasilis', 'Basilis Βασιλείου'];
+  const rows = await server.db
+    .insert(players)
+    .values(
+      Array.from({length: 66}, (_, index) => ({
+        displayName: names[index % 3]!,
+        cityId: 'athens',
+        category: 'C' as const,
+        locale: 'el' as const,
+        createdAt: 0,
+      })),
+    )
+    .returning();
+  for (const [index, {id, displayName}] of rows.entries()) {
+    await server.store.work(work => indexName(work, id, displayName));
+    if (index < 22) {
+      await me.call('follow', {id});
+    }
+  }
+  const found = [];
+  let cursor: string | undefined;
+  do {
+    const page = await me.call('searchPlayers', {q: 'basil', cursor});
+    found.push(...page.items);
+    cursor = page.next ?? undefined;
+  } while (cursor);
+  expect(idsOf({items: found}).sort()).toEqual(idsOf({items: rows}).sort());
+  expect(found.map(player => player.following)).toEqual(
+    rows.map((_, index) => index < 22),
+  );
+  expect(await me.refusal('searchPlayers', {cursor: 'forged'})).toMatchObject({
+    field: 'cursor',
+  });
+});
+
+test('with no text, offers followed players and then recent opponents', async () => {
+  const [me, friend] = await twoPlayers(server);
+  const [earlier, later] = await twoPlayers(server);
+  const hall = await server.hall();
+  for (const opponent of [earlier, later, friend]) {
+    await win(server, me, opponent, hall.id);
+  }
+  await me.call('follow', {id: friend.id});
+  expect(idsOf(await me.call('searchPlayers'))).toEqual([
+    friend.id,
+    later.id,
+    earlier.id,
+  ]);
+});
