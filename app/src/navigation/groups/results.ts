@@ -1,6 +1,7 @@
 import type {SceneGroup} from 'navigation/routes';
 import {ContestNoShowScene} from 'scenes/contestNoShow';
 import {DisputeResultScene} from 'scenes/disputeResult';
+import {LogGameScene} from 'scenes/logGame';
 import {MyRecordScene} from 'scenes/myRecord';
 import {PlayerScene} from 'scenes/player';
 import {ProfileScene} from 'scenes/profile';
@@ -13,6 +14,7 @@ export const resultsScenes = {
   ReportResult: ReportResultScene,
   DisputeResult: DisputeResultScene,
   ContestNoShow: ContestNoShowScene,
+  LogGame: LogGameScene,
   Rate: RateScene,
   Player: PlayerScene,
   MyRecord: MyRecordScene,

@@ -1,0 +1,62 @@
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {GamePicker} from 'parts/GamePicker';
+import {HallPicker} from 'parts/HallPicker';
+import {OpponentPicker} from 'parts/OpponentPicker';
+import {ScoreEditor} from 'parts/ScoreEditor';
+import {WhenPicker} from 'parts/WhenPicker';
+import type {ReactNode} from 'react';
+import {useLogGame} from './useLogGame';
+
+export function LogGameScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const log = useLogGame();
+  const {values, change, errorAt} = log;
+  return (
+    <Screen
+      title={t('results.log.title')}
+      onBack={goBack}
+      footer={
+        <SubmitBar
+          {...log}
+          label={t('results.send')}
+          hint={t('results.log.hint')}
+          onPress={log.send}
+        />
+      }>
+      <OpponentPicker
+        value={values.opponentId || null}
+        onChange={id => change('opponentId', id)}
+        error={errorAt('opponentId')}
+      />
+      <HallPicker
+        value={values.hallId || null}
+        onChange={id => change('hallId', id)}
+        error={errorAt('hallId')}
+      />
+      <GamePicker
+        value={values}
+        onChange={log.chooseGame}
+        error={errorAt('targetText')}
+      />
+      <Section title={t('results.log.score')}>
+        <ScoreEditor
+          scoring={log.terms}
+          opponentName={log.opponentName}
+          value={values.score}
+          onChange={score => change('score', score)}
+        />
+      </Section>
+      <WhenPicker
+        past
+        value={values.startAt}
+        onChange={when => change('startAt', when)}
+        error={errorAt('startAt')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,219 @@
+import {hours} from '@steka/core';
+import {button, expect, radio, tab, text} from './support/index.ts';
+import {box, figure, test, threeCushion} from './support/matches.ts';
+
+test('acceptance check 6: result confirmation, in 4 taps and 2', async ({
+  open,
+  anna,
+  babis,
+  started,
+  completed,
+}) => {
+  await completed();
+  await started();
+  const [hers, his] = [await open(anna, '/profile'), await open(babis)];
+  await expect(figure(hers, 'Win streak: 1')).toBeVisible();
+
+  await tab(hers, 'Matches').tap();
+  await button(hers, 'Report result').tap();
+  await radio(hers, 'I won').tap();
+  await expect(box(hers, 'Your score')).toHaveValue('5');
+  await box(hers, 'Their score').fill('3');
+  await button(hers, 'Send result').tap();
+
+  await tab(his, 'Matches').tap();
+  await expect(text(his, 'Confirms by itself: Thursday')).toBeVisible();
+  await button(his, 'Confirm').tap();
+  await expect(text(his, 'How was the game with Anna?')).toBeVisible();
+
+  await button(his, 'Not now').tap();
+  await tab(his, 'History').tap();
+  await expect(button(his, /Race to 5.*Lost.*You 3.*Anna 5/)).toHaveCount(2);
+  await tab(hers, 'History').tap();
+  await expect(button(hers, /Race to 5.*Won.*You 5.*Babis 3/)).toHaveCount(2);
+  await tab(hers, 'Profile').tap();
+  await expect(figure(hers, 'Win streak: 2')).toBeVisible();
+  await tab(his, 'Profile').tap();
+  await expect(figure(his, 'Played: 2')).toBeVisible();
+  await expect(text(his, /Win streak|^Wins|Win rate/)).toHaveCount(0);
+});
+
+test('acceptance check 7: invalid score', async ({open, anna, started}) => {
+  const id = await started({targetValue: 7});
+  const page = await open(anna, `/match/${id}/result`);
+  await box(page, 'Your score').fill('6');
+  await box(page, 'Their score').fill('4');
+  await expect(text(page, 'Winner must reach 7')).toBeVisible();
+  await expect(button(page, 'Send result')).toBeDisabled();
+
+  await button(page, '+1 Your score').tap();
+  await expect(button(page, 'Send result')).toBeEnabled();
+});
+
+test('a carom draw with innings gives both players an average', async ({
+  open,
+  anna,
+  babis,
+  started,
+}) => {
+  const id = await started(threeCushion);
+  const page = await open(babis, `/match/${id}`);
+  await button(page, 'Report result').tap();
+  await radio(page, 'Draw').tap();
+  await box(page, 'Innings').fill('26');
+  await expect(figure(page, 'Your average: 1.153')).toBeVisible();
+  await box(page, 'Your high run').fill('1');
+  await expect(
+    text(page, '26 innings of at most 1 cannot make 30'),
+  ).toBeVisible();
+  await box(page, 'Your high run').fill('6');
+  await button(page, 'Send result').tap();
+  await expect(text(page, 'Waiting for Anna to confirm.')).toBeVisible();
+
+  await anna.call('confirmResult', {id, version: 1});
+  await expect(text(page, /^Draw$/)).toBeVisible();
+  await expect(figure(page, 'You 30, Avg 1.153, Run 6')).toBeVisible();
+  await expect(figure(page, 'Anna 30, Avg 1.153')).toBeVisible();
+  await page.goto('/profile');
+  await expect(figure(page, 'Draws: 1')).toBeVisible();
+  await expect(figure(page, 'General average: 1.153')).toBeVisible();
+});
+
+test('with a custom target, a winner with the lower score is asked about', async ({
+  open,
+  anna,
+  started,
+}) => {
+  const id = await started({
+    targetKind: 'custom',
+    targetValue: null,
+    targetText: 'Handicap 4-7',
+  });
+  const page = await open(anna, `/match/${id}/result`);
+  await box(page, 'Your score').fill('4');
+  await box(page, 'Their score').fill('6');
+  await radio(page, 'I won').tap();
+  await button(page, 'Send result').tap();
+  await button(page, 'Yes, send it').tap();
+  await expect(text(page, 'Result sent')).toBeVisible();
+  expect((await anna.call('match', {id})).result).toMatchObject({
+    winnerId: anna.id,
+    scoreHost: 4,
+    scoreOpp: 6,
+  });
+});
+
+test('the reporter corrects and withdraws, and silence confirms', async ({
+  open,
+  advance,
+  anna,
+  babis,
+  reported,
+}) => {
+  const id = await reported();
+  const page = await open(anna, `/match/${id}`);
+  await button(page, 'Correct').tap();
+  await button(page, '+1 Their score').tap();
+  await button(page, 'Send result').tap();
+  await expect(figure(page, 'Babis 4')).toBeVisible();
+
+  await button(page, 'Withdraw').tap();
+  await page.getByRole('dialog').getByRole('button', {name: 'Withdraw'}).tap();
+  await expect(button(page, 'Report result')).toBeVisible();
+
+  await babis.call('reportResult', {
+    id,
+    winnerId: babis.id,
+    scoreHost: 4,
+    scoreOpp: 5,
+  });
+  await advance(hours(72));
+  await expect(page.getByRole('listitem')).toHaveText([
+    /^PostedYou/,
+    /^Seat claimedBabis/,
+    /^Result reportedYou/,
+    /^Result correctedYou/,
+    /^Result withdrawnYou/,
+    /^Result reportedBabis/,
+    /^Confirmed automatically/,
+  ]);
+});
+
+test('a dispute is settled by the players', async ({
+  open,
+  anna,
+  babis,
+  reported,
+}) => {
+  await reported();
+  const his = await open(babis, '/matches');
+  await button(his, 'Dispute').tap();
+  await box(his, 'What is wrong?').fill('I took four frames');
+  await his.getByRole('switch', {name: 'Give the right score'}).tap();
+  await button(his, 'Send dispute').tap();
+  await expect(text(his, 'That is the score that was reported')).toBeVisible();
+  await button(his, '+1 Your score').tap();
+  await button(his, 'Send dispute').tap();
+  await expect(text(his, 'Dispute sent')).toBeVisible();
+
+  const hers = await open(anna, '/matches');
+  await expect(text(hers, 'Babis disputes your result.')).toBeVisible();
+  await button(hers, 'Accept their score').tap();
+  await expect(text(hers, 'How was the game with Babis?')).toBeVisible();
+  await tab(his, 'History').tap();
+  await expect(button(his, /Lost.*You 4.*Anna 5/)).toBeVisible();
+});
+
+test('a logged game counts once the opponent confirms it, and offers a rematch', async ({
+  open,
+  anna,
+  babis,
+}) => {
+  await anna.call('follow', {id: babis.id});
+  const hers = await open(anna, '/matches');
+  await tab(hers, 'History').tap();
+  await button(hers, 'Log a game').tap();
+  await button(hers, /^Opponent:/).tap();
+  await button(hers, /Babis/).tap();
+  await button(hers, /^Hall:/).tap();
+  await radio(hers, /^Sample Hall 1 /).tap();
+  await radio(hers, 'They won').tap();
+  await box(hers, 'Your score').fill('7');
+  await button(hers, 'Send result').tap();
+  await expect(text(hers, 'Waiting for Babis to confirm.')).toBeVisible();
+  await button(hers, 'Back').tap();
+  await expect(button(hers, /Waiting.*You 7.*Babis 9/)).toBeVisible();
+
+  const his = await open(babis, '/matches');
+  await expect(text(his, 'Anna logged this game.')).toBeVisible();
+  await button(his, 'Confirm').tap();
+  await expect(button(hers, /Lost.*You 7.*Babis 9/)).toBeVisible();
+
+  await button(hers, 'Rematch').tap();
+  await button(hers, 'Send challenge').tap();
+  await expect
+    .poll(async () => (await babis.call('myRequests')).challenges)
+    .toMatchObject([{game: '8ball', targetValue: 9, hostId: anna.id}]);
+});
+
+test('"We didn’t play" is confirmed like a result and marks nobody', async ({
+  open,
+  anna,
+  babis,
+  started,
+}) => {
+  const id = await started();
+  const hers = await open(anna, `/match/${id}/result`);
+  await button(hers, 'We didn’t play').tap();
+  await expect(button(hers, 'They didn’t come')).toBeVisible();
+  await button(hers, 'We called it off').tap();
+
+  const his = await open(babis, '/matches');
+  await expect(text(his, 'Anna says that you didn’t play.')).toBeVisible();
+  await expect(button(his, 'They didn’t come')).toBeVisible();
+  await button(his, 'Confirm').tap();
+  await tab(his, 'History').tap();
+  await expect(button(his, /Not played.*Against Anna/)).toBeVisible();
+  await tab(his, 'Profile').tap();
+  await expect(button(his, /^New No completed matches yet$/)).toBeVisible();
+});
