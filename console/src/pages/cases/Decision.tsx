@@ -138,6 +138,11 @@ function DecisionForm({
   );
 }
 
+/** The button that had the focus is gone, so the keyboard goes on from here. */
+function takeFocus(link: HTMLAnchorElement | null): void {
+  link?.focus();
+}
+
 export function Decision({file}: {file: CaseFile}): ReactElement {
   const {t} = useTranslation();
   const [sent, setSent] = useState(false);
@@ -145,7 +150,7 @@ export function Decision({file}: {file: CaseFile}): ReactElement {
     return (
       <div className="card stack">
         <p role="status">{t('decision.sent')}</p>
-        <Link className="button primary" to="/cases" autoFocus>
+        <Link className="button primary" to="/cases" ref={takeFocus}>
           {t('decision.next')}
         </Link>
       </div>
