@@ -9,6 +9,7 @@ import {
   TextArea,
   TextField,
 } from '../../components/fields.tsx';
+import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {useCityName} from '../../data/cities.ts';
 import {useRead} from '../../data/hooks.ts';
@@ -30,7 +31,10 @@ function Fields({
   const {t} = useTranslation();
   const {locale} = usePreferences();
   const cityName = useCityName();
-  const {form, submit, busy, error, field, cell} = useHallForm(task, cities);
+  const {form, submit, busy, error, field, cell, unsaved} = useHallForm(
+    task,
+    cities,
+  );
   const names = hallColumnNames[locale];
   const cityIds = cities
     .map(city => city.id)
@@ -111,6 +115,7 @@ function Fields({
           {submitLabel}
         </Button>
       </div>
+      <LeaveGuard unsaved={unsaved} />
     </form>
   );
 }
