@@ -1,5 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-import {textSize, useTextScale} from './textSize';
+import {fontFamily, textSize, useTextScale} from './lettering';
 import {fonts, typeScale, type TextVariant, type Weight} from './tokens';
 
 export function typeStyle(
@@ -9,7 +9,7 @@ export function typeStyle(
 ): {fontFamily: string; fontSize: number; lineHeight: number} {
   const {size, line} = typeScale[variant];
   return {
-    fontFamily: fonts[weight],
+    fontFamily: fontFamily(fonts[weight]),
     fontSize: textSize(size, maxScale),
     lineHeight: textSize(line, maxScale),
   };

@@ -63,6 +63,7 @@ export function Button({
       )}
       <Text
         variant={hero ? 'heading' : 'label'}
+        maxScale={hero ? 1.6 : undefined}
         tone={tone}
         center
         style={styles.label}>

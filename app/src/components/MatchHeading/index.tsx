@@ -26,6 +26,11 @@ export function MatchHeading({
   const styles = useStyles();
   const locale = useLocale();
   const cramped = useCramped();
+  const details = lines.map(line => (
+    <Text key={line} variant="small" tone="muted">
+      {line}
+    </Text>
+  ));
   return (
     <>
       <Row gap="md">
@@ -34,14 +39,11 @@ export function MatchHeading({
           <Text variant={large ? 'heading' : 'label'} weight="black">
             {matchTitle(match, locale)}
           </Text>
-          {lines.map(line => (
-            <Text key={line} variant="small" tone="muted">
-              {line}
-            </Text>
-          ))}
+          {!cramped && details}
         </View>
         {aside && !cramped && <View style={styles.aside}>{aside}</View>}
       </Row>
+      {cramped && <View>{details}</View>}
       {aside && cramped && <Row wrap>{aside}</Row>}
     </>
   );

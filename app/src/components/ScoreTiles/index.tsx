@@ -54,7 +54,7 @@ function Tile({
       ]
         .filter(Boolean)
         .join(', ')}
-      style={[styles.tile, box]}>
+      style={[styles.tile, !cramped && styles.half, box]}>
       <Row gap="xs" style={styles.name}>
         {won && <Icon name="trophy" size={14} tone={ink} />}
         <Text
@@ -88,6 +88,7 @@ interface Props {
 export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
+  const cramped = useCramped();
   const locale = useLocale();
   if (!score.played || !match.opponent) {
     return <Banner icon="ban" text={t('results.outcome.notPlayed')} />;
@@ -119,7 +120,7 @@ export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
   ].filter(Boolean);
   return (
     <Stack gap="xs">
-      <View style={styles.pair}>
+      <View style={[styles.pair, !cramped && styles.abreast]}>
         {sides.map(({player, ...side}, index) => (
           <Tile
             key={player.id}
@@ -145,9 +146,10 @@ export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({space, radius}) => ({
-  pair: {flexDirection: 'row', gap: space.sm},
+  pair: {gap: space.sm},
+  abreast: {flexDirection: 'row'},
+  half: {flex: 1},
   tile: {
-    flex: 1,
     alignItems: 'center',
     padding: space.sm,
     borderRadius: radius.lg,

@@ -4,6 +4,7 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from 'theme';
 import {useStyles} from './styles';
 
 export interface HeaderProps {
@@ -23,6 +24,7 @@ export function Header({
 }: HeaderProps): ReactNode {
   const styles = useStyles();
   const t = useT();
+  const slot = useCramped() ? styles.tightSlot : styles.slot;
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -35,19 +37,14 @@ export function Header({
             <Icon name="chevron-left" />
           </Tappable>
         ) : (
-          <View style={styles.slot}>{leading}</View>
+          <View style={slot}>{leading}</View>
         )}
       </View>
-      <Text
-        role="heading"
-        variant="heading"
-        center
-        maxScale={1.4}
-        numberOfLines={2}>
+      <Text role="heading" variant="heading" center maxScale={1.4}>
         {title}
       </Text>
       <View style={[styles.side, styles.end]}>
-        <View style={[styles.slot, styles.end]}>{actions}</View>
+        <View style={[slot, styles.end]}>{actions}</View>
       </View>
     </View>
   );

@@ -21,6 +21,7 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
   side: {flexDirection: 'row', flexGrow: 1, flexShrink: 0},
   // As wide as the back button, so the title stays in the middle.
   slot: {flexDirection: 'row', minWidth: 60},
+  tightSlot: {flexDirection: 'row'},
   end: {justifyContent: 'flex-end'},
   back: {width: 60, alignItems: 'center'},
   slant: {

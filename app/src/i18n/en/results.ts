@@ -166,6 +166,7 @@ export const results = {
     chooseOpponent: 'Choose your opponent',
     chooseHall: 'Choose the hall',
     score: 'Score',
+    when: 'When',
     hint: 'It counts once your opponent confirms it.',
     sent: 'Game logged. It counts once it is confirmed.',
   },

@@ -1,8 +1,9 @@
-import {disciplineNames, disciplines, type Discipline} from '@steka/core';
+import {disciplineNames, disciplines} from '@steka/core';
 import {Button} from 'components/Button';
 import {ChipChoice} from 'components/Chip';
 import {Row} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
+import {useAppSelector} from 'data/hooks';
 import {usePages} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
@@ -14,7 +15,9 @@ export function HistoryList({header}: {header?: ReactNode}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const navigation = useAppNavigation();
-  const [discipline, setDiscipline] = useState<Discipline>('pool');
+  // Opens on what the player looks for in Discover.
+  const usual = useAppSelector(state => state.settings.discipline);
+  const [discipline, setDiscipline] = useState(usual);
   const history = usePages('myMatches', {section: 'history', discipline});
   return (
     <PagedList

@@ -13,7 +13,7 @@ import {Text} from 'components/Text';
 import {useCities} from 'data/cities';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {useCramped} from 'theme';
+import {makeStyles, useCramped} from 'theme';
 
 /** `own` adds how far the next title is. */
 export function Identity({
@@ -23,6 +23,7 @@ export function Identity({
   player: PlayerCard;
   own?: boolean;
 }): ReactNode {
+  const styles = useStyles();
   const t = useT();
   const locale = useLocale();
   const cramped = useCramped();
@@ -31,9 +32,9 @@ export function Identity({
   const {completed} = player.reliability;
   return (
     <Card accent>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <CategoryBadge category={player.category} large={!cramped} />
-        <Stack grow gap="none">
+        <Stack grow={!cramped} gap="none" style={styles.words}>
           <Row>
             <Text role="heading" aria-level={2} variant="title" maxScale={1.4}>
               {player.displayName}
@@ -68,3 +69,5 @@ export function Identity({
     </Card>
   );
 }
+
+const useStyles = makeStyles(() => ({words: {maxWidth: '100%'}}));

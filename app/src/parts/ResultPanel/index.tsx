@@ -48,6 +48,7 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       )
     );
   }
+  const saidPlayed = result?.played && result.reporterId === myId;
   const started = match.state === 'awaitingResult' || ending === 'noReport';
   if (!started && !result && !decision && noShows.length === 0) {
     return null;
@@ -70,7 +71,7 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       {match.withModerators && (
         <Banner icon="gavel" text={t('results.moderators')} />
       )}
-      <NotPlayed match={match} absenceOnly={result !== null} />
+      {!saidPlayed && <NotPlayed match={match} absenceOnly={result !== null} />}
       {myRating && (
         <Banner
           icon="star"

@@ -52,6 +52,7 @@ export function PlayerPanel({
         tone={ink}
         center
         style={styles.name}
+        maxScale={1.4}
         numberOfLines={cramped ? undefined : 1}>
         {name}
       </Text>

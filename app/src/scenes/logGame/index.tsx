@@ -51,12 +51,14 @@ export function LogGameScene(): ReactNode {
           onChange={score => change('score', score)}
         />
       </Section>
-      <WhenPicker
-        past
-        value={values.startAt}
-        onChange={when => change('startAt', when)}
-        error={errorAt('startAt')}
-      />
+      <Section title={t('results.log.when')}>
+        <WhenPicker
+          past
+          value={values.startAt}
+          onChange={when => change('startAt', when)}
+          error={errorAt('startAt')}
+        />
+      </Section>
     </Screen>
   );
 }

@@ -8,3 +8,7 @@ export function textSize(size: number, _maxScale?: number): number {
 export function useTextScale(): number {
   return useWindowDimensions().fontScale;
 }
+
+export function fontFamily(name: string): string {
+  return name;
+}

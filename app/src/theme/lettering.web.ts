@@ -18,3 +18,8 @@ export function useTextScale(): number {
     [],
   );
 }
+
+/** Without a second family, text would be set in a serif until the font arrives. */
+export function fontFamily(name: string): string {
+  return `${name}, system-ui, sans-serif`;
+}
