@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** The start in large figures, under the live badge where the table is live. */
-export function StartMark({match}: {match: Match}): ReactNode {
+function StartMark({match}: {match: Match}): ReactNode {
   const t = useT();
   const start = Date.parse(match.startAt);
   const live = match.live && match.state === 'open';

@@ -1,22 +1,15 @@
-import {
-  categories,
-  gameNames,
-  gamesOf,
-  hallName,
-  type FeedFilter,
-} from '@steka/core';
+import {categories, gameNames, gamesOf, type FeedFilter} from '@steka/core';
 import {Chip, ChipRow, type ChoiceProps} from 'components/Chip';
 import {Row, Stack} from 'components/Layout';
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
-import {useCities} from 'data/cities';
-import {useRead} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
 import {HallSheet} from 'parts/HallPicker';
 import {useState, type ReactNode} from 'react';
-import {SaveSearchChip} from './SaveSearchChip';
+import {chipNames, useChipLabels, type ChipName} from './useChipLabels';
 import type {Filter} from './useDiscover';
+import {useSavedSearch} from './useSavedSearch';
 
 function OptionSheet<Value>({
   label,
@@ -42,9 +35,6 @@ function OptionSheet<Value>({
   );
 }
 
-const chipNames = ['cityId', 'game', 'hallId', 'category'] as const;
-type ChipName = (typeof chipNames)[number];
-
 interface Props {
   filter: Filter;
   narrow: (chips: Pick<FeedFilter, ChipName>) => void;
@@ -53,16 +43,10 @@ interface Props {
 export function FilterChips({filter, narrow}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {cityName} = useCities();
+  const labelOf = useChipLabels(filter);
+  const bookmark = useSavedSearch(filter);
   const [open, setOpen] = useState<ChipName>();
   const {discipline, cityId, game, hallId, category} = filter;
-  const hall = useRead('halls', {}).data?.items.find(({id}) => id === hallId);
-  const chosen: Record<ChipName, string | undefined> = {
-    cityId: cityName(cityId),
-    game: game && gameNames[locale][game],
-    hallId: hall && hallName(hall, locale),
-    category: category && t('common.category', {category}),
-  };
   const onClose = (): void => setOpen(undefined);
   return (
     <Row>
@@ -71,14 +55,23 @@ export function FilterChips({filter, narrow}: Props): ReactNode {
           {chipNames.map(name => (
             <Chip
               key={name}
-              label={chosen[name] || t(`play.discover.chips.${name}`)}
+              label={labelOf(name)}
               selected={Boolean(filter[name])}
               onPress={() => setOpen(name)}
             />
           ))}
         </ChipRow>
       </Stack>
-      <SaveSearchChip filter={filter} />
+      <Chip
+        iconOnly
+        icon={bookmark.saved ? 'bookmark-check' : 'bookmark'}
+        label={t(
+          `play.discover.${bookmark.saved ? 'removeSearch' : 'saveSearch'}`,
+        )}
+        selected={bookmark.saved}
+        disabled={bookmark.disabled}
+        onPress={bookmark.toggle}
+      />
       {open === 'cityId' && (
         <CitySheet
           value={cityId}

@@ -1,4 +1,4 @@
-import {dayName, disciplineNames, disciplines, type Match} from '@steka/core';
+import {disciplineNames, disciplines} from '@steka/core';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {PagedList} from 'components/PagedList';
@@ -6,8 +6,6 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {Segmented} from 'components/Segmented';
 import type {EmptyState} from 'components/StateView';
-import {useCities} from 'data/cities';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useSignedIn} from 'navigation/hooks';
 import {MatchCard} from 'parts/MatchCard';
@@ -21,12 +19,21 @@ export function DiscoverScene(): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
+
   const navigation = useAppNavigation();
   const signedIn = useSignedIn();
-  const {cityName} = useCities();
-  const {filter, feed, unreadNotices, narrowed, setDiscipline, narrow, widen} =
-    useDiscover();
+
+  const {
+    filter,
+    feed,
+    unreadNotices,
+    narrowed,
+    setDiscipline,
+    narrow,
+    widen,
+    dayOf,
+    cityOf,
+  } = useDiscover();
 
   const post = (): void =>
     signedIn(() =>
@@ -35,10 +42,6 @@ export function DiscoverScene(): ReactNode {
         filter.hallId ? {hallId: filter.hallId} : undefined,
       ),
     );
-  const dayOf = (match?: Match): string | undefined =>
-    match && !match.live
-      ? dayName(Date.parse(match.startAt), now, locale)
-      : undefined;
 
   const empty: EmptyState = narrowed
     ? {
@@ -126,10 +129,7 @@ export function DiscoverScene(): ReactNode {
               {day && day !== dayOf(feed.items[index - 1]) && (
                 <Section title={day} />
               )}
-              <MatchCard
-                match={match}
-                city={filter.cityId ? undefined : cityName(match.hall.cityId)}
-              />
+              <MatchCard match={match} city={cityOf(match)} />
             </>
           );
         }}

@@ -1,9 +1,16 @@
-import type {Discipline, FeedFilter, Match} from '@steka/core';
+import {
+  dayName,
+  type Discipline,
+  type FeedFilter,
+  type Match,
+} from '@steka/core';
 import {useMe} from 'data/account';
+import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {usePages, useRead, type Pages} from 'data/reads';
 import {connection, settings} from 'data/state';
+import {useLocale} from 'i18n';
 import {useEffect, useMemo, useState} from 'react';
 
 export type Filter = FeedFilter & {discipline: Discipline};
@@ -18,11 +25,17 @@ interface Discover {
   setDiscipline: (discipline: Discipline) => void;
   narrow: (chips: Chips) => void;
   widen: () => void;
+  /** The heading that a game stands under. Live tables have none. */
+  dayOf: (match?: Match) => string | undefined;
+  /** Only where the feed spans cities. */
+  cityOf: (match: Match) => string | undefined;
 }
 
 export function useDiscover(): Discover {
   const dispatch = useAppDispatch();
   const now = useNow();
+  const locale = useLocale();
+  const {cityName} = useCities();
   const homeCityId = useMe()?.cityId;
   const discipline = useAppSelector(state => state.settings.discipline);
   const [chips, setChips] = useState<Chips>({});
@@ -57,6 +70,11 @@ export function useDiscover(): Discover {
     feed: {...feed, items},
     unreadNotices: useRead('mySummary', {}).data?.unreadNotices ?? 0,
     narrowed: Boolean(filter.game ?? filter.hallId ?? filter.category),
+    dayOf: match =>
+      match && !match.live
+        ? dayName(Date.parse(match.startAt), now, locale)
+        : undefined,
+    cityOf: match => (filter.cityId ? undefined : cityName(match.hall.cityId)),
     setDiscipline: chosen =>
       dispatch(settings.actions.changed({discipline: chosen})),
     narrow(change) {

@@ -8,7 +8,6 @@ import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {openNotice} from 'navigation/root';
@@ -21,9 +20,9 @@ export function InboxScene(): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
+
   const navigation = useAppNavigation();
-  const {notices, isNew} = useInbox();
+  const {notices, isNew, now} = useInbox();
 
   const dayOf = (notice?: Notice): string =>
     notice ? dayName(Date.parse(notice.createdAt), now, locale) : '';

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {Notice} from '@steka/core';
+import type {Instant, Notice} from '@steka/core';
+import {useNow} from 'data/clock';
 import {useAppDispatch} from 'data/hooks';
 import {usePages, type Pages} from 'data/reads';
 import {sendWrite} from 'data/writes';
@@ -7,12 +8,14 @@ import {useEffect, useState} from 'react';
 
 interface Inbox {
   notices: Pages<Notice>;
+  now: Instant;
   /** Unread when the player came: these stay marked until they leave. */
   isNew: (notice: Notice) => boolean;
 }
 
 export function useInbox(): Inbox {
   const dispatch = useAppDispatch();
+  const now = useNow();
   const focused = useIsFocused();
   const notices = usePages('myNotices', {});
   const [newIds, setNewIds] = useState<string[]>([]);
@@ -25,5 +28,5 @@ export function useInbox(): Inbox {
     }
   }, [dispatch, focused, notices.items]);
 
-  return {notices, isNew: ({id, read}) => !read || newIds.includes(id)};
+  return {notices, now, isNew: ({id, read}) => !read || newIds.includes(id)};
 }

@@ -1,22 +1,14 @@
-import {
-  messageCodes,
-  messageNames,
-  playerName,
-  toHallTime,
-  type MessageCode,
-} from '@steka/core';
+import {messageCodes, messageNames, playerName, toHallTime} from '@steka/core';
 import {Chip, ChipRow} from 'components/Chip';
 import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import {useCancel} from 'parts/SeatActions';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {haptic} from 'services/haptics';
 import {useStyles} from './styles';
 import type {MatchView} from './useMatch';
+import {useMessages} from './useMessages';
 
 /** Each message is a code, so each player reads it in their own language. */
 export function Messages({view}: {view: MatchView}): ReactNode {
@@ -24,17 +16,8 @@ export function Messages({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {match, myId, others} = view;
-  const message = useToldWrite('sendMessage');
-  const cancel = useCancel(match);
+  const {send, disabled} = useMessages(match);
   const theirName = others[0] && playerName(others[0], locale);
-
-  async function send(code: MessageCode): Promise<void> {
-    haptic('tick');
-    const sent = await message.run({id: match.id, code});
-    if (code === 'cantMake' && sent?.actions.includes('cancel')) {
-      cancel.onPress();
-    }
-  }
 
   return (
     <Section title={t('play.match.messages')}>
@@ -60,7 +43,7 @@ export function Messages({view}: {view: MatchView}): ReactNode {
           <Chip
             key={code}
             label={messageNames[locale][code]}
-            disabled={message.disabled}
+            disabled={disabled}
             onPress={() => send(code)}
           />
         ))}

@@ -1,12 +1,12 @@
 import type {MatchDetail, PlayerSummary} from '@steka/core';
 import {Card} from 'components/Card';
 import {Section} from 'components/Section';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {TrustLines} from 'parts/AskerCard/TrustLines';
 import type {ReactNode} from 'react';
 import {useStyles} from './styles';
 import type {MatchView} from './useMatch';
+import {useCardOf} from './useMatchReads';
 
 interface Props {
   match: MatchDetail;
@@ -16,7 +16,7 @@ interface Props {
 function PlayerSection({match, player}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const card = useRead('player', {id: player.id}, {skip: player.former}).data;
+  const card = useCardOf(player);
   const figures = card?.stats.carom.averages.find(
     ({game}) => game === match.game,
   );

@@ -1,18 +1,16 @@
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {AskerCard} from 'parts/AskerCard';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
+import {usePendingRequests} from './useMatchReads';
 
 /** The host chooses between those who asked. */
 export function Requests({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const {match, share} = view;
-  const read = useRead('matchRequests', {id: match.id});
-  const pending =
-    read.data?.items.filter(({state}) => state === 'pending') ?? [];
+  const {pending, ...read} = usePendingRequests(match.id);
   const title = t('play.matches.requests');
   return (
     <>

@@ -1,6 +1,5 @@
-import {dayAndTime, playerName} from '@steka/core';
+import {playerName} from '@steka/core';
 import {Banner, type BannerTone} from 'components/Banner';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {standingOf, type Standing} from 'parts/SeatActions/standing';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
@@ -18,18 +17,19 @@ const tones: Partial<Record<Standing, BannerTone>> = {
 export function Status({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
-  const {match, myId, hosting, others} = view;
+
+  const {match, myId, hosting, others, dayAndTimeOf} = view;
   const {stillOn, stillOnAt} = match;
   const standing = standingOf(match, myId);
   const name = others[0] ? playerName(others[0], locale) : '';
-  const when = (iso: string): string =>
-    dayAndTime(Date.parse(iso), now, locale);
 
   function stillOnText(): string | undefined {
     const side = hosting ? 'host' : 'joiner';
     if (stillOnAt) {
-      return t(`play.stillOn.planned.${side}`, {name, when: when(stillOnAt)});
+      return t(`play.stillOn.planned.${side}`, {
+        name,
+        when: dayAndTimeOf(stillOnAt),
+      });
     }
     if (stillOn?.confirmedAt) {
       return t(`play.stillOn.answered.${side}`, {name});

@@ -10,14 +10,13 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
-import {openAppSettings} from 'services/appSettings';
 import type {MatchView} from './useMatch';
 
 /** What is played, when and where. */
 export function Subject({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {match, when, place, playing} = view;
+  const {match, when, place, playing, openSettings} = view;
   const open = match.state === 'open';
   const range = match.mode === 'open' ? ` · ${rangeName(match)}` : '';
   return (
@@ -57,12 +56,12 @@ export function Subject({view}: {view: MatchView}): ReactNode {
           tone="warning"
           icon="calendar"
           text={t('play.match.calendarDenied')}>
-          {openAppSettings && (
+          {openSettings && (
             <Button
               variant="outline"
               online={false}
               label={t('play.openSettings')}
-              onPress={openAppSettings}
+              onPress={openSettings}
             />
           )}
         </Banner>

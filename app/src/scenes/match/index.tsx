@@ -2,25 +2,26 @@ import type {MatchDetail} from '@steka/core';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useAppNavigation} from 'navigation/hooks';
 import {MatchStory} from 'parts/MatchStory';
 import {ResultPanel} from 'parts/ResultPanel';
 import type {ReactNode} from 'react';
+import {Footer} from './Footer';
 import {Messages} from './Messages';
 import {Players} from './Players';
 import {Requests} from './Requests';
 import {Status} from './Status';
 import {Subject} from './Subject';
 import {useMatch} from './useMatch';
+import {useMatchRead} from './useMatchReads';
 import {useNextStep} from './useNextStep';
 
 function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
   const view = useMatch(match);
-  const nextStep = useNextStep(view);
+  const step = useNextStep(view);
   const choosing =
     view.hosting && match.state === 'open' && match.mode === 'pick';
   return (
@@ -36,7 +37,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
           />
         )
       }
-      footer={nextStep}>
+      footer={step.kind && <Footer view={view} step={step} />}>
       <Subject view={view} />
       <Status view={view} />
       <ResultPanel match={match} />
@@ -51,8 +52,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
 export function MatchScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {id} = useParams('Match');
-  const read = useRead('match', {id});
+  const read = useMatchRead();
   if (read.data) {
     return <MatchScreen match={read.data} />;
   }

@@ -1,11 +1,11 @@
 import {
+  dayAndTime,
   fullDayName,
   toHallTime,
   hallName,
   linkTo,
   matchTitle,
   playerName,
-  startsClash,
   windows,
   type MatchDetail,
   type PlayerSummary,
@@ -13,9 +13,10 @@ import {
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
-import {usePages} from 'data/reads';
+import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useState} from 'react';
+import {openAppSettings} from 'services/appSettings';
 import {buildInfo} from 'services/buildInfo';
 import {addToCalendar} from 'services/calendar';
 import {shareLink} from 'services/share';
@@ -31,12 +32,12 @@ export interface MatchView {
   when: string;
   /** "Sample Hall 1, Athens" */
   place: string;
-  /** One of the viewer's own matches that is too near this one to play both. */
-  clash: MatchDetail | undefined;
+  dayAndTimeOf: (iso: string) => string;
   /** Absent where the link would show others nothing. */
   share: (() => void) | undefined;
   addToCalendar: () => void;
   calendarDenied: boolean;
+  openSettings: typeof openAppSettings;
 }
 
 export function useMatch(match: MatchDetail): MatchView {
@@ -45,12 +46,12 @@ export function useMatch(match: MatchDetail): MatchView {
   const toast = useToast();
   const myId = useMe()?.id;
   const {cityName} = useCities();
-  const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
+  const now = useNow();
   const [calendarDenied, setCalendarDenied] = useState(false);
 
   const startAt = Date.parse(match.startAt);
   // The day is spelled out, since a shared message may be read tomorrow.
-  const when = `${fullDayName(startAt, Date.now(), locale)}, ${toHallTime(startAt).time}`;
+  const when = `${fullDayName(startAt, now, locale)}, ${toHallTime(startAt).time}`;
   const title = matchTitle(match, locale);
   const url = linkTo(buildInfo.serverUrl, 'match', match.id);
   const place = [hallName(match.hall, locale), cityName(match.hall.cityId)]
@@ -97,15 +98,10 @@ export function useMatch(match: MatchDetail): MatchView {
     others,
     when,
     place,
-    clash: upcoming.find(
-      other =>
-        other.id !== match.id &&
-        other.opponent &&
-        !other.result &&
-        startsClash(Date.parse(other.startAt), Math.max(startAt, Date.now())),
-    ),
+    dayAndTimeOf: iso => dayAndTime(Date.parse(iso), now, locale),
     share: match.mode === 'direct' ? undefined : share,
     addToCalendar: putInCalendar,
     calendarDenied,
+    openSettings: openAppSettings,
   };
 }

@@ -1,31 +1,16 @@
-import type {MatchDetail, MyRequests, RequestCard} from '@steka/core';
+import type {MatchDetail} from '@steka/core';
 import {Button, ButtonRow} from 'components/Button';
 import {PagedList} from 'components/PagedList';
 import {Section} from 'components/Section';
-import {useAppSelector} from 'data/hooks';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AskerCard} from 'parts/AskerCard';
+import {OwnMatchCard} from 'parts/OwnMatchCard';
+import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import {useToldWrite} from 'parts/SeatActions/useToldWrite';
 import type {ReactNode} from 'react';
-import {OwnMatchCard} from './OwnMatchCard';
-import {PushNotice} from './PushNotice';
-
-interface Entry {
-  group: keyof MyRequests;
-  match: MatchDetail;
-  requests?: RequestCard[];
-}
-
-function entriesOf({challenges, incoming, outgoing}: MyRequests): Entry[] {
-  return [
-    ...challenges.map((match): Entry => ({group: 'challenges', match})),
-    ...incoming.map((entry): Entry => ({group: 'incoming', ...entry})),
-    ...outgoing.map((match): Entry => ({group: 'outgoing', match})),
-  ];
-}
+import {useRequestEntries} from './useLists';
 
 function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
@@ -46,21 +31,15 @@ function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
 export function RequestList(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const permission = useAppSelector(state => state.connection.pushPermission);
-  const {data, ...loading} = useRead('myRequests', {});
-  const entries = data ? entriesOf(data) : [];
+  const entries = useRequestEntries();
   return (
     <PagedList
-      {...loading}
-      items={entries}
+      {...entries}
       keyOf={({match}) => match.id}
-      header={
-        permission &&
-        permission !== 'granted' && <PushNotice permission={permission} />
-      }
+      header={<PushNotice />}
       renderItem={({group, match, requests}, index) => (
         <>
-          {group !== entries[index - 1]?.group && (
+          {group !== entries.items[index - 1]?.group && (
             <Section title={t(`play.matches.${group}`)} />
           )}
           <OwnMatchCard match={match} accent={group !== 'outgoing'}>

@@ -1,13 +1,13 @@
 import type {MatchDetail} from '@steka/core';
 import {PagedList} from 'components/PagedList';
 import {Section} from 'components/Section';
-import {usePages} from 'data/reads';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AwaitingCard} from 'parts/AwaitingCard';
+import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
 import type {ReactNode} from 'react';
-import {OwnMatchCard} from './OwnMatchCard';
+import {useUpcoming} from './useLists';
 
 function MatchEntry({match}: {match: MatchDetail}): ReactNode {
   if (!match.awaiting) {
@@ -22,18 +22,14 @@ function MatchEntry({match}: {match: MatchDetail}): ReactNode {
   );
 }
 
-/** What waits for the player's answer, then the rest, soonest first. */
 export function Upcoming({awaiting}: {awaiting: MatchDetail[]}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const upcoming = usePages('myMatches', {section: 'upcoming'});
-  const rest = upcoming.items.filter(
-    ({id}) => !awaiting.some(match => match.id === id),
-  );
+  const upcoming = useUpcoming(awaiting);
   return (
     <PagedList
       {...upcoming}
-      items={[...awaiting, ...rest]}
+
       keyOf={({id}) => id}
       renderItem={(match, index) => (
         <>

@@ -1,7 +1,6 @@
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
-import {useMe} from 'data/account';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {HistoryList} from 'parts/HistoryList';
@@ -14,10 +13,10 @@ import {useMatches} from './useMatches';
 export function MatchesScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const me = useMe();
-  const {section, setSection, options, awaiting} = useMatches();
+
+  const {section, setSection, options, awaiting, guest} = useMatches();
   const title = t('account.tabs.Matches');
-  if (!me) {
+  if (guest) {
     return (
       <Screen tab title={title}>
         <SignInPrompt />

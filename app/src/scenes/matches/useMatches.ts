@@ -1,5 +1,6 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import type {MatchDetail} from '@steka/core';
+import {useMe} from 'data/account';
 import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
@@ -8,6 +9,7 @@ import type {MatchesSection, TabParams} from 'navigation/routes';
 const sections: MatchesSection[] = ['upcoming', 'requests', 'history'];
 
 interface Matches {
+  guest: boolean;
   section: MatchesSection;
   setSection: (section: MatchesSection) => void;
   options: {value: MatchesSection; label: string}[];
@@ -26,6 +28,7 @@ export function useMatches(): Matches {
     history: 0,
   };
   return {
+    guest: useMe() === null,
     section: sections.find(section => section === named) ?? 'upcoming',
     setSection: section => navigation.setParams({section}),
     options: sections.map(value => ({

@@ -2,7 +2,6 @@ import {dayAndTime, matchTitle, targetOf} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {toPost} from './draft';
@@ -21,8 +20,8 @@ const fieldNames = {
 export function PostFooter({post}: {post: PostGame}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
-  const {values, errorAt, edited} = post;
+
+  const {values, errorAt, edited, now} = post;
   const wrong = (Object.keys(fieldNames) as (keyof typeof fieldNames)[])
     .filter(errorAt)
     .map(field => t(fieldNames[field]));

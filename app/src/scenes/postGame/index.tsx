@@ -3,7 +3,6 @@ import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {GamePicker} from 'parts/GamePicker';
@@ -12,7 +11,7 @@ import {ModePicker} from 'parts/ModePicker';
 import {OpponentPicker} from 'parts/OpponentPicker';
 import type {ReactNode} from 'react';
 import {PostFooter} from './PostFooter';
-import {usePostGame, type PostGame} from './usePostGame';
+import {usePostGame, usePostSource, type PostGame} from './usePostGame';
 import {WhenSection} from './WhenSection';
 
 function OpponentSection({post}: {post: PostGame}): ReactNode {
@@ -88,18 +87,17 @@ function PostForm({title, source}: Props): ReactNode {
 export function PostGameScene(): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {editId, againId, challengedId} = useParams('PostGame');
-  const sourceId = editId ?? againId;
-  const source = useRead('match', {id: sourceId ?? ''}, {skip: !sourceId});
+  const {editId, challengedId} = useParams('PostGame');
+  const source = usePostSource();
   const newTitle = challengedId
     ? 'play.post.challengeTitle'
     : 'play.post.title';
   const title = t(editId ? 'play.post.editTitle' : newTitle);
-  return sourceId && !source.data ? (
+  return source && !source.data ? (
     <Screen title={title} onBack={goBack}>
       <StateView {...source} />
     </Screen>
   ) : (
-    <PostForm title={title} source={source.data} />
+    <PostForm title={title} source={source?.data} />
   );
 }

@@ -2,12 +2,15 @@ import {
   gamesOf,
   toHallTime,
   type Discipline,
+  type Instant,
   type MatchDetail,
 } from '@steka/core';
 import {useToast} from 'components/Toast';
+import {useNow} from 'data/clock';
 import type {Input} from 'data/endpoints';
 import {useApiForm, type ApiForm} from 'data/forms';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {useRead, type Read} from 'data/reads';
 import {account, settings, type LastPost} from 'data/state';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
@@ -61,6 +64,7 @@ function firstDraft(
 }
 
 export interface PostGame extends ApiForm<Draft> {
+  now: Instant;
   edited: MatchDetail | undefined;
   /** Opened for one opponent, who therefore comes first on the form. */
   challenge: boolean;
@@ -69,9 +73,17 @@ export interface PostGame extends ApiForm<Draft> {
   changeAll: (values: Partial<Draft>) => void;
 }
 
-/** `source` is the match that is edited or posted again. */
+/** The match that is edited or posted again, if there is one. */
+export function usePostSource(): Read<MatchDetail> | undefined {
+  const {editId, againId} = useParams('PostGame');
+  const id = editId ?? againId;
+  const source = useRead('match', {id: id ?? ''}, {skip: !id});
+  return id ? source : undefined;
+}
+
 export function usePostGame(source: MatchDetail | undefined): PostGame {
   const t = useT();
+  const now = useNow();
   const toast = useToast();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -112,6 +124,7 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
       values.mode !== edited.mode);
   return {
     ...form,
+    now,
     edited,
     challenge: first.mode === 'direct',
     endsRequests: moved && edited.pendingRequests > 0,

@@ -1,4 +1,3 @@
-import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Field} from 'components/Field';
 import {emailKeys} from 'components/Field/emailKeys';
@@ -7,36 +6,25 @@ import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {FormFooter} from 'parts/FormFooter';
+import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useSignIn} from './useSignIn';
 
 export function SignInScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {field, error, submit, busy} = useSignIn();
+  const form = useSignIn();
+  const {field, submit} = form;
   return (
     <Screen
       title={t('account.signIn')}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Banner tone="error" text={error} />
-          <Button
-            variant="hero"
-            label={t('account.signIn')}
-            busy={busy}
-            onPress={submit}
-          />
-        </>
-      }>
+      footer={<FormFooter form={form} label={t('account.signIn')} />}>
       <Section title={t('account.welcomeBack')}>
         <Field label={t('account.email')} {...emailKeys} {...field('email')} />
-        <Field
+        <PasswordField
           label={t('account.password')}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="current-password"
-          enterKeyHint="go"
           onSubmitEditing={submit}
           {...field('password')}
         />

@@ -1,13 +1,10 @@
-import type {Category} from '@steka/core';
 import type {Input} from 'data/endpoints';
 import {useApiForm, type ApiForm} from 'data/forms';
 import {useLocale} from 'i18n';
 import {leaveSignIn} from 'navigation/root';
+import type {ProfileValues} from 'parts/ProfileFields';
 
-interface Values {
-  displayName: string;
-  cityId: string;
-  category: Category | '';
+interface Values extends ProfileValues {
   email: string;
   password: string;
 }

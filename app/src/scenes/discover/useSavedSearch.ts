@@ -1,10 +1,8 @@
 import type {SavedSearch} from '@steka/core';
-import {Chip} from 'components/Chip';
 import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
 import {useToldWrite} from 'parts/SeatActions/useToldWrite';
-import type {ReactNode} from 'react';
 import type {Filter} from './useDiscover';
 
 type Terms = Omit<SavedSearch, 'id' | 'hall'>;
@@ -32,8 +30,14 @@ function keyOf(terms: Terms): string {
   ].join();
 }
 
+interface Bookmark {
+  saved: boolean;
+  disabled: boolean;
+  toggle: () => void;
+}
+
 /** Saves the present filter as a search, or removes the search that equals it. */
-export function SaveSearchChip({filter}: {filter: Filter}): ReactNode {
+export function useSavedSearch(filter: Filter): Bookmark {
   const t = useT();
   const signedIn = useSignedIn();
   const save = useToldWrite('saveSearch', t('play.discover.searchSaved'));
@@ -42,18 +46,10 @@ export function SaveSearchChip({filter}: {filter: Filter}): ReactNode {
   const saved = useRead('mySearches', {}).data?.items.find(
     search => keyOf(search) === keyOf(terms),
   );
-  return (
-    <Chip
-      iconOnly
-      icon={saved ? 'bookmark-check' : 'bookmark'}
-      label={t(
-        saved ? 'play.discover.removeSearch' : 'play.discover.saveSearch',
-      )}
-      selected={Boolean(saved)}
-      disabled={save.disabled || remove.disabled}
-      onPress={() =>
-        saved ? remove.run({id: saved.id}) : signedIn(() => save.run(terms))
-      }
-    />
-  );
+  return {
+    saved: Boolean(saved),
+    disabled: save.disabled || remove.disabled,
+    toggle: () =>
+      saved ? remove.run({id: saved.id}) : signedIn(() => save.run(terms)),
+  };
 }

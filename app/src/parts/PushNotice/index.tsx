@@ -1,19 +1,19 @@
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
-import {useAppDispatch} from 'data/hooks';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {askForPushes} from 'data/pushPermission';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {openAppSettings} from 'services/appSettings';
 
 /** Says what a player misses without notifications, and how to turn them on. */
-export function PushNotice({
-  permission,
-}: {
-  permission: 'denied' | 'undecided';
-}): ReactNode {
+export function PushNotice(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
+  const permission = useAppSelector(state => state.connection.pushPermission);
+  if (!permission || permission === 'granted') {
+    return null;
+  }
   const denied = permission === 'denied';
   const turnOn = denied ? openAppSettings : () => dispatch(askForPushes);
   return (

@@ -1,0 +1,77 @@
+import {Banner} from 'components/Banner';
+import {Button, ButtonRow} from 'components/Button';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {CancelButton, WithdrawButton} from 'parts/SeatActions';
+import type {ReactNode} from 'react';
+import type {MatchView} from './useMatch';
+import type {NextStep} from './useNextStep';
+
+interface Props {
+  view: MatchView;
+  step: NextStep;
+}
+
+export function Footer({view, step}: Props): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const {match, dayAndTimeOf} = view;
+  const {id} = match;
+  const {kind, clashAt, error} = step;
+  const cancel = step.mayCancel && <CancelButton match={match} />;
+  return (
+    <>
+      <Banner tone="error" text={error} />
+      {kind === 'join' && clashAt && !error && (
+        <Banner
+          tone="warning"
+          text={t('play.match.clash', {when: dayAndTimeOf(clashAt)})}
+        />
+      )}
+      {kind === 'join' && (
+        <ButtonRow>
+          {cancel}
+          <Button
+            variant="hero"
+            label={t(`play.match.join.${match.mode}`)}
+            busy={step.joining}
+            onPress={step.join}
+          />
+        </ButtonRow>
+      )}
+      {kind === 'withdraw' && <WithdrawButton match={match} />}
+      {kind === 'edit' && (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('play.match.edit')}
+            onPress={() => navigation.navigate('PostGame', {editId: id})}
+          />
+          {cancel}
+        </ButtonRow>
+      )}
+      {kind === 'postAgain' && (
+        <Button
+          variant="hero"
+          icon="repeat"
+          label={t('play.match.postAgain')}
+          onPress={() =>
+            navigation.navigate('PostGame', {
+              againId: id,
+              challengedId: match.challenged?.id,
+            })
+          }
+        />
+      )}
+      {kind === 'findAnother' && (
+        <Button
+          variant="outline"
+          online={false}
+          label={t('play.match.findAnother')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'Discover'})}
+        />
+      )}
+      {kind === 'cancel' && cancel}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {startsClash, type MatchAction} from '@steka/core';
+import {usePages} from 'data/reads';
+import {useWrite} from 'data/writes';
+import {useSignedIn} from 'navigation/hooks';
+import {standingOf} from 'parts/SeatActions/standing';
+import {haptic} from 'services/haptics';
+import type {MatchView} from './useMatch';
+
+export interface NextStep {
+  /** Undefined where the viewer has no step to take before the game. */
+  kind:
+    | 'join'
+    | 'withdraw'
+    | 'edit'
+    | 'postAgain'
+    | 'findAnother'
+    | 'cancel'
+    | undefined;
+  mayCancel: boolean;
+  /** The start of one of the viewer's own matches that is too near this one to play both. */
+  clashAt: string | undefined;
+  join: () => void;
+  joining: boolean;
+  /** Why joining was refused. It outlives the button, as when another player was quicker. */
+  error: string | undefined;
+}
+
+export function useNextStep({
+  match,
+  myId,
+  hosting,
+  playing,
+}: MatchView): NextStep {
+  const signedIn = useSignedIn();
+  const join = useWrite(match.mode === 'pick' ? 'askToJoin' : 'claimMatch');
+  const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
+  const may = (action: MatchAction): boolean => match.actions.includes(action);
+  const posted = match.source !== 'logged';
+  // While "Still on?" waits, its No is the way out. A logged game is declined beside its score.
+  const mayCancel = may('cancel') && !may('answerStillOn') && posted;
+  const startAt = Math.max(Date.parse(match.startAt), Date.now());
+
+  const steps: [NextStep['kind'], unknown][] = [
+    ['join', may('request') || may('claim')],
+    ['withdraw', may('withdrawRequest')],
+    ['edit', may('edit')],
+    ['postAgain', hosting && posted && match.ending && standingOf(match, myId)],
+    ['findAnother', !playing && match.state !== 'completed'],
+    ['cancel', mayCancel],
+  ];
+  return {
+    kind: steps.find(([, applies]) => applies)?.[0],
+    mayCancel,
+    clashAt: upcoming.find(
+      other =>
+        other.id !== match.id &&
+        other.opponent &&
+        !other.result &&
+        startsClash(Date.parse(other.startAt), startAt),
+    )?.startAt,
+    join: () =>
+      signedIn(async () => {
+        haptic((await join.run({id: match.id})) ? 'success' : 'error');
+      }),
+    joining: join.busy,
+    error: playing || match.asked ? undefined : join.error,
+  };
+}

@@ -1,0 +1,90 @@
+import {
+  button,
+  expect,
+  sampleHallId,
+  tab,
+  test,
+  text,
+} from './support/index.ts';
+
+test('offline, the feed stays and actions wait; the app then recovers by itself', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  await post(host);
+  const page = await open(await server.player());
+  const cards = button(page, /Race to/);
+  await expect(cards).toHaveCount(1);
+
+  await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expect(button(page, 'Post game')).toBeDisabled();
+  await post(host, {game: '8ball'});
+  await expect(cards).toHaveCount(1);
+
+  await page.context().setOffline(false);
+  await expect(cards).toHaveCount(2);
+  await expect(button(page, 'Post game')).toBeEnabled();
+});
+
+test('with the server out of reach, a cold start shows the saved feed and halls', async ({
+  server,
+  open,
+  post,
+}) => {
+  await post(await server.player());
+  const page = await open(await server.player());
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('persist:steka')))
+    .toMatch(/(?=.*9ball)(?=.*Sample Hall 22)/);
+
+  await page.route('**/api/**', route => route.abort());
+  await page.reload();
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
+  await tab(page, 'Venues').tap();
+  await expect(button(page, /Sample Hall/).first()).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(text(page, 'Offline')).toHaveCount(0);
+});
+
+test('a post whose answer is lost keeps the form, and the retry makes no second game', async ({
+  server,
+  open,
+}) => {
+  const host = await server.player();
+  const page = await open(host, `/post?hallId=${sampleHallId}`);
+  const note = page.getByRole('textbox', {name: 'Note'});
+  await note.fill('Bring chalk');
+  await page.route(
+    '**/api/v1/matches',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+  await button(page, 'Post').tap();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expect(note).toHaveValue('Bring chalk');
+
+  await button(page, 'Post').dblclick();
+  await expect(text(page, 'No requests yet')).toBeVisible();
+  expect((await host.call('myMatches')).items).toHaveLength(1);
+});
+
+test('after a restart of the server the socket returns and catches up', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const page = await open(await server.player());
+  await expect(text(page, 'No pool games yet')).toBeVisible();
+  await server.restart();
+  await post(host);
+  await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
+});
