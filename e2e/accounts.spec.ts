@@ -101,9 +101,17 @@ test('a session that the server ends leads to sign-in, and the typed note surviv
   await note.fill('Bring chalk');
   await player.call('signOut');
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
-    new RegExp(`${player.token}|${player.email}`),
-  );
+  await expect
+    .poll(() =>
+      page.evaluate(
+        secrets =>
+          secrets.filter(secret =>
+            JSON.stringify(localStorage).includes(secret),
+          ),
+        [player.token, player.email],
+      ),
+    )
+    .toEqual([]);
 
   await fillSignIn(page, player.email, player.password);
   await button(page, 'Sign in').tap();

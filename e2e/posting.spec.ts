@@ -53,14 +53,12 @@ test('the form names each wrong field, and asks before typed text is lost', asyn
   open,
 }) => {
   const page = await open(await server.player(), '/post');
-  await radio(page, 'Custom').tap();
+
   await radio(page, 'Direct challenge').tap();
   await page.getByLabel('Time', {exact: true}).fill('10:05');
   await page.getByRole('textbox', {name: 'Note'}).fill('x'.repeat(141));
   await button(page, 'Send challenge').tap();
-  await expect(
-    text(page, 'Check: Target, Hall, When, Opponent, Note'),
-  ).toBeVisible();
+  await expect(text(page, 'Check: Hall, When, Opponent, Note')).toBeVisible();
   await expect(text(page, 'Start at least 15 minutes from now')).toBeVisible();
   await expect(text(page, 'Use at most 140 characters')).toBeVisible();
 

@@ -28,7 +28,7 @@ interface FormOptions<Name extends WriteName, Values extends FieldValues> {
   defaultValues: Values;
   /** Needed where the values are not yet the endpoint's input. */
   toInput?: (values: Values) => Input<Name>;
-  /** A check beyond the endpoint's schema, such as one that needs the time or the match. */
+  /** A check beyond the endpoint's schema, such as one that needs the time. It also sees input that the schema refuses. */
   rule?: (input: Input<Name>) => Refusal | null;
   onDone: (answer: Answer<Name>, input: Input<Name>) => void;
   /** Asks before changed text is left behind. A function says which values count as typed text. */
@@ -84,7 +84,10 @@ export function useApiForm<Name extends WriteName, Values extends FieldValues>(
   } {
     const input = toInput(values);
     const {body}: Endpoint = appApi[name];
-    const refusals = (body && check(body, input).refusals) ?? [rule?.(input)];
+    const refusals = [
+      ...((body && check(body, input).refusals) ?? []),
+      rule?.(input),
+    ];
     const errors = {};
     for (const refusal of refusals) {
       if (refusal && !get(errors, placeOf(refusal))) {
