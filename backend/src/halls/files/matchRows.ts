@@ -38,13 +38,14 @@ export function findRepeats(
 
 /** A row with no id may correct a position by any distance, unless its address shows another branch. */
 function mayBe({id, hall}: ReadRow, namesake: StoredHall): boolean {
-  const otherAddress =
-    hall.address &&
-    namesake.address &&
-    nameKey(hall.address) !== nameKey(namesake.address);
+  if (id || hall.cityId !== namesake.cityId) {
+    return onSameSpot(hall, namesake);
+  }
   return (
-    onSameSpot(hall, namesake) ||
-    (!id && hall.cityId === namesake.cityId && !otherAddress)
+    !hall.address ||
+    !namesake.address ||
+    nameKey(hall.address) === nameKey(namesake.address) ||
+    onSameSpot(hall, namesake)
   );
 }
 

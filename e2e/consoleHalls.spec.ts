@@ -1,0 +1,163 @@
+import {readFile} from 'node:fs/promises';
+import {fileURLToPath} from 'node:url';
+import type {Page} from '@playwright/test';
+import {startTestServer} from '../backend/test/support/index.ts';
+import {deskWidth, signInToConsole} from './support/console.ts';
+import {
+  test as base,
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  text,
+} from './support/index.ts';
+
+const greekExcel = fileURLToPath(
+  new URL('../backend/test/halls/files/greek-excel.csv', import.meta.url),
+);
+const link = (page: Page, name: string) =>
+  page.getByRole('link', {name, exact: true});
+
+const test = base.extend<{desk: Page}>({
+  async desk({server, open}, use) {
+    const page = await open(null, '/staff/halls', {width: deskWidth});
+    await signInToConsole(page, await server.moderator());
+    await expect(link(page, 'Add hall')).toBeVisible();
+    await use(page);
+  },
+});
+
+/** An import retires the sample halls, which the other tests play in. */
+const aloneTest = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  async server({}, use) {
+    const server = await startTestServer();
+    await use(server);
+    await server.close();
+  },
+});
+
+aloneTest(
+  'a file is previewed, mended, imported and exported',
+  async ({server, desk}) => {
+    await link(desk, 'Import halls').click();
+    const chooser = desk.getByLabel('CSV or Overpass JSON file');
+    const choose = (buffer: Buffer) =>
+      chooser.setInputFiles({name: 'halls.csv', mimeType: 'text/csv', buffer});
+
+    await choose(Buffer.from([0xc1, 0xe8, 0xde, 0xed, 0xe1]));
+    await expect(text(desk, 'The file is not UTF-8')).toBeVisible();
+    await choose(Buffer.from('name;city;lat;lng\nA;Atlantis;38;23'));
+    await expect(text(desk, 'Row 2, City "Atlantis"')).toBeVisible();
+    await expect(button(desk, 'Import')).toHaveCount(0);
+
+    await chooser.setInputFiles(greekExcel);
+    await expect(text(desk, 'Sample halls retired: 137')).toBeVisible();
+    await desk.getByLabel('Reason').fill('The federation’s list');
+    await button(desk, 'Import').click();
+    await expect(text(desk, 'Imported. New: 2.')).toBeVisible();
+    expect((await server.guest.call('halls')).items).toHaveLength(2);
+
+    await link(desk, 'All halls').click();
+    const download = desk.waitForEvent('download');
+    await button(desk, 'Export CSV').click();
+    expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+      /^\ufeffid;name;.+\r\n.+;Δοκιμαστική Στέκα;athens;/,
+    );
+  },
+);
+
+test('a moderator adds a hall, and applies the correction that a player suggests for it', async ({
+  server,
+  open,
+  desk,
+}) => {
+  await link(desk, 'Add hall').click();
+  await desk.getByLabel('Name').fill('Red Ball');
+  await desk.getByLabel('City').selectOption('Volos');
+  await desk.getByLabel('Latitude').fill('39,36');
+  await desk.getByLabel('Longitude').fill('22,94');
+  await desk.getByLabel('Opening hours').fill('evenings');
+  await desk.getByLabel('Wi-Fi').check();
+  await desk.getByLabel('Reason').fill('Visited');
+  await button(desk, 'Save hall').click();
+  await expect(text(desk, 'Write hours like')).toBeVisible();
+  await desk.getByLabel('Opening hours').fill('Δε-Κυ 18:00-02:00');
+  await button(desk, 'Save hall').click();
+  await expect(text(desk, 'Saved: Red Ball')).toBeVisible();
+
+  const {items} = await server.guest.call('halls', {cityId: 'volos'});
+  const {id} = items.find(hall => hall.name === 'Red Ball')!;
+  const phone = await open(await server.player(), `/hall/${id}`);
+  await button(phone, 'Suggest correction').click();
+  await radio(phone, 'Carom tables').click();
+  await phone.getByLabel('What should it say?').fill('There are <b>three</b>');
+  await button(phone, 'Send').click();
+  await expect(text(phone, 'A moderator will check it')).toBeVisible();
+
+  await desk.getByRole('link', {name: /^Corrections/}).click();
+  const card = desk
+    .getByRole('article')
+    .filter({hasText: 'There are <b>three</b>'});
+  await card.getByRole('button', {name: 'Correct the hall'}).click();
+  await card.getByLabel('Carom tables').fill('3');
+  await card.getByLabel('Reason').fill('Rang the owner');
+  await button(desk, 'Save and close').click();
+  await expect(card).toHaveCount(0);
+  expect(await server.guest.call('hall', {id})).toMatchObject({
+    lat: 39.36,
+    tablesPool: null,
+    tablesCarom: 3,
+    amenities: ['wifi'],
+    hours: expect.arrayContaining([{day: 0, open: '18:00', close: '02:00'}]),
+  });
+});
+
+/** Gives the phone a camera that looks at this picture. */
+function holdBeforeCamera(phone: Page, picture: Buffer) {
+  return phone.evaluate(
+    async bytes => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width: 640,
+        height: 640,
+      });
+      setInterval(
+        () => canvas.getContext('2d')!.drawImage(image, 0, 0, 640, 640),
+        100,
+      );
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    [...picture],
+  );
+}
+
+test('a hall’s poster opens that hall in the app’s scanner, and another server’s does not', async ({
+  open,
+  desk,
+}) => {
+  const phone = await open(null, '/venues');
+  const scanPoster = async () => {
+    await desk.goto(`/staff/halls/${sampleHallId}/poster`);
+    await holdBeforeCamera(
+      phone,
+      await desk.getByRole('img', {name: /QR code/}).screenshot(),
+    );
+    await button(phone, 'Scan QR code').click();
+  };
+
+  await scanPoster();
+  await expect(
+    phone.getByRole('heading', {name: 'Sample Hall 1'}),
+  ).toBeVisible();
+  await button(phone, 'Back').click();
+
+  await desk.route('**/api/**/poster', async route => {
+    const answer = await (await route.fetch()).json();
+    await route.fulfill({
+      json: {...answer, url: `https://example.org/hall/${sampleHallId}`},
+    });
+  });
+  await scanPoster();
+  await expect(text(phone, 'That is not a Steka code')).toBeVisible();
+});
