@@ -60,7 +60,11 @@ const conditions = {
 } satisfies Partial<Record<keyof Terms, SQL>>;
 const conditionNames = Object.keys(conditions) as (keyof typeof conditions)[];
 
-export function feedQuery(used: (keyof typeof conditions)[]): SQL {
+const conditionsIn = (terms: Partial<Terms>) =>
+  conditionNames.filter(name => terms[name] !== undefined);
+
+export function feedQuery(terms: Partial<Terms>): SQL {
+  const used = conditionsIn(terms);
   return sql`select m.id, m.host_id as "hostId", m.game, m.target_kind as "targetKind", m.target_value as "targetValue",
       m.target_text as "targetText", m.hall_id as "hallId", m.city_id as "cityId", m.start_at as "startAt", m.note, m.mode,
       m.cat_min as "catMin", m.cat_max as "catMax", m.source, m.created_at as "createdAt", m.feed_rank as rank,
@@ -79,10 +83,9 @@ const statements = new Map<
 >();
 
 function readRows(db: Db, terms: Terms): Promise<FeedRow[]> {
-  const used = conditionNames.filter(name => terms[name] !== undefined);
-  const name = `feed_${used.join('_')}`;
+  const name = `feed_${conditionsIn(terms).join('_')}`;
   const statement =
-    statements.get(name) ?? prepared<Terms, FeedRow>(name, feedQuery(used));
+    statements.get(name) ?? prepared<Terms, FeedRow>(name, feedQuery(terms));
   statements.set(name, statement);
   return statement(db, terms);
 }

@@ -65,6 +65,7 @@ export async function startProcess(environment: Record<string, string>) {
   });
   return {
     url,
+    pid: child.pid,
     output,
     guest: new Client(url),
     player: (profile?: Profile) => signUp(url, profile),
