@@ -2,7 +2,7 @@ import type {PlayerCard, TagCounts} from '../contract/players.ts';
 import {tags} from '../terms/players.ts';
 import type {ReceivedRating} from './facts.ts';
 
-export const ratersForStars = 3;
+const ratersForStars = 3;
 const commentsShown = 5;
 
 export type Sportsmanship = Pick<PlayerCard, 'tags' | 'stars' | 'comments'>;
