@@ -1,26 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {days, hours} from '@steka/core';
-import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
+import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
 import {post, raceToFive, twoPlayers, win} from './games.ts';
 
 const server = useServer();
-
-/** The tables in which any column of any row holds the text. */
-async function tablesHolding(text: string) {
-  const {rows} = await server.db.execute<{name: string}>(
-    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
-  );
-  const holding = [];
-  for (const {name} of rows) {
-    const found = await server.db.execute(
-      sql`select 1 from ${sql.identifier(name)} as one where one::text ilike ${`%${text}%`} limit 1`,
-    );
-    holding.push(...found.rows.map(() => name));
-  }
-  return holding;
-}
 
 test('after a deletion no table holds the name, email or words, and the opponent’s record is unchanged', async () => {
   const {id: hallId} = await server.hall();
@@ -102,15 +87,15 @@ test('after a deletion no table holds the name, email or words, and the opponent
   };
   const record = await recordOf();
   expect(record.stats.pool).toMatchObject({played: 2, wins: 1});
-  expect(await tablesHolding(words)).toEqual(
+  expect(await tablesHolding(server.db, words)).toEqual(
     expect.arrayContaining(['matches', 'ratings', 'slots']),
   );
 
   await leaver.call('deleteAccount', {password: leaver.password}, keyed());
   for (const text of ['zebed', 'quillon', words]) {
-    expect(await tablesHolding(text), text).toEqual([]);
+    expect(await tablesHolding(server.db, text), text).toEqual([]);
   }
-  const linked = await tablesHolding(leaver.id);
+  const linked = await tablesHolding(server.db, leaver.id);
   for (const table of [
     'blocks',
     'follows',

@@ -49,7 +49,7 @@ export const community = {
     discover: 'Go to Discover',
   },
   slots: {
-    title: 'Recurring slots',
+    title: 'Weekly slots',
     intro: 'A slot posts your game every week, 24 hours before it starts.',
     add: 'New slot',
     next: 'Next to be posted: {{when}}',
@@ -59,7 +59,7 @@ export const community = {
     resume: 'Resume',
     deleteTitle: 'Delete this slot?',
     deleteText: 'Games that it has already posted stay.',
-    empty: 'No recurring slots',
+    empty: 'No weekly slots',
     when: 'Every week',
     weekday: 'Day',
     time: 'Time',

@@ -1,8 +1,8 @@
 import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useChangePassword} from './useChangePassword';
@@ -15,7 +15,14 @@ export function ChangePasswordScene(): ReactNode {
     <Screen
       title={t('settings.changePassword')}
       onBack={goBack}
-      footer={<FormFooter form={form} label={t('common.save')} />}>
+      footer={
+        <SubmitBar
+          label={t('common.save')}
+          onPress={form.submit}
+          busy={form.busy}
+          error={form.error}
+        />
+      }>
       <Text tone="muted">{t('settings.changeHint')}</Text>
       <PasswordField
         label={t('settings.currentPassword')}

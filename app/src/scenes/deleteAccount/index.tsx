@@ -1,8 +1,8 @@
 import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useDeleteAccount} from './useDeleteAccount';
@@ -10,13 +10,18 @@ import {useDeleteAccount} from './useDeleteAccount';
 export function DeleteAccountScene(): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const form = useDeleteAccount();
+  const {password, setPassword, error, busy, submit} = useDeleteAccount();
   return (
     <Screen
       title={t('settings.delete.title')}
       onBack={goBack}
       footer={
-        <FormFooter danger form={form} label={t('settings.delete.confirm')} />
+        <Button
+          variant="danger"
+          label={t('settings.delete.confirm')}
+          busy={busy}
+          onPress={submit}
+        />
       }>
       <Banner
         tone="warning"
@@ -25,7 +30,9 @@ export function DeleteAccountScene(): ReactNode {
       />
       <PasswordField
         label={t('account.password')}
-        {...form.field('password')}
+        value={password}
+        onChangeText={setPassword}
+        error={error}
       />
     </Screen>
   );

@@ -1,17 +1,26 @@
 import {useToast} from 'components/Toast';
-import {useSignOut} from 'data/account';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
+import {useState} from 'react';
 
-export function useDeleteAccount(): ApiForm<{password: string}> {
+interface DeleteAccount {
+  password: string;
+  setPassword: (password: string) => void;
+  error: string | undefined;
+  busy: boolean;
+  submit: () => void;
+}
+
+/** The server's answer signs the player out and closes this scene, so the toast cannot wait for a render. */
+export function useDeleteAccount(): DeleteAccount {
   const t = useT();
   const toast = useToast();
-  const signOut = useSignOut();
-  return useApiForm('deleteAccount', {
-    defaultValues: {password: ''},
-    onDone() {
+  const [password, setPassword] = useState('');
+  const {run, error, busy} = useWrite('deleteAccount');
+  async function submit(): Promise<void> {
+    if (await run({password})) {
       toast(t('settings.delete.done'));
-      signOut();
-    },
-  });
+    }
+  }
+  return {password, setPassword, error, busy, submit};
 }

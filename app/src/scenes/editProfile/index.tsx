@@ -1,7 +1,7 @@
 import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {ProfileFields} from 'parts/ProfileFields';
 import type {ReactNode} from 'react';
 import {useEditProfile} from './useEditProfile';
@@ -14,7 +14,14 @@ export function EditProfileScene(): ReactNode {
     <Screen
       title={t('settings.editProfile')}
       onBack={goBack}
-      footer={<FormFooter form={form} label={t('common.save')} />}>
+      footer={
+        <SubmitBar
+          label={t('common.save')}
+          onPress={form.submit}
+          busy={form.busy}
+          error={form.error}
+        />
+      }>
       <ProfileFields {...form} />
     </Screen>
   );

@@ -2,10 +2,10 @@ import {Field} from 'components/Field';
 import {emailKeys} from 'components/Field/emailKeys';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import type {ReactNode} from 'react';
 import {useForgotPassword} from './useForgotPassword';
 
@@ -19,7 +19,14 @@ export function ForgotPasswordScene(): ReactNode {
       title={t('settings.forgot.title')}
       onBack={goBack}
       footer={
-        !outcome && <FormFooter form={form} label={t('settings.forgot.send')} />
+        !outcome && (
+          <SubmitBar
+            label={t('settings.forgot.send')}
+            onPress={form.submit}
+            busy={form.busy}
+            error={form.error}
+          />
+        )
       }>
       {outcome ? (
         <StateView

@@ -3,10 +3,10 @@ import {Card} from 'components/Card';
 import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
 import {useInvite} from './useInvite';
@@ -23,7 +23,12 @@ export function InviteScene(): ReactNode {
       footer={
         inviter &&
         !obstacle && (
-          <FormFooter form={form} label={t('community.invite.accept')} />
+          <SubmitBar
+            label={t('community.invite.accept')}
+            onPress={form.submit}
+            busy={form.busy}
+            error={form.error}
+          />
         )
       }>
       {inviter ? (

@@ -4,11 +4,11 @@ import {DateTimeField} from 'components/DateTimeField';
 import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useNow} from 'data/clock';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {GamePicker} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
@@ -28,7 +28,14 @@ export function NewSlotScene(): ReactNode {
     <Screen
       title={t('community.slots.add')}
       onBack={goBack}
-      footer={<FormFooter form={form} label={t('community.slots.save')} />}>
+      footer={
+        <SubmitBar
+          label={t('community.slots.save')}
+          onPress={form.submit}
+          busy={form.busy}
+          error={form.error}
+        />
+      }>
       <Section title={t('community.slots.when')}>
         <ChipChoice
           label={t('community.slots.weekday')}

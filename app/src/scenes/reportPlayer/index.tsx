@@ -3,10 +3,10 @@ import {ChipChoice} from 'components/Chip';
 import {Field, FieldError} from 'components/Field';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import type {ReactNode} from 'react';
 import {useReportPlayer} from './useReportPlayer';
 
@@ -18,7 +18,14 @@ export function ReportPlayerScene(): ReactNode {
     <Screen
       title={t('community.report.title')}
       onBack={goBack}
-      footer={<FormFooter form={form} label={t('community.report.send')} />}>
+      footer={
+        <SubmitBar
+          label={t('community.report.send')}
+          onPress={form.submit}
+          busy={form.busy}
+          error={form.error}
+        />
+      }>
       <Text tone="muted">{t('community.report.intro')}</Text>
       <Section title={t('community.report.reason')}>
         <ChipChoice

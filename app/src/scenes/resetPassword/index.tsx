@@ -1,9 +1,9 @@
 import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useResetPassword} from './useResetPassword';
@@ -16,7 +16,14 @@ export function ResetPasswordScene(): ReactNode {
     <Screen
       title={t('settings.reset.title')}
       onBack={goBack}
-      footer={<FormFooter form={form} label={t('settings.reset.save')} />}>
+      footer={
+        <SubmitBar
+          label={t('settings.reset.save')}
+          onPress={form.submit}
+          busy={form.busy}
+          error={form.error}
+        />
+      }>
       <Text tone="muted">{t('settings.reset.intro')}</Text>
       <PasswordField
         fresh
