@@ -1,0 +1,103 @@
+import {afterAll, beforeAll, expect, jest, test} from '@jest/globals';
+import {EventType} from '@notifee/react-native';
+import {
+  act,
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import {AppRegistry, DeviceEventEmitter} from 'react-native';
+import {buildInfo} from 'services/buildInfo';
+import {tokenStore} from 'services/tokenStore';
+import {stored} from './support/phone';
+import {startServer} from './support/server';
+import {scratchFolder} from './support/tools';
+
+configure({asyncUtilTimeout: 30_000});
+
+let server: Awaited<ReturnType<typeof startServer>>;
+const timers: number[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(startTimer, _, args) {
+    const timer = Reflect.apply(startTimer, globalThis, args);
+    timers.push(timer);
+    return timer;
+  },
+});
+
+afterAll(async () => {
+  // The app never shuts down by itself: its cache and socket timers would keep Jest alive.
+  timers.forEach(clearTimeout);
+  jest.useFakeTimers();
+  await server.stop();
+});
+const dataFolder = scratchFolder();
+beforeAll(async () => {
+  server = await startServer(dataFolder);
+  buildInfo.serverUrl = server.url;
+});
+
+const user = userEvent.setup();
+const press = async (role: 'button' | 'radio' | 'tab', name: string | RegExp) =>
+  user.press(await screen.findByRole(role, {name, disabled: false}));
+const fill = async (label: string, text: string) =>
+  user.paste(await screen.findByLabelText(label), text);
+
+test('on a phone, a new player signs up, posts a game, finds it in the feed and opens it from a notification', async () => {
+  const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../index');
+  const [name, provideApp] = register.mock.calls[0]!;
+  expect(name).toBe('Steka');
+  const App = provideApp();
+  await render(<App />);
+
+  await press('button', 'Create account');
+  await fill('Email', 'nikos@example.com');
+  await fill('Password', 'a long enough password');
+  await fill('Display name', 'Nikos P.');
+  await press('button', /^Home city/);
+  await press('radio', 'Athens');
+  await press('radio', 'C');
+  await press('button', 'Create account');
+
+  await press('button', 'Post game');
+  await press('button', /^Hall:/);
+  await press('radio', /^Sample Hall 1\b/);
+  await press('radio', 'Tomorrow');
+  await press('radio', '20:00');
+  await fill('Note', 'Τραπέζι κλεισμένο');
+  await press('button', 'Post');
+  await screen.findByText('No requests yet');
+
+  await press('button', 'Back');
+  await screen.findByText('Your post');
+  expect(screen.getByText('Τραπέζι κλεισμένο')).toBeTruthy();
+
+  const feed = await (
+    await fetch(`${server.url}/api/v1/feed?discipline=pool`)
+  ).json();
+  expect(feed.items).toMatchObject([
+    {note: 'Τραπέζι κλεισμένο', host: {displayName: 'Nikos P.'}},
+  ]);
+
+  expect(screen.queryByText('No requests yet')).toBeNull();
+  await act(() =>
+    DeviceEventEmitter.emit('app.notifee.notification-event', {
+      type: EventType.PRESS,
+      detail: {notification: {data: {matchId: feed.items[0].id}}},
+    }),
+  );
+  await screen.findByText('No requests yet');
+
+  const token = await tokenStore.read();
+  expect(token).toEqual(expect.any(String));
+  expect([...stored.values()].join()).toContain('Nikos P.');
+  expect([...stored.values()].join()).not.toContain(token);
+
+  // A real server answers when it likes, which React's test mode remarks on.
+  expect(
+    errors.mock.calls.filter(([text]) => !/not wrapped in act/.test(text)),
+  ).toEqual([]);
+});
