@@ -112,10 +112,14 @@ test('the reporter corrects and withdraws, and silence confirms', async ({
 }) => {
   const id = await reported();
   const page = await open(anna, `/match/${id}`);
+  const his = await open(babis, '/matches');
+  await expect(figure(his, 'You 3')).toBeVisible();
   await button(page, 'Correct').tap();
   await button(page, '+1 Their score').tap();
   await button(page, 'Send result').tap();
   await expect(figure(page, 'Babis 4')).toBeVisible();
+  await expect(text(his, 'Anna corrected the result.')).toBeVisible();
+  await expect(figure(his, 'You 4')).toBeVisible();
 
   await button(page, 'Withdraw').tap();
   await page.getByRole('dialog').getByRole('button', {name: 'Withdraw'}).tap();

@@ -1,5 +1,3 @@
-export type {Scheme} from './palettes';
-export {textSize} from './lettering';
 export {makeStyles, ThemeProvider, useTheme, type Theme} from './ThemeProvider';
 export {fonts, space, typeScale, type TextVariant, type Weight} from './tokens';
 export {typeStyle, useCramped} from './typography';

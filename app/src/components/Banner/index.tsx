@@ -45,7 +45,7 @@ export function Banner({
           grow
           role={tone === 'error' ? 'alert' : 'status'}
           aria-live="polite"
-          style={styles.words}>
+          gap="none">
           {title && (
             <Text variant="small" weight="black">
               {title}
@@ -60,6 +60,11 @@ export function Banner({
 }
 
 const useStyles = makeStyles(({space, radius}) => ({
-  banner: {gap: space.sm, padding: space.md, borderRadius: radius.lg},
-  words: {gap: 0},
+  banner: {
+    minHeight: 52,
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.lg,
+  },
 }));

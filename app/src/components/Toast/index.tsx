@@ -65,8 +65,6 @@ const useStyles = makeStyles(({colors, radius}) => ({
   toast: {
     width: '100%',
     maxWidth: 616,
-    minHeight: 52,
-    justifyContent: 'center',
     borderRadius: radius.lg,
     boxShadow: `0 4px 20px ${colors.scrim}`,
   },

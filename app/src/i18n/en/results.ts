@@ -47,6 +47,7 @@ export const results = {
   },
   pending: {
     theirs: '{{name}} reported this result. Is it right?',
+    corrected: '{{name}} corrected the result. Is it right now?',
     logged: '{{name}} logged this game. Is it right?',
     notPlayed: '{{name}} says that you didn’t play. Is that right?',
     mine: 'Waiting for {{name}} to confirm.',

@@ -11,6 +11,7 @@ import {Afterwards} from 'parts/ResultPanel/Afterwards';
 import {OutcomeLabel} from 'parts/ResultPanel/Outcome';
 import {useContest} from 'parts/ResultPanel/useContest';
 import type {ReactNode} from 'react';
+import {useCramped} from 'theme';
 
 /** `offerRating` adds Rate and Rematch for as long as the opponent can be rated. */
 export function HistoryCard({
@@ -23,13 +24,14 @@ export function HistoryCard({
   const t = useT();
   const locale = useLocale();
   const now = useNow();
+  const cramped = useCramped();
   const navigation = useAppNavigation();
   const {myId, name} = useContest(match);
   return (
     <Card>
       <Tappable onPress={() => navigation.navigate('Match', {id: match.id})}>
         <Stack gap="sm">
-          <Row spread wrap>
+          <Row spread wrap={cramped}>
             <Text variant="small" tone="muted">
               {matchTitle(match, locale)} ·{' '}
               {dateName(Date.parse(match.startAt), now, locale)}

@@ -13,6 +13,8 @@ const tones: Partial<Record<Outcome, Tone>> = {
   disputed: 'gold',
 };
 
+const whole = {flexShrink: 0};
+
 function outcomeOf(
   {result, ending}: MatchDetail,
   playerId: string,
@@ -46,7 +48,11 @@ export function OutcomeLabel({
   const outcome = outcomeOf(match, playerId);
   return (
     outcome && (
-      <Text variant="small" weight="black" tone={tones[outcome] ?? 'muted'}>
+      <Text
+        variant="small"
+        weight="black"
+        style={whole}
+        tone={tones[outcome] ?? 'muted'}>
         {t(`results.outcome.${outcome}`)}
       </Text>
     )

@@ -108,16 +108,31 @@ function Amend({match: {id, source}}: Pick<Props, 'match'>): ReactNode {
   );
 }
 
+/** A correction is named as one, since it can replace the score on an open screen. */
+function questionOf(
+  {source, story}: MatchDetail,
+  {played}: Result,
+): 'notPlayed' | 'corrected' | 'logged' | 'theirs' {
+  if (!played) {
+    return 'notPlayed';
+  }
+  if (story.at(-1)?.kind === 'corrected') {
+    return 'corrected';
+  }
+  return source === 'logged' ? 'logged' : 'theirs';
+}
+
 export function PendingResult({match, result}: Props): ReactNode {
   const t = useT();
   const {myId, name, when} = useContest(match);
   const mine = result.reporterId === myId;
   const logged = match.source === 'logged';
-  const question = result.played ? (logged ? 'logged' : 'theirs') : 'notPlayed';
   return (
     <>
       <Text variant="label">
-        {t(`results.pending.${mine ? 'mine' : question}`, {name})}
+        {t(`results.pending.${mine ? 'mine' : questionOf(match, result)}`, {
+          name,
+        })}
       </Text>
       <ScoreTiles match={match} score={result} viewerId={myId} />
       <Deadline

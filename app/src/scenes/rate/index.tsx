@@ -23,6 +23,7 @@ import {MatchForm} from 'parts/MatchForm';
 import {useContest} from 'parts/ResultPanel/useContest';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from 'theme';
 import {useStyles} from './styles';
 import {useRate} from './useRate';
 
@@ -30,6 +31,7 @@ function Rating({match}: {match: MatchDetail}): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
+  const cramped = useCramped();
   const {goBack} = useAppNavigation();
   const {myId, name} = useContest(match);
   const rate = useRate(match.id);
@@ -57,7 +59,7 @@ function Rating({match}: {match: MatchDetail}): ReactNode {
         </>
       }>
       <Card accent>
-        {match.result && (
+        {match.result && !cramped && (
           <ScoreTiles match={match} score={match.result} viewerId={myId} />
         )}
         <Text variant="heading" center>
