@@ -1,4 +1,4 @@
-export type {Db, EngineName} from './database/engine.ts';
+export type {Db} from './database/engine.ts';
 export {prepared} from './database/prepared.ts';
 export {read, slowWrite, write, type Route} from './http/route.ts';
 export {log, reportError} from './log.ts';
@@ -6,10 +6,9 @@ export {decodeCursor, encodeCursor, toPage} from './paging.ts';
 export {refund, spend, type Allowance} from './rateLimits.ts';
 export {digest, newToken} from './secrets.ts';
 export {dropCachedSessions, type Caller} from './sessions.ts';
-export type {Settings} from './settings.ts';
 export type {Signal} from './signals.ts';
-export type {Hub, Watcher} from './sockets/hub.ts';
-export {Retry, type Clock, type Store, type Work} from './store.ts';
+export type {Hub} from './sockets/hub.ts';
+export {Retry, type Store, type Work} from './store.ts';
 export type {Subject} from './subject.ts';
 export {setTimer, type TimerHandler} from './timers.ts';
 export {sendMail} from './mail.ts';

@@ -1,5 +1,6 @@
 import {days, minutes} from '@steka/core';
 import {describe, expect, test} from 'vitest';
+import {rateCounts} from '../../src/tables/index.ts';
 import {Client, newProfile, type Player} from '../support/index.ts';
 import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
@@ -169,6 +170,15 @@ describe('guessing', () => {
       Array.from({length: 102}, (_, at) => `198.51.100.${at}`),
     );
     expect(statuses.filter(status => status === 429)).toHaveLength(2);
+  });
+
+  test('stops at two hundred tries on any accounts from one address', async () => {
+    await guess('first@example.com', ['203.0.113.1']);
+    await server.db.update(rateCounts).set({used: 199});
+    expect(await guess('second@example.com', ['203.0.113.1'])).toEqual([401]);
+    expect(
+      await guess('third@example.com', ['203.0.113.1', '203.0.113.2']),
+    ).toEqual([429, 401]);
   });
 
   test('does not count sign-ins that succeed', async () => {

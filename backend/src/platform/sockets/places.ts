@@ -1,8 +1,26 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {openSockets} from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
+import {prepared} from '../database/prepared.ts';
 import {digest} from '../secrets.ts';
 import type {Store} from '../store.ts';
+
+const value = sql.placeholder;
+
+/**
+ * One statement and no lock, since every phone reconnects at once after a restart.
+ * Sockets that open in the very same instant may therefore pass the limit by a few.
+ */
+const insertPlace = prepared<
+  typeof openSockets.$inferInsert & {max: number},
+  unknown
+>(
+  'insertSocketPlace',
+  sql`insert into open_sockets (id, holder, process_name)
+    select ${value('id')}::uuid, ${value('holder')}::text, ${value('processName')}::text
+    where (select count(*) from open_sockets where holder = ${value('holder')}) < ${value('max')}
+    returning 1`,
+);
 
 /** Counts open sockets across all processes. */
 export class SocketPlaces {
@@ -14,36 +32,30 @@ export class SocketPlaces {
   }
 
   /** False if the holder, a player or an address, already has `max` sockets. */
-  take(socketId: string, holderKey: string, max: number): Promise<boolean> {
+  async take(id: string, holderKey: string, max: number): Promise<boolean> {
+    const {db, engine} = this.#store;
     const holder = digest(holderKey);
-    const {processName} = this.#store.engine;
-    this.#held.add(socketId);
-    return this.#store.work(async ({db}) => {
-      const isFull = async (): Promise<boolean> =>
-        (await db.$count(openSockets, eq(openSockets.holder, holder))) >= max;
-      await db.execute(
-        sql`select pg_advisory_xact_lock(hashtext('sockets'), hashtext(${holder}))`,
-      );
-      if (await isFull()) {
-        await this.sweep(db, holder);
-        if (await isFull()) {
-          return false;
-        }
-      }
-      await db.insert(openSockets).values({id: socketId, holder, processName});
+    const place = {id, holder, processName: engine.processName, max};
+    this.#held.add(id);
+    if ((await insertPlace(db, place)).length > 0) {
       return true;
-    });
+    }
+    await this.sweep(db, holder);
+    return (await insertPlace(db, place)).length > 0;
   }
 
-  async giveBack(socketId: string): Promise<void> {
-    if (this.#held.delete(socketId)) {
-      await this.#store.db
-        .delete(openSockets)
-        .where(eq(openSockets.id, socketId));
+  async giveBack(id: string): Promise<void> {
+    if (this.#held.delete(id)) {
+      await this.#store.db.delete(openSockets).where(eq(openSockets.id, id));
     }
   }
 
-  /** Frees the places of processes that have died, and those that this one could not give back. */
+  /** For a process that is stopping: the next sweep frees its places all at once. */
+  abandon(): void {
+    this.#held.clear();
+  }
+
+  /** Frees the places of processes that have ended, and those that this one could not give back. */
   async sweep(db: Db, holder?: string): Promise<void> {
     await db.delete(openSockets).where(
       and(

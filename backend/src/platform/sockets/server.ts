@@ -196,6 +196,7 @@ export class SocketServer implements Hub {
 
   close(): Promise<void> {
     clearInterval(this.#heartbeat);
+    this.places.abandon();
     this.#all.forEach(connection => connection.close(goingAway));
     return new Promise(done => this.#server.close(() => done()));
   }
