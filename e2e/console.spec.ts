@@ -2,7 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {club} from '../backend/test/records/club.ts';
 import {deskWidth, signInToConsole} from './support/console.ts';
-import {test as base, button, expect, radio, text} from './support/index.ts';
+import {
+  test as base,
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  text,
+} from './support/index.ts';
 
 const link = (page: Page, name: string | RegExp) =>
   page.getByRole('link', {name});
@@ -218,6 +225,11 @@ for (const look of [
         await page.evaluate(() => document.documentElement.scrollWidth),
       ).toBe(look.width);
     }
+    await moderator.call('suggestCorrection', {
+      id: sampleHallId,
+      field: 'name',
+      proposed: 'It has a new sign',
+    });
     await expectSound('form');
     await signInToConsole(page, moderator);
     await expectSound('table');
@@ -227,6 +239,11 @@ for (const look of [
       [`players?q=${opponent.id}`, 'table'],
       [`players/${opponent.id}`, 'table'],
       ['log', 'table'],
+      ['halls', 'table'],
+      [`halls/${sampleHallId}`, 'form'],
+      [`halls/${sampleHallId}/poster`, '.poster'],
+      ['halls/import', '[type=file]'],
+      ['corrections', 'article'],
     ] as const) {
       await page.goto(`/staff/${path}`);
       await expectSound(shown);
