@@ -12,6 +12,26 @@
     <title>Steka</title>
     <link rel="icon" href="/favicon.svg" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/webFonts/RoundedMplus1c-Medium.woff2" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/webFonts/RoundedMplus1c-Bold.woff2" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/webFonts/RoundedMplus1c-Black.woff2" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/webFonts/Lucide.woff2" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

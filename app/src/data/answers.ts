@@ -22,6 +22,9 @@ function actionsFor({name, input}: Call, answer: unknown): unknown[] {
   if (shape === appApi.me.answer) {
     return [account.actions.loaded(answer as Me)];
   }
+  if (name === 'block') {
+    return [saved.actions.feedsDropped()];
+  }
   if (name === 'deleteAccount') {
     return [signedOut({expired: false})];
   }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {
   appApi,
   check,
@@ -71,6 +72,7 @@ export function useApiForm<Name extends WriteName, Values extends FieldValues>(
   const toInput =
     options.toInput ?? ((values: Values) => values as unknown as Input<Name>);
   const {locale} = useSettings();
+  const navigation = useNavigation();
   const write = useWrite(name);
   const [done, setDone] = useState<[Answer<Name>, Input<Name>]>();
 
@@ -150,7 +152,8 @@ export function useApiForm<Name extends WriteName, Values extends FieldValues>(
     errorAt,
     error: errorAt(wholeForm),
     submit() {
-      if (!write.disabled) {
+      // A form that is sliding away after its save can still be tapped.
+      if (navigation.isFocused()) {
         send();
       }
     },

@@ -9,7 +9,7 @@ import {showNotice} from './pushes';
 import {allReads, staleAfter} from './refreshes';
 import {localeOf} from './settings';
 import {openSocket, type LiveSocket} from './socket';
-import {connection} from './state';
+import {connection, saved} from './state';
 import type {AppThunk} from './store';
 
 const redrawCard =
@@ -34,6 +34,8 @@ const hear =
       dispatch(redrawCard(event.matchId, event.match));
     } else if (event.type === 'notice') {
       showNotice(event.notice, localeOf(getState()));
+    } else if (event.type === 'refresh') {
+      dispatch(saved.actions.feedsDropped());
     }
     const itsMatch =
       'matchId' in event ? [{type: 'match', id: event.matchId} as const] : [];

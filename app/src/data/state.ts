@@ -30,6 +30,10 @@ export const settings = createSlice({
       ...payload,
     }),
   },
+  extraReducers: builder =>
+    builder.addCase(signedIn, (state, {payload}) => {
+      state.locale ??= payload.player.locale;
+    }),
 });
 
 /** The keychain keeps it between runs; it is never persisted with the rest. */
@@ -105,6 +109,13 @@ export const connection = createSlice({
   },
 });
 
+/** True just after a write was sent, while the second half of a double tap may still land. */
+export const justTapped = createSlice({
+  name: 'justTapped',
+  initialState: false,
+  reducers: {changed: (_, {payload}: PayloadAction<boolean>) => payload},
+});
+
 /** The reads that are kept for use offline, and how many answers of each. */
 export const savedLimits: Partial<Record<ReadName, number>> = {
   cities: 1,
@@ -123,6 +134,8 @@ export const saved = createSlice({
   name: 'saved',
   initialState: [] as SavedAnswer[],
   reducers: {
+    /** After a block, a saved feed may hold games that must no longer be seen. */
+    feedsDropped: state => state.filter(({name}) => name !== 'feed'),
     kept(state, {payload}: PayloadAction<SavedAnswer>) {
       const sameRead = state.filter(
         ({name, key}) => name === payload.name && key !== payload.key,

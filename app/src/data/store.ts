@@ -10,9 +10,17 @@ import {spreadAnswers} from './answers';
 import {api} from './api';
 import {listeners} from './listeners';
 import {followSession, restoreSession} from './session';
-import {account, connection, saved, settings, token} from './state';
+import {account, connection, justTapped, saved, settings, token} from './state';
 
-const reducer = combineSlices(api, settings, token, account, connection, saved);
+const reducer = combineSlices(
+  api,
+  settings,
+  token,
+  account,
+  connection,
+  justTapped,
+  saved,
+);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppThunk<Result> = ThunkAction<

@@ -7,14 +7,14 @@ import type {Answer, Call, Input, WriteName} from './endpoints';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {staleAfter} from './refreshes';
 import {localeOf} from './settings';
-import {connection} from './state';
+import {connection, justTapped} from './state';
 import type {AppThunk} from './store';
 
 export interface Write<Name extends WriteName> {
   /** Gives the answer, or undefined where it was refused or not sent. It never throws. */
   run: (input: Input<Name>) => Promise<Answer<Name> | undefined>;
   busy: boolean;
-  /** Busy or offline. */
+  /** Busy or offline, or another write was sent a moment ago: its answer may have moved this button under the finger. */
   disabled: boolean;
   /** The last refusal, in the reader's language. */
   error: string | undefined;
@@ -39,6 +39,18 @@ export const sendWrite =
 
 const isGuest: AppThunk<boolean> = (_, getState) => getState().token === null;
 
+const doubleTapTime = 500;
+let tapTimer: ReturnType<typeof setTimeout> | undefined;
+
+const noteTap: AppThunk<void> = dispatch => {
+  dispatch(justTapped.actions.changed(true));
+  clearTimeout(tapTimer);
+  tapTimer = setTimeout(
+    () => dispatch(justTapped.actions.changed(false)),
+    doubleTapTime,
+  );
+};
+
 /** Sends a write of the API. A guest is asked to sign in first. */
 export function useWrite<Name extends WriteName>(
   name: Name,
@@ -47,6 +59,7 @@ export function useWrite<Name extends WriteName>(
   const dispatch = useAppDispatch();
   const locale = useAppSelector(localeOf);
   const offline = useAppSelector(connection.selectors.offline);
+  const settling = useAppSelector(state => state.justTapped);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<Refusal>();
   const sending = useRef(false);
@@ -65,6 +78,7 @@ export function useWrite<Name extends WriteName>(
     const idempotencyKey = unanswered.current.get(fingerprint) ?? randomId();
     unanswered.current.set(fingerprint, idempotencyKey);
     sending.current = true;
+    dispatch(noteTap);
     setBusy(true);
     setRefusal(undefined);
     const {data, error} = await dispatch(
@@ -85,7 +99,7 @@ export function useWrite<Name extends WriteName>(
   return {
     run,
     busy,
-    disabled: busy || offline,
+    disabled: busy || offline || settling,
     error: refusal && refusalMessage(refusal, locale),
     refusal,
     reset: () => setRefusal(undefined),

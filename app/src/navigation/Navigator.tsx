@@ -28,15 +28,16 @@ const frame = ({
   route,
   children,
 }: {
-  route: {name: string};
+  route: {name: string; params?: object};
   children: ReactNode;
 }): ReactElement => (
-  <SceneFrame route={route.name as StackRoute}>{children}</SceneFrame>
+  // A link or a notice may give the open scene another subject, and it then starts afresh.
+  <SceneFrame
+    key={JSON.stringify(route.params)}
+    route={route.name as StackRoute}>
+    {children}
+  </SceneFrame>
 );
-
-/** Another match or player opens over the present one, so that Back returns to it. */
-const idOf = ({params}: {params?: object}): string | undefined =>
-  params && 'id' in params ? String(params.id) : undefined;
 
 export function Navigator(): ReactNode {
   const styles = useStyles();
@@ -82,7 +83,7 @@ export function Navigator(): ReactNode {
                     name={name}
                     component={scene}
                     layout={frame}
-                    getId={idOf}
+
                     options={name === 'Welcome' ? {animation: 'none'} : {}}
                   />
                 )

@@ -7,15 +7,15 @@ import type {StackParams} from './routes';
 export const root = createNavigationContainerRef<StackParams>();
 
 const signInRoutes = ['Welcome', 'SignIn', 'SignUp', 'ForgotPassword'];
-let afterSignIn: (() => void) | undefined;
+let resume: {routeKey: string | undefined; action?: () => void} | undefined;
 
 /** Opens sign-in over the present scene; `then` runs once the player is back on it, signed in. */
 export function openSignIn(
   then?: () => void,
   route: 'SignIn' | 'SignUp' = 'SignIn',
 ): void {
-  afterSignIn = then;
   if (root.isReady()) {
+    resume = {routeKey: root.getRootState()?.routes.at(-1)?.key, action: then};
     root.navigate(route);
   }
 }
@@ -26,8 +26,11 @@ export function leaveSignIn(): void {
     ({name}) => !signInRoutes.includes(name),
   );
   root.dispatch(StackActions.pop(routes.length - 1 - beneath));
-  afterSignIn?.();
-  afterSignIn = undefined;
+  // An action that was given up must not run at a later sign-in from elsewhere.
+  if (resume?.routeKey === routes[beneath]?.key) {
+    resume?.action?.();
+  }
+  resume = undefined;
 }
 
 /** Where a tap on a notice leads. */

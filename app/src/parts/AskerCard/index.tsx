@@ -1,15 +1,12 @@
 import type {RequestCard} from '@steka/core';
 import {Button, ButtonRow} from 'components/Button';
-import {Card} from 'components/Card';
 import {useT} from 'i18n';
 import {useToldWrite} from 'parts/SeatActions/useToldWrite';
 import type {ReactNode} from 'react';
-import {makeStyles} from 'theme';
-import {TrustLines} from './TrustLines';
+import {TrustCard} from './TrustCard';
 
 /** One request, as the host sees it. */
 export function AskerCard({request}: {request: RequestCard}): ReactNode {
-  const styles = useStyles();
   const t = useT();
   const {id} = request;
   const name = request.player.displayName;
@@ -19,28 +16,24 @@ export function AskerCard({request}: {request: RequestCard}): ReactNode {
   );
   const decline = useToldWrite('declineRequest', t('play.asker.declined'));
   return (
-    <Card style={styles.card}>
-      <TrustLines {...request} />
+    <TrustCard {...request}>
       <ButtonRow>
         <Button
           variant="outline"
           label={t('play.asker.decline')}
           spokenLabel={`${t('play.asker.decline')} ${name}`}
           busy={decline.busy}
-          disabled={accept.busy}
+          disabled={accept.disabled}
           onPress={() => decline.run({id})}
         />
         <Button
           label={t('play.asker.accept')}
           spokenLabel={`${t('play.asker.accept')} ${name}`}
           busy={accept.busy}
-          disabled={decline.busy}
+          disabled={decline.disabled}
           onPress={() => accept.run({id})}
         />
       </ButtonRow>
-    </Card>
+    </TrustCard>
   );
 }
-
-// The player's line is a touch area with room of its own above the name.
-const useStyles = makeStyles(({space}) => ({card: {paddingTop: space.xs}}));

@@ -1,4 +1,4 @@
-import {plainLetters} from '@steka/core';
+import {hasWords} from '@steka/core';
 import {Field} from 'components/Field';
 import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
@@ -49,11 +49,7 @@ export function SearchSheet({
 }: Props): ReactNode {
   const t = useT();
   const [query, setQuery] = useState('');
-  const wanted = plainLetters(query).split(/\s+/);
-  const found = choices.filter(({words}) => {
-    const plain = plainLetters(words);
-    return wanted.every(part => plain.includes(part));
-  });
+  const found = choices.filter(({words}) => hasWords(words, query));
   return (
     <Sheet
       visible

@@ -42,6 +42,7 @@ export function WithdrawButton({match}: Props): ReactNode {
         variant="outline"
         label={t('play.match.withdraw')}
         busy={withdraw.busy}
+        disabled={withdraw.disabled}
         onPress={() => withdraw.run({id: myRequest.id})}
       />
     )

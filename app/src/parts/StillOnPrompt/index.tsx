@@ -47,6 +47,7 @@ export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
         <Button
           label={t('play.stillOn.yes')}
           busy={yes.busy}
+          disabled={yes.disabled}
           onPress={() => yes.run({id, on: true})}
         />
       </ButtonRow>

@@ -9,7 +9,7 @@ import {
   weekdayNames,
   windows,
 } from '@steka/core';
-import {ChipChoice} from 'components/Chip';
+import {Chip, ChipRow, type ChoiceProps} from 'components/Chip';
 import {DateTimeField} from 'components/DateTimeField';
 import {FieldError} from 'components/Field';
 import {Stack} from 'components/Layout';
@@ -33,8 +33,37 @@ interface Props {
   past?: boolean;
 }
 
-const quickDays = {ahead: [0, 1, 2, 3], past: [0, -1, -2]};
-const quickTimes = ['18:00', '19:00', '20:00', '21:00', '22:00'];
+const quickDays = {ahead: [0, 1, 2, 3, 4, 5, 6], past: [0, -1, -2, -3]};
+const quickTimes = [
+  '17:00',
+  '18:00',
+  '19:00',
+  '20:00',
+  '21:00',
+  '22:00',
+  '23:00',
+];
+
+function QuickChips({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<string>): ReactNode {
+  return (
+    <ChipRow scroll role="radiogroup" label={label}>
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
 
 /** Chips for the likely days and times, and the phone's own pickers for any other. */
 export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
@@ -69,14 +98,14 @@ export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
   const setTime = (time: string): void => onChange({...value, time});
   return (
     <Stack gap="xs">
-      <ChipChoice
+      <QuickChips
         label={t('play.pick.quickDays')}
         options={dayOptions}
         value={value.date}
         onChange={setDate}
       />
       {timeOptions.length > 0 && (
-        <ChipChoice
+        <QuickChips
           label={t('play.pick.quickTimes')}
           options={timeOptions}
           value={value.time}

@@ -11,12 +11,14 @@ import {useAppNavigation, useSignedIn} from 'navigation/hooks';
 import {MatchCard} from 'parts/MatchCard';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from 'theme';
 import {FilterChips} from './FilterChips';
 import {useStyles} from './styles';
 import {useDiscover} from './useDiscover';
 
 export function DiscoverScene(): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   const t = useT();
   const locale = useLocale();
 
@@ -61,13 +63,29 @@ export function DiscoverScene(): ReactNode {
         action: {label: t('play.discover.postFirst'), onPress: post},
       };
 
+  // With large text they scroll away, or they would leave no room for the games.
+  const controls = (
+    <>
+      <Segmented
+        label={t('play.discover.discipline')}
+        options={disciplines.map(value => ({
+          value,
+          label: disciplineNames[locale][value],
+        }))}
+        value={filter.discipline}
+        onChange={setDiscipline}
+      />
+      <FilterChips filter={filter} narrow={narrow} />
+    </>
+  );
+
   return (
     <Screen
       tab
       fixed
       title={t('account.tabs.Discover')}
       leading={
-        <View style={styles.leading}>
+        <View style={!cramped && styles.leading}>
           <IconButton
             icon="trophy"
             label={t('play.discover.rankings')}
@@ -94,20 +112,7 @@ export function DiscoverScene(): ReactNode {
           />
         </>
       }
-      top={
-        <>
-          <Segmented
-            label={t('play.discover.discipline')}
-            options={disciplines.map(value => ({
-              value,
-              label: disciplineNames[locale][value],
-            }))}
-            value={filter.discipline}
-            onChange={setDiscipline}
-          />
-          <FilterChips filter={filter} narrow={narrow} />
-        </>
-      }
+      top={!cramped && controls}
       floating={
         <Button
           variant="hero"
@@ -120,6 +125,7 @@ export function DiscoverScene(): ReactNode {
         key={JSON.stringify(filter)}
         {...feed}
         underFloating
+        header={cramped && controls}
         empty={empty}
         keyOf={({id}) => id}
         renderItem={(match, index) => {

@@ -3,7 +3,6 @@ import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Layout';
-import {RowWords} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -13,11 +12,13 @@ import {useAppNavigation} from 'navigation/hooks';
 import {openNotice} from 'navigation/root';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from 'theme';
 import {useStyles} from './styles';
 import {useInbox} from './useInbox';
 
 export function InboxScene(): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   const t = useT();
   const locale = useLocale();
 
@@ -40,7 +41,7 @@ export function InboxScene(): ReactNode {
         )}
         <Card accent={isNew(notice)} onPress={() => open(notice)}>
           <Row gap="md">
-            {notice.match ? (
+            {cramped ? null : notice.match ? (
               <BallMark game={notice.match.game} size={32} />
             ) : (
               <Icon
@@ -49,7 +50,16 @@ export function InboxScene(): ReactNode {
                 tone="gold"
               />
             )}
-            <RowWords title={title} detail={body} />
+            <View style={styles.words}>
+              <Text variant="small" weight="bold">
+                {title}
+              </Text>
+              {!!body && (
+                <Text variant="small" tone="muted">
+                  {body}
+                </Text>
+              )}
+            </View>
             <View style={styles.stamp}>
               <Text variant="caption" tone="muted" maxScale={1.3}>
                 {toHallTime(Date.parse(notice.createdAt)).time}

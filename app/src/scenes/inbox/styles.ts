@@ -1,6 +1,7 @@
 import {makeStyles} from 'theme';
 
 export const useStyles = makeStyles(({colors, space, radius}) => ({
+  words: {flex: 1},
   stamp: {alignSelf: 'flex-start', alignItems: 'flex-end', gap: space.xs},
   dot: {
     width: 10,

@@ -1,33 +1,28 @@
+import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
-import type {MatchView} from './useMatch';
 import type {NextStep} from './useNextStep';
 
 interface Props {
-  view: MatchView;
+  match: MatchDetail;
   step: NextStep;
 }
 
-export function Footer({view, step}: Props): ReactNode {
+export function Footer({match, step}: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {match, dayAndTimeOf} = view;
+
   const {id} = match;
-  const {kind, clashAt, error} = step;
+  const {kind, error} = step;
   const cancel = step.mayCancel && <CancelButton match={match} />;
   return (
     <>
       <Banner tone="error" text={error} />
-      {kind === 'join' && clashAt && !error && (
-        <Banner
-          tone="warning"
-          text={t('play.match.clash', {when: dayAndTimeOf(clashAt)})}
-        />
-      )}
+
       {kind === 'join' && (
         <ButtonRow>
           {cancel}

@@ -1,10 +1,8 @@
 import type {MatchDetail, PlayerSummary} from '@steka/core';
-import {Card} from 'components/Card';
 import {Section} from 'components/Section';
 import {useT} from 'i18n';
-import {TrustLines} from 'parts/AskerCard/TrustLines';
+import {TrustCard} from 'parts/AskerCard/TrustCard';
 import type {ReactNode} from 'react';
-import {useStyles} from './styles';
 import type {MatchView} from './useMatch';
 import {useCardOf} from './useMatchReads';
 
@@ -14,7 +12,6 @@ interface Props {
 }
 
 function PlayerSection({match, player}: Props): ReactNode {
-  const styles = useStyles();
   const t = useT();
   const card = useCardOf(player);
   const figures = card?.stats.carom.averages.find(
@@ -23,15 +20,13 @@ function PlayerSection({match, player}: Props): ReactNode {
   const hosts = player.id === match.hostId;
   return (
     <Section title={t(hosts ? 'play.match.host' : 'play.pick.opponent')}>
-      <Card style={styles.player}>
-        <TrustLines
-          player={player}
-          matchId={match.id}
-          tags={card?.tags}
-          headToHead={card?.headToHead}
-          average={figures?.generalAverage}
-        />
-      </Card>
+      <TrustCard
+        player={player}
+        matchId={match.id}
+        tags={card?.tags}
+        headToHead={card?.headToHead}
+        average={figures?.generalAverage}
+      />
     </Section>
   );
 }

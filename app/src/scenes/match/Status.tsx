@@ -45,6 +45,7 @@ export function Status({view}: {view: MatchView}): ReactNode {
     standing !== 'waitingForRequests' && (
       <Banner
         tone={tones[standing]}
+        icon={standing === 'challenged' ? 'swords' : undefined}
         title={t(`play.standing.${standing}.title`)}
         text={
           (standing === 'confirmed' && stillOnText()) ||

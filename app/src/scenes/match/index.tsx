@@ -1,4 +1,5 @@
 import type {MatchDetail} from '@steka/core';
+import {Banner} from 'components/Banner';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
@@ -37,9 +38,15 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
           />
         )
       }
-      footer={step.kind && <Footer view={view} step={step} />}>
+      footer={step.kind && <Footer match={match} step={step} />}>
       <Subject view={view} />
       <Status view={view} />
+      {step.kind === 'join' && step.clashAt && (
+        <Banner
+          tone="warning"
+          text={t('play.match.clash', {when: view.dayAndTimeOf(step.clashAt)})}
+        />
+      )}
       <ResultPanel match={match} />
       {choosing && <Requests view={view} />}
       <Players view={view} />

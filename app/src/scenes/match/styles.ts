@@ -1,8 +1,6 @@
 import {makeStyles} from 'theme';
 
 export const useStyles = makeStyles(({colors, space, radius}) => ({
-  // The player's line is a touch area with room of its own around the name.
-  player: {gap: space.xs, paddingVertical: space.sm},
   bubble: {
     maxWidth: '85%',
     paddingHorizontal: space.md,

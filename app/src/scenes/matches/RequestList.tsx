@@ -22,6 +22,7 @@ function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
       <Button
         label={t('play.match.join.direct')}
         busy={accept.busy}
+        disabled={accept.disabled}
         onPress={() => accept.run({id: match.id})}
       />
     </ButtonRow>

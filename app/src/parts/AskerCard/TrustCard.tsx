@@ -4,6 +4,7 @@ import {
   type PlayerSummary,
   type TagCounts,
 } from '@steka/core';
+import {Card} from 'components/Card';
 import {PlayerLine} from 'components/PlayerLine';
 import {TagPills} from 'components/TagPills';
 import {Text} from 'components/Text';
@@ -11,6 +12,7 @@ import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
+import {makeStyles} from 'theme';
 
 interface Props {
   player: PlayerSummary;
@@ -18,18 +20,22 @@ interface Props {
   tags?: TagCounts;
   headToHead?: HeadToHead | null;
   average?: string | null;
+  /** Buttons. */
+  children?: ReactNode;
 }
 
 const shownTags = 3;
 
 /** What tells one player whether to play another. */
-export function TrustLines({
+export function TrustCard({
   player,
   matchId,
   tags = {},
   headToHead,
   average,
+  children,
 }: Props): ReactNode {
+  const styles = useStyles();
   const t = useT();
   const locale = useLocale();
   const navigation = useAppNavigation();
@@ -45,7 +51,7 @@ export function TrustLines({
     lateCancels && t('play.trust.lateCancels', {count: lateCancels}),
   ].filter(Boolean);
   return (
-    <>
+    <Card style={styles.card}>
       <PlayerLine
         player={player}
         onPress={() => navigation.navigate('Player', {id: player.id})}
@@ -57,6 +63,10 @@ export function TrustLines({
           {facts.join(' · ')}
         </Text>
       )}
-    </>
+      {children}
+    </Card>
   );
 }
+
+// The player's line is a touch area with room of its own around the name.
+const useStyles = makeStyles(({space}) => ({card: {paddingTop: space.sm}}));
