@@ -74,21 +74,16 @@ export function Navigator(): ReactNode {
           onReady={start}>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             <Stack.Screen name="Tabs" component={Tabs} />
-            {stackRoutes.map(name => {
-              const scene = scenes[name];
-              return (
-                scene && (
-                  <Stack.Screen
-                    key={name}
-                    name={name}
-                    component={scene}
-                    layout={frame}
+            {stackRoutes.map(name => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={scenes[name]}
+                layout={frame}
 
-                    options={name === 'Welcome' ? {animation: 'none'} : {}}
-                  />
-                )
-              );
-            })}
+                options={name === 'Welcome' ? {animation: 'none'} : {}}
+              />
+            ))}
           </Stack.Navigator>
         </NavigationContainer>
       </View>

@@ -17,10 +17,8 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
       {tabNames.map(name => (
-        <Tab.Screen key={name} name={name} component={scenes[name] ?? Blank} />
+        <Tab.Screen key={name} name={name} component={scenes[name]} />
       ))}
     </Tab.Navigator>
   );
 }
-
-const Blank = (): null => null;

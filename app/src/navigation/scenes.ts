@@ -4,7 +4,7 @@ import {resultsScenes} from './groups/results';
 import {venuesScenes} from './groups/venues';
 import type {SceneGroup} from './routes';
 
-export const scenes: SceneGroup = {
+export const scenes: Required<SceneGroup> = {
   ...playScenes,
   ...resultsScenes,
   ...venuesScenes,

@@ -3,10 +3,10 @@ import {Field} from 'components/Field';
 import {emailKeys} from 'components/Field/emailKeys';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useSignIn} from './useSignIn';
@@ -20,7 +20,13 @@ export function SignInScene(): ReactNode {
     <Screen
       title={t('account.signIn')}
       onBack={navigation.goBack}
-      footer={<FormFooter form={form} label={t('account.signIn')} />}>
+      footer={
+        <SubmitBar
+          {...form}
+          onPress={form.submit}
+          label={t('account.signIn')}
+        />
+      }>
       <Section title={t('account.welcomeBack')}>
         <Field label={t('account.email')} {...emailKeys} {...field('email')} />
         <PasswordField

@@ -2,9 +2,9 @@ import {Field} from 'components/Field';
 import {emailKeys} from 'components/Field/emailKeys';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {FormFooter} from 'parts/FormFooter';
 import {PasswordField} from 'parts/PasswordField';
 import {ProfileFields} from 'parts/ProfileFields';
 import type {ReactNode} from 'react';
@@ -18,7 +18,13 @@ export function SignUpScene(): ReactNode {
     <Screen
       title={t('account.createAccount')}
       onBack={goBack}
-      footer={<FormFooter form={form} label={t('account.createAccount')} />}>
+      footer={
+        <SubmitBar
+          {...form}
+          onPress={form.submit}
+          label={t('account.createAccount')}
+        />
+      }>
       <Section title={t('account.signInDetails')}>
         <Field
           label={t('account.email')}
