@@ -6,7 +6,10 @@ import {
   render,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
+import {stackRoutes} from 'navigation/linking';
+import {root} from 'navigation/root';
 import {AppRegistry, DeviceEventEmitter} from 'react-native';
 import {buildInfo} from 'services/buildInfo';
 import {tokenStore} from 'services/tokenStore';
@@ -44,7 +47,7 @@ const press = async (role: 'button' | 'radio' | 'tab', name: string | RegExp) =>
 const fill = async (label: string, text: string) =>
   user.paste(await screen.findByLabelText(label), text);
 
-test('on a phone, a new player signs up, posts a game, finds it in the feed and opens it from a notification', async () => {
+test('on a phone, a new player signs up, posts a game, finds it in the feed, opens it from a notification and visits each screen', async () => {
   const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../index');
@@ -95,6 +98,29 @@ test('on a phone, a new player signs up, posts a game, finds it in the feed and 
   expect(token).toEqual(expect.any(String));
   expect([...stored.values()].join()).toContain('Nikos P.');
   expect([...stored.values()].join()).not.toContain(token);
+
+  // A phone refuses some things that a browser draws, such as text outside a Text.
+  const [{id, hallId, hostId}] = feed.items;
+  const ids: Record<string, string> = {
+    Hall: hallId,
+    SuggestCorrection: hallId,
+    Player: hostId,
+    ReportPlayer: hostId,
+  };
+  const drawn = () =>
+    waitFor(() =>
+      expect(screen.queryAllByLabelText('Loading')).toHaveLength(0),
+    );
+  await press('button', 'Back');
+  for (const tab of [/^Matches/, 'Venues', 'Profile']) {
+    await press('tab', tab);
+    await drawn();
+  }
+  for (const route of stackRoutes.filter(other => other !== 'Scan')) {
+    const params = {id: ids[route] ?? id, token: 'unknown', code: 'unknown'};
+    await act(() => root.reset({routes: [{name: route, params}]}));
+    await drawn();
+  }
 
   // A real server answers when it likes, which React's test mode remarks on.
   expect(
