@@ -45,7 +45,7 @@ test('acceptance check 11: paused recurring slot', async ({
   await button(page, 'New slot').tap();
   await radio(page, 'Friday').tap();
   await button(page, 'Save slot').tap();
-  await expect(text(page, 'Fill this in')).toBeVisible();
+  await expect(text(page, 'Hall: Fill this in')).toBeVisible();
   await button(page, /^Hall:/).tap();
   await radio(page, /^Sample Hall 1 /).tap();
   await button(page, 'Save slot').tap();

@@ -28,9 +28,9 @@ function mayStartWith(
 export function englishWordTest(list: WordList): (word: string) => boolean {
   const patterns = [
     ...englishDataset.build().blacklistedTerms.map(term => term.pattern),
-    // The matcher drops some repeated letters before it looks, so a double must be optional.
+    // The matcher drops every double letter but these before it looks.
     ...list.english.map(word =>
-      parseRawPattern(word.replace(/(.)\1/g, '$1[$1]')),
+      parseRawPattern(word.replace(/([^begols])\1/g, '$1')),
     ),
   ];
   const anyStart = matcherOf(patterns);

@@ -25,7 +25,7 @@ test.each([
 test.each([
   [
     'names',
-    'Hancock|Dickson|Dick Jaspers|Cummings|Kayla|Μαλακάσης|Κωλέττης|Malakasis|Αράπης',
+    'Hancock|Dickson|Dick Jaspers|Cummings|Kayla|Gök|Μαλακάσης|Κωλέττης|Malakasis|Αράπης',
   ],
   ['places', 'Scunthorpe|Analipsi|Kolonaki|Κολωνός|Καβάλα|ΠΑΟΚ'],
   ['an accent that makes another word', 'Παίζω μαλακά|Μετά τον γάμο|χάμουρα'],

@@ -12,7 +12,7 @@ export const community = {
     block: 'Block',
     blockTitle: 'Block {{name}}?',
     blockText:
-      'You will not see each other’s games or cards. Your requests and upcoming matches together end, which counts as your late cancel under 2 hours before a start. They are not told of the block.',
+      'You will not see each other’s games or cards. Requests and upcoming matches between you are cancelled; under 2 hours before a match, that is your late cancel. They are not told of the block.',
     blocked: '{{name}} is blocked',
   },
   blocked: {
@@ -52,7 +52,7 @@ export const community = {
     title: 'Weekly slots',
     intro: 'A slot posts your game every week, 24 hours before it starts.',
     add: 'New slot',
-    next: 'Next to be posted: {{when}}',
+    next: 'Next game: {{when}}. It is posted 24 hours before.',
     paused: 'Paused',
     hallGone: 'This hall is no longer listed, so nothing is posted',
     pause: 'Pause',
@@ -63,8 +63,7 @@ export const community = {
     when: 'Every week',
     weekday: 'Day',
     time: 'Time',
-    first: 'First game: {{when}}. It is posted 24 hours before.',
-    note: 'Note (optional)',
+    note: 'Note',
     save: 'Save slot',
   },
   invite: {

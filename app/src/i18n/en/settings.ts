@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
   theme: 'Theme',
-  themes: {system: 'As the phone', dark: 'Dark', light: 'Light'},
+  themes: {system: 'Follow the phone', dark: 'Dark', light: 'Light'},
   account: 'Account',
   editProfile: 'Edit profile',
   profileSaved: 'Profile saved',

@@ -1,5 +1,5 @@
 import {Banner} from 'components/Banner';
-import {Button} from 'components/Button';
+import {Button, ButtonRow} from 'components/Button';
 import {Card} from 'components/Card';
 import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
@@ -11,7 +11,7 @@ import {useBlocked} from './useBlocked';
 
 export function BlockedScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
+  const {goBack, navigate} = useAppNavigation();
   const {list, unblock} = useBlocked();
   return (
     <Screen
@@ -30,15 +30,24 @@ export function BlockedScene(): ReactNode {
         renderItem={player => (
           <Card>
             <PlayerLine player={player} />
-            <Button
-              variant="outline"
-              label={t('community.blocked.unblock')}
-              spokenLabel={t('community.blocked.unblockName', {
-                name: player.displayName,
-              })}
-              disabled={unblock.busy}
-              onPress={() => unblock.run({id: player.id})}
-            />
+            <ButtonRow>
+              <Button
+                variant="outline"
+                label={t('community.menu.report')}
+                onPress={() =>
+                  navigate('ReportPlayer', {id: player.id, context: 'blocked'})
+                }
+              />
+              <Button
+                variant="outline"
+                label={t('community.blocked.unblock')}
+                spokenLabel={t('community.blocked.unblockName', {
+                  name: player.displayName,
+                })}
+                disabled={unblock.busy}
+                onPress={() => unblock.run({id: player.id})}
+              />
+            </ButtonRow>
           </Card>
         )}
       />

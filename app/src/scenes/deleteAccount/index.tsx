@@ -12,17 +12,7 @@ export function DeleteAccountScene(): ReactNode {
   const {goBack} = useAppNavigation();
   const {password, setPassword, error, busy, submit} = useDeleteAccount();
   return (
-    <Screen
-      title={t('settings.delete.title')}
-      onBack={goBack}
-      footer={
-        <Button
-          variant="danger"
-          label={t('settings.delete.confirm')}
-          busy={busy}
-          onPress={submit}
-        />
-      }>
+    <Screen title={t('settings.delete.title')} onBack={goBack}>
       <Banner
         tone="warning"
         title={t('settings.delete.warning')}
@@ -33,6 +23,12 @@ export function DeleteAccountScene(): ReactNode {
         value={password}
         onChangeText={setPassword}
         error={error}
+      />
+      <Button
+        variant="danger"
+        label={t('settings.delete.confirm')}
+        busy={busy}
+        onPress={submit}
       />
     </Screen>
   );

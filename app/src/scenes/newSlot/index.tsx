@@ -33,7 +33,7 @@ export function NewSlotScene(): ReactNode {
           label={t('community.slots.save')}
           onPress={form.submit}
           busy={form.busy}
-          error={form.error}
+          error={form.problem}
         />
       }>
       <Section title={t('community.slots.when')}>
@@ -54,16 +54,18 @@ export function NewSlotScene(): ReactNode {
           error={errorAt('time')}
         />
         <Text variant="small" tone="muted">
-          {t('community.slots.first', {
+          {t('community.slots.next', {
             when: dayAndTime(form.firstStart, now, locale),
           })}
         </Text>
       </Section>
-      <HallPicker
-        value={values.template.hallId || null}
-        onChange={hallId => changeTemplate({hallId})}
-        error={errorAt('template.hallId')}
-      />
+      <Section title={t('play.pick.hall')}>
+        <HallPicker
+          value={values.template.hallId || null}
+          onChange={hallId => changeTemplate({hallId})}
+          error={errorAt('template.hallId')}
+        />
+      </Section>
       <GamePicker
         value={values.template}
         onChange={changeTemplate}

@@ -2,6 +2,7 @@ import {firstSlotStart, type Instant} from '@steka/core';
 import {useNow} from 'data/clock';
 import type {Input} from 'data/endpoints';
 import {useApiForm, type ApiForm} from 'data/forms';
+import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {usualChoice} from 'parts/GamePicker';
 
@@ -9,12 +10,20 @@ type Values = Input<'createSlot'>;
 
 type NewSlot = ApiForm<Values> & {
   firstStart: Instant;
+  /** Shown by the button too, since the field at fault may be scrolled out of sight. */
+  problem: string | undefined;
   changeTemplate: (changes: Partial<Values['template']>) => void;
 };
 
 const friday = 5;
+const fields = [
+  ['hallId', 'play.pick.hall'],
+  ['targetText', 'play.pick.target'],
+  ['note', 'community.slots.note'],
+] as const;
 
 export function useNewSlot(): NewSlot {
+  const t = useT();
   const {goBack} = useAppNavigation();
   const now = useNow();
   const form = useApiForm<'createSlot', Values>('createSlot', {
@@ -26,8 +35,13 @@ export function useNewSlot(): NewSlot {
     guard: ({template}) => Boolean(template.note || template.targetText),
     onDone: () => goBack(),
   });
+  const [fault] = fields.flatMap(([field, label]) => {
+    const error = form.errorAt(`template.${field}`);
+    return error ? `${t(label)}: ${error}` : [];
+  });
   return {
     ...form,
+    problem: form.error ?? fault,
     firstStart: firstSlotStart(form.values, now),
     changeTemplate: changes =>
       form.change('template', {...form.values.template, ...changes}),
