@@ -1,3 +1,4 @@
+import {minutes} from '@steka/core';
 import {
   button,
   expect,
@@ -87,4 +88,30 @@ test('after a restart of the server the socket returns and catches up', async ({
   await server.restart();
   await post(host);
   await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
+});
+
+test('a double tap on Decline turns down one asker, not the next too', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const {id} = await post(host);
+  for (const displayName of ['Anna T.', 'Lena T.']) {
+    await (await server.player({displayName})).call('askToJoin', {id});
+  }
+  const page = await open(host, `/match/${id}`);
+  await expect(button(page, /^Decline /)).toHaveCount(2);
+  // Time stands still between the two taps, however slow the machine.
+  await page.clock.pauseAt(server.now() + minutes(1));
+  await button(page, /^Decline /)
+    .first()
+    .tap();
+  await expect(async () => {
+    await page.clock.runFor(20);
+    await expect(button(page, /^Decline /)).toHaveCount(1, {timeout: 100});
+  }).toPass();
+  await expect(button(page, /^Decline /)).toBeDisabled();
+  await page.clock.resume();
+  await expect(button(page, /^Decline /)).toBeEnabled();
 });

@@ -1,4 +1,4 @@
-import {hours} from '@steka/core';
+import {hours, limits} from '@steka/core';
 import {
   button,
   expect,
@@ -197,4 +197,25 @@ test('filters narrow the feed, and the bookmark saves them', async ({
   ]);
   await button(page, 'Clear filters').tap();
   await expect(cards).toHaveCount(2);
+});
+
+test('the feed loads its next page as it is scrolled', async ({
+  server,
+  open,
+  post,
+  at,
+}) => {
+  const host = await server.player();
+  for (let day = 0; day <= limits.pageSize; day++) {
+    await post(host, {startAt: at(day, '20:00'), note: `Day ${day}.`});
+  }
+  const page = await open(null);
+  await expect(async () => {
+    await button(page, /Race to/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(text(page, `Day ${limits.pageSize}.`)).toBeVisible({
+      timeout: 200,
+    });
+  }).toPass();
 });
