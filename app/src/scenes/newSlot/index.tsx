@@ -1,4 +1,4 @@
-import {dayAndTime, maxLength, weekdayNames} from '@steka/core';
+import {maxLength, weekdayNames} from '@steka/core';
 import {ChipChoice} from 'components/Chip';
 import {DateTimeField} from 'components/DateTimeField';
 import {Field} from 'components/Field';
@@ -6,7 +6,6 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {GamePicker} from 'parts/GamePicker';
@@ -20,7 +19,6 @@ const fromMonday = [1, 2, 3, 4, 5, 6, 0];
 export function NewSlotScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
   const {goBack} = useAppNavigation();
   const form = useNewSlot();
   const {values, change, changeTemplate, errorAt} = form;
@@ -55,7 +53,7 @@ export function NewSlotScene(): ReactNode {
         />
         <Text variant="small" tone="muted">
           {t('community.slots.next', {
-            when: dayAndTime(form.firstStart, now, locale),
+            when: form.firstStart,
           })}
         </Text>
       </Section>

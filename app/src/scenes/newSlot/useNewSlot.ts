@@ -1,15 +1,15 @@
-import {firstSlotStart, type Instant} from '@steka/core';
+import {dayAndTime, firstSlotStart} from '@steka/core';
 import {useNow} from 'data/clock';
 import type {Input} from 'data/endpoints';
 import {useApiForm, type ApiForm} from 'data/forms';
-import {useT} from 'i18n';
+import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {usualChoice} from 'parts/GamePicker';
 
 type Values = Input<'createSlot'>;
 
 type NewSlot = ApiForm<Values> & {
-  firstStart: Instant;
+  firstStart: string;
   /** Shown by the button too, since the field at fault may be scrolled out of sight. */
   problem: string | undefined;
   changeTemplate: (changes: Partial<Values['template']>) => void;
@@ -25,6 +25,7 @@ const fields = [
 export function useNewSlot(): NewSlot {
   const t = useT();
   const {goBack} = useAppNavigation();
+  const locale = useLocale();
   const now = useNow();
   const form = useApiForm<'createSlot', Values>('createSlot', {
     defaultValues: {
@@ -42,7 +43,7 @@ export function useNewSlot(): NewSlot {
   return {
     ...form,
     problem: form.error ?? fault,
-    firstStart: firstSlotStart(form.values, now),
+    firstStart: dayAndTime(firstSlotStart(form.values, now), now, locale),
     changeTemplate: changes =>
       form.change('template', {...form.values.template, ...changes}),
   };

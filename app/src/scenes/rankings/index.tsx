@@ -7,7 +7,6 @@ import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import {Text} from 'components/Text';
-import {useCities} from 'data/cities';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerMenu} from 'parts/PlayerMenu';
@@ -19,9 +18,8 @@ const boards: Board[] = ['players', 'halls'];
 export function RankingsScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {cityName} = useCities();
   const {goBack, navigate} = useAppNavigation();
-  const {board, setBoard, list, placeOf} = useRankings();
+  const {board, setBoard, list, placeOf, cityName} = useRankings();
   return (
     <Screen
       fixed

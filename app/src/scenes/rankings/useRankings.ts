@@ -1,4 +1,5 @@
 import type {Rankings} from '@steka/core';
+import {useCities} from 'data/cities';
 import {useRead, type Loading} from 'data/reads';
 import {useState} from 'react';
 
@@ -6,6 +7,7 @@ export type Board = keyof Rankings;
 type Entry = Rankings[Board][number];
 
 interface RankingsState {
+  cityName: (id: string) => string;
   board: Board;
   setBoard: (board: Board) => void;
   list: Loading & {items: Entry[]};
@@ -18,6 +20,7 @@ export function useRankings(): RankingsState {
   const {data, ...loading} = useRead('rankings', {});
   const items: Entry[] = data?.[board] ?? [];
   return {
+    cityName: useCities().cityName,
     board,
     setBoard,
     list: {...loading, items},

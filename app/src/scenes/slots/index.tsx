@@ -12,7 +12,6 @@ import {MatchHeading} from 'components/MatchHeading';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
@@ -21,9 +20,8 @@ import {useSlots} from './useSlots';
 export function SlotsScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
   const {goBack, navigate} = useAppNavigation();
-  const {list, busy, error, togglePause, remove} = useSlots();
+  const {now, list, busy, error, togglePause, remove} = useSlots();
 
   function statusOf({paused, nextStartAt}: RecurringSlot): string {
     return nextStartAt

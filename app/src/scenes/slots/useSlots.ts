@@ -1,10 +1,12 @@
-import type {RecurringSlot} from '@steka/core';
+import type {Instant, RecurringSlot} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
+import {useNow} from 'data/clock';
 import {useRead, type Loading} from 'data/reads';
 import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 
 interface Slots {
+  now: Instant;
   list: Loading & {items: RecurringSlot[]};
   busy: boolean;
   error: string | undefined;
@@ -19,6 +21,7 @@ export function useSlots(): Slots {
   const pause = useWrite('pauseSlot');
   const remove = useWrite('deleteSlot');
   return {
+    now: useNow(),
     list: {...loading, items: data?.items ?? []},
     busy: pause.busy || remove.busy,
     error: pause.error ?? remove.error,
