@@ -19,7 +19,7 @@ export function postgresProgram(name: string) {
   const folder = [
     ...(process.env.PATH ?? '').split(delimiter),
     ...globSync('/usr/lib/postgresql/*/bin').sort().reverse(),
-  ].find(candidate => existsSync(join(candidate, 'initdb')));
+  ].find(candidate => existsSync(join(candidate, name)));
   if (!folder) {
     throw new Error('Install PostgreSQL, or set TEST_DATABASE_URL.');
   }
