@@ -1,3 +1,5 @@
+import manifest from './package.json' with {type: 'json'};
+
 /** @type {import('knip').KnipConfig} */
 export default {
   // A type that names part of an exported signature is exported with it.
@@ -10,12 +12,25 @@ export default {
         'bench/run.ts',
         'deploy/vps/pm2.config.cjs',
       ],
+      playwright: {config: 'e2e/playwright.config.ts'},
+      ignoreDependencies: [
+        // For the installed package, whose bundle leaves them out.
+        ...Object.keys(manifest.dependencies),
+        // The benchmarks use the server's own copies.
+        'drizzle-orm',
+        'pg',
+        'ws',
+      ],
     },
     app: {
       // A platform's twin is imported under its sibling's name.
       entry: ['web/main.ts', 'src/**/*.{web,android,ios}.{ts,tsx}'],
-      // Named only in aliases, or by the code that Babel writes.
-      ignoreDependencies: ['react-native-web', '@babel/runtime'],
+      // Loaded by Babel, by the code that it writes, or by React Native's command.
+      ignoreDependencies: [
+        '@babel/runtime',
+        'babel-plugin-transform-inline-environment-variables',
+        '@react-native/community-cli-plugin',
+      ],
     },
     backend: {entry: ['src/cli.ts']},
   },

@@ -104,7 +104,9 @@ async function playEvening(
       await rater.rateOpponent({
         id,
         stars: mood % 3 ? 5 : 4,
-        tags: tags.filter((_, at) => (mood + at) % (at + 2) < 1 || at === mood % 3),
+        tags: tags.filter(
+          (_, at) => (mood + at) % (at + 2) < 1 || at === mood % 3,
+        ),
         comment: comments[mood % 5],
       });
     }
@@ -129,7 +131,10 @@ async function letDown(stage: Stage, day: number): Promise<void> {
 
 const letDownDay = -5;
 
-export async function playHistory(stage: Stage, firstDay: number): Promise<void> {
+export async function playHistory(
+  stage: Stage,
+  firstDay: number,
+): Promise<void> {
   for (let day = firstDay; day < 0; day++) {
     const games = evenings[day];
     if (games) {

@@ -33,7 +33,12 @@ async function leaveUnsettled(stage: Stage): Promise<void> {
   });
 
   const lastNight = stage.at(-1, '19:00');
-  const played = await meet(stage, [christos, nikos], ['3cushion', 30], lastNight);
+  const played = await meet(
+    stage,
+    [christos, nikos],
+    ['3cushion', 30],
+    lastNight,
+  );
   await stage.reach(lastNight + hours(2));
   await christos.reportResult({
     id: played,
@@ -45,7 +50,11 @@ async function makeHabits(stage: Stage): Promise<void> {
   const {nikos, eleni, maria, stavros, alex, yannis, dimitra} = stage.players;
   await nikos.starHall({id: stage.hall('athens').id});
   await nikos.follow({id: eleni.id});
-  await nikos.saveSearch({discipline: 'carom', games: ['3cushion'], cityId: 'athens'});
+  await nikos.saveSearch({
+    discipline: 'carom',
+    games: ['3cushion'],
+    cityId: 'athens',
+  });
   await nikos.createSlot({
     weekday: toHallTime(stage.at(4, '21:00')).weekday,
     time: '21:00',
@@ -81,9 +90,17 @@ async function keepNikosBusy(stage: Stage): Promise<void> {
     challengedId: nikos.id,
     note: 'Ρεβάνς;',
   });
-  const wanted = await stage.post(christos, ['1cushion', 40, 2], stage.at(5, '19:00'));
+  const wanted = await stage.post(
+    christos,
+    ['1cushion', 40, 2],
+    stage.at(5, '19:00'),
+  );
   await nikos.askToJoin({id: wanted.id});
-  const agreed = await stage.post(eleni, ['3cushion', 30], stage.at(1, '20:00'));
+  const agreed = await stage.post(
+    eleni,
+    ['3cushion', 30],
+    stage.at(1, '20:00'),
+  );
   await eleni.acceptRequest({id: (await nikos.askToJoin({id: agreed.id})).id});
 }
 

@@ -1,22 +1,25 @@
-import {globSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
-import {dirname} from 'node:path';
 import {runJobs, type Job} from '../jobs.ts';
-import {fail, root} from '../runtime.js';
+import {fail} from '../runtime.js';
 
 const job = (name: string, line: string): Job => ({
   name,
   command: line.split(' ') as Job['command'],
 });
 
-const typeChecks = globSync('*/tsconfig.json', {cwd: root})
-  .map(dirname)
-  .map(project =>
-    job(
-      `types: ${project}`,
-      `tsc -p ${project} --incremental --tsBuildInfoFile .cache/tsc/${project}.tsbuildinfo`,
-    ),
-  );
+const typeChecks = [
+  'app',
+  'backend',
+  'bench',
+  'console',
+  'scripts',
+  'core',
+].map(project =>
+  job(
+    `types: ${project}`,
+    `tsc -p ${project} --incremental --tsBuildInfoFile .cache/tsc/${project}.tsbuildinfo`,
+  ),
+);
 
 const failed = await runJobs(
   [

@@ -35,11 +35,15 @@ await db.execute(
 );
 for (const {name} of await listTables(db)) {
   if ((await db.execute(`select from ${name} limit 1`)).rows.length === 0) {
-    fail(`The made-up world leaves ${name} empty. Give it a row in scripts/demo.`);
+    fail(
+      `The made-up world leaves ${name} empty. Give it a row in scripts/demo.`,
+    );
   }
 }
 
 mkdirSync(folder, {recursive: true});
 rmSync(file, {force: true});
-console.log(`Wrote ${await writeBackup(engine, file, present)} rows to ${file}.`);
+console.log(
+  `Wrote ${await writeBackup(engine, file, present)} rows to ${file}.`,
+);
 await server.close();

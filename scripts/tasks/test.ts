@@ -22,6 +22,7 @@ const reportOf = (name: string): string => join(reports, `${name}.json`);
 const suites: Job[] = [
   {
     name: 'browser',
+    folder: 'e2e',
     command: [
       'playwright',
       'test',

@@ -28,7 +28,8 @@ async function backup(name: string | undefined): Promise<void> {
     );
   }
   const now = Date.now();
-  const file = name ?? `steka-${toIso(now).replace(/[-:]|\.\d+/g, '')}.jsonl.gz`;
+  const file =
+    name ?? `steka-${toIso(now).replace(/[-:]|\.\d+/g, '')}.jsonl.gz`;
   const rows = await withEngine(engine => writeBackup(engine, file, now));
   console.log(`Wrote ${rows} rows to ${file}.`);
 }
@@ -50,7 +51,9 @@ export function addBackupCommand(program: Command): void {
   program
     .command('backup')
     .argument('[file]', 'a new file (default: steka-TIME.jsonl.gz)')
-    .description('write the whole database to one file, which either engine can restore')
+    .description(
+      'write the whole database to one file, which either engine can restore',
+    )
     .action(backup);
   program
     .command('restore')
