@@ -399,6 +399,7 @@ CREATE INDEX "match_sides_awaiting" ON "match_sides" USING btree ("player_id") W
 CREATE INDEX "match_sides_counted" ON "match_sides" USING btree ("start_at") WHERE outcome is not null;--> statement-breakpoint
 CREATE INDEX "matches_feed" ON "matches" USING btree ("feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
 CREATE INDEX "matches_feed_by_city" ON "matches" USING btree ("city_id","discipline","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
+CREATE INDEX "matches_feed_by_game" ON "matches" USING btree ("city_id","game","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
 CREATE INDEX "matches_feed_by_hall" ON "matches" USING btree ("hall_id","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
 CREATE INDEX "matches_open_challenges" ON "matches" USING btree ("challenged_id") WHERE state = 'open' and challenged_id is not null;--> statement-breakpoint
 CREATE INDEX "matches_cases" ON "matches" USING btree ("case_opened_at","id") WHERE case_opened_at is not null;--> statement-breakpoint

@@ -140,6 +140,13 @@ function toFeedMatch(row: FeedRow): Match {
   };
 }
 
+/** A game implies its discipline. Naming both would make the planner expect too few rows, and sort them all. */
+export function narrowed(filter: FeedFilter): FeedFilter {
+  const implied =
+    filter.game && disciplineOf(filter.game) === filter.discipline;
+  return implied ? {...filter, discipline: undefined} : filter;
+}
+
 /** A sort value and the id that breaks its ties. */
 export const keyset = z.tuple([z.int(), fields.id]);
 
@@ -149,12 +156,8 @@ export async function loadFeed(
   {cursor, ...filter}: FeedFilter & {cursor?: string},
 ): Promise<Page<Match>> {
   const [afterRank, afterId] = cursor ? decodeCursor(cursor, keyset) : [];
-  // Naming a game's discipline lets the city's index narrow the search.
-  const discipline =
-    filter.discipline ?? (filter.game && disciplineOf(filter.game));
   const rows = await readRows(db, {
-    ...filter,
-    discipline,
+    ...narrowed(filter),
     viewerId,
     afterRank,
     afterId,
