@@ -25,7 +25,7 @@ export const communityRefusals = {
   ownInvite: refusal(
     422,
     'This is your own invite. Send it to an opponent',
-    'Αυτή είναι η δική σου πρόσκληση. Στείλε τη σε έναν αντίπαλο',
+    'Αυτή είναι η δική σου πρόσκληση. Στείλ’ τη σε έναν αντίπαλο',
   ),
   inviteSpent: refusal(
     409,

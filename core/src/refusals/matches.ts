@@ -4,12 +4,12 @@ export const matchRefusals = {
   startTooSoon: refusal(
     422,
     'Start at least 15 minutes from now, or turn on Play Now',
-    'Βάλε έναρξη τουλάχιστον σε 15 λεπτά ή ενεργοποίησε το «Παίζω τώρα»',
+    'Βάλε έναρξη σε 15 λεπτά ή αργότερα, ή ενεργοποίησε το «Παίζω τώρα»',
   ),
   startTooFar: refusal(
     422,
     'Start within 60 days',
-    'Βάλε έναρξη μέσα σε 60 ημέρες',
+    'Βάλε έναρξη μέσα στις επόμενες 60 ημέρες',
   ),
   liveStart: refusal(
     422,
@@ -54,7 +54,7 @@ export const matchRefusals = {
   tooManyAskers: refusal(
     429,
     'Too many players have asked for this game. Try another',
-    'Πάρα πολλοί ζήτησαν αυτό το παιχνίδι. Δοκίμασε άλλο',
+    'Το παιχνίδι έχει ήδη πάρα πολλά αιτήματα. Δοκίμασε άλλο',
   ),
   tooManyMessages: refusal(
     429,
@@ -99,7 +99,7 @@ export const matchRefusals = {
   opponentClash: refusal(
     409,
     'This player is no longer free for this game. Choose someone else',
-    'Ο παίκτης δεν είναι πια διαθέσιμος για αυτό το παιχνίδι. Διάλεξε κάποιον άλλο',
+    'Ο παίκτης δεν είναι πια διαθέσιμος για αυτό το παιχνίδι. Διάλεξε κάποιον άλλον',
   ),
   claimInstead: refusal(
     409,

@@ -26,7 +26,7 @@ const headlines: Record<NoticeKind, [string, string]> = {
   ],
   requestAccepted: [
     '{name} accepted you. The match is on',
-    '{name}: δέχτηκε το αίτημά σου. Ο αγώνας έκλεισε',
+    '{name}: δέχτηκε το αίτημά σου. Ο αγώνας κλείστηκε',
   ],
   requestDeclined: ['Your request was declined', 'Το αίτημά σου απορρίφθηκε'],
   seatFilled: [
@@ -117,15 +117,15 @@ const headlines: Record<NoticeKind, [string, string]> = {
   ],
   notPlayedConfirmed: [
     'The match is closed as not played',
-    'Ο αγώνας έκλεισε χωρίς να παιχτεί',
+    'Ο αγώνας έληξε χωρίς να παιχτεί',
   ],
   noShowReported: [
     '{name} reported that you did not come. You can contest it',
-    '{name}: δήλωσε ότι δεν ήρθες. Μπορείς να το αμφισβητήσεις',
+    '{name}: δήλωσε ότι δεν ήρθες. Μπορείς να κάνεις ένσταση',
   ],
   noShowReminder: [
     'Less than 24 hours left to contest a no-show',
-    'Έχεις λιγότερο από 24 ώρες για να αμφισβητήσεις μια απουσία',
+    'Έχεις λιγότερο από 24 ώρες για ένσταση σε μια δήλωση απουσίας',
   ],
   noShowWithdrawn: [
     'The no-show report was withdrawn',
@@ -133,7 +133,7 @@ const headlines: Record<NoticeKind, [string, string]> = {
   ],
   noShowContested: [
     '{name} contests the no-show. A moderator will decide',
-    '{name}: αμφισβητεί την απουσία. Θα αποφασίσει συντονιστής',
+    '{name}: έκανε ένσταση για την απουσία. Θα αποφασίσει συντονιστής',
   ],
   noShowUpheld: ['The no-show was upheld', 'Η απουσία επικυρώθηκε'],
   caseDecided: [

@@ -102,7 +102,7 @@ export const badgeNames: Record<Locale, Record<Badge, string>> = {
     whitewash: 'Στο μηδέν',
     decider: 'Στην τελευταία',
     allRounder: 'Σε όλα τα τραπέζια',
-    oneAnInning: 'Ένας ανά στεκιά',
+    oneAnInning: 'Πόντος ανά στεκιά',
     explorer: 'Εξερευνητής',
     homeTable: 'Το στέκι μου',
     goodHost: 'Καλός διοργανωτής',

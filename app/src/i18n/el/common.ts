@@ -12,7 +12,7 @@ export const common: Translation<typeof english> = {
   loadFailed: 'Η φόρτωση απέτυχε',
   offline: 'Εκτός σύνδεσης',
   offlineHint:
-    'Μπορείς να περιηγηθείς. Οι ενέργειες επιστρέφουν μόλις συνδεθείς.',
+    'Βλέπεις ό,τι έχει ήδη φορτώσει. Για τα υπόλοιπα χρειάζεται σήμα.',
   optional: 'προαιρετικά',
   you: 'Εσύ',
   category: 'Κατηγορία {{category}}',

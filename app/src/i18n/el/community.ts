@@ -98,7 +98,7 @@ export const community: Translation<typeof english> = {
     halls: 'Αίθουσες',
     matches_one: '{{count}} αγώνας',
     matches_other: '{{count}} αγώνες',
-    empty: 'Κανένας αγώνας ακόμα',
+    empty: 'Κανένας αγώνας ακόμη',
     emptyText:
       'Παίξε έναν αγώνα και επιβεβαίωσε το αποτέλεσμα για να εμφανιστείς εδώ.',
   },

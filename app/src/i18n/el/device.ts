@@ -16,5 +16,5 @@ export const device: Translation<typeof english> = {
   cameraFailed: 'Η κάμερα δεν άνοιξε',
   cameraFailedHint:
     'Δοκίμασε ξανά ή σάρωσε τον κωδικό με την εφαρμογή κάμερας του κινητού σου.',
-  openSettings: 'Άνοιγμα ρυθμίσεων',
+  openSettings: 'Άνοιξε τις ρυθμίσεις',
 };

@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const play: Translation<typeof english> = {
   live: 'LIVE',
   now: 'Τώρα',
-  outsideRange: 'Εκτός της κατηγορίας σου',
+  outsideRange: 'Για άλλες κατηγορίες',
   yourPost: 'Δικό σου',
   youAsked: 'Έστειλες αίτημα',
   mode: {
@@ -68,8 +68,8 @@ export const play: Translation<typeof english> = {
     searchRemoved: 'Η αναζήτηση αφαιρέθηκε',
     none: {pool: 'Κανένα αμερικάνικο ακόμη', carom: 'Κανένα γαλλικό ακόμη'},
     noneText:
-      'Άνοιξε ένα για να το δουν οι παίκτες γύρω σου ή πάτα τον σελιδοδείκτη για να μάθεις το επόμενο.',
-    postFirst: 'Άνοιξε το πρώτο',
+      'Δημοσίευσε ένα για να το δουν οι παίκτες γύρω σου ή πάτα τον σελιδοδείκτη για να μάθεις το επόμενο.',
+    postFirst: 'Δημοσίευσε το πρώτο',
     noneFit: 'Κανένα παιχνίδι με αυτά τα φίλτρα',
     noneFitText:
       'Καθάρισέ τα ή πάτα τον σελιδοδείκτη για να μάθεις πότε θα βγει ένα.',
@@ -78,7 +78,7 @@ export const play: Translation<typeof english> = {
   post: {
     title: 'Νέο παιχνίδι',
     challengeTitle: 'Πρόκληση',
-    editTitle: 'Αλλαγή παιχνιδιού',
+    editTitle: 'Επεξεργασία παιχνιδιού',
     hallNeeded: 'Διάλεξε πού θα παίξεις',
     when: 'Πότε',
     playNow: 'Παίζω τώρα',
@@ -117,7 +117,7 @@ export const play: Translation<typeof english> = {
     calendarDone: 'Στάλθηκε στο ημερολόγιό σου',
     calendarFailed: 'Ο αγώνας δεν μπήκε στο ημερολόγιό σου',
     calendarDenied:
-      'Το Steka δεν έχει πρόσβαση στο ημερολόγιο. Επίτρεψέ την από τις ρυθμίσεις του τηλεφώνου και δοκίμασε ξανά.',
+      'Το Steka δεν έχει πρόσβαση στο ημερολόγιο. Επίτρεψέ την από τις ρυθμίσεις του κινητού και δοκίμασε ξανά.',
     missing: 'Το παιχνίδι δεν βρέθηκε',
     missingText: 'Ίσως ο σύνδεσμος είναι λάθος ή το παιχνίδι είναι ιδιωτικό.',
   },
@@ -181,8 +181,8 @@ export const play: Translation<typeof english> = {
     average: 'Μέσος όρος {{average}}',
     noShows_one: '1 απουσία',
     noShows_other: '{{count}} απουσίες',
-    lateCancels_one: '1 αργή ακύρωση',
-    lateCancels_other: '{{count}} αργές ακυρώσεις',
+    lateCancels_one: '1 καθυστερημένη ακύρωση',
+    lateCancels_other: '{{count}} καθυστερημένες ακυρώσεις',
   },
   asker: {
     accept: 'Αποδοχή',
@@ -211,8 +211,8 @@ export const play: Translation<typeof english> = {
       'Ρωτήσαμε τον αντίπαλό σου αν ισχύει. Δεν έχει απαντήσει ακόμη.',
   },
   leave: {
-    keep: 'Άφησέ το',
-    late: 'Αρχίζει σε λιγότερο από 2 ώρες, οπότε θα καταγραφεί ως αργή ακύρωση.',
+    keep: 'Όχι, πίσω',
+    late: 'Αρχίζει σε λιγότερο από 2 ώρες, οπότε θα καταγραφεί ως καθυστερημένη ακύρωση.',
     post: {
       button: 'Ακύρωση',
       title: 'Να ακυρωθεί το παιχνίδι;',
@@ -257,7 +257,7 @@ export const play: Translation<typeof english> = {
     outgoing: 'Εξερχόμενα',
     noneUpcoming: 'Τίποτα στο πρόγραμμα',
     noneUpcomingText:
-      'Άνοιξε ένα παιχνίδι ή στείλε αίτημα σε κάποιο από τα Παιχνίδια.',
+      'Δημοσίευσε ένα παιχνίδι ή στείλε αίτημα για κάποιο ανοιχτό.',
     noRequests: 'Κανένα αίτημα',
     noRequestsText:
       'Εδώ θα βλέπεις τα αιτήματα και τις προκλήσεις που στέλνεις ή δέχεσαι.',

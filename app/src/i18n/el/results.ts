@@ -36,7 +36,7 @@ export const results: Translation<typeof english> = {
     innings: 'Στεκιές',
     lowerTitle: 'Ο νικητής έχει το μικρότερο σκορ',
     lowerText: 'Συμβαίνει όταν παίζετε με χάντικαπ. Είναι σωστό;',
-    lowerYes: 'Ναι, στείλε το',
+    lowerYes: 'Ναι, στείλ’ το',
     lowerNo: 'Να το ξαναδώ',
   },
   tile: {
@@ -73,8 +73,8 @@ export const results: Translation<typeof english> = {
   dispute: {
     title: 'Αμφισβήτηση',
     reported: 'Η δήλωση του αντιπάλου',
-    myScore: 'Το δικό σου σκορ',
-    theirScore: 'Το σκορ του αντιπάλου',
+    myScore: 'Η δική σου δήλωση',
+    theirScore: 'Η δήλωση του αντιπάλου',
     reason: 'Τι δεν είναι σωστό;',
     reasonHint: 'Το διαβάζουν μόνο οι συντονιστές.',
     giveScore: 'Δώσε το σωστό σκορ',
@@ -159,7 +159,7 @@ export const results: Translation<typeof english> = {
     stars_other: '{{count}} αστέρια',
     chooseStars: 'Διάλεξε από 1 έως 5 αστέρια',
     tags: 'Τι ξεχώρισες;',
-    comment: 'Σχόλιο (προαιρετικό)',
+    comment: 'Σχόλιο (προαιρετικά)',
     privacy:
       'Οι ετικέτες φαίνονται αμέσως. Τα αστέρια και το σχόλιό σου εμφανίζονται, χωρίς το όνομά σου, όταν αξιολογήσετε και οι δύο ή σε {{hours}} ώρες.',
     later: 'Όχι τώρα',
@@ -189,7 +189,7 @@ export const results: Translation<typeof english> = {
     posted: 'Δημοσιεύτηκε',
     logged: 'Καταχωρίστηκε',
     accepted: 'Το αίτημα έγινε δεκτό',
-    claimed: 'Η θέση κλείστηκε',
+    claimed: 'Η θέση πιάστηκε',
     challengeAccepted: 'Η πρόκληση έγινε δεκτή',
     stillOn: 'Ο αγώνας ισχύει',
     reported: 'Δηλώθηκε αποτέλεσμα',
@@ -204,6 +204,6 @@ export const results: Translation<typeof english> = {
     noShowAppealed: 'Έφεση για την απουσία',
     noShowUpheld: 'Η απουσία επικυρώθηκε',
     decided: 'Απόφαση συντονιστή',
-    ended: 'Έκλεισε',
+    ended: 'Τερματίστηκε',
   },
 };

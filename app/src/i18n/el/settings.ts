@@ -6,7 +6,7 @@ export const settings: Translation<typeof english> = {
   theme: 'Θέμα',
   themes: {system: 'Όπως το κινητό', dark: 'Σκούρο', light: 'Φωτεινό'},
   account: 'Λογαριασμός',
-  editProfile: 'Αλλαγή προφίλ',
+  editProfile: 'Επεξεργασία προφίλ',
   profileSaved: 'Το προφίλ αποθηκεύτηκε',
   changePassword: 'Αλλαγή κωδικού',
   currentPassword: 'Τωρινός κωδικός',

@@ -29,7 +29,7 @@ export const common: typeof english = {
     signOut: 'Αποσύνδεση',
   },
   nav: {
-    cases: {label: 'Υποθέσεις', hint: 'Ενστάσεις και απουσίες'},
+    cases: {label: 'Υποθέσεις', hint: 'Αποτελέσματα και απουσίες'},
     reports: {label: 'Αναφορές', hint: 'Παράπονα για παίκτες'},
     players: {label: 'Παίκτες', hint: 'Λογαριασμοί και αγώνες'},
     halls: {label: 'Αίθουσες', hint: 'Κατάλογος και αφίσες'},
