@@ -52,9 +52,10 @@ export function NewSlotScene(): ReactNode {
           error={errorAt('time')}
         />
         <Text variant="small" tone="muted">
-          {t('community.slots.next', {
-            when: form.firstStart,
-          })}
+          {form.firstStart &&
+            t('community.slots.next', {
+              when: form.firstStart,
+            })}
         </Text>
       </Section>
       <Section title={t('play.pick.hall')}>

@@ -9,6 +9,7 @@ import {usualChoice} from 'parts/GamePicker';
 type Values = Input<'createSlot'>;
 
 type NewSlot = ApiForm<Values> & {
+  /** Empty while the time is. */
   firstStart: string;
   /** Shown by the button too, since the field at fault may be scrolled out of sight. */
   problem: string | undefined;
@@ -43,7 +44,9 @@ export function useNewSlot(): NewSlot {
   return {
     ...form,
     problem: form.error ?? fault,
-    firstStart: dayAndTime(firstSlotStart(form.values, now), now, locale),
+    firstStart:
+      form.values.time &&
+      dayAndTime(firstSlotStart(form.values, now), now, locale),
     changeTemplate: changes =>
       form.change('template', {...form.values.template, ...changes}),
   };
