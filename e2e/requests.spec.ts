@@ -50,6 +50,7 @@ test('acceptance check 4: claim outside category range', async ({
   const {id} = await post(host, {mode: 'open', catMin: 'B', catMax: 'D'});
   const page = await open(await server.player({category: 'A'}));
   await button(page, /Open challenge · B–D.*Outside your range/).tap();
+  await expect(text(page, 'First meeting')).toBeVisible();
   await button(page, 'Claim the seat').tap();
   await expect(page.getByRole('alert')).toContainText(
     'This challenge is for categories B–D, and you are A',

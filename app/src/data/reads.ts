@@ -1,7 +1,7 @@
 import type {SerializedError} from '@reduxjs/toolkit';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {appApi, refusalMessage, type Page, type Refusal} from '@steka/core';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {api} from './api';
 import type {Answer, Input, Item, PagedName, ReadName} from './endpoints';
 import {useAppSelector} from './hooks';
@@ -62,10 +62,20 @@ function useShown<Data>(
   skipped: boolean,
 ): Read<Data> {
   const locale = useAppSelector(localeOf);
+  const [retrying, setRetrying] = useState(false);
   const failure = skipped ? undefined : (query.error as Refusal | undefined);
   const data = skipped || failure?.code === 'notFound' ? undefined : cached;
-  const refusal = query.isFetching ? undefined : failure;
-  const refetch = async (): Promise<unknown> => skipped || query.refetch();
+  // A timeout stays on show through a refetch that the player did not ask for, or the spinner would go on twice as long.
+  const stays = failure?.code === 'timedOut' && !retrying;
+  const refusal = query.isFetching && !stays ? undefined : failure;
+  async function refetch(): Promise<void> {
+    if (!skipped) {
+      setRetrying(true);
+      await query.refetch();
+      setRetrying(false);
+    }
+  }
+
   return {
     data,
     loading: !skipped && data === undefined && !refusal,

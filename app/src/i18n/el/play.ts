@@ -83,6 +83,7 @@ export const play: Translation<typeof english> = {
     when: 'Πότε',
     playNow: 'Παίζω τώρα',
     playNowHint: 'Στην κορυφή της λίστας για 3 ώρες',
+    playNowDirectHint: 'Η πρόκληση ισχύει για 3 ώρες',
     liveStart: 'Έναρξη',
     inMinutes: 'Σε {{lead}}′',
     more: 'Κάτι ακόμη;',

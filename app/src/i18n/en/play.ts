@@ -79,6 +79,7 @@ export const play = {
     when: 'When',
     playNow: 'Play Now',
     playNowHint: 'Live at the top of the feed for 3 hours',
+    playNowDirectHint: 'The challenge stays open for 3 hours',
     liveStart: 'Start',
     inMinutes: 'In {{lead}} min',
     more: 'Anything else?',

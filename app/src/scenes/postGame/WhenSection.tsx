@@ -17,7 +17,11 @@ export function WhenSection({post}: {post: PostGame}): ReactNode {
     <Section title={t('play.post.when')}>
       <SwitchRow
         label={t('play.post.playNow')}
-        detail={t('play.post.playNowHint')}
+        detail={t(
+          values.mode === 'direct'
+            ? 'play.post.playNowDirectHint'
+            : 'play.post.playNowHint',
+        )}
         value={values.live}
         onChange={live => change('live', live)}
       />

@@ -5,14 +5,11 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
+import {languages} from 'i18n/languages';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {useSettingsScene} from './useSettingsScene';
 
-const languages = [
-  {value: 'en', label: 'English'},
-  {value: 'el', label: 'Ελληνικά'},
-] as const;
 const themes = ['system', 'dark', 'light'] as const;
 
 export function SettingsScene(): ReactNode {

@@ -6,15 +6,11 @@ import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
+import {languages} from 'i18n/languages';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useStyles} from './styles';
 import {useWelcome} from './useWelcome';
-
-const languages = [
-  {value: 'el', label: 'Ελληνικά'},
-  {value: 'en', label: 'English'},
-] as const;
 
 const promises = [
   ['post', 'compass'],
