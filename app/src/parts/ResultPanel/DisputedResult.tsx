@@ -54,6 +54,7 @@ export function DisputedResult({
           <Button
             label={t('results.dispute.accept')}
             busy={accept.busy}
+            disabled={accept.disabled}
             onPress={() => accept.run({id: match.id}).then(settle)}
           />
           <Text variant="small" tone="muted" center>

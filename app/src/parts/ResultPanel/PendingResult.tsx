@@ -49,6 +49,7 @@ function Answer({match: {id, source}, result}: Props): ReactNode {
         <Button
           label={t('results.pending.confirm')}
           busy={confirm.busy}
+          disabled={confirm.disabled}
           onPress={() =>
             confirm.run({id, version: result.version}).then(settle)
           }

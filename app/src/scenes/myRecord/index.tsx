@@ -1,15 +1,13 @@
-import {dateName, hallName, type RecordEntry} from '@steka/core';
+import type {RecordEntry} from '@steka/core';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
-import {useNow} from 'data/clock';
-import {usePages} from 'data/reads';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {useMyCard} from 'parts/PlayerRecord/useMyCard';
 import type {ReactNode} from 'react';
 import {Explanation} from './Explanation';
+import {useMyRecord} from './useMyRecord';
 
 const marks = {
   completed: {name: 'circle-check', tone: 'win'},
@@ -19,22 +17,15 @@ const marks = {
 
 export function MyRecordScene(): ReactNode {
   const t = useT();
-  const locale = useLocale();
-  const now = useNow();
   const navigation = useAppNavigation();
-  const player = useMyCard().data;
-  const entries = usePages('myRecord', {});
+  const {player, entries, whenAndWhere} = useMyRecord();
 
-  function renderEntry({
-    outcome,
-    startAt,
-    hall,
-    matchId,
-  }: RecordEntry): ReactNode {
+  function renderEntry(entry: RecordEntry): ReactNode {
+    const {outcome, matchId} = entry;
     return (
       <ListRow
         title={t(`players.record.${outcome}`)}
-        detail={`${dateName(Date.parse(startAt), now, locale)} · ${hallName(hall, locale)}`}
+        detail={whenAndWhere(entry)}
         trailing={<Icon {...marks[outcome]} />}
         onPress={() => navigation.navigate('Match', {id: matchId})}
       />

@@ -5,13 +5,12 @@ import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
-import {useMe} from 'data/account';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerRecord} from 'parts/PlayerRecord';
-import {useMyCard} from 'parts/PlayerRecord/useMyCard';
 import {SignInPrompt} from 'parts/SignInPrompt';
 import type {ReactNode} from 'react';
+import {useProfile} from './useProfile';
 
 const links = [
   {route: 'MyRecord', icon: 'shield-check'},
@@ -25,8 +24,7 @@ const links = [
 export function ProfileScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const me = useMe();
-  const card = useMyCard();
+  const {signedIn, card} = useProfile();
   return (
     <Screen
       tab
@@ -38,7 +36,7 @@ export function ProfileScene(): ReactNode {
           onPress={() => navigation.navigate('Settings')}
         />
       }>
-      {me ? (
+      {signedIn ? (
         <>
           {card.data ? (
             <PlayerRecord player={card.data} />

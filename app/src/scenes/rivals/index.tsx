@@ -5,15 +5,15 @@ import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
-import {usePages} from 'data/reads';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import {useRivals} from './useRivals';
 
 export function RivalsScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const rivals = usePages('myRivals', {});
+  const rivals = useRivals();
 
   function renderRival({player, wins, draws, losses}: Rival): ReactNode {
     return (

@@ -1,0 +1,8 @@
+import type {PlayerCard} from '@steka/core';
+import {useMe} from 'data/account';
+import type {Read} from 'data/reads';
+import {useMyCard} from 'parts/PlayerRecord/useMyCard';
+
+export function useProfile(): {signedIn: boolean; card: Read<PlayerCard>} {
+  return {signedIn: useMe() !== null, card: useMyCard()};
+}
