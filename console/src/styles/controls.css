@@ -122,6 +122,7 @@ legend {
   padding: 8px 12px;
   border: 1px solid var(--hairline);
   border-radius: 13px;
+  overflow-wrap: anywhere;
   cursor: pointer;
 }
 
@@ -164,4 +165,13 @@ dialog {
 
 dialog::backdrop {
   background: rgb(0 0 0 / 70%);
+}
+
+@media (width < 16rem) {
+  .choice {
+    flex-direction: column;
+    align-items: start;
+    gap: 4px;
+    padding: 8px;
+  }
 }

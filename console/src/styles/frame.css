@@ -224,3 +224,29 @@ a:hover {
     display: none !important;
   }
 }
+
+/* A small phone with large text: words get the room that ornament had. */
+@media (width < 16rem) {
+  body {
+    font-size: 0.875rem;
+  }
+
+  h1,
+  h2 {
+    font-size: 1rem;
+  }
+
+  .sidebar .icon {
+    display: none;
+  }
+
+  body .player {
+    flex-wrap: wrap;
+  }
+
+  body dialog {
+    width: calc(100% - 16px);
+    max-width: none;
+    padding: 12px;
+  }
+}

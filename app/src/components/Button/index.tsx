@@ -42,6 +42,7 @@ export function Button({
   const styles = useStyles();
   const {colors} = useTheme();
   const offline = useOffline();
+  const cramped = useCramped();
   const tone = labelTones[variant];
   const hero = variant === 'hero';
   return (
@@ -50,7 +51,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy || (online && offline)}
       onPress={onPress}
-      style={[styles.button, styles[variant]]}>
+      style={[styles.button, styles[variant], cramped && styles.tight]}>
       {hero && (
         <View style={styles.heroClip}>
           <HeroFill colors={colors.heroFill} />
@@ -59,7 +60,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon && !cramped && <Icon name={icon} tone={tone} />
       )}
       <Text
         variant={hero ? 'heading' : 'label'}

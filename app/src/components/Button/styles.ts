@@ -4,6 +4,7 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
+    maxWidth: '100%',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
@@ -11,6 +12,7 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  tight: {paddingHorizontal: space.sm},
   label: {zIndex: 1},
   hero: {
     minHeight: 52,

@@ -130,6 +130,6 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   },
   selected: {borderColor: colors.chosen, backgroundColor: colors.chosen},
   row: {flexDirection: 'row', columnGap: space.sm, rowGap: 2},
-  wrap: {flexWrap: 'wrap'},
+  wrap: {flexWrap: 'wrap', maxWidth: '100%'},
   scroller: {flexGrow: 0, flexShrink: 0},
 }));

@@ -39,7 +39,7 @@ export function IconButton({
       {count > 0 && (
         <View aria-hidden style={styles.count}>
           <Text variant="caption" weight="black" tone="onAccent" maxScale={1.2}>
-            {count > 9 ? '9+' : count}
+            {count}
           </Text>
         </View>
       )}

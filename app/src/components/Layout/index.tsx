@@ -39,7 +39,7 @@ export function Divider(): ReactNode {
 const useStyles = makeStyles(({colors}) => ({
   grow: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center'},
-  wrap: {flexWrap: 'wrap'},
+  wrap: {flexWrap: 'wrap', maxWidth: '100%'},
   spread: {justifyContent: 'space-between'},
   divider: {height: 1, backgroundColor: colors.hairline},
 }));

@@ -3,7 +3,7 @@ import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles} from 'theme';
+import {makeStyles, useCramped} from 'theme';
 
 interface Props {
   title: string;
@@ -25,7 +25,10 @@ export function RowWords({
 }: Pick<Props, 'title' | 'detail' | 'danger'>): ReactNode {
   return (
     <View style={useStyles().words}>
-      <Text variant="label" tone={danger ? 'accentText' : 'text'}>
+      <Text
+        variant={useCramped() ? 'small' : 'label'}
+        weight="bold"
+        tone={danger ? 'accentText' : 'text'}>
         {title}
       </Text>
       {!!detail && (
@@ -46,10 +49,11 @@ export function ListRow({
   ...words
 }: Props): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   const choice = selected !== undefined;
   const content = (
     <>
-      {icon && (
+      {icon && !cramped && (
         <Icon name={icon} tone={words.danger ? 'accentText' : 'muted'} />
       )}
       <RowWords {...words} />

@@ -1,12 +1,12 @@
 import {playerName, type PlayerSummary} from '@steka/core';
 import {CategoryBadge} from 'components/CategoryBadge';
 import {Icon} from 'components/Icon';
-import {Row} from 'components/Layout';
+import {Row, Stack} from 'components/Layout';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {makeStyles} from 'theme';
+import {makeStyles, useCramped} from 'theme';
 
 interface Props {
   player: PlayerSummary;
@@ -21,39 +21,62 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {percent, completed, noShows} = player.reliability;
-  const line = (
-    <Row wrap spread style={styles.line}>
-      <Row style={styles.who}>
-        {!player.former && <CategoryBadge category={player.category} />}
-        <Text variant="label" tone={player.former ? 'muted' : 'text'}>
-          {playerName(player, locale)}
-        </Text>
-        {player.verified && (
-          <Icon
-            name="badge-check"
-            size={17}
-            tone="gold"
-            label={t('common.verified')}
-          />
-        )}
-      </Row>
-      {!player.former && (
-        <Text variant="small" tone="muted">
-          {percent === null
-            ? t('common.newPlayer')
-            : t('common.reliable', {percent, total: completed + noShows})}
-        </Text>
-      )}
-    </Row>
+  const cramped = useCramped();
+  const badge = !player.former && <CategoryBadge category={player.category} />;
+  const name = (
+    <Text
+      variant={cramped ? 'small' : 'label'}
+      weight="bold"
+      tone={player.former ? 'muted' : 'text'}>
+      {playerName(player, locale)}
+    </Text>
   );
-  return (
+  const mark = player.verified && (
+    <Icon
+      name="badge-check"
+      size={17}
+      tone="gold"
+      label={t('common.verified')}
+    />
+  );
+  const reliability = !player.former && (
+    <Text variant="small" tone="muted">
+      {percent === null
+        ? t('common.newPlayer')
+        : t('common.reliable', {percent, total: completed + noShows})}
+    </Text>
+  );
+  const opening = (content: ReactNode): ReactNode =>
+    onPress && !player.former ? (
+      <Tappable onPress={onPress} style={!cramped && styles.target}>
+        {content}
+      </Tappable>
+    ) : (
+      content
+    );
+
+  // With large text a surname needs the whole width.
+  return cramped ? (
+    <Stack gap="none">
+      {opening(name)}
+      <Row>
+        {badge}
+        {mark}
+        <Stack grow>{reliability}</Stack>
+        {trailing}
+      </Row>
+    </Stack>
+  ) : (
     <Row gap="xs">
-      {onPress && !player.former ? (
-        <Tappable onPress={onPress} style={styles.target}>
-          {line}
-        </Tappable>
-      ) : (
-        line
+      {opening(
+        <Row wrap spread style={styles.line}>
+          <Row style={styles.who}>
+            {badge}
+            {name}
+            {mark}
+          </Row>
+          {reliability}
+        </Row>,
       )}
       {trailing}
     </Row>

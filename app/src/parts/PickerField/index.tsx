@@ -5,7 +5,7 @@ import {RowWords} from 'components/ListRow';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useState, type ReactNode} from 'react';
-import {makeStyles} from 'theme';
+import {makeStyles, useCramped} from 'theme';
 
 export interface PickerProps {
   value: string | null | undefined;
@@ -38,6 +38,8 @@ export function PickerField({
   renderSheet,
 }: Props): ReactNode {
   const styles = useStyles();
+  // With large text the choice needs the whole width.
+  const cramped = useCramped();
   const [open, setOpen] = useState(false);
   return (
     <Stack gap="xs">
@@ -47,10 +49,12 @@ export function PickerField({
         </Text>
       )}
       <Tappable
-        aria-label={`${label ?? name}: ${chosen || placeholder}`}
+        aria-label={`${label ?? name}: ${[chosen || placeholder, detail].filter(Boolean).join(', ')}`}
         onPress={() => setOpen(true)}
         style={[styles.box, !!error && styles.invalid]}>
-        <Icon name={icon} tone={chosen ? 'accentText' : 'muted'} />
+        {!cramped && (
+          <Icon name={icon} tone={chosen ? 'accentText' : 'muted'} />
+        )}
         {chosen ? (
           <RowWords title={chosen} detail={detail} />
         ) : (
@@ -58,7 +62,7 @@ export function PickerField({
             {placeholder}
           </Text>
         )}
-        <Icon name="chevron-down" tone="muted" />
+        {!(cramped && chosen) && <Icon name="chevron-down" tone="muted" />}
       </Tappable>
       <FieldError text={error} />
       {open && renderSheet(() => setOpen(false))}

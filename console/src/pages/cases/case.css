@@ -100,3 +100,10 @@
   color: var(--red-text);
   font-weight: 900;
 }
+
+@media (width < 16rem) {
+  .tiles {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 8px;
+  }
+}
