@@ -14,7 +14,7 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {pushGateway} from 'services/pushGateway';
-import {makeStyles, useTheme} from 'theme';
+import {makeStyles, useTheme, widest} from 'theme';
 import {linking, stackRoutes} from './linking';
 import {openNotice, root} from './root';
 import type {StackParams, StackRoute} from './routes';
@@ -93,5 +93,5 @@ export function Navigator(): ReactNode {
 
 const useStyles = makeStyles(({colors}) => ({
   page: {flex: 1, alignItems: 'center', backgroundColor: colors.screen},
-  column: {flex: 1, width: '100%', maxWidth: 480},
+  column: {flex: 1, width: '100%', maxWidth: widest},
 }));

@@ -1,3 +1,10 @@
 export {makeStyles, ThemeProvider, useTheme, type Theme} from './ThemeProvider';
-export {fonts, space, typeScale, type TextVariant, type Weight} from './tokens';
+export {
+  fonts,
+  space,
+  typeScale,
+  widest,
+  type TextVariant,
+  type Weight,
+} from './tokens';
 export {typeStyle, useCramped} from './typography';

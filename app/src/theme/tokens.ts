@@ -9,6 +9,9 @@ export const space = {
 } as const;
 export const radius = {sm: 8, md: 13, lg: 18, xl: 24, round: 999} as const;
 
+/** How wide the app grows on a tablet or a desk. */
+export const widest = 480;
+
 /** The smallest side of anything that can be tapped. */
 export const touch = 44;
 

@@ -29,6 +29,9 @@ interface Props<Item> extends Paged<Item> {
   dense?: boolean;
 }
 
+/** The one on show, and three each way for a fast flick. */
+const screensMounted = 7;
+
 export function PagedList<Item>({
   items,
   renderItem,
@@ -61,19 +64,24 @@ export function PagedList<Item>({
       )}
     </Banner>
   );
+  const row = dense ? styles.denseRow : styles.row;
   return (
     <FlatList
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({item, index}) => <Stack>{renderItem(item, index)}</Stack>}
+      renderItem={({item, index}) => (
+        <Stack style={row}>{renderItem(item, index)}</Stack>
+      )}
+      windowSize={screensMounted}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
-        dense && styles.dense,
         underFloating && styles.underFloating,
       ]}
-      ListHeaderComponent={header ? <Stack>{header}</Stack> : undefined}
+      ListHeaderComponent={
+        header ? <Stack style={row}>{header}</Stack> : undefined
+      }
       ListEmptyComponent={
         <StateView
           loading={loading}
@@ -102,7 +110,9 @@ export function PagedList<Item>({
 }
 
 const useStyles = makeStyles(({space}) => ({
-  content: {flexGrow: 1, gap: space.md, padding: space.md},
-  dense: {gap: space.xs},
+  content: {flexGrow: 1, padding: space.md},
+  // Not a gap: when the list's window ends in one, FlatList finds no row there and mounts them all.
+  row: {paddingBottom: space.md},
+  denseRow: {paddingBottom: space.xs},
   underFloating: {paddingBottom: 96},
 }));

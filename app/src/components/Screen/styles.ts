@@ -2,7 +2,7 @@ import {makeStyles} from 'theme';
 
 export const useStyles = makeStyles(({colors, space, radius}) => ({
   screen: {flex: 1, backgroundColor: colors.screen},
-  column: {flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center'},
+  column: {flex: 1},
   header: {
     zIndex: 1,
     flexDirection: 'row',

@@ -11,7 +11,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {makeStyles, space} from 'theme';
+import {makeStyles, space, widest} from 'theme';
 import {Layer, type LayerProps} from './Layer';
 
 interface Props extends LayerProps {
@@ -89,7 +89,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 640,
+    maxWidth: widest,
     alignSelf: 'center',
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,

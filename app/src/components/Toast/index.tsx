@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {makeStyles, space} from 'theme';
+import {makeStyles, space, widest} from 'theme';
 
 type Show = (text: string, tone?: BannerTone) => void;
 
@@ -64,7 +64,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
   },
   toast: {
     width: '100%',
-    maxWidth: 616,
+    maxWidth: widest - 2 * space.md,
     borderRadius: radius.lg,
     boxShadow: `0 4px 20px ${colors.scrim}`,
   },

@@ -36,7 +36,11 @@ export function Identity({
         <CategoryBadge category={player.category} large={!cramped} />
         <Stack grow={!cramped} gap="none" style={styles.words}>
           <Row>
-            <Text role="heading" aria-level={2} variant="title" maxScale={1.4}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant={cramped ? 'small' : 'title'}
+              weight="black">
               {player.displayName}
             </Text>
             {player.verified && (

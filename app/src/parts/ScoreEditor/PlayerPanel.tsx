@@ -53,8 +53,8 @@ export function PlayerPanel({
         center
         style={styles.name}
         maxScale={1.4}
-        numberOfLines={cramped ? undefined : 1}>
-        {name}
+        numberOfLines={1}>
+        {cramped && side === 'theirs' ? t('results.editor.opponent') : name}
       </Text>
       <NumberInput
         aria-label={score}
