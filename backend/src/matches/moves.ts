@@ -1,22 +1,27 @@
 import {
   found,
-  nextDeadline,
   play,
-  wake,
+  wakeAll,
   type Instant,
   type MatchFile,
   type Move,
   type Turn,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, Retry, setTimer, type Work} from '../platform/index.ts';
+import {
+  claimBacklog,
+  prepared,
+  Retry,
+  setTimer,
+  type Work,
+} from '../platform/index.ts';
 import {
   activePlayer,
   lockPlayers,
   type LockedPlayers,
 } from '../players/locks.ts';
 import {loadMatches, loadVisibleMatch, type LoadedMatch} from './load.ts';
-import {storeTurn} from './store.ts';
+import {dueAtOf, storeChanges, storeTurn} from './store.ts';
 
 const lock = prepared<{ids: string[]}, {id: string}>(
   'lock_matches',
@@ -28,16 +33,20 @@ export async function lockMatches(work: Work, ids: string[]): Promise<void> {
   await lock(work.db, {ids});
 }
 
+/** Someone may have taken the seat while this work waited for its locks, and their lock would now be out of order. */
+function requireLocked(locked: LockedPlayers, {match}: MatchFile): void {
+  if (match.opponentId && !locked.has(match.opponentId)) {
+    throw new Retry();
+  }
+}
+
 export async function commit(
   work: Work,
   locked: LockedPlayers,
   before: MatchFile,
   turn: Turn,
 ): Promise<Turn> {
-  // Someone took the seat while this request waited for its locks, and their lock is now out of order.
-  if (before.match.opponentId && !locked.has(before.match.opponentId)) {
-    throw new Retry();
-  }
+  requireLocked(locked, before);
   await storeTurn(work, before, turn);
   return turn;
 }
@@ -66,35 +75,41 @@ export async function moveAs(
 }
 
 /** For the clock and for moderators, whom no block or privacy keeps out. */
-async function changeAnyMatch(
-  work: Work,
-  matchId: string,
-  change: (file: MatchFile) => Turn,
-): Promise<Turn> {
-  const locked = await lockPlayers(work, [], [matchId]);
-  await lockMatches(work, [matchId]);
-  const file = found((await loadMatches(work.db, [matchId]))[0], 'notFound');
-  return commit(work, locked, file, change(file));
+async function openAny(work: Work, matchIds: string[]): Promise<MatchFile[]> {
+  const locked = await lockPlayers(work, [], matchIds);
+  await lockMatches(work, matchIds);
+  const files = await loadMatches(work.db, matchIds);
+  files.forEach(file => requireLocked(locked, file));
+  return files;
 }
 
-export function moveAsStaff(
+export async function moveAsStaff(
   work: Work,
   matchId: string,
   move: Move,
 ): Promise<Turn> {
-  return changeAnyMatch(work, matchId, file => play(file, work.now, move));
+  const file = found((await openAny(work, [matchId]))[0], 'notFound');
+  const turn = play(file, work.now, move);
+  await storeTurn(work, file, turn);
+  return turn;
 }
 
+/** Matches fall due in crowds, on the hour and after an outage, so one transaction takes those next in line too. */
 export async function runMatchTimer(
   work: Work,
   matchId: string,
   dueAt: Instant,
 ): Promise<void> {
-  const turn = await changeAnyMatch(work, matchId, file =>
-    wake(file, work.now, dueAt),
-  );
-  // The sweep has used the timer up, even where a move got there first and nothing was left to do.
-  await setTimer(work, 'match', matchId, nextDeadline(turn)?.at ?? null);
+  const {subjectIds, upTo} = await claimBacklog(work, 'match');
+  const files = await openAny(work, [...new Set([matchId, ...subjectIds])]);
+  const {changes, notices} = wakeAll(files, work.now, Math.max(dueAt, upTo));
+  await storeChanges(work, changes, notices);
+  // The sweep uses a timer up, even where a move got there first and nothing was left to do.
+  for (const {before, turn} of changes) {
+    if (dueAtOf(before) === dueAtOf(turn)) {
+      await setTimer(work, 'match', turn.match.id, dueAtOf(turn));
+    }
+  }
 }
 
 /** Makes the same move on several matches, whose players the caller has locked. */

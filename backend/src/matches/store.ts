@@ -4,7 +4,10 @@ import {
   nextDeadline,
   pendingRequests,
   sidesOf,
+  type Change,
+  type Instant,
   type MatchFile,
+  type NewNotice,
   type Turn,
 } from '@steka/core';
 import {and, eq} from 'drizzle-orm';
@@ -32,6 +35,10 @@ const upsertRatings = upserter(ratings, ['matchId', 'raterId']);
 /** A move gives back the very same object for each part that it left alone. */
 function changed<Part>(before: Part[] | undefined, after: Part[]): Part[] {
   return after.filter(part => !before?.includes(part));
+}
+
+export function dueAtOf(file: MatchFile): Instant | null {
+  return nextDeadline(file)?.at ?? null;
 }
 
 function distinct(ids: (string | null | undefined)[]): string[] {
@@ -126,22 +133,37 @@ function publishChange(work: Work, before: MatchFile | null, turn: Turn): void {
   });
 }
 
-/** The only writer of match tables. It stores what a move changed, and all that follows, in the move's transaction. */
-export async function storeTurn(
+/** The only writer of match tables. It stores what moves changed, and all that follows, in their transaction. */
+export async function storeChanges(
+  work: Work,
+  changes: Change<MatchFile | null>[],
+  notices: NewNotice[],
+): Promise<void> {
+  for (const {before, turn} of changes) {
+    await storeParts(work, before, turn);
+    await storeSides(work, before, turn);
+    if (!before || dueAtOf(turn) !== dueAtOf(before)) {
+      await setTimer(work, 'match', turn.match.id, dueAtOf(turn));
+    }
+  }
+  await sendNotices(work, notices);
+  const recount = distinct(
+    changes.flatMap(({before, turn}) =>
+      before ? playersToRecount(before, turn) : [],
+    ),
+  );
+  if (recount.length > 0) {
+    await refreshRecords(work, recount);
+  }
+  for (const {before, turn} of changes) {
+    publishChange(work, before, turn);
+  }
+}
+
+export function storeTurn(
   work: Work,
   before: MatchFile | null,
   turn: Turn,
 ): Promise<void> {
-  await storeParts(work, before, turn);
-  await storeSides(work, before, turn);
-  const dueAt = nextDeadline(turn)?.at ?? null;
-  if (!before || dueAt !== (nextDeadline(before)?.at ?? null)) {
-    await setTimer(work, 'match', turn.match.id, dueAt);
-  }
-  await sendNotices(work, turn.notices);
-  const recount = before ? playersToRecount(before, turn) : [];
-  if (recount.length > 0) {
-    await refreshRecords(work, recount);
-  }
-  publishChange(work, before, turn);
+  return storeChanges(work, [{before, turn}], turn.notices);
 }

@@ -10,6 +10,6 @@ export type {Signal} from './signals.ts';
 export type {Hub} from './sockets/hub.ts';
 export {Retry, type Store, type Work} from './store.ts';
 export type {Subject} from './subject.ts';
-export {setTimer, type TimerHandler} from './timers.ts';
+export {claimBacklog, setTimer, type TimerHandler} from './timers.ts';
 export {sendMail} from './mail.ts';
 export {OperatorError} from './operatorError.ts';

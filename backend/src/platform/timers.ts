@@ -21,12 +21,15 @@ type Timer = TimerKey & {dueAt: Instant; version: string; failures: number};
 type Due = {now: Instant; kinds: string[]};
 
 const longestBackOff = minutes(10);
+const backlogAtOnce = 100;
 
 const value = sql.placeholder;
 const sameTimer = sql`kind = ${value('kind')} and subject_id = ${value('subjectId')}`;
 /** A timer that was set again meanwhile has a new version, and stays. */
 const unchanged = sql`${sameTimer} and version = ${value('version')}`;
 const due = sql`from timers where run_at <= ${value('now')} and kind = any(${value('kinds')}::text[])`;
+
+const claimed = sql`pg_try_advisory_xact_lock(hashtextextended(kind || subject_id, 0))`;
 
 const upsertTimer = prepared<TimerKey & {dueAt: Instant}, never>(
   'upsertTimer',
@@ -51,7 +54,20 @@ const claimNext = prepared<Due, Timer>(
   'claimTimer',
   sql`select kind, subject_id as "subjectId", due_at as "dueAt", version, failures
     from (select * ${due} order by run_at limit 50) as next
-    where pg_try_advisory_xact_lock(hashtextextended(kind || subject_id, 0)) limit 1`,
+    where ${claimed} limit 1`,
+);
+const findBacklog = prepared<
+  {now: Instant},
+  TimerKey & {runAt: Instant; failures: number}
+>(
+  'findTimerBacklog',
+  sql`select kind, subject_id as "subjectId", run_at as "runAt", failures from timers
+    where run_at <= ${value('now')} order by run_at limit ${sql.raw(String(backlogAtOnce + 1))}`,
+);
+const claimAll = prepared<{kind: string; subjectIds: string[]}, {id: string}>(
+  'claimTimers',
+  sql`select subject_id as id from (select ${value('kind')}::text as kind) as wanted,
+    unnest(${value('subjectIds')}::text[]) as subject_id where ${claimed}`,
 );
 const findUnchanged = prepared<Timer, unknown>(
   'findUnchangedTimer',
@@ -76,6 +92,26 @@ export async function setTimer(
   await (dueAt === null
     ? deleteTimer(work.db, {kind, subjectId})
     : upsertTimer(work.db, {kind, subjectId, dueAt}));
+}
+
+/**
+ * For a handler that can serve many subjects at once: those whose timers are next in line, and the time up to which
+ * it may work without overtaking another timer. It must set each of their timers again. One that has failed runs alone.
+ */
+export async function claimBacklog(
+  {db, now}: Work,
+  kind: string,
+): Promise<{subjectIds: string[]; upTo: Instant}> {
+  const line = await findBacklog(db, {now});
+  const firstLeft = line.find(
+    (timer, place) =>
+      timer.kind !== kind || timer.failures > 0 || place === backlogAtOnce,
+  );
+  const subjectIds = line
+    .slice(0, firstLeft && line.indexOf(firstLeft))
+    .map(({subjectId}) => subjectId);
+  const taken = await claimAll(db, {kind, subjectIds});
+  return {subjectIds: taken.map(({id}) => id), upTo: firstLeft?.runAt ?? now};
 }
 
 /** False when no timer is left for this process to take. */

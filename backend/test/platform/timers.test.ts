@@ -1,7 +1,13 @@
 import {days, minutes} from '@steka/core';
 import {expect, test, vi} from 'vitest';
-import {log, setTimer, type TimerHandler} from '../../src/platform/index.ts';
+import {
+  claimBacklog,
+  log,
+  setTimer,
+  type TimerHandler,
+} from '../../src/platform/index.ts';
 import {runDueTimers} from '../../src/platform/timers.ts';
+import {timers} from '../../src/tables/index.ts';
 import {plainPost} from '../support/games.ts';
 import {testEngine, until} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
@@ -137,4 +143,44 @@ test('the server notices a jump of the clock by itself, and catches up after an 
   const second = await post();
   await server.restart(days(3));
   expect(await hasExpired(second)).toBe(true);
+});
+
+test('a backlog of matches is told in due order, whichever match each deadline belongs to', async () => {
+  const [ana, ben] = [await server.player(), await server.player()];
+  const hall = await server.hall();
+  const post = async (after: number) =>
+    (
+      await ana.call('postMatch', {
+        ...plainPost(server, hall.id),
+        mode: 'pick',
+        startAt: server.in(after),
+      })
+    ).id;
+  const [late, early, ahead] = [
+    await post(days(3)),
+    await post(days(2)),
+    await post(days(9)),
+  ];
+  await ben.call('askToJoin', {id: late});
+  await ben.call('askToJoin', {id: ahead});
+  await server.restart(days(4));
+  const {items} = await ana.call('myNotices');
+  expect(items.slice(0, -2).map(({kind, matchId}) => [kind, matchId])).toEqual([
+    ['postExpired', late],
+    ['postExpired', early],
+    ['requestReminder', ahead],
+    ['requestReminder', ahead],
+  ]);
+});
+
+test('a backlog is taken up to the first timer of another kind', async () => {
+  await server.db.delete(timers);
+  const [ours, theirs] = [newKind(), newKind()];
+  await ours.set('first', -30);
+  await ours.set('second', -20);
+  await theirs.set('between', -10);
+  await ours.set('last', -5);
+  expect(
+    await server.store.work(work => claimBacklog(work, ours.kind)),
+  ).toEqual({subjectIds: ['first', 'second'], upTo: server.now() - 10});
 });

@@ -10,7 +10,7 @@ export {nextDeadline} from './deadlines.ts';
 export type * from './file.ts';
 export {draftLog, publishLog} from './logging.ts';
 export {contestNoShow, reportNoShow, withdrawNoShow} from './noShows.ts';
-export {play, wake, type Move} from './play.ts';
+export {play, wakeAll, type Change, type Move} from './play.ts';
 export {draftPost, editPost, publishPost} from './posting.ts';
 export {counts, rateOpponent} from './ratings.ts';
 export {

@@ -1,4 +1,5 @@
 import {produce} from 'immer';
+import type {NewNotice} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
 import {reviewCase} from './cases.ts';
 import {nextDeadline} from './deadlines.ts';
@@ -49,6 +50,32 @@ export function play(file: MatchFile, now: Instant, move: Move): Turn {
 }
 
 /** Runs what falls due up to `dueAt`. After an outage `now` is later than that, and stale reminders stay unsent. */
-export function wake(file: MatchFile, now: Instant, dueAt: Instant): Turn {
+function wake(file: MatchFile, now: Instant, dueAt: Instant): Turn {
   return onCopy(file, now, turn => runDeadlines(turn, dueAt, true));
+}
+
+export interface Change<Before = MatchFile> {
+  before: Before;
+  turn: Turn;
+}
+
+/** Wakes many matches. Their notices come in the order of the deadlines, whichever match each belongs to. */
+export function wakeAll(
+  files: MatchFile[],
+  now: Instant,
+  upTo: Instant,
+): {changes: Change[]; notices: NewNotice[]} {
+  const told: {at: Instant; notice: NewNotice}[] = [];
+  const changes = files.map(before => {
+    let turn = onCopy(before, now, () => {});
+    for (let at; (at = nextDeadline(turn)?.at ?? Infinity) <= upTo;) {
+      turn = wake(turn, now, at);
+      for (const notice of turn.notices) {
+        told.push({at, notice});
+      }
+    }
+    return {before, turn};
+  });
+  told.sort((one, other) => one.at - other.at);
+  return {changes, notices: told.map(({notice}) => notice)};
 }

@@ -136,7 +136,8 @@ export class Table {
   until(at, {outage = false} = {}) {
     for (let next; (next = core.nextDeadline(this.file)) && next.at <= at;) {
       this.now = outage ? at : Math.max(this.now, next.at);
-      this.keep(core.wake(this.file, this.now, next.at));
+      const {changes, notices} = core.wakeAll([this.file], this.now, next.at);
+      this.keep({...changes[0].turn, notices});
     }
     this.now = at;
     return this;
