@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import {
   api,
   check,
+  decimal,
   readLink,
   refusalCodes,
   refusalMessage,
@@ -35,6 +36,10 @@ test.each([
   [{targetKind: 'custom', targetText: 'α'.repeat(21)}, 'targetText tooLong'],
   [{mode: 'direct'}, 'challengedId chooseOpponent'],
   [{challengedId: crypto.randomUUID()}, 'mode invalid'],
+  [{startAt: '2027-03-26T19:00Z'}, null],
+  [{startAt: '2027-03-26T21:00+02:00'}, null],
+  [{startAt: '2027-03-26T21:00'}, 'startAt invalid'],
+  [{startAt: ''}, 'startAt required'],
   [{startAt: '2027-02-30T10:00:00Z'}, 'startAt invalid'],
   [{hallId: undefined}, 'hallId required'],
 ])('a post with %o: %s', (change, expected) => {
@@ -87,4 +92,11 @@ test.each([
   ['https://steka.example/hall/abc/../x', null],
 ])('the scanned text %s', (text, expected) => {
   expect(readLink('https://steka.example', text)).toEqual(expected);
+});
+
+test('Greek decimals take a comma', () => {
+  expect([decimal('1.250', 'el'), decimal('1.250', 'en')]).toEqual([
+    '1,250',
+    '1.250',
+  ]);
 });

@@ -10,7 +10,7 @@ function finds(search: string, name: string) {
 }
 
 test.each([
-  ['Χρήστος', 'χρη ΧΡΗΣ χρηστοσ xristos christos hristos xrhstos chr'],
+  ['Χρήστος', 'χρη ΧΡΗΣ χρηστοσ xristos christos hristos xrhstos c ch chr'],
   ['Christos', 'χρη Χρήστος xristos'],
   ['Γιώργος', 'giorgos giwrgos yorgos yiorgos γιωρ'],
   ['Γιάννης', 'giannis yannis gianis giannhs'],
@@ -27,7 +27,7 @@ test.each([
   ['Σοφία', 'sofia sophia'],
   ['Κώστας', 'kostas costas kwstas'],
   ['Ψαρράς', 'psarras psaras 4arras'],
-  ['Μιχάλης', 'michalis mihalis mixalhs'],
+  ['Μιχάλης', 'michalis mihalis mixalhs mic'],
   ['Αντώνης', 'antonis adonis andonis an'],
   ['Μαρία-Ελένη Παπά', 'ελενη papa'],
   ['José', 'jose JOSÉ'],

@@ -32,10 +32,9 @@ const shown = sql`(notices.actor_id is null
   or notices.kind = any(${sql.param(unblockableKinds)}::text[])
   or ${seen(sql`notices.actor_id`)})`;
 
-/** A block hides a match, unless it has started: that one must still be settled. */
-const matchShown = sql`((matches.report_by is not null or matches.source = 'logged')
-    and notices.player_id in (matches.host_id, matches.opponent_id)
-  or ${seen(sql`matches.host_id`)} and (notices.actor_id is null or ${seen(sql`notices.actor_id`)}))`;
+/** Whatever the blocks, a player must be able to tell which of their own matches a notice means. */
+const matchShown = sql`(notices.player_id in (matches.host_id, matches.opponent_id, matches.challenged_id)
+  or ${seen(sql`matches.host_id`)})`;
 
 const selectNotices = sql`select notices.id, serial, player_id as "playerId", kind, match_id as "matchId",
     detail, read, notices.created_at as "createdAt",

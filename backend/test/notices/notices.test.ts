@@ -99,7 +99,7 @@ test('the inbox pages newest first, and is read up to a notice', async () => {
   expect(await countUnread(server.db, ana.id)).toBe(3);
 });
 
-test('a block hides old and new notices, but a cancellation arrives with no name or match', async () => {
+test('a block hides old and new notices, but a cancellation arrives, with its game and no name', async () => {
   const {host, other, match} = await postedGame();
   await other.call('claimMatch', {id: match.id});
   const about = {matchId: match.id, actorId: host.id};
@@ -107,7 +107,7 @@ test('a block hides old and new notices, but a cancellation arrives with no name
   await host.call('block', {id: other.id});
   await send(noticeTo(other, 'challengeReceived', about));
   expect(await inboxOf(other)).toMatchObject([
-    {kind: 'matchCancelled', actor: null, match: null},
+    {kind: 'matchCancelled', actor: null, match: {game: '9ball'}},
   ]);
   expect(await countUnread(server.db, other.id)).toBe(1);
 
@@ -116,6 +116,13 @@ test('a block hides old and new notices, but a cancellation arrives with no name
     'matchCancelled',
     'postChanged',
   ]);
+});
+
+test('a player who only asked learns nothing more of a blocked host’s game', async () => {
+  const {host, other, match} = await postedGame();
+  await send(noticeTo(other, 'matchCancelled', {matchId: match.id}));
+  await host.call('block', {id: other.id});
+  expect(await inboxOf(other)).toMatchObject([{match: null}]);
 });
 
 test('a block leaves a started match in its notices', async () => {

@@ -106,6 +106,11 @@ export const id = z.guid().toLowerCase();
 export const cityId = z.string().regex(/^[a-z]{1,40}$/);
 export const category = z.enum(categories);
 export const instant = z.iso.datetime({offset: true});
+/** A caller may leave the seconds out. */
+export const givenInstant = z.union([
+  instant,
+  z.iso.datetime({offset: true, precision: z.TimePrecision.Minute}),
+]);
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const weekday = z.int().min(0).max(6);
 export const count = z.int().min(0);

@@ -3,7 +3,7 @@ import {postTermsRefusal} from '../rules/post.ts';
 import {games, targetKinds} from '../terms/games.ts';
 import {maxLength} from '../terms/limits.ts';
 import {modes} from '../terms/matches.ts';
-import {addRefusal, category, id, instant, userText} from './fields.ts';
+import {addRefusal, category, givenInstant, id, userText} from './fields.ts';
 
 export const gameFields = z.object({
   game: z.enum(games),
@@ -26,7 +26,7 @@ export const postTemplate = gameFields
 export type PostTemplate = z.output<typeof postTemplate>;
 
 export const post = postTemplate.safeExtend({
-  startAt: instant.nullish(),
+  startAt: givenInstant.nullish(),
   live: z.boolean().nullish(),
 });
 export type Post = z.output<typeof post>;

@@ -3,7 +3,7 @@ import {targetRefusal} from '../rules/post.ts';
 import {maxLength} from '../terms/limits.ts';
 import {tags} from '../terms/players.ts';
 import type {Endpoint} from './endpoint.ts';
-import {addRefusal, count, id, instant, userText} from './fields.ts';
+import {addRefusal, count, givenInstant, id, userText} from './fields.ts';
 import {matchDetail} from './matchViews.ts';
 import {gameFields} from './posts.ts';
 import {result, scoreInput, statement} from './scores.ts';
@@ -12,7 +12,7 @@ const seenVersion = z.object({version: count});
 
 /** Whoever logs a game is its host. */
 const loggedGame = gameFields
-  .extend({...scoreInput.shape, opponentId: id, startAt: instant})
+  .extend({...scoreInput.shape, opponentId: id, startAt: givenInstant})
   .superRefine((game, context) => addRefusal(context, targetRefusal(game)));
 export type LoggedGame = z.output<typeof loggedGame>;
 

@@ -5,7 +5,15 @@ import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {freeSeat} from './cancelling.ts';
 import type {MatchEntry, MatchFile} from './file.ts';
-import {forPlayers, found, note, tell, tellOther, type Turn} from './turn.ts';
+import {
+  forPlayers,
+  found,
+  note,
+  tell,
+  tellOther,
+  type Guard,
+  type Turn,
+} from './turn.ts';
 
 /** When the joiner is due to be asked. Null once asked, or where the seat was taken later than that. */
 export function stillOnDueAt({
@@ -50,16 +58,20 @@ export function isOn({match, result}: MatchFile): boolean {
   );
 }
 
-export const mayAnswerStillOn = forPlayers((file, playerId) => {
-  const {opponentId, stillOn, state} = file.match;
-  if (playerId !== opponentId) {
+export const mayAnswerStillOn: Guard = (file, playerId) => {
+  const {hostId, opponentId, stillOn, state} = file.match;
+  if (playerId === hostId) {
     return 'forbidden';
+  }
+  if (playerId !== opponentId) {
+    // Most likely a joiner whose answer comes after their seat was released.
+    return opponentId ? 'notYourMatch' : 'seatNotHeld';
   }
   const waits =
     stillOn?.confirmedAt === null &&
     (stillOn.kind === 'check' ? state === 'confirmed' : isOn(file));
   return waits ? null : 'nothingAsked';
-});
+};
 
 function confirmStillOn(turn: Turn, playerId: string): void {
   Object.assign(found(turn.match.stillOn, 'nothingAsked'), {

@@ -47,16 +47,16 @@ export function freeSeat(turn: Turn, cause: 'cancelled' | 'released'): void {
     messages: [],
     story: match.story.slice(0, 1),
   });
-  tell(
-    turn,
-    match.hostId,
-    cause === 'cancelled' ? 'seatGivenBack' : 'seatReleased',
-    joinerId,
-  );
+  // After an outage the start may have passed, and then the game is not open again.
+  const reopens = turn.now < closesAt(match);
+  if (reopens) {
+    const kind = cause === 'cancelled' ? 'seatGivenBack' : 'seatReleased';
+    tell(turn, match.hostId, kind, joinerId);
+  }
   for (const request of turn.requests) {
     if (request.state === 'accepted') {
       endRequest(request, 'player');
-    } else if (request.ending === 'seatFilled' && turn.now < closesAt(match)) {
+    } else if (request.ending === 'seatFilled' && reopens) {
       tell(turn, request.playerId, 'seatReopened', match.hostId);
     }
   }

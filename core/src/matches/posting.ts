@@ -105,6 +105,14 @@ export const mayEdit: Guard = ({match}, playerId) => {
   return refusal === 'seatTaken' ? 'seatHeld' : refusal;
 };
 
+/** Beside the start, these are what a player said yes to by asking. */
+const askedFor = ['hallId', 'game', 'mode'] as const;
+type AskedFor = Record<(typeof askedFor)[number], string | null>;
+
+export function isAnotherGame(post: AskedFor, match: AskedFor): boolean {
+  return askedFor.some(term => post[term] !== match[term]);
+}
+
 export function editPost(turn: Turn, playerId: string, post: PlacedPost): void {
   const {match, now} = turn;
   enforce(mayEdit(turn, playerId, now));
@@ -120,9 +128,7 @@ export function editPost(turn: Turn, playerId: string, post: PlacedPost): void {
     Boolean(post.live) === wasLive &&
     (post.startAt ? Date.parse(post.startAt) === match.startAt : wasLive);
   const startAt = keepsStart ? match.startAt : checkedStart(post, now);
-  const moved = startAt !== match.startAt || post.hallId !== match.hallId;
-
-  if (moved || post.mode !== match.mode) {
+  if (startAt !== match.startAt || isAnotherGame(post, match)) {
     endPendingRequests(turn, 'postChanged', 'postChanged');
   }
   Object.assign(match, termsOf(post), {

@@ -93,8 +93,8 @@ export const matchRefusals = {
   ),
   clash: refusal(
     409,
-    'You have another match within 2 hours of this one. Cancel it first, or pick another time',
-    'Έχεις άλλον αγώνα σε λιγότερο από 2 ώρες από αυτόν. Ακύρωσέ τον πρώτα ή διάλεξε άλλη ώρα',
+    'You have another match within 2 hours of this one. Cancel it or report how it ended, or pick another time',
+    'Έχεις άλλον αγώνα σε λιγότερο από 2 ώρες από αυτόν. Ακύρωσέ τον, δήλωσε πώς τελείωσε ή διάλεξε άλλη ώρα',
   ),
   opponentClash: refusal(
     409,
@@ -137,6 +137,11 @@ export const matchRefusals = {
     'Ο αγώνας ξεκίνησε. Δήλωσε το αποτέλεσμα ή ότι δεν παίξατε',
   ),
   matchOver: refusal(409, 'This match is over', 'Ο αγώνας έχει τελειώσει'),
+  seatNotHeld: refusal(
+    409,
+    'You no longer hold this seat. If the game is still open, you can join it again',
+    'Η θέση δεν είναι πια δική σου. Αν το παιχνίδι είναι ακόμη ανοιχτό, μπορείς να μπεις ξανά',
+  ),
   nothingAsked: refusal(
     409,
     'There is no question waiting for your answer',

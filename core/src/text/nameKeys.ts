@@ -14,6 +14,7 @@ type Rewrite = [RegExp, string];
 const ambiguous: [RegExp, ...string[]][] = [
   [/th(?![aeiouwy])/g, 'θ', 'ti'],
   [/[ck]h/g, 'χ'],
+  [/c$/g, 'c', 'χ'],
   [/ph/g, 'f'],
   [/dh(?=[aeiouwy])/g, 'd'],
   [/h(?![aeiouwy])/g, 'χ', 'i'],

@@ -141,6 +141,17 @@ describe('the still-on check', () => {
     );
   });
 
+  test('a Yes that comes too late is told that the seat has gone', () => {
+    expect(asked().wait(minutes(60)).refuses(answerStillOn, 'ben', true)).toBe(
+      'seatNotHeld',
+    );
+  });
+
+  test('after an outage past the start, the host does not hear that the game is open again', () => {
+    const table = asked().until(start + minutes(5), {outage: true});
+    expect(table.told('ana')).toEqual(['requestReceived', 'postExpired']);
+  });
+
   test('No gives the seat back with no mark', () => {
     const table = asked().wait(minutes(10)).do(answerStillOn, 'ben', false);
     expect([table.match.state, table.lateCancels]).toEqual(['open', []]);

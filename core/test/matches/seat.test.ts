@@ -91,6 +91,7 @@ describe('posting', () => {
     {startAt: toIso(start + hours(1))},
     {hallId: 'other'},
     {mode: 'open'},
+    {game: '3cushion', targetKind: 'points', targetValue: 30},
   ])('the edit %o ends the requests', change => {
     const table = new Table()
       .ask('ben')
