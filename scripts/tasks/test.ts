@@ -37,7 +37,7 @@ const suites: Job[] = [
       'vitest',
       'run',
       `--maxWorkers=${workers}`,
-      '--reporter=default',
+      '--reporter=dot',
       '--reporter=json',
       `--outputFile=${reportOf('server')}`,
     ],
