@@ -7,7 +7,7 @@ import {runSteka, temporaryFolder} from '../support/index.ts';
 // These examples are model-labelled.
 test.each([
   ['endings', 'μαλάκας|μαλακισμένο|γαμημένη στέκα|πούστηδες|αρχιδάκια|ηλίθιε'],
-  ['prefixes', 'παλιομαλάκα|κωλοτράπεζο|σκατόμπαλα|γαμωστέκα'],
+  ['prefixes', 'παλιομαλάκα|κωλοτράπεζο|σκατόμπαλα|γαμωστέκα|χοντρομαλάκα|theovlakas'],
   ['case and accents', 'ΜΑΛΑΚΑΣ|μαλακα|ΠοΥτΆνΑ'],
   ['Greeklish', 'ela re malaka|gamw|gamo|poutana|putana|arxidi|hli8ios'],
   ['misspellings', 'ιλίθιος|μαλακησμένο'],
@@ -16,7 +16,7 @@ test.each([
   ['gaps', 'f u c k|μ.α.λ.α.κ.α|μαλ-άκας|μαλ\u200bάκας|a f u c k'],
   ['words inside a nickname', 'malakas99|nikos_malakas|NikosMalakas'],
   ['words with no ending', 'μλκ|ψόφα'],
-  ['phrases', 'άντε στο διάολο!|re zwo'],
+  ['phrases', 'άντε στο διάολο!|re zwo|ρε τομάρι|re gourouni'],
   ['English', 'Fucking hell|motherfucker|bullshit|asshole|idiots|you dick'],
 ])('sees through %s', (_, texts) => {
   expect(texts.split('|').filter(text => !isOffensive(text))).toEqual([]);
@@ -29,7 +29,7 @@ test.each([
   ],
   ['places', 'Scunthorpe|Analipsi|Kolonaki|Κολωνός|Καβάλα|ΠΑΟΚ'],
   ['an accent that makes another word', 'Παίζω μαλακά|Μετά τον γάμο|χάμουρα'],
-  ['innocent phrases', 'meta ton gamo|παιζω μαλακα'],
+  ['innocent phrases', 'meta ton gamo|παιζω μαλακα|malako petsaki|τσούλα τη μπίλια'],
   [
     'Greek table talk',
     'ναι, καλό χτύπημα στη γωνία|ξεκόλλα τη μπάλα|ίσως έρθω καθυστερημένος|8ball stis 9, exw trapezi',
