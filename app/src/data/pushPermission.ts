@@ -28,7 +28,8 @@ export const followPushPermission: AppThunk<() => void> = (
 ) => {
   async function read(): Promise<void> {
     const pushPermission = await pushGateway.permission();
-    dispatch(connection.actions.changed({pushPermission}));
+    const punctual = await pushGateway.isPunctual();
+    dispatch(connection.actions.changed({pushPermission, punctual}));
   }
 
   read();

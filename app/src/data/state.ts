@@ -89,6 +89,8 @@ interface Connection {
   watchedCityId: string | null;
   /** Null until the device has said. */
   pushPermission: PushPermission | null;
+  /** The device shows a scheduled prompt on time. */
+  punctual: boolean;
 }
 
 export const connection = createSlice({
@@ -98,6 +100,7 @@ export const connection = createSlice({
     serverReachable: true,
     watchedCityId: null,
     pushPermission: null,
+    punctual: true,
   }),
   reducers: {
     changed(state, {payload}: PayloadAction<Partial<Connection>>) {

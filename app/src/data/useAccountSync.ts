@@ -20,6 +20,7 @@ export function useAccountSync(): void {
   const permitted = useAppSelector(
     state => state.connection.pushPermission === 'granted',
   );
+  const punctual = useAppSelector(state => state.connection.punctual);
   useRead('me', {});
   const upcoming = usePages('myMatches', {section: 'upcoming'});
   const known = !upcoming.loading && !upcoming.error;
@@ -27,11 +28,12 @@ export function useAccountSync(): void {
   useEffect(() => dispatch(goLive), [dispatch]);
   useEffect(() => dispatch(followPushPermission), [dispatch]);
 
+  // A prompt keeps the kind of alarm that it was set with, so a change of `punctual` sets it again.
   useEffect(() => {
     if (playerId && known && permitted) {
       scheduleStillOnPrompts(upcoming.items, playerId, locale);
     }
-  }, [playerId, known, permitted, upcoming.items, locale]);
+  }, [playerId, known, permitted, punctual, upcoming.items, locale]);
 
   const writable = Boolean(me) && !me?.suspended && !offline;
   useEffect(() => {

@@ -1,5 +1,6 @@
 import notifee, {
   AlarmType,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -66,6 +67,12 @@ async function readPermission({
   return unasked ? 'undecided' : 'denied';
 }
 
+const isPunctual = (): Promise<boolean> =>
+  orElse(false, async () => {
+    const {android} = await notifee.getNotificationSettings();
+    return android.alarm !== AndroidNotificationSetting.DISABLED;
+  });
+
 /** Android reads a notification's text as HTML, and it holds players' names. */
 function asPlainText(text: string): string {
   return Platform.OS === 'android'
@@ -114,14 +121,20 @@ export const pushGateway: PushGateway = {
   receiveMessage: message =>
     deliver(message, notification => notifee.displayNotification(notification)),
   schedule: (message, at) =>
-    deliver(message, notification =>
+    deliver(message, async notification =>
       notifee.createTriggerNotification(notification, {
         type: TriggerType.TIMESTAMP,
         timestamp: at,
-        // Wakes a dozing phone without the permission for exact alarms.
-        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        alarmManager: {
+          // notifee drops an exact alarm that is not allowed, and reports success.
+          type: (await isPunctual())
+            ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+            : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+        },
       }),
     ),
+  isPunctual,
+  askForPunctuality: () => attempt(() => notifee.openAlarmPermissionSettings()),
   scheduledIds: () => orElse([], () => notifee.getTriggerNotificationIds()),
   cancel: id => attempt(() => notifee.cancelNotification(id)),
   cancelAll: () => attempt(() => notifee.cancelAllNotifications()),

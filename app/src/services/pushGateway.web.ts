@@ -64,6 +64,8 @@ export const pushGateway: PushGateway = {
   registerToken: localPushToken,
   receiveMessage: message => ifGranted(() => show(message)),
   schedule: (message, at) => ifGranted(() => showAt(message, at)),
+  isPunctual: async () => true,
+  askForPunctuality: async () => 'done',
   scheduledIds: async () => [...timers.keys()],
   cancel: id => attempt(() => forget(id)),
   cancelAll: () =>

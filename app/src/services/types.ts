@@ -55,6 +55,10 @@ export interface PushGateway {
   receiveMessage(message: PushMessage): Promise<GuardedOutcome>;
   /** Shows a message at a later time: on a phone, even if the app is closed. */
   schedule(message: PushMessage, at: Instant): Promise<GuardedOutcome>;
+  /** False where Android may show a scheduled message up to an hour late. */
+  isPunctual(): Promise<boolean>;
+  /** Opens the phone's setting that makes it punctual. */
+  askForPunctuality(): Promise<Outcome>;
   scheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<Outcome>;
   cancelAll(): Promise<Outcome>;

@@ -1,5 +1,10 @@
 import {beforeEach, describe, expect, jest, test} from '@jest/globals';
-import {AlarmType, AuthorizationStatus, EventType} from '@notifee/react-native';
+import {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
 import {pushGateway} from 'services/pushGateway';
 import type {PushMessage} from 'services/types';
@@ -18,8 +23,14 @@ const message: PushMessage = {
 };
 const later = Date.now() + 3_600_000;
 
-const setStatus = (authorizationStatus: AuthorizationStatus) => {
-  native.getNotificationSettings.mockResolvedValue({authorizationStatus});
+const setStatus = (
+  authorizationStatus: AuthorizationStatus,
+  alarm = AndroidNotificationSetting.ENABLED,
+) => {
+  native.getNotificationSettings.mockResolvedValue({
+    authorizationStatus,
+    android: {alarm},
+  });
   native.requestPermission.mockResolvedValue({authorizationStatus});
 };
 
@@ -90,13 +101,31 @@ test('a player’s name is never read as markup', async () => {
   });
 });
 
-test('a message is scheduled with no exact alarm, and cancelled by its id', async () => {
+test('where Android forbids exact alarms, an inexact one is set and the setting can be opened', async () => {
+  setStatus(
+    AuthorizationStatus.AUTHORIZED,
+    AndroidNotificationSetting.DISABLED,
+  );
+  expect(await pushGateway.isPunctual()).toBe(!android);
+  await pushGateway.schedule(message, later);
+  expect(native.createTriggerNotification.mock.calls[0]?.[1]).toMatchObject(
+    android
+      ? {alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}}
+      : {timestamp: later},
+  );
+  expect(await pushGateway.askForPunctuality()).toBe('done');
+  expect(native.openAlarmPermissionSettings).toHaveBeenCalledTimes(
+    android ? 1 : 0,
+  );
+});
+
+test('a message is scheduled with an exact alarm, and cancelled by its id', async () => {
   expect(await pushGateway.schedule(message, later)).toBe('done');
   expect(native.createTriggerNotification.mock.calls[0]).toMatchObject([
     {id: message.id},
     {
       timestamp: later,
-      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
     },
   ]);
   native.getTriggerNotificationIds.mockResolvedValueOnce([message.id]);

@@ -114,13 +114,8 @@ describe('Android', () => {
     );
     expect(
       captures(manifest, /permission\.(\w+)" tools:node="remove"/g),
-    ).toEqual(
-      expect.arrayContaining([
-        'AD_ID',
-        'FOREGROUND_SERVICE',
-        'SCHEDULE_EXACT_ALARM',
-      ]),
-    );
+    ).toEqual(expect.arrayContaining(['AD_ID', 'FOREGROUND_SERVICE']));
+    expect(manifest).toContain('permission.SCHEDULE_EXACT_ALARM" />');
   });
 
   test('every kind of link opens the app', () => {

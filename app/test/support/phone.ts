@@ -40,7 +40,11 @@ export const phone = {
   NotifeeApiModule: {
     ...emitter,
     ANDROID_API_LEVEL: 36,
-    getNotificationSettings: resolves({authorizationStatus: 1}),
+    getNotificationSettings: resolves({
+      authorizationStatus: 1,
+      android: {alarm: 1},
+    }),
+    openAlarmPermissionSettings: resolves(),
     requestPermission: resolves({authorizationStatus: 1}),
     createChannel: resolves(),
     displayNotification: resolves(),

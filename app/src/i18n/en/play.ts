@@ -259,6 +259,9 @@ export const play = {
     challengeSomeone: 'Challenge a player',
   },
   pushes: {
+    late: '“Still on?” may come late',
+    lateText:
+      'You have an hour to answer it. Allow “Alarms & reminders” so that it comes on time.',
     title: 'Notifications are off',
     denied:
       'You won’t be alerted to requests or to “Still on?”. Check here, or allow notifications in your settings.',

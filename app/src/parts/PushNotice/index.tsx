@@ -5,12 +5,29 @@ import {askForPushes} from 'data/pushPermission';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {openAppSettings} from 'services/appSettings';
+import {pushGateway} from 'services/pushGateway';
 
-/** Says what a player misses without notifications, and how to turn them on. */
+/** Says what a player misses without notifications or exact alarms, and how to turn them on. */
 export function PushNotice(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const permission = useAppSelector(state => state.connection.pushPermission);
+  const punctual = useAppSelector(state => state.connection.punctual);
+  if (permission === 'granted' && !punctual) {
+    return (
+      <Banner
+        icon="clock"
+        title={t('play.pushes.late')}
+        text={t('play.pushes.lateText')}>
+        <Button
+          variant="outline"
+          online={false}
+          label={t('play.openSettings')}
+          onPress={pushGateway.askForPunctuality}
+        />
+      </Banner>
+    );
+  }
   if (!permission || permission === 'granted') {
     return null;
   }
