@@ -37,10 +37,12 @@ test('a guest finds a hall by city and by name, sees its game, and is asked to s
     'Not known',
     'None',
     'example.org/steki',
-    /OpenStreetMap.*ODbL/,
   ]) {
     await expect(text(page, words).first()).toBeVisible();
   }
+  await expect(
+    page.getByRole('link', {name: /OpenStreetMap.*ODbL/}),
+  ).toBeVisible();
   await button(page, 'Star').click();
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
 });

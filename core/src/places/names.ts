@@ -57,6 +57,8 @@ export const correctionFieldNames: Record<
   },
 };
 
+export const osmCopyrightUrl = 'https://www.openstreetmap.org/copyright';
+
 /** The licences ask for these wherever the data is shown. */
 export const dataCredits: Record<Locale, Record<'osm' | 'geoNames', string>> = {
   en: {

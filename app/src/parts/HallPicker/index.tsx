@@ -1,6 +1,5 @@
-import {dataCredits} from '@steka/core';
-import {Text} from 'components/Text';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
+import {OsmCredit} from 'parts/OsmCredit';
 import {PickerField, type PickerProps} from 'parts/PickerField';
 import {SearchSheet, type ChoiceSheetProps} from 'parts/SearchSheet';
 import type {ReactNode} from 'react';
@@ -11,7 +10,6 @@ export function HallSheet({
   ...props
 }: ChoiceSheetProps & {cityId?: string}): ReactNode {
   const t = useT();
-  const locale = useLocale();
   const {choices, loading, error, onRetry} = useHallChoices();
   const offered = choices.filter(({hall}) => !cityId || hall.cityId === cityId);
   return (
@@ -22,13 +20,7 @@ export function HallSheet({
       title={t('play.pick.chooseHall')}
       searchLabel={t('play.pick.searchHalls')}
       clearLabel={t('play.pick.allHalls')}
-      footer={
-        offered.some(({hall}) => hall.source === 'osm') && (
-          <Text variant="caption" tone="muted">
-            {dataCredits[locale].osm}
-          </Text>
-        )
-      }
+      footer={offered.some(({hall}) => hall.source === 'osm') && <OsmCredit />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import {dataCredits, hallName} from '@steka/core';
+import {hallName} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {Card} from 'components/Card';
@@ -8,6 +8,7 @@ import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
+import {OsmCredit} from 'parts/OsmCredit';
 import type {ReactNode} from 'react';
 import {CheckIn} from './CheckIn';
 import {Facts} from './Facts';
@@ -85,11 +86,7 @@ export function HallScene(): ReactNode {
         title={t('venues.correction.title')}
         onPress={model.suggestCorrection}
       />
-      {hall.source === 'osm' && (
-        <Text variant="caption" tone="muted">
-          {dataCredits[locale].osm}
-        </Text>
-      )}
+      {hall.source === 'osm' && <OsmCredit />}
     </Screen>
   );
 }

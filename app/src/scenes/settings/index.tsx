@@ -7,6 +7,7 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {languages} from 'i18n/languages';
 import {useAppNavigation} from 'navigation/hooks';
+import {OsmCredit} from 'parts/OsmCredit';
 import type {ReactNode} from 'react';
 import {useSettingsScene} from './useSettingsScene';
 
@@ -68,14 +69,14 @@ export function SettingsScene(): ReactNode {
         )}
       </Section>
       <Section title={t('settings.about')}>
-        {[
-          t('settings.version', {version}),
-          ...Object.values(dataCredits[locale]),
-        ].map(line => (
-          <Text key={line} variant="small" tone="muted">
-            {line}
-          </Text>
-        ))}
+        {[t('settings.version', {version}), dataCredits[locale].geoNames].map(
+          line => (
+            <Text key={line} variant="small" tone="muted">
+              {line}
+            </Text>
+          ),
+        )}
+        <OsmCredit />
       </Section>
     </Screen>
   );

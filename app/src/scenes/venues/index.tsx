@@ -10,6 +10,7 @@ import type {EmptyState} from 'components/StateView';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
+import {OsmCredit} from 'parts/OsmCredit';
 import {useState, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {HallCard} from './HallCard';
@@ -26,13 +27,9 @@ export function VenuesScene(): ReactNode {
   const {found, cityId, query, now} = venues;
   const [choosingCity, setChoosingCity] = useState(false);
 
-  const credit = (text: string): ReactNode => (
-    <Text variant="caption" tone="muted">
-      {text}
-    </Text>
+  const osmCredit = found.some(({hall}) => hall.source === 'osm') && (
+    <OsmCredit />
   );
-  const osmCredit =
-    found.some(({hall}) => hall.source === 'osm') && credit(credits.osm);
   const filters = (
     <ChipRow label={t('venues.filters')}>
       <Chip
@@ -104,7 +101,9 @@ export function VenuesScene(): ReactNode {
             onOpen={venues.openHall}
           />
           {osmCredit}
-          {credit(credits.geoNames)}
+          <Text variant="caption" tone="muted">
+            {credits.geoNames}
+          </Text>
         </ScrollView>
       ) : (
         <PagedList

@@ -8,6 +8,7 @@ import {Loaded} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
 import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
+import {OsmCredit} from './OsmCredit.tsx';
 
 const posterLanguages = ['el', 'en'] as const;
 
@@ -42,6 +43,7 @@ export function PosterPage(): ReactElement {
               </p>
             ))}
             <p className="small">{url}</p>
+            <OsmCredit shown={hall.source === 'osm'} />
           </div>
         )}
       </Loaded>
