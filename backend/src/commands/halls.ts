@@ -1,4 +1,5 @@
 import {readFile, writeFile} from 'node:fs/promises';
+import {basename} from 'node:path';
 import {
   dataCredits,
   hallColumnNames,
@@ -51,13 +52,19 @@ function previewLines(report: ImportReport, locale: Locale): string[] {
 
 async function importFile(
   path: string,
-  {dryRun, language}: {dryRun?: boolean; language: Locale},
+  {
+    dryRun,
+    language,
+    reason = basename(path),
+  }: {dryRun?: boolean; language: Locale; reason?: string},
 ): Promise<void> {
   const bytes = await readFile(path).catch(fileFailed);
   const report = await withStore(store =>
     dryRun
       ? previewImport(store.db, bytes)
-      : store.work(work => importHalls(work, bytes)),
+      : store.work(work =>
+          importHalls(work, bytes, {moderatorId: null, reason}),
+        ),
   );
   const {refused, previewed, imported} = endings[language];
   if (report.problems.length > 0) {
@@ -101,6 +108,7 @@ export function addHallsCommand(program: Command): void {
     .command('import')
     .argument('<file>', 'a UTF-8 CSV, or an Overpass JSON export')
     .option('--dry-run', 'only show what would change')
+    .option('--reason <text>', 'for the audit log; the file’s name if left out')
     .addOption(
       new Option('--language <code>', 'of the report')
         .choices(locales)

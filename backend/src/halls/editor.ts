@@ -1,5 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {Refused, type HallEntry, type StaffAction} from '@steka/core';
+import {
+  fromCells,
+  hallColumns,
+  Refused,
+  toCells,
+  type HallEntry,
+  type StaffAction,
+} from '@steka/core';
 import type {Work} from '../platform/index.ts';
 import {findCity} from './cityList.ts';
 import {isSameHall} from './sameHall.ts';
@@ -31,15 +38,39 @@ export async function createHall(
   return hall;
 }
 
+/** Lays the editor's changes over the stored hall, unless someone else has changed the same fact another way. */
+function merge(
+  stored: HallEntry,
+  seen: HallEntry,
+  edited: HallEntry,
+): HallEntry {
+  const cells = toCells(stored);
+  const [old, mine] = [toCells(seen), toCells(edited)];
+  for (const column of hallColumns.filter(each => mine[each] !== old[each])) {
+    const value = cells[column];
+    if (value !== old[column] && value !== mine[column]) {
+      throw new Refused({code: 'hallChanged', field: column, params: {value}});
+    }
+    cells[column] = mine[column];
+  }
+  const {hall, refusals} = fromCells(cells, findCity);
+  if (!hall) {
+    throw new Refused(refusals[0] ?? 'notFound');
+  }
+  return hall;
+}
+
 /** Gives the hall as it now is, and what the log should call the change. */
 export async function editHall(
   work: Work,
   id: string,
-  entry: HallEntry,
+  edited: HallEntry,
+  seen?: HallEntry,
 ): Promise<{hall: StoredHall; action: StaffAction}> {
-  requireCity(entry);
+  requireCity(edited);
   await lockDirectory(work.db);
   const before = await hallById(work.db, id);
+  const entry = seen ? merge(before, seen, edited) : edited;
   if (before.source === 'sample' && entry.name !== before.name) {
     throw new Refused({code: 'sampleKeepsName', field: 'name'});
   }

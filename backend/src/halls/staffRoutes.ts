@@ -26,8 +26,8 @@ export const staffRoutes: Route[] = [
   }),
 
   write(api.editHall, async ({work, caller, params, body}) => {
-    const {reason, ...entry} = body;
-    const {hall, action} = await editHall(work, params.id, entry);
+    const {reason, seen, ...entry} = body;
+    const {hall, action} = await editHall(work, params.id, entry, seen);
     await logStaffAction(work, {
       moderatorId: caller.id,
       action,
@@ -47,15 +47,13 @@ export const staffRoutes: Route[] = [
   ),
 
   write(api.importHalls, async ({work, caller, body: {file, reason}}) => {
-    const report = await importHalls(work, Buffer.from(file, 'base64'));
+    const report = await importHalls(work, Buffer.from(file, 'base64'), {
+      moderatorId: caller.id,
+      reason,
+    });
     if (report.problems.length > 0) {
       throw new Refused({code: 'fileHasProblems', field: 'file'});
     }
-    await logStaffAction(work, {
-      moderatorId: caller.id,
-      action: 'hallsImported',
-      reason,
-    });
     return report;
   }),
 
@@ -64,9 +62,9 @@ export const staffRoutes: Route[] = [
   read(api.hallCorrections, ({db, query}) => openCorrections(db, query.cursor)),
 
   write(api.applyCorrection, async ({work, caller, params, body}) => {
-    const {reason, ...entry} = body;
+    const {reason, seen, ...entry} = body;
     const hallId = await closeCorrection(work, params.id, 'applied');
-    const {hall} = await editHall(work, hallId, entry);
+    const {hall} = await editHall(work, hallId, entry, seen);
     await logStaffAction(work, {
       moderatorId: caller.id,
       action: 'correctionApplied',

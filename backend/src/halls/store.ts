@@ -64,5 +64,8 @@ export async function saveHalls(
   const moved = changed.filter(
     ({id, cityId}) => (oldCity.get(id) ?? cityId) !== cityId,
   );
-  await followHallMoves(work, moved);
+  await followHallMoves(
+    work,
+    moved.map(({id}) => id),
+  );
 }

@@ -1,24 +1,37 @@
-import {and, inArray} from 'drizzle-orm';
+import {and, eq, inArray, sql} from 'drizzle-orm';
 import type {Work} from '../platform/index.ts';
-import {matches} from '../tables/index.ts';
+import {lockPlayers} from '../players/locks.ts';
+import {halls, matches} from '../tables/index.ts';
 
 /** The feed files a post under its hall's city. A confirmed match follows too, as its seat may open again. */
 export async function followHallMoves(
   work: Work,
-  movedHalls: {id: string; cityId: string}[],
+  movedHallIds: string[],
 ): Promise<void> {
-  for (const [cityId, halls] of Map.groupBy(movedHalls, hall => hall.cityId)) {
-    await work.db
-      .update(matches)
-      .set({cityId})
-      .where(
-        and(
-          inArray(
-            matches.hallId,
-            halls.map(hall => hall.id),
-          ),
-          inArray(matches.state, ['open', 'confirmed']),
-        ),
-      );
+  if (movedHallIds.length === 0) {
+    return;
   }
+  const upcoming = work.db
+    .select({id: matches.id})
+    .from(matches)
+    .where(
+      and(
+        inArray(matches.hallId, movedHallIds),
+        // Written out, so that the partial index is known to apply.
+        sql`${matches.state} in ('open', 'confirmed')`,
+      ),
+    )
+    .orderBy(matches.id);
+  const matchIds = (await upcoming).map(({id}) => id);
+  await lockPlayers(work, [], matchIds);
+  await work.db
+    .update(matches)
+    .set({cityId: sql`${halls.cityId}`})
+    .from(halls)
+    .where(
+      and(
+        eq(halls.id, matches.hallId),
+        inArray(matches.id, upcoming.for('no key update')),
+      ),
+    );
 }

@@ -7,7 +7,9 @@ import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset, toTimePage} from '../records/timeKeyset.ts';
 import {halls, players, staffActions} from '../tables/index.ts';
 
-type NewEntry = Omit<typeof staffActions.$inferInsert, 'id' | 'at'>;
+export type NewEntry = Omit<typeof staffActions.$inferInsert, 'id' | 'at'> & {
+  moderatorId: string | null;
+};
 
 /** Call it in the transaction of the action itself, so that neither is stored without the other. */
 export async function logStaffAction(
@@ -39,7 +41,7 @@ export async function loadLog(
       hall: hallSummaryColumns,
     })
     .from(staffActions)
-    .innerJoin(moderators, eq(moderators.id, staffActions.moderatorId))
+    .leftJoin(moderators, eq(moderators.id, staffActions.moderatorId))
     .leftJoin(players, eq(players.id, staffActions.playerId))
     .leftJoin(halls, eq(halls.id, staffActions.hallId))
     .where(and(which, beyond))
@@ -48,7 +50,7 @@ export async function loadLog(
   return rows.map(row => ({
     ...row,
     at: toIso(row.at),
-    moderator: toPlayerSummary(row.moderator),
+    moderator: row.moderator && toPlayerSummary(row.moderator),
     player: row.player && toPlayerSummary(row.player),
     hall: row.hall && toHallSummary(row.hall),
   }));

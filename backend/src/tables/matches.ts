@@ -77,6 +77,9 @@ export const matches = pgTable(
     index('matches_feed_by_hall')
       .on(table.hallId, table.feedRank, table.id)
       .where(inFeed),
+    index('matches_upcoming_by_hall')
+      .on(table.hallId)
+      .where(sql`state in ('open', 'confirmed')`),
     index('matches_open_challenges')
       .on(table.challengedId)
       .where(sql`state = 'open' and challenged_id is not null`),

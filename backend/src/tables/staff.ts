@@ -4,7 +4,7 @@ import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant, randomId} from './columns.ts';
 import {halls} from './halls.ts';
 import {matches} from './matches.ts';
-import {playerId, players} from './players.ts';
+import {players} from './players.ts';
 
 /** The audit log. It holds people by id alone, so a deleted account leaves no name here. */
 export const staffActions = pgTable(
@@ -12,7 +12,8 @@ export const staffActions = pgTable(
   {
     id: randomId(),
     at: instant().notNull(),
-    moderatorId: playerId(),
+    /** Null for the operator's command, which has no account. */
+    moderatorId: uuid().references(() => players.id),
     action: text().$type<StaffAction>().notNull(),
     playerId: uuid().references(() => players.id),
     matchId: uuid().references(() => matches.id),

@@ -36,4 +36,9 @@ test('the operator adds samples, previews, imports and exports beside a running 
       /^Γραμμή 4, Πόλη "Ατλαντίδα": .+\nΔεν έγινε εισαγωγή/,
     ),
   });
+
+  const log = await (await server.moderator()).call('auditLog');
+  expect(log.items).toMatchObject([
+    {action: 'hallsImported', moderator: null, reason: 'overpass.json'},
+  ]);
 });

@@ -170,6 +170,27 @@ describe('the editor', () => {
     ).toMatchObject({status: 422, field});
   });
 
+  test('two editors of one hall keep each other’s changes, and the second to change one fact is told', async () => {
+    const seen = await staff.call('createHall', facts('Shared'));
+    const edit = (change: object) => ({...seen, ...change, seen, reason});
+    await staff.call('editHall', edit({tablesPool: 11}));
+    expect(await staff.call('editHall', edit({priceText: '9 €'}))).toEqual({
+      ...seen,
+      tablesPool: 11,
+      priceText: '9 €',
+    });
+    expect(
+      await staff.refusal('editHall', edit({tablesPool: 12, address: 'Lost'})),
+    ).toMatchObject({
+      code: 'hallChanged',
+      field: 'tablesPool',
+      params: {value: '11'},
+    });
+    expect(
+      await staff.call('editHall', edit({tablesPool: 11, address: 'Kept'})),
+    ).toMatchObject({tablesPool: 11, priceText: '9 €', address: 'Kept'});
+  });
+
   test('open posts follow their hall to another city', async () => {
     const {id} = await staff.call('createHall', facts('Moving'));
     const match = await postAt(id);

@@ -33,7 +33,14 @@ export const hallEntry = hallFacts.extend({
 export type HallEntry = z.output<typeof hallEntry>;
 
 const reason = requiredText(maxLength.statement);
-const hallEdit = hallEntry.extend({reason});
+const newHall = hallEntry.extend({reason});
+const hallEdit = newHall.extend({
+  seen: hallEntry
+    .optional()
+    .describe(
+      'The hall as its editor first saw it. What others have changed since is then kept',
+    ),
+});
 const upload = z.object({file: z.base64().describe('The file, in base64')});
 
 const hallColumn = z.enum(hallColumns);
@@ -97,7 +104,7 @@ export const staffHallApi = {
     path: '/staff/halls',
     access: 'staff',
     summary: 'Add a hall',
-    body: hallEdit,
+    body: newHall,
     answer: hall,
   },
   editHall: {

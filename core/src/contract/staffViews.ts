@@ -29,7 +29,8 @@ export const auditEntry = z
     at: instant,
     action: z.enum(staffActionKinds),
     reason: z.string(),
-    moderator: playerSummary,
+    /** Null for the operator's command. */
+    moderator: playerSummary.nullable(),
     player: playerSummary.nullable(),
     matchId: id.nullable(),
     hall: hallSummary.nullable(),

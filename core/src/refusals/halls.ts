@@ -26,6 +26,11 @@ export const hallRefusals = {
     'A hall of this name already stands there. Edit that one',
     'Υπάρχει ήδη εκεί αίθουσα με αυτό το όνομα. Άλλαξε εκείνη',
   ),
+  hallChanged: refusal(
+    409,
+    'Someone has just changed this to “{value}”. Enter the same to save the rest, or reload the page',
+    'Κάποιος μόλις άλλαξε αυτό το στοιχείο σε «{value}». Βάλε το ίδιο για να αποθηκευτούν τα υπόλοιπα ή ανανέωσε τη σελίδα',
+  ),
   sampleKeepsName: refusal(
     422,
     'A sample hall cannot become a real one. Add the real hall as new, with no id',

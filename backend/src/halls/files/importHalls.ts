@@ -1,5 +1,6 @@
 import type {ImportReport} from '@steka/core';
 import type {Db, Work} from '../../platform/index.ts';
+import {logStaffAction, type NewEntry} from '../../staff/audit.ts';
 import {allHalls, lockDirectory, saveHalls} from '../store.ts';
 import {planImport} from './planImport.ts';
 import {readHallFile} from './readHallFile.ts';
@@ -11,10 +12,11 @@ export async function previewImport(
   return planImport(readHallFile(bytes), await allHalls(db)).report;
 }
 
-/** Stores the whole file, or nothing where the report has problems. */
+/** Stores and logs the whole file, or nothing where the report has problems. */
 export async function importHalls(
   work: Work,
   bytes: Uint8Array,
+  author: Pick<NewEntry, 'moderatorId' | 'reason'>,
 ): Promise<ImportReport> {
   const file = readHallFile(bytes);
   await lockDirectory(work.db);
@@ -22,6 +24,7 @@ export async function importHalls(
   const {report, writes} = planImport(file, stored);
   if (report.problems.length === 0) {
     await saveHalls(work, writes, stored);
+    await logStaffAction(work, {...author, action: 'hallsImported'});
   }
   return report;
 }

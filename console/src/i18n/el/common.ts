@@ -48,6 +48,7 @@ export const common: typeof english = {
     empty: 'Δεν έχει γίνει ακόμη καμία ενέργεια.',
     when: 'Πότε',
     who: 'Συντονιστής',
+    operator: 'Ο διαχειριστής',
     action: 'Ενέργεια',
     subject: 'Αφορά',
     match: 'Αγώνας',

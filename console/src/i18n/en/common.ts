@@ -46,6 +46,7 @@ export const common = {
     empty: 'No staff action has been taken yet.',
     when: 'When',
     who: 'Moderator',
+    operator: 'The operator',
     action: 'Action',
     subject: 'Concerns',
     match: 'Match',

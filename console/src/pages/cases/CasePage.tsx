@@ -1,8 +1,9 @@
 import './case.css';
-import {hallName, matchTitle, playerName, type CaseFile} from '@steka/core';
+import {hallName, matchTitle, type CaseFile} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
+import {Author} from '../../components/Author.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page, Section} from '../../components/Page.tsx';
 import {dateAndTime, When} from '../../components/When.tsx';
@@ -39,7 +40,6 @@ function Evidence({file}: {file: CaseFile}): ReactElement {
 
 function Rulings({file}: {file: CaseFile}): ReactElement {
   const {t} = useTranslation();
-  const {locale} = usePreferences();
   return (
     <div className="stack wide">
       <Section title={t('decision.title')}>
@@ -52,7 +52,7 @@ function Rulings({file}: {file: CaseFile}): ReactElement {
               <strong>{t(`log.actions.${entry.action}`)}</strong>
               <blockquote>{entry.reason}</blockquote>
               <p className="muted small">
-                {playerName(entry.moderator, locale)} · <When at={entry.at} />
+                <Author entry={entry} /> · <When at={entry.at} />
               </p>
             </div>
           ))}

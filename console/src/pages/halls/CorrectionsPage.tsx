@@ -17,7 +17,7 @@ import {OsmCredit} from './OsmCredit.tsx';
 interface CardProps {
   correction: HallCorrection;
   editing: boolean;
-  /** Another card's form is open. Two forms for one hall would overwrite each other. */
+  /** Another card's form is open. Opening this one would lose what was typed there. */
   waiting: boolean;
   onEdit: (editing: boolean) => void;
 }
@@ -51,7 +51,8 @@ function CorrectionCard({
         <HallForm
           write="applyCorrection"
           id={id}
-          hall={{...hall, retired: hall.retired || field === 'closed'}}
+          hall={hall}
+          retire={field === 'closed'}
           submitLabel={t('halls.corrections.apply')}
           onDone={() => onEdit(false)}>
           <Button onClick={() => onEdit(false)}>{t('common.cancel')}</Button>

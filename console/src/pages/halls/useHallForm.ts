@@ -2,6 +2,7 @@ import {
   cityFinder,
   emptyCells,
   fromCells,
+  hallEntry,
   refusalMessage,
   toCells,
   type Amenity,
@@ -11,6 +12,7 @@ import {
   type HallColumn,
   type HallEntry,
 } from '@steka/core';
+import {useState} from 'react';
 import {useApiForm, type ApiForm} from '../../data/forms.ts';
 import {usePreferences} from '../../data/store.ts';
 
@@ -27,6 +29,8 @@ export interface HallTask {
   /** Of the hall or the correction. */
   id?: string;
   hall?: HallEntry;
+  /** Starts with the hall marked as retired. */
+  retire?: boolean;
   onDone: (hall: Hall) => void;
 }
 
@@ -36,10 +40,12 @@ interface HallForm extends ApiForm<Values> {
 
 /** The editor's fields are a file's cells, so both accept the same texts and refuse them in the same words. */
 export function useHallForm(
-  {write, id = '', hall, onDone}: HallTask,
+  {write, id = '', hall, retire = false, onDone}: HallTask,
   cities: City[],
 ): HallForm {
   const {locale} = usePreferences();
+  // The fields keep their first values when the hall is fetched again, so this does too.
+  const [seen] = useState(hall);
   const findCity = cityFinder(cities);
   const read = (values: Values): ReturnType<typeof fromCells> =>
     fromCells(
@@ -55,13 +61,14 @@ export function useHallForm(
     defaultValues: {
       ...(hall ? toCells(hall) : emptyCells),
       amenities: hall?.amenities ?? [],
-      retired: hall?.retired ?? false,
+      retired: retire || !!hall?.retired,
       reason: '',
     },
     // Called only once every cell has passed its `validate` below.
     toInput: values => ({
       ...(read(values).hall as HallEntry),
       id,
+      ...(seen && {seen: hallEntry.parse(seen)}),
       reason: values.reason,
     }),
     onDone,

@@ -1,7 +1,8 @@
-import {hallName, playerName, type AuditEntry} from '@steka/core';
+import {hallName, type AuditEntry} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
+import {Author} from '../../components/Author.tsx';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
@@ -12,7 +13,7 @@ export function LogTable({entries}: {entries: AuditEntry[]}): ReactElement {
   const {locale} = usePreferences();
   const columns: Column<AuditEntry>[] = [
     {title: t('log.when'), render: entry => <When at={entry.at} />},
-    {title: t('log.who'), render: entry => playerName(entry.moderator, locale)},
+    {title: t('log.who'), render: entry => <Author entry={entry} />},
     {
       title: t('log.action'),
       render: entry => <strong>{t(`log.actions.${entry.action}`)}</strong>,
