@@ -315,7 +315,7 @@ CREATE TABLE "rivalries" (
 CREATE TABLE "staff_actions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"at" bigint NOT NULL,
-	"moderator_id" uuid NOT NULL,
+	"moderator_id" uuid,
 	"action" text NOT NULL,
 	"player_id" uuid,
 	"match_id" uuid,
@@ -401,6 +401,7 @@ CREATE INDEX "matches_feed" ON "matches" USING btree ("feed_rank","id") WHERE st
 CREATE INDEX "matches_feed_by_city" ON "matches" USING btree ("city_id","discipline","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
 CREATE INDEX "matches_feed_by_game" ON "matches" USING btree ("city_id","game","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
 CREATE INDEX "matches_feed_by_hall" ON "matches" USING btree ("hall_id","feed_rank","id") WHERE state = 'open' and mode <> 'direct';--> statement-breakpoint
+CREATE INDEX "matches_upcoming_by_hall" ON "matches" USING btree ("hall_id") WHERE state in ('open', 'confirmed');--> statement-breakpoint
 CREATE INDEX "matches_open_challenges" ON "matches" USING btree ("challenged_id") WHERE state = 'open' and challenged_id is not null;--> statement-breakpoint
 CREATE INDEX "matches_cases" ON "matches" USING btree ("case_opened_at","id") WHERE case_opened_at is not null;--> statement-breakpoint
 CREATE INDEX "no_show_reports_accused_id_index" ON "no_show_reports" USING btree ("accused_id");--> statement-breakpoint
