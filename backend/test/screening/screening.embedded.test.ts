@@ -7,7 +7,10 @@ import {runSteka, temporaryFolder} from '../support/index.ts';
 // These examples are model-labelled.
 test.each([
   ['endings', 'μαλάκας|μαλακισμένο|γαμημένη στέκα|πούστηδες|αρχιδάκια|ηλίθιε'],
-  ['prefixes', 'παλιομαλάκα|κωλοτράπεζο|σκατόμπαλα|γαμωστέκα|χοντρομαλάκα|theovlakas'],
+  [
+    'prefixes',
+    'παλιομαλάκα|κωλοτράπεζο|σκατόμπαλα|γαμωστέκα|χοντρομαλάκα|theovlakas',
+  ],
   ['case and accents', 'ΜΑΛΑΚΑΣ|μαλακα|ΠοΥτΆνΑ'],
   ['Greeklish', 'ela re malaka|gamw|gamo|poutana|putana|arxidi|hli8ios'],
   ['misspellings', 'ιλίθιος|μαλακησμένο'],
@@ -29,7 +32,10 @@ test.each([
   ],
   ['places', 'Scunthorpe|Analipsi|Kolonaki|Κολωνός|Καβάλα|ΠΑΟΚ'],
   ['an accent that makes another word', 'Παίζω μαλακά|Μετά τον γάμο|χάμουρα'],
-  ['innocent phrases', 'meta ton gamo|παιζω μαλακα|malako petsaki|τσούλα τη μπίλια'],
+  [
+    'innocent phrases',
+    'meta ton gamo|παιζω μαλακα|malako petsaki|τσούλα τη μπίλια',
+  ],
   [
     'Greek table talk',
     'ναι, καλό χτύπημα στη γωνία|ξεκόλλα τη μπάλα|ίσως έρθω καθυστερημένος|8ball stis 9, exw trapezi',
