@@ -219,3 +219,15 @@ test('the feed loads its next page as it is scrolled', async ({
     });
   }).toPass();
 });
+
+test('with large text, the list of cities scrolls to its end', async ({
+  open,
+}) => {
+  const page = await open(null, '/', {textScale: 2, width: 320});
+  await button(page, 'City').tap();
+  await radio(page, 'Athens').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(radio(page, 'Zakynthos')).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [100], timeout: 30_000});
+});

@@ -52,23 +52,21 @@ export function TabBar({
                 )
               }
               style={styles.tab}>
-              <View>
-                <Icon name={icons[name]} size={22} tone={tone} />
-                {count > 0 && (
-                  <View style={styles.count}>
-                    <Text
-                      variant="caption"
-                      weight="black"
-                      tone="onAccent"
-                      maxScale={1.2}>
-                      {count}
-                    </Text>
-                  </View>
-                )}
-              </View>
+              <Icon name={icons[name]} size={22} tone={tone} />
               <Text variant="caption" weight="bold" tone={tone} maxScale={1.2}>
                 {label}
               </Text>
+              {count > 0 && (
+                <View style={styles.count}>
+                  <Text
+                    variant="caption"
+                    weight="black"
+                    tone="onAccent"
+                    maxScale={1.2}>
+                    {count}
+                  </Text>
+                </View>
+              )}
             </Tappable>
           );
         })}
@@ -87,8 +85,9 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm},
   count: {
     position: 'absolute',
-    top: -space.xs,
-    left: 14,
+    top: space.xs,
+    left: '50%',
+    marginLeft: 3,
     alignItems: 'center',
     paddingHorizontal: 5,
     borderRadius: radius.round,

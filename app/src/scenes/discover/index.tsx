@@ -9,11 +9,13 @@ import type {EmptyState} from 'components/StateView';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useSignedIn} from 'navigation/hooks';
 import {MatchCard} from 'parts/MatchCard';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useCramped} from 'theme';
 import {FilterChips} from './FilterChips';
+import {FilterSheet} from './FilterSheet';
 import {useStyles} from './styles';
+import type {ChipName} from './useChipLabels';
 import {useDiscover} from './useDiscover';
 
 export function DiscoverScene(): ReactNode {
@@ -23,6 +25,7 @@ export function DiscoverScene(): ReactNode {
   const locale = useLocale();
 
   const navigation = useAppNavigation();
+  const [openChip, setOpenChip] = useState<ChipName>();
   const signedIn = useSignedIn();
 
   const {
@@ -75,7 +78,7 @@ export function DiscoverScene(): ReactNode {
         value={filter.discipline}
         onChange={setDiscipline}
       />
-      <FilterChips filter={filter} narrow={narrow} />
+      <FilterChips filter={filter} onOpen={setOpenChip} />
     </>
   );
 
@@ -139,6 +142,12 @@ export function DiscoverScene(): ReactNode {
             </>
           );
         }}
+      />
+      <FilterSheet
+        open={openChip}
+        filter={filter}
+        narrow={narrow}
+        onClose={() => setOpenChip(undefined)}
       />
     </Screen>
   );

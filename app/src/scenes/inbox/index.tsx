@@ -2,7 +2,6 @@ import {dayName, noticeText, toHallTime, type Notice} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
-import {Row} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -40,7 +39,7 @@ export function InboxScene(): ReactNode {
           <Section title={dayOf(notice)} />
         )}
         <Card accent={isNew(notice)} onPress={() => open(notice)}>
-          <Row gap="md">
+          <View style={[styles.notice, !cramped && styles.row]}>
             {cramped ? null : notice.match ? (
               <BallMark game={notice.match.game} size={32} />
             ) : (
@@ -50,7 +49,7 @@ export function InboxScene(): ReactNode {
                 tone="gold"
               />
             )}
-            <View style={styles.words}>
+            <View style={!cramped && styles.words}>
               <Text variant="small" weight="bold">
                 {title}
               </Text>
@@ -72,7 +71,7 @@ export function InboxScene(): ReactNode {
                 />
               )}
             </View>
-          </Row>
+          </View>
         </Card>
       </>
     );
