@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
   checkInRefusal,
+  cityFinder,
   fromHallTime,
   hoursOn,
   metresBetween,
@@ -55,6 +56,19 @@ describe('open now', () => {
   });
 });
 
+test('a city is found by its whole name in Greek, English or Greeklish', () => {
+  const findCity = cityFinder([
+    {...hall, id: 'corfu', nameEn: 'Corfu', nameEl: 'Κέρκυρα'},
+  ]);
+  expect(['ΚΕΡΚΥΡΑ', 'corfu', 'Kerkira', 'Kerk', ''].map(findCity)).toEqual([
+    'corfu',
+    'corfu',
+    'corfu',
+    undefined,
+    undefined,
+  ]);
+});
+
 describe('hours as text', () => {
   test.each([
     ['Mo-Su 10:00-02:00; Tu off', 'Mo 10:00-02:00; We-Su 10:00-02:00'],
@@ -72,6 +86,15 @@ describe('hours as text', () => {
     ['Mo-Tu 10:00-14:00; Tu 18:00-20:00', 'Mo 10:00-14:00; Tu 18:00-20:00'],
     ['Mo 10:00-14:00\nMo 18:00-20:00', 'Mo 10:00-14:00,18:00-20:00'],
     ['Su,PH 10:00-14:00; PH off', 'Su 10:00-14:00'],
+    ['Δευτέρα κλειστά, Τρίτη έως Κυριακή 16:00-00:00', 'Tu-Su 16:00-00:00'],
+    [
+      'Καθημερινές 17:00-01:00, Σαββατοκύριακο 24 ώρες',
+      'Mo-Fr 17:00-01:00; Sa-Su 00:00-00:00',
+    ],
+    [
+      'Καθημερινά 17:00-03:00, Κυ 12:00-22:00',
+      'Mo-Sa 17:00-03:00; Su 12:00-22:00',
+    ],
     ['17:00-01:00', 'Mo-Su 17:00-01:00'],
   ])('%j', (text, written) => {
     expect(writeHours(readHours(text)!)).toBe(written);

@@ -5,6 +5,7 @@ import {hallEntry, type HallEntry} from '../contract/staffHalls.ts';
 import type {Refusal, RefusalCode} from '../refusals/index.ts';
 import {amenities, linkKinds, type Amenity} from '../terms/halls.ts';
 import {locales} from '../terms/players.ts';
+import {nameKeysOf} from '../text/index.ts';
 import {hallColumns, nameKey, type HallColumn} from './columns.ts';
 import {readHours, writeHours} from './hoursText.ts';
 import {amenityNames} from './names.ts';
@@ -28,7 +29,7 @@ const amenityByKey = new Map<string, Amenity>(
   ),
 );
 
-/** Finds a city's id by that id or by its name in either language. */
+/** Finds a city's id by that id or by its name in either language, or in Greeklish. */
 export type CityFinder = (name: string) => string | undefined;
 
 export function cityFinder(cities: City[]): CityFinder {
@@ -37,7 +38,17 @@ export function cityFinder(cities: City[]): CityFinder {
       [id, nameEn, nameEl].map(name => [nameKey(name), id] as const),
     ),
   );
-  return name => idByKey.get(nameKey(name));
+  const keysOf = (name: string): string[] => nameKeysOf(nameKey(name)).flat();
+  const idBySound = new Map(
+    cities.flatMap(({id, nameEl}) =>
+      keysOf(nameEl).map(key => [key, id] as const),
+    ),
+  );
+  return name =>
+    idByKey.get(nameKey(name)) ??
+    keysOf(name)
+      .map(key => idBySound.get(key))
+      .find(Boolean);
 }
 
 export function toCells(hall: HallEntry): HallCells {

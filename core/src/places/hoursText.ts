@@ -9,8 +9,7 @@ type Period = Pick<OpeningHours, 'open' | 'close'>;
 
 const everyDay = /^(|daily|every day|καθημερινα|καθε μερα)$/;
 const holidays = /^(ph|sh)$/;
-const shut = /^(off|closed|κλειστ[αοη])$/;
-const daysThenTimes = /^(\D*?)[ :]*(\d.*|off|closed|κλειστ[αοη])$/;
+const daysThenTimes = /^(\D*?)[ :]*(\d.*|off)$/;
 const span = /^(\d\d?)[:.]([0-5]\d)-(\d\d?)[:.]([0-5]\d)$/;
 const longestText = 1000;
 
@@ -66,7 +65,11 @@ export function readHours(text: string): OpeningHours[] | null {
   }
   const rules = plainLetters(text)
     .replace(/\p{Pd}/gu, '-')
-    .replace(/24\/7/g, '00:00-24:00')
+    .replace(/24\/7|24 ?(ωρεσ|ωρο|hours)/g, '00:00-24:00')
+    .replace(/ (εωσ|ωσ|μεχρι|to) /g, '-')
+    .replace(/σαββατοκυριακ[οα]|weekends?/g, 'sa-su')
+    .replace(/καθημερινεσ|weekdays/g, 'mo-fr')
+    .replace(/closed|κλειστ[αοη]/g, 'off')
     .replace(/[\r\n]+/g, ';')
     .replace(/\s+/g, ' ')
     .replace(/ ?([-,;]) ?/g, '$1')
@@ -78,17 +81,19 @@ export function readHours(text: string): OpeningHours[] | null {
 
   let hours: OpeningHours[] = [];
   let earlierDays: string | undefined;
+  // What follows a word such as "daily" is an exception to it, even after a comma.
+  let afterDaily = false;
   for (const rule of rules) {
     const [, dayText = '', timeText = ''] =
       daysThenTimes.exec(rule.replace(/^,/, '')) ?? [];
     const days = readDays(dayText);
-    const periods = shut.test(timeText)
-      ? []
-      : timeText.split(',').map(readPeriod);
+    const periods =
+      timeText === 'off' ? [] : timeText.split(',').map(readPeriod);
     if (!days || !periods.every(period => period !== null)) {
       return null;
     }
-    const adds = rule.startsWith(',') || dayText === earlierDays;
+    const adds =
+      (rule.startsWith(',') && !afterDaily) || dayText === earlierDays;
     if (!adds || periods.length === 0) {
       hours = hours.filter(({day}) => !days.includes(day));
     }
@@ -96,6 +101,7 @@ export function readHours(text: string): OpeningHours[] | null {
       ...days.flatMap(day => periods.map(period => ({day, ...period}))),
     );
     earlierDays = dayText;
+    afterDaily ||= dayText !== '' && everyDay.test(dayText);
   }
   return rules.length > 0 && hours.length === 0
     ? null

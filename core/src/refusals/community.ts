@@ -29,7 +29,7 @@ export const communityRefusals = {
   ),
   inviteSpent: refusal(
     409,
-    'This invite has been used. Ask for a new one',
-    'Η πρόσκληση έχει χρησιμοποιηθεί. Ζήτησε νέα',
+    'This invite has been used. If it was not by you, ask for a new one',
+    'Η πρόσκληση έχει χρησιμοποιηθεί. Αν δεν τη δέχτηκες εσύ, ζήτησε νέα',
   ),
 };

@@ -1,3 +1,4 @@
+import type {Refusal} from '@steka/core';
 import {Button, type ButtonProps} from 'components/Button';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -18,6 +19,7 @@ export interface LoadState {
   loading?: boolean;
   /** In words, ready to show. */
   error?: string | null;
+  refusal?: Refusal;
   onRetry?: () => void;
 }
 
@@ -25,6 +27,7 @@ export interface LoadState {
 export function StateView({
   loading,
   error,
+  refusal,
   onRetry,
   empty,
 }: LoadState & {empty?: EmptyState}): ReactNode {
@@ -42,16 +45,17 @@ export function StateView({
       </View>
     );
   }
+  // Trying again cannot bring back what is gone.
+  const gone = refusal?.code === 'notFound';
   const shown: EmptyState | undefined = error
     ? {
         icon: 'circle-alert',
-        title: t('common.loadFailed'),
+        title: t(gone ? 'common.notFound' : 'common.loadFailed'),
         text: error,
-        action: onRetry && {
-          label: t('common.retry'),
-          onPress: onRetry,
-          online: false,
-        },
+        action:
+          onRetry && !gone
+            ? {label: t('common.retry'), onPress: onRetry, online: false}
+            : undefined,
       }
     : empty;
   return (

@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
   send: 'Αποστολή',
   retry: 'Δοκίμασε ξανά',
   loading: 'Φόρτωση',
+  notFound: 'Δεν βρέθηκε',
   loadFailed: 'Η φόρτωση απέτυχε',
   offline: 'Εκτός σύνδεσης',
   offlineHint:

@@ -6,6 +6,7 @@ export const common = {
   send: 'Send',
   retry: 'Try again',
   loading: 'Loading',
+  notFound: 'Not found',
   loadFailed: 'That didn’t load',
   offline: 'Offline',
   offlineHint: 'You can look around. Actions return with your connection.',
