@@ -51,6 +51,7 @@ describe('signing up', () => {
     [{email: 'nobody'}, 'badEmail', 'email'],
     [{password: 'short'}, 'tooShort', 'password'],
     [{displayName: '   '}, 'required', 'displayName'],
+    [{displayName: '\u3164'}, 'badCharacter', 'displayName'],
     [{displayName: 'malakas'}, 'rephrase', 'displayName'],
     [{cityId: 'atlantis'}, 'unknownCity', 'cityId'],
   ])('refuses %j and saves nothing', async (change, code, field) => {

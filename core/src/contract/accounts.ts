@@ -17,6 +17,8 @@ const password = z.string().min(1, 'required').max(passwordLength.max);
 const profile = z.object({
   displayName: requiredText(maxLength.displayName)
     .regex(/^[^\t\n\r]*$/, 'badCharacter')
+    // The Hangul fillers count as letters, and show nothing.
+    .regex(/^[^\u115f\u1160\u3164\uffa0]*$/, 'badCharacter')
     .regex(/[\p{L}\p{N}]/u),
   cityId,
   category,
