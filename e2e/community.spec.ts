@@ -78,6 +78,7 @@ test('acceptance check 12: blocking', async ({server, open, post}) => {
   await expect(text(annas, 'Block Boris Blocked?')).toBeVisible();
   await button(annas, 'Block').tap();
   await expect(text(annas, 'Boris Blocked is blocked')).toBeVisible();
+  await expect(annas).toHaveURL('/');
   await expect(text(boriss, 'Anna Blocker')).toBeHidden();
 
   for (const [page, own, other] of [
@@ -210,4 +211,24 @@ test('a guest sees the rankings of players and halls', async ({
   await expect(text(page, /^\d match/)).toHaveText(['2 matches']);
   await button(page, /^Sample Hall 1/).tap();
   await expect(page).toHaveURL(`/hall/${sampleHallId}`);
+});
+
+test('a suspended player is told at once, and no longer once restored', async ({
+  server,
+  open,
+}) => {
+  const [player, staff] = [await server.player(), await server.moderator()];
+  const page = await open(player);
+  const order = {id: player.id, reason: 'Insults'};
+  await expect(button(page, 'Post game')).toBeVisible();
+  await staff.call('suspendPlayer', order);
+  await expect(text(page, 'has suspended this account')).toBeVisible();
+  await staff.call('restorePlayer', order);
+  await expect(text(page, 'has suspended this account')).toBeHidden();
+});
+
+test('a link to no hall says so, and offers no retry', async ({open}) => {
+  const page = await open(null, '/hall/nonsense');
+  await expect(text(page, 'Not found')).toBeVisible();
+  await expect(button(page, 'Try again')).toBeHidden();
 });

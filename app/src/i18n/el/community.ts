@@ -3,6 +3,8 @@ import type {Translation} from '../translation';
 
 export const community: Translation<typeof english> = {
   delete: 'Διαγραφή',
+  suspended:
+    'Τα παιχνίδια και οι επόμενοι αγώνες σου ακυρώθηκαν. Μέχρι την επαναφορά του μπορείς μόνο να βλέπεις.',
   menu: {
     open: 'Επιλογές: {{name}}',
     follow: 'Ακολούθησε',

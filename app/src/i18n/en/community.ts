@@ -1,5 +1,7 @@
 export const community = {
   delete: 'Delete',
+  suspended:
+    'Your posts and upcoming matches were cancelled. You can only browse until it is restored.',
   menu: {
     open: 'Options for {{name}}',
     follow: 'Follow',

@@ -20,6 +20,7 @@ interface Props {
   tags?: TagCounts;
   headToHead?: HeadToHead | null;
   average?: string | null;
+  onBlocked?: () => void;
   /** Buttons. */
   children?: ReactNode;
 }
@@ -33,6 +34,7 @@ export function TrustCard({
   tags = {},
   headToHead,
   average,
+  onBlocked,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -55,7 +57,13 @@ export function TrustCard({
       <PlayerLine
         player={player}
         onPress={() => navigation.navigate('Player', {id: player.id})}
-        trailing={<PlayerMenu player={player} context={`match:${matchId}`} />}
+        trailing={
+          <PlayerMenu
+            player={player}
+            context={`match:${matchId}`}
+            onBlocked={onBlocked}
+          />
+        }
       />
       <TagPills counts={tags} top={shownTags} />
       {facts.length > 0 && (

@@ -9,6 +9,7 @@ import type {EmptyState} from 'components/StateView';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useSignedIn} from 'navigation/hooks';
 import {MatchCard} from 'parts/MatchCard';
+import {SuspendedNotice} from 'parts/SuspendedNotice';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useCramped} from 'theme';
@@ -69,6 +70,7 @@ export function DiscoverScene(): ReactNode {
   // With large text they scroll away, or they would leave no room for the games.
   const controls = (
     <>
+      <SuspendedNotice />
       <Segmented
         label={t('play.discover.discipline')}
         options={disciplines.map(value => ({

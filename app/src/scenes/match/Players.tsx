@@ -1,6 +1,7 @@
 import type {MatchDetail, PlayerSummary} from '@steka/core';
 import {Section} from 'components/Section';
 import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
 import {TrustCard} from 'parts/AskerCard/TrustCard';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
@@ -13,6 +14,7 @@ interface Props {
 
 function PlayerSection({match, player}: Props): ReactNode {
   const t = useT();
+  const {goBack} = useAppNavigation();
   const card = useCardOf(player);
   const figures = card?.stats.carom.averages.find(
     ({game}) => game === match.game,
@@ -26,6 +28,8 @@ function PlayerSection({match, player}: Props): ReactNode {
         tags={card?.tags}
         headToHead={card?.headToHead}
         average={figures?.generalAverage}
+        // A block hides its host's open post, so there is nothing left to show.
+        onBlocked={hosts && match.state === 'open' ? goBack : undefined}
       />
     </Section>
   );

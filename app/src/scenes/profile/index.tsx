@@ -9,6 +9,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerRecord} from 'parts/PlayerRecord';
 import {SignInPrompt} from 'parts/SignInPrompt';
+import {SuspendedNotice} from 'parts/SuspendedNotice';
 import type {ReactNode} from 'react';
 import {useProfile} from './useProfile';
 
@@ -38,6 +39,7 @@ export function ProfileScene(): ReactNode {
       }>
       {signedIn ? (
         <>
+          <SuspendedNotice />
           {card.data ? (
             <PlayerRecord player={card.data} />
           ) : (

@@ -6,6 +6,12 @@ export const people: typeof english = {
     empty: 'Καμία αναφορά δεν περιμένει.',
     from: 'Από',
     seenIn: 'Πού',
+    places: {
+      card: 'Κάρτα παίκτη',
+      rankings: 'Κατάταξη',
+      invite: 'Πρόσκληση',
+      blocked: 'Αποκλεισμένοι παίκτες',
+    },
     appVersion: 'Έκδοση {{version}}',
     closed: 'Έκλεισε',
     own: 'Την έστειλες εσύ',

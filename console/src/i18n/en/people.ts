@@ -4,6 +4,12 @@ export const people = {
     empty: 'No report is waiting.',
     from: 'From',
     seenIn: 'Seen in',
+    places: {
+      card: 'Player card',
+      rankings: 'Rankings',
+      invite: 'Invite',
+      blocked: 'Blocked list',
+    },
     appVersion: 'App {{version}}',
     closed: 'Closed',
     own: 'You sent it',

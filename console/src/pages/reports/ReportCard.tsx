@@ -7,6 +7,8 @@ import {ReasonButton} from '../../components/ReasonButton.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {When} from '../../components/When.tsx';
 
+const places = ['card', 'rankings', 'invite', 'blocked'] as const;
+
 export function ReportCard({
   report,
   children,
@@ -17,6 +19,7 @@ export function ReportCard({
 }): ReactElement {
   const {t} = useTranslation();
   const matchId = /^match:([\da-f-]{36})$/.exec(report.context)?.[1];
+  const place = places.find(name => name === report.context);
   return (
     <article className="card stack">
       <div className="row spread">
@@ -45,6 +48,8 @@ export function ReportCard({
               · {t('reports.seenIn')}:{' '}
               {matchId ? (
                 <Link to={`/cases/${matchId}`}>{t('log.match')}</Link>
+              ) : place ? (
+                t(`reports.places.${place}`)
               ) : (
                 report.context
               )}

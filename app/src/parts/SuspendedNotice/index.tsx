@@ -1,0 +1,20 @@
+import {refusalMessage} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {useMe} from 'data/account';
+import {useLocale, useT} from 'i18n';
+import type {ReactNode} from 'react';
+
+/** Tells a suspended player why their games are gone, before they fill in a form in vain. */
+export function SuspendedNotice(): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  return (
+    useMe()?.suspended && (
+      <Banner
+        tone="warning"
+        title={refusalMessage({code: 'suspended'}, locale)}
+        text={t('community.suspended')}
+      />
+    )
+  );
+}
