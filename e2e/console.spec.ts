@@ -1,15 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {club} from '../backend/test/records/club.ts';
 import {deskWidth, signInToConsole} from './support/console.ts';
-import {
-  test as base,
-  button,
-  expect,
-  radio,
-  sampleHallId,
-  text,
-} from './support/index.ts';
+import {test as base, button, expect, radio, text} from './support/index.ts';
 
 const link = (page: Page, name: string | RegExp) =>
   page.getByRole('link', {name});
@@ -194,59 +186,3 @@ test('a player is turned away from the console', async ({server, open}) => {
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 });
-
-for (const look of [
-  {theme: 'dark', locale: 'en', width: deskWidth},
-  {theme: 'light', locale: 'el', width: 320, textScale: 2},
-] as const) {
-  test(`the console’s pages pass axe and fit the window: ${Object.values(look).join(', ')}`, async ({
-    server,
-    games,
-    open,
-  }) => {
-    const moderator = await server.moderator();
-    const [host, opponent] = await games.pair();
-    await games.decide(moderator, await games.play(host, opponent), {
-      outcome: 'void',
-    });
-    const id = await games.dispute(host, opponent);
-    await host.call('reportPlayer', {
-      id: opponent.id,
-      reason: 'spam',
-      context: `match:${id}`,
-      appVersion: '1',
-    });
-
-    const page = await open(null, '/staff', look);
-    async function expectSound(shown: string) {
-      await expect(page.locator(shown).first()).toBeVisible();
-      expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
-      expect(
-        await page.evaluate(() => document.documentElement.scrollWidth),
-      ).toBe(look.width);
-    }
-    await moderator.call('suggestCorrection', {
-      id: sampleHallId,
-      field: 'name',
-      proposed: 'It has a new sign',
-    });
-    await expectSound('form');
-    await signInToConsole(page, moderator);
-    await expectSound('table');
-    for (const [path, shown] of [
-      [`cases/${id}`, 'form'],
-      ['reports', 'article'],
-      [`players?q=${opponent.id}`, 'table'],
-      [`players/${opponent.id}`, 'table'],
-      ['log', 'table'],
-      ['halls', 'table'],
-      [`halls/${sampleHallId}`, 'form'],
-      [`halls/${sampleHallId}/poster`, '.poster'],
-      ['halls/import', '[type=file]'],
-      ['corrections', 'article'],
-    ] as const) {
-      await page.goto(`/staff/${path}`);
-      await expectSound(shown);
-    }
-  });
-}

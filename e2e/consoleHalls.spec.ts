@@ -1,7 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 import type {Page} from '@playwright/test';
-import {startTestServer} from '../backend/test/support/index.ts';
 import {deskWidth, signInToConsole} from './support/console.ts';
 import {
   test as base,
@@ -11,6 +10,7 @@ import {
   sampleHallId,
   text,
 } from './support/index.ts';
+import {ownServer} from './support/ownServer.ts';
 
 const greekExcel = fileURLToPath(
   new URL('../backend/test/halls/files/greek-excel.csv', import.meta.url),
@@ -28,14 +28,7 @@ const test = base.extend<{desk: Page}>({
 });
 
 /** An import retires the sample halls, which the other tests play in. */
-const aloneTest = test.extend({
-  // eslint-disable-next-line no-empty-pattern
-  async server({}, use) {
-    const server = await startTestServer();
-    await use(server);
-    await server.close();
-  },
-});
+const aloneTest = test.extend({server: ownServer});
 
 aloneTest(
   'a file is previewed, mended, imported and exported',

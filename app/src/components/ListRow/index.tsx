@@ -23,10 +23,12 @@ export function RowWords({
   detail,
   danger,
 }: Pick<Props, 'title' | 'detail' | 'danger'>): ReactNode {
+  const styles = useStyles();
+  const cramped = useCramped();
   return (
-    <View style={useStyles().words}>
+    <View style={[styles.words, cramped && styles.wide]}>
       <Text
-        variant={useCramped() ? 'small' : 'label'}
+        variant={cramped ? 'small' : 'label'}
         weight="bold"
         tone={danger ? 'accentText' : 'text'}>
         {title}
@@ -87,11 +89,15 @@ export function ListRow({
 const useStyles = makeStyles(({space}) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    columnGap: space.md,
     minHeight: 48,
     paddingVertical: space.xs,
     paddingHorizontal: 2,
   },
   words: {flex: 1},
+  // Leaves room for a tick; anything wider goes below.
+  wide: {minWidth: '85%'},
 }));

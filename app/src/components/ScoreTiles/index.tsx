@@ -55,7 +55,7 @@ function Tile({
         .filter(Boolean)
         .join(', ')}
       style={[styles.tile, !cramped && styles.half, box]}>
-      <Row gap="xs" style={styles.name}>
+      <Row gap="xs" wrap={cramped} style={styles.name}>
         {won && <Icon name="trophy" size={14} tone={ink} />}
         <Text
           variant="small"
@@ -154,5 +154,5 @@ const useStyles = makeStyles(({space, radius}) => ({
     padding: space.sm,
     borderRadius: radius.lg,
   },
-  name: {flexGrow: 1, maxWidth: '100%'},
+  name: {flexGrow: 1, justifyContent: 'center', maxWidth: '100%'},
 }));

@@ -56,6 +56,7 @@
   padding: 0;
   font-size: 0.875rem;
   list-style: none;
+  overflow-wrap: anywhere;
 }
 
 .timeline li {

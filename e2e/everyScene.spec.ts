@@ -1,0 +1,102 @@
+import type {Page} from '@playwright/test';
+import type {Player} from '../backend/test/support/index.ts';
+import {axeFindings, layoutFaults, nextFrame} from './support/access.ts';
+import {awkwardWorld} from './support/awkwardWorld.ts';
+import {deskWidth, signInToConsole} from './support/console.ts';
+import {button, expect, test as base, text} from './support/index.ts';
+import {ownServer} from './support/ownServer.ts';
+import {
+  consoleViews,
+  guestViews,
+  playerViews,
+  type View,
+} from './support/views.ts';
+
+const test = base.extend({server: ownServer});
+
+const smallPhone = {width: 320, height: 640};
+/** axe judges the contrast only of what is in the window. */
+const tallEnough = 2400;
+
+/** Goes to a view without loading the page again. */
+async function visit(page: Page, [path, shows, ...taps]: View) {
+  await page.keyboard.press('Escape');
+  await page.evaluate(address => {
+    history.replaceState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await nextFrame(page);
+  const discard = button(page, 'Σβήσ’ τα');
+  if (await discard.isVisible()) {
+    await discard.click();
+  }
+  for (const tap of taps) {
+    const name = new RegExp(`^${tap}`);
+    await button(page, name)
+      .or(page.getByRole('radio', {name}))
+      .or(page.getByRole('tab', {name}))
+      .first()
+      .dispatchEvent('click');
+  }
+  await expect(text(page, shows).first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await nextFrame(page);
+}
+
+test('every scene and console page passes axe in both themes, and fits 320 px in Greek with text at 200%', async ({
+  server,
+  open,
+}) => {
+  test.setTimeout(600_000);
+  const world = await awkwardWorld(server);
+
+  async function openPair(player: Player | null, path: string, width: number) {
+    const roomy = await open(player, path, {locale: 'el'});
+    await roomy.setViewportSize({width, height: tallEnough});
+    const cramped = await open(player, path, {locale: 'el', textScale: 2});
+    await cramped.setViewportSize(smallPhone);
+    return [roomy, cramped] as const;
+  }
+
+  async function inspect(
+    [roomy, cramped]: readonly [Page, Page],
+    views: View[],
+    {smallestTarget, tolerated}: {smallestTarget: number; tolerated: string[]},
+  ) {
+    for (const view of views) {
+      await test.step(view.join(' · '), async () => {
+        const [findings, faults] = await Promise.all([
+          visit(roomy, view).then(() => axeFindings(roomy)),
+          visit(cramped, view).then(() =>
+            layoutFaults(cramped, smallestTarget),
+          ),
+        ]);
+        const grave = findings.filter(
+          ({impact}) => !tolerated.includes(impact!),
+        );
+        expect.soft([...grave, ...faults], view.join(' · ')).toEqual([]);
+      });
+    }
+  }
+
+  const forThumbs = {smallestTarget: 44, tolerated: ['minor', 'moderate']};
+  for (const [player, views] of [
+    [null, guestViews],
+    [world.me, playerViews(world)],
+  ] as const) {
+    const phones = await openPair(player, '/rankings', 390);
+    for (const phone of phones) {
+      await expect(text(phone, world.rival.displayName)).toBeVisible();
+    }
+    await inspect(phones, Object.values<View[]>(views).flat(), forThumbs);
+  }
+
+  const forMice = {smallestTarget: 0, tolerated: []};
+  const desks = await openPair(null, '/staff', deskWidth);
+  await inspect(desks, [['/staff', 'Κωδικός']], forMice);
+  for (const desk of desks) {
+    await signInToConsole(desk, world.moderator);
+    await expect(desk.getByRole('table')).toBeVisible();
+  }
+  await inspect(desks, consoleViews(world), forMice);
+});
