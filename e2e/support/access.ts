@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import axe from 'axe-core';
 
 declare global {
@@ -15,6 +15,21 @@ export const nextFrame = (page: Page) =>
     await new Promise(requestAnimationFrame);
   });
 
+async function showTheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({colorScheme});
+  // The app follows the device; the console has a switch.
+  await page
+    .locator('.switch button', {
+      hasText: colorScheme === 'dark' ? 'Σκούρο' : 'Φωτεινό',
+    })
+    .evaluateAll(found => (found as HTMLElement[])[0]?.click());
+  await nextFrame(page);
+  const ground = await page.evaluate(
+    () => getComputedStyle(document.body).backgroundColor,
+  );
+  expect(ground === 'rgb(0, 0, 0)' ? 'dark' : 'light').toBe(colorScheme);
+}
+
 /** What axe finds in dark and in light. A theme changes only colours, so the second needs only the rules on colour. */
 export async function axeFindings(page: Page) {
   if (await page.evaluate(() => !window.axe)) {
@@ -25,8 +40,7 @@ export async function axeFindings(page: Page) {
     ['light', {runOnly: ['color-contrast', 'link-in-text-block']}],
     ['dark', {}],
   ] satisfies ['light' | 'dark', axe.RunOptions][]) {
-    await page.emulateMedia({colorScheme});
-    await nextFrame(page);
+    await showTheme(page, colorScheme);
     const found = await page.evaluate(async options => {
       const {violations} = await window.axe!.run({
         ...options,

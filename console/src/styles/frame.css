@@ -244,6 +244,10 @@ a:hover {
     flex-wrap: wrap;
   }
 
+  body .card {
+    padding: 12px 10px;
+  }
+
   body dialog {
     width: calc(100% - 16px);
     max-width: none;

@@ -54,7 +54,7 @@ function Tile({
       ]
         .filter(Boolean)
         .join(', ')}
-      style={[styles.tile, !cramped && styles.half, box]}>
+      style={[styles.tile, cramped ? styles.whole : styles.half, box]}>
       <Row gap="xs" wrap={cramped} style={styles.name}>
         {won && <Icon name="trophy" size={14} tone={ink} />}
         <Text
@@ -149,6 +149,7 @@ const useStyles = makeStyles(({space, radius}) => ({
   pair: {gap: space.sm},
   abreast: {flexDirection: 'row'},
   half: {flex: 1},
+  whole: {paddingHorizontal: 0},
   tile: {
     alignItems: 'center',
     padding: space.sm,

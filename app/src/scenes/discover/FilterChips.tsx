@@ -2,6 +2,7 @@ import {Chip, ChipRow} from 'components/Chip';
 import {Row, Stack} from 'components/Layout';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
+import {useCramped} from 'theme';
 import {chipNames, useChipLabels, type ChipName} from './useChipLabels';
 import type {Filter} from './useDiscover';
 import {useSavedSearch} from './useSavedSearch';
@@ -13,12 +14,14 @@ interface Props {
 
 export function FilterChips({filter, onOpen}: Props): ReactNode {
   const t = useT();
+  // With large text one chip fills the row, and nothing would show that it scrolls.
+  const cramped = useCramped();
   const labelOf = useChipLabels(filter);
   const bookmark = useSavedSearch(filter);
   return (
     <Row>
       <Stack grow>
-        <ChipRow scroll label={t('play.discover.filters')}>
+        <ChipRow scroll={!cramped} label={t('play.discover.filters')}>
           {chipNames.map(name => (
             <Chip
               key={name}

@@ -107,4 +107,9 @@
     grid-template-columns: minmax(0, 1fr);
     gap: 8px;
   }
+
+  .timeline li {
+    margin-left: 0;
+    padding-left: 8px;
+  }
 }
