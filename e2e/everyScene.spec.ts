@@ -47,7 +47,7 @@ test('every scene and console page passes axe in both themes, and fits 320 px in
   server,
   open,
 }) => {
-  test.setTimeout(600_000);
+  test.setTimeout(300_000);
   const world = await awkwardWorld(server);
 
   async function openPair(player: Player | null, path: string, width: number) {

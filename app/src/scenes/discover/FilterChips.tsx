@@ -18,6 +18,18 @@ export function FilterChips({filter, onOpen}: Props): ReactNode {
   const cramped = useCramped();
   const labelOf = useChipLabels(filter);
   const bookmark = useSavedSearch(filter);
+  const bookmarkChip = (
+    <Chip
+      iconOnly
+      icon={bookmark.saved ? 'bookmark-check' : 'bookmark'}
+      label={t(
+        `play.discover.${bookmark.saved ? 'removeSearch' : 'saveSearch'}`,
+      )}
+      selected={bookmark.saved}
+      disabled={bookmark.disabled}
+      onPress={bookmark.toggle}
+    />
+  );
   return (
     <Row>
       <Stack grow>
@@ -30,18 +42,10 @@ export function FilterChips({filter, onOpen}: Props): ReactNode {
               onPress={() => onOpen(name)}
             />
           ))}
+          {cramped && bookmarkChip}
         </ChipRow>
       </Stack>
-      <Chip
-        iconOnly
-        icon={bookmark.saved ? 'bookmark-check' : 'bookmark'}
-        label={t(
-          `play.discover.${bookmark.saved ? 'removeSearch' : 'saveSearch'}`,
-        )}
-        selected={bookmark.saved}
-        disabled={bookmark.disabled}
-        onPress={bookmark.toggle}
-      />
+      {!cramped && bookmarkChip}
     </Row>
   );
 }
