@@ -1,10 +1,10 @@
-import type {RouteParams} from '../../app/src/navigation/routes.ts';
+import type {SceneParams, TabParams} from '../../app/src/navigation/params.ts';
 import type {AwkwardWorld} from './awkwardWorld.ts';
 
 /** An address, words that prove what it has come to show, and the controls to tap first, each by the start of its name. */
 export type View = [path: string, shows: string, ...taps: string[]];
 
-type Route = Exclude<keyof RouteParams, 'Tabs'>;
+type Route = keyof (SceneParams & TabParams);
 
 export const guestViews = {
   Welcome: [['/welcome', 'Βρες παιχνίδι για απόψε']],

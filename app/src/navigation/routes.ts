@@ -1,64 +1,15 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {ComponentType} from 'react';
+import type {SceneParams, TabParams} from './params';
 
-export type MatchesSection = 'upcoming' | 'requests' | 'history';
+export type {MatchesSection, TabParams} from './params';
 
-export type TabParams = {
-  Discover: undefined;
-  Matches: {section?: MatchesSection} | undefined;
-  Venues: undefined;
-  Profile: undefined;
-};
-
-export type StackParams = {
+export type StackParams = SceneParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-
-  Welcome: undefined;
-  SignIn: undefined;
-  SignUp: undefined;
-  Match: {id: string};
-  PostGame:
-    | {
-        editId?: string;
-        againId?: string;
-        challengedId?: string;
-        hallId?: string;
-      }
-    | undefined;
-  Inbox: undefined;
-  PlayerSearch: undefined;
-
-  ReportResult: {id: string};
-  DisputeResult: {id: string};
-  LogGame: undefined;
-  Rate: {id: string};
-  ContestNoShow: {id: string};
-  Player: {id: string};
-  MyRecord: undefined;
-  Rivals: undefined;
-
-  Hall: {id: string};
-  SuggestCorrection: {id: string};
-  Scan: undefined;
-
-  Settings: undefined;
-  EditProfile: undefined;
-  ChangePassword: undefined;
-  ForgotPassword: undefined;
-  ResetPassword: {token: string};
-  DeleteAccount: undefined;
-  Blocked: undefined;
-  ReportPlayer: {id: string; context: string};
-  SavedSearches: undefined;
-  Slots: undefined;
-  NewSlot: undefined;
-  MyInvite: undefined;
-  Invite: {code: string};
-  Rankings: undefined;
 };
 
 export type RouteParams = StackParams & TabParams;
-export type StackRoute = Exclude<keyof StackParams, 'Tabs'>;
+export type StackRoute = keyof SceneParams;
 
 /** Some routes' scenes. A scene takes no props: it reads its route with `useParams`. */
 export type SceneGroup = Partial<
