@@ -1,5 +1,12 @@
 import {hours} from '@steka/core';
-import {button, expect, radio, tab, text} from './support/index.ts';
+import {
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  tab,
+  text,
+} from './support/index.ts';
 import {box, figure, test, threeCushion} from './support/matches.ts';
 
 test('acceptance check 6: result confirmation, in 4 taps and 2', async ({
@@ -56,6 +63,15 @@ test('a carom draw with innings gives both players an average', async ({
   babis,
   started,
 }) => {
+  const earlier = await started(threeCushion);
+  await anna.call('reportResult', {
+    id: earlier,
+    winnerId: anna.id,
+    scoreHost: 30,
+    scoreOpp: 20,
+    innings: 24,
+  });
+  await babis.call('confirmResult', {id: earlier, version: 1});
   const id = await started(threeCushion);
   const page = await open(babis, `/match/${id}`);
   await button(page, 'Report result').tap();
@@ -76,7 +92,13 @@ test('a carom draw with innings gives both players an average', async ({
   await expect(figure(page, 'Anna 30, Avg 1.153')).toBeVisible();
   await page.goto('/profile');
   await expect(figure(page, 'Draws: 1')).toBeVisible();
-  await expect(figure(page, 'General average: 1.153')).toBeVisible();
+  await expect(figure(page, 'General average: 1.000')).toBeVisible();
+  await expect(
+    page.getByRole('img', {name: 'Average, match by match: 0.833; 1.153'}),
+  ).toBeVisible();
+  await tab(page, 'Matches').tap();
+  await tab(page, 'History').tap();
+  await expect(button(page, /Draw.*You 30.*Anna 30/)).toBeVisible();
 });
 
 test('with a custom target, a winner with the lower score is asked about', async ({
@@ -121,9 +143,16 @@ test('the reporter corrects and withdraws, and silence confirms', async ({
   await expect(text(his, 'Anna corrected the result.')).toBeVisible();
   await expect(figure(his, 'You 4')).toBeVisible();
 
+  await button(his, 'Dispute').tap();
   await button(page, 'Withdraw').tap();
   await page.getByRole('dialog').getByRole('button', {name: 'Withdraw'}).tap();
   await expect(button(page, 'Report result')).toBeVisible();
+  await expect(
+    text(his, 'Result withdrawn. Nothing can be sent now.'),
+  ).toBeVisible();
+  await expect(button(his, 'Send dispute')).toBeDisabled();
+  await button(his, 'Back').tap();
+  await expect(text(his, 'Anna withdrew the result.')).toBeVisible();
 
   await babis.call('reportResult', {
     id,
@@ -141,6 +170,28 @@ test('the reporter corrects and withdraws, and silence confirms', async ({
     /^Result reportedBabis/,
     /^Confirmed automatically/,
   ]);
+});
+
+test('a player who is reporting sees the opponent’s report arrive, and the same score confirms it', async ({
+  open,
+  anna,
+  babis,
+  started,
+}) => {
+  const id = await started();
+  const page = await open(babis, `/match/${id}/result`);
+  await radio(page, 'They won').tap();
+  await anna.call('reportResult', {
+    id,
+    winnerId: anna.id,
+    scoreHost: 5,
+    scoreOpp: 1,
+  });
+  await expect(text(page, 'Anna has reported too.')).toBeVisible();
+  await expect(figure(page, 'You 1')).toBeVisible();
+  await button(page, '+1 Your score').tap();
+  await button(page, 'Send result').tap();
+  await expect(text(page, 'How was the game with Anna?')).toBeVisible();
 });
 
 test('a dispute is settled by the players', async ({
@@ -168,7 +219,8 @@ test('a dispute is settled by the players', async ({
   await expect(button(his, /Lost.*You 4.*Anna 5/)).toBeVisible();
 });
 
-test('a logged game counts once the opponent confirms it, and offers a rematch', async ({
+test('a logged game counts once the opponent confirms it, offers a rematch, and can be rejected', async ({
+  server,
   open,
   anna,
   babis,
@@ -198,6 +250,24 @@ test('a logged game counts once the opponent confirms it, and offers a rematch',
   await expect
     .poll(async () => (await babis.call('myRequests')).challenges)
     .toMatchObject([{game: '8ball', targetValue: 9, hostId: anna.id}]);
+
+  const invented = await babis.call('logGame', {
+    game: '9ball',
+    targetKind: 'race',
+    targetValue: 3,
+    hallId: sampleHallId,
+    startAt: server.in(-hours(1)),
+    opponentId: anna.id,
+    winnerId: babis.id,
+    scoreHost: 3,
+    scoreOpp: 0,
+  });
+  await hers.goto(`/match/${invented.id}`);
+  await button(hers, 'This game never happened').tap();
+  await button(hers, 'Remove').tap();
+  await expect(
+    text(hers, 'marked as never played, so it does not count'),
+  ).toBeVisible();
 });
 
 test('"We didn’t play" is confirmed like a result and marks nobody', async ({

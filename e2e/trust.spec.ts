@@ -65,14 +65,21 @@ test('both players rate: tags show at once, the comment only after both', async 
   await expect(text(his, 'A lovely safety game')).toBeVisible();
 });
 
-test('a no-show is reported and contested, and does not count meanwhile', async ({
+test('a no-show is withdrawn; another is contested, and does not count meanwhile', async ({
   open,
   anna,
   babis,
   started,
 }) => {
-  const id = await started();
-  const hers = await open(anna, `/match/${id}`);
+  const hasty = await started();
+  await anna.call('reportNoShow', {id: hasty});
+  const hers = await open(anna, `/match/${hasty}`);
+  await button(hers, 'Withdraw report').tap();
+  await button(hers, 'Withdraw').tap();
+  await expect(text(hers, 'You withdrew your report.')).toBeVisible();
+  await expect(text(hers, 'How did it go?')).toBeVisible();
+
+  await hers.goto(`/match/${await started()}`);
   await button(hers, 'We didn’t play').tap();
   await button(hers, 'They didn’t come').tap();
   await expect(button(hers, 'Withdraw report')).toBeVisible();
@@ -104,6 +111,7 @@ test('a no-show upheld through silence is found on the record and appealed', asy
   await expect(text(page, /^50%$/)).toBeVisible();
   await expect(text(page, 'For you: 1 of 2.')).toBeVisible();
   await button(page, /^No-show /).tap();
+  await expect(text(page, /^You didn’t come$/)).toBeVisible();
   await button(page, 'Appeal').tap();
   await box(page, 'What happened?').fill('My phone was stolen');
   await button(page, 'Send to a moderator').tap();

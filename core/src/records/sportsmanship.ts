@@ -46,11 +46,12 @@ export function sportsmanshipOf(ratings: ReceivedRating[]): Sportsmanship {
   const revealed = ratings
     .filter(rating => rating.revealed)
     .sort((a, b) => b.ratedAt - a.ratedAt || (a.matchId < b.matchId ? 1 : -1));
+  const comments = latestOfEachRater(
+    revealed.filter(rating => rating.comment),
+  ).flatMap(rating => rating.comment ?? []);
   return {
     tags: tagCountsOf(ratings),
     stars: starsOf(revealed),
-    comments: latestOfEachRater(revealed.filter(rating => rating.comment))
-      .slice(0, commentsShown)
-      .flatMap(rating => rating.comment ?? []),
+    comments: [...new Set(comments)].slice(0, commentsShown),
   };
 }

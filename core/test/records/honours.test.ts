@@ -151,10 +151,11 @@ describe('sportsmanship', () => {
     ).toBe(4.7);
   });
 
-  test('comments are each opponent’s latest revealed one, newest first', () => {
+  test('comments are each opponent’s latest revealed one, newest first, and none twice', () => {
     const {comments} = rated(
       {...friend, comment: 'old'},
       {...friend, comment: 'newer'},
+      {comment: 'newest'},
       {comment: 'newest'},
       friend,
       {comment: 'hidden', revealed: false},

@@ -1,6 +1,7 @@
 import {
   decimal,
   playerName,
+  winnerHasLowerScore,
   type Discipline,
   type Match,
   type ScoreView,
@@ -117,6 +118,7 @@ export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
   const notes = [
     score.innings && t('results.tile.innings', {count: score.innings}),
     shootOut && t('results.editor.shootOut'),
+    winnerHasLowerScore(match.hostId, score) && t('results.editor.lowerTitle'),
   ].filter(Boolean);
   return (
     <Stack gap="xs">

@@ -23,7 +23,7 @@ export function SubmitBar({
   error,
   hint,
 }: Props): ReactNode {
-  const problem = blocked ?? error;
+  const problem = busy ? undefined : (blocked ?? error);
   const line = problem ?? hint;
   return (
     <>

@@ -3,7 +3,15 @@ export const results = {
   report: 'Report result',
   correct: 'Correct result',
   send: 'Send result',
-  sent: 'Result sent',
+  sent: {
+    pending: 'Result sent',
+    confirmed: 'Result confirmed',
+    disputed: 'Your scores differ, so a moderator will look',
+  },
+  bothReport:
+    '{{name}} has reported too. The same score confirms it; another goes to a moderator.',
+  closed: 'Nothing can be sent now. Go back to see the match.',
+  myWords: 'What you told the moderators',
   answerTime: '{{name}} has {{hours}} hours to confirm or dispute.',
   nothingToDo: 'Nothing to answer here',
   nothingToDoHint: 'This match has moved on. Open it to see where it stands.',
@@ -43,6 +51,7 @@ export const results = {
   },
   prompt: {
     title: 'How did it go?',
+    withdrawn: '{{name}} withdrew the result. How did it go?',
     until: 'Report by: {{when}}',
   },
   pending: {
@@ -55,7 +64,6 @@ export const results = {
     lapsesAt: 'Counts only if confirmed by: {{when}}',
     stopped: 'The clock is stopped until the no-show report is settled.',
     confirm: 'Confirm',
-    confirmed: 'Result confirmed',
     dispute: 'Dispute',
     correct: 'Correct',
     withdraw: 'Withdraw',
@@ -78,6 +86,7 @@ export const results = {
     send: 'Send dispute',
     sent: 'Dispute sent',
     byThem: '{{name}} disputes your result.',
+    differ: 'You reported different results.',
     byMe: 'You disputed this result.',
     accept: 'Accept their score',
     acceptHint: 'Accepting settles it now. Otherwise a moderator decides.',
@@ -98,7 +107,7 @@ export const results = {
       'Once {{name}} confirms, the match is cancelled with no mark on either of you.',
     absent: 'They didn’t come',
     absentHint:
-      '{{name}} has {{hours}} hours to contest. If upheld, the no-show goes on their record.',
+      'Can be reported until: {{when}}. {{name}} has {{hours}} hours to contest. If upheld, the no-show goes on their record.',
     sent: 'Report sent',
   },
   noShow: {
@@ -142,9 +151,18 @@ export const results = {
     waiting: 'Waiting',
     disputed: 'Disputed',
     notPlayed: 'Not played',
-    noShow: 'No-show',
+    myNoShow: 'You didn’t come',
+    theirNoShow: 'They didn’t come',
     noReport: 'No result',
     voided: 'Voided',
+  },
+  ended: {
+    noReport:
+      'Nobody reported a result in time. It leaves no mark on either of you.',
+    notPlayed: 'The match was called off. It leaves no mark on either of you.',
+    lapsed: 'This game was not confirmed in time, so it does not count.',
+    declined: 'This game was marked as never played, so it does not count.',
+    cancelled: 'This game was withdrawn, so it does not count.',
   },
   rematch: 'Rematch',
   rate: {

@@ -5,24 +5,22 @@ import {MatchHeading} from 'components/MatchHeading';
 import {Tappable} from 'components/Tappable';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {DisputedResult} from 'parts/ResultPanel/DisputedResult';
+import {Denial} from 'parts/ResultPanel/Denial';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
-import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
-import {PendingResult} from 'parts/ResultPanel/PendingResult';
-import {ReportPrompt} from 'parts/ResultPanel/ReportPrompt';
+import {Score} from 'parts/ResultPanel/Score';
+import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {useContest} from 'parts/ResultPanel/useContest';
 import type {ReactNode} from 'react';
 
-/** A started match that waits for the player's answer, with the means to give it on the spot. */
+/** A started match that waits for an answer, with the means to give or amend it on the spot. */
 export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {myId, name, lines} = useContest(match);
-  const {result} = match;
-  const kind = match.awaiting?.kind;
-  const accusation = match.noShows.find(noShow => noShow.accusedId === myId);
+  const {name, lines, accusation} = useContest(match);
+  const {awaiting, result, source} = match;
+  const doubtful = result && (!result.played || source === 'logged');
   return (
-    <Card accent>
+    <Card accent={awaiting !== null}>
       <Tappable onPress={() => navigation.navigate('Match', {id: match.id})}>
         <MatchHeading
           match={match}
@@ -30,19 +28,13 @@ export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
         />
       </Tappable>
       <Divider />
-      {kind === 'report' && <ReportPrompt match={match} />}
-      {kind === 'result' && result && (
-        <PendingResult match={match} result={result} />
-      )}
-      {kind === 'result' && !result?.played && (
-        <NotPlayed match={match} absenceOnly />
-      )}
-      {kind === 'counterScore' && result && (
-        <DisputedResult match={match} result={result} />
-      )}
-      {kind === 'noShow' && accusation && (
+      {awaiting?.kind === 'noShow' && accusation ? (
         <NoShowNote match={match} noShow={accusation} />
+      ) : (
+        <Score match={match} />
       )}
+      <StepButtons match={match} variant="primary" />
+      {awaiting?.kind === 'result' && doubtful && <Denial match={match} />}
     </Card>
   );
 }

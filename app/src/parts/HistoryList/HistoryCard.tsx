@@ -7,8 +7,8 @@ import {Text} from 'components/Text';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {Afterwards} from 'parts/ResultPanel/Afterwards';
 import {OutcomeLabel} from 'parts/ResultPanel/Outcome';
+import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {useContest} from 'parts/ResultPanel/useContest';
 import type {ReactNode} from 'react';
 import {useCramped} from 'theme';
@@ -46,7 +46,7 @@ export function HistoryCard({
         </Stack>
       </Tappable>
       {offerRating && match.actions.includes('rate') && (
-        <Afterwards match={match} />
+        <StepButtons match={match} variant="primary" />
       )}
     </Card>
   );

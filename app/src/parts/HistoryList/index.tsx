@@ -1,4 +1,4 @@
-import {disciplineNames, disciplines} from '@steka/core';
+import {disciplineNames, disciplines, type Discipline} from '@steka/core';
 import {Button} from 'components/Button';
 import {ChipChoice} from 'components/Chip';
 import {Row} from 'components/Layout';
@@ -7,6 +7,7 @@ import {useAppSelector} from 'data/hooks';
 import {usePages} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useMyCard} from 'parts/PlayerRecord/useMyCard';
 import {useState, type ReactNode} from 'react';
 import {HistoryCard} from './HistoryCard';
 
@@ -15,9 +16,14 @@ export function HistoryList({header}: {header?: ReactNode}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const navigation = useAppNavigation();
-  // Opens on what the player looks for in Discover.
   const usual = useAppSelector(state => state.settings.discipline);
-  const [discipline, setDiscipline] = useState(usual);
+  const stats = useMyCard().data?.stats;
+  const [chosen, setDiscipline] = useState<Discipline>();
+  // Opens on what the player looks for in Discover, unless they have only ever played the other.
+  const discipline =
+    chosen ??
+    [usual, ...disciplines].find(each => stats?.[each].played) ??
+    usual;
   const history = usePages('myMatches', {section: 'history', discipline});
   return (
     <PagedList

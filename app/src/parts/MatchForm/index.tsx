@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {MatchAction, MatchDetail} from '@steka/core';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
@@ -6,26 +7,44 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useState, type ComponentType, type ReactNode} from 'react';
 
+export interface FormProps {
+  match: MatchDetail;
+  /** Set where the match has moved on under the open form: it says why nothing can be sent. */
+  closed: string | undefined;
+}
+
 interface Props {
   id: string;
   action: MatchAction;
   title: string;
-  form: ComponentType<{match: MatchDetail}>;
+  form: ComponentType<FormProps>;
 }
 
 /** Loads a match and shows the form for one action on it, if that action is open to the player. */
 export function MatchForm({id, action, title, form: Form}: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
+  const focused = useIsFocused();
   const {data, ...read} = useRead('match', {id});
   // Once open, the form stays whatever becomes of the match, so nothing typed is lost.
   const [opened, setOpened] = useState<MatchDetail>();
   if (!opened && data?.actions.includes(action)) {
     setOpened(data);
   }
-  return opened ? (
-    <Form match={data ?? opened} />
-  ) : (
+  if (opened) {
+    const match = data ?? opened;
+    const news = match.story.slice(opened.story.length).at(-1);
+    const closed = [
+      news && t(`results.story.${news.kind}`),
+      t('results.closed'),
+    ]
+      .filter(Boolean)
+      .join('. ');
+    // A form that slides away after its own save has nothing to explain.
+    const open = match.actions.includes(action) || !focused;
+    return <Form match={match} closed={open ? undefined : closed} />;
+  }
+  return (
     <Screen title={title} onBack={navigation.goBack}>
       <StateView
         {...read}

@@ -3,13 +3,15 @@ import {Row, Stack} from 'components/Layout';
 import {Text} from 'components/Text';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import Svg, {Circle, Line, Polyline} from 'react-native-svg';
+import Svg, {Circle, Line} from 'react-native-svg';
 import {useTheme} from 'theme';
 
 const height = 84;
 const margin = 8;
+/** In percent of the width. */
+const inset = 2;
 
 /** The latest averages, against a dashed line at the general average. It takes two matches to draw one. */
 export function AverageChart({
@@ -21,7 +23,6 @@ export function AverageChart({
   const locale = useLocale();
   const now = useNow();
   const {colors} = useTheme();
-  const [width, setWidth] = useState(0);
   if (trend.length < 2) {
     return null;
   }
@@ -34,7 +35,7 @@ export function AverageChart({
     margin -
     (span ? (average - low) / span : 0.5) * (height - 2 * margin);
   const points = averages.map((average, index) => ({
-    x: margin + (index * (width - 2 * margin)) / (averages.length - 1),
+    x: `${inset + (index * (100 - 2 * inset)) / (averages.length - 1)}%`,
     y: y(average),
   }));
   const spoken = trend.map(({average}) => decimal(average, locale)).join('; ');
@@ -46,24 +47,27 @@ export function AverageChart({
       <View
         accessible
         role="img"
-        aria-label={t('players.stats.trendSpoken', {averages: spoken})}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        aria-label={t('players.stats.trendSpoken', {averages: spoken})}>
         <Svg width="100%" height={height}>
           <Line
             x1={0}
-            x2={width}
+            x2="100%"
             y1={y(general)}
             y2={y(general)}
             stroke={colors.outline}
             strokeDasharray="4 5"
           />
-          <Polyline
-            points={points.map(point => `${point.x},${point.y}`).join(' ')}
-            fill="none"
-            stroke={colors.rule}
-            strokeWidth={2.5}
-            strokeLinejoin="round"
-          />
+          {points.slice(1).map((point, index) => (
+            <Line
+              key={index}
+              x1={points[index]?.x}
+              y1={points[index]?.y}
+              x2={point.x}
+              y2={point.y}
+              stroke={colors.rule}
+              strokeWidth={2.5}
+            />
+          ))}
           {points.map((point, index) => (
             <Circle
               key={index}
@@ -75,12 +79,13 @@ export function AverageChart({
           ))}
         </Svg>
       </View>
-      <Row spread>
+      <Row spread wrap>
         {trend
           .filter((_, index) => index === 0 || index === trend.length - 1)
-          .map(({at}, index) => (
+          .map(({at, average}, index) => (
             <Text key={index} variant="caption" tone="muted">
-              {dateName(Date.parse(at), now, locale)}
+              {dateName(Date.parse(at), now, locale)} ·{' '}
+              {decimal(average, locale)}
             </Text>
           ))}
       </Row>

@@ -21,6 +21,7 @@ export function DisputedResult({
   const settle = useSettle();
   const accept = useWrite('acceptCounterScore');
   const reporter = result.reporterId === myId;
+  const reason = result.dispute?.reason;
   const caption = (own: boolean): ReactNode => (
     <Text variant="small" tone="muted">
       {own
@@ -33,9 +34,13 @@ export function DisputedResult({
       <Text variant="label">
         {reporter
           ? t('results.dispute.byThem', {name})
-          : t('results.dispute.byMe')}
+          : t(`results.dispute.${reason ? 'byMe' : 'differ'}`)}
       </Text>
-      <Banner icon="message-circle" text={result.dispute?.reason} />
+      <Banner
+        icon="message-circle"
+        title={t('results.myWords')}
+        text={reason}
+      />
       {caption(reporter)}
       <ScoreTiles match={match} score={result} viewerId={myId} />
       {result.dispute?.counter && (

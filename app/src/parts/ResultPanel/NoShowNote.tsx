@@ -1,45 +1,22 @@
 import type {MatchDetail, NoShow} from '@steka/core';
 import {Banner} from 'components/Banner';
-import {Button} from 'components/Button';
-import {useConfirm} from 'components/Confirm';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
+import {TakeBack} from './TakeBack';
 import {useContest} from './useContest';
 
 interface Props {
   match: MatchDetail;
   noShow: NoShow;
-  /** Without its buttons, on the form that answers it. */
-  readOnly?: boolean;
 }
 
-export function NoShowNote({match, noShow, readOnly}: Props): ReactNode {
+export function NoShowNote({match, noShow}: Props): ReactNode {
   const t = useT();
-  const navigation = useAppNavigation();
-  const ask = useConfirm();
   const {myId, name, when} = useContest(match);
-  const withdraw = useWrite('withdrawNoShow');
-  const {id} = match;
-  const actions = readOnly ? [] : match.actions;
+  const {id, actions} = match;
   const accused = noShow.accusedId === myId;
   const {state, dueAt, appealUntil} = noShow;
-  const appealable =
-    accused && appealUntil && match.actions.includes('contestNoShow');
-
-  async function askToWithdraw(): Promise<void> {
-    const agreed = await ask({
-      title: t('results.noShow.withdrawTitle'),
-      text: t('results.noShow.withdrawText'),
-      confirmLabel: t('results.pending.withdraw'),
-    });
-    if (agreed) {
-      withdraw.run({id});
-    }
-  }
-
   return (
     <>
       <Banner
@@ -53,30 +30,30 @@ export function NoShowNote({match, noShow, readOnly}: Props): ReactNode {
           {name},
         )}
       />
-      <Banner icon="message-circle" text={noShow.contestText} />
+      <Banner
+        icon="message-circle"
+        title={t('results.myWords')}
+        text={noShow.contestText}
+      />
       {dueAt && (
         <Deadline text={t('results.noShow.contestBy', {when: when(dueAt)})} />
       )}
-      {appealable && (
+      {accused && appealUntil && actions.includes('contestNoShow') && (
         <Deadline
           text={t('results.noShow.appealBy', {when: when(appealUntil)})}
         />
       )}
-      <Banner tone="error" text={withdraw.error} />
-      {accused && actions.includes('contestNoShow') && (
-        <Button
-          label={t(
-            appealable ? 'results.noShow.appeal' : 'results.noShow.contest',
-          )}
-          onPress={() => navigation.navigate('ContestNoShow', {id})}
-        />
-      )}
       {!accused && actions.includes('withdrawNoShow') && (
-        <Button
+        <TakeBack
+          id={id}
+          write="withdrawNoShow"
           variant="outline"
           label={t('results.noShow.withdraw')}
-          busy={withdraw.busy}
-          onPress={askToWithdraw}
+          question={{
+            title: t('results.noShow.withdrawTitle'),
+            text: t('results.noShow.withdrawText'),
+            confirmLabel: t('results.pending.withdraw'),
+          }}
         />
       )}
     </>

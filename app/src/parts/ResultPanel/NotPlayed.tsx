@@ -1,12 +1,19 @@
-import {hours, windows, type MatchDetail} from '@steka/core';
+import {
+  hours,
+  refusalMessage,
+  toIso,
+  windows,
+  type MatchDetail,
+} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Layout';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {useToast} from 'components/Toast';
+import {useNow} from 'data/clock';
 import {useWrite} from 'data/writes';
-import {useT} from 'i18n';
+import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {useContest} from './useContest';
 
@@ -20,8 +27,10 @@ interface Props {
 /** The two ways to say that no game took place, each with what it means for the players' records. */
 export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
   const t = useT();
+  const locale = useLocale();
+  const now = useNow();
   const toast = useToast();
-  const {name} = useContest(match);
+  const {name, when} = useContest(match);
   const [open, setOpen] = useState(false);
   const agreed = useWrite('reportNotPlayed');
   const absent = useWrite('reportNoShow');
@@ -40,6 +49,7 @@ export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
       offered: match.actions.includes('reportNoShow'),
     },
   ] as const;
+  const absentUntil = Date.parse(match.startAt) + windows.noShowUntil;
   const offered = ways.filter(way => way.offered);
   const title = t(
     absenceOnly ? 'results.notPlayed.absent' : 'results.notPlayed.title',
@@ -70,12 +80,18 @@ export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
                 <Text variant="small" tone="muted" center>
                   {t(`results.notPlayed.${way.key}Hint`, {
                     name,
+                    when: when(toIso(absentUntil)),
                     hours: windows.answer / hours(1),
                   })}
                 </Text>
                 <Banner tone="error" text={way.write.error} />
               </Stack>
             ))}
+            {now > absentUntil && (
+              <Text variant="small" tone="muted" center>
+                {refusalMessage({code: 'noShowTooLate'}, locale)}
+              </Text>
+            )}
           </Stack>
         </Sheet>
       </>

@@ -9,6 +9,7 @@ type Outcome = keyof typeof en.results.outcome;
 const tones: Partial<Record<Outcome, Tone>> = {
   win: 'win',
   loss: 'accentText',
+  myNoShow: 'accentText',
   waiting: 'gold',
   disputed: 'gold',
 };
@@ -16,13 +17,17 @@ const tones: Partial<Record<Outcome, Tone>> = {
 const whole = {flexShrink: 0};
 
 function outcomeOf(
-  {result, ending}: MatchDetail,
+  {result, ending, noShows}: MatchDetail,
   playerId: string,
 ): Outcome | null {
+  if (ending === 'noShow') {
+    const absent = noShows.some(
+      ({accusedId, state}) => accusedId === playerId && state === 'upheld',
+    );
+    return absent ? 'myNoShow' : 'theirNoShow';
+  }
   if (ending) {
-    return ending === 'noShow' || ending === 'voided' || ending === 'noReport'
-      ? ending
-      : 'notPlayed';
+    return ending === 'voided' || ending === 'notPlayed' ? ending : 'noReport';
   }
   if (!result) {
     return null;

@@ -1,36 +1,25 @@
 import type {MatchDetail} from '@steka/core';
-import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
 import {useContest} from './useContest';
 
-export function ReportPrompt({
-  match,
-  hero,
-}: {
-  match: MatchDetail;
-  hero?: boolean;
-}): ReactNode {
+export function ReportPrompt({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const navigation = useAppNavigation();
-  const {when} = useContest(match);
+  const {myId, name, when} = useContest(match);
   const until = match.awaiting?.kind === 'report' && match.awaiting.until;
+  const latest = match.story.at(-1);
+  // A withdrawal can take the score off an open screen, so it is named.
+  const withdrawn = latest?.kind === 'withdrawn' && latest.actorId !== myId;
   return (
-    <>
-      {until && (
-        <>
-          <Text variant="label">{t('results.prompt.title')}</Text>
-          <Deadline text={t('results.prompt.until', {when: when(until)})} />
-        </>
-      )}
-      <Button
-        variant={until ? (hero ? 'hero' : 'primary') : 'outline'}
-        label={t('results.report')}
-        onPress={() => navigation.navigate('ReportResult', {id: match.id})}
-      />
-    </>
+    until && (
+      <>
+        <Text variant="label">
+          {t(`results.prompt.${withdrawn ? 'withdrawn' : 'title'}`, {name})}
+        </Text>
+        <Deadline text={t('results.prompt.until', {when: when(until)})} />
+      </>
+    )
   );
 }

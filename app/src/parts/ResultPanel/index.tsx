@@ -1,62 +1,45 @@
 import {tagNames, type MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
-import {ScoreTiles} from 'components/ScoreTiles';
 import {Section} from 'components/Section';
 import {useLocale, useT} from 'i18n';
+import type {en} from 'i18n/en';
 import type {ReactNode} from 'react';
-import {Afterwards} from './Afterwards';
-import {DisputedResult} from './DisputedResult';
+import {Denial} from './Denial';
 import {NoShowNote} from './NoShowNote';
-import {NotPlayed} from './NotPlayed';
 import {OutcomeLabel} from './Outcome';
-import {PendingResult} from './PendingResult';
-import {ReportPrompt} from './ReportPrompt';
+import {Score} from './Score';
+import {StepButtons} from './StepButtons';
 import {useContest} from './useContest';
 
-function Score({match, myId}: {match: MatchDetail; myId: string}): ReactNode {
-  const {result} = match;
-  switch (result?.state) {
-    case 'pending':
-      return <PendingResult match={match} result={result} />;
-    case 'disputed':
-      return <DisputedResult match={match} result={result} />;
-    case 'confirmed':
-      return (
-        result.played && (
-          <ScoreTiles match={match} score={result} viewerId={myId} />
-        )
-      );
-    default:
-      return (
-        match.actions.includes('report') && <ReportPrompt match={match} hero />
-      );
+/** Why a match ended without a score, where neither a no-show report nor a moderator says so. */
+function endingOf({
+  ending,
+  source,
+}: MatchDetail): keyof typeof en.results.ended | undefined {
+  if (ending === 'noReport' || ending === 'notPlayed' || ending === 'lapsed') {
+    return ending;
   }
+  return source === 'logged' &&
+    (ending === 'declined' || ending === 'cancelled')
+    ? ending
+    : undefined;
 }
 
-/** All that happens to a match from its start on. Before that it shows nothing. */
+/** All that happens to a match from its start on, but for the next step, which the screen pins. */
 export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {myId, rival} = useContest(match);
-  const {result, noShows, decision, myRating, ending} = match;
-  if (!rival) {
-    return (
-      result?.state === 'confirmed' && (
-        <Section title={t('results.title')}>
-          <ScoreTiles match={match} score={result} viewerId={undefined} />
-        </Section>
-      )
-    );
-  }
-  const saidPlayed = result?.played && result.reporterId === myId;
-  const started = match.state === 'awaitingResult' || ending === 'noReport';
+  const {myId, rival, steps} = useContest(match);
+  const {state, result, noShows, decision, myRating} = match;
+  const ending = endingOf(match);
+  const started = rival && (state === 'awaitingResult' || ending);
   if (!started && !result && !decision && noShows.length === 0) {
     return null;
   }
   return (
     <Section
       title={t('results.title')}
-      aside={<OutcomeLabel match={match} playerId={myId} />}>
+      aside={rival && <OutcomeLabel match={match} playerId={myId} />}>
       {decision && (
         <Banner
           icon="gavel"
@@ -67,11 +50,15 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       {noShows.map(noShow => (
         <NoShowNote key={noShow.reporterId} match={match} noShow={noShow} />
       ))}
-      <Score match={match} myId={myId} />
+      <Score match={match} />
+      {ending && <Banner text={t(`results.ended.${ending}`)} />}
       {match.withModerators && (
         <Banner icon="gavel" text={t('results.moderators')} />
       )}
-      {!saidPlayed && <NotPlayed match={match} absenceOnly={result !== null} />}
+      {steps.others.map(step => (
+        <StepButtons key={step} step={step} match={match} variant="outline" />
+      ))}
+      <Denial match={match} />
       {myRating && (
         <Banner
           icon="star"
@@ -82,7 +69,6 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
           ].join(' · ')}
         />
       )}
-      <Afterwards match={match} />
     </Section>
   );
 }

@@ -3,12 +3,14 @@ import {
   hallName,
   playerName,
   type MatchDetail,
+  type NoShow,
   type PlayerSummary,
 } from '@steka/core';
 import {useMe} from 'data/account';
 import {useNow} from 'data/clock';
 import {useLocale} from 'i18n';
 import type {DraftTerms} from 'parts/ScoreEditor/draft';
+import {stepsOf, type Steps} from './steps';
 
 interface Contest {
   myId: string;
@@ -17,6 +19,9 @@ interface Contest {
   /** The rival's name. */
   name: string;
   terms: DraftTerms;
+  /** The no-show report against the player. */
+  accusation: NoShow | undefined;
+  steps: Steps;
   /** When and where it was played. */
   lines: string[];
   when: (iso: string) => string;
@@ -37,6 +42,8 @@ export function useContest(match: MatchDetail): Contest {
     rival,
     name: rival ? playerName(rival, locale) : '',
     terms: {myId, hostId, opponentId, discipline, targetValue},
+    accusation: match.noShows.find(({accusedId}) => accusedId === myId),
+    steps: stepsOf(match, rival),
     lines: [when(match.startAt), hallName(match.hall, locale)],
     when,
   };

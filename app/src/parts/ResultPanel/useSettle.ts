@@ -12,9 +12,14 @@ export function useSettle(): (answer: MatchDetail | undefined) => void {
   return answer => {
     haptic(answer ? 'success' : 'error');
     if (answer) {
-      toast(t('results.pending.confirmed'));
+      toast(t('results.sent.confirmed'));
     }
-    if (answer?.actions.includes('rate')) {
+    // A block hides the opponent from this moment on.
+    if (
+      answer?.actions.includes('rate') &&
+      !answer.host.former &&
+      !answer.opponent?.former
+    ) {
       navigation.navigate('Rate', {id: answer.id});
     }
   };

@@ -54,10 +54,7 @@ export function standingOf(
     return whileOpen(match, hosting);
   }
   if (state === 'cancelled' || state === 'expired') {
-    const own =
-      match.source === 'logged' && ending === 'declined'
-        ? 'cancelled'
-        : byEnding[ending ?? ''];
+    const own = match.source === 'logged' ? undefined : byEnding[ending ?? ''];
     return own ?? (playing ? undefined : 'over');
   }
   if (playing) {

@@ -1,4 +1,4 @@
-import {maxLength, type MatchDetail} from '@steka/core';
+import {maxLength} from '@steka/core';
 import {Card} from 'components/Card';
 import {Field} from 'components/Field';
 import {MatchHeading} from 'components/MatchHeading';
@@ -6,17 +6,17 @@ import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm} from 'parts/MatchForm';
+import {MatchForm, type FormProps} from 'parts/MatchForm';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
 import {useContest} from 'parts/ResultPanel/useContest';
 import type {ReactNode} from 'react';
 import {useContestNoShow} from './useContestNoShow';
 
-function Statement({match}: {match: MatchDetail}): ReactNode {
+function Statement({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {lines} = useContest(match);
-  const {accusation, ...form} = useContestNoShow(match);
+  const {lines, accusation} = useContest(match);
+  const form = useContestNoShow(match.id);
   return (
     <Screen
       title={t(
@@ -28,15 +28,14 @@ function Statement({match}: {match: MatchDetail}): ReactNode {
       footer={
         <SubmitBar
           {...form}
+          blocked={closed}
           label={t('results.noShow.send')}
           onPress={form.submit}
         />
       }>
       <Card accent>
         <MatchHeading match={match} lines={lines} />
-        {accusation && (
-          <NoShowNote match={match} noShow={accusation} readOnly />
-        )}
+        {accusation && <NoShowNote match={match} noShow={accusation} />}
       </Card>
       <Field
         label={t('results.noShow.statement')}

@@ -1,4 +1,5 @@
-import {maxLength, type MatchDetail} from '@steka/core';
+import {maxLength} from '@steka/core';
+import {Banner} from 'components/Banner';
 import {Field} from 'components/Field';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Screen} from 'components/Screen';
@@ -7,13 +8,13 @@ import {SubmitBar} from 'components/SubmitBar';
 import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm} from 'parts/MatchForm';
+import {MatchForm, type FormProps} from 'parts/MatchForm';
 import {useContest} from 'parts/ResultPanel/useContest';
 import {ScoreEditor} from 'parts/ScoreEditor';
 import type {ReactNode} from 'react';
 import {useDisputeResult} from './useDisputeResult';
 
-function Dispute({match}: {match: MatchDetail}): ReactNode {
+function Dispute({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
   const {myId, name} = useContest(match);
@@ -26,12 +27,14 @@ function Dispute({match}: {match: MatchDetail}): ReactNode {
       footer={
         <SubmitBar
           {...dispute}
+          blocked={closed ?? dispute.blocked}
           label={t('results.dispute.send')}
           onPress={dispute.send}
         />
       }>
       {match.result && (
         <Section title={t('results.dispute.reported', {name})}>
+          <Banner tone="warning" text={dispute.changed} />
           <ScoreTiles match={match} score={match.result} viewerId={myId} />
         </Section>
       )}

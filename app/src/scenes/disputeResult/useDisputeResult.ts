@@ -1,10 +1,11 @@
-import type {MatchDetail} from '@steka/core';
+import {refusalMessage, type MatchDetail} from '@steka/core';
 import {useApiForm, type ApiForm} from 'data/forms';
-import {useT} from 'i18n';
+import {useLocale, useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 import {useContest} from 'parts/ResultPanel/useContest';
 import {toDraft, toScore, type ScoreDraft} from 'parts/ScoreEditor/draft';
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
+import {useState} from 'react';
 
 interface Values {
   reason: string;
@@ -12,11 +13,17 @@ interface Values {
   score: ScoreDraft;
 }
 
-export function useDisputeResult(
-  match: MatchDetail,
-): ApiForm<Values> & ScoreCheck {
+interface DisputeForm extends ApiForm<Values>, ScoreCheck {
+  /** Says so if the reporter has corrected the score since the form opened. */
+  changed: string | undefined;
+}
+
+export function useDisputeResult(match: MatchDetail): DisputeForm {
   const t = useT();
   const {terms} = useContest(match);
+  const locale = useLocale();
+  const version = match.result?.version ?? 0;
+  const [firstSeen] = useState(version);
   const form = useApiForm<'disputeResult', Values>('disputeResult', {
     defaultValues: {
       reason: '',
@@ -25,7 +32,7 @@ export function useDisputeResult(
     },
     toInput: ({reason, withScore, score}) => ({
       id: match.id,
-      version: match.result?.version ?? 0,
+      version,
       reason,
       counter: withScore ? toScore(score, terms) : undefined,
     }),
@@ -36,5 +43,9 @@ export function useDisputeResult(
   return {
     ...form,
     ...useScoreCheck(withScore ? score : null, terms, form.submit),
+    changed:
+      version === firstSeen
+        ? undefined
+        : refusalMessage({code: 'resultChanged'}, locale),
   };
 }

@@ -3,6 +3,7 @@ import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
 import type {NextStep} from './useNextStep';
@@ -66,6 +67,7 @@ export function Footer({match, step}: Props): ReactNode {
           onPress={() => navigation.popTo('Tabs', {screen: 'Discover'})}
         />
       )}
+      {kind === 'result' && <StepButtons match={match} variant="hero" />}
       {kind === 'cancel' && cancel}
     </>
   );

@@ -2,18 +2,20 @@ import {startsClash, type MatchAction} from '@steka/core';
 import {usePages} from 'data/reads';
 import {useWrite} from 'data/writes';
 import {useSignedIn} from 'navigation/hooks';
+import {useContest} from 'parts/ResultPanel/useContest';
 import {standingOf} from 'parts/SeatActions/standing';
 import {haptic} from 'services/haptics';
 import type {MatchView} from './useMatch';
 
 export interface NextStep {
-  /** Undefined where the viewer has no step to take before the game. */
+  /** Undefined where the viewer has no step to take. */
   kind:
     | 'join'
     | 'withdraw'
     | 'edit'
     | 'postAgain'
     | 'findAnother'
+    | 'result'
     | 'cancel'
     | undefined;
   mayCancel: boolean;
@@ -35,6 +37,7 @@ export function useNextStep({
   const join = useWrite(match.mode === 'pick' ? 'askToJoin' : 'claimMatch');
   const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
   const may = (action: MatchAction): boolean => match.actions.includes(action);
+  const resultStep = useContest(match).steps.next;
   const posted = match.source !== 'logged';
   // While "Still on?" waits, its No is the way out. A logged game is declined beside its score.
   const mayCancel = may('cancel') && !may('answerStillOn') && posted;
@@ -46,6 +49,7 @@ export function useNextStep({
     ['edit', may('edit')],
     ['postAgain', hosting && posted && match.ending && standingOf(match, myId)],
     ['findAnother', !playing && match.state !== 'completed'],
+    ['result', resultStep],
     ['cancel', mayCancel],
   ];
   return {

@@ -10,10 +10,10 @@ import type {ReactNode} from 'react';
 import {useUpcoming} from './useLists';
 
 function MatchEntry({match}: {match: MatchDetail}): ReactNode {
-  if (!match.awaiting) {
+  if (!match.awaiting && !match.result?.dueAt) {
     return <OwnMatchCard match={match} />;
   }
-  return match.awaiting.kind === 'stillOn' ? (
+  return match.awaiting?.kind === 'stillOn' ? (
     <OwnMatchCard accent match={match}>
       <StillOnPrompt match={match} />
     </OwnMatchCard>

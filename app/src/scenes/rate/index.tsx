@@ -1,11 +1,4 @@
-import {
-  hours,
-  maxLength,
-  tagNames,
-  tags,
-  windows,
-  type MatchDetail,
-} from '@steka/core';
+import {hours, maxLength, tagNames, tags, windows} from '@steka/core';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Chip, ChipRow} from 'components/Chip';
@@ -19,7 +12,7 @@ import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm} from 'parts/MatchForm';
+import {MatchForm, type FormProps} from 'parts/MatchForm';
 import {useContest} from 'parts/ResultPanel/useContest';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -27,7 +20,7 @@ import {useCramped} from 'theme';
 import {useStyles} from './styles';
 import {useRate} from './useRate';
 
-function Rating({match}: {match: MatchDetail}): ReactNode {
+function Rating({match, closed}: FormProps): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
@@ -44,6 +37,7 @@ function Rating({match}: {match: MatchDetail}): ReactNode {
         <>
           <SubmitBar
             {...rate}
+            blocked={closed}
             error={
               rate.errorAt('stars') ? t('results.rate.chooseStars') : rate.error
             }

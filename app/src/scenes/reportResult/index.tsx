@@ -1,18 +1,14 @@
-import {
-  gameNames,
-  hours,
-  targetName,
-  windows,
-  type MatchDetail,
-} from '@steka/core';
+import {gameNames, hours, targetName, windows} from '@steka/core';
 import {BallMark} from 'components/BallMark';
+import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
+import {ScoreTiles} from 'components/ScoreTiles';
 import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm} from 'parts/MatchForm';
+import {MatchForm, type FormProps} from 'parts/MatchForm';
 import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
 import {useContest} from 'parts/ResultPanel/useContest';
 import {ScoreEditor} from 'parts/ScoreEditor';
@@ -21,14 +17,23 @@ import {useCramped} from 'theme';
 import {useStyles} from './styles';
 import {useReportResult} from './useReportResult';
 
-function Report({match}: {match: MatchDetail}): ReactNode {
+function Report({match, closed}: FormProps): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
   const cramped = useCramped();
   const {goBack} = useAppNavigation();
-  const {name} = useContest(match);
+  const {myId, name} = useContest(match);
+  const {result} = match;
+  const theirs =
+    result?.reporterId !== myId && result?.state === 'pending' && result;
   const report = useReportResult(match);
+  const hint =
+    match.source === 'logged'
+      ? 'results.log.hint'
+      : theirs
+        ? 'results.bothReport'
+        : 'results.answerTime';
   const notPlayed = <NotPlayed match={match} onSent={goBack} />;
   return (
     <Screen
@@ -38,16 +43,10 @@ function Report({match}: {match: MatchDetail}): ReactNode {
         <>
           <SubmitBar
             {...report}
+            blocked={closed ?? report.blocked}
             label={t('results.send')}
             onPress={report.send}
-            hint={
-              match.source === 'logged'
-                ? t('results.log.hint')
-                : t('results.answerTime', {
-                    name,
-                    hours: windows.answer / hours(1),
-                  })
-            }
+            hint={t(hint, {name, hours: windows.answer / hours(1)})}
           />
           {!cramped && notPlayed}
         </>
@@ -62,6 +61,12 @@ function Report({match}: {match: MatchDetail}): ReactNode {
           </Text>
         </Text>
       </Row>
+      {theirs && (
+        <Card accent>
+          <Text variant="label">{t('results.dispute.reported', {name})}</Text>
+          <ScoreTiles match={match} score={theirs} viewerId={myId} />
+        </Card>
+      )}
       <ScoreEditor
         scoring={match}
         opponentName={name}

@@ -1,11 +1,13 @@
 import type {MatchDetail} from '@steka/core';
+import {useToast} from 'components/Toast';
 import {useApiForm, type ApiForm} from 'data/forms';
 import {useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
+import {useAppNavigation} from 'navigation/hooks';
 import {useContest} from 'parts/ResultPanel/useContest';
 import {toDraft, toScore, type ScoreDraft} from 'parts/ScoreEditor/draft';
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
 import {useState} from 'react';
+import {haptic} from 'services/haptics';
 
 interface ReportForm extends ApiForm<{score: ScoreDraft}>, ScoreCheck {
   correcting: boolean;
@@ -13,6 +15,8 @@ interface ReportForm extends ApiForm<{score: ScoreDraft}>, ScoreCheck {
 
 export function useReportResult(match: MatchDetail): ReportForm {
   const t = useT();
+  const toast = useToast();
+  const navigation = useAppNavigation();
   const {myId, terms} = useContest(match);
   const [earlier] = useState(
     match.result?.reporterId === myId ? match.result : null,
@@ -21,7 +25,19 @@ export function useReportResult(match: MatchDetail): ReportForm {
     defaultValues: {score: toDraft(earlier, terms)},
     toInput: ({score}) => ({id: match.id, ...toScore(score, terms)}),
     guard: ({score}) => !earlier && score.innings !== '',
-    onDone: useSent(t('results.sent')),
+    // The opponent may have reported meanwhile, which settles the match or disputes it.
+    onDone({state}) {
+      haptic(state === 'disputed' ? 'error' : 'success');
+      toast(
+        t(`results.sent.${state}`),
+        state === 'disputed' ? 'warning' : 'success',
+      );
+      if (state === 'confirmed') {
+        navigation.replace('Rate', {id: match.id});
+      } else {
+        navigation.goBack();
+      }
+    },
   });
   return {
     ...form,

@@ -1,0 +1,40 @@
+import type {MatchDetail} from '@steka/core';
+import {useT} from 'i18n';
+import type {ReactNode} from 'react';
+import {NotPlayed} from './NotPlayed';
+import {TakeBack} from './TakeBack';
+import {useContest} from './useContest';
+
+/** The way to say that no game took place, for a player who has not already said whether one did. */
+export function Denial({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const {myId} = useContest(match);
+  const {id, source, actions, result, noShows} = match;
+  if (source === 'logged') {
+    return (
+      actions.includes('confirm') && (
+        <TakeBack
+          id={id}
+          write="cancelMatch"
+          variant="text"
+          label={t('results.pending.reject')}
+          question={{
+            title: t('results.pending.rejectTitle'),
+            text: t('results.pending.withdrawLogText'),
+            confirmLabel: t('results.pending.remove'),
+          }}
+        />
+      )
+    );
+  }
+  const myScore =
+    result?.reporterId === myId ? result : result?.dispute?.counter;
+  const accusing = noShows.some(
+    ({reporterId, state}) =>
+      reporterId === myId && (state === 'open' || state === 'contested'),
+  );
+  return (
+    !myScore?.played &&
+    !accusing && <NotPlayed match={match} absenceOnly={result !== null} />
+  );
+}
