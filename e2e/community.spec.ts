@@ -17,7 +17,7 @@ test('acceptance check 2: hall star notification', async ({
   post,
 }) => {
   const fan = await server.player();
-  const hall = await server.hall({name: 'Corner Pocket'});
+  const hall = await server.hall({name: 'Side Pocket'});
   const page = await open(fan, `/hall/${hall.id}`);
   await button(page, /^Star/).tap();
   await expect
