@@ -1,80 +1,85 @@
-// The busiest query. It reads flat rows through one prepared statement for each mix of filters.
+// The busiest query: which posts a caller sees, through one prepared statement for each mix of filters.
 import {
   disciplineOf,
   fields,
   limits,
-  toIso,
   type FeedFilter,
   type Instant,
   type Match,
-  type MatchEntry,
   type Page,
 } from '@steka/core';
-import {sql, type SQL} from 'drizzle-orm';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import * as z from 'zod';
-import {toHallSummary, type HallSummaryRow} from '../halls/summary.ts';
-import {decodeCursor, prepared, toPage, type Db} from '../platform/index.ts';
-import {toPlayerSummary, type SummaryRow} from '../players/summary.ts';
+import {
+  decodeCursor,
+  prepared,
+  toPage,
+  type Db,
+  type Encoded,
+} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
+import {encodeFeedPage, type Listing} from './feedCards.ts';
 
-type PostField =
-  | 'id'
-  | 'hostId'
-  | 'game'
-  | 'targetKind'
-  | 'targetValue'
-  | 'targetText'
-  | 'hallId'
-  | 'cityId'
-  | 'startAt'
-  | 'note'
-  | 'mode'
-  | 'catMin'
-  | 'catMax'
-  | 'source'
-  | 'createdAt';
-
-interface FeedRow
-  extends Pick<MatchEntry, PostField>, Omit<SummaryRow, 'id' | 'deleted'> {
-  rank: Instant;
-  hallName: string;
-  hallSource: HallSummaryRow['source'];
-  asked: boolean;
-}
+type FeedRow = Listing & {rank: Instant};
 
 interface Terms extends FeedFilter {
-  viewerId: string | null;
+  viewerId?: string | null;
   afterRank?: Instant;
   afterId?: string;
 }
 
-const viewer = sql.placeholder('viewerId');
+/**
+ * Keeps a value from the planner. Seeing none, it settles on one plan for all callers instead of planning each call,
+ * and, not knowing the limit, on the one that reads an index in order.
+ */
+const unseen = (value: SQLWrapper, type: string): SQL =>
+  sql`(select ${value}::${sql.raw(type)})`;
+const term = (name: keyof Terms, type = 'text'): SQL =>
+  unseen(sql.placeholder(name), type);
 
 const conditions = {
-  discipline: sql`m.discipline = ${sql.placeholder('discipline')}`,
-  game: sql`m.game = ${sql.placeholder('game')}`,
-  cityId: sql`m.city_id = ${sql.placeholder('cityId')}`,
-  hallId: sql`m.hall_id = ${sql.placeholder('hallId')}`,
-  category: sql`p.category = ${sql.placeholder('category')}`,
-  afterId: sql`(m.feed_rank, m.id) > (${sql.placeholder('afterRank')}, ${sql.placeholder('afterId')})`,
-} satisfies Partial<Record<keyof Terms, SQL>>;
-const conditionNames = Object.keys(conditions) as (keyof typeof conditions)[];
+  discipline: sql`m.discipline = ${term('discipline')}`,
+  game: sql`m.game = ${term('game')}`,
+  city: sql`m.city_id = ${term('cityId')}`,
+  hall: sql`m.hall_id = ${term('hallId', 'uuid')}`,
+  hallCity: sql`h.city_id = ${term('cityId')}`,
+  category: sql`p.category = ${term('category')}`,
+  after: sql`(m.feed_rank, m.id) > (${term('afterRank', 'bigint')}, ${term('afterId', 'uuid')})`,
+};
+type Condition = keyof typeof conditions;
 
-const conditionsIn = (terms: Partial<Terms>) =>
-  conditionNames.filter(name => terms[name] !== undefined);
+/** A game implies its discipline and a hall its city. Asking the matches for both would lead the planner to the wrong index. */
+function conditionsOf({
+  discipline,
+  game,
+  cityId,
+  hallId,
+  category,
+  afterId,
+}: Terms): Condition[] {
+  const used: Record<Condition, unknown> = {
+    discipline: discipline && (!game || disciplineOf(game) !== discipline),
+    game,
+    city: cityId && !hallId,
+    hall: hallId,
+    hallCity: cityId && hallId,
+    category,
+    after: afterId,
+  };
+  return (Object.keys(used) as Condition[]).filter(name => used[name]);
+}
 
-export function feedQuery(terms: Partial<Terms>): SQL {
-  const used = conditionsIn(terms);
-  return sql`select m.id, m.host_id as "hostId", m.game, m.target_kind as "targetKind", m.target_value as "targetValue",
-      m.target_text as "targetText", m.hall_id as "hallId", m.city_id as "cityId", m.start_at as "startAt", m.note, m.mode,
-      m.cat_min as "catMin", m.cat_max as "catMax", m.source, m.created_at as "createdAt", m.feed_rank as rank,
-      h.name as "hallName", h.source as "hallSource", p.display_name as "displayName", p.category,
-      p.completed_count as "completedCount", p.no_show_count as "noShowCount", p.late_cancel_count as "lateCancelCount",
+export function feedQuery(terms: Terms): SQL {
+  const viewer = sql.placeholder('viewerId');
+  const filters = [
+    visibleTo(viewer, sql`m.host_id`),
+    ...conditionsOf(terms).map(name => conditions[name]),
+  ];
+  return sql`select m.id, m.feed_rank as rank, concat_ws(' ', m.xmin, p.xmin, h.xmin) as version,
       m.id = any(array(select match_id from join_requests where player_id = ${viewer} and state = 'pending')) as asked
     from matches m join players p on p.id = m.host_id join halls h on h.id = m.hall_id
-    where m.state = 'open' and m.mode <> 'direct'
-      and ${sql.join([visibleTo(viewer, sql`m.host_id`), ...used.map(name => conditions[name])], sql` and `)}
-    order by m.feed_rank, m.id limit ${sql.raw(String(limits.pageSize + 1))}`;
+    where m.state = 'open' and m.mode <> 'direct' and ${sql.join(filters, sql` and `)}
+    order by m.feed_rank, m.id limit ${unseen(sql.raw(String(limits.pageSize + 1)), 'int')}`;
 }
 
 const statements = new Map<
@@ -83,68 +88,11 @@ const statements = new Map<
 >();
 
 function readRows(db: Db, terms: Terms): Promise<FeedRow[]> {
-  const name = `feed_${conditionsIn(terms).join('_')}`;
+  const name = `feed_${conditionsOf(terms).join('_')}`;
   const statement =
     statements.get(name) ?? prepared<Terms, FeedRow>(name, feedQuery(terms));
   statements.set(name, statement);
   return statement(db, terms);
-}
-
-function toFeedMatch(row: FeedRow): Match {
-  const {
-    hostId,
-    hallId,
-    displayName,
-    category,
-    completedCount,
-    noShowCount,
-    lateCancelCount,
-  } = row;
-  return {
-    id: row.id,
-    hostId,
-    opponentId: null,
-    discipline: disciplineOf(row.game),
-    game: row.game,
-    targetKind: row.targetKind,
-    targetValue: row.targetValue,
-    targetText: row.targetText,
-    hallId,
-    startAt: toIso(row.startAt),
-    note: row.note,
-    mode: row.mode,
-    catMin: row.catMin,
-    catMax: row.catMax,
-    live: row.rank < 0,
-    state: 'open',
-    source: row.source,
-    createdAt: toIso(row.createdAt),
-    hall: toHallSummary({
-      id: hallId,
-      name: row.hallName,
-      cityId: row.cityId,
-      source: row.hallSource,
-    }),
-    host: toPlayerSummary({
-      id: hostId,
-      displayName,
-      category,
-      completedCount,
-      noShowCount,
-      lateCancelCount,
-      deleted: false,
-    }),
-    opponent: null,
-    result: null,
-    asked: row.asked,
-  };
-}
-
-/** A game implies its discipline. Naming both would make the planner expect too few rows, and sort them all. */
-export function narrowed(filter: FeedFilter): FeedFilter {
-  const implied =
-    filter.game && disciplineOf(filter.game) === filter.discipline;
-  return implied ? {...filter, discipline: undefined} : filter;
 }
 
 /** A sort value and the id that breaks its ties. */
@@ -154,17 +102,11 @@ export async function loadFeed(
   db: Db,
   viewerId: string | null,
   {cursor, ...filter}: FeedFilter & {cursor?: string},
-): Promise<Page<Match>> {
+): Promise<Encoded<Page<Match>>> {
   const [afterRank, afterId] = cursor ? decodeCursor(cursor, keyset) : [];
-  const rows = await readRows(db, {
-    ...narrowed(filter),
-    viewerId,
-    afterRank,
-    afterId,
-  });
-  const {items, next} = toPage(rows, limits.pageSize, row => [
-    row.rank,
-    row.id,
-  ]);
-  return {items: items.map(toFeedMatch), next};
+  const rows = await readRows(db, {...filter, viewerId, afterRank, afterId});
+  return encodeFeedPage(
+    db,
+    toPage(rows, limits.pageSize, row => [row.rank, row.id]),
+  );
 }

@@ -1,6 +1,6 @@
 export type {Db} from './database/engine.ts';
 export {prepared} from './database/prepared.ts';
-export {read, slowWrite, write, type Route} from './http/route.ts';
+export {Encoded, read, slowWrite, write, type Route} from './http/route.ts';
 export {log, reportError} from './log.ts';
 export {decodeCursor, encodeCursor, toPage} from './paging.ts';
 export {refund, spend, type Allowance} from './rateLimits.ts';

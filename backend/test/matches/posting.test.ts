@@ -1,4 +1,5 @@
 import {days, hours, limits, minutes} from '@steka/core';
+import {sql} from 'drizzle-orm';
 import {beforeEach, expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
 import {gamesOn, ids, told} from './games.ts';
@@ -75,6 +76,25 @@ test('each filter narrows the feed, and category means the host’s', async () =
   ]);
   expect(ids(await feed(ben, {category: 'Pro'}))).toEqual([carom.id]);
   expect(ids(await feed(ben, {cityId: 'patras'}))).toEqual([]);
+  expect(ids(await feed(ben, {game: '9ball', discipline: 'carom'}))).toEqual(
+    [],
+  );
+});
+
+test('a card that has been shown follows every change to its post, host and hall', async () => {
+  const {id} = await games.post(ana);
+  const card = async () => (await feed(ben)).items[0];
+  await card();
+  await ana.call('editMatch', {id, ...games.terms({note: 'Table 2'})});
+  expect((await card()).note).toBe('Table 2');
+  await ana.call('editProfile', {displayName: 'Renamed'});
+  expect((await card()).host.displayName).toBe('Renamed');
+  await server.db.execute(
+    sql`update halls set name = 'New sign' where id = ${games.hall.id}`,
+  );
+  expect((await card()).hall.name).toBe('New sign');
+  await ana.call('block', ben);
+  expect(await card()).toBeUndefined();
 });
 
 test('a card says whether the caller has asked', async () => {

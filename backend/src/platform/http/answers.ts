@@ -28,7 +28,7 @@ const anyFieldCodes: RefusalCode[] = [
 export function sendJson(
   response: ServerResponse,
   status: number,
-  json: string,
+  json: string | Buffer,
 ): void {
   response.writeHead(status, {
     'Content-Type': 'application/json; charset=utf-8',

@@ -13,7 +13,7 @@ import {answerError, sendJson} from './answers.ts';
 import {bodyOf, paramsOf, queryOf} from './input.ts';
 import {describeApi} from './openApi.ts';
 import {pages} from './pages.ts';
-import type {Route} from './route.ts';
+import {Encoded, type Route} from './route.ts';
 import {runWrite} from './writes.ts';
 
 /** A dead token is refused even where guests may read, so that the app learns it is signed out. */
@@ -55,7 +55,11 @@ function handlerOf(
         query: queryOf(request, endpoint) as never,
         publicUrl: publicUrlOf(store.settings),
       });
-      sendJson(response, 200, JSON.stringify(answer));
+      sendJson(
+        response,
+        200,
+        answer instanceof Encoded ? answer.json : JSON.stringify(answer),
+      );
     } else {
       const address = addressOf(request, store.settings.TRUST_PROXY);
       const body = (await bodyOf(request, response, endpoint)) as never;

@@ -34,10 +34,22 @@ export interface WriteInput<E extends Endpoint> {
 
 type Commit<E extends Endpoint> = (work: Work) => Promise<AnswerOf<E>>;
 
+/** An answer that is JSON already, where encoding it for each request would be most of the work. */
+export class Encoded<Answer> {
+  declare readonly answer?: Answer;
+  readonly json: Buffer;
+
+  constructor(json: Buffer) {
+    this.json = json;
+  }
+}
+
+type ReadAnswer<E extends Endpoint> = AnswerOf<E> | Encoded<AnswerOf<E>>;
+
 export interface ReadRoute<E extends Endpoint = Endpoint> {
   kind: 'read';
   endpoint: E;
-  answer(input: ReadInput<E>): Promise<AnswerOf<E>>;
+  answer(input: ReadInput<E>): Promise<ReadAnswer<E>>;
 }
 
 export interface WriteRoute<E extends Endpoint = Endpoint> {
@@ -50,7 +62,7 @@ export type Route = ReadRoute | WriteRoute;
 
 export function read<E extends Endpoint>(
   endpoint: E,
-  answer: (input: ReadInput<E>) => Promise<NoInfer<AnswerOf<E>>>,
+  answer: (input: ReadInput<E>) => Promise<NoInfer<ReadAnswer<E>>>,
 ): Route {
   return {kind: 'read', endpoint, answer} as unknown as Route;
 }
