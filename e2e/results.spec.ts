@@ -233,7 +233,9 @@ test('a logged game counts once the opponent confirms it, offers a rematch, and 
   await button(hers, /Babis/).tap();
   await button(hers, /^Hall:/).tap();
   await radio(hers, /^Sample Hall 1 /).tap();
+  await radio(hers, /\b7$/).tap();
   await radio(hers, 'They won').tap();
+  await radio(hers, /\b9$/).tap();
   await box(hers, 'Your score').fill('7');
   await button(hers, 'Send result').tap();
   await expect(text(hers, 'Waiting for Babis to confirm.')).toBeVisible();
@@ -272,6 +274,7 @@ test('a logged game counts once the opponent confirms it, offers a rematch, and 
 
 test('"We didn’t play" is confirmed like a result and marks nobody', async ({
   open,
+  advance,
   anna,
   babis,
   started,
@@ -285,6 +288,8 @@ test('"We didn’t play" is confirmed like a result and marks nobody', async ({
   const his = await open(babis, '/matches');
   await expect(text(his, 'Anna says that you didn’t play.')).toBeVisible();
   await expect(button(his, 'They didn’t come')).toBeVisible();
+  await advance(hours(24));
+  await expect(button(his, 'They didn’t come')).toHaveCount(0);
   await button(his, 'Confirm').tap();
   await tab(his, 'History').tap();
   await expect(button(his, /Not played.*Against Anna/)).toBeVisible();

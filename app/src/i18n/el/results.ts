@@ -169,7 +169,7 @@ export const results: Translation<typeof english> = {
   },
   rematch: 'Ρεβάνς',
   rate: {
-    title: 'Αξιολόγηση αντιπάλου',
+    title: 'Αξιολόγηση',
     question: 'Πώς ήταν το παιχνίδι σας;',
     starGroup: 'Αστέρια',
     stars_one: '{{count}} αστέρι',

@@ -3,11 +3,10 @@ import {Button} from 'components/Button';
 import {ChipChoice} from 'components/Chip';
 import {Row} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
-import {useAppSelector} from 'data/hooks';
 import {usePages} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {useMyCard} from 'parts/PlayerRecord/useMyCard';
+import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';
 import {useState, type ReactNode} from 'react';
 import {HistoryCard} from './HistoryCard';
 
@@ -16,14 +15,9 @@ export function HistoryList({header}: {header?: ReactNode}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const navigation = useAppNavigation();
-  const usual = useAppSelector(state => state.settings.discipline);
-  const stats = useMyCard().data?.stats;
+  const usual = useUsualDiscipline();
   const [chosen, setDiscipline] = useState<Discipline>();
-  // Opens on what the player looks for in Discover, unless they have only ever played the other.
-  const discipline =
-    chosen ??
-    [usual, ...disciplines].find(each => stats?.[each].played) ??
-    usual;
+  const discipline = chosen ?? usual;
   const history = usePages('myMatches', {section: 'history', discipline});
   return (
     <PagedList

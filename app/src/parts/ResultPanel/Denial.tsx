@@ -16,7 +16,7 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
         <TakeBack
           id={id}
           write="cancelMatch"
-          variant="text"
+          variant="outline"
           label={t('results.pending.reject')}
           question={{
             title: t('results.pending.rejectTitle'),
@@ -35,6 +35,12 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
   );
   return (
     !myScore?.played &&
-    !accusing && <NotPlayed match={match} absenceOnly={result !== null} />
+    !accusing && (
+      <NotPlayed
+        variant="outline"
+        match={match}
+        absenceOnly={result !== null}
+      />
+    )
   );
 }

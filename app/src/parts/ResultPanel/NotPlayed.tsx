@@ -21,11 +21,17 @@ interface Props {
   match: MatchDetail;
   /** Leaves out "We called it off". */
   absenceOnly?: boolean;
+  variant: 'outline' | 'text';
   onSent?: () => void;
 }
 
 /** The two ways to say that no game took place, each with what it means for the players' records. */
-export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
+export function NotPlayed({
+  match,
+  absenceOnly,
+  variant,
+  onSent,
+}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
   const now = useNow();
@@ -34,6 +40,8 @@ export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
   const [open, setOpen] = useState(false);
   const agreed = useWrite('reportNotPlayed');
   const absent = useWrite('reportNoShow');
+  const absentUntil = Date.parse(match.startAt) + windows.noShowUntil;
+  const tooLate = now > absentUntil;
   const ways = [
     {
       key: 'agreed',
@@ -46,10 +54,9 @@ export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
     {
       key: 'absent',
       write: absent,
-      offered: match.actions.includes('reportNoShow'),
+      offered: match.actions.includes('reportNoShow') && !tooLate,
     },
   ] as const;
-  const absentUntil = Date.parse(match.startAt) + windows.noShowUntil;
   const offered = ways.filter(way => way.offered);
   const title = t(
     absenceOnly ? 'results.notPlayed.absent' : 'results.notPlayed.title',
@@ -66,7 +73,7 @@ export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
   return (
     offered.length > 0 && (
       <>
-        <Button variant="text" label={title} onPress={() => setOpen(true)} />
+        <Button variant={variant} label={title} onPress={() => setOpen(true)} />
         <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
           <Stack gap="xl">
             {offered.map(way => (
@@ -87,7 +94,7 @@ export function NotPlayed({match, absenceOnly, onSent}: Props): ReactNode {
                 <Banner tone="error" text={way.write.error} />
               </Stack>
             ))}
-            {now > absentUntil && (
+            {tooLate && (
               <Text variant="small" tone="muted" center>
                 {refusalMessage({code: 'noShowTooLate'}, locale)}
               </Text>

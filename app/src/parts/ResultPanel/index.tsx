@@ -10,6 +10,7 @@ import {OutcomeLabel} from './Outcome';
 import {Score} from './Score';
 import {StepButtons} from './StepButtons';
 import {useContest} from './useContest';
+import {usePinnedStep} from './usePinnedStep';
 
 /** Why a match ended without a score, where neither a no-show report nor a moderator says so. */
 function endingOf({
@@ -25,11 +26,12 @@ function endingOf({
     : undefined;
 }
 
-/** All that happens to a match from its start on, but for the next step, which the screen pins. */
+/** All that happens to a match from its start on, but for a step that the screen pins. */
 export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {myId, rival, steps} = useContest(match);
+  const pinned = usePinnedStep(match);
   const {state, result, noShows, decision, myRating} = match;
   const ending = endingOf(match);
   const started = rival && (state === 'awaitingResult' || ending);
@@ -55,6 +57,7 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       {match.withModerators && (
         <Banner icon="gavel" text={t('results.moderators')} />
       )}
+      {!pinned && <StepButtons match={match} variant="hero" />}
       {steps.others.map(step => (
         <StepButtons key={step} step={step} match={match} variant="outline" />
       ))}

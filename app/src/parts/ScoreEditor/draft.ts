@@ -84,6 +84,18 @@ export function withOutcome(
   return {...draft, named, points};
 }
 
+/** Whoever stood on the old target stands on the new one. */
+export function withTarget(
+  draft: ScoreDraft,
+  from: number | null,
+  to: number | null,
+): ScoreDraft {
+  const moved = (points: string): string =>
+    to !== null && points === String(from) ? String(to) : points;
+  const {mine, theirs} = draft.points;
+  return {...draft, points: {mine: moved(mine), theirs: moved(theirs)}};
+}
+
 function hostFirst({myId, hostId}: DraftTerms): [Side, Side] {
   return myId === hostId ? ['mine', 'theirs'] : ['theirs', 'mine'];
 }

@@ -12,9 +12,11 @@ import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {usualChoice, type GameChoice} from 'parts/GamePicker';
+import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';
 import {
   blankDraft,
   toScore,
+  withTarget,
   type DraftTerms,
   type ScoreDraft,
 } from 'parts/ScoreEditor/draft';
@@ -39,6 +41,7 @@ export function useLogGame(): LogForm {
   const toast = useToast();
   const navigation = useAppNavigation();
   const myId = useMe()?.id ?? '';
+  const discipline = useUsualDiscipline();
   const termsOf = ({game, targetValue, opponentId}: Values): DraftTerms => ({
     myId,
     hostId: myId,
@@ -48,7 +51,7 @@ export function useLogGame(): LogForm {
   });
   const form = useApiForm<'logGame', Values>('logGame', {
     defaultValues: {
-      ...usualChoice('8ball'),
+      ...usualChoice(discipline === 'pool' ? '8ball' : '3cushion'),
       opponentId: '',
       hallId: '',
       startAt: toHallTime(Date.now()),
@@ -96,6 +99,10 @@ export function useLogGame(): LogForm {
     terms,
     opponentName: opponent?.displayName ?? t('results.editor.opponent'),
     chooseGame(choice) {
+      form.change(
+        'score',
+        withTarget(score, terms.targetValue, choice.targetValue),
+      );
       form.change('game', choice.game);
       form.change('targetKind', choice.targetKind);
       form.change('targetValue', choice.targetValue);

@@ -2,7 +2,7 @@ import {startsClash, type MatchAction} from '@steka/core';
 import {usePages} from 'data/reads';
 import {useWrite} from 'data/writes';
 import {useSignedIn} from 'navigation/hooks';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {usePinnedStep} from 'parts/ResultPanel/usePinnedStep';
 import {standingOf} from 'parts/SeatActions/standing';
 import {haptic} from 'services/haptics';
 import type {MatchView} from './useMatch';
@@ -37,7 +37,7 @@ export function useNextStep({
   const join = useWrite(match.mode === 'pick' ? 'askToJoin' : 'claimMatch');
   const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
   const may = (action: MatchAction): boolean => match.actions.includes(action);
-  const resultStep = useContest(match).steps.next;
+  const resultStep = usePinnedStep(match);
   const posted = match.source !== 'logged';
   // While "Still on?" waits, its No is the way out. A logged game is declined beside its score.
   const mayCancel = may('cancel') && !may('answerStillOn') && posted;

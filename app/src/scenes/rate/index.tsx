@@ -3,6 +3,7 @@ import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Chip, ChipRow} from 'components/Chip';
 import {Field} from 'components/Field';
+import {useOffline} from 'components/Offline';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -24,6 +25,7 @@ function Rating({match, closed}: FormProps): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
+  const offline = useOffline();
   const cramped = useCramped();
   const {goBack} = useAppNavigation();
   const {myId, name} = useContest(match);
@@ -47,6 +49,8 @@ function Rating({match, closed}: FormProps): ReactNode {
           <Button
             variant="text"
             online={false}
+            // It comes up under the thumb that has just tapped Confirm.
+            disabled={rate.disabled && !offline}
             label={t('results.rate.later')}
             onPress={goBack}
           />

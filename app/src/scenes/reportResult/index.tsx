@@ -34,7 +34,7 @@ function Report({match, closed}: FormProps): ReactNode {
       : theirs
         ? 'results.bothReport'
         : 'results.answerTime';
-  const notPlayed = <NotPlayed match={match} onSent={goBack} />;
+  const notPlayed = <NotPlayed variant="text" match={match} onSent={goBack} />;
   return (
     <Screen
       title={t(report.correcting ? 'results.correct' : 'results.report')}
