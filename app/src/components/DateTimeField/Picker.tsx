@@ -1,18 +1,16 @@
 import NativePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {fromHallTime, fullDayName, toHallTime} from '@steka/core';
+import {fromHallTime, toHallTime} from '@steka/core';
 import {Button} from 'components/Button';
 import {useStyles} from 'components/Field/styles';
-import {Icon} from 'components/Icon';
-import {Row} from 'components/Layout';
 import {Sheet} from 'components/Sheet';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useTheme} from 'theme';
+import {Face, useWords} from './Face';
 import type {DateTimeProps} from './types';
 
 /** A time alone is set on a day with no clock change. */
@@ -36,9 +34,10 @@ export function Picker({
   error,
 }: DateTimeProps): ReactNode {
   const styles = useStyles();
-  const {scheme, colors, space} = useTheme();
+  const {scheme, colors} = useTheme();
   const t = useT();
   const locale = useLocale();
+  const words = useWords({mode, value});
   const [draft, setDraft] = useState<Date | null>(null);
 
   const choose = (date: Date): void =>
@@ -65,11 +64,6 @@ export function Picker({
     }
   };
 
-  const words =
-    value && mode === 'date'
-      ? fullDayName(toDate(mode, value).getTime(), Date.now(), locale)
-      : value || t('device.choose');
-
   return (
     <>
       <Tappable
@@ -77,10 +71,7 @@ export function Picker({
         accessibilityHint={error}
         onPress={open}
         style={[styles.box, !!error && styles.invalid]}>
-        <Row grow style={{padding: space.md}}>
-          <Icon name={mode === 'date' ? 'calendar' : 'clock'} tone="muted" />
-          <Text tone={value ? 'text' : 'muted'}>{words}</Text>
-        </Row>
+        <Face mode={mode} value={value} />
       </Tappable>
       {draft && (
         <Sheet

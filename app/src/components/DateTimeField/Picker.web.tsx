@@ -1,7 +1,10 @@
-import type {ReactNode} from 'react';
-import {typeStyle, useTheme} from 'theme';
+import {useStyles} from 'components/Field/styles';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Face} from './Face';
 import type {DateTimeProps} from './types';
 
+/** The browser's field writes in the browser's own format, so it lies unseen over the app's words. */
 export function Picker({
   mode,
   label,
@@ -11,32 +14,43 @@ export function Picker({
   max,
   error,
 }: DateTimeProps): ReactNode {
-  const {scheme, colors, space, radius} = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      aria-invalid={!!error}
-      value={value}
-      min={min}
-      max={max}
-      onChange={event => onChange(event.target.value)}
-      style={{
-        ...typeStyle('body'),
-        ...filling,
-        padding: `${space.sm}px ${space.md}px`,
-        border: `1px solid ${error ? colors.accentText : colors.outline}`,
-        borderRadius: radius.md,
-        background: colors.card,
-        color: colors.text,
-        colorScheme: scheme,
-      }}
-    />
+    <View>
+      <View
+        aria-hidden
+        style={[
+          styles.box,
+          focused && styles.focused,
+          !!error && styles.invalid,
+        ]}>
+        <Face mode={mode} value={value} />
+      </View>
+      <input
+        type={mode}
+        aria-label={label}
+        aria-invalid={!!error}
+        value={value}
+        min={min}
+        max={max}
+        onChange={event => onChange(event.target.value)}
+        onClick={event => event.currentTarget.showPicker()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={unseen}
+      />
+    </View>
   );
 }
 
-const filling = {
+const unseen = {
+  position: 'absolute',
   boxSizing: 'border-box',
   width: '100%',
-  minHeight: 48,
+  height: '100%',
+  // Safari zooms in on a field with smaller letters.
+  fontSize: 16,
+  opacity: 0,
+  cursor: 'pointer',
 } as const;

@@ -3,8 +3,6 @@ import {
   dayName,
   days,
   fromHallTime,
-  loggedStartRefusal,
-  startRefusal,
   toHallTime,
   weekdayNames,
   windows,
@@ -18,12 +16,9 @@ import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useCramped} from 'theme';
+import {choicesAhead, choicesPast, type When} from './choices';
 
-/** Hall time, as YYYY-MM-DD and HH:mm. Either is empty while a browser's field is cleared. */
-export interface When {
-  date: string;
-  time: string;
-}
+export type {When};
 
 interface Props {
   value: When;
@@ -32,17 +27,6 @@ interface Props {
   /** For a game that has been played. */
   past?: boolean;
 }
-
-const quickDays = {ahead: [0, 1, 2, 3, 4, 5, 6], past: [0, -1, -2, -3]};
-const quickTimes = [
-  '17:00',
-  '18:00',
-  '19:00',
-  '20:00',
-  '21:00',
-  '22:00',
-  '23:00',
-];
 
 function QuickChips({
   label,
@@ -76,23 +60,14 @@ export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
   const reach = past ? -windows.logBack : windows.latestStart;
   const limit = addDays(today, reach / days(1));
 
-  const dayOptions = quickDays[past ? 'past' : 'ahead'].map(offset => {
-    const date = addDays(today, offset);
+  const choices = (past ? choicesPast : choicesAhead)(value, now);
+  const dayOptions = choices.days.map(date => {
     const noon = fromHallTime(date, '12:00');
+    const near = date >= addDays(today, -1) && date <= addDays(today, 1);
     const weekday = weekdayNames[locale][toHallTime(noon).weekday] ?? '';
-    return {
-      value: date,
-      label: Math.abs(offset) > 1 ? weekday : dayName(noon, now, locale),
-    };
+    return {value: date, label: near ? dayName(noon, now, locale) : weekday};
   });
-  const timeOptions = quickTimes
-    .filter(time => {
-      const at = fromHallTime(value.date || today, time);
-      return !(past
-        ? loggedStartRefusal(at, now)
-        : startRefusal(at, false, now));
-    })
-    .map(time => ({value: time, label: time}));
+  const timeOptions = choices.times.map(time => ({value: time, label: time}));
 
   const setDate = (date: string): void => onChange({...value, date});
   const setTime = (time: string): void => onChange({...value, time});
@@ -102,7 +77,7 @@ export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
         label={t('play.pick.quickDays')}
         options={dayOptions}
         value={value.date}
-        onChange={setDate}
+        onChange={date => onChange(choices.onDay(date))}
       />
       {timeOptions.length > 0 && (
         <QuickChips
@@ -140,6 +115,6 @@ export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
 const useStyles = makeStyles(({space}) => ({
   fields: {gap: space.sm},
   sideBySide: {flexDirection: 'row'},
-  date: {flex: 4},
-  time: {flex: 3},
+  date: {flex: 1},
+  time: {minWidth: 108},
 }));

@@ -1,4 +1,4 @@
-import {dayAndTime, matchTitle, targetOf} from '@steka/core';
+import {dayAndTime, matchTitle, rangeName, targetOf} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
@@ -31,6 +31,8 @@ export function PostFooter({post}: {post: PostGame}): ReactNode {
     startAt
       ? dayAndTime(Date.parse(startAt), now, locale)
       : values.live && t('play.now'),
+    // It is remembered from the last post, and its chips lie out of sight.
+    values.mode === 'open' && `${t('play.mode.open')} ${rangeName(values)}`,
   ];
   const send =
     values.mode === 'direct' ? 'play.post.sendChallenge' : 'play.post.send';

@@ -1,5 +1,6 @@
 import {
   gamesOf,
+  isAnotherGame,
   toHallTime,
   type Discipline,
   type Instant,
@@ -30,9 +31,14 @@ import {
 
 type Params = NonNullable<StackParams['PostGame']>;
 
-function firstTerms(discipline: Discipline): Terms {
-  const [game = '8ball'] = gamesOf(discipline);
-  return {...usualChoice(game), hallId: '', mode: 'pick'};
+/** As last time, but for the game where the player is looking at the other discipline. */
+function usualTerms(last: Terms | undefined, discipline: Discipline): Terms {
+  const games = gamesOf(discipline);
+  if (last && games.includes(last.game)) {
+    return last;
+  }
+  const [game = '8ball'] = games;
+  return {hallId: '', mode: 'pick', ...last, ...usualChoice(game)};
 }
 
 function firstDraft(
@@ -43,7 +49,7 @@ function firstDraft(
 ): Draft {
   const now = Date.now();
   if (!source) {
-    const terms = lastPost?.template ?? firstTerms(discipline);
+    const terms = usualTerms(lastPost?.template, discipline);
     return draftOf(
       {...terms, hallId: hallId ?? terms.hallId},
       nextStart(lastPost?.time, now),
@@ -120,8 +126,7 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   const moved =
     edited !== undefined &&
     (!keepsStart(toPost(values, edited), edited) ||
-      values.hallId !== edited.hallId ||
-      values.mode !== edited.mode);
+      isAnotherGame(values, edited));
   return {
     ...form,
     now,
