@@ -116,4 +116,46 @@ test('a session that the server ends leads to sign-in, and the typed note surviv
   await fillSignIn(page, player.email, player.password);
   await button(page, 'Sign in').tap();
   await expect(note).toHaveValue('Bring chalk');
+
+  // Another player on the same phone is not shown it.
+  const elsewhere = await player.signInAgain();
+  await elsewhere.call('changePassword', {
+    password: player.password,
+    newPassword: 'other made-up words',
+  });
+  const other = await server.player();
+  await fillSignIn(page, other.email, other.password);
+  await button(page, 'Sign in').tap();
+  await button(page, 'Post game').tap();
+  await expect(note).toHaveValue('');
+});
+
+test('signing out ends the session on the server, and a late answer brings nothing back', async ({
+  server,
+  open,
+}) => {
+  const player = await server.player();
+  const page = await open(player, '/settings');
+  const signOut = button(page, 'Sign out');
+  await expect(signOut).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(signOut).toBeDisabled();
+  await page.context().setOffline(false);
+
+  const held = Promise.withResolvers<() => Promise<void>>();
+  await page.route('**/api/v1/me', async route => {
+    if (route.request().method() === 'GET') {
+      return route.continue();
+    }
+    const response = await route.fetch();
+    held.resolve(() => route.fulfill({response}));
+  });
+  await radio(page, 'Ελληνικά').tap();
+  const answer = await held.promise;
+  await button(page, 'Αποσύνδεση').tap();
+  await expect(tab(page, 'Αγώνες')).toBeVisible();
+  expect(await player.refusal('me')).toMatchObject({status: 401});
+  await answer();
+  await tab(page, 'Αγώνες').tap();
+  await expect(button(page, 'Σύνδεση')).toBeVisible();
 });

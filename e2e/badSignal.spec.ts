@@ -52,6 +52,35 @@ test('with the server out of reach, a cold start shows the saved feed and halls'
   await expect(text(page, 'Offline')).toHaveCount(0);
 });
 
+test('a read that takes 15 seconds gives up, and can be tried again', async ({
+  server,
+  open,
+  post,
+}) => {
+  await post(await server.player());
+  const page = await open(null, '/venues');
+  // A browser times its requests by the real clock, so the test shortens the wait that the app sets.
+  await page.evaluate(() => {
+    const {send} = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (this.timeout === 15_000 && document.title === 'slow') {
+        this.timeout = 200;
+      }
+      send.call(this, body);
+    };
+    document.title = 'slow';
+  });
+  await page.route('**/api/v1/feed*', () => {});
+  await tab(page, 'Discover').tap();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(text(page, 'Offline')).toBeHidden();
+
+  await page.unrouteAll();
+  await page.evaluate(() => (document.title = 'Steka'));
+  await button(page, 'Try again').tap();
+  await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
+});
+
 test('a post whose answer is lost keeps the form, and the retry makes no second game', async ({
   server,
   open,

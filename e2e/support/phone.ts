@@ -38,7 +38,7 @@ function storageOf(player: Player | null, locale: Locale) {
 
 /** The browser logs these itself: a refusal by the server, and a connection that a test has cut. */
 const expectedNoise =
-  /status of 4\d\d|ERR_(INTERNET_DISCONNECTED|CONNECTION_\w+|FAILED|EMPTY_RESPONSE)/;
+  /status of 4\d\d|ERR_(INTERNET_DISCONNECTED|CONNECTION_\w+|SOCKET_NOT_CONNECTED|FAILED|EMPTY_RESPONSE)/;
 
 export function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', error => errors.push(String(error.error().stack)));

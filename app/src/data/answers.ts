@@ -3,14 +3,7 @@ import type {MatchDetail, Me, Page, Session} from '@steka/core';
 import {appApi} from '@steka/core';
 import {api} from './api';
 import type {Call, ReadName} from './endpoints';
-import {
-  account,
-  saved,
-  savedKey,
-  savedLimits,
-  signedIn,
-  signedOut,
-} from './state';
+import {account, isSaved, saved, savedKey, signedIn, signedOut} from './state';
 
 const {read, pages, write} = api.endpoints;
 
@@ -23,9 +16,9 @@ function actionsFor({name, input}: Call, answer: unknown): unknown[] {
     return [account.actions.loaded(answer as Me)];
   }
   if (name === 'block') {
-    return [saved.actions.feedsDropped()];
+    return [saved.actions.gamesDropped()];
   }
-  if (name === 'deleteAccount') {
+  if (name === 'signOut' || name === 'deleteAccount') {
     return [signedOut({expired: false})];
   }
   if (shape === appApi.match.answer && name !== 'match') {
@@ -37,7 +30,7 @@ function actionsFor({name, input}: Call, answer: unknown): unknown[] {
       api.util.upsertQueryEntries([{endpointName: 'read', arg, value: answer}]),
     ];
   }
-  if (name in savedLimits) {
+  if (isSaved(name as ReadName, input)) {
     const key = savedKey(name as ReadName, input);
     return [saved.actions.kept({name: name as ReadName, key, answer})];
   }
@@ -46,7 +39,11 @@ function actionsFor({name, input}: Call, answer: unknown): unknown[] {
 
 function followUps(action: unknown): unknown[] {
   if (read.matchFulfilled(action) || write.matchFulfilled(action)) {
-    return actionsFor(action.meta.arg.originalArgs, action.payload);
+    // An answer that outlives its session belongs to nobody on this device.
+    const {sameCaller} = action.meta.baseQueryMeta as {sameCaller: boolean};
+    return sameCaller
+      ? actionsFor(action.meta.arg.originalArgs, action.payload)
+      : [];
   }
   if (pages.matchFulfilled(action)) {
     const [first] = (action.payload as unknown as {pages: Page<unknown>[]})

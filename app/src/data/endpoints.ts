@@ -21,6 +21,4 @@ export interface Call<Name extends EndpointName = EndpointName> {
   name: Name;
   input: Record<string, unknown>;
   idempotencyKey?: string;
-  /** The session to speak for, where it is not the present one. */
-  token?: string;
 }

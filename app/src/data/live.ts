@@ -35,7 +35,7 @@ const hear =
     } else if (event.type === 'notice') {
       showNotice(event.notice, localeOf(getState()));
     } else if (event.type === 'refresh') {
-      dispatch(saved.actions.feedsDropped());
+      dispatch(saved.actions.gamesDropped());
     }
     const itsMatch =
       'matchId' in event ? [{type: 'match', id: event.matchId} as const] : [];

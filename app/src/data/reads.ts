@@ -1,13 +1,13 @@
 import type {SerializedError} from '@reduxjs/toolkit';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {appApi, refusalMessage, type Page, type Refusal} from '@steka/core';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {api} from './api';
-import type {Answer, Input, Item, PagedName, ReadName} from './endpoints';
+import type {Answer, Call, Input, Item, PagedName, ReadName} from './endpoints';
 import {useAppSelector} from './hooks';
 import {directoryReads} from './refreshes';
 import {localeOf} from './settings';
-import {savedKey, savedLimits} from './state';
+import {isSaved, savedKey} from './state';
 
 const directoryFreshSeconds = 600;
 
@@ -35,6 +35,8 @@ export interface Pages<Entry> extends Loading {
   /** Absent on the last page. */
   onMore: (() => void) | undefined;
   loadingMore: boolean;
+  /** The items are all that the server has. */
+  complete: boolean;
 }
 
 interface Query {
@@ -48,8 +50,8 @@ function useSkipped(name: ReadName, {skip}: ReadOptions): boolean {
   return Boolean(skip) || (guest && appApi[name].access !== 'anyone');
 }
 
-function useSaved(name: ReadName, input: object): unknown {
-  const key = name in savedLimits ? savedKey(name, input) : null;
+function useSaved(name: ReadName, input: Call['input']): unknown {
+  const key = isSaved(name, input) ? savedKey(name, input) : null;
   return useAppSelector(
     state => state.saved.find(entry => entry.key === key)?.answer,
   );
@@ -103,16 +105,23 @@ export function useRead<Name extends ReadName>(
   return useShown(query, cached, skipped);
 }
 
-/** Reads a list page by page. */
+/** Reads a list page by page: as it is scrolled or, with `all`, to its end at once. */
 export function usePages<Name extends PagedName>(
   name: Name,
   input: Input<Name>,
-  options: ReadOptions = {},
+  options: ReadOptions & {all?: boolean} = {},
 ): Pages<Item<Name>> {
   const skipped = useSkipped(name, options);
   const query = api.usePagesInfiniteQuery(skipped ? skipToken : {name, input}, {
     refetchOnMountOrArgChange: true,
   });
+  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  const wantsMore = options.all && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (wantsMore) {
+      fetchNextPage();
+    }
+  }, [wantsMore, fetchNextPage, query.currentData]);
   const saved = useSaved(name, input) as Page<unknown> | undefined;
   const pages = query.currentData?.pages;
   const cached = useMemo(
@@ -124,6 +133,7 @@ export function usePages<Name extends PagedName>(
     ...shown,
     items: useMemo(() => (data ?? []) as Item<Name>[], [data]),
     loadingMore: query.isFetchingNextPage,
-    onMore: query.hasNextPage ? query.fetchNextPage : undefined,
+    onMore: hasNextPage ? fetchNextPage : undefined,
+    complete: pages !== undefined && !hasNextPage,
   };
 }

@@ -82,7 +82,8 @@ export const staleAfter: Record<
 
   readyEvent: liveReads,
   refreshEvent: liveReads,
-  matchEvent: results,
+  // A feed card says whether the player has asked, and a request can end at the other player's hand.
+  matchEvent: [...results, 'feed'],
   feedEvent: [],
   noticeEvent: ['myNotices', 'mySummary'],
 };

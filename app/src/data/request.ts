@@ -31,7 +31,8 @@ async function send(
   call: Call,
   state: AppState,
 ): Promise<{data: unknown} | {error: Refusal}> {
-  const {name, input, idempotencyKey, token = state.token} = call;
+  const {name, input, idempotencyKey} = call;
+  const {token} = state;
   try {
     const response = await axios.request({
       ...toHttpRequest(appApi[name], input),
@@ -56,11 +57,13 @@ async function send(
 }
 
 /** Makes one call, and notes what its outcome says about the connection and the session. */
-export const request: BaseQueryFn<Call, unknown, Refusal> = async (
-  call,
-  context,
-  options,
-) => {
+export const request: BaseQueryFn<
+  Call,
+  unknown,
+  Refusal,
+  object,
+  {sameCaller: boolean}
+> = async (call, context, options) => {
   const before = context.getState() as AppState;
   const outcome = await send(call, before);
   const sameCaller = (context.getState() as AppState).token === before.token;
@@ -77,5 +80,5 @@ export const request: BaseQueryFn<Call, unknown, Refusal> = async (
   if (code === 'signInNeeded' && sameCaller && before.token) {
     context.dispatch(signedOut({expired: true}));
   }
-  return outcome;
+  return {...outcome, meta: {sameCaller}};
 };

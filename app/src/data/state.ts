@@ -120,12 +120,26 @@ export const justTapped = createSlice({
 });
 
 /** The reads that are kept for use offline, and how many answers of each. */
-export const savedLimits: Partial<Record<ReadName, number>> = {
+const savedLimits: Partial<Record<ReadName, number>> = {
   cities: 1,
   halls: 3,
   hall: 10,
   feed: 6,
+  myMatches: 1,
 };
+
+export function isSaved(
+  name: ReadName,
+  input: Record<string, unknown>,
+): boolean {
+  if (name === 'feed') {
+    // A narrowed feed would crowd out the one that the app opens on.
+    return !input.game && !input.hallId && !input.category;
+  }
+  return name === 'myMatches'
+    ? input.section === 'upcoming'
+    : name in savedLimits;
+}
 
 interface SavedAnswer {
   name: ReadName;
@@ -137,8 +151,9 @@ export const saved = createSlice({
   name: 'saved',
   initialState: [] as SavedAnswer[],
   reducers: {
-    /** After a block, a saved feed may hold games that must no longer be seen. */
-    feedsDropped: state => state.filter(({name}) => name !== 'feed'),
+    /** After a block, a saved list may hold games that must no longer be seen. */
+    gamesDropped: state =>
+      state.filter(({name}) => name !== 'feed' && name !== 'myMatches'),
     kept(state, {payload}: PayloadAction<SavedAnswer>) {
       const sameRead = state.filter(
         ({name, key}) => name === payload.name && key !== payload.key,

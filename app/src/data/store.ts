@@ -4,11 +4,13 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {persistReducer, persistStore} from 'redux-persist';
+import {createMigrate, persistReducer, persistStore} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {storage} from 'services/storage';
 import {spreadAnswers} from './answers';
 import {api} from './api';
 import {listeners} from './listeners';
+import {migrations, storedVersion} from './migrations';
 import {followSession, restoreSession} from './session';
 import {account, connection, justTapped, saved, settings, token} from './state';
 
@@ -30,19 +32,16 @@ export type AppThunk<Result> = ThunkAction<
   UnknownAction
 >;
 
-/** Raise it when the shape of a persisted slice changes: what another version stored is dropped. */
-const version = 1;
-
 export const store = configureStore({
   reducer: persistReducer<AppState>(
     {
       key: 'steka',
-      version,
+      version: storedVersion,
       storage,
       whitelist: [settings.name, account.name, saved.name],
       timeout: 0,
-      migrate: async stored =>
-        stored?._persist.version === version ? stored : undefined,
+      migrate: createMigrate(migrations),
+      stateReconciler: autoMergeLevel2,
     },
     reducer,
   ),

@@ -22,8 +22,9 @@ export function useAccountSync(): void {
   );
   const punctual = useAppSelector(state => state.connection.punctual);
   useRead('me', {});
-  const upcoming = usePages('myMatches', {section: 'upcoming'});
-  const known = !upcoming.loading && !upcoming.error;
+  // Still-on prompts and clash warnings need every match, not the first page.
+  const upcoming = usePages('myMatches', {section: 'upcoming'}, {all: true});
+  const known = upcoming.complete && !upcoming.error;
 
   useEffect(() => dispatch(goLive), [dispatch]);
   useEffect(() => dispatch(followPushPermission), [dispatch]);

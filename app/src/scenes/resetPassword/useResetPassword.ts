@@ -1,6 +1,9 @@
 import {useToast} from 'components/Toast';
-import {useSignOut} from 'data/account';
+import {useMe} from 'data/account';
 import {useApiForm, type ApiForm} from 'data/forms';
+import {useAppDispatch} from 'data/hooks';
+import {signedOut} from 'data/state';
+import {sendWrite} from 'data/writes';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import {openSignIn} from 'navigation/root';
@@ -8,14 +11,19 @@ import {openSignIn} from 'navigation/root';
 export function useResetPassword(): ApiForm<{newPassword: string}> {
   const t = useT();
   const toast = useToast();
-  const signOut = useSignOut();
+  const dispatch = useAppDispatch();
+  const me = useMe();
   const {token} = useParams('ResetPassword');
   return useApiForm('resetPassword', {
     defaultValues: {newPassword: ''},
     toInput: values => ({...values, token}),
-    onDone() {
+    async onDone() {
       toast(t('settings.passwordChanged'));
-      signOut();
+      // The link may be another account's, whose reset leaves this phone's session alive.
+      if (me) {
+        await dispatch(sendWrite({name: 'signOut', input: {}}));
+      }
+      dispatch(signedOut({expired: false}));
       openSignIn();
     },
   });

@@ -16,8 +16,17 @@ const themes = ['system', 'dark', 'light'] as const;
 export function SettingsScene(): ReactNode {
   const t = useT();
   const {goBack, navigate} = useAppNavigation();
-  const {me, version, locale, setLocale, theme, setTheme, signIn, signOut} =
-    useSettingsScene();
+  const {
+    me,
+    version,
+    locale,
+    setLocale,
+    theme,
+    setTheme,
+    signIn,
+    signOut,
+    signOutDisabled,
+  } = useSettingsScene();
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
       <Section title={t('account.language')}>
@@ -55,6 +64,7 @@ export function SettingsScene(): ReactNode {
             <ListRow
               icon="log-out"
               title={t('settings.signOut')}
+              disabled={signOutDisabled}
               onPress={signOut}
             />
             <ListRow

@@ -1,7 +1,8 @@
 import type {Me} from '@steka/core';
-import {useMe, useSignOut} from 'data/account';
+import {useMe} from 'data/account';
 import {useSettings} from 'data/settings';
 import {openSignIn} from 'navigation/root';
+import {useToldWrite} from 'parts/SeatActions/useToldWrite';
 import {buildInfo} from 'services/buildInfo';
 
 type SettingsScene = ReturnType<typeof useSettings> & {
@@ -9,14 +10,18 @@ type SettingsScene = ReturnType<typeof useSettings> & {
   version: string;
   signIn: () => void;
   signOut: () => void;
+  /** Only the server can end a session, so signing out waits for a connection. */
+  signOutDisabled: boolean;
 };
 
 export function useSettingsScene(): SettingsScene {
+  const signOut = useToldWrite('signOut');
   return {
     ...useSettings(),
     me: useMe(),
     version: buildInfo.appVersion,
     signIn: () => openSignIn(),
-    signOut: useSignOut(),
+    signOut: () => signOut.run({}),
+    signOutDisabled: signOut.disabled,
   };
 }
