@@ -19,6 +19,7 @@ test('acceptance check 1: posting a carom game', async ({server, open, at}) => {
   await radio(page, /^Sample Hall 1 /).tap();
   await radio(page, 'Tomorrow').tap();
   await radio(page, '20:00').tap();
+  await expect(text(page, /^Tuesday \d+ \w+$/)).toBeVisible();
   await button(page, 'Post').tap();
   await expect(text(page, 'No requests yet')).toBeVisible();
 
@@ -62,6 +63,9 @@ test('the form names each wrong field, and asks before typed text is lost', asyn
   await expect(text(page, 'Start at least 15 minutes from now')).toBeVisible();
   await expect(text(page, 'Use at most 140 characters')).toBeVisible();
 
+  const asked = page.waitForEvent('dialog').then(dialog => dialog.dismiss());
+  await page.evaluate(() => location.reload());
+  await asked;
   await button(page, 'Back').tap();
   await button(page, 'Keep writing').tap();
   await expect(page.getByRole('textbox', {name: 'Note'})).toHaveValue(/^x+$/);
@@ -108,6 +112,17 @@ test('a returning host posts in two taps, and a joiner asks in two', async ({
   await expect(text(joiner, 'Request sent')).toBeVisible();
   await button(joiner, 'Back').tap();
   await expect(text(joiner, 'You asked')).toBeVisible();
+  const {incoming} = await host.call('myRequests');
+  await host.call('declineRequest', {id: incoming[0]!.requests[0]!.id});
+  await expect(text(joiner, 'You asked')).toBeHidden();
+
+  // From the carom feed the form opens on a carom game, and keeps the rest.
+  await button(page, 'Back').tap();
+  await tab(page, 'Carom').tap();
+  await button(page, 'Post game').tap();
+  await expect(
+    text(page, '3-Cushion · 30 points · Today, 19:00'),
+  ).toBeVisible();
 });
 
 test('Play Now goes live at the top of an open feed, for three hours', async ({
@@ -128,6 +143,7 @@ test('Play Now goes live at the top of an open feed, for three hours', async ({
   await page.getByRole('switch', {name: 'Play Now'}).tap();
   await button(page, 'Post').tap();
   await expect(cards).toHaveText([/8-Ball.*LIVE.*Now/, /9-Ball.*20:00/]);
+  await expect(text(page, 'Now · starts 15 min after')).toBeVisible();
   await advance(hours(3));
   await expect(cards).toHaveText([/9-Ball/]);
 });

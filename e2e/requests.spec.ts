@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {hours, minutes} from '@steka/core';
+import {hours, limits, minutes} from '@steka/core';
 import {
   button,
   expect,
@@ -83,13 +83,19 @@ test('acceptance check 5: still-on timeout', async ({
 
   await advance(minutes(60));
   await expect(button(page, 'Claim the seat')).toBeVisible();
+  await expect(text(page, 'You did not answer in time')).toBeVisible();
   await expect(button(hosts, 'Inbox, 2 new')).toBeVisible();
   await tapNotification(hosts);
-  await expect(text(hosts, 'Waiting for an opponent')).toBeVisible();
+  await expect(text(hosts, 'Your opponent did not confirm')).toBeVisible();
   expect((await host.call('myNotices')).items[0]).toMatchObject({
     kind: 'seatReleased',
     matchId: id,
   });
+
+  // Looking at a match reads its notices, and no others.
+  await post(await server.player(), {mode: 'direct', challengedId: host.id});
+  await button(hosts, 'Back').tap();
+  await expect(button(hosts, 'Inbox, 1 new')).toBeVisible();
 });
 
 test('the phone asks "Still on?" with no connection, but not for a cancelled match', async ({
@@ -117,7 +123,10 @@ test('the phone asks "Still on?" with no connection, but not for a cancelled mat
     .toEqual(['Still on? Answer to keep your seat']);
 
   await page.context().setOffline(false);
+  await expect(button(page, 'Yes, I’m coming')).toBeVisible();
+  await tab(page, 'Discover').tap();
   await button(page, 'Yes, I’m coming').tap();
+  await tab(page, 'Matches').tap();
   await button(page, /8-Ball.*Confirmed/).tap();
   await expect(text(page, 'You have confirmed: still on')).toBeVisible();
 });
@@ -176,7 +185,7 @@ test('quick messages arrive live, each in its reader’s language', async ({
   ).toBeVisible();
   expect(await host.call('match', {id})).toMatchObject({state: 'confirmed'});
   await button(english, 'Give it back').tap();
-  await expect(text(greek, 'Περιμένει αντίπαλο')).toBeVisible();
+  await expect(text(greek, 'είναι ξανά ανοιχτό')).toBeVisible();
 });
 
 test('a clashing game warns before the request, which can be withdrawn', async ({
@@ -188,6 +197,10 @@ test('a clashing game warns before the request, which can be withdrawn', async (
   const joiner = await server.player();
   const held = await post(await server.player(), {mode: 'open'});
   await joiner.call('claimMatch', {id: held.id});
+  // The match that is held lies beyond the first page of the player's own.
+  for (let count = 0; count < limits.pageSize; count++) {
+    await post(joiner, {startAt: at(0, '12:00')});
+  }
   const {id} = await post(await server.player(), {startAt: at(0, '21:59')});
   const page = await open(joiner, `/match/${id}`);
   await expect(
@@ -226,7 +239,7 @@ test('with notifications denied, Requests says so and the inbox keeps the news',
   });
 });
 
-test('a confirmed match goes to the calendar at its hall time', async ({
+test('a confirmed match is shared, and goes to the calendar, at its hall time', async ({
   server,
   open,
   post,
@@ -236,6 +249,18 @@ test('a confirmed match goes to the calendar at its hall time', async ({
   const {id} = await post(await server.player(), {mode: 'open'});
   await joiner.call('claimMatch', {id});
   const page = await open(joiner, `/match/${id}`);
+  await page.evaluate(() => {
+    navigator.share = async data => {
+      document.title = `${data?.text} ${data?.url}`;
+    };
+  });
+  await button(page, 'Share').tap();
+  await expect(page).toHaveTitle(
+    new RegExp(
+      `^9-Ball · Race to 5 · Monday .*, 20:00 · Sample Hall 1, Athens ${server.url}/match/${id}$`,
+    ),
+  );
+
   const download = page.waitForEvent('download');
   await button(page, 'Add to calendar').tap();
   const entry = await readFile(await (await download).path(), 'utf8');

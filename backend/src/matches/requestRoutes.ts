@@ -3,6 +3,7 @@ import {
   acceptRequest,
   api,
   askToJoin,
+  checkSeen,
   declineRequest,
   enforce,
   found,
@@ -80,10 +81,11 @@ export const requestRoutes = [
       next: null,
     };
   }),
-  write(api.askToJoin, async ({work, caller, params}) => {
-    const turn = await moveAs(work, caller.id, params.id, draft =>
-      askToJoin(draft, caller.id, randomUUID()),
-    );
+  write(api.askToJoin, async ({work, caller, params, body}) => {
+    const turn = await moveAs(work, caller.id, params.id, draft => {
+      checkSeen(draft, body.seen);
+      askToJoin(draft, caller.id, randomUUID());
+    });
     // Counted under the asker's lock, with this request among them.
     const [pending] = await countPending(work.db, {playerId: caller.id});
     const max = limits.pendingRequests;

@@ -2,6 +2,7 @@ import {
   answerStillOn,
   api,
   cancelMatch,
+  checkSeen,
   claimSeat,
   sendMessage,
 } from '@steka/core';
@@ -46,11 +47,14 @@ export const matchRoutes = [
       await changePost(work, caller.id, params.id, body),
     ),
   ),
-  write(api.claimMatch, async ({work, caller, params}) => {
+  write(api.claimMatch, async ({work, caller, params, body}) => {
     const turn = await seat(
       work,
       {actorId: caller.id, matchId: params.id, joinerId: caller.id},
-      claimSeat,
+      (draft, pairing) => {
+        checkSeen(draft, body.seen);
+        claimSeat(draft, pairing);
+      },
     );
     return detailAfter(work, caller.id, turn);
   }),

@@ -32,7 +32,12 @@ export const noticeSubject: Subject = {
       return {items: items.map(toNotice), next};
     }),
     write(api.readNotices, async ({work, caller, body}) => {
-      const found = await markRead(work.db, {playerId: caller.id, ...body});
+      const {upToId, matchId = null} = body;
+      const found = await markRead(work.db, {
+        playerId: caller.id,
+        upToId,
+        matchId,
+      });
       enforce(found.length > 0 ? null : {code: 'notFound', field: 'upToId'});
       return {};
     }),

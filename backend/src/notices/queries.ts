@@ -65,12 +65,16 @@ export const selectBatch = prepared<
 );
 
 /** Gives no row if the notice is not this player's. */
-export const markRead = prepared<{playerId: string; upToId: string}, unknown>(
+export const markRead = prepared<
+  {playerId: string; upToId: string; matchId: string | null},
+  unknown
+>(
   'markNoticesRead',
   sql`with last as (select serial from notices where player_id = ${value('playerId')}
         and id = ${value('upToId')} order by serial desc limit 1),
       marked as (update notices set read = true
-        where player_id = ${value('playerId')} and not read and serial <= (select serial from last))
+        where player_id = ${value('playerId')} and not read and serial <= (select serial from last)
+          and (${value('matchId')}::uuid is null or match_id = ${value('matchId')}))
     select 1 from last`,
 );
 

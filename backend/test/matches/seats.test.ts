@@ -191,3 +191,24 @@ test('sockets hear of their own matches and their city’s feed, but nothing of 
   expect([guests.events, blockers.events]).toEqual([[], []]);
   [hosts, guests, blockers].forEach(socket => socket.close());
 });
+
+test.each([
+  ['pick', 'askToJoin'],
+  ['open', 'claimMatch'],
+])(
+  'nobody joins a %s game that has changed since they saw it',
+  async (mode, join) => {
+    const seen = await games.post(ana, {mode});
+    const {id} = seen;
+    const moved = await ana.call('editMatch', {
+      ...seen,
+      startAt: server.in(days(9)),
+    });
+    expect(await ben.refusal(join, {id, seen})).toMatchObject({
+      status: 409,
+      code: 'postChanged',
+    });
+    await ana.call('editMatch', {...moved, note: 'Bring chalk'});
+    expect((await ben.attempt(join, {id, seen: moved})).status).toBe(200);
+  },
+);

@@ -4,7 +4,7 @@ import {messageCodes} from '../terms/matches.ts';
 import type {Endpoint} from './endpoint.ts';
 import {category, cityId, count, cursor, id, page} from './fields.ts';
 import {joinRequest, match, matchDetail, requestCard} from './matchViews.ts';
-import {post} from './posts.ts';
+import {post, seenPost} from './posts.ts';
 
 const feedFilter = z.object({
   discipline: z.enum(disciplines).optional(),
@@ -35,6 +35,8 @@ const myRequests = z.object({
   outgoing: z.array(matchDetail),
 });
 export type MyRequests = z.output<typeof myRequests>;
+
+const joining = z.object({seen: seenPost.optional()});
 
 const summary = z.object({
   /** Requests and challenges that wait for the caller. */
@@ -113,6 +115,7 @@ export const matchApi = {
     path: '/matches/:id/claim',
     access: 'player',
     summary: 'Claim an open challenge or accept a direct one',
+    body: joining,
     answer: matchDetail,
   },
   askToJoin: {
@@ -120,6 +123,7 @@ export const matchApi = {
     path: '/matches/:id/requests',
     access: 'player',
     summary: 'Ask to join',
+    body: joining,
     answer: joinRequest,
   },
   matchRequests: {

@@ -37,8 +37,9 @@ export const noticeApi = {
     method: 'POST',
     path: '/me/notices/read',
     access: 'player',
-    summary: 'Mark this notice and all older ones as read',
-    body: z.object({upToId: id}),
+    summary:
+      'Mark this notice and all older ones as read, or only those of one match',
+    body: z.object({upToId: id, matchId: id.optional()}),
     answer: nothing,
   },
 } as const satisfies Record<string, Endpoint>;

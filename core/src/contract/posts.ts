@@ -25,6 +25,15 @@ export const postTemplate = gameFields
   .superRefine((post, context) => addRefusal(context, postTermsRefusal(post)));
 export type PostTemplate = z.output<typeof postTemplate>;
 
+/** The post as the player saw it. Where it is given and the host has changed it since, the player is not signed up. */
+export const seenPost = z.object({
+  startAt: givenInstant,
+  hallId: id,
+  game: z.enum(games),
+  mode: z.enum(modes),
+});
+export type SeenPost = z.output<typeof seenPost>;
+
 export const post = postTemplate.safeExtend({
   startAt: givenInstant.nullish(),
   live: z.boolean().nullish(),

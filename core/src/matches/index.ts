@@ -11,7 +11,13 @@ export type * from './file.ts';
 export {draftLog, publishLog} from './logging.ts';
 export {contestNoShow, reportNoShow, withdrawNoShow} from './noShows.ts';
 export {play, wakeAll, type Change, type Move} from './play.ts';
-export {draftPost, editPost, isAnotherGame, publishPost} from './posting.ts';
+export {
+  checkSeen,
+  draftPost,
+  editPost,
+  isAnotherGame,
+  publishPost,
+} from './posting.ts';
 export {counts, rateOpponent} from './ratings.ts';
 export {
   acceptRequest,

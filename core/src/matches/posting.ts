@@ -1,4 +1,4 @@
-import type {Post} from '../contract/posts.ts';
+import type {Post, SeenPost} from '../contract/posts.ts';
 import {enforce} from '../refusals/index.ts';
 import {startRefusal, targetOf} from '../rules/post.ts';
 import {orderedRange} from '../terms/categories.ts';
@@ -111,6 +111,15 @@ type AskedFor = Record<(typeof askedFor)[number], string | null>;
 
 export function isAnotherGame(post: AskedFor, match: AskedFor): boolean {
   return askedFor.some(term => post[term] !== match[term]);
+}
+
+/** Nobody is signed up for a time, hall or game that they have not seen. */
+export function checkSeen({match}: MatchFile, seen?: SeenPost): void {
+  const changed =
+    seen &&
+    match.state === 'open' &&
+    (Date.parse(seen.startAt) !== match.startAt || isAnotherGame(seen, match));
+  enforce(changed ? 'postChanged' : null);
 }
 
 export function editPost(turn: Turn, playerId: string, post: PlacedPost): void {

@@ -81,6 +81,11 @@ export const matchRefusals = {
     'The seat has been taken. Pick another game or post your own',
     'Η θέση πιάστηκε. Διάλεξε άλλο παιχνίδι ή δημοσίευσε δικό σου',
   ),
+  postChanged: refusal(
+    409,
+    'The host has just changed this game. Check that it still suits you, then try again',
+    'Ο διοργανωτής μόλις άλλαξε το παιχνίδι. Δες αν σε βολεύει ακόμη και δοκίμασε ξανά',
+  ),
   noLongerOpen: refusal(
     409,
     'This game is no longer open. Pick another or post your own',

@@ -108,6 +108,7 @@ export const play: Translation<typeof english> = {
     withdrawn: 'Το αίτημα αποσύρθηκε',
     edit: 'Επεξεργασία',
     postAgain: 'Δημοσίευσέ το ξανά',
+    waitsAtTable: 'Τώρα · ξεκινά 15΄ αφού πιαστεί η θέση',
     findAnother: 'Βρες άλλο παιχνίδι',
     messages: 'Γρήγορα μηνύματα',
     share: 'Κοινοποίηση',

@@ -104,6 +104,7 @@ export const play = {
     withdrawn: 'Request withdrawn',
     edit: 'Edit',
     postAgain: 'Post again',
+    waitsAtTable: 'Now · starts 15 min after the seat is taken',
     findAnother: 'Find another game',
     messages: 'Quick messages',
     share: 'Share',

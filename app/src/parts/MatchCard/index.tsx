@@ -14,6 +14,7 @@ import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {waitsAtTable} from 'parts/SeatActions/standing';
 import {memo, type ReactNode} from 'react';
 
 interface Props {
@@ -35,7 +36,9 @@ function StartMark({match}: {match: Match}): ReactNode {
         </Row>
       )}
       <Text variant="heading">
-        {live && start <= Date.now() ? t('play.now') : toHallTime(start).time}
+        {waitsAtTable(match, Date.now())
+          ? t('play.now')
+          : toHallTime(start).time}
       </Text>
     </>
   );

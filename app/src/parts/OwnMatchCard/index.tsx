@@ -9,7 +9,7 @@ import {useMe} from 'data/account';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {standingOf} from 'parts/SeatActions/standing';
+import {standingOf, waitsAtTable} from 'parts/SeatActions/standing';
 import type {ComponentProps, ReactNode} from 'react';
 
 interface Props {
@@ -60,7 +60,9 @@ export function OwnMatchCard({match, accent, children}: Props): ReactNode {
           <MatchHeading
             match={match}
             lines={[
-              dayAndTime(Date.parse(match.startAt), now, locale),
+              waitsAtTable(match, Date.now())
+                ? t('play.now')
+                : dayAndTime(Date.parse(match.startAt), now, locale),
               hallName(match.hall, locale),
             ]}
             aside={

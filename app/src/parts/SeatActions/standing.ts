@@ -1,4 +1,4 @@
-import type {MatchDetail} from '@steka/core';
+import type {Instant, Match, MatchDetail} from '@steka/core';
 
 /** Where a match that has no result yet stands, from one viewer's side. */
 export type Standing =
@@ -67,4 +67,12 @@ export function standingOf(
     return myRequest.ending === 'host' ? 'declined' : 'seatFilled';
   }
   return 'taken';
+}
+
+/** A live table whose posted start has come: its time is "now", and a seat taken moves the start. */
+export function waitsAtTable(
+  {live, state, startAt}: Match,
+  now: Instant,
+): boolean {
+  return live && state === 'open' && Date.parse(startAt) <= now;
 }

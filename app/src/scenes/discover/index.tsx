@@ -10,6 +10,7 @@ import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useSignedIn} from 'navigation/hooks';
 import {MatchCard} from 'parts/MatchCard';
 import {SuspendedNotice} from 'parts/SuspendedNotice';
+import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useCramped} from 'theme';
@@ -33,6 +34,7 @@ export function DiscoverScene(): ReactNode {
     filter,
     feed,
     unreadNotices,
+    stillOn,
     narrowed,
     setDiscipline,
     narrow,
@@ -130,7 +132,16 @@ export function DiscoverScene(): ReactNode {
         key={JSON.stringify(filter)}
         {...feed}
         underFloating
-        header={cramped && controls}
+        header={
+          (cramped || stillOn.length > 0) && (
+            <>
+              {stillOn.map(match => (
+                <StillOnCard key={match.id} match={match} />
+              ))}
+              {cramped && controls}
+            </>
+          )
+        }
         empty={empty}
         keyOf={({id}) => id}
         renderItem={(match, index) => {

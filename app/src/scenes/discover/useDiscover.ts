@@ -3,6 +3,7 @@ import {
   type Discipline,
   type FeedFilter,
   type Match,
+  type MatchDetail,
 } from '@steka/core';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
@@ -20,6 +21,8 @@ interface Discover {
   filter: Filter;
   feed: Pages<Match>;
   unreadNotices: number;
+  /** Matches whose "Still on?" waits. A seat hangs on it, so it is asked where the app opens. */
+  stillOn: MatchDetail[];
   /** Whether a chip other than the city narrows the feed. */
   narrowed: boolean;
   setDiscipline: (discipline: Discipline) => void;
@@ -37,6 +40,7 @@ export function useDiscover(): Discover {
   const locale = useLocale();
   const {cityName} = useCities();
   const homeCityId = useMe()?.cityId;
+  const summary = useRead('mySummary', {}).data;
   const discipline = useAppSelector(state => state.settings.discipline);
   const [chips, setChips] = useState<Chips>({});
   const [games, setGames] = useState<
@@ -68,7 +72,10 @@ export function useDiscover(): Discover {
   return {
     filter,
     feed: {...feed, items},
-    unreadNotices: useRead('mySummary', {}).data?.unreadNotices ?? 0,
+    unreadNotices: summary?.unreadNotices ?? 0,
+    stillOn:
+      summary?.awaiting.filter(({awaiting}) => awaiting?.kind === 'stillOn') ??
+      [],
     narrowed: Boolean(filter.game ?? filter.hallId ?? filter.category),
     dayOf: match =>
       match && !match.live

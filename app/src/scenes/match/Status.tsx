@@ -5,6 +5,7 @@ import {standingOf, type Standing} from 'parts/SeatActions/standing';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
+import {useMatchNews} from './useMatchNews';
 
 const tones: Partial<Record<Standing, BannerTone>> = {
   confirmed: 'success',
@@ -21,6 +22,7 @@ export function Status({view}: {view: MatchView}): ReactNode {
   const {match, myId, hosting, others, dayAndTimeOf} = view;
   const {stillOn, stillOnAt} = match;
   const standing = standingOf(match, myId);
+  const reopened = useMatchNews(match);
   const name = others[0] ? playerName(others[0], locale) : '';
 
   function stillOnText(): string | undefined {
@@ -39,6 +41,9 @@ export function Status({view}: {view: MatchView}): ReactNode {
 
   if (match.actions.includes('answerStillOn')) {
     return <StillOnPrompt match={match} />;
+  }
+  if (reopened && !match.asked) {
+    return <Banner tone="warning" text={reopened} />;
   }
   return (
     standing &&

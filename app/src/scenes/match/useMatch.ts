@@ -15,6 +15,7 @@ import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {waitsAtTable} from 'parts/SeatActions/standing';
 import {useState} from 'react';
 import {openAppSettings} from 'services/appSettings';
 import {buildInfo} from 'services/buildInfo';
@@ -51,7 +52,10 @@ export function useMatch(match: MatchDetail): MatchView {
 
   const startAt = Date.parse(match.startAt);
   // The day is spelled out, since a shared message may be read tomorrow.
-  const when = `${fullDayName(startAt, now, locale)}, ${toHallTime(startAt).time}`;
+  const start = `${fullDayName(startAt, now, locale)}, ${toHallTime(startAt).time}`;
+  const when = waitsAtTable(match, Date.now())
+    ? t('play.match.waitsAtTable')
+    : start;
   const title = matchTitle(match, locale);
   const url = linkTo(buildInfo.serverUrl, 'match', match.id);
   const place = [hallName(match.hall, locale), cityName(match.hall.cityId)]
@@ -63,7 +67,7 @@ export function useMatch(match: MatchDetail): MatchView {
 
   async function share(): Promise<void> {
     const outcome = await shareLink({
-      message: `${title} · ${when} · ${place}`,
+      message: `${title} · ${start} · ${place}`,
       url,
     });
     if (outcome === 'copied') {

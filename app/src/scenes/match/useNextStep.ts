@@ -3,6 +3,7 @@ import {usePages} from 'data/reads';
 import {useWrite} from 'data/writes';
 import {useSignedIn} from 'navigation/hooks';
 import {usePinnedStep} from 'parts/ResultPanel/usePinnedStep';
+import {joining} from 'parts/SeatActions/joining';
 import {standingOf} from 'parts/SeatActions/standing';
 import {haptic} from 'services/haptics';
 import type {MatchView} from './useMatch';
@@ -64,7 +65,7 @@ export function useNextStep({
     )?.startAt,
     join: () =>
       signedIn(async () => {
-        haptic((await join.run({id: match.id})) ? 'success' : 'error');
+        haptic((await join.run(joining(match))) ? 'success' : 'error');
       }),
     joining: join.busy,
     error: playing || match.asked ? undefined : join.error,

@@ -8,6 +8,7 @@ import {AskerCard} from 'parts/AskerCard';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
+import {joining} from 'parts/SeatActions/joining';
 import {useToldWrite} from 'parts/SeatActions/useToldWrite';
 import type {ReactNode} from 'react';
 import {useRequestEntries} from './useLists';
@@ -23,7 +24,7 @@ function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
         label={t('play.match.join.direct')}
         busy={accept.busy}
         disabled={accept.disabled}
-        onPress={() => accept.run({id: match.id})}
+        onPress={() => accept.run(joining(match))}
       />
     </ButtonRow>
   );

@@ -5,7 +5,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AwaitingCard} from 'parts/AwaitingCard';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
-import {StillOnPrompt} from 'parts/StillOnPrompt';
+import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
 import type {ReactNode} from 'react';
 import {useUpcoming} from './useLists';
 
@@ -14,9 +14,7 @@ function MatchEntry({match}: {match: MatchDetail}): ReactNode {
     return <OwnMatchCard match={match} />;
   }
   return match.awaiting?.kind === 'stillOn' ? (
-    <OwnMatchCard accent match={match}>
-      <StillOnPrompt match={match} />
-    </OwnMatchCard>
+    <StillOnCard match={match} />
   ) : (
     <AwaitingCard match={match} />
   );

@@ -1,0 +1,13 @@
+import type {Match} from '@steka/core';
+import type {Input} from 'data/endpoints';
+
+/** A request or a claim names the game as it is on the screen, which may be behind the server. */
+export function joining({
+  id,
+  startAt,
+  hallId,
+  game,
+  mode,
+}: Match): Input<'claimMatch'> {
+  return {id, seen: {startAt, hallId, game, mode}};
+}
