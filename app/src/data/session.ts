@@ -21,24 +21,15 @@ export const restoreSession: AppThunk<Promise<void>> = async (
 };
 
 export function followSession(): void {
-  /** Whose scenes, with what they typed, still wait beneath sign-in. */
-  let expiredId: string | undefined;
   listen({
     actionCreator: signedIn,
     async effect({payload}) {
-      if (expiredId && expiredId !== payload.player.id) {
-        leaveAccountScenes(false);
-      }
-      expiredId = undefined;
       await tokenStore.save(payload.token);
     },
   });
   listen({
     actionCreator: signedOut,
-    async effect({payload}, {dispatch, getOriginalState}) {
-      expiredId = payload.expired
-        ? getOriginalState().account.me?.id
-        : undefined;
+    async effect({payload}, {dispatch}) {
       dispatch(api.util.resetApiState());
       leaveAccountScenes(payload.expired);
       await Promise.all([tokenStore.clear(), pushGateway.cancelAll()]);

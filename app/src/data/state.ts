@@ -147,13 +147,16 @@ interface SavedAnswer {
   answer: unknown;
 }
 
+function withoutGames(answers: SavedAnswer[]): SavedAnswer[] {
+  return answers.filter(({name}) => name !== 'feed' && name !== 'myMatches');
+}
+
 export const saved = createSlice({
   name: 'saved',
   initialState: [] as SavedAnswer[],
   reducers: {
     /** After a block, a saved list may hold games that must no longer be seen. */
-    gamesDropped: state =>
-      state.filter(({name}) => name !== 'feed' && name !== 'myMatches'),
+    gamesDropped: withoutGames,
     kept(state, {payload}: PayloadAction<SavedAnswer>) {
       const sameRead = state.filter(
         ({name, key}) => name === payload.name && key !== payload.key,
@@ -164,7 +167,8 @@ export const saved = createSlice({
       ];
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => []),
+  extraReducers: builder =>
+    builder.addCase(signedIn, withoutGames).addCase(signedOut, () => []),
 });
 
 export function savedKey(name: ReadName, input: object): string {

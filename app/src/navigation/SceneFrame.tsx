@@ -32,14 +32,16 @@ interface Props {
 export function SceneFrame({route, children}: Props): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const allowed = useMe() !== null || openToGuests.includes(route);
+  const visitor = useMe()?.id;
+  const allowed = openToGuests.includes(route) ? 'anyone' : visitor;
   // A scene stays mounted when its session expires, so what was typed there outlives signing in again.
+  // For another player it starts afresh.
   const [admitted, setAdmitted] = useState(allowed);
-  if (allowed && !admitted) {
-    setAdmitted(true);
+  if (allowed && allowed !== admitted) {
+    setAdmitted(allowed);
   }
   return admitted ? (
-    <ErrorBoundary onError={crashReports.report} onBack={goBack}>
+    <ErrorBoundary key={admitted} onError={crashReports.report} onBack={goBack}>
       {children}
     </ErrorBoundary>
   ) : (
