@@ -19,7 +19,7 @@ test('acceptance check 1: posting a carom game', async ({server, open, at}) => {
   await radio(page, /^Sample Hall 1 /).tap();
   await radio(page, 'Tomorrow').tap();
   await radio(page, '20:00').tap();
-  await expect(text(page, /^Tuesday \d+ \w+$/)).toBeVisible();
+  await expect(text(page, /^Tue \d+ \w+$/)).toBeVisible();
   await button(page, 'Post').tap();
   await expect(text(page, 'No requests yet')).toBeVisible();
 
@@ -143,9 +143,30 @@ test('Play Now goes live at the top of an open feed, for three hours', async ({
   await page.getByRole('switch', {name: 'Play Now'}).tap();
   await button(page, 'Post').tap();
   await expect(cards).toHaveText([/8-Ball.*LIVE.*Now/, /9-Ball.*20:00/]);
-  await expect(text(page, 'Now · starts 15 min after')).toBeVisible();
+  await expect(text(page, 'Starts 15 min after')).toBeVisible();
   await advance(hours(3));
   await expect(cards).toHaveText([/9-Ball/]);
+});
+
+test('a form left open still posts "In 15 min", and an edit gives way when the seat is taken', async ({
+  server,
+  open,
+  advance,
+}) => {
+  const [host, joiner] = [await server.player(), await server.player()];
+  const page = await open(host, `/post?hallId=${sampleHallId}`);
+  await page.getByRole('switch', {name: 'Play Now'}).tap();
+  await radio(page, 'In 15 min').tap();
+  await radio(page, 'Open challenge').tap();
+  await advance(hours(1));
+  await button(page, 'Post').tap();
+  await expect(text(page, /Monday .*, 11:1[56]/)).toBeVisible();
+
+  await button(page, 'Edit').tap();
+  const {items} = await host.call('myMatches');
+  await joiner.call('claimMatch', {id: items[0]!.id});
+  await button(page, 'See the match').tap();
+  await expect(text(page, 'Confirmed')).toBeVisible();
 });
 
 test('the host edits, cancels and posts again', async ({

@@ -19,10 +19,13 @@ export function useWords({mode, value}: Props): string {
 }
 
 export function Face(props: Props): ReactNode {
+  // "Thu 11 March": in full, a Greek date does not fit beside the time.
+  const words = useWords(props);
+  const short = words.replace(/^(\S{3})\S*(?= \d)/, '$1');
   return (
     <Row grow style={useStyles().face}>
       <Icon name={props.mode === 'date' ? 'calendar' : 'clock'} tone="muted" />
-      <Text tone={props.value ? 'text' : 'muted'}>{useWords(props)}</Text>
+      <Text tone={props.value ? 'text' : 'muted'}>{short}</Text>
     </Row>
   );
 }

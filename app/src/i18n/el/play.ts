@@ -78,7 +78,7 @@ export const play: Translation<typeof english> = {
   post: {
     title: 'Νέο παιχνίδι',
     challengeTitle: 'Πρόκληση',
-    editTitle: 'Επεξεργασία παιχνιδιού',
+    editTitle: 'Επεξεργασία',
     hallNeeded: 'Διάλεξε πού θα παίξεις',
     when: 'Πότε',
     playNow: 'Παίζω τώρα',
@@ -93,6 +93,7 @@ export const play: Translation<typeof english> = {
     endsRequests:
       'Η αλλαγή ακυρώνει τα αιτήματα σε αναμονή. Όσοι έστειλαν θα ενημερωθούν και μπορούν να ξαναστείλουν.',
     send: 'Δημοσίευση',
+    seeMatch: 'Δες τον αγώνα',
     sendChallenge: 'Στείλε πρόκληση',
     saved: 'Οι αλλαγές αποθηκεύτηκαν',
   },
@@ -108,7 +109,7 @@ export const play: Translation<typeof english> = {
     withdrawn: 'Το αίτημα αποσύρθηκε',
     edit: 'Επεξεργασία',
     postAgain: 'Δημοσίευσέ το ξανά',
-    waitsAtTable: 'Τώρα · ξεκινά 15΄ αφού πιαστεί η θέση',
+    waitsAtTable: 'Ξεκινά 15΄ αφού πιαστεί η θέση',
     findAnother: 'Βρες άλλο παιχνίδι',
     messages: 'Γρήγορα μηνύματα',
     share: 'Κοινοποίηση',

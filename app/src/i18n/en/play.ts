@@ -91,6 +91,7 @@ export const play = {
     send: 'Post',
     sendChallenge: 'Send challenge',
     saved: 'Changes saved',
+    seeMatch: 'See the match',
   },
   match: {
     title: 'Match',
@@ -104,7 +105,7 @@ export const play = {
     withdrawn: 'Request withdrawn',
     edit: 'Edit',
     postAgain: 'Post again',
-    waitsAtTable: 'Now · starts 15 min after the seat is taken',
+    waitsAtTable: 'Starts 15 min after the seat is taken',
     findAnother: 'Find another game',
     messages: 'Quick messages',
     share: 'Share',

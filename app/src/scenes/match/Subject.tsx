@@ -9,6 +9,7 @@ import {Pill} from 'components/Pill';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {waitsAtTable} from 'parts/SeatActions/standing';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
 
@@ -28,6 +29,11 @@ export function Subject({view}: {view: MatchView}): ReactNode {
             {match.live && (
               <Row>
                 <Pill tone="live" label={t('play.live')} />
+                {waitsAtTable(match, Date.now()) && (
+                  <Text variant="small" tone="muted">
+                    {t('play.match.waitsAtTable')}
+                  </Text>
+                )}
               </Row>
             )}
             {match.mode !== 'pick' && (

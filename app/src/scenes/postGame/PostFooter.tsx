@@ -1,8 +1,15 @@
-import {dayAndTime, matchTitle, rangeName, targetOf} from '@steka/core';
+import {
+  dayAndTime,
+  matchTitle,
+  rangeName,
+  refusalMessage,
+  targetOf,
+} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {toPost} from './draft';
 import type {PostGame} from './usePostGame';
@@ -20,17 +27,35 @@ const fieldNames = {
 export function PostFooter({post}: {post: PostGame}): ReactNode {
   const t = useT();
   const locale = useLocale();
+  const navigation = useAppNavigation();
 
   const {values, errorAt, edited, now} = post;
+  if (edited && !edited.actions.includes('edit')) {
+    const code = edited.ending ? 'noLongerOpen' : 'seatHeld';
+    return (
+      <>
+        <Banner tone="warning" text={refusalMessage({code}, locale)} />
+        <Button
+          variant="hero"
+          online={false}
+          label={t('play.post.seeMatch')}
+          onPress={() => navigation.popTo('Match', {id: edited.id})}
+        />
+      </>
+    );
+  }
   const wrong = (Object.keys(fieldNames) as (keyof typeof fieldNames)[])
     .filter(errorAt)
     .map(field => t(fieldNames[field]));
   const {startAt} = toPost(values);
+  const lead = values.liveStart?.lead;
   const summary = [
     matchTitle({game: values.game, ...targetOf(values)}, locale),
-    startAt
-      ? dayAndTime(Date.parse(startAt), now, locale)
-      : values.live && t('play.now'),
+    values.live
+      ? lead
+        ? t('play.post.inMinutes', {lead})
+        : t('play.now')
+      : startAt && dayAndTime(Date.parse(startAt), now, locale),
     // It is remembered from the last post, and its chips lie out of sight.
     values.mode === 'open' && `${t('play.mode.open')} ${rangeName(values)}`,
   ];

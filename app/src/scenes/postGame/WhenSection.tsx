@@ -1,4 +1,3 @@
-import {minutes} from '@steka/core';
 import {ChipChoice} from 'components/Chip';
 import {FieldError} from 'components/Field';
 import {Section} from 'components/Section';
@@ -6,6 +5,7 @@ import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
 import {WhenPicker} from 'parts/WhenPicker';
 import type {ReactNode} from 'react';
+import {liveStartIn} from './draft';
 import type {PostGame} from './usePostGame';
 
 const liveLeads = [0, 15, 30, 45];
@@ -39,12 +39,7 @@ export function WhenSection({post}: {post: PostGame}): ReactNode {
             label: lead ? t('play.post.inMinutes', {lead}) : t('play.now'),
           }))}
           value={values.liveStart?.lead ?? 0}
-          onChange={lead =>
-            change(
-              'liveStart',
-              lead ? {lead, at: Date.now() + minutes(lead)} : null,
-            )
-          }
+          onChange={lead => change('liveStart', liveStartIn(lead, Date.now()))}
         />
       )}
       <FieldError text={errorAt('startAt')} />

@@ -24,7 +24,7 @@ export type Draft = Required<GameChoice> &
     hallId: string;
     startAt: When;
     live: boolean;
-    /** A Play Now start that is not now. It is fixed when chosen, so a retry sends the very same post. */
+    /** A Play Now start that is not now. It is fixed when first sent, so a retry sends the very same post. */
     liveStart: {lead: number; at: Instant} | null;
     challengedId: string | null;
     note: string;
@@ -64,6 +64,10 @@ export function draftOf(
     liveStart: null,
     note: '',
   };
+}
+
+export function liveStartIn(lead: number, now: Instant): Draft['liveStart'] {
+  return lead ? {lead, at: now + minutes(lead)} : null;
 }
 
 function startOf({live, liveStart, startAt}: Draft): Instant | null {

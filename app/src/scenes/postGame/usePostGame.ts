@@ -22,6 +22,7 @@ import {haptic} from 'services/haptics';
 import {
   draftOf,
   keepsStart,
+  liveStartIn,
   nextStart,
   startProblem,
   toPost,
@@ -133,6 +134,14 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
     edited,
     challenge: first.mode === 'direct',
     endsRequests: moved && edited.pendingRequests > 0,
+    submit() {
+      // "In 15 min" counts from now, however long the form stood open.
+      const lead = values.liveStart?.lead;
+      if (lead && !form.error) {
+        form.change('liveStart', liveStartIn(lead, Date.now()));
+      }
+      form.submit();
+    },
     changeAll(changes) {
       for (const [field, value] of Object.entries(changes)) {
         form.change(field as keyof Draft, value);
