@@ -31,7 +31,12 @@ function announce(
   playerIds: string[] | null,
 ): void {
   if (stored?.first) {
-    work.publish({kind: 'notices', batchId, firstSerial: stored.first, playerIds});
+    work.publish({
+      kind: 'notices',
+      batchId,
+      firstSerial: stored.first,
+      playerIds,
+    });
   }
 }
 
@@ -47,7 +52,9 @@ export async function sendNotices(
       batchId,
       now: work.now,
     });
-    announce(work, batchId, stored, [...new Set(list.map(one => one.playerId))]);
+    announce(work, batchId, stored, [
+      ...new Set(list.map(one => one.playerId)),
+    ]);
   }
 }
 

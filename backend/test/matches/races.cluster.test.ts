@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {days, hours, minutes} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {afterAll, beforeAll, expect, test} from 'vitest';
-import {startProcess} from '../support/index.ts';
+import {startProcess, until} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 import {gamesOn, win} from './games.ts';
 
@@ -172,7 +172,11 @@ test.each([
         [joiner, 'confirmResult', seen],
         rival(host, joiner, seen),
       ]);
-      await server.settle();
+      // Any of the three processes may have claimed the timer.
+      await until(
+        async () =>
+          dueIn > 0 || (await joiner.call('match', seen)).state === 'completed',
+      );
       const {result, story} = await joiner.call('match', seen);
       const {completed} = (await joiner.call('player', host)).reliability;
       const confirmations = story.filter(({kind}) =>

@@ -101,7 +101,7 @@ test('a deleted player leaves no card, name or comment, and their opponent’s f
       id,
       stars: 5,
       tags: ['helpful'],
-      comment: 'Zenobia was here',
+      comment: `Zenobia was here, ${leavers.indexOf(leaver)}`,
     });
     await anna.call('rateOpponent', {
       id,

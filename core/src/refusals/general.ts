@@ -26,9 +26,21 @@ export const generalRefusals = {
     'The body is not valid JSON',
     'Το σώμα του αιτήματος δεν είναι έγκυρο JSON',
   ),
-  tooDeep: refusal(400, 'The body is nested more than {max} levels deep', 'Το σώμα του αιτήματος έχει πάνω από {max} επίπεδα'),
-  keyReused: refusal(422, 'This Idempotency-Key was used for another request', 'Αυτό το Idempotency-Key χρησιμοποιήθηκε για άλλο αίτημα'),
-  busy: refusal(409, 'Someone else changed this at the same moment. Try again', 'Κάποιος άλλος το άλλαξε την ίδια στιγμή. Δοκίμασε ξανά'),
+  tooDeep: refusal(
+    400,
+    'The body is nested more than {max} levels deep',
+    'Το σώμα του αιτήματος έχει πάνω από {max} επίπεδα',
+  ),
+  keyReused: refusal(
+    422,
+    'This Idempotency-Key was used for another request',
+    'Αυτό το Idempotency-Key χρησιμοποιήθηκε για άλλο αίτημα',
+  ),
+  busy: refusal(
+    409,
+    'Someone else changed this at the same moment. Try again',
+    'Κάποιος άλλος το άλλαξε την ίδια στιγμή. Δοκίμασε ξανά',
+  ),
   signInNeeded: refusal(
     401,
     'Sign in to do this',
