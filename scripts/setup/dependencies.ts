@@ -24,7 +24,7 @@ export function matchesLock(wanted: Packages, installed: Packages): boolean {
 export function installDependencies(): void {
   const wanted = packagesIn('package-lock.json');
   if (!matchesLock(wanted, packagesIn('node_modules/.package-lock.json'))) {
-    runStep('Installing the dependencies', [
+    runStep('Installing the dependencies, which takes a minute or two', [
       'npm',
       'ci',
       // The npm that started this one hands down its own options.

@@ -36,7 +36,8 @@ const suites: Job[] = [
     command: [
       'vitest',
       'run',
-      `--maxWorkers=${workers}`,
+      // The longest suite, so it must be able to use the cores that the others leave.
+      `--maxWorkers=${Math.min(cores, 2 * workers)}`,
       '--reporter=dot',
       '--reporter=json',
       `--outputFile=${reportOf('server')}`,
