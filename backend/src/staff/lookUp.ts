@@ -50,12 +50,11 @@ function matching(text: string): SQL {
   }
   const words = nameKeysOf(text);
   const patterns = words.map(keys => ` (${keys.join('|')})`);
-  // With the limit hidden from it, the planner walks the index in order, where it would sort every match.
   return sql`${players.id} = any(array(
     select player_id from unnest(${sql.param(words[0] ?? [])}::text[]) as prefix, lateral (
       select player_id from name_keys
       where key collate "C" between prefix and prefix || chr(1114111) and all_keys ~ all(${sql.param(patterns)}::text[])
-      order by key collate "C" limit (select ${namesRead}::int)) as hit))`;
+      order by key collate "C" limit ${namesRead}) as hit))`;
 }
 
 async function loadPlayers(db: Db, which: SQL): Promise<StaffPlayer[]> {
