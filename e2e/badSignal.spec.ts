@@ -37,11 +37,13 @@ test('with the server out of reach, a cold start shows the saved feed and halls'
 }) => {
   await post(await server.player());
   const page = await open(await server.player());
-  // On a busy machine one visit can leave its last answer unsaved, for a reason not yet known; the next visit saves it.
+  // A visit sometimes leaves the feed out of the saved copy, for a reason not yet known, so it is repeated.
   await expect(async () => {
     await page.reload();
     await expect
-      .poll(() => page.evaluate(() => localStorage.getItem('persist:steka')))
+      .poll(() => page.evaluate(() => localStorage.getItem('persist:steka')), {
+        timeout: 4000,
+      })
       .toMatch(/(?=.*9ball)(?=.*Sample Hall 22)/);
   }).toPass({timeout: 50_000});
 
