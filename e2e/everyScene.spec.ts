@@ -53,13 +53,13 @@ test('every scene and console page passes axe in both themes, and fits 320 px in
   async function openPair(player: Player | null, path: string, width: number) {
     const roomy = await open(player, path, {locale: 'el'});
     await roomy.setViewportSize({width, height: tallEnough});
-    const cramped = await open(player, path, {locale: 'el', textScale: 2});
-    await cramped.setViewportSize(smallPhone);
-    return [roomy, cramped] as const;
+    const tight = await open(player, path, {locale: 'el', textScale: 2});
+    await tight.setViewportSize(smallPhone);
+    return [roomy, tight] as const;
   }
 
   async function inspect(
-    [roomy, cramped]: readonly [Page, Page],
+    [roomy, tight]: readonly [Page, Page],
     views: View[],
     {smallestTarget, tolerated}: {smallestTarget: number; tolerated: string[]},
   ) {
@@ -67,9 +67,7 @@ test('every scene and console page passes axe in both themes, and fits 320 px in
       await test.step(view.join(' · '), async () => {
         const [findings, faults] = await Promise.all([
           visit(roomy, view).then(() => axeFindings(roomy)),
-          visit(cramped, view).then(() =>
-            layoutFaults(cramped, smallestTarget),
-          ),
+          visit(tight, view).then(() => layoutFaults(tight, smallestTarget)),
         ]);
         const grave = findings.filter(
           ({impact}) => !tolerated.includes(impact!),

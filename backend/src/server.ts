@@ -3,7 +3,7 @@ import {serve, type RunningServer} from './platform/serve.ts';
 import type {Settings} from './platform/settings.ts';
 import {openStore, type Clock} from './platform/store.ts';
 import {addOperatorWords} from './screening/index.ts';
-import {subjects} from './subjects.ts';
+import {features} from './features.ts';
 
 export async function startServer({
   settings,
@@ -14,5 +14,5 @@ export async function startServer({
 }): Promise<RunningServer> {
   await startReporting(settings);
   addOperatorWords(settings.DATA_DIR);
-  return serve(await openStore({...settings}, subjects, clock), subjects);
+  return serve(await openStore({...settings}, features, clock), features);
 }

@@ -6,7 +6,7 @@ import {
   hours,
   minutes,
   slotStartAfter,
-  slotTurn,
+  slotAction,
   toHallTime,
   toIso,
 } from '../src/index.ts';
@@ -65,7 +65,7 @@ describe('a weekly slot', () => {
       nextWeek + days(7),
     ],
   ])('posts %s', (_, now, post, nextStartAt) => {
-    expect(slotTurn({...friday, nextStartAt: start}, now)).toEqual({
+    expect(slotAction({...friday, nextStartAt: start}, now)).toEqual({
       post,
       nextStartAt,
     });

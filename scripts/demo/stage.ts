@@ -79,8 +79,8 @@ export async function openStage(
       (Object.keys(cast) as Name[]).map(name => signUp(server.url, name)),
     ),
   ) as Stage['players'];
-  await server.store.work(work =>
-    setRole(work, emailOf('moderator'), 'moderator'),
+  await server.store.transaction(tx =>
+    setRole(tx, emailOf('moderator'), 'moderator'),
   );
 
   const halls = (await clientOf(server.url).halls()).items

@@ -7,4 +7,4 @@ export {
   type TextVariant,
   type Weight,
 } from './tokens';
-export {typeStyle, useCramped} from './typography';
+export {typeStyle, useTightSpace} from './typography';

@@ -18,6 +18,6 @@ export function typeStyle(
 const narrowestRoomyWidth = 280;
 
 /** True where the text is so large for the screen that side-by-side parts should stack. */
-export function useCramped(): boolean {
+export function useTightSpace(): boolean {
   return useWindowDimensions().width / useTextScale() < narrowestRoomyWidth;
 }

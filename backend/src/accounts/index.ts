@@ -1,13 +1,13 @@
 import {api} from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {read, type Subject} from '../platform/index.ts';
+import {read, type Feature} from '../platform/index.ts';
 import {deletionRoute, profileRoutes} from './profile.ts';
 import {resetRoutes} from './reset.ts';
 import {endIdleSessions} from './sessions.ts';
 import {signInRoutes} from './signIn.ts';
 
-/** Takes the other subjects, since deleting an account erases it from each of them. */
-export const accountSubject = (others: Subject[]): Subject => ({
+/** Takes the other features, since deleting an account erases it from each of them. */
+export const accountFeature = (others: Feature[]): Feature => ({
   routes: [
     read(api.health, async ({db}) => {
       await db.execute(sql`select 1`);

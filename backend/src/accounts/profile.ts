@@ -10,8 +10,8 @@ import {
   type Caller,
   type Route,
   type Store,
-  type Subject,
-  type Work,
+  type Feature,
+  type Transaction,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
 import {screen} from '../screening/index.ts';
@@ -34,32 +34,32 @@ async function confirmPassword(
   store: Store,
   {id, sessionId}: Caller,
   password: string,
-): Promise<(work: Work) => Promise<void>> {
-  const {passwordHash} = await store.work(async work => {
-    await spend(work, allowances.guessesBySession, sessionId);
-    return loadAccount(work.db, id);
+): Promise<(tx: Transaction) => Promise<void>> {
+  const {passwordHash} = await store.transaction(async tx => {
+    await spend(tx, allowances.guessesBySession, sessionId);
+    return loadAccount(tx.db, id);
   });
   enforce((await isPassword(passwordHash, password)) ? null : wrongPassword);
-  return async work => {
-    const current = await lockAccount(work, id);
+  return async tx => {
+    const current = await lockAccount(tx, id);
     enforce(current.passwordHash === passwordHash ? null : wrongPassword);
-    await refund(work, allowances.guessesBySession, sessionId);
+    await refund(tx, allowances.guessesBySession, sessionId);
   };
 }
 
 export const profileRoutes: Route[] = [
   read(api.me, async ({db, caller}) => toMe(await loadAccount(db, caller.id))),
 
-  write(api.editProfile, async ({work, caller, body}) => {
+  write(api.editProfile, async ({tx, caller, body}) => {
     screen({displayName: body.displayName});
     if (body.cityId) {
-      await requireCity(work.db, body.cityId);
+      await requireCity(tx.db, body.cityId);
     }
     const {displayName, cityId, category, locale} = await lockAccount(
-      work,
+      tx,
       caller.id,
     );
-    const account = await updateAccount(work, caller.id, {
+    const account = await updateAccount(tx, caller.id, {
       displayName,
       cityId,
       category,
@@ -67,38 +67,38 @@ export const profileRoutes: Route[] = [
       ...body,
     });
     if (account.displayName !== displayName) {
-      await indexName(work, caller.id, account.displayName);
+      await indexName(tx, caller.id, account.displayName);
     }
-    dropCachedSessions(work, caller.id);
+    dropCachedSessions(tx, caller.id);
     return toMe(account);
   }),
 
   slowWrite(api.changePassword, async ({store, caller, body}) => {
     const recheck = await confirmPassword(store, caller, body.password);
     const passwordHash = await hashPassword(body.newPassword);
-    return async work => {
-      await recheck(work);
-      await updateAccount(work, caller.id, {passwordHash});
-      await withdrawResetLink(work, caller.id);
-      await endOtherSessions(work, caller.id, caller.sessionId);
+    return async tx => {
+      await recheck(tx);
+      await updateAccount(tx, caller.id, {passwordHash});
+      await withdrawResetLink(tx, caller.id);
+      await endOtherSessions(tx, caller.id, caller.sessionId);
       return {};
     };
   }),
 ];
 
-export const deletionRoute = (others: Subject[]): Route =>
+export const deletionRoute = (others: Feature[]): Route =>
   slowWrite(api.deleteAccount, async ({store, caller, body}) => {
     const recheck = await confirmPassword(store, caller, body.password);
-    return async work => {
+    return async tx => {
       // First, since it takes the players' locks in their order.
-      await leaveMatches(work, caller.id);
-      await recheck(work);
+      await leaveMatches(tx, caller.id);
+      await recheck(tx);
       for (const {erase} of others) {
-        await erase?.(work, caller.id);
+        await erase?.(tx, caller.id);
       }
-      await withdrawResetLink(work, caller.id);
-      await endAllSessions(work, caller.id);
-      await updateAccount(work, caller.id, {
+      await withdrawResetLink(tx, caller.id);
+      await endAllSessions(tx, caller.id);
+      await updateAccount(tx, caller.id, {
         deleted: true,
         email: null,
         passwordHash: null,

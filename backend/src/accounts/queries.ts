@@ -1,6 +1,6 @@
 import {enforce, Refused, type Me} from '@steka/core';
 import {and, eq, type SQL} from 'drizzle-orm';
-import type {Db, Work} from '../platform/index.ts';
+import type {Db, Transaction} from '../platform/index.ts';
 import {cities, players} from '../tables/index.ts';
 
 export type Account = typeof players.$inferSelect;
@@ -34,7 +34,7 @@ export async function findByEmail(
 const living = (id: string): SQL | undefined =>
   and(eq(players.id, id), eq(players.deleted, false));
 
-function found([account]: Account[]): Account {
+function onlyAccount([account]: Account[]): Account {
   if (!account) {
     throw new Refused('signInNeeded');
   }
@@ -42,21 +42,24 @@ function found([account]: Account[]): Account {
 }
 
 export async function loadAccount(db: Db, id: string): Promise<Account> {
-  return found(await db.select().from(players).where(living(id)));
+  return onlyAccount(await db.select().from(players).where(living(id)));
 }
 
-export async function lockAccount({db}: Work, id: string): Promise<Account> {
-  return found(
+export async function lockAccount(
+  {db}: Transaction,
+  id: string,
+): Promise<Account> {
+  return onlyAccount(
     await db.select().from(players).where(living(id)).for('no key update'),
   );
 }
 
 export async function updateAccount(
-  {db}: Work,
+  {db}: Transaction,
   id: string,
   change: Partial<Account>,
 ): Promise<Account> {
-  return found(
+  return onlyAccount(
     await db.update(players).set(change).where(living(id)).returning(),
   );
 }

@@ -26,19 +26,21 @@ import {endAllSessions} from './sessions.ts';
 const askReset = slowWrite(
   api.askPasswordReset,
   async ({store, body, address}) => {
-    await store.work(work => spend(work, allowances.resetsByAddress, address));
+    await store.transaction(tx =>
+      spend(tx, allowances.resetsByAddress, address),
+    );
     const {settings} = store;
-    return async work => {
+    return async tx => {
       if (!settings.SMTP_URL) {
         return {byMail: false};
       }
-      await spend(work, allowances.resetMailsByAccount, body.email);
-      const account = await findByEmail(work.db, body.email);
+      await spend(tx, allowances.resetMailsByAccount, body.email);
+      const account = await findByEmail(tx.db, body.email);
       if (account) {
         const mail = resetMail[account.locale](
-          await issueResetLink(work, account.id),
+          await issueResetLink(tx, account.id),
         );
-        work.afterCommit(() => sendMail(settings, {to: body.email, ...mail}));
+        tx.afterCommit(() => sendMail(settings, {to: body.email, ...mail}));
       }
       return {byMail: true};
     };
@@ -54,18 +56,18 @@ const finishReset = slowWrite(
       store.clock(),
     );
     const passwordHash = await hashPassword(body.newPassword);
-    return async work => {
+    return async tx => {
       // Whoever has just guessed at their own password can sign in with the new one at once.
-      const {email} = await loadAccount(work.db, playerId);
+      const {email} = await loadAccount(tx.db, playerId);
       for (const [allowance, key] of guessesOf(email ?? '', address).slice(1)) {
-        await refund(work, allowance, key, allowance.max);
+        await refund(tx, allowance, key, allowance.max);
       }
-      await lockAccount(work, playerId);
+      await lockAccount(tx, playerId);
       // Of two uses at once, the second finds the link gone.
-      await ownerOfResetLink(work.db, body.token, work.now);
-      await withdrawResetLink(work, playerId);
-      await updateAccount(work, playerId, {passwordHash});
-      await endAllSessions(work, playerId);
+      await ownerOfResetLink(tx.db, body.token, tx.now);
+      await withdrawResetLink(tx, playerId);
+      await updateAccount(tx, playerId, {passwordHash});
+      await endAllSessions(tx, playerId);
       return {};
     };
   },

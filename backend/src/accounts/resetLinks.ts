@@ -1,6 +1,11 @@
 import {hours, linkTo, Refused} from '@steka/core';
 import {and, eq, gt} from 'drizzle-orm';
-import {digest, newToken, type Db, type Work} from '../platform/index.ts';
+import {
+  digest,
+  newToken,
+  type Db,
+  type Transaction,
+} from '../platform/index.ts';
 import {resetLinks} from '../tables/index.ts';
 
 /** Long enough for a moderator to pass the link on by hand. */
@@ -8,7 +13,7 @@ export const resetLinkHours = 24;
 
 /** Gives the whole link. It works once, and replaces any earlier one. */
 export async function issueResetLink(
-  {db, now, publicUrl}: Work,
+  {db, now, publicUrl}: Transaction,
   playerId: string,
 ): Promise<string> {
   const token = newToken();
@@ -24,7 +29,7 @@ export async function issueResetLink(
 }
 
 export async function withdrawResetLink(
-  {db}: Work,
+  {db}: Transaction,
   playerId: string,
 ): Promise<void> {
   await db.delete(resetLinks).where(eq(resetLinks.playerId, playerId));

@@ -4,7 +4,7 @@ import {
   digest,
   dropCachedSessions,
   newToken,
-  type Work,
+  type Transaction,
 } from '../platform/index.ts';
 import {sessions} from '../tables/index.ts';
 import {toMe, type Account} from './queries.ts';
@@ -12,51 +12,57 @@ import {toMe, type Account} from './queries.ts';
 const longestIdle = days(730);
 const maxPerPlayer = 100;
 
-async function end(work: Work, playerId: string, which?: SQL): Promise<void> {
-  const ended = await work.db
+async function end(
+  tx: Transaction,
+  playerId: string,
+  which?: SQL,
+): Promise<void> {
+  const ended = await tx.db
     .delete(sessions)
     .where(and(eq(sessions.playerId, playerId), which))
     .returning({id: sessions.id});
   if (ended.length > 0) {
-    dropCachedSessions(work, playerId);
+    dropCachedSessions(tx, playerId);
   }
 }
 
 export const endSession = (
-  work: Work,
+  tx: Transaction,
   playerId: string,
   id: string,
-): Promise<void> => end(work, playerId, eq(sessions.id, id));
+): Promise<void> => end(tx, playerId, eq(sessions.id, id));
 
 export const endOtherSessions = (
-  work: Work,
+  tx: Transaction,
   playerId: string,
   keptId: string,
-): Promise<void> => end(work, playerId, ne(sessions.id, keptId));
+): Promise<void> => end(tx, playerId, ne(sessions.id, keptId));
 
-export const endAllSessions = (work: Work, playerId: string): Promise<void> =>
-  end(work, playerId);
+export const endAllSessions = (
+  tx: Transaction,
+  playerId: string,
+): Promise<void> => end(tx, playerId);
 
 /** Makes room for one more by ending the sessions that were used longest ago. */
 export function endSurplusSessions(
-  work: Work,
+  tx: Transaction,
   playerId: string,
 ): Promise<void> {
-  const surplus = work.db
+  const surplus = tx.db
     .select({id: sessions.id})
     .from(sessions)
     .where(eq(sessions.playerId, playerId))
     .orderBy(desc(sessions.usedAt))
     .offset(maxPerPlayer - 1);
-  return end(work, playerId, inArray(sessions.id, surplus));
+  return end(tx, playerId, inArray(sessions.id, surplus));
 }
 
-export async function endIdleSessions({db, now}: Work): Promise<void> {
+export async function endIdleSessions({db, now}: Transaction): Promise<void> {
   await db.delete(sessions).where(lt(sessions.usedAt, now - longestIdle));
 }
 
 export async function startSession(
-  {db, now}: Work,
+  {db, now}: Transaction,
   account: Account,
 ): Promise<Session> {
   const token = newToken();

@@ -20,57 +20,57 @@ const signUp = slowWrite(api.signUp, async ({body}) => {
   screen({displayName: profile.displayName});
 
   const passwordHash = await hashPassword(password);
-  return async work => {
-    await requireCity(work.db, profile.cityId);
-    const [account] = await work.db
+  return async tx => {
+    await requireCity(tx.db, profile.cityId);
+    const [account] = await tx.db
       .insert(players)
-      .values({...profile, passwordHash, createdAt: work.now})
+      .values({...profile, passwordHash, createdAt: tx.now})
       .onConflictDoNothing()
       .returning();
     if (!account) {
       throw new Refused({code: 'emailTaken', field: 'email'});
     }
-    await indexName(work, account.id, account.displayName);
-    return startSession(work, account);
+    await indexName(tx, account.id, account.displayName);
+    return startSession(tx, account);
   };
 });
 
 const signIn = slowWrite(api.signIn, async ({store, body, address}) => {
   const guesses = guessesOf(body.email, address);
   // Counted before the check, so that guesses sent all at once are limited too, and given back if it is right.
-  const account = await store.work(async work => {
+  const account = await store.transaction(async tx => {
     for (const guess of guesses) {
-      await spend(work, ...guess);
+      await spend(tx, ...guess);
     }
 
-    return findByEmail(work.db, body.email);
+    return findByEmail(tx.db, body.email);
   });
   if (!(await isPassword(account?.passwordHash, body.password)) || !account) {
     throw new Refused('wrongSignIn');
   }
-  return async work => {
+  return async tx => {
     for (const guess of guesses) {
-      await refund(work, ...guess);
+      await refund(tx, ...guess);
     }
-    const current = await lockAccount(work, account.id);
+    const current = await lockAccount(tx, account.id);
     // A reset that came in between has ended all sessions, and this one must not slip past it.
     enforce(
       current.passwordHash === account.passwordHash ? null : 'wrongSignIn',
     );
-    await endSurplusSessions(work, account.id);
-    return startSession(work, current);
+    await endSurplusSessions(tx, account.id);
+    return startSession(tx, current);
   };
 });
 
 export const signInRoutes: Route[] = [
   signUp,
   signIn,
-  write(api.signOut, async ({work, caller}) => {
-    await endSession(work, caller.id, caller.sessionId);
+  write(api.signOut, async ({tx, caller}) => {
+    await endSession(tx, caller.id, caller.sessionId);
     return {};
   }),
-  write(api.registerPushToken, async ({work, caller, body}) => {
-    await work.db
+  write(api.registerPushToken, async ({tx, caller, body}) => {
+    await tx.db
       .update(sessions)
       .set(body)
       .where(eq(sessions.id, caller.sessionId));

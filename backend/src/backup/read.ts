@@ -36,11 +36,11 @@ export async function readHeader(
   lines: AsyncGenerator<string>,
   highestLevel: number,
 ): Promise<Header> {
-  const found = parseLine((await lines.next()).value, header);
-  if (found.version > formatVersion || found.level > highestLevel) {
+  const heading = parseLine((await lines.next()).value, header);
+  if (heading.version > formatVersion || found.level > highestLevel) {
     throw new OperatorError(
       'The backup was made by a newer version of Steka. Upgrade this one first.',
     );
   }
-  return found;
+  return heading;
 }

@@ -21,7 +21,7 @@ import {
 const lineSeparators = /[\u2028\u2029]/g;
 
 const lineOf = (value: Header | Marker | unknown[]): string =>
-  `${JSON.stringify(value).replace(lineSeparators, found => `\\u${found.charCodeAt(0).toString(16)}`)}\n`;
+  `${JSON.stringify(value).replace(lineSeparators, separator => `\\u${separator.charCodeAt(0).toString(16)}`)}\n`;
 
 async function* batchesOf(db: Db, table: Table): AsyncGenerator<unknown[][]> {
   const values = table.columns.map(

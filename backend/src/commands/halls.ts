@@ -62,8 +62,8 @@ async function importFile(
   const report = await withStore(store =>
     dryRun
       ? previewImport(store.db, bytes)
-      : store.work(work =>
-          importHalls(work, bytes, {moderatorId: null, reason}),
+      : store.transaction(tx =>
+          importHalls(tx, bytes, {moderatorId: null, reason}),
         ),
   );
   const {refused, previewed, imported} = endings[language];

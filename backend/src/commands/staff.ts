@@ -30,14 +30,14 @@ async function add(address: string, options: {name: string}): Promise<void> {
   const email = valid('Email', fields.email, address);
   const displayName = valid('Name', fields.displayName, options.name);
   await withStore(async store => {
-    if (await store.work(work => setRole(work, email, 'moderator'))) {
+    if (await store.transaction(tx => setRole(tx, email, 'moderator'))) {
       console.log(`${email} is now a moderator. The password is unchanged.`);
       return;
     }
     const password = valid('Password', fields.password, await readPassword());
     const passwordHash = await hashPassword(password);
-    await store.work(work =>
-      addModerator(work, {email, displayName, passwordHash}),
+    await store.transaction(tx =>
+      addModerator(tx, {email, displayName, passwordHash}),
     );
     console.log(`${email} can now sign in at /staff.`);
   });
@@ -47,7 +47,7 @@ async function remove(address: string): Promise<void> {
   const email = valid('Email', fields.email, address);
   if (
     !(await withStore(store =>
-      store.work(work => setRole(work, email, 'player')),
+      store.transaction(tx => setRole(tx, email, 'player')),
     ))
   ) {
     throw new OperatorError(`${email} has no account.`);

@@ -1,12 +1,12 @@
 import {readSettings} from '../platform/settings.ts';
 import {openStore, type Store} from '../platform/store.ts';
-import {subjects} from '../subjects.ts';
+import {features} from '../features.ts';
 
 /** Opens the database that the settings name, as the server would, for one command. */
 export async function withStore<Value>(
   run: (store: Store) => Promise<Value>,
 ): Promise<Value> {
-  const store = await openStore(readSettings(), subjects);
+  const store = await openStore(readSettings(), features);
   try {
     return await run(store);
   } finally {

@@ -1,13 +1,16 @@
 import {categories, categoriesAbove} from '@steka/core';
 import {and, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
 import {sendNoticeToAll} from '../notices/send.ts';
-import type {Work} from '../platform/index.ts';
+import type {Transaction} from '../platform/index.ts';
 import {hallStars, matches, players, savedSearches} from '../tables/index.ts';
 
 /** Tells those who starred the hall or saved a search that fits. */
-export async function announce(work: Work, matchId: string): Promise<void> {
+export async function announce(
+  tx: Transaction,
+  matchId: string,
+): Promise<void> {
   const {hostId, hallId, cityId, discipline, game} = matches;
-  const [post] = await work.db
+  const [post] = await tx.db
     .select({
       hostId,
       hallId,
@@ -52,7 +55,7 @@ export async function announce(work: Work, matchId: string): Promise<void> {
     ),
   );
   await sendNoticeToAll(
-    work,
+    tx,
     sql`select player_id, 'postAtStarredHall' from ${hallStars} where ${hallStars.hallId} = ${post.hallId}
       union all select player_id, 'postForSavedSearch' from ${search} where ${fits}`,
     {matchId, actorId: post.hostId},

@@ -11,32 +11,32 @@ import {lockMembers} from './members.ts';
 const position = z.tuple([z.guid()]);
 
 export const blockRoutes = [
-  write(api.block, async ({work, caller, params}) => {
+  write(api.block, async ({tx, caller, params}) => {
     const [blockerId, blockedId] = [caller.id, params.id];
-    await lockMembers(work, blockerId, blockedId);
-    await endMatchesBetween(work, blockerId, blockedId);
-    await work.db
+    await lockMembers(tx, blockerId, blockedId);
+    await endMatchesBetween(tx, blockerId, blockedId);
+    await tx.db
       .insert(blocks)
-      .values({blockerId, blockedId, createdAt: work.now})
+      .values({blockerId, blockedId, createdAt: tx.now})
       .onConflictDoNothing();
-    await work.db
+    await tx.db
       .delete(follows)
       .where(
         or(followOf(blockerId, blockedId), followOf(blockedId, blockerId)),
       );
-    work.publish({kind: 'refresh', playerIds: [blockerId, blockedId]});
+    tx.publish({kind: 'refresh', playerIds: [blockerId, blockedId]});
     return {};
   }),
 
-  write(api.unblock, async ({work, caller, params}) => {
-    const lifted = await work.db
+  write(api.unblock, async ({tx, caller, params}) => {
+    const lifted = await tx.db
       .delete(blocks)
       .where(
         and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, params.id)),
       )
       .returning();
     if (lifted.length > 0) {
-      work.publish({kind: 'refresh', playerIds: [caller.id, params.id]});
+      tx.publish({kind: 'refresh', playerIds: [caller.id, params.id]});
     }
     return {};
   }),

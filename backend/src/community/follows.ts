@@ -1,6 +1,6 @@
 import {api, enforce, limits} from '@steka/core';
 import {and, eq, ne, type SQL} from 'drizzle-orm';
-import {write, type Work} from '../platform/index.ts';
+import {write, type Transaction} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {follows, players} from '../tables/index.ts';
 import {lockMembers} from './members.ts';
@@ -12,17 +12,17 @@ export const followOf = (
   and(eq(follows.followerId, followerId), eq(follows.followedId, followedId));
 
 async function follow(
-  work: Work,
+  tx: Transaction,
   followerId: string,
   followedId: string,
 ): Promise<void> {
-  await lockMembers(work, followerId, followedId);
-  const visible = await work.db.$count(
+  await lockMembers(tx, followerId, followedId);
+  const visible = await tx.db.$count(
     players,
     and(eq(players.id, followedId), visibleTo(followerId, players.id)),
   );
   enforce(visible ? null : 'notFound');
-  const others = await work.db.$count(
+  const others = await tx.db.$count(
     follows,
     and(eq(follows.followerId, followerId), ne(follows.followedId, followedId)),
   );
@@ -31,19 +31,19 @@ async function follow(
       ? null
       : {code: 'tooManyFollows', params: {max: limits.follows}},
   );
-  await work.db
+  await tx.db
     .insert(follows)
     .values({followerId, followedId})
     .onConflictDoNothing();
 }
 
 export const followRoutes = [
-  write(api.follow, async ({work, caller, params}) => {
-    await follow(work, caller.id, params.id);
+  write(api.follow, async ({tx, caller, params}) => {
+    await follow(tx, caller.id, params.id);
     return {};
   }),
-  write(api.unfollow, async ({work, caller, params}) => {
-    await work.db.delete(follows).where(followOf(caller.id, params.id));
+  write(api.unfollow, async ({tx, caller, params}) => {
+    await tx.db.delete(follows).where(followOf(caller.id, params.id));
     return {};
   }),
 ];

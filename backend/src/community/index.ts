@@ -1,5 +1,5 @@
 import {eq, or} from 'drizzle-orm';
-import type {Subject, Work} from '../platform/index.ts';
+import type {Feature, Transaction} from '../platform/index.ts';
 import {
   blocks,
   follows,
@@ -18,8 +18,8 @@ import {searchRoutes} from './searches.ts';
 import {deleteSlots, postFromSlot, slotRoutes} from './slots.ts';
 
 /** Reports about the player go too, since their text may name them. */
-async function erase(work: Work, playerId: string): Promise<void> {
-  await deleteSlots(work, eq(slots.playerId, playerId));
+async function erase(tx: Transaction, playerId: string): Promise<void> {
+  await deleteSlots(tx, eq(slots.playerId, playerId));
   for (const columns of [
     [blocks.blockerId, blocks.blockedId],
     [follows.followerId, follows.followedId],
@@ -27,13 +27,13 @@ async function erase(work: Work, playerId: string): Promise<void> {
     [invites.inviterId, invites.usedBy],
     [savedSearches.playerId],
   ] as const) {
-    await work.db
+    await tx.db
       .delete(columns[0].table)
       .where(or(...columns.map(column => eq(column, playerId))));
   }
 }
 
-export const communitySubject: Subject = {
+export const communityFeature: Feature = {
   routes: [
     ...blockRoutes,
     ...followRoutes,

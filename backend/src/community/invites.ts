@@ -40,9 +40,9 @@ async function loadInvite(
 }
 
 export const inviteRoutes = [
-  write(api.createInvite, async ({work, caller}) => {
-    await lockMembers(work, caller.id);
-    await work.db
+  write(api.createInvite, async ({tx, caller}) => {
+    await lockMembers(tx, caller.id);
+    await tx.db
       .insert(invites)
       .values({code: newCode(), inviterId: caller.id})
       .onConflictDoNothing();
@@ -50,7 +50,7 @@ export const inviteRoutes = [
       eq(invites.inviterId, caller.id),
       isNull(invites.usedBy),
     );
-    return (await loadInvite(work.db, caller.id, unused)).invite;
+    return (await loadInvite(tx.db, caller.id, unused)).invite;
   }),
 
   read(
@@ -59,24 +59,24 @@ export const inviteRoutes = [
       (await loadInvite(db, caller?.id ?? null, withCode(params.code))).invite,
   ),
 
-  write(api.acceptInvite, async ({work, caller, params}) => {
+  write(api.acceptInvite, async ({tx, caller, params}) => {
     const which = withCode(params.code);
-    const inviterId = (await loadInvite(work.db, caller.id, which)).invite
-      .inviter.id;
+    const inviterId = (await loadInvite(tx.db, caller.id, which)).invite.inviter
+      .id;
     enforce(inviterId === caller.id ? 'ownInvite' : null);
-    await lockMembers(work, caller.id, inviterId);
-    const {invite, usedBy} = await loadInvite(work.db, caller.id, which);
+    await lockMembers(tx, caller.id, inviterId);
+    const {invite, usedBy} = await loadInvite(tx.db, caller.id, which);
     if (usedBy !== caller.id) {
       enforce(invite.used ? 'inviteSpent' : null);
-      await work.db.update(invites).set({usedBy: caller.id}).where(which);
-      await work.db
+      await tx.db.update(invites).set({usedBy: caller.id}).where(which);
+      await tx.db
         .insert(follows)
         .values([
           {followerId: caller.id, followedId: inviterId},
           {followerId: inviterId, followedId: caller.id},
         ])
         .onConflictDoNothing();
-      await sendNotices(work, [
+      await sendNotices(tx, [
         {
           playerId: inviterId,
           kind: 'inviteUsed',
@@ -85,7 +85,7 @@ export const inviteRoutes = [
           detail: null,
         },
       ]);
-      work.publish({kind: 'refresh', playerIds: [inviterId]});
+      tx.publish({kind: 'refresh', playerIds: [inviterId]});
     }
     return {...invite, used: true};
   }),

@@ -12,15 +12,15 @@ const reportAllowance = {
 /** A block does not stand in the way, and the text is not screened: it may have to quote what was said. */
 export const reportRoute = write(
   api.reportPlayer,
-  async ({work, caller, params, body}) => {
-    await lockMembers(work, caller.id, params.id);
-    await spend(work, reportAllowance, caller.id);
-    await work.db.insert(playerReports).values({
+  async ({tx, caller, params, body}) => {
+    await lockMembers(tx, caller.id, params.id);
+    await spend(tx, reportAllowance, caller.id);
+    await tx.db.insert(playerReports).values({
       ...body,
       text: body.text || null,
       reporterId: caller.id,
       targetId: params.id,
-      createdAt: work.now,
+      createdAt: tx.now,
     });
     return {};
   },

@@ -63,17 +63,17 @@ export const searchRoutes = [
     next: null,
   })),
 
-  write(api.saveSearch, async ({work, caller, body}) => {
+  write(api.saveSearch, async ({tx, caller, body}) => {
     const terms = termsOf(body);
     const hall = terms.hallId
-      ? await listedHall(work.db, terms.hallId, 'hallId')
+      ? await listedHall(tx.db, terms.hallId, 'hallId')
       : null;
     if (terms.cityId) {
-      const known = await work.db.$count(cities, eq(cities.id, terms.cityId));
+      const known = await tx.db.$count(cities, eq(cities.id, terms.cityId));
       enforce(known ? null : {code: 'unknownCity', field: 'cityId'});
     }
-    await lockMembers(work, caller.id);
-    const saved = await searchesOf(work.db, caller.id);
+    await lockMembers(tx, caller.id);
+    const saved = await searchesOf(tx.db, caller.id);
     const same = saved.find(search =>
       isDeepStrictEqual(search, {...search, ...terms}),
     );
@@ -85,14 +85,14 @@ export const searchRoutes = [
       saved.length < max ? null : {code: 'tooManySearches', params: {max}},
     );
     const id = randomUUID();
-    await work.db
+    await tx.db
       .insert(savedSearches)
-      .values({...terms, id, playerId: caller.id, createdAt: work.now});
+      .values({...terms, id, playerId: caller.id, createdAt: tx.now});
     return {...terms, id, hall};
   }),
 
-  write(api.deleteSearch, async ({work, caller, params}) => {
-    const deleted = await work.db
+  write(api.deleteSearch, async ({tx, caller, params}) => {
+    const deleted = await tx.db
       .delete(savedSearches)
       .where(
         and(

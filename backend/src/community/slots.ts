@@ -5,7 +5,7 @@ import {
   firstSlotStart,
   limits,
   Refused,
-  slotTurn,
+  slotAction,
   targetOf,
   toIso,
   windows,
@@ -15,7 +15,13 @@ import {
 import {and, asc, eq, type SQL} from 'drizzle-orm';
 import {toHallSummary} from '../halls/summary.ts';
 import {createPost} from '../matches/service.ts';
-import {read, setTimer, write, type Db, type Work} from '../platform/index.ts';
+import {
+  read,
+  setTimer,
+  write,
+  type Db,
+  type Transaction,
+} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
 import {screen} from '../screening/index.ts';
 import {halls, slots} from '../tables/index.ts';
@@ -61,15 +67,12 @@ async function loadSlot(
 }
 
 async function schedule(
-  work: Work,
+  tx: Transaction,
   {id, paused, nextStartAt}: Pick<Slot, 'id' | 'paused' | 'nextStartAt'>,
 ): Promise<void> {
-  await work.db
-    .update(slots)
-    .set({paused, nextStartAt})
-    .where(eq(slots.id, id));
+  await tx.db.update(slots).set({paused, nextStartAt}).where(eq(slots.id, id));
   await setTimer(
-    work,
+    tx,
     'slot',
     id,
     paused ? null : nextStartAt - windows.slotLead,
@@ -78,13 +81,13 @@ async function schedule(
 
 /** A post that is refused, as at a retired hall or for a suspended player, costs this week only. */
 async function tryToPost(
-  work: Work,
+  tx: Transaction,
   slot: Slot,
   startAt: Instant,
 ): Promise<void> {
   const post = {...slot.template, hallId: slot.hallId, startAt: toIso(startAt)};
   try {
-    await createPost(work, slot.playerId, post, 'recurring');
+    await createPost(tx, slot.playerId, post, 'recurring');
   } catch (error) {
     if (!(error instanceof Refused)) {
       throw error;
@@ -92,39 +95,39 @@ async function tryToPost(
   }
 }
 
-export async function postFromSlot(work: Work, id: string): Promise<void> {
-  const owners = await work.db
+export async function postFromSlot(tx: Transaction, id: string): Promise<void> {
+  const owners = await tx.db
     .select({id: slots.playerId})
     .from(slots)
     .where(eq(slots.id, id));
   await lockPlayers(
-    work,
+    tx,
     owners.map(owner => owner.id),
   );
-  const [slot] = await work.db
+  const [slot] = await tx.db
     .select()
     .from(slots)
     .where(and(eq(slots.id, id), eq(slots.paused, false)));
   if (slot) {
-    const {post, nextStartAt} = slotTurn(slot, work.now);
+    const {post, nextStartAt} = slotAction(slot, tx.now);
     if (post !== null) {
-      await tryToPost(work, slot, post);
+      await tryToPost(tx, slot, post);
     }
-    await schedule(work, {...slot, nextStartAt});
+    await schedule(tx, {...slot, nextStartAt});
   }
 }
 
 /** Gives the number deleted. */
 export async function deleteSlots(
-  work: Work,
+  tx: Transaction,
   which: SQL | undefined,
 ): Promise<number> {
-  const deleted = await work.db
+  const deleted = await tx.db
     .delete(slots)
     .where(which)
     .returning({id: slots.id});
   for (const {id} of deleted) {
-    await setTimer(work, 'slot', id, null);
+    await setTimer(tx, 'slot', id, null);
   }
   return deleted.length;
 }
@@ -135,7 +138,7 @@ export const slotRoutes = [
     next: null,
   })),
 
-  write(api.createSlot, async ({work, caller, body}) => {
+  write(api.createSlot, async ({tx, caller, body}) => {
     const {hallId, ...typed} = body.template;
     const template = {...typed, ...targetOf(typed)};
     enforce(
@@ -147,9 +150,9 @@ export const slotRoutes = [
       'template.note': template.note,
       'template.targetText': template.targetText,
     });
-    await listedHall(work.db, hallId, 'template.hallId');
-    await lockMembers(work, caller.id);
-    const held = await work.db.$count(slots, eq(slots.playerId, caller.id));
+    await listedHall(tx.db, hallId, 'template.hallId');
+    await lockMembers(tx, caller.id);
+    const held = await tx.db.$count(slots, eq(slots.playerId, caller.id));
     enforce(
       held < limits.slots
         ? null
@@ -163,30 +166,30 @@ export const slotRoutes = [
       hallId,
       template,
       paused: false,
-      nextStartAt: firstSlotStart(body, work.now),
+      nextStartAt: firstSlotStart(body, tx.now),
     };
-    await work.db.insert(slots).values(slot);
-    await schedule(work, slot);
-    return loadSlot(work.db, caller.id, slot.id);
+    await tx.db.insert(slots).values(slot);
+    await schedule(tx, slot);
+    return loadSlot(tx.db, caller.id, slot.id);
   }),
 
-  write(api.pauseSlot, async ({work, caller, params, body: {paused}}) => {
-    await lockMembers(work, caller.id);
-    const slot = await loadSlot(work.db, caller.id, params.id);
+  write(api.pauseSlot, async ({tx, caller, params, body: {paused}}) => {
+    await lockMembers(tx, caller.id);
+    const slot = await loadSlot(tx.db, caller.id, params.id);
     if (slot.paused !== paused) {
-      await schedule(work, {
+      await schedule(tx, {
         id: slot.id,
         paused,
-        nextStartAt: firstSlotStart(slot, work.now),
+        nextStartAt: firstSlotStart(slot, tx.now),
       });
     }
-    return loadSlot(work.db, caller.id, slot.id);
+    return loadSlot(tx.db, caller.id, slot.id);
   }),
 
-  write(api.deleteSlot, async ({work, caller, params}) => {
-    await lockMembers(work, caller.id);
+  write(api.deleteSlot, async ({tx, caller, params}) => {
+    await lockMembers(tx, caller.id);
     enforce(
-      (await deleteSlots(work, ownSlot(caller.id, params.id)))
+      (await deleteSlots(tx, ownSlot(caller.id, params.id)))
         ? null
         : 'notFound',
     );

@@ -8,7 +8,12 @@ import {
 } from '@steka/core';
 import {and, eq, sql} from 'drizzle-orm';
 import * as z from 'zod';
-import {decodeCursor, toPage, type Db, type Work} from '../platform/index.ts';
+import {
+  decodeCursor,
+  toPage,
+  type Db,
+  type Transaction,
+} from '../platform/index.ts';
 import {hallCorrections, halls, players} from '../tables/index.ts';
 import {toHall} from './views.ts';
 
@@ -56,12 +61,12 @@ export async function openCorrections(
 
 /** Gives the id of the hall that it was about. Of two moderators, the second is refused. */
 export async function closeCorrection(
-  work: Work,
+  tx: Transaction,
   id: string,
   state: Exclude<CorrectionState, 'open'>,
 ): Promise<string> {
   const isThis = eq(hallCorrections.id, id);
-  const [correction] = await work.db
+  const [correction] = await tx.db
     .select()
     .from(hallCorrections)
     .where(isThis)
@@ -69,6 +74,6 @@ export async function closeCorrection(
   if (correction?.state !== 'open') {
     throw new Refused(correction ? 'correctionClosed' : 'notFound');
   }
-  await work.db.update(hallCorrections).set({state}).where(isThis);
+  await tx.db.update(hallCorrections).set({state}).where(isThis);
   return correction.hallId;
 }

@@ -7,7 +7,7 @@ import {
   type HallEntry,
   type StaffAction,
 } from '@steka/core';
-import type {Work} from '../platform/index.ts';
+import type {Transaction} from '../platform/index.ts';
 import {findCity} from './cityList.ts';
 import {isSameHall} from './sameHall.ts';
 import {
@@ -25,16 +25,16 @@ function requireCity({cityId}: HallEntry): void {
 }
 
 export async function createHall(
-  work: Work,
+  tx: Transaction,
   entry: HallEntry,
 ): Promise<StoredHall> {
   requireCity(entry);
-  await lockDirectory(work.db);
-  if ((await allHalls(work.db)).some(other => isSameHall(other, entry))) {
+  await lockDirectory(tx.db);
+  if ((await allHalls(tx.db)).some(other => isSameHall(other, entry))) {
     throw new Refused({code: 'hallExists', field: 'name'});
   }
   const hall: StoredHall = {...entry, id: randomUUID(), source: 'staff'};
-  await saveHalls(work, [hall], []);
+  await saveHalls(tx, [hall], []);
   return hall;
 }
 
@@ -62,20 +62,20 @@ function merge(
 
 /** Gives the hall as it now is, and what the log should call the change. */
 export async function editHall(
-  work: Work,
+  tx: Transaction,
   id: string,
   edited: HallEntry,
   seen?: HallEntry,
 ): Promise<{hall: StoredHall; action: StaffAction}> {
   requireCity(edited);
-  await lockDirectory(work.db);
-  const before = await hallById(work.db, id);
+  await lockDirectory(tx.db);
+  const before = await hallById(tx.db, id);
   const entry = seen ? merge(before, seen, edited) : edited;
   if (before.source === 'sample' && entry.name !== before.name) {
     throw new Refused({code: 'sampleKeepsName', field: 'name'});
   }
   const hall = {...before, ...entry};
-  await saveHalls(work, [hall], [before]);
+  await saveHalls(tx, [hall], [before]);
   if (hall.retired === before.retired) {
     return {hall, action: 'hallEdited'};
   }

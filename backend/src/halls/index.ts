@@ -1,11 +1,11 @@
 import {eq} from 'drizzle-orm';
-import type {Subject} from '../platform/index.ts';
+import type {Feature} from '../platform/index.ts';
 import {checkIns, hallCorrections, hallStars} from '../tables/index.ts';
 import {routes} from './routes.ts';
 import {addCities, addSampleHalls} from './seed.ts';
 import {staffRoutes} from './staffRoutes.ts';
 
-export const hallSubject: Subject = {
+export const hallFeature: Feature = {
   routes: [...routes, ...staffRoutes],
 
   async onStart({db}, engine) {

@@ -88,7 +88,7 @@ export const routes: Route[] = [
     };
   }),
 
-  write(api.starHall, async ({work: {db}, caller, params}) => {
+  write(api.starHall, async ({tx: {db}, caller, params}) => {
     const hall = await hallById(db, params.id);
     const starred = await starredBy(db, caller.id);
     if (!starred.has(hall.id) && starred.size >= maxStars) {
@@ -102,7 +102,7 @@ export const routes: Route[] = [
     return {};
   }),
 
-  write(api.unstarHall, async ({work: {db}, caller, params}) => {
+  write(api.unstarHall, async ({tx: {db}, caller, params}) => {
     const hall = await hallById(db, params.id);
     await db
       .delete(hallStars)
@@ -112,24 +112,24 @@ export const routes: Route[] = [
     return {};
   }),
 
-  write(api.checkIn, async ({work, caller, params, body}) => {
-    const hall = await hallById(work.db, params.id);
+  write(api.checkIn, async ({tx, caller, params, body}) => {
+    const hall = await hallById(tx.db, params.id);
     enforce(checkInRefusal(hall, body));
-    await spend(work, checkInAllowance, caller.id);
-    await work.db
+    await spend(tx, checkInAllowance, caller.id);
+    await tx.db
       .insert(checkIns)
-      .values({playerId: caller.id, hallId: hall.id, at: work.now});
-    return {at: toIso(work.now)};
+      .values({playerId: caller.id, hallId: hall.id, at: tx.now});
+    return {at: toIso(tx.now)};
   }),
 
-  write(api.suggestCorrection, async ({work, caller, params, body}) => {
-    const hall = await hallById(work.db, params.id);
-    await spend(work, correctionAllowance, caller.id);
-    await work.db.insert(hallCorrections).values({
+  write(api.suggestCorrection, async ({tx, caller, params, body}) => {
+    const hall = await hallById(tx.db, params.id);
+    await spend(tx, correctionAllowance, caller.id);
+    await tx.db.insert(hallCorrections).values({
       ...body,
       hallId: hall.id,
       playerId: caller.id,
-      createdAt: work.now,
+      createdAt: tx.now,
     });
     return {};
   }),

@@ -14,9 +14,9 @@ export const staffRoutes: Route[] = [
     next: null,
   })),
 
-  write(api.createHall, async ({work, caller, body: {reason, ...entry}}) => {
-    const hall = await createHall(work, entry);
-    await logStaffAction(work, {
+  write(api.createHall, async ({tx, caller, body: {reason, ...entry}}) => {
+    const hall = await createHall(tx, entry);
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'hallCreated',
       hallId: hall.id,
@@ -25,10 +25,10 @@ export const staffRoutes: Route[] = [
     return toHall(hall);
   }),
 
-  write(api.editHall, async ({work, caller, params, body}) => {
+  write(api.editHall, async ({tx, caller, params, body}) => {
     const {reason, seen, ...entry} = body;
-    const {hall, action} = await editHall(work, params.id, entry, seen);
-    await logStaffAction(work, {
+    const {hall, action} = await editHall(tx, params.id, entry, seen);
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action,
       hallId: hall.id,
@@ -42,12 +42,12 @@ export const staffRoutes: Route[] = [
     return {hall, url: linkTo(publicUrl, 'hall', hall.id)};
   }),
 
-  write(api.previewHallImport, ({work, body}) =>
-    previewImport(work.db, Buffer.from(body.file, 'base64')),
+  write(api.previewHallImport, ({tx, body}) =>
+    previewImport(tx.db, Buffer.from(body.file, 'base64')),
   ),
 
-  write(api.importHalls, async ({work, caller, body: {file, reason}}) => {
-    const report = await importHalls(work, Buffer.from(file, 'base64'), {
+  write(api.importHalls, async ({tx, caller, body: {file, reason}}) => {
+    const report = await importHalls(tx, Buffer.from(file, 'base64'), {
       moderatorId: caller.id,
       reason,
     });
@@ -61,11 +61,11 @@ export const staffRoutes: Route[] = [
 
   read(api.hallCorrections, ({db, query}) => openCorrections(db, query.cursor)),
 
-  write(api.applyCorrection, async ({work, caller, params, body}) => {
+  write(api.applyCorrection, async ({tx, caller, params, body}) => {
     const {reason, seen, ...entry} = body;
-    const hallId = await closeCorrection(work, params.id, 'applied');
-    const {hall} = await editHall(work, hallId, entry, seen);
-    await logStaffAction(work, {
+    const hallId = await closeCorrection(tx, params.id, 'applied');
+    const {hall} = await editHall(tx, hallId, entry, seen);
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'correctionApplied',
       hallId,
@@ -74,9 +74,9 @@ export const staffRoutes: Route[] = [
     return toHall(hall);
   }),
 
-  write(api.rejectCorrection, async ({work, caller, params, body}) => {
-    const hallId = await closeCorrection(work, params.id, 'rejected');
-    await logStaffAction(work, {
+  write(api.rejectCorrection, async ({tx, caller, params, body}) => {
+    const hallId = await closeCorrection(tx, params.id, 'rejected');
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'correctionRejected',
       hallId,

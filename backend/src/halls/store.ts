@@ -2,7 +2,7 @@ import {Refused, type HallEntry, type HallSource} from '@steka/core';
 import {eq, getTableColumns, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import {followHallMoves} from '../matches/hallMoves.ts';
-import type {Db, Work} from '../platform/index.ts';
+import type {Db, Transaction} from '../platform/index.ts';
 import {halls} from '../tables/index.ts';
 
 export type StoredHall = HallEntry & {id: string; source: HallSource};
@@ -50,12 +50,12 @@ export async function lockDirectory(db: Db): Promise<void> {
 
 /** Adds or replaces halls. `before` holds at least those of them that were stored already. */
 export async function saveHalls(
-  work: Work,
+  tx: Transaction,
   changed: StoredHall[],
   before: StoredHall[],
 ): Promise<void> {
   for (let from = 0; from < changed.length; from += hallsPerStatement) {
-    await work.db
+    await tx.db
       .insert(halls)
       .values(changed.slice(from, from + hallsPerStatement))
       .onConflictDoUpdate({target: halls.id, set: newValues});
@@ -65,7 +65,7 @@ export async function saveHalls(
     ({id, cityId}) => (oldCity.get(id) ?? cityId) !== cityId,
   );
   await followHallMoves(
-    work,
+    tx,
     moved.map(({id}) => id),
   );
 }

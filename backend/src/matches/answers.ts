@@ -1,34 +1,43 @@
-import {found, type MatchDetail, type Move, type Turn} from '@steka/core';
-import type {Work} from '../platform/index.ts';
+import {
+  orRefuse,
+  type MatchDetail,
+  type Command,
+  type MatchUpdate,
+} from '@steka/core';
+import type {Transaction} from '../platform/index.ts';
 import {loadMatches} from './load.ts';
-import {moveAs} from './moves.ts';
+import {runCommandAs} from './commands.ts';
 import {toMatchDetail} from './views.ts';
 
-/** The match as it stands after the player's move, read anew since the move may have changed its players' records. */
+/** The match as it stands after the player's command, read anew since the command may have changed its players' records. */
 export async function detailAfter(
-  work: Work,
+  tx: Transaction,
   playerId: string,
-  {match}: Turn,
+  {match}: MatchUpdate,
 ): Promise<MatchDetail> {
-  const [loaded] = await loadMatches(work.db, [match.id], playerId);
-  return toMatchDetail(found(loaded, 'notFound'), playerId, work.now);
+  const [loaded] = await loadMatches(tx.db, [match.id], playerId);
+  return toMatchDetail(orRefuse(loaded, 'notFound'), playerId, tx.now);
 }
 
 interface MatchCall<Body> {
-  work: Work;
+  tx: Transaction;
   caller: {id: string};
   params: {id: string};
   body: Body;
 }
 
-/** The handler of a route that makes one move on `/matches/:id` and answers with the match. */
-export function moving<Body>(
-  move: (turn: Turn, playerId: string, body: Body) => ReturnType<Move>,
+/** The handler of a route that runs one command on `/matches/:id` and answers with the match. */
+export function commandHandler<Body>(
+  command: (
+    update: MatchUpdate,
+    playerId: string,
+    body: Body,
+  ) => ReturnType<Command>,
 ): (call: MatchCall<Body>) => Promise<MatchDetail> {
-  return async ({work, caller, params, body}) => {
-    const turn = await moveAs(work, caller.id, params.id, draft =>
-      move(draft, caller.id, body),
+  return async ({tx, caller, params, body}) => {
+    const update = await runCommandAs(tx, caller.id, params.id, draft =>
+      command(draft, caller.id, body),
     );
-    return detailAfter(work, caller.id, turn);
+    return detailAfter(tx, caller.id, update);
   };
 }

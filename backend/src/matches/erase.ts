@@ -1,9 +1,9 @@
 import {sql} from 'drizzle-orm';
-import type {Work} from '../platform/index.ts';
+import type {Transaction} from '../platform/index.ts';
 
 /** Removes what a deleted player wrote in their matches. The matches stay, for their opponents' sake. */
 export async function eraseFromMatches(
-  {db}: Work,
+  {db}: Transaction,
   playerId: string,
 ): Promise<void> {
   const theirs = sql`select match_id from match_sides where player_id = ${playerId}`;

@@ -1,17 +1,17 @@
 import {and, eq, inArray, sql} from 'drizzle-orm';
-import type {Work} from '../platform/index.ts';
+import type {Transaction} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
 import {halls, matches} from '../tables/index.ts';
 
 /** The feed files a post under its hall's city. A confirmed match follows too, as its seat may open again. */
 export async function followHallMoves(
-  work: Work,
+  tx: Transaction,
   movedHallIds: string[],
 ): Promise<void> {
   if (movedHallIds.length === 0) {
     return;
   }
-  const upcoming = work.db
+  const upcoming = tx.db
     .select({id: matches.id})
     .from(matches)
     .where(
@@ -23,8 +23,8 @@ export async function followHallMoves(
     )
     .orderBy(matches.id);
   const matchIds = (await upcoming).map(({id}) => id);
-  await lockPlayers(work, [], matchIds);
-  await work.db
+  await lockPlayers(tx, [], matchIds);
+  await tx.db
     .update(matches)
     .set({cityId: sql`${halls.cityId}`})
     .from(halls)

@@ -1,12 +1,12 @@
-import type {Subject} from '../platform/index.ts';
+import type {Feature} from '../platform/index.ts';
 import {eraseFromMatches} from './erase.ts';
 import {onMatchSignal} from './live.ts';
-import {runMatchTimer} from './moves.ts';
+import {runMatchTimer} from './commands.ts';
 import {requestRoutes} from './requestRoutes.ts';
 import {resultRoutes} from './resultRoutes.ts';
 import {matchRoutes} from './routes.ts';
 
-export const matchSubject: Subject = {
+export const matchFeature: Feature = {
   routes: [...matchRoutes, ...requestRoutes, ...resultRoutes],
   timers: {match: runMatchTimer},
   onSignal: onMatchSignal,

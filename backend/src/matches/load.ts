@@ -1,4 +1,4 @@
-import {found, maySee, type MatchFile} from '@steka/core';
+import {orRefuse, maySee, type WholeMatch} from '@steka/core';
 import {sql, type SQL} from 'drizzle-orm';
 import type {PgTable} from 'drizzle-orm/pg-core';
 import {hallSummaryColumns, type HallSummaryRow} from '../halls/summary.ts';
@@ -15,8 +15,8 @@ import {
 } from '../tables/index.ts';
 import {jsonOfFields, jsonOfRow} from './rowJson.ts';
 
-/** A match file with what it takes to show it to one viewer. */
-export interface LoadedMatch extends MatchFile {
+/** A whole match with what it takes to show it to one viewer. */
+export interface LoadedMatch extends WholeMatch {
   hall: HallSummaryRow;
   /** Its host, opponent and challenged player. */
   people: SummaryRow[];
@@ -74,5 +74,8 @@ export async function loadVisibleMatch(
   id: string,
   viewerId: string | null,
 ): Promise<LoadedMatch> {
-  return found((await loadVisibleMatches(db, [id], viewerId))[0], 'notFound');
+  return orRefuse(
+    (await loadVisibleMatches(db, [id], viewerId))[0],
+    'notFound',
+  );
 }

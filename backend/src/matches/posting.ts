@@ -5,19 +5,19 @@ import {
   draftPost,
   editPost,
   enforce,
-  found,
+  orRefuse,
   limits,
-  play,
+  applyCommand,
   publishLog,
   publishPost,
   windows,
   type LoggedGame,
   type MatchSource,
   type Post,
-  type Turn,
+  type MatchUpdate,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, setTimer, type Work} from '../platform/index.ts';
+import {prepared, setTimer, type Transaction} from '../platform/index.ts';
 import {
   activePlayer,
   lockPlayers,
@@ -26,24 +26,24 @@ import {
 } from '../players/locks.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {screen} from '../screening/index.ts';
-import {commit, openAs} from './moves.ts';
-import {storeTurn} from './store.ts';
+import {commit, openAs} from './commands.ts';
+import {storeUpdate} from './store.ts';
 
 const host = sql.placeholder('hostId');
 const opponent = sql`${sql.placeholder('opponentId')}::uuid`;
 
-interface Surroundings {
+interface PostChecks {
   /** Null where no listed hall has that id. */
   cityId: string | null;
   opponentVisible: boolean;
   openPosts: number;
 }
 
-const loadSurroundings = prepared<
+const loadPostChecks = prepared<
   {hostId: string; hallId: string; opponentId: string | null},
-  Surroundings
+  PostChecks
 >(
-  'post_surroundings',
+  'post_checks',
   sql`select (select city_id from halls where id = ${sql.placeholder('hallId')} and not retired) as "cityId",
     ${visibleTo(host, opponent)} as "opponentVisible",
     (select count(*) from match_sides where player_id = ${host} and section = 'upcoming' and opponent_id is null) as "openPosts"`,
@@ -59,119 +59,111 @@ const countLogged = prepared<
       and m.source = 'logged' and m.created_at > ${sql.placeholder('since')}`,
 );
 
-async function surroundingsOf(
-  work: Work,
+async function postChecksOf(
+  tx: Transaction,
   hostId: string,
   hallId: string,
   opponentId: string | null,
-): Promise<Surroundings> {
-  return found(
-    (await loadSurroundings(work.db, {hostId, hallId, opponentId}))[0],
+): Promise<PostChecks> {
+  return orRefuse(
+    (await loadPostChecks(tx.db, {hostId, hallId, opponentId}))[0],
     'serverError',
   );
 }
 
-function listedCity({cityId}: Surroundings): string {
+function listedCity({cityId}: PostChecks): string {
   enforce(cityId ? null : {code: 'unknownHall', field: 'hallId'});
-  return found(cityId, 'unknownHall');
+  return orRefuse(cityId, 'unknownHall');
 }
 
 /** A blocked player is as absent as one who never was. */
 function reachableOpponent(
   locked: LockedPlayers,
   opponentId: string,
-  {opponentVisible}: Surroundings,
+  {opponentVisible}: PostChecks,
 ): LockedPlayer {
   const player = locked.get(opponentId);
-  return found(
+  return orRefuse(
     opponentVisible && !player?.deleted && !player?.suspended ? player : null,
     'notFound',
   );
 }
 
 export async function createPost(
-  work: Work,
+  tx: Transaction,
   hostId: string,
   post: Post,
   source: MatchSource,
-): Promise<Turn> {
-  const {now} = work;
+): Promise<MatchUpdate> {
+  const {now} = tx;
   const challengedId = post.challengedId ?? null;
   screen({note: post.note, targetText: post.targetText});
   const locked = await lockPlayers(
-    work,
+    tx,
     challengedId ? [hostId, challengedId] : [hostId],
   );
   activePlayer(locked, hostId);
-  const surroundings = await surroundingsOf(
-    work,
-    hostId,
-    post.hallId,
-    challengedId,
-  );
+  const checks = await postChecksOf(tx, hostId, post.hallId, challengedId);
   if (challengedId) {
-    reachableOpponent(locked, challengedId, surroundings);
+    reachableOpponent(locked, challengedId, checks);
   }
   enforce(
-    surroundings.openPosts >= limits.openPosts
+    checks.openPosts >= limits.openPosts
       ? {code: 'tooManyPosts', params: {max: limits.openPosts}}
       : null,
   );
 
   const draft = draftPost(
     {id: randomUUID(), hostId, source},
-    {...post, cityId: listedCity(surroundings)},
+    {...post, cityId: listedCity(checks)},
     now,
   );
-  const turn = play(draft, now, publishPost);
-  await storeTurn(work, null, turn);
+  const update = applyCommand(draft, now, publishPost);
+  await storeUpdate(tx, null, update);
   if (!challengedId) {
     // Telling those who starred the hall is left to a timer, so that posting is as quick in a popular hall.
-    await setTimer(work, 'announce', turn.match.id, now);
+    await setTimer(tx, 'announce', update.match.id, now);
   }
-  return turn;
+  return update;
 }
 
 export async function changePost(
-  work: Work,
+  tx: Transaction,
   hostId: string,
   matchId: string,
   post: Post,
-): Promise<Turn> {
+): Promise<MatchUpdate> {
   screen({note: post.note, targetText: post.targetText});
-  const [locked, file] = await openAs(work, hostId, matchId);
-  const sameHall = post.hallId === file.match.hallId;
+  const [locked, whole] = await openAs(tx, hostId, matchId);
+  const sameHall = post.hallId === whole.match.hallId;
   const cityId = sameHall
-    ? file.match.cityId
-    : listedCity(await surroundingsOf(work, hostId, post.hallId, null));
+    ? whole.match.cityId
+    : listedCity(await postChecksOf(tx, hostId, post.hallId, null));
   return commit(
-    work,
+    tx,
     locked,
-    file,
-    play(file, work.now, turn => editPost(turn, hostId, {...post, cityId})),
+    whole,
+    applyCommand(whole, tx.now, update =>
+      editPost(update, hostId, {...post, cityId}),
+    ),
   );
 }
 
 export async function logGame(
-  work: Work,
+  tx: Transaction,
   hostId: string,
   game: LoggedGame,
-): Promise<Turn> {
-  const {db, now} = work;
+): Promise<MatchUpdate> {
+  const {db, now} = tx;
   const {opponentId} = game;
   screen({targetText: game.targetText});
-  const locked = await lockPlayers(work, [hostId, opponentId]);
+  const locked = await lockPlayers(tx, [hostId, opponentId]);
   const hostCategory = activePlayer(locked, hostId).category;
-  const surroundings = await surroundingsOf(
-    work,
-    hostId,
-    game.hallId,
-    opponentId,
-  );
+  const checks = await postChecksOf(tx, hostId, game.hallId, opponentId);
   const opponentCategory = reachableOpponent(
     locked,
     opponentId,
-    surroundings,
+    checks,
   ).category;
 
   const since = now - days(1);
@@ -189,13 +181,13 @@ export async function logGame(
   const origin = {
     id: randomUUID(),
     hostId,
-    cityId: listedCity(surroundings),
+    cityId: listedCity(checks),
     hostCategory,
     opponentCategory,
   };
-  const turn = play(draftLog(origin, game, now), now, draft =>
+  const update = applyCommand(draftLog(origin, game, now), now, draft =>
     publishLog(draft, game),
   );
-  await storeTurn(work, null, turn);
-  return turn;
+  await storeUpdate(tx, null, update);
+  return update;
 }

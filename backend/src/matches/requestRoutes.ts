@@ -6,18 +6,18 @@ import {
   checkSeen,
   declineRequest,
   enforce,
-  found,
+  orRefuse,
   limits,
   requestOf,
   withdrawRequest,
   type JoinRequest,
-  type Turn,
+  type MatchUpdate,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, read, write, type Work} from '../platform/index.ts';
+import {prepared, read, write, type Transaction} from '../platform/index.ts';
 import {loadMyRequests} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
-import {moveAs} from './moves.ts';
+import {runCommandAs} from './commands.ts';
 import {toRequestCards} from './requestCards.ts';
 import {seat} from './seating.ts';
 import {toJoinRequest} from './views.ts';
@@ -38,28 +38,28 @@ const countPending = prepared<{playerId: string}, {count: number}>(
   sql`select count(*) from join_requests where player_id = ${sql.placeholder('playerId')} and state = 'pending'`,
 );
 
-function answerWith(turn: Turn, askerId: string): JoinRequest {
-  return toJoinRequest(found(requestOf(turn, askerId), 'notFound'));
+function answerWith(update: MatchUpdate, askerId: string): JoinRequest {
+  return toJoinRequest(orRefuse(requestOf(update, askerId), 'notFound'));
 }
 
 /** The handler of a route on `/requests/:id`, which only its asker and the host know of. */
 function onRequest(
-  act: (work: Work, playerId: string, ask: Ask) => Promise<Turn>,
+  act: (tx: Transaction, playerId: string, ask: Ask) => Promise<MatchUpdate>,
 ) {
   return async ({
-    work,
+    tx,
     caller,
     params,
   }: {
-    work: Work;
+    tx: Transaction;
     caller: {id: string};
     params: {id: string};
   }): Promise<JoinRequest> => {
-    const ask = found(
-      (await loadAsk(work.db, {id: params.id, playerId: caller.id}))[0],
+    const ask = orRefuse(
+      (await loadAsk(tx.db, {id: params.id, playerId: caller.id}))[0],
       'notFound',
     );
-    return answerWith(await act(work, caller.id, ask), ask.askerId);
+    return answerWith(await act(tx, caller.id, ask), ask.askerId);
   };
 }
 
@@ -81,43 +81,43 @@ export const requestRoutes = [
       next: null,
     };
   }),
-  write(api.askToJoin, async ({work, caller, params, body}) => {
-    const turn = await moveAs(work, caller.id, params.id, draft => {
+  write(api.askToJoin, async ({tx, caller, params, body}) => {
+    const update = await runCommandAs(tx, caller.id, params.id, draft => {
       checkSeen(draft, body.seen);
       askToJoin(draft, caller.id, randomUUID());
     });
     // Counted under the asker's lock, with this request among them.
-    const [pending] = await countPending(work.db, {playerId: caller.id});
+    const [pending] = await countPending(tx.db, {playerId: caller.id});
     const max = limits.pendingRequests;
     enforce(
       (pending?.count ?? 0) > max
         ? {code: 'tooManyRequests', params: {max}}
         : null,
     );
-    return answerWith(turn, caller.id);
+    return answerWith(update, caller.id);
   }),
   write(
     api.acceptRequest,
-    onRequest((work, actorId, {matchId, askerId}) =>
-      seat(work, {actorId, matchId, joinerId: askerId}, (turn, pairing) =>
-        acceptRequest(turn, actorId, pairing),
+    onRequest((tx, actorId, {matchId, askerId}) =>
+      seat(tx, {actorId, matchId, joinerId: askerId}, (update, pairing) =>
+        acceptRequest(update, actorId, pairing),
       ),
     ),
   ),
   write(
     api.declineRequest,
-    onRequest((work, playerId, {matchId, askerId}) =>
-      moveAs(work, playerId, matchId, turn =>
-        declineRequest(turn, playerId, askerId),
+    onRequest((tx, playerId, {matchId, askerId}) =>
+      runCommandAs(tx, playerId, matchId, update =>
+        declineRequest(update, playerId, askerId),
       ),
     ),
   ),
   write(
     api.withdrawRequest,
-    onRequest((work, playerId, {matchId, askerId}) => {
+    onRequest((tx, playerId, {matchId, askerId}) => {
       enforce(playerId === askerId ? null : 'forbidden');
-      return moveAs(work, playerId, matchId, turn =>
-        withdrawRequest(turn, playerId),
+      return runCommandAs(tx, playerId, matchId, update =>
+        withdrawRequest(update, playerId),
       );
     }),
   ),

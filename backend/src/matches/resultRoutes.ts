@@ -4,7 +4,7 @@ import {
   confirmResult,
   contestNoShow,
   disputeResult,
-  found,
+  orRefuse,
   rateOpponent,
   reportNoShow,
   reportNotPlayed,
@@ -12,58 +12,58 @@ import {
   withdrawNoShow,
   withdrawResult,
   type Result,
-  type Turn,
+  type MatchUpdate,
 } from '@steka/core';
 import {write} from '../platform/index.ts';
 import {screen} from '../screening/index.ts';
-import {detailAfter, moving} from './answers.ts';
-import {moveAs} from './moves.ts';
+import {detailAfter, commandHandler} from './answers.ts';
+import {runCommandAs} from './commands.ts';
 import {logGame} from './posting.ts';
 import {toResult} from './views.ts';
 
-const resultOf = (turn: Turn): Result =>
-  found(toResult(turn), 'noPendingResult');
+const resultOf = (update: MatchUpdate): Result =>
+  orRefuse(toResult(update), 'noPendingResult');
 
 export const resultRoutes = [
-  write(api.reportResult, async ({work, caller, params, body}) =>
+  write(api.reportResult, async ({tx, caller, params, body}) =>
     resultOf(
-      await moveAs(work, caller.id, params.id, turn =>
-        reportResult(turn, caller.id, body),
+      await runCommandAs(tx, caller.id, params.id, update =>
+        reportResult(update, caller.id, body),
       ),
     ),
   ),
-  write(api.reportNotPlayed, async ({work, caller, params}) =>
+  write(api.reportNotPlayed, async ({tx, caller, params}) =>
     resultOf(
-      await moveAs(work, caller.id, params.id, turn =>
-        reportNotPlayed(turn, caller.id),
+      await runCommandAs(tx, caller.id, params.id, update =>
+        reportNotPlayed(update, caller.id),
       ),
     ),
   ),
-  write(api.withdrawResult, moving(withdrawResult)),
+  write(api.withdrawResult, commandHandler(withdrawResult)),
   write(
     api.confirmResult,
-    moving((turn, playerId, {version}) =>
-      confirmResult(turn, playerId, version),
+    commandHandler((update, playerId, {version}) =>
+      confirmResult(update, playerId, version),
     ),
   ),
-  write(api.disputeResult, moving(disputeResult)),
-  write(api.acceptCounterScore, moving(acceptCounterScore)),
-  write(api.logGame, async ({work, caller, body}) =>
-    detailAfter(work, caller.id, await logGame(work, caller.id, body)),
+  write(api.disputeResult, commandHandler(disputeResult)),
+  write(api.acceptCounterScore, commandHandler(acceptCounterScore)),
+  write(api.logGame, async ({tx, caller, body}) =>
+    detailAfter(tx, caller.id, await logGame(tx, caller.id, body)),
   ),
   write(
     api.rateOpponent,
-    moving((turn, playerId, rating) => {
+    commandHandler((update, playerId, rating) => {
       screen({comment: rating.comment});
-      rateOpponent(turn, playerId, rating);
+      rateOpponent(update, playerId, rating);
     }),
   ),
-  write(api.reportNoShow, moving(reportNoShow)),
-  write(api.withdrawNoShow, moving(withdrawNoShow)),
+  write(api.reportNoShow, commandHandler(reportNoShow)),
+  write(api.withdrawNoShow, commandHandler(withdrawNoShow)),
   write(
     api.contestNoShow,
-    moving((turn, playerId, {contestText}) =>
-      contestNoShow(turn, playerId, contestText),
+    commandHandler((update, playerId, {contestText}) =>
+      contestNoShow(update, playerId, contestText),
     ),
   ),
 ];

@@ -7,7 +7,7 @@ import {
   sendMessage,
 } from '@steka/core';
 import {read, write} from '../platform/index.ts';
-import {detailAfter, moving} from './answers.ts';
+import {detailAfter, commandHandler} from './answers.ts';
 import {loadFeed} from './feed.ts';
 import {loadMyMatches, loadSummary} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
@@ -33,38 +33,38 @@ export const matchRoutes = [
   read(api.mySummary, ({db, now, caller}) =>
     loadSummary({db, now, playerId: caller.id}),
   ),
-  write(api.postMatch, async ({work, caller, body}) =>
+  write(api.postMatch, async ({tx, caller, body}) =>
+    detailAfter(tx, caller.id, await createPost(tx, caller.id, body, 'post')),
+  ),
+  write(api.editMatch, async ({tx, caller, params, body}) =>
     detailAfter(
-      work,
+      tx,
       caller.id,
-      await createPost(work, caller.id, body, 'post'),
+      await changePost(tx, caller.id, params.id, body),
     ),
   ),
-  write(api.editMatch, async ({work, caller, params, body}) =>
-    detailAfter(
-      work,
-      caller.id,
-      await changePost(work, caller.id, params.id, body),
-    ),
-  ),
-  write(api.claimMatch, async ({work, caller, params, body}) => {
-    const turn = await seat(
-      work,
+  write(api.claimMatch, async ({tx, caller, params, body}) => {
+    const update = await seat(
+      tx,
       {actorId: caller.id, matchId: params.id, joinerId: caller.id},
       (draft, pairing) => {
         checkSeen(draft, body.seen);
         claimSeat(draft, pairing);
       },
     );
-    return detailAfter(work, caller.id, turn);
+    return detailAfter(tx, caller.id, update);
   }),
-  write(api.cancelMatch, moving(cancelMatch)),
+  write(api.cancelMatch, commandHandler(cancelMatch)),
   write(
     api.answerStillOn,
-    moving((turn, playerId, {on}) => answerStillOn(turn, playerId, on)),
+    commandHandler((update, playerId, {on}) =>
+      answerStillOn(update, playerId, on),
+    ),
   ),
   write(
     api.sendMessage,
-    moving((turn, playerId, {code}) => sendMessage(turn, playerId, code)),
+    commandHandler((update, playerId, {code}) =>
+      sendMessage(update, playerId, code),
+    ),
   ),
 ];

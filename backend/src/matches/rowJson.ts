@@ -1,4 +1,4 @@
-// Moves rows to and from JSON under their TypeScript names, so that a match file takes one statement to read.
+// Moves rows to and from JSON under their TypeScript names, so that a whole match takes one statement to read.
 import {getTableColumns, getTableName, sql, type SQL} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {PgTable} from 'drizzle-orm/pg-core';

@@ -1,20 +1,20 @@
 import {
   dropRequest,
-  found,
-  play,
+  orRefuse,
+  applyCommand,
   requestClashes,
   requestOf,
   startIfSeated,
   type Instant,
   type Pairing,
-  type Turn,
+  type MatchUpdate,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, type Work} from '../platform/index.ts';
+import {prepared, type Transaction} from '../platform/index.ts';
 import {activePlayer, lockPlayers} from '../players/locks.ts';
 import {loadMatches, loadVisibleMatch} from './load.ts';
-import {commit, lockMatches} from './moves.ts';
-import {storeTurn} from './store.ts';
+import {commit, lockMatches} from './commands.ts';
+import {storeUpdate} from './store.ts';
 
 interface Plans {
   hostId: string;
@@ -38,17 +38,17 @@ const loadPlans = prepared<{matchId: string; joinerId: string}, Plans>(
 );
 
 async function withdrawRequests(
-  work: Work,
+  tx: Transaction,
   matchIds: string[],
   playerIds: string[],
 ): Promise<void> {
-  for (const file of await loadMatches(work.db, matchIds)) {
-    if (playerIds.some(id => requestOf(file, id)?.state === 'pending')) {
-      await storeTurn(
-        work,
-        file,
-        play(file, work.now, turn =>
-          playerIds.forEach(id => dropRequest(turn, id, 'clash')),
+  for (const whole of await loadMatches(tx.db, matchIds)) {
+    if (playerIds.some(id => requestOf(whole, id)?.state === 'pending')) {
+      await storeUpdate(
+        tx,
+        whole,
+        applyCommand(whole, tx.now, update =>
+          playerIds.forEach(id => dropRequest(update, id, 'clash')),
         ),
       );
     }
@@ -63,14 +63,14 @@ export interface Seating {
 
 /** Every way in comes through here. With both players locked, neither can take another seat or ask elsewhere meanwhile. */
 export async function seat(
-  work: Work,
+  tx: Transaction,
   {actorId, matchId, joinerId}: Seating,
-  move: (turn: Turn, pairing: Pairing) => void,
-): Promise<Turn> {
-  const {db, now} = work;
-  const locked = await lockPlayers(work, [actorId, joinerId], [matchId]);
+  command: (update: MatchUpdate, pairing: Pairing) => void,
+): Promise<MatchUpdate> {
+  const {db, now} = tx;
+  const locked = await lockPlayers(tx, [actorId, joinerId], [matchId]);
   activePlayer(locked, actorId);
-  const plans = found(
+  const plans = orRefuse(
     (await loadPlans(db, {matchId, joinerId}))[0],
     'notFound',
   );
@@ -82,23 +82,23 @@ export async function seat(
         .map(asked => asked.matchId),
     ),
   ];
-  await lockMatches(work, [matchId, ...clashing]);
+  await lockMatches(tx, [matchId, ...clashing]);
 
   const contender = (id: string) => ({
     id,
-    category: found(locked.get(id), 'notFound').category,
+    category: orRefuse(locked.get(id), 'notFound').category,
     booked: plans.booked
       .filter(({playerId}) => playerId === id)
       .map(({startAt}) => startAt),
   });
   const pairing = {host: contender(plans.hostId), joiner: contender(joinerId)};
-  const file = await loadVisibleMatch(db, matchId, actorId);
+  const whole = await loadVisibleMatch(db, matchId, actorId);
   const seated = await commit(
-    work,
+    tx,
     locked,
-    file,
-    play(file, now, turn => move(turn, pairing)),
+    whole,
+    applyCommand(whole, now, update => command(update, pairing)),
   );
-  await withdrawRequests(work, clashing, [plans.hostId, joinerId]);
+  await withdrawRequests(tx, clashing, [plans.hostId, joinerId]);
   return seated;
 }

@@ -1,15 +1,15 @@
-// What other subjects may do to matches.
+// What other features may do to matches.
 import {
   decide,
   leaveMatch,
   partPlayers,
   type DecisionInput,
-  type Turn,
+  type MatchUpdate,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, Retry, type Work} from '../platform/index.ts';
+import {prepared, Retry, type Transaction} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
-import {moveAll, moveAsStaff} from './moves.ts';
+import {runCommandOnAll, runStaffCommand} from './commands.ts';
 
 export {createPost} from './posting.ts';
 
@@ -31,42 +31,47 @@ const loadGamesAhead = prepared<
 
 /** Ends the two players' requests to each other and their upcoming matches. It takes both players' locks. */
 export async function endMatchesBetween(
-  work: Work,
+  tx: Transaction,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
   const playerIds = [blockerId, blockedId];
-  const locked = await lockPlayers(work, playerIds);
-  const shared = (await loadGamesAhead(work.db, {playerIds})).filter(
+  const locked = await lockPlayers(tx, playerIds);
+  const shared = (await loadGamesAhead(tx.db, {playerIds})).filter(
     ({otherId}) => otherId && playerIds.includes(otherId),
   );
-  await moveAll(work, locked, [...new Set(shared.map(({id}) => id))], turn =>
-    partPlayers(turn, blockerId, blockedId),
+  await runCommandOnAll(
+    tx,
+    locked,
+    [...new Set(shared.map(({id}) => id))],
+    update => partPlayers(update, blockerId, blockedId),
   );
 }
 
 /** Takes a deleted or suspended player out of every game ahead. It takes their lock and their opponents'. */
 export async function leaveMatches(
-  work: Work,
+  tx: Transaction,
   playerId: string,
 ): Promise<void> {
   const findIds = async () =>
-    (await loadGamesAhead(work.db, {playerIds: [playerId]})).map(({id}) => id);
+    (await loadGamesAhead(tx.db, {playerIds: [playerId]})).map(({id}) => id);
   const seen = await findIds();
-  const locked = await lockPlayers(work, [playerId], seen);
+  const locked = await lockPlayers(tx, [playerId], seen);
   if ((await findIds()).some(id => !seen.includes(id))) {
     throw new Retry();
   }
-  await moveAll(work, locked, seen, turn => leaveMatch(turn, playerId));
+  await runCommandOnAll(tx, locked, seen, update =>
+    leaveMatch(update, playerId),
+  );
 }
 
 export function decideCase(
-  work: Work,
+  tx: Transaction,
   moderatorId: string,
   matchId: string,
   decision: DecisionInput,
-): Promise<Turn> {
-  return moveAsStaff(work, matchId, turn =>
-    decide(turn, moderatorId, decision),
+): Promise<MatchUpdate> {
+  return runStaffCommand(tx, matchId, update =>
+    decide(update, moderatorId, decision),
   );
 }

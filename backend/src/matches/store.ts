@@ -1,18 +1,18 @@
 import {
-  counts,
+  countsInRecord,
   inFeed,
   nextDeadline,
   pendingRequests,
   sidesOf,
   type Change,
   type Instant,
-  type MatchFile,
+  type WholeMatch,
   type NewNotice,
-  type Turn,
+  type MatchUpdate,
 } from '@steka/core';
 import {and, eq} from 'drizzle-orm';
 import {sendNotices} from '../notices/send.ts';
-import {setTimer, type Work} from '../platform/index.ts';
+import {setTimer, type Transaction} from '../platform/index.ts';
 import {refreshRecords} from '../records/refresh.ts';
 import {
   joinRequests,
@@ -32,13 +32,13 @@ const upsertResults = upserter(results, ['matchId']);
 const upsertNoShows = upserter(noShowReports, ['matchId', 'reporterId']);
 const upsertRatings = upserter(ratings, ['matchId', 'raterId']);
 
-/** A move gives back the very same object for each part that it left alone. */
+/** A command gives back the very same object for each part that it left alone. */
 function changed<Part>(before: Part[] | undefined, after: Part[]): Part[] {
   return after.filter(part => !before?.includes(part));
 }
 
-export function dueAtOf(file: MatchFile): Instant | null {
-  return nextDeadline(file)?.at ?? null;
+export function dueAtOf(whole: WholeMatch): Instant | null {
+  return nextDeadline(whole)?.at ?? null;
 }
 
 function distinct(ids: (string | null | undefined)[]): string[] {
@@ -46,39 +46,39 @@ function distinct(ids: (string | null | undefined)[]): string[] {
 }
 
 async function storeParts(
-  {db}: Work,
-  before: MatchFile | null,
-  turn: Turn,
+  {db}: Transaction,
+  before: WholeMatch | null,
+  update: MatchUpdate,
 ): Promise<void> {
-  const {match, result} = turn;
+  const {match, result} = update;
   await upsertMatches(db, match === before?.match ? [] : [match]);
-  await upsertRequests(db, changed(before?.requests, turn.requests));
+  await upsertRequests(db, changed(before?.requests, update.requests));
   await upsertResults(db, result && result !== before?.result ? [result] : []);
-  await upsertNoShows(db, changed(before?.noShows, turn.noShows));
-  await upsertRatings(db, changed(before?.ratings, turn.ratings));
+  await upsertNoShows(db, changed(before?.noShows, update.noShows));
+  await upsertRatings(db, changed(before?.ratings, update.ratings));
   if (before?.result && !result) {
     await db.delete(results).where(eq(results.matchId, match.id));
   }
-  if (before && turn.lateCancelBy) {
+  if (before && update.lateCancelBy) {
     const {id: matchId, hallId, startAt} = before.match;
     await db
       .insert(lateCancels)
-      .values({playerId: turn.lateCancelBy, matchId, hallId, startAt});
+      .values({playerId: update.lateCancelBy, matchId, hallId, startAt});
   }
 }
 
 async function storeSides(
-  {db, now}: Work,
-  before: MatchFile | null,
-  turn: Turn,
+  {db, now}: Transaction,
+  before: WholeMatch | null,
+  update: MatchUpdate,
 ): Promise<void> {
   const leaverId = before?.match.opponentId;
-  if (leaverId && leaverId !== turn.match.opponentId) {
+  if (leaverId && leaverId !== update.match.opponentId) {
     await db
       .delete(matchSides)
       .where(
         and(
-          eq(matchSides.matchId, turn.match.id),
+          eq(matchSides.matchId, update.match.id),
           eq(matchSides.playerId, leaverId),
         ),
       );
@@ -88,37 +88,42 @@ async function storeSides(
   );
   await upsertSides(
     db,
-    sidesOf(turn, now).filter(side => !stored.includes(JSON.stringify(side))),
+    sidesOf(update, now).filter(side => !stored.includes(JSON.stringify(side))),
   );
 }
 
-function playersToRecount(before: MatchFile, turn: Turn): string[] {
+function playersToRecount(before: WholeMatch, update: MatchUpdate): string[] {
   const scoreChanged =
-    (counts(before) || counts(turn)) && before.result !== turn.result;
-  const upheldAgainst = ({noShows}: MatchFile) =>
+    (countsInRecord(before) || countsInRecord(update)) &&
+    before.result !== update.result;
+  const upheldAgainst = ({noShows}: WholeMatch) =>
     noShows
       .filter(({state}) => state === 'upheld')
       .map(({accusedId}) => accusedId);
-  const [wasUpheld, isUpheld] = [upheldAgainst(before), upheldAgainst(turn)];
+  const [wasUpheld, isUpheld] = [upheldAgainst(before), upheldAgainst(update)];
   return distinct([
-    ...(scoreChanged ? [turn.match.hostId, turn.match.opponentId] : []),
+    ...(scoreChanged ? [update.match.hostId, update.match.opponentId] : []),
     ...changed(wasUpheld, isUpheld),
     ...changed(isUpheld, wasUpheld),
-    ...changed(before.ratings, turn.ratings).map(({rateeId}) => rateeId),
-    turn.lateCancelBy,
+    ...changed(before.ratings, update.ratings).map(({rateeId}) => rateeId),
+    update.lateCancelBy,
   ]);
 }
 
-function publishChange(work: Work, before: MatchFile | null, turn: Turn): void {
-  const versions = before ? [before.match, turn.match] : [turn.match];
-  const matchChanged = turn.match !== before?.match;
+function publishChange(
+  tx: Transaction,
+  before: WholeMatch | null,
+  update: MatchUpdate,
+): void {
+  const versions = before ? [before.match, update.match] : [update.match];
+  const matchChanged = update.match !== before?.match;
   const askers = [
-    ...changed(before?.requests, turn.requests),
-    ...(matchChanged ? pendingRequests(turn) : []),
+    ...changed(before?.requests, update.requests),
+    ...(matchChanged ? pendingRequests(update) : []),
   ];
-  work.publish({
+  tx.publish({
     kind: 'match',
-    matchId: turn.match.id,
+    matchId: update.match.id,
     playerIds: distinct([
       ...versions.flatMap(({hostId, opponentId, challengedId}) => [
         hostId,
@@ -133,37 +138,37 @@ function publishChange(work: Work, before: MatchFile | null, turn: Turn): void {
   });
 }
 
-/** The only writer of match tables. It stores what moves changed, and all that follows, in their transaction. */
+/** The only writer of match tables. It stores what commands changed, and all that follows, in their transaction. */
 export async function storeChanges(
-  work: Work,
-  changes: Change<MatchFile | null>[],
+  tx: Transaction,
+  changes: Change<WholeMatch | null>[],
   notices: NewNotice[],
 ): Promise<void> {
-  for (const {before, turn} of changes) {
-    await storeParts(work, before, turn);
-    await storeSides(work, before, turn);
-    if (!before || dueAtOf(turn) !== dueAtOf(before)) {
-      await setTimer(work, 'match', turn.match.id, dueAtOf(turn));
+  for (const {before, update} of changes) {
+    await storeParts(tx, before, update);
+    await storeSides(tx, before, update);
+    if (!before || dueAtOf(update) !== dueAtOf(before)) {
+      await setTimer(tx, 'match', update.match.id, dueAtOf(update));
     }
   }
-  await sendNotices(work, notices);
+  await sendNotices(tx, notices);
   const recount = distinct(
-    changes.flatMap(({before, turn}) =>
-      before ? playersToRecount(before, turn) : [],
+    changes.flatMap(({before, update}) =>
+      before ? playersToRecount(before, update) : [],
     ),
   );
   if (recount.length > 0) {
-    await refreshRecords(work, recount);
+    await refreshRecords(tx, recount);
   }
-  for (const {before, turn} of changes) {
-    publishChange(work, before, turn);
+  for (const {before, update} of changes) {
+    publishChange(tx, before, update);
   }
 }
 
-export function storeTurn(
-  work: Work,
-  before: MatchFile | null,
-  turn: Turn,
+export function storeUpdate(
+  tx: Transaction,
+  before: WholeMatch | null,
+  update: MatchUpdate,
 ): Promise<void> {
-  return storeChanges(work, [{before, turn}], turn.notices);
+  return storeChanges(tx, [{before, update}], update.notices);
 }

@@ -2,7 +2,7 @@ import {
   actionsFor,
   average,
   awaitingFrom,
-  found,
+  orRefuse,
   hasStarted,
   isSettled,
   lateCancelFrom,
@@ -17,7 +17,7 @@ import {
   type JoinRequest,
   type Match,
   type MatchDetail,
-  type MatchFile,
+  type WholeMatch,
   type NoShow,
   type NoShowEntry,
   type PlayerSummary,
@@ -72,7 +72,7 @@ function toScore({
 type ReadsWordsOf = (authorId: string | null) => boolean;
 
 export function toResult(
-  {match, result}: MatchFile,
+  {match, result}: WholeMatch,
   readsWordsOf: ReadsWordsOf = () => false,
 ): Result | null {
   if (!result) {
@@ -127,7 +127,7 @@ function personOf(loaded: LoadedMatch, playerId: string): PlayerSummary {
     loaded.hiddenIds.includes(playerId) &&
     (!hasStarted(loaded.match) || isSettled(loaded));
   return toPlayerSummary(
-    found(
+    orRefuse(
       loaded.people.find(({id}) => id === playerId),
       'serverError',
     ),
@@ -195,13 +195,13 @@ const outsiders = {
 
 /** What only the two players and the moderators may know. */
 function insiders(
-  file: MatchFile,
+  whole: WholeMatch,
   readsWordsOf: ReadsWordsOf,
 ): Pick<MatchDetail, keyof typeof outsiders | 'result' | 'ending'> {
-  const {match} = file;
+  const {match} = whole;
   const {stillOn, decision} = match;
   return {
-    result: toResult(file, readsWordsOf),
+    result: toResult(whole, readsWordsOf),
     ending: match.ending,
     lateCancelFrom: toIsoOrNull(lateCancelFrom(match)),
     stillOnAt: toIsoOrNull(stillOnDueAt(match)),
@@ -221,7 +221,7 @@ function insiders(
       actorId,
       at: toIso(at),
     })),
-    noShows: file.noShows.map(noShow =>
+    noShows: whole.noShows.map(noShow =>
       toNoShow(noShow, readsWordsOf(noShow.accusedId)),
     ),
     withModerators: match.caseOpenedAt !== null,

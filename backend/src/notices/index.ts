@@ -6,7 +6,7 @@ import {
   read,
   toPage,
   write,
-  type Subject,
+  type Feature,
 } from '../platform/index.ts';
 import {notices} from '../tables/index.ts';
 import {socketGateway} from './pushGateway.ts';
@@ -17,7 +17,7 @@ const sweptAtOnce = 50_000;
 
 const inboxCursor = z.tuple([z.int()]);
 
-export const noticeSubject: Subject = {
+export const noticeFeature: Feature = {
   routes: [
     read(api.myNotices, async ({db, caller, query}) => {
       const [before] = decodeCursor(query.cursor, inboxCursor) ?? [
@@ -31,14 +31,14 @@ export const noticeSubject: Subject = {
       const {items, next} = toPage(rows, limits.pageSize, row => [row.serial]);
       return {items: items.map(toNotice), next};
     }),
-    write(api.readNotices, async ({work, caller, body}) => {
+    write(api.readNotices, async ({tx, caller, body}) => {
       const {upToId, matchId = null} = body;
-      const found = await markRead(work.db, {
+      const marked = await markRead(tx.db, {
         playerId: caller.id,
         upToId,
         matchId,
       });
-      enforce(found.length > 0 ? null : {code: 'notFound', field: 'upToId'});
+      enforce(marked.length > 0 ? null : {code: 'notFound', field: 'upToId'});
       return {};
     }),
   ],

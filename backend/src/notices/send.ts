@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {unblockableKinds, type NewNotice} from '@steka/core';
 import {sql, type SQLWrapper} from 'drizzle-orm';
-import {prepared, type Work} from '../platform/index.ts';
+import {prepared, type Transaction} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
 
 type Stored = {first: number | null};
@@ -25,13 +25,13 @@ const insertNotices = prepared<
 );
 
 function announce(
-  work: Work,
+  tx: Transaction,
   batchId: string,
   [stored]: Stored[],
   playerIds: string[] | null,
 ): void {
   if (stored?.first) {
-    work.publish({
+    tx.publish({
       kind: 'notices',
       batchId,
       firstSerial: stored.first,
@@ -42,19 +42,17 @@ function announce(
 
 /** Stores the notices, in this order. They are pushed once the transaction has committed. */
 export async function sendNotices(
-  work: Work,
+  tx: Transaction,
   list: NewNotice[],
 ): Promise<void> {
   if (list.length > 0) {
     const batchId = randomUUID();
-    const stored = await insertNotices(work.db, {
+    const stored = await insertNotices(tx.db, {
       list: JSON.stringify(list),
       batchId,
-      now: work.now,
+      now: tx.now,
     });
-    announce(work, batchId, stored, [
-      ...new Set(list.map(one => one.playerId)),
-    ]);
+    announce(tx, batchId, stored, [...new Set(list.map(one => one.playerId))]);
   }
 }
 
@@ -63,20 +61,20 @@ export async function sendNotices(
  * A player who is named twice gets one notice, and the actor none.
  */
 export async function sendNoticeToAll(
-  work: Work,
+  tx: Transaction,
   recipients: SQLWrapper,
   {matchId, actorId}: {matchId: string; actorId: string},
 ): Promise<void> {
   const batchId = randomUUID();
-  const {rows} = await work.db.execute<Stored>(
+  const {rows} = await tx.db.execute<Stored>(
     sql`with stored as (
         insert into notices (player_id, kind, match_id, actor_id, batch_id, created_at)
-        select player_id, min(kind), ${matchId}::uuid, ${actorId}::uuid, ${batchId}::uuid, ${work.now}::bigint
+        select player_id, min(kind), ${matchId}::uuid, ${actorId}::uuid, ${batchId}::uuid, ${tx.now}::bigint
         from (${recipients.getSQL()}) as named (player_id, kind)
         where player_id <> ${actorId} and ${visibleTo(actorId, sql`player_id`)}
         group by player_id
         returning serial)
       select min(serial) as first from stored`,
   );
-  announce(work, batchId, rows, null);
+  announce(tx, batchId, rows, null);
 }

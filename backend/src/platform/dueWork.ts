@@ -2,7 +2,7 @@ import {minutes} from '@steka/core';
 import {isDatabaseAway} from './database/errors.ts';
 import {reportError} from './log.ts';
 import type {Store} from './store.ts';
-import type {Subject} from './subject.ts';
+import type {Feature} from './feature.ts';
 import {runDueTimers} from './timers.ts';
 
 /** Polling, where a timeout to the next due time would miss a clock that jumps. */
@@ -21,9 +21,9 @@ function reportUnlessAway(error: unknown): void {
   }
 }
 
-export function startDueWork(store: Store, subjects: Subject[]): DueWork {
+export function startDueWork(store: Store, features: Feature[]): DueWork {
   const handlers = Object.fromEntries(
-    subjects.flatMap(({timers = {}}) => Object.entries(timers)),
+    features.flatMap(({timers = {}}) => Object.entries(timers)),
   );
   const stopping = new AbortController();
   let latestPass = Promise.resolve();
@@ -33,8 +33,8 @@ export function startDueWork(store: Store, subjects: Subject[]): DueWork {
     await runDueTimers(store, handlers, stopping.signal);
     if (Math.abs(store.clock() - lastUpkeep) >= upkeepEvery) {
       lastUpkeep = store.clock();
-      for (const upkeep of subjects.flatMap(subject => subject.upkeep ?? [])) {
-        await store.work(upkeep).catch(reportUnlessAway);
+      for (const upkeep of features.flatMap(feature => feature.upkeep ?? [])) {
+        await store.transaction(upkeep).catch(reportUnlessAway);
       }
     }
   }

@@ -3,7 +3,7 @@ import {eq, sql} from 'drizzle-orm';
 import {rateCounts} from '../tables/index.ts';
 import {prepared} from './database/prepared.ts';
 import {digest} from './secrets.ts';
-import type {Work} from './store.ts';
+import type {Transaction} from './store.ts';
 
 /** At most `max` uses in the `per` milliseconds from the first. */
 export interface Allowance {
@@ -33,35 +33,35 @@ const keyOf = ({name}: Allowance, key: string): string =>
 
 /** Counts one use across all processes, or refuses it. A use is taken back if the transaction is. */
 export async function spend(
-  work: Work,
+  tx: Transaction,
   allowance: Allowance,
   key: string,
 ): Promise<void> {
-  const [count] = await countUse(work.db, {
+  const [count] = await countUse(tx.db, {
     key: keyOf(allowance, key),
-    now: work.now,
+    now: tx.now,
     per: allowance.per,
   });
   if (count && count.used > allowance.max) {
-    const seconds = Math.ceil((count.resets_at - work.now) / 1000);
+    const seconds = Math.ceil((count.resets_at - tx.now) / 1000);
     throw new Refused({code: 'tooFast', params: {seconds}});
   }
 }
 
 /** Takes back uses, where only failures should count. */
 export async function refund(
-  work: Work,
+  tx: Transaction,
   allowance: Allowance,
   key: string,
   uses = 1,
 ): Promise<void> {
-  await work.db
+  await tx.db
     .update(rateCounts)
     .set({used: sql`greatest(${rateCounts.used} - ${uses}, 0)`})
     .where(eq(rateCounts.key, keyOf(allowance, key)));
 }
 
-export async function sweepRateCounts(work: Work): Promise<void> {
-  await work.db.execute(sql`delete from rate_counts where key in
-    (select key from rate_counts where resets_at < ${work.now} for update skip locked)`);
+export async function sweepRateCounts(tx: Transaction): Promise<void> {
+  await tx.db.execute(sql`delete from rate_counts where key in
+    (select key from rate_counts where resets_at < ${tx.now} for update skip locked)`);
 }

@@ -14,7 +14,7 @@ import {localUrlOf, type Settings} from './settings.ts';
 
 import {SocketServer} from './sockets/server.ts';
 import type {Store} from './store.ts';
-import type {Subject} from './subject.ts';
+import type {Feature} from './feature.ts';
 
 /** How long requests in flight get to finish when the server stops. */
 const stopWithin = 10_000;
@@ -55,24 +55,24 @@ async function finishRequests(server: Server): Promise<void> {
   clearTimeout(giveUp);
 }
 
-/** Serves the subjects' routes, sockets and timers, and closes the store when it stops. */
+/** Serves the features' routes, sockets and timers, and closes the store when it stops. */
 export async function serve(
   store: Store,
-  subjects: Subject[],
+  features: Feature[],
 ): Promise<RunningServer> {
   const background = new Background();
   const callers = new Callers(store);
   const sockets = new SocketServer(store, callers, background);
 
   store.on('signal', signal => {
-    for (const {onSignal} of subjects) {
+    for (const {onSignal} of features) {
       background.run(`signal ${signal.kind}`, () =>
         onSignal?.(signal, sockets, store.db),
       );
     }
   });
 
-  const routes = subjects.flatMap(subject => subject.routes);
+  const routes = features.flatMap(feature => feature.routes);
   const server = createServer(
     {
       // Longer than a proxy keeps its idle connections, so that it never reuses one that is closing.
@@ -95,13 +95,13 @@ export async function serve(
   }
 
   const dueWork = startDueWork(store, [
-    ...subjects,
+    ...features,
     {
       routes: [],
-      async upkeep(work) {
-        await sweepAnswers(work);
-        await sockets.places.sweep(work.db);
-        await sweepRateCounts(work);
+      async upkeep(tx) {
+        await sweepAnswers(tx);
+        await sockets.places.sweep(tx.db);
+        await sweepRateCounts(tx);
       },
     },
   ]);

@@ -1,6 +1,6 @@
 import {
   days,
-  found,
+  orRefuse,
   type Category,
   type Instant,
   type Locale,
@@ -10,7 +10,7 @@ import {eq, sql} from 'drizzle-orm';
 import {sessions} from '../tables/index.ts';
 import {prepared} from './database/prepared.ts';
 import {digest} from './secrets.ts';
-import type {Store, Work} from './store.ts';
+import type {Store, Transaction} from './store.ts';
 
 export interface Caller {
   id: string;
@@ -42,16 +42,16 @@ const selectStanding = prepared<{sessionId: string}, {suspended: boolean}>(
 
 /** Asks the database itself, since the session may have ended while the request waited. */
 export async function isSuspendedNow(
-  {db}: Work,
+  {db}: Transaction,
   {sessionId}: Caller,
 ): Promise<boolean> {
   const [standing] = await selectStanding(db, {sessionId});
-  return found(standing, 'signInNeeded').suspended;
+  return orRefuse(standing, 'signInNeeded').suspended;
 }
 
 /** Call it after any change to a player's sessions, or to what `Caller` holds. */
-export function dropCachedSessions(work: Work, playerId: string): void {
-  work.publish({kind: 'account', playerId});
+export function dropCachedSessions(tx: Transaction, playerId: string): void {
+  tx.publish({kind: 'account', playerId});
 }
 
 /** Finds who holds a token. It remembers them only while it would hear of a change. */

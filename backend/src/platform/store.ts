@@ -6,12 +6,12 @@ import {isLostRace} from './database/errors.ts';
 import {migrate} from './database/migrate.ts';
 import {publicUrlOf, type Settings} from './settings.ts';
 import type {Signal} from './signals.ts';
-import type {Subject} from './subject.ts';
+import type {Feature} from './feature.ts';
 
 export type Clock = () => Instant;
 
 /** One transaction, at one moment. */
-export interface Work {
+export interface Transaction {
   db: Db;
   now: Instant;
   /** Tells every process, once the transaction has committed. */
@@ -48,8 +48,10 @@ export class Store extends EventEmitter<StoreEvents> {
     this.clock = clock;
   }
 
-  /** Inside `run`, use `work.db` alone: on the embedded engine, `store.db` would wait for ever. */
-  async work<Value>(run: (work: Work) => Promise<Value>): Promise<Value> {
+  /** Inside `run`, use `tx.db` alone: on the embedded engine, `store.db` would wait for ever. */
+  async transaction<Value>(
+    run: (tx: Transaction) => Promise<Value>,
+  ): Promise<Value> {
     for (let attempt = 0; attempt < maxAttempts; attempt++) {
       try {
         return await this.#attempt(run);
@@ -63,7 +65,9 @@ export class Store extends EventEmitter<StoreEvents> {
     throw new Refused('busy');
   }
 
-  async #attempt<Value>(run: (work: Work) => Promise<Value>): Promise<Value> {
+  async #attempt<Value>(
+    run: (tx: Transaction) => Promise<Value>,
+  ): Promise<Value> {
     const signals: Signal[] = [];
     const actions: (() => void)[] = [];
     const value = await this.engine.transaction(async db => {
@@ -110,18 +114,18 @@ export async function openEngine({
     : (await import('./database/embedded.ts')).openEmbedded(DATA_DIR);
 }
 
-/** Opens the database, brings it up to date and lets the subjects add what they start with. */
+/** Opens the database, brings it up to date and lets the features add what they start with. */
 export async function openStore(
   settings: Settings,
-  subjects: Subject[],
+  features: Feature[],
   clock: Clock = () => Date.now(),
 ): Promise<Store> {
   const store = new Store(await openEngine(settings), settings, clock);
   try {
-    await store.work(async work => {
-      await migrate(work.db);
-      for (const subject of subjects) {
-        await subject.onStart?.(work, store.engine.name);
+    await store.transaction(async tx => {
+      await migrate(tx.db);
+      for (const feature of features) {
+        await feature.onStart?.(tx, store.engine.name);
       }
     });
   } catch (error) {

@@ -4,11 +4,11 @@ import {sql} from 'drizzle-orm';
 import {isDatabaseAway} from './database/errors.ts';
 import {prepared} from './database/prepared.ts';
 import {reportError} from './log.ts';
-import type {Store, Work} from './store.ts';
+import type {Store, Transaction} from './store.ts';
 
 /** It must check the state under its own locks: a request may have changed it since the timer was claimed. */
 export type TimerHandler = (
-  work: Work,
+  tx: Transaction,
   subjectId: string,
   dueAt: Instant,
 ) => Promise<unknown>;
@@ -84,14 +84,14 @@ const postponeTimer = prepared<Timer & {runAt: Instant}, never>(
 
 /** Each kind and subject has one timer: this replaces it, or with null removes it. */
 export async function setTimer(
-  work: Work,
+  tx: Transaction,
   kind: string,
   subjectId: string,
   dueAt: Instant | null,
 ): Promise<void> {
   await (dueAt === null
-    ? deleteTimer(work.db, {kind, subjectId})
-    : upsertTimer(work.db, {kind, subjectId, dueAt}));
+    ? deleteTimer(tx.db, {kind, subjectId})
+    : upsertTimer(tx.db, {kind, subjectId, dueAt}));
 }
 
 /**
@@ -99,7 +99,7 @@ export async function setTimer(
  * it may work without overtaking another timer. It must set each of their timers again. One that has failed runs alone.
  */
 export async function claimBacklog(
-  {db, now}: Work,
+  {db, now}: Transaction,
   kind: string,
 ): Promise<{subjectIds: string[]; upTo: Instant}> {
   const line = await findBacklog(db, {now});
@@ -122,12 +122,12 @@ async function runNext(
   const kinds = Object.keys(handlers);
   let timer: Timer | undefined;
   try {
-    await store.work(async work => {
-      [timer] = await claimNext(work.db, {now: work.now, kinds});
+    await store.transaction(async tx => {
+      [timer] = await claimNext(tx.db, {now: tx.now, kinds});
       // The claim saw the rows as they were before it got the lock.
-      if (timer && (await findUnchanged(work.db, timer)).length > 0) {
-        await handlers[timer.kind]?.(work, timer.subjectId, timer.dueAt);
-        await finishTimer(work.db, timer);
+      if (timer && (await findUnchanged(tx.db, timer)).length > 0) {
+        await handlers[timer.kind]?.(tx, timer.subjectId, timer.dueAt);
+        await finishTimer(tx.db, timer);
       }
     });
   } catch (error) {

@@ -1,13 +1,13 @@
 import {api} from '@steka/core';
-import {read, type Subject} from '../platform/index.ts';
+import {read, type Feature} from '../platform/index.ts';
 import {indexName} from './nameIndex.ts';
 import {searchPlayers} from './search.ts';
 
-export const playerSearch: Subject = {
+export const playerSearch: Feature = {
   routes: [
     read(api.searchPlayers, ({db, caller, query}) =>
       searchPlayers(db, caller.id, query),
     ),
   ],
-  erase: (work, playerId) => indexName(work, playerId, ''),
+  erase: (tx, playerId) => indexName(tx, playerId, ''),
 };

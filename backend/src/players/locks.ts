@@ -1,6 +1,6 @@
-import {enforce, found, type Category} from '@steka/core';
+import {enforce, orRefuse, type Category} from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, type Work} from '../platform/index.ts';
+import {prepared, type Transaction} from '../platform/index.ts';
 
 export interface LockedPlayer {
   id: string;
@@ -24,11 +24,11 @@ const lock = prepared<{playerIds: string[]; matchIds: string[]}, LockedPlayer>(
  * Players come before matches, and both in id order, so that no two requests wait for each other.
  */
 export async function lockPlayers(
-  work: Work,
+  tx: Transaction,
   playerIds: string[],
   matchIds: string[] = [],
 ): Promise<LockedPlayers> {
-  const rows = await lock(work.db, {playerIds, matchIds});
+  const rows = await lock(tx.db, {playerIds, matchIds});
   return new Map(rows.map(row => [row.id, row]));
 }
 
@@ -37,7 +37,7 @@ export function activePlayer(
   locked: LockedPlayers,
   playerId: string,
 ): LockedPlayer {
-  const player = found(locked.get(playerId), 'signInNeeded');
+  const player = orRefuse(locked.get(playerId), 'signInNeeded');
   enforce(
     player.deleted ? 'signInNeeded' : player.suspended ? 'suspended' : null,
   );

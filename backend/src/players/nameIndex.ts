@@ -1,19 +1,19 @@
 import {nameKeysOf} from '@steka/core';
 import {eq} from 'drizzle-orm';
-import type {Work} from '../platform/index.ts';
+import type {Transaction} from '../platform/index.ts';
 import {nameKeys} from '../tables/index.ts';
 
 /** Makes a player findable by this name and no earlier one. */
 export async function indexName(
-  work: Work,
+  tx: Transaction,
   playerId: string,
   displayName: string,
 ): Promise<void> {
-  await work.db.delete(nameKeys).where(eq(nameKeys.playerId, playerId));
+  await tx.db.delete(nameKeys).where(eq(nameKeys.playerId, playerId));
   const keys = [...new Set(nameKeysOf(displayName).flat())];
   const allKeys = ` ${keys.join(' ')}`;
   if (keys.length > 0) {
-    await work.db
+    await tx.db
       .insert(nameKeys)
       .values(keys.map(key => ({key, playerId, allKeys})));
   }

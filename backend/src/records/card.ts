@@ -1,5 +1,5 @@
 import {
-  found,
+  orRefuse,
   recordOf,
   type DisciplineStats,
   type HeadToHead,
@@ -53,7 +53,7 @@ function toStats(stats: Statistics, row: CardRow): DisciplineStats {
     return {...stats, bestVenue: null};
   }
   const {hallId, ...tally} = stats.bestVenue;
-  const hall = found(
+  const hall = orRefuse(
     row.venues?.find(({id}) => id === hallId),
     'serverError',
   );
@@ -66,7 +66,7 @@ export async function loadCard(
   id: string,
   viewerId: string | null,
 ): Promise<PlayerCard> {
-  const row = found((await selectCard(db, {id, viewerId}))[0], 'notFound');
+  const row = orRefuse((await selectCard(db, {id, viewerId}))[0], 'notFound');
   const {stats, ...record} = row.record ?? blankRecord;
   const couldMeet = viewerId !== null && viewerId !== row.player.id;
   return {

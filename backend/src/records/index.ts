@@ -1,6 +1,6 @@
 import {api} from '@steka/core';
 import {eq, or} from 'drizzle-orm';
-import {read, type Subject, type Work} from '../platform/index.ts';
+import {read, type Feature, type Transaction} from '../platform/index.ts';
 import {ratings, records, rivalries} from '../tables/index.ts';
 import {loadCard} from './card.ts';
 import {removeComments} from './comments.ts';
@@ -8,16 +8,16 @@ import {loadEntries} from './entries.ts';
 import {loadRivals} from './rivals.ts';
 
 /** Opponents keep their wins and losses, and the stars and tags that they were given. */
-async function erase(work: Work, playerId: string): Promise<void> {
+async function erase(tx: Transaction, playerId: string): Promise<void> {
   await removeComments(
-    work,
+    tx,
     or(eq(ratings.raterId, playerId), eq(ratings.rateeId, playerId)),
   );
-  await work.db.delete(records).where(eq(records.playerId, playerId));
-  await work.db.delete(rivalries).where(eq(rivalries.playerId, playerId));
+  await tx.db.delete(records).where(eq(records.playerId, playerId));
+  await tx.db.delete(rivalries).where(eq(rivalries.playerId, playerId));
 }
 
-export const recordSubject: Subject = {
+export const recordFeature: Feature = {
   routes: [
     read(api.player, ({db, caller, params}) =>
       loadCard(db, params.id, caller?.id ?? null),

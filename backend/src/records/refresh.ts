@@ -8,7 +8,7 @@ import {
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {sendNotices} from '../notices/send.ts';
-import {prepared, type Work} from '../platform/index.ts';
+import {prepared, type Transaction} from '../platform/index.ts';
 
 interface Facts extends RecordFacts {
   playerId: string;
@@ -75,10 +75,10 @@ const storeRecounts = prepared<{recounts: string}, never>(
 
 /** Counts these players' records anew from their matches. The caller holds their locks and has stored the match. */
 export async function refreshRecords(
-  work: Work,
+  tx: Transaction,
   playerIds: string[],
 ): Promise<void> {
-  const recounts = (await loadFacts(work.db, {playerIds})).map(facts => {
+  const recounts = (await loadFacts(tx.db, {playerIds})).map(facts => {
     const {playerId, noShows, lateCancels, announced, matches} = facts;
     const record = recordOf(facts);
     const completed = matches.length;
@@ -94,9 +94,9 @@ export async function refreshRecords(
       rivals: headToHeads(matches),
     };
   });
-  await storeRecounts(work.db, {recounts: JSON.stringify(recounts)});
+  await storeRecounts(tx.db, {recounts: JSON.stringify(recounts)});
   await sendNotices(
-    work,
+    tx,
     recounts.flatMap(({playerId, news}) =>
       news.map(honour => ({...honour, playerId, matchId: null, actorId: null})),
     ),

@@ -1,4 +1,4 @@
-import {api, enforce, found, type StaffAction} from '@steka/core';
+import {api, enforce, orRefuse, type StaffAction} from '@steka/core';
 import {and, eq, isNotNull, isNull, not, or, type SQL} from 'drizzle-orm';
 import {issueResetLink} from '../accounts/resetLinks.ts';
 import {leaveMatches} from '../matches/service.ts';
@@ -8,13 +8,13 @@ import {
   type Caller,
   type Db,
   type Route,
-  type Work,
+  type Transaction,
 } from '../platform/index.ts';
 import {matches, playerReports, players} from '../tables/index.ts';
 import {logStaffAction} from './audit.ts';
 
 interface Order {
-  work: Work;
+  tx: Transaction;
   caller: Caller;
   params: {id: string};
   body: {reason: string};
@@ -49,18 +49,18 @@ async function areAtOdds(
 
 /** Locks the account, checks that this moderator may act on it, and logs the action. */
 async function beginAction(
-  {work, caller, params, body}: Order,
+  {tx, caller, params, body}: Order,
   action: StaffAction,
 ): Promise<{id: string; suspended: boolean}> {
-  const [row] = await work.db
+  const [row] = await tx.db
     .select({id: players.id, role: players.role, suspended: players.suspended})
     .from(players)
     .where(and(eq(players.id, params.id), not(players.deleted)))
     .for('no key update');
-  const player = found(row, 'notFound');
+  const player = orRefuse(row, 'notFound');
   enforce(player.role === 'moderator' ? 'moderatorAccount' : null);
-  enforce((await areAtOdds(work.db, caller.id, player.id)) ? 'ownCase' : null);
-  await logStaffAction(work, {
+  enforce((await areAtOdds(tx.db, caller.id, player.id)) ? 'ownCase' : null);
+  await logStaffAction(tx, {
     moderatorId: caller.id,
     action,
     playerId: player.id,
@@ -70,26 +70,23 @@ async function beginAction(
 }
 
 async function setSuspended(order: Order, suspended: boolean): Promise<void> {
-  const {work} = order;
+  const {tx} = order;
   const player = await beginAction(order, suspended ? 'suspended' : 'restored');
   enforce(player.suspended === suspended ? 'alreadyDone' : null);
-  await work.db
-    .update(players)
-    .set({suspended})
-    .where(eq(players.id, player.id));
-  dropCachedSessions(work, player.id);
-  work.publish({kind: 'refresh', playerIds: [player.id]});
+  await tx.db.update(players).set({suspended}).where(eq(players.id, player.id));
+  dropCachedSessions(tx, player.id);
+  tx.publish({kind: 'refresh', playerIds: [player.id]});
 }
 
 export const accountRoutes: Route[] = [
   write(api.suspendPlayer, async order => {
-    const {work, params} = order;
+    const {tx, params} = order;
     // First, since it takes the players' locks in their order. A refusal further down undoes it.
-    await leaveMatches(work, params.id);
+    await leaveMatches(tx, params.id);
     await setSuspended(order, true);
-    await work.db
+    await tx.db
       .update(playerReports)
-      .set({closedAt: work.now})
+      .set({closedAt: tx.now})
       .where(openReportsOn(params.id));
     return {};
   }),
@@ -101,6 +98,6 @@ export const accountRoutes: Route[] = [
 
   write(api.issueResetLink, async order => {
     const {id} = await beginAction(order, 'resetLinkIssued');
-    return {link: await issueResetLink(order.work, id)};
+    return {link: await issueResetLink(order.tx, id)};
   }),
 ];

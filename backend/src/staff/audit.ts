@@ -2,7 +2,7 @@ import {api, toIso, type AuditEntry} from '@steka/core';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
-import {read, type Db, type Work} from '../platform/index.ts';
+import {read, type Db, type Transaction} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset, toTimePage} from '../records/timeKeyset.ts';
 import {halls, players, staffActions} from '../tables/index.ts';
@@ -13,10 +13,10 @@ export type NewEntry = Omit<typeof staffActions.$inferInsert, 'id' | 'at'> & {
 
 /** Call it in the transaction of the action itself, so that neither is stored without the other. */
 export async function logStaffAction(
-  work: Work,
+  tx: Transaction,
   entry: NewEntry,
 ): Promise<void> {
-  await work.db.insert(staffActions).values({...entry, at: work.now});
+  await tx.db.insert(staffActions).values({...entry, at: tx.now});
 }
 
 const moderators = alias(players, 'moderator');
@@ -66,7 +66,7 @@ export const auditRoute = read(api.auditLog, async ({db, caller, query}) => {
 
 /** The log holds people by id, but a moderator may have typed a name or an email into a reason. */
 export async function eraseFromReasons(
-  {db}: Work,
+  {db}: Transaction,
   playerId: string,
 ): Promise<void> {
   const unnamed = (text: SQL): SQL =>

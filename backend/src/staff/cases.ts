@@ -2,7 +2,7 @@ import {
   api,
   caseVersion,
   enforce,
-  found,
+  orRefuse,
   hours,
   outcomesFor,
   plays,
@@ -48,7 +48,7 @@ async function loadOthersMatch(
   id: string,
   moderatorId: string,
 ): Promise<LoadedMatch> {
-  const loaded = found((await loadMatches(db, [id]))[0], 'notFound');
+  const loaded = orRefuse((await loadMatches(db, [id]))[0], 'notFound');
   enforce(plays(loaded.match, moderatorId) ? 'ownCase' : null);
   return loaded;
 }
@@ -82,9 +82,9 @@ export const caseRoutes: Route[] = [
     };
   }),
 
-  write(api.decideCase, async ({work, caller, params, body}) => {
-    await decideCase(work, caller.id, params.id, body);
-    await logStaffAction(work, {
+  write(api.decideCase, async ({tx, caller, params, body}) => {
+    await decideCase(tx, caller.id, params.id, body);
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action: body.outcome,
       matchId: params.id,
@@ -93,18 +93,18 @@ export const caseRoutes: Route[] = [
     return {};
   }),
 
-  write(api.removeComment, async ({work, caller, params, body}) => {
-    const loaded = await loadOthersMatch(work.db, params.id, caller.id);
-    const {matchId, raterId} = found(
+  write(api.removeComment, async ({tx, caller, params, body}) => {
+    const loaded = await loadOthersMatch(tx.db, params.id, caller.id);
+    const {matchId, raterId} = orRefuse(
       loaded.ratings.find(rating => rating.raterId === body.raterId),
       'notFound',
     );
     const rateeIds = await removeComments(
-      work,
+      tx,
       and(eq(ratings.matchId, matchId), eq(ratings.raterId, raterId)),
     );
     enforce(rateeIds.length === 0 ? 'alreadyDone' : null);
-    await logStaffAction(work, {
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'commentRemoved',
       playerId: raterId,

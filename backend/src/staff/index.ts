@@ -1,6 +1,6 @@
 import {api} from '@steka/core';
 import {eq, isNotNull} from 'drizzle-orm';
-import {read, type Subject} from '../platform/index.ts';
+import {read, type Feature} from '../platform/index.ts';
 import {hallCorrections, matches, playerReports} from '../tables/index.ts';
 import {accountRoutes} from './accounts.ts';
 import {auditRoute, eraseFromReasons} from './audit.ts';
@@ -17,7 +17,7 @@ const queuesRoute = read(api.staffQueues, async ({db, caller}) => ({
   ),
 }));
 
-export const staffSubject: Subject = {
+export const staffFeature: Feature = {
   routes: [
     queuesRoute,
     ...caseRoutes,

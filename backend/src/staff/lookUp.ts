@@ -2,7 +2,7 @@ import {
   api,
   enforce,
   fields,
-  found,
+  orRefuse,
   limits,
   nameKeysOf,
   toIso,
@@ -126,7 +126,7 @@ export const lookUpRoutes: Route[] = [
 
   read(api.staffPlayer, async ({db, caller, params}) => {
     const [row] = await loadPlayers(db, eq(players.id, params.id));
-    const player = found(row, 'notFound');
+    const player = orRefuse(row, 'notFound');
     enforce(player.id === caller.id ? 'ownCase' : null);
     const reportsOn = eq(playerReports.targetId, player.id);
     return {

@@ -4,7 +4,7 @@ import {
   toIso,
   type CaseKind,
   type Instant,
-  type MatchFile,
+  type WholeMatch,
   type Page,
   type StaffMatch,
 } from '@steka/core';
@@ -12,7 +12,7 @@ import {loadMatches, type LoadedMatch} from '../matches/load.ts';
 import {toStaffMatchDetail} from '../matches/views.ts';
 import {toPage, type Caller, type Db} from '../platform/index.ts';
 
-function caseKindOf({noShows, result}: MatchFile): CaseKind {
+function caseKindOf({noShows, result}: WholeMatch): CaseKind {
   if (noShows.some(noShow => noShow.appealed)) {
     return 'appeal';
   }
@@ -66,5 +66,8 @@ export async function loadMatchPage(
     db,
     items.map(({id}) => id),
   );
-  return {items: loaded.map(file => toStaffMatch(file, caller.id, now)), next};
+  return {
+    items: loaded.map(whole => toStaffMatch(whole, caller.id, now)),
+    next,
+  };
 }

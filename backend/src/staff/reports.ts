@@ -1,4 +1,4 @@
-import {api, enforce, found, toIso, type StaffReport} from '@steka/core';
+import {api, enforce, orRefuse, toIso, type StaffReport} from '@steka/core';
 import {and, eq, isNull, ne, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {read, write, type Db, type Route} from '../platform/index.ts';
@@ -62,21 +62,18 @@ export const reportRoutes: Route[] = [
     ),
   ),
 
-  write(api.closeReport, async ({work, caller, params, body}) => {
+  write(api.closeReport, async ({tx, caller, params, body}) => {
     const thisOne = and(eq(playerReports.id, params.id), notAbout(caller.id));
-    const [row] = await work.db
+    const [row] = await tx.db
       .select()
       .from(playerReports)
       .where(thisOne)
       .for('update');
-    const report = found(row, 'notFound');
+    const report = orRefuse(row, 'notFound');
     enforce(report.reporterId === caller.id ? 'ownCase' : null);
     enforce(report.closedAt === null ? null : 'alreadyDone');
-    await work.db
-      .update(playerReports)
-      .set({closedAt: work.now})
-      .where(thisOne);
-    await logStaffAction(work, {
+    await tx.db.update(playerReports).set({closedAt: tx.now}).where(thisOne);
+    await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'reportClosed',
       playerId: report.targetId,

@@ -35,7 +35,7 @@ const newPassword = 'another made-up password';
 const tokenIn = (text = '') =>
   /https:\/\/steka\.example\/reset\/(\S+)/.exec(text)![1]!;
 const issue = async ({id}: Player) =>
-  tokenIn(await server.store.work(work => issueResetLink(work, id)));
+  tokenIn(await server.store.transaction(tx => issueResetLink(tx, id)));
 const finish = async (token: string) =>
   (await server.guest.attempt('resetPassword', {token, newPassword})).status;
 

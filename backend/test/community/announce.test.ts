@@ -34,7 +34,7 @@ test('a direct challenge and a post that is no longer open are told to nobody', 
   const fan = await server.player();
   await fan.call('starHall', {id: hallId});
   await post(server, host, {hallId, mode: 'direct', challengedId: rival.id});
-  await server.store.work(work => announce(work, cancelled.id));
+  await server.store.transaction(tx => announce(tx, cancelled.id));
   expect(await noticesOf(fan)).toEqual([]);
 });
 

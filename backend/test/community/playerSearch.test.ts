@@ -43,7 +43,7 @@ test('pages list each player once, followed players first', async () => {
     )
     .returning();
   for (const [index, {id, displayName}] of rows.entries()) {
-    await server.store.work(work => indexName(work, id, displayName));
+    await server.store.transaction(tx => indexName(tx, id, displayName));
     if (index < 22) {
       await me.call('follow', {id});
     }

@@ -22,7 +22,7 @@ const noticeTo = (
   ...rest,
 });
 const send = (...list: NewNotice[]) =>
-  server.store.work(work => sendNotices(work, list));
+  server.store.transaction(tx => sendNotices(tx, list));
 const inboxOf = async (player: Player) =>
   (await player.call('myNotices')).items;
 
@@ -71,8 +71,8 @@ test('a transaction that fails sends nothing', async () => {
   const ana = await server.player();
   const socket = await ana.socket();
   await expect(
-    server.store.work(async work => {
-      await sendNotices(work, [noticeTo(ana, 'verifiedEarned')]);
+    server.store.transaction(async tx => {
+      await sendNotices(tx, [noticeTo(ana, 'verifiedEarned')]);
       throw new Error('undone');
     }),
   ).rejects.toThrow('undone');
@@ -156,8 +156,8 @@ test('a notice to many reaches each once, and neither its actor nor anyone block
   const socket = await other.socket();
   const named = sql`select id, kind from players, unnest(array['postForSavedSearch', 'postAtStarredHall']) as kind
     where id in ${[host.id, other.id, blocker.id]}`;
-  await server.store.work(work =>
-    sendNoticeToAll(work, named, {matchId: match.id, actorId: host.id}),
+  await server.store.transaction(tx =>
+    sendNoticeToAll(tx, named, {matchId: match.id, actorId: host.id}),
   );
   await blocker.call('unblock', {id: host.id});
 

@@ -7,7 +7,7 @@ import {api, apiBase, type Endpoint} from '@steka/core';
 import {afterAll, describe, expect, test} from 'vitest';
 import {paths} from '../../src/paths.ts';
 import {encodeCursor} from '../../src/platform/index.ts';
-import {subjects} from '../../src/subjects.ts';
+import {features} from '../../src/features.ts';
 import {newProfile, temporaryFolder} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 
@@ -42,7 +42,7 @@ const open = (path: string, headers = {}) =>
 describe('the contract', () => {
   test('has exactly one route for each endpoint', () => {
     const label = ({method, path}: Endpoint) => `${method} ${path}`;
-    const served = subjects.flatMap(({routes}) =>
+    const served = features.flatMap(({routes}) =>
       routes.map(({endpoint}) => label(endpoint)),
     );
     expect(served.sort()).toEqual(Object.values(api).map(label).sort());

@@ -48,12 +48,12 @@ test('processes that start at once on an empty database migrate it once, with no
 test('a notice and a signal far over the size of one NOTIFY reach the other processes', async () => {
   const ana = await one.player();
   const sockets = [await ana.socket(), await ana.at(two.url).socket()];
-  await store.work(async work => {
-    work.publish({
+  await store.transaction(async tx => {
+    tx.publish({
       kind: 'refresh',
       playerIds: [...Array.from({length: 2000}, () => randomUUID()), ana.id],
     });
-    await sendNotices(work, [
+    await sendNotices(tx, [
       {
         playerId: ana.id,
         kind: 'verifiedEarned',

@@ -4,13 +4,13 @@ import {afterAll, expect, onTestFinished, test} from 'vitest';
 import {addSampleHalls} from '../../src/halls/seed.ts';
 import {readSettings} from '../../src/platform/settings.ts';
 import {openStore} from '../../src/platform/store.ts';
-import {subjects} from '../../src/subjects.ts';
+import {features} from '../../src/features.ts';
 import {newDatabase, startProcess} from '../support/index.ts';
 
 const {environment, remove} = await newDatabase();
 afterAll(remove);
 
-const open = () => openStore(readSettings(environment), subjects);
+const open = () => openStore(readSettings(environment), features);
 
 async function start() {
   const running = await startProcess(environment);

@@ -114,7 +114,7 @@ export async function setScene(server: TestServer) {
     correctionId: (await moderator.call('hallCorrections')).items[0].id,
     caseVersion: (await moderator.call('staffCase', {id: disputed})).version,
     resetToken: (
-      await server.store.work(work => issueResetLink(work, stranger.id))
+      await server.store.transaction(tx => issueResetLink(tx, stranger.id))
     )
       .split('/')
       .at(-1),

@@ -6,7 +6,9 @@ import {useServer} from '../support/useServer.ts';
 const server = useServer();
 
 const refresh = (playerIds: string[]) =>
-  server.store.work(async work => work.publish({kind: 'refresh', playerIds}));
+  server.store.transaction(async tx =>
+    tx.publish({kind: 'refresh', playerIds}),
+  );
 
 async function helloFrom({token}: Pick<Client, 'token'>) {
   const socket = await openSocket(server.url);

@@ -19,8 +19,8 @@ function newKind(handler?: TimerHandler) {
   const kind = crypto.randomUUID();
   const ran: string[] = [];
   const handlers: Record<string, TimerHandler> = {
-    async [kind](work, subjectId, dueAt) {
-      await handler?.(work, subjectId, dueAt);
+    async [kind](tx, subjectId, dueAt) {
+      await handler?.(tx, subjectId, dueAt);
       ran.push(subjectId);
     },
   };
@@ -28,13 +28,8 @@ function newKind(handler?: TimerHandler) {
     kind,
     ran,
     set: (subjectId: string, after: number | null) =>
-      server.store.work(work =>
-        setTimer(
-          work,
-          kind,
-          subjectId,
-          after === null ? null : work.now + after,
-        ),
+      server.store.transaction(tx =>
+        setTimer(tx, kind, subjectId, after === null ? null : tx.now + after),
       ),
     sweep: () =>
       runDueTimers(server.store, handlers, new AbortController().signal),
@@ -72,9 +67,9 @@ test('setting a timer again replaces it, and null removes it', async () => {
 
 test('a timer that its handler sets again takes its place in the order', async () => {
   const start = server.now();
-  const {kind, set, sweep, ran} = newKind(async (work, subjectId, dueAt) => {
+  const {kind, set, sweep, ran} = newKind(async (tx, subjectId, dueAt) => {
     if (subjectId === 'repeating') {
-      await setTimer(work, kind, subjectId, dueAt + 10);
+      await setTimer(tx, kind, subjectId, dueAt + 10);
     }
   });
   await set('repeating', 10);
@@ -87,9 +82,9 @@ test('a timer that its handler sets again takes its place in the order', async (
 test('a failing timer is undone, reported and tried later, and holds up no other', async () => {
   const reported = vi.spyOn(log, 'error').mockImplementation(() => {});
   let failures = 2;
-  const {kind, set, sweep, ran} = newKind(async (work, subjectId) => {
+  const {kind, set, sweep, ran} = newKind(async (tx, subjectId) => {
     if (subjectId === 'failing' && failures-- > 0) {
-      await setTimer(work, kind, 'undone', work.now);
+      await setTimer(tx, kind, 'undone', tx.now);
       throw new Error('made-up failure');
     }
   });
@@ -181,6 +176,6 @@ test('a backlog is taken up to the first timer of another kind', async () => {
   await theirs.set('between', -10);
   await ours.set('last', -5);
   expect(
-    await server.store.work(work => claimBacklog(work, ours.kind)),
+    await server.store.transaction(tx => claimBacklog(tx, ours.kind)),
   ).toEqual({subjectIds: ['first', 'second'], upTo: server.now() - 10});
 });

@@ -81,7 +81,7 @@ describe('rate limits', () => {
     const passed = async (key: string) => {
       const uses = await Promise.allSettled(
         [1, 2, 3, 4, 5].map(() =>
-          server.store.work(work => spend(work, allowance, key)),
+          server.store.transaction(tx => spend(tx, allowance, key)),
         ),
       );
       return uses.filter(({status}) => status === 'fulfilled').length;
@@ -114,10 +114,10 @@ describe('a transaction', () => {
     const heard: unknown[] = [];
     server.store.on('signal', signal => heard.push(signal));
     let runs = 0;
-    await server.store.work(async work => {
-      work.publish({kind: 'refresh', playerIds: [String(++runs)]});
+    await server.store.transaction(async tx => {
+      tx.publish({kind: 'refresh', playerIds: [String(++runs)]});
       if (runs === 1) {
-        await work.db.execute(sql`do $$ begin raise deadlock_detected; end $$`);
+        await tx.db.execute(sql`do $$ begin raise deadlock_detected; end $$`);
       } else if (runs === 2) {
         throw new Retry();
       }
@@ -127,7 +127,7 @@ describe('a transaction', () => {
 
   test('gives up in the end, with a refusal', async () => {
     await expect(
-      server.store.work(() => Promise.reject(new Retry())),
+      server.store.transaction(() => Promise.reject(new Retry())),
     ).rejects.toThrow('busy');
   });
 

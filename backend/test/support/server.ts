@@ -84,7 +84,7 @@ export class TestServer {
       displayName: 'Test Moderator',
       ...profile,
     });
-    await this.store.work(work => setRole(work, player.email, 'moderator'));
+    await this.store.transaction(tx => setRole(tx, player.email, 'moderator'));
     return player;
   }
 

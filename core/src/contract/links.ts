@@ -7,11 +7,11 @@ export const linkRoots = {
   invite: 'invite',
   reset: 'reset',
 } as const;
-export type LinkSubject = keyof typeof linkRoots;
+export type LinkPage = keyof typeof linkRoots;
 
 export function linkTo(
   publicUrl: string,
-  subject: LinkSubject,
+  subject: LinkPage,
   key: string,
 ): string {
   return `${publicUrl}/${linkRoots[subject]}/${key}`;
@@ -21,7 +21,7 @@ export function linkTo(
 export function readLink(
   publicUrl: string,
   text: string,
-): {subject: LinkSubject; key: string} | null {
+): {subject: LinkPage; key: string} | null {
   const prefix = [appScheme, `${publicUrl}/`].find(start =>
     text.startsWith(start),
   );
@@ -29,5 +29,5 @@ export function readLink(
     (prefix &&
       /^(match|hall|invite)\/([\w-]{1,64})$/.exec(text.slice(prefix.length))) ||
     [];
-  return subject && key ? {subject: subject as LinkSubject, key} : null;
+  return subject && key ? {subject: subject as LinkPage, key} : null;
 }

@@ -4,16 +4,16 @@ import type {MessageCode} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {freeSeat} from './cancelling.ts';
-import type {MatchEntry, MatchFile} from './file.ts';
+import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {
   forPlayers,
-  found,
-  note,
+  orRefuse,
+  addToStory,
   tell,
   tellOther,
   type Guard,
-  type Turn,
-} from './turn.ts';
+  type MatchUpdate,
+} from './update.ts';
 
 /** When the joiner is due to be asked. Null once asked, or where the seat was taken later than that. */
 export function stillOnDueAt({
@@ -31,8 +31,8 @@ export function stillOnDueAt({
     : null;
 }
 
-export function askStillOn(turn: Turn): void {
-  const {match, now} = turn;
+export function askStillOn(update: MatchUpdate): void {
+  const {match, now} = update;
   // After an outage there may be no full hour left to answer in, and then nobody loses a seat.
   const releaseAt = now + windows.stillOnAnswer;
   match.stillOn = {
@@ -42,24 +42,24 @@ export function askStillOn(turn: Turn): void {
     confirmedAt: null,
   };
   if (now < match.startAt) {
-    tell(turn, match.opponentId, 'stillOn');
+    tell(update, match.opponentId, 'stillOn');
   }
 }
 
-export function releaseSeat(turn: Turn): void {
-  tell(turn, turn.match.opponentId, 'seatLost');
-  freeSeat(turn, 'released');
+export function releaseSeat(update: MatchUpdate): void {
+  tell(update, update.match.opponentId, 'seatLost');
+  freeSeat(update, 'released');
 }
 
 /** From confirmation until a result is reported. */
-export function isOn({match, result}: MatchFile): boolean {
+export function isOn({match, result}: WholeMatch): boolean {
   return (
     match.state === 'confirmed' || (match.state === 'awaitingResult' && !result)
   );
 }
 
-export const mayAnswerStillOn: Guard = (file, playerId) => {
-  const {hostId, opponentId, stillOn, state} = file.match;
+export const mayAnswerStillOn: Guard = (whole, playerId) => {
+  const {hostId, opponentId, stillOn, state} = whole.match;
   if (playerId === hostId) {
     return 'forbidden';
   }
@@ -69,40 +69,44 @@ export const mayAnswerStillOn: Guard = (file, playerId) => {
   }
   const waits =
     stillOn?.confirmedAt === null &&
-    (stillOn.kind === 'check' ? state === 'confirmed' : isOn(file));
+    (stillOn.kind === 'check' ? state === 'confirmed' : isOn(whole));
   return waits ? null : 'nothingAsked';
 };
 
-function confirmStillOn(turn: Turn, playerId: string): void {
-  Object.assign(found(turn.match.stillOn, 'nothingAsked'), {
-    confirmedAt: turn.now,
+function confirmStillOn(update: MatchUpdate, playerId: string): void {
+  Object.assign(orRefuse(update.match.stillOn, 'nothingAsked'), {
+    confirmedAt: update.now,
     releaseAt: null,
   });
-  note(turn, 'stillOn', playerId);
+  addToStory(update, 'stillOn', playerId);
 }
 
-export function answerStillOn(turn: Turn, playerId: string, on: boolean): void {
-  enforce(mayAnswerStillOn(turn, playerId, turn.now));
+export function answerStillOn(
+  update: MatchUpdate,
+  playerId: string,
+  on: boolean,
+): void {
+  enforce(mayAnswerStillOn(update, playerId, update.now));
   if (on) {
-    confirmStillOn(turn, playerId);
-    tellOther(turn, playerId, 'stillOnConfirmed');
+    confirmStillOn(update, playerId);
+    tellOther(update, playerId, 'stillOnConfirmed');
   } else {
-    enforce(turn.match.state === 'confirmed' ? null : 'tooLateToCancel');
-    freeSeat(turn, 'cancelled');
+    enforce(update.match.state === 'confirmed' ? null : 'tooLateToCancel');
+    freeSeat(update, 'cancelled');
   }
 }
 
-export const mayMessage = forPlayers(file =>
-  isOn(file) ? null : 'messagesClosed',
+export const mayMessage = forPlayers(whole =>
+  isOn(whole) ? null : 'messagesClosed',
 );
 
 export function sendMessage(
-  turn: Turn,
+  update: MatchUpdate,
   senderId: string,
   code: MessageCode,
 ): void {
-  const {match, now} = turn;
-  enforce(mayMessage(turn, senderId, now));
+  const {match, now} = update;
+  enforce(mayMessage(update, senderId, now));
   const max = limits.messagesPerPlayer;
   const sent = match.messages.filter(
     message => message.senderId === senderId,
@@ -110,8 +114,8 @@ export function sendMessage(
   enforce(sent >= max ? {code: 'tooManyMessages', params: {max}} : null);
   match.messages.push({senderId, code, sentAt: now});
   // Someone who is on their way, late or already there has answered the question.
-  if (code !== 'cantMake' && !mayAnswerStillOn(turn, senderId, now)) {
-    confirmStillOn(turn, senderId);
+  if (code !== 'cantMake' && !mayAnswerStillOn(update, senderId, now)) {
+    confirmStillOn(update, senderId);
   }
-  tellOther(turn, senderId, 'message', code);
+  tellOther(update, senderId, 'message', code);
 }

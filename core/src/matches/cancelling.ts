@@ -1,7 +1,7 @@
 import {enforce} from '../refusals/index.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
-import type {MatchEntry} from './file.ts';
+import type {MatchEntry} from './wholeMatch.ts';
 import {dropRequest, endPendingRequests, endRequest} from './requests.ts';
 import {closesAt} from './seat.ts';
 import {
@@ -12,8 +12,8 @@ import {
   tell,
   tellOther,
   type Guard,
-  type Turn,
-} from './turn.ts';
+  type MatchUpdate,
+} from './update.ts';
 
 /** The moment after which a cancel is late. Null where the seat was taken inside those two hours. */
 export function lateCancelFrom({
@@ -28,15 +28,18 @@ export function lateCancelFrom({
 }
 
 /** The joiner leaves: a posted game is open again, and a direct challenge is cancelled. */
-export function freeSeat(turn: Turn, cause: 'cancelled' | 'released'): void {
-  const {match} = turn;
+export function freeSeat(
+  update: MatchUpdate,
+  cause: 'cancelled' | 'released',
+): void {
+  const {match} = update;
   const joinerId = match.opponentId;
   if (match.mode === 'direct') {
-    end(turn, cause, cause === 'cancelled' ? joinerId : null);
-    tell(turn, match.hostId, 'matchCancelled', joinerId);
+    end(update, cause, cause === 'cancelled' ? joinerId : null);
+    tell(update, match.hostId, 'matchCancelled', joinerId);
     return;
   }
-  enter(turn, 'open');
+  enter(update, 'open');
   // The next opponent reads nothing of this one.
   Object.assign(match, {
     opponentId: null,
@@ -48,16 +51,16 @@ export function freeSeat(turn: Turn, cause: 'cancelled' | 'released'): void {
     story: match.story.slice(0, 1),
   });
   // After an outage the start may have passed, and then the game is not open again.
-  const reopens = turn.now < closesAt(match);
+  const reopens = update.now < closesAt(match);
   if (reopens) {
     const kind = cause === 'cancelled' ? 'seatGivenBack' : 'seatReleased';
-    tell(turn, match.hostId, kind, joinerId);
+    tell(update, match.hostId, kind, joinerId);
   }
-  for (const request of turn.requests) {
+  for (const request of update.requests) {
     if (request.state === 'accepted') {
       endRequest(request, 'player');
     } else if (request.ending === 'seatFilled' && reopens) {
-      tell(turn, request.playerId, 'seatReopened', match.hostId);
+      tell(update, request.playerId, 'seatReopened', match.hostId);
     }
   }
 }
@@ -76,23 +79,23 @@ export const mayCancel: Guard = ({match, result}, playerId) => {
     : 'matchOver';
 };
 
-export function cancelMatch(turn: Turn, playerId: string): void {
-  const {match, now} = turn;
-  enforce(mayCancel(turn, playerId, now));
+export function cancelMatch(update: MatchUpdate, playerId: string): void {
+  const {match, now} = update;
+  enforce(mayCancel(update, playerId, now));
   if (now > (lateCancelFrom(match) ?? Infinity)) {
-    turn.lateCancelBy = playerId;
+    update.lateCancelBy = playerId;
   }
   if (match.state === 'confirmed' && playerId === match.opponentId) {
-    freeSeat(turn, 'cancelled');
+    freeSeat(update, 'cancelled');
     return;
   }
   const declined = playerId !== match.hostId;
   const notice =
     declined && match.state === 'open' ? 'challengeDeclined' : 'matchCancelled';
-  turn.result = null;
-  end(turn, declined ? 'declined' : 'cancelled', playerId);
-  endPendingRequests(turn, 'closed', 'matchCancelled');
-  tellOther(turn, playerId, notice);
+  update.result = null;
+  end(update, declined ? 'declined' : 'cancelled', playerId);
+  endPendingRequests(update, 'closed', 'matchCancelled');
+  tellOther(update, playerId, notice);
 }
 
 function liesAhead({state}: MatchEntry): boolean {
@@ -101,27 +104,27 @@ function liesAhead({state}: MatchEntry): boolean {
 
 /** What a block does to a match of either player. One that has started is left to be settled. */
 export function partPlayers(
-  turn: Turn,
+  update: MatchUpdate,
   blockerId: string,
   blockedId: string,
 ): void {
-  const {match} = turn;
+  const {match} = update;
   const pair = [blockerId, blockedId];
   if (!pair.includes(match.hostId)) {
     return;
   }
   const guestId = match.hostId === blockerId ? blockedId : blockerId;
-  dropRequest(turn, guestId, 'closed');
+  dropRequest(update, guestId, 'closed');
   if (liesAhead(match) && otherPlayer(match, match.hostId) === guestId) {
-    cancelMatch(turn, blockerId);
+    cancelMatch(update, blockerId);
   }
 }
 
 /** What deletion or suspension does to a match. It marks nobody's record. */
-export function leaveMatch(turn: Turn, playerId: string): void {
-  dropRequest(turn, playerId, 'player');
-  if (liesAhead(turn.match) && !mayCancel(turn, playerId, turn.now)) {
-    cancelMatch(turn, playerId);
-    turn.lateCancelBy = null;
+export function leaveMatch(update: MatchUpdate, playerId: string): void {
+  dropRequest(update, playerId, 'player');
+  if (liesAhead(update.match) && !mayCancel(update, playerId, update.now)) {
+    cancelMatch(update, playerId);
+    update.lateCancelBy = null;
   }
 }

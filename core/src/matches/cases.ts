@@ -2,76 +2,87 @@ import type {DecisionInput} from '../contract/scores.ts';
 import {enforce} from '../refusals/index.ts';
 import type {DecisionOutcome} from '../terms/matches.ts';
 import {windows} from '../time/windows.ts';
-import type {AnswerClock, MatchFile, NoShowEntry} from './file.ts';
+import type {AnswerClock, WholeMatch, NoShowEntry} from './wholeMatch.ts';
 import {endAsNoShow, leaveTimeToReport, liveNoShows} from './noShows.ts';
 import {settle} from './results.ts';
 import {checkedScore} from './scores.ts';
-import {end, found, note, plays, tellBoth, type Turn} from './turn.ts';
+import {
+  end,
+  orRefuse,
+  addToStory,
+  plays,
+  tellBoth,
+  type MatchUpdate,
+} from './update.ts';
 
 /** An undisputed "We didn't play" contradicts no no-show report; any other result does. */
-function claimsPlay({result}: MatchFile): boolean {
+function claimsPlay({result}: WholeMatch): boolean {
   return Boolean(result && (result.played || result.state === 'disputed'));
 }
 
 /** A result against a no-show report, or two players accusing each other. */
-function storiesConflict(file: MatchFile): boolean {
-  const reports = liveNoShows(file).length;
-  return reports > 1 || (reports === 1 && claimsPlay(file));
+function storiesConflict(whole: WholeMatch): boolean {
+  const reports = liveNoShows(whole).length;
+  return reports > 1 || (reports === 1 && claimsPlay(whole));
 }
 
-function noShowsUnderReview(file: MatchFile): NoShowEntry[] {
+function noShowsUnderReview(whole: WholeMatch): NoShowEntry[] {
   return [
-    ...liveNoShows(file),
-    ...file.noShows.filter(noShow => noShow.appealed),
+    ...liveNoShows(whole),
+    ...whole.noShows.filter(noShow => noShow.appealed),
   ];
 }
 
-function runClock(turn: Turn, clock: AnswerClock, runs: boolean): void {
+function runClock(
+  update: MatchUpdate,
+  clock: AnswerClock,
+  runs: boolean,
+): void {
   if (!runs) {
     clock.dueAt = null;
   } else if (clock.dueAt === null) {
-    clock.dueAt = turn.now + windows.answer;
+    clock.dueAt = update.now + windows.answer;
     clock.reminded = false;
   }
 }
 
-/** After every move: stops and restarts the clocks, and opens or closes the moderators' case, to suit the file. */
-export function reviewCase(turn: Turn): void {
-  const {match, result, noShows} = turn;
-  const conflict = storiesConflict(turn);
+/** After every command: stops and restarts the clocks, and opens or closes the moderators' case, to suit the match. */
+export function reviewCase(update: MatchUpdate): void {
+  const {match, result, noShows} = update;
+  const conflict = storiesConflict(update);
   if (result) {
     runClock(
-      turn,
+      update,
       result,
-      result.state === 'pending' && liveNoShows(turn).length === 0,
+      result.state === 'pending' && liveNoShows(update).length === 0,
     );
   }
   for (const noShow of noShows) {
-    runClock(turn, noShow, noShow.state === 'open' && !conflict);
+    runClock(update, noShow, noShow.state === 'open' && !conflict);
   }
   const waits =
     conflict ||
     result?.state === 'disputed' ||
     noShows.some(({state, appealed}) => state === 'contested' || appealed);
-  match.caseOpenedAt = waits ? (match.caseOpenedAt ?? turn.now) : null;
+  match.caseOpenedAt = waits ? (match.caseOpenedAt ?? update.now) : null;
 }
 
 /** Grows with everything that a moderator would want to have read. */
-export function caseVersion({match}: MatchFile): number {
+export function caseVersion({match}: WholeMatch): number {
   return match.story.length;
 }
 
-export function outcomesFor(file: MatchFile): DecisionOutcome[] {
-  const {match, result} = file;
+export function outcomesFor(whole: WholeMatch): DecisionOutcome[] {
+  const {match, result} = whole;
   if (match.caseOpenedAt === null) {
     return match.state === 'completed' && result?.state === 'confirmed'
       ? ['correct', 'void']
       : [];
   }
-  if (noShowsUnderReview(file).length === 0) {
+  if (noShowsUnderReview(whole).length === 0) {
     return ['keep', 'correct', 'void'];
   }
-  return claimsPlay(file)
+  return claimsPlay(whole)
     ? ['keep', 'correct', 'void', 'uphold']
     : ['uphold', 'overturn'];
 }
@@ -95,49 +106,49 @@ function absentPlayers(
 }
 
 export function decide(
-  turn: Turn,
+  update: MatchUpdate,
   moderatorId: string,
   decision: DecisionInput,
 ): void {
-  const {match} = turn;
+  const {match} = update;
   const {outcome, reason} = decision;
   enforce(plays(match, moderatorId) ? 'ownCase' : null);
-  enforce(decision.version === caseVersion(turn) ? null : 'caseChanged');
-  enforce(outcomesFor(turn).includes(outcome) ? null : 'outcomeUnavailable');
+  enforce(decision.version === caseVersion(update) ? null : 'caseChanged');
+  enforce(outcomesFor(update).includes(outcome) ? null : 'outcomeUnavailable');
   enforce(
     outcome === 'correct' && !decision.score
       ? {code: 'required', field: 'score'}
       : null,
   );
 
-  const reports = noShowsUnderReview(turn);
+  const reports = noShowsUnderReview(update);
   const absent = absentPlayers(reports, decision);
   for (const noShow of reports) {
     noShow.state = absent.includes(noShow.accusedId) ? 'upheld' : 'overturned';
     noShow.appealed = false;
   }
-  match.decision = {outcome, reason, at: turn.now};
-  note(turn, 'decided');
-  tellBoth(turn, 'caseDecided');
+  match.decision = {outcome, reason, at: update.now};
+  addToStory(update, 'decided');
+  tellBoth(update, 'caseDecided');
 
   switch (outcome) {
     case 'keep':
-      return settle(turn, found(turn.result, 'outcomeUnavailable'));
+      return settle(update, orRefuse(update.result, 'outcomeUnavailable'));
     case 'correct':
       match.resultVersion += 1;
       return settle(
-        turn,
-        checkedScore(match, found(decision.score, 'required')),
+        update,
+        checkedScore(match, orRefuse(decision.score, 'required')),
       );
     case 'void':
-      turn.result = null;
-      return end(turn, 'voided');
+      update.result = null;
+      return end(update, 'voided');
     case 'uphold':
-      return endAsNoShow(turn);
+      return endAsNoShow(update);
     case 'overturn':
       if (match.ending === 'noShow') {
         match.ending = 'voided';
       }
-      return leaveTimeToReport(turn);
+      return leaveTimeToReport(update);
   }
 }

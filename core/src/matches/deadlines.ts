@@ -1,55 +1,55 @@
-// Every deadline is worked out from the file, so none can outlive the state that it belongs to.
+// Every deadline is worked out from the match, so none can outlive the state that it belongs to.
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {askStillOn, releaseSeat, stillOnDueAt} from './beforeTheGame.ts';
-import type {AnswerClock, MatchFile, RequestEntry} from './file.ts';
+import type {AnswerClock, WholeMatch, RequestEntry} from './wholeMatch.ts';
 import {lapseLog} from './logging.ts';
 import {liveNoShows, remindOfNoShow, upholdBySilence} from './noShows.ts';
 import {endPendingRequests, pendingRequests} from './requests.ts';
 import {confirmByClock, remindOfResult} from './results.ts';
 import {closesAt} from './seat.ts';
-import {end, enter, tell, type Turn} from './turn.ts';
+import {end, enter, tell, type MatchUpdate} from './update.ts';
 
 export interface Deadline {
   at: Instant;
-  /** It only sends a notice, and is pointless if the move in hand answers it. */
+  /** It only sends a notice, and is pointless if the command in hand answers it. */
   reminder?: boolean;
-  run: (turn: Turn) => void;
+  run: (update: MatchUpdate) => void;
 }
 
-function expirePost(turn: Turn): void {
-  end(turn, 'noOpponent');
-  endPendingRequests(turn, 'closed', 'postExpired');
-  tell(turn, turn.match.hostId, 'postExpired');
+function expirePost(update: MatchUpdate): void {
+  end(update, 'noOpponent');
+  endPendingRequests(update, 'closed', 'postExpired');
+  tell(update, update.match.hostId, 'postExpired');
 }
 
-function start(turn: Turn): void {
-  enter(turn, 'awaitingResult');
-  turn.match.reportBy = turn.match.startAt + windows.report;
+function start(update: MatchUpdate): void {
+  enter(update, 'awaitingResult');
+  update.match.reportBy = update.match.startAt + windows.report;
 }
 
-function remindHost(turn: Turn, request: RequestEntry): void {
+function remindHost(update: MatchUpdate, request: RequestEntry): void {
   request.remindedCount += 1;
-  if (turn.now < closesAt(turn.match)) {
-    tell(turn, turn.match.hostId, 'requestReminder', request.playerId);
+  if (update.now < closesAt(update.match)) {
+    tell(update, update.match.hostId, 'requestReminder', request.playerId);
   }
 }
 
-function* whileOpen(file: MatchFile): Generator<Deadline> {
-  yield {at: closesAt(file.match), run: expirePost};
-  for (const request of pendingRequests(file)) {
+function* whileOpen(whole: WholeMatch): Generator<Deadline> {
+  yield {at: closesAt(whole.match), run: expirePost};
+  for (const request of pendingRequests(whole)) {
     const wait = windows.hostReminders[request.remindedCount];
     if (wait !== undefined) {
       yield {
         at: request.createdAt + wait,
         reminder: true,
-        run: turn => remindHost(turn, request),
+        run: update => remindHost(update, request),
       };
     }
   }
 }
 
-function* whileConfirmed({match}: MatchFile): Generator<Deadline> {
+function* whileConfirmed({match}: WholeMatch): Generator<Deadline> {
   const askAt = stillOnDueAt(match);
   if (askAt !== null) {
     yield {at: askAt, run: askStillOn};
@@ -77,19 +77,19 @@ function* untilAnswered(
   }
 }
 
-function* deadlinesOf(file: MatchFile): Generator<Deadline> {
-  const {match, result} = file;
+function* deadlinesOf(whole: WholeMatch): Generator<Deadline> {
+  const {match, result} = whole;
   if (match.state === 'open') {
-    yield* whileOpen(file);
+    yield* whileOpen(whole);
   } else if (match.state === 'confirmed') {
-    yield* whileConfirmed(file);
+    yield* whileConfirmed(whole);
   } else if (
     match.state === 'awaitingResult' &&
     match.reportBy !== null &&
     !result &&
-    liveNoShows(file).length === 0
+    liveNoShows(whole).length === 0
   ) {
-    yield {at: match.reportBy, run: turn => end(turn, 'noReport')};
+    yield {at: match.reportBy, run: update => end(update, 'noReport')};
   }
   if (match.liveUntil !== null) {
     yield {
@@ -104,14 +104,14 @@ function* deadlinesOf(file: MatchFile): Generator<Deadline> {
       match.source === 'logged' ? lapseLog : confirmByClock,
     );
   }
-  for (const noShow of file.noShows) {
+  for (const noShow of whole.noShows) {
     yield* untilAnswered(
       noShow,
-      turn => remindOfNoShow(turn, noShow),
-      turn => upholdBySilence(turn, noShow),
+      update => remindOfNoShow(update, noShow),
+      update => upholdBySilence(update, noShow),
     );
   }
-  for (const rating of file.ratings.filter(({revealed}) => !revealed)) {
+  for (const rating of whole.ratings.filter(({revealed}) => !revealed)) {
     yield {
       at: rating.ratedAt + windows.ratingReveal,
       run: () => Object.assign(rating, {revealed: true}),
@@ -121,10 +121,10 @@ function* deadlinesOf(file: MatchFile): Generator<Deadline> {
 
 /** The earliest; of two at one moment, the one listed first above. */
 export function nextDeadline(
-  file: MatchFile,
+  whole: WholeMatch,
   withReminders = true,
 ): Deadline | undefined {
-  return [...deadlinesOf(file)]
+  return [...deadlinesOf(whole)]
     .filter(({reminder}) => withReminders || !reminder)
     .sort((one, other) => one.at - other.at)[0];
 }

@@ -7,10 +7,10 @@ export {
 } from './cancelling.ts';
 export {caseVersion, decide, outcomesFor} from './cases.ts';
 export {nextDeadline} from './deadlines.ts';
-export type * from './file.ts';
+export type * from './wholeMatch.ts';
 export {draftLog, publishLog} from './logging.ts';
 export {contestNoShow, reportNoShow, withdrawNoShow} from './noShows.ts';
-export {play, wakeAll, type Change, type Move} from './play.ts';
+export {applyCommand, wakeAll, type Change, type Command} from './commands.ts';
 export {
   checkSeen,
   draftPost,
@@ -18,7 +18,7 @@ export {
   isAnotherGame,
   publishPost,
 } from './posting.ts';
-export {counts, rateOpponent} from './ratings.ts';
+export {countsInRecord, rateOpponent} from './ratings.ts';
 export {
   acceptRequest,
   askToJoin,
@@ -38,5 +38,11 @@ export {
   withdrawResult,
 } from './results.ts';
 export {claimSeat, startIfSeated, type Pairing} from './seat.ts';
-export * from './standpoint.ts';
-export {found, nextStates, otherPlayer, plays, type Turn} from './turn.ts';
+export * from './playerView.ts';
+export {
+  orRefuse,
+  nextStates,
+  otherPlayer,
+  plays,
+  type MatchUpdate,
+} from './update.ts';

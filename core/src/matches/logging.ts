@@ -3,11 +3,11 @@ import {enforce} from '../refusals/index.ts';
 import {loggedStartRefusal} from '../rules/post.ts';
 import type {Category} from '../terms/categories.ts';
 import type {Instant} from '../time/durations.ts';
-import type {MatchFile} from './file.ts';
-import {blankFile} from './posting.ts';
+import type {WholeMatch} from './wholeMatch.ts';
+import {blankMatch} from './posting.ts';
 import {enterScore} from './results.ts';
 import {checkedScore} from './scores.ts';
-import {end, tellBoth, tellOther, type Turn} from './turn.ts';
+import {end, tellBoth, tellOther, type MatchUpdate} from './update.ts';
 
 export interface LogOrigin {
   id: string;
@@ -22,7 +22,7 @@ export function draftLog(
   origin: LogOrigin,
   game: LoggedGame,
   now: Instant,
-): MatchFile {
+): WholeMatch {
   const {id, hostId, cityId, hostCategory, opponentCategory} = origin;
   const startAt = Date.parse(game.startAt);
   enforce(
@@ -30,16 +30,16 @@ export function draftLog(
       ? {code: 'chooseOpponent', field: 'opponentId'}
       : loggedStartRefusal(startAt, now),
   );
-  const file = blankFile(
+  const whole = blankMatch(
     {id, hostId, source: 'logged'},
     {...game, cityId, mode: 'direct'},
     Math.min(startAt, now),
     now,
   );
   return {
-    ...file,
+    ...whole,
     match: {
-      ...file.match,
+      ...whole.match,
       state: 'completed',
       opponentId: game.opponentId,
       hostCategory,
@@ -48,14 +48,14 @@ export function draftLog(
   };
 }
 
-export function publishLog(turn: Turn, game: LoggedGame): void {
-  const {match} = turn;
-  enterScore(turn, match.hostId, checkedScore(match, game));
-  tellOther(turn, match.hostId, 'gameLogged');
+export function publishLog(update: MatchUpdate, game: LoggedGame): void {
+  const {match} = update;
+  enterScore(update, match.hostId, checkedScore(match, game));
+  tellOther(update, match.hostId, 'gameLogged');
 }
 
-export function lapseLog(turn: Turn): void {
-  turn.result = null;
-  end(turn, 'lapsed');
-  tellBoth(turn, 'logLapsed');
+export function lapseLog(update: MatchUpdate): void {
+  update.result = null;
+  end(update, 'lapsed');
+  tellBoth(update, 'logLapsed');
 }

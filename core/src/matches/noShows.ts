@@ -1,38 +1,38 @@
 import {enforce} from '../refusals/index.ts';
 import {windows} from '../time/windows.ts';
-import type {MatchFile, NoShowEntry} from './file.ts';
+import type {WholeMatch, NoShowEntry} from './wholeMatch.ts';
 import {
   end,
   forPlayers,
-  found,
-  note,
+  orRefuse,
+  addToStory,
   otherPlayer,
   tell,
   tellBoth,
   tellOther,
-  type Turn,
-} from './turn.ts';
+  type MatchUpdate,
+} from './update.ts';
 
 /** The reports that are not yet decided. */
-export function liveNoShows({noShows}: MatchFile): NoShowEntry[] {
+export function liveNoShows({noShows}: WholeMatch): NoShowEntry[] {
   return noShows.filter(({state}) => state === 'open' || state === 'contested');
 }
 
-const madeBy = ({noShows}: MatchFile, playerId: string) =>
+const madeBy = ({noShows}: WholeMatch, playerId: string) =>
   noShows.find(noShow => noShow.reporterId === playerId);
 export const noShowAgainst = (
-  {noShows}: MatchFile,
+  {noShows}: WholeMatch,
   playerId: string,
 ): NoShowEntry | undefined =>
   noShows.find(noShow => noShow.accusedId === playerId);
 
 /** Whatever stood in the way of a result has gone, so the match must not expire before one can be reported. */
-export function leaveTimeToReport({match, now}: Turn): void {
+export function leaveTimeToReport({match, now}: MatchUpdate): void {
   match.reportBy = Math.max(match.reportBy ?? 0, now + windows.answer);
 }
 
-export const mayReportNoShow = forPlayers((file, playerId, now) => {
-  const {state, source, startAt, hostId, stillOn} = file.match;
+export const mayReportNoShow = forPlayers((whole, playerId, now) => {
+  const {state, source, startAt, hostId, stillOn} = whole.match;
   if (state === 'open' || state === 'confirmed') {
     return 'notStarted';
   }
@@ -42,7 +42,7 @@ export const mayReportNoShow = forPlayers((file, playerId, now) => {
   ) {
     return 'matchOver';
   }
-  if (madeBy(file, playerId)) {
+  if (madeBy(whole, playerId)) {
     return 'noShowReported';
   }
   if (
@@ -58,13 +58,13 @@ export const mayReportNoShow = forPlayers((file, playerId, now) => {
   return now > startAt + windows.noShowUntil ? 'noShowTooLate' : null;
 });
 
-export function reportNoShow(turn: Turn, reporterId: string): void {
-  const {match, now} = turn;
-  enforce(mayReportNoShow(turn, reporterId, now));
-  turn.noShows.push({
+export function reportNoShow(update: MatchUpdate, reporterId: string): void {
+  const {match, now} = update;
+  enforce(mayReportNoShow(update, reporterId, now));
+  update.noShows.push({
     matchId: match.id,
     reporterId,
-    accusedId: found(otherPlayer(match, reporterId), 'notStarted'),
+    accusedId: orRefuse(otherPlayer(match, reporterId), 'notStarted'),
     state: 'open',
     reportedAt: now,
     dueAt: now + windows.answer,
@@ -73,24 +73,24 @@ export function reportNoShow(turn: Turn, reporterId: string): void {
     appealUntil: null,
     appealed: false,
   });
-  note(turn, 'noShowReported', reporterId);
-  tellOther(turn, reporterId, 'noShowReported');
+  addToStory(update, 'noShowReported', reporterId);
+  tellOther(update, reporterId, 'noShowReported');
 }
 
-export const mayWithdrawNoShow = forPlayers((file, playerId) =>
-  madeBy(file, playerId)?.state === 'open' ? null : 'noOpenNoShow',
+export const mayWithdrawNoShow = forPlayers((whole, playerId) =>
+  madeBy(whole, playerId)?.state === 'open' ? null : 'noOpenNoShow',
 );
 
-export function withdrawNoShow(turn: Turn, playerId: string): void {
-  enforce(mayWithdrawNoShow(turn, playerId, turn.now));
-  found(madeBy(turn, playerId), 'noOpenNoShow').state = 'withdrawn';
-  leaveTimeToReport(turn);
-  note(turn, 'noShowWithdrawn', playerId);
-  tellOther(turn, playerId, 'noShowWithdrawn');
+export function withdrawNoShow(update: MatchUpdate, playerId: string): void {
+  enforce(mayWithdrawNoShow(update, playerId, update.now));
+  orRefuse(madeBy(update, playerId), 'noOpenNoShow').state = 'withdrawn';
+  leaveTimeToReport(update);
+  addToStory(update, 'noShowWithdrawn', playerId);
+  tellOther(update, playerId, 'noShowWithdrawn');
 }
 
-export const mayContestNoShow = forPlayers((file, playerId, now) => {
-  const noShow = noShowAgainst(file, playerId);
+export const mayContestNoShow = forPlayers((whole, playerId, now) => {
+  const noShow = noShowAgainst(whole, playerId);
   return noShow?.state === 'open' || now <= (noShow?.appealUntil ?? -Infinity)
     ? null
     : 'noOpenNoShow';
@@ -98,41 +98,44 @@ export const mayContestNoShow = forPlayers((file, playerId, now) => {
 
 /** Contests an open report, or appeals one that silence upheld. */
 export function contestNoShow(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   contestText: string,
 ): void {
-  enforce(mayContestNoShow(turn, playerId, turn.now));
-  const noShow = found(noShowAgainst(turn, playerId), 'noOpenNoShow');
+  enforce(mayContestNoShow(update, playerId, update.now));
+  const noShow = orRefuse(noShowAgainst(update, playerId), 'noOpenNoShow');
   const appeal = noShow.state === 'upheld';
   Object.assign(
     noShow,
     appeal ? {appealed: true, appealUntil: null} : {state: 'contested'},
     {contestText},
   );
-  note(turn, appeal ? 'noShowAppealed' : 'noShowContested', playerId);
-  tellOther(turn, playerId, 'noShowContested');
+  addToStory(update, appeal ? 'noShowAppealed' : 'noShowContested', playerId);
+  tellOther(update, playerId, 'noShowContested');
 }
 
-export function remindOfNoShow(turn: Turn, noShow: NoShowEntry): void {
+export function remindOfNoShow(update: MatchUpdate, noShow: NoShowEntry): void {
   noShow.reminded = true;
-  if (turn.now < (noShow.dueAt ?? 0)) {
-    tell(turn, noShow.accusedId, 'noShowReminder');
+  if (update.now < (noShow.dueAt ?? 0)) {
+    tell(update, noShow.accusedId, 'noShowReminder');
   }
 }
 
 /** An upheld no-show cancels the match, and nobody gets a win. */
-export function endAsNoShow(turn: Turn): void {
-  turn.result = null;
-  if (turn.match.ending !== 'noShow') {
-    end(turn, 'noShow');
+export function endAsNoShow(update: MatchUpdate): void {
+  update.result = null;
+  if (update.match.ending !== 'noShow') {
+    end(update, 'noShow');
   }
 }
 
-export function upholdBySilence(turn: Turn, noShow: NoShowEntry): void {
+export function upholdBySilence(
+  update: MatchUpdate,
+  noShow: NoShowEntry,
+): void {
   noShow.state = 'upheld';
-  noShow.appealUntil = turn.now + windows.appeal;
-  note(turn, 'noShowUpheld');
-  endAsNoShow(turn);
-  tellBoth(turn, 'noShowUpheld');
+  noShow.appealUntil = update.now + windows.appeal;
+  addToStory(update, 'noShowUpheld');
+  endAsNoShow(update);
+  tellBoth(update, 'noShowUpheld');
 }

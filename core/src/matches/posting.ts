@@ -6,10 +6,10 @@ import {disciplineOf} from '../terms/games.ts';
 import type {MatchSource} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
-import type {MatchEntry, MatchFile} from './file.ts';
+import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {endPendingRequests} from './requests.ts';
 import {openRefusal} from './seat.ts';
-import {tell, type Guard, type Turn} from './turn.ts';
+import {tell, type Guard, type MatchUpdate} from './update.ts';
 
 /** A post with its hall's city. */
 export type PlacedPost = Post & {cityId: string};
@@ -44,12 +44,12 @@ function checkedStart(post: Post, now: Instant): Instant {
   return Math.max(startAt ?? now, now);
 }
 
-export function blankFile(
+export function blankMatch(
   origin: Origin,
   post: PlacedPost,
   startAt: Instant,
   now: Instant,
-): MatchFile {
+): WholeMatch {
   const match: MatchEntry = {
     ...origin,
     ...termsOf(post),
@@ -84,17 +84,22 @@ export function draftPost(
   origin: Origin,
   post: PlacedPost,
   now: Instant,
-): MatchFile {
+): WholeMatch {
   enforce(
     post.challengedId === origin.hostId
       ? {code: 'chooseOpponent', field: 'challengedId'}
       : null,
   );
-  return blankFile(origin, post, checkedStart(post, now), now);
+  return blankMatch(origin, post, checkedStart(post, now), now);
 }
 
-export function publishPost(turn: Turn): void {
-  tell(turn, turn.match.challengedId, 'challengeReceived', turn.match.hostId);
+export function publishPost(update: MatchUpdate): void {
+  tell(
+    update,
+    update.match.challengedId,
+    'challengeReceived',
+    update.match.hostId,
+  );
 }
 
 export const mayEdit: Guard = ({match}, playerId) => {
@@ -114,7 +119,7 @@ export function isAnotherGame(post: AskedFor, match: AskedFor): boolean {
 }
 
 /** Nobody is signed up for a time, hall or game that they have not seen. */
-export function checkSeen({match}: MatchFile, seen?: SeenPost): void {
+export function checkSeen({match}: WholeMatch, seen?: SeenPost): void {
   const changed =
     seen &&
     match.state === 'open' &&
@@ -122,9 +127,13 @@ export function checkSeen({match}: MatchFile, seen?: SeenPost): void {
   enforce(changed ? 'postChanged' : null);
 }
 
-export function editPost(turn: Turn, playerId: string, post: PlacedPost): void {
-  const {match, now} = turn;
-  enforce(mayEdit(turn, playerId, now));
+export function editPost(
+  update: MatchUpdate,
+  playerId: string,
+  post: PlacedPost,
+): void {
+  const {match, now} = update;
+  enforce(mayEdit(update, playerId, now));
   enforce(
     (post.challengedId ?? null) === match.challengedId
       ? null
@@ -138,11 +147,11 @@ export function editPost(turn: Turn, playerId: string, post: PlacedPost): void {
     (post.startAt ? Date.parse(post.startAt) === match.startAt : wasLive);
   const startAt = keepsStart ? match.startAt : checkedStart(post, now);
   if (startAt !== match.startAt || isAnotherGame(post, match)) {
-    endPendingRequests(turn, 'postChanged', 'postChanged');
+    endPendingRequests(update, 'postChanged', 'postChanged');
   }
   Object.assign(match, termsOf(post), {
     startAt,
     liveUntil: post.live ? (match.liveUntil ?? now + windows.live) : null,
   });
-  tell(turn, match.challengedId, 'postChanged', playerId);
+  tell(update, match.challengedId, 'postChanged', playerId);
 }

@@ -1,34 +1,35 @@
 import type {RatingInput} from '../contract/results.ts';
 import {enforce} from '../refusals/index.ts';
 import {windows} from '../time/windows.ts';
-import type {MatchFile} from './file.ts';
-import {forPlayers, found, otherPlayer, type Turn} from './turn.ts';
+import type {WholeMatch} from './wholeMatch.ts';
+import {forPlayers, orRefuse, otherPlayer, type MatchUpdate} from './update.ts';
 
 /** Only such a match enters statistics and records. */
-export function counts({match, result}: MatchFile): boolean {
+export function countsInRecord({match, result}: WholeMatch): boolean {
   return match.state === 'completed' && result?.state === 'confirmed';
 }
 
-export const mayRate = forPlayers((file, playerId, now) => {
-  if (file.ratings.some(rating => rating.raterId === playerId)) {
+export const mayRate = forPlayers((whole, playerId, now) => {
+  if (whole.ratings.some(rating => rating.raterId === playerId)) {
     return 'alreadyRated';
   }
-  return counts(file) && now <= (file.result?.confirmedAt ?? 0) + windows.rate
+  return countsInRecord(whole) &&
+    now <= (whole.result?.confirmedAt ?? 0) + windows.rate
     ? null
     : 'notRateable';
 });
 
 export function rateOpponent(
-  turn: Turn,
+  update: MatchUpdate,
   raterId: string,
   {stars, tags, comment}: RatingInput,
 ): void {
-  const {match, ratings, now} = turn;
-  enforce(mayRate(turn, raterId, now));
+  const {match, ratings, now} = update;
+  enforce(mayRate(update, raterId, now));
   ratings.push({
     matchId: match.id,
     raterId,
-    rateeId: found(otherPlayer(match, raterId), 'notRateable'),
+    rateeId: orRefuse(otherPlayer(match, raterId), 'notRateable'),
     stars,
     tags: [...new Set(tags)],
     comment: comment || null,

@@ -5,26 +5,32 @@ import type {RequestEnding} from '../terms/matches.ts';
 import type {NoticeKind} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
-import type {MatchFile, RequestEntry} from './file.ts';
+import type {WholeMatch, RequestEntry} from './wholeMatch.ts';
 import {openRefusal, startIfSeated, takeSeat, type Pairing} from './seat.ts';
-import {found, note, tell, type Guard, type Turn} from './turn.ts';
+import {
+  orRefuse,
+  addToStory,
+  tell,
+  type Guard,
+  type MatchUpdate,
+} from './update.ts';
 
 export function requestOf(
-  {requests}: MatchFile,
+  {requests}: WholeMatch,
   playerId: string | null,
 ): RequestEntry | undefined {
   return requests.find(request => request.playerId === playerId);
 }
 
-export function pendingRequests({requests}: MatchFile): RequestEntry[] {
+export function pendingRequests({requests}: WholeMatch): RequestEntry[] {
   return requests.filter(request => request.state === 'pending');
 }
 
 function pendingRequestOf(
-  file: MatchFile,
+  whole: WholeMatch,
   playerId: string,
 ): RequestEntry | undefined {
-  const request = requestOf(file, playerId);
+  const request = requestOf(whole, playerId);
   return request?.state === 'pending' ? request : undefined;
 }
 
@@ -35,23 +41,23 @@ export function endRequest(request: RequestEntry, ending: RequestEnding): void {
 }
 
 export function endPendingRequests(
-  turn: Turn,
+  update: MatchUpdate,
   ending: RequestEnding,
   notice: NoticeKind,
 ): void {
-  for (const request of pendingRequests(turn)) {
+  for (const request of pendingRequests(update)) {
     endRequest(request, ending);
-    tell(turn, request.playerId, notice, turn.match.hostId);
+    tell(update, request.playerId, notice, update.match.hostId);
   }
 }
 
 /** Ends this player's request, if one is pending, and tells nobody. */
 export function dropRequest(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   ending: RequestEnding,
 ): void {
-  const request = pendingRequestOf(turn, playerId);
+  const request = pendingRequestOf(update, playerId);
   if (request) {
     endRequest(request, ending);
   }
@@ -66,12 +72,12 @@ export function requestClashes(
   return startsClash(startIfSeated(askedStart, now), seatStart);
 }
 
-export const mayAsk: Guard = (file, playerId) => {
-  const {match} = file;
+export const mayAsk: Guard = (whole, playerId) => {
+  const {match} = whole;
   if (playerId === match.hostId) {
     return 'ownPost';
   }
-  const earlier = requestOf(file, playerId);
+  const earlier = requestOf(whole, playerId);
   const repeat =
     earlier?.state === 'pending'
       ? 'alreadyAsked'
@@ -84,68 +90,76 @@ export const mayAsk: Guard = (file, playerId) => {
 };
 
 /** `newId` is used unless the player has asked here before. */
-export function askToJoin(turn: Turn, playerId: string, newId: string): void {
-  enforce(mayAsk(turn, playerId, turn.now));
+export function askToJoin(
+  update: MatchUpdate,
+  playerId: string,
+  newId: string,
+): void {
+  enforce(mayAsk(update, playerId, update.now));
   const waiting = {
     state: 'pending',
     ending: null,
-    createdAt: turn.now,
+    createdAt: update.now,
     remindedCount: 0,
   } as const;
-  const earlier = requestOf(turn, playerId);
+  const earlier = requestOf(update, playerId);
   if (earlier) {
     Object.assign(earlier, waiting);
   } else {
     enforce(
-      turn.requests.length >= limits.requestsPerMatch ? 'tooManyAskers' : null,
+      update.requests.length >= limits.requestsPerMatch
+        ? 'tooManyAskers'
+        : null,
     );
-    turn.requests.push({
+    update.requests.push({
       id: newId,
-      matchId: turn.match.id,
+      matchId: update.match.id,
       playerId,
       ...waiting,
     });
   }
-  tell(turn, turn.match.hostId, 'requestReceived', playerId);
+  tell(update, update.match.hostId, 'requestReceived', playerId);
 }
 
-export const mayWithdrawRequest: Guard = (file, playerId) =>
-  pendingRequestOf(file, playerId) ? null : 'requestEnded';
+export const mayWithdrawRequest: Guard = (whole, playerId) =>
+  pendingRequestOf(whole, playerId) ? null : 'requestEnded';
 
-export function withdrawRequest(turn: Turn, playerId: string): void {
-  enforce(mayWithdrawRequest(turn, playerId, turn.now));
-  dropRequest(turn, playerId, 'player');
+export function withdrawRequest(update: MatchUpdate, playerId: string): void {
+  enforce(mayWithdrawRequest(update, playerId, update.now));
+  dropRequest(update, playerId, 'player');
 }
 
 function requestToAnswer(
-  turn: Turn,
+  update: MatchUpdate,
   actorId: string,
   askerId: string,
 ): RequestEntry {
-  enforce(actorId === turn.match.hostId ? openRefusal(turn.match) : 'hostOnly');
-  return found(pendingRequestOf(turn, askerId), 'requestEnded');
+  enforce(
+    actorId === update.match.hostId ? openRefusal(update.match) : 'hostOnly',
+  );
+  return orRefuse(pendingRequestOf(update, askerId), 'requestEnded');
 }
 
 export function declineRequest(
-  turn: Turn,
+  update: MatchUpdate,
   actorId: string,
   askerId: string,
 ): void {
-  endRequest(requestToAnswer(turn, actorId, askerId), 'host');
-  tell(turn, askerId, 'requestDeclined', actorId);
+  endRequest(requestToAnswer(update, actorId, askerId), 'host');
+  tell(update, askerId, 'requestDeclined', actorId);
 }
 
 export function acceptRequest(
-  turn: Turn,
+  update: MatchUpdate,
   actorId: string,
   pairing: Pairing,
 ): void {
-  const {match, now} = turn;
-  const request = requestToAnswer(turn, actorId, pairing.joiner.id);
-  takeSeat(turn, pairing, actorId);
+  const {match, now} = update;
+  const request = requestToAnswer(update, actorId, pairing.joiner.id);
+  takeSeat(update, pairing, actorId);
   request.state = 'accepted';
-  endPendingRequests(turn, 'seatFilled', 'seatFilled');
-  note(turn, 'accepted', actorId);
+  endPendingRequests(update, 'seatFilled', 'seatFilled');
+  addToStory(update, 'accepted', actorId);
 
   // Someone who asked a while ago may have given up and may never see this.
   const inDoubt =
@@ -160,7 +174,7 @@ export function acceptRequest(
     };
   }
   tell(
-    turn,
+    update,
     request.playerId,
     inDoubt ? 'stillComing' : 'requestAccepted',
     actorId,

@@ -3,30 +3,34 @@ import {enforce, type RefusalCode} from '../refusals/index.ts';
 import {limits} from '../terms/limits.ts';
 import {windows} from '../time/windows.ts';
 import {cancelMatch} from './cancelling.ts';
-import type {MatchFile, ResultEntry, Score} from './file.ts';
+import type {WholeMatch, ResultEntry, Score} from './wholeMatch.ts';
 import {leaveTimeToReport, liveNoShows} from './noShows.ts';
 import {agreedScore, checkedScore, notPlayed, scoreOf} from './scores.ts';
 import {
   end,
   enter,
   forPlayers,
-  found,
-  note,
+  orRefuse,
+  addToStory,
   otherPlayer,
   tell,
   tellBoth,
   tellOther,
-  type Turn,
-} from './turn.ts';
+  type MatchUpdate,
+} from './update.ts';
 
-const standing = (turn: Turn): ResultEntry =>
-  found(turn.result, 'noPendingResult');
+const standing = (update: MatchUpdate): ResultEntry =>
+  orRefuse(update.result, 'noPendingResult');
 
 /** Puts a score on the match as a new version, waiting for an answer. */
-export function enterScore(turn: Turn, reporterId: string, score: Score): void {
-  const {match, now} = turn;
+export function enterScore(
+  update: MatchUpdate,
+  reporterId: string,
+  score: Score,
+): void {
+  const {match, now} = update;
   match.resultVersion += 1;
-  turn.result = {
+  update.result = {
     ...score,
     matchId: match.id,
     reporterId,
@@ -44,21 +48,21 @@ export function enterScore(turn: Turn, reporterId: string, score: Score): void {
 }
 
 /** Makes `score` final. A match that was played ends every no-show report; "We didn't play" ends none. */
-export function settle(turn: Turn, score: Score): void {
-  const result = standing(turn);
+export function settle(update: MatchUpdate, score: Score): void {
+  const result = standing(update);
   Object.assign(result, scoreOf(score), {
     state: 'confirmed',
-    confirmedAt: result.confirmedAt ?? turn.now,
+    confirmedAt: result.confirmedAt ?? update.now,
     dueAt: null,
     counter: null,
   });
   if (!score.played) {
-    end(turn, 'notPlayed');
+    end(update, 'notPlayed');
     return;
   }
-  enter(turn, 'completed');
-  turn.match.liveUntil = null;
-  for (const noShow of liveNoShows(turn)) {
+  enter(update, 'completed');
+  update.match.liveUntil = null;
+  for (const noShow of liveNoShows(update)) {
     noShow.state = 'overturned';
   }
 }
@@ -66,42 +70,50 @@ export function settle(turn: Turn, score: Score): void {
 const confirmedNotice = (score: Score) =>
   score.played ? 'resultConfirmed' : 'notPlayedConfirmed';
 
-function confirmByHand(turn: Turn, playerId: string, score: Score): void {
-  note(turn, 'confirmed', playerId);
-  settle(turn, score);
-  tellOther(turn, playerId, confirmedNotice(score));
+function confirmByHand(
+  update: MatchUpdate,
+  playerId: string,
+  score: Score,
+): void {
+  addToStory(update, 'confirmed', playerId);
+  settle(update, score);
+  tellOther(update, playerId, confirmedNotice(score));
 }
 
-export function confirmByClock(turn: Turn): void {
-  const result = standing(turn);
-  note(turn, 'autoConfirmed');
-  settle(turn, result);
-  tellBoth(turn, confirmedNotice(result));
+export function confirmByClock(update: MatchUpdate): void {
+  const result = standing(update);
+  addToStory(update, 'autoConfirmed');
+  settle(update, result);
+  tellBoth(update, confirmedNotice(result));
 }
 
-export function remindOfResult(turn: Turn): void {
-  const result = standing(turn);
+export function remindOfResult(update: MatchUpdate): void {
+  const result = standing(update);
   result.reminded = true;
-  if (turn.now < (result.dueAt ?? 0)) {
-    tell(turn, otherPlayer(turn.match, result.reporterId), 'resultReminder');
+  if (update.now < (result.dueAt ?? 0)) {
+    tell(
+      update,
+      otherPlayer(update.match, result.reporterId),
+      'resultReminder',
+    );
   }
 }
 
 function openDispute(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   reason: string | null,
   counter: Score | null,
 ): void {
-  Object.assign(standing(turn), {
+  Object.assign(standing(update), {
     state: 'disputed',
     disputeReason: reason,
     counter,
     dueAt: null,
   });
-  enter(turn, 'disputed');
-  note(turn, 'disputed', playerId);
-  tellOther(turn, playerId, 'resultDisputed');
+  enter(update, 'disputed');
+  addToStory(update, 'disputed', playerId);
+  tellOther(update, playerId, 'resultDisputed');
 }
 
 export const mayReport = forPlayers(({match, result}) => {
@@ -116,14 +128,14 @@ export const mayReport = forPlayers(({match, result}) => {
     : 'matchOver';
 });
 
-function report(turn: Turn, playerId: string, score: Score): void {
-  const {match, result} = turn;
+function report(update: MatchUpdate, playerId: string, score: Score): void {
+  const {match, result} = update;
   if (result && result.reporterId !== playerId) {
     const agreed = agreedScore(match, result, score);
     if (agreed) {
-      confirmByHand(turn, playerId, agreed);
+      confirmByHand(update, playerId, agreed);
     } else {
-      openDispute(turn, playerId, null, score);
+      openDispute(update, playerId, null, score);
     }
     return;
   }
@@ -132,10 +144,10 @@ function report(turn: Turn, playerId: string, score: Score): void {
       actorId === playerId && (kind === 'reported' || kind === 'corrected'),
   );
   enforce(earlier.length >= limits.resultVersions ? 'tooManyVersions' : null);
-  enterScore(turn, playerId, score);
-  note(turn, result ? 'corrected' : 'reported', playerId);
+  enterScore(update, playerId, score);
+  addToStory(update, result ? 'corrected' : 'reported', playerId);
   tellOther(
-    turn,
+    update,
     playerId,
     !score.played
       ? 'notPlayedReported'
@@ -146,32 +158,32 @@ function report(turn: Turn, playerId: string, score: Score): void {
 }
 
 export function reportResult(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   input: ScoreInput,
 ): void {
-  const {match, result} = turn;
+  const {match, result} = update;
   // Reporting the very score that the opponent gave in a dispute is accepting it.
-  if (result?.counter && !mayAcceptCounter(turn, playerId, turn.now)) {
+  if (result?.counter && !mayAcceptCounter(update, playerId, update.now)) {
     const agreed = agreedScore(
       match,
       result.counter,
       checkedScore(match, input),
     );
-    confirmByHand(turn, playerId, found(agreed, 'underDispute'));
+    confirmByHand(update, playerId, orRefuse(agreed, 'underDispute'));
     return;
   }
-  enforce(mayReport(turn, playerId, turn.now));
-  report(turn, playerId, checkedScore(match, input));
+  enforce(mayReport(update, playerId, update.now));
+  report(update, playerId, checkedScore(match, input));
 }
 
-export function reportNotPlayed(turn: Turn, playerId: string): void {
-  enforce(mayReport(turn, playerId, turn.now));
-  enforce(turn.match.source === 'logged' ? 'forbidden' : null);
-  report(turn, playerId, notPlayed);
+export function reportNotPlayed(update: MatchUpdate, playerId: string): void {
+  enforce(mayReport(update, playerId, update.now));
+  enforce(update.match.source === 'logged' ? 'forbidden' : null);
+  report(update, playerId, notPlayed);
 }
 
-function pendingRefusal({result}: MatchFile): RefusalCode | null {
+function pendingRefusal({result}: WholeMatch): RefusalCode | null {
   if (result?.state === 'pending') {
     return null;
   }
@@ -179,60 +191,60 @@ function pendingRefusal({result}: MatchFile): RefusalCode | null {
 }
 
 export const mayWithdrawResult = forPlayers(
-  (file, playerId) =>
-    pendingRefusal(file) ??
-    (file.result?.reporterId === playerId ? null : 'reporterOnly'),
+  (whole, playerId) =>
+    pendingRefusal(whole) ??
+    (whole.result?.reporterId === playerId ? null : 'reporterOnly'),
 );
 
-export function withdrawResult(turn: Turn, playerId: string): void {
-  enforce(mayWithdrawResult(turn, playerId, turn.now));
-  if (turn.match.source === 'logged') {
-    cancelMatch(turn, playerId);
+export function withdrawResult(update: MatchUpdate, playerId: string): void {
+  enforce(mayWithdrawResult(update, playerId, update.now));
+  if (update.match.source === 'logged') {
+    cancelMatch(update, playerId);
     return;
   }
-  turn.result = null;
-  leaveTimeToReport(turn);
-  note(turn, 'withdrawn', playerId);
-  tellOther(turn, playerId, 'resultWithdrawn');
+  update.result = null;
+  leaveTimeToReport(update);
+  addToStory(update, 'withdrawn', playerId);
+  tellOther(update, playerId, 'resultWithdrawn');
 }
 
 export const mayAnswerResult = forPlayers(
-  (file, playerId) =>
-    pendingRefusal(file) ??
-    (file.result?.reporterId === playerId ? 'ownReport' : null),
+  (whole, playerId) =>
+    pendingRefusal(whole) ??
+    (whole.result?.reporterId === playerId ? 'ownReport' : null),
 );
 
 function resultAsSeen(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   version: number,
 ): ResultEntry {
-  enforce(mayAnswerResult(turn, playerId, turn.now));
-  enforce(version === turn.match.resultVersion ? null : 'resultChanged');
-  return standing(turn);
+  enforce(mayAnswerResult(update, playerId, update.now));
+  enforce(version === update.match.resultVersion ? null : 'resultChanged');
+  return standing(update);
 }
 
 export function confirmResult(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   version: number,
 ): void {
-  confirmByHand(turn, playerId, resultAsSeen(turn, playerId, version));
+  confirmByHand(update, playerId, resultAsSeen(update, playerId, version));
 }
 
 export function disputeResult(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string,
   dispute: {version: number; reason: string; counter?: ScoreInput},
 ): void {
-  const result = resultAsSeen(turn, playerId, dispute.version);
+  const result = resultAsSeen(update, playerId, dispute.version);
   const counter = dispute.counter
-    ? checkedScore(turn.match, dispute.counter)
+    ? checkedScore(update.match, dispute.counter)
     : null;
   const repeats =
     counter && JSON.stringify(counter) === JSON.stringify(scoreOf(result));
   enforce(repeats ? {code: 'sameScore', field: 'counter'} : null);
-  openDispute(turn, playerId, dispute.reason, counter);
+  openDispute(update, playerId, dispute.reason, counter);
 }
 
 export const mayAcceptCounter = forPlayers(({result}, playerId) => {
@@ -242,11 +254,14 @@ export const mayAcceptCounter = forPlayers(({result}, playerId) => {
   return result.reporterId === playerId ? null : 'reporterOnly';
 });
 
-export function acceptCounterScore(turn: Turn, playerId: string): void {
-  enforce(mayAcceptCounter(turn, playerId, turn.now));
+export function acceptCounterScore(
+  update: MatchUpdate,
+  playerId: string,
+): void {
+  enforce(mayAcceptCounter(update, playerId, update.now));
   confirmByHand(
-    turn,
+    update,
     playerId,
-    found(standing(turn).counter, 'noCounterScore'),
+    orRefuse(standing(update).counter, 'noCounterScore'),
   );
 }

@@ -1,7 +1,7 @@
 import type {ScoreInput} from '../contract/scores.ts';
 import {enforce} from '../refusals/index.ts';
 import {scoreRefusal} from '../rules/score.ts';
-import type {MatchEntry, Score} from './file.ts';
+import type {MatchEntry, Score} from './wholeMatch.ts';
 
 const details = ['innings', 'highRunHost', 'highRunOpp'] as const;
 

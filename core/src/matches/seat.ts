@@ -4,8 +4,14 @@ import {inRange, type Category} from '../terms/categories.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {rangeName} from '../wording/games.ts';
-import type {MatchEntry} from './file.ts';
-import {enter, note, tell, type Guard, type Turn} from './turn.ts';
+import type {MatchEntry} from './wholeMatch.ts';
+import {
+  enter,
+  addToStory,
+  tell,
+  type Guard,
+  type MatchUpdate,
+} from './update.ts';
 
 /** What taking a seat must know about one of the two players. */
 export interface Contender {
@@ -41,18 +47,18 @@ export function startIfSeated(startAt: Instant, now: Instant): Instant {
 
 /** The one way to take a seat: accepting a request, claiming, and accepting a challenge all come here. */
 export function takeSeat(
-  turn: Turn,
+  update: MatchUpdate,
   {host, joiner}: Pairing,
   actorId: string,
 ): void {
-  const {match, now} = turn;
+  const {match, now} = update;
   const startAt = startIfSeated(match.startAt, now);
   for (const player of actorId === host.id ? [host, joiner] : [joiner, host]) {
     if (player.booked.some(other => startsClash(other, startAt))) {
       enforce(player.id === actorId ? 'clash' : 'opponentClash');
     }
   }
-  enter(turn, 'confirmed');
+  enter(update, 'confirmed');
   match.startAt = startAt;
   match.opponentId = joiner.id;
   match.seatedAt = now;
@@ -70,17 +76,17 @@ export const mayClaim: Guard = ({match}, playerId) => {
   return openRefusal(match) ?? (match.mode === 'pick' ? 'askInstead' : null);
 };
 
-export function claimSeat(turn: Turn, pairing: Pairing): void {
-  const {match} = turn;
+export function claimSeat(update: MatchUpdate, pairing: Pairing): void {
+  const {match} = update;
   const {id, category} = pairing.joiner;
-  enforce(mayClaim(turn, id, turn.now));
+  enforce(mayClaim(update, id, update.now));
   enforce(
     inRange(category, match)
       ? null
       : {code: 'outsideRange', params: {range: rangeName(match), category}},
   );
-  takeSeat(turn, pairing, id);
+  takeSeat(update, pairing, id);
   const direct = match.mode === 'direct';
-  note(turn, direct ? 'challengeAccepted' : 'claimed', id);
-  tell(turn, match.hostId, direct ? 'challengeAccepted' : 'seatClaimed', id);
+  addToStory(update, direct ? 'challengeAccepted' : 'claimed', id);
+  tell(update, match.hostId, direct ? 'challengeAccepted' : 'seatClaimed', id);
 }

@@ -25,7 +25,7 @@ export function firstSlotStart(slot: WeeklyTime, now: Instant): Instant {
 }
 
 /** What a slot posts now, if anything, and its next start. After an outage it posts late, but only while players can still join. */
-export function slotTurn(
+export function slotAction(
   slot: WeeklyTime & {nextStartAt: Instant},
   now: Instant,
 ): {post: Instant | null; nextStartAt: Instant} {

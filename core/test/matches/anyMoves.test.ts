@@ -47,7 +47,7 @@ const from = (list, pick) => list[pick % list.length];
 function offeredAction(table, id, pick) {
   const action = from(
     core
-      .actionsFor(table.file, id, table.now)
+      .actionsFor(table.whole, id, table.now)
       .filter(name => name !== 'cancel' || pick % 7 === 0),
     pick,
   );
@@ -67,12 +67,12 @@ const steps = [
   (table, _, pick) =>
     table.until(table.now + from(pauses, pick), {outage: pick % 4 === 0}),
   (table, _, pick) => {
-    const outcome = from(core.outcomesFor(table.file), pick);
+    const outcome = from(core.outcomesFor(table.whole), pick);
     return (
       outcome &&
       table.decide(outcome, {
         score: score(2, 5),
-        absentIds: table.file.noShows
+        absentIds: table.whole.noShows
           .filter(
             noShow =>
               ['open', 'contested'].includes(noShow.state) || noShow.appealed,
@@ -83,11 +83,11 @@ const steps = [
   },
 ];
 
-function expectSound({file, match, now}) {
-  const {requests, result, noShows} = file;
-  expect(core.nextDeadline(file)?.at ?? Infinity).toBeGreaterThan(now - 1);
+function expectSound({whole, match, now}) {
+  const {requests, result, noShows} = whole;
+  expect(core.nextDeadline(whole)?.at ?? Infinity).toBeGreaterThan(now - 1);
   expect(
-    match.state === 'open' || core.pendingRequests(file).length === 0,
+    match.state === 'open' || core.pendingRequests(whole).length === 0,
   ).toBe(true);
   expect(
     requests
@@ -99,16 +99,16 @@ function expectSound({file, match, now}) {
     ['cancelled', 'expired'].includes(match.state),
   );
   expect(
-    core.counts(file) &&
+    core.counts(whole) &&
       noShows.some(({state}) =>
         ['open', 'contested', 'upheld'].includes(state),
       ),
   ).toBe(false);
   // Nothing is left hanging: a match that is not settled waits for a deadline or for a moderator.
   expect(
-    core.isSettled(file) ||
+    core.isSettled(whole) ||
       match.caseOpenedAt !== null ||
-      core.nextDeadline(file) !== undefined,
+      core.nextDeadline(whole) !== undefined,
   ).toBe(true);
 }
 
@@ -136,8 +136,8 @@ test('whatever players, moderators and the clock do, the file stays sound and ev
       (opening, moves) => {
         const [table, post] = opening();
         table.post = {...raceToFive, ...post};
-        for (const [move, id, pick] of moves) {
-          move(table, id, pick);
+        for (const [command, id, pick] of moves) {
+          command(table, id, pick);
           table.wait(0);
           expectSound(table);
           reached.add(table.match.state);

@@ -15,7 +15,7 @@ import {
 import {refusalOf, score, start, Table} from './table.ts';
 
 const accused = () => Table.started().do(reportNoShow, 'ana');
-const states = table => table.file.noShows.map(noShow => noShow.state);
+const states = table => table.whole.noShows.map(noShow => noShow.state);
 
 test.each([
   [minutes(15) - 1, 'noShowTooEarly'],

@@ -3,7 +3,7 @@ import {
   acceptCounterScore,
   cancelMatch,
   confirmResult,
-  counts,
+  countsInRecord,
   days,
   decide,
   disputeResult,
@@ -56,8 +56,8 @@ describe('reporting and confirming', () => {
     const table = reported().wait(hours(48) - 1);
     expect(table.told('ben').at(-1)).toBe('resultReported');
     expect(table.wait(1).told('ben').at(-1)).toBe('resultReminder');
-    expect(counts(table.wait(hours(24) - 1).file)).toBe(false);
-    expect(counts(table.wait(1).file)).toBe(true);
+    expect(countsInRecord(table.wait(hours(24) - 1).whole)).toBe(false);
+    expect(countsInRecord(table.wait(1).whole)).toBe(true);
   });
 
   test('a correction restarts the 72 hours, and the old version cannot be confirmed', () => {
@@ -152,11 +152,11 @@ describe('disputes', () => {
     expect(
       disputed(score(4, 5)).refuses(reportResult, 'ana', score(5, 4)),
     ).toBe('underDispute');
-    for (const move of [
+    for (const command of [
       [acceptCounterScore, 'ana'],
       [reportResult, 'ana', score(4, 5)],
     ]) {
-      const table = disputed(score(4, 5)).do(...move);
+      const table = disputed(score(4, 5)).do(...command);
       expect([table.match.caseOpenedAt, table.side('ben').outcome]).toEqual([
         null,
         'win',
@@ -190,7 +190,7 @@ describe('disputes', () => {
   });
 
   test('a confirmed result can still be corrected or voided', () => {
-    expect(outcomesFor(completed().file)).toEqual(['correct', 'void']);
+    expect(outcomesFor(completed().whole)).toEqual(['correct', 'void']);
     expect(completed().decide('void').side('ana').outcome).toBeNull();
   });
 
@@ -247,12 +247,12 @@ describe('logged games', () => {
 
 describe('ratings', () => {
   const rating = {stars: 5, tags: ['punctual', 'punctual']};
-  const revealed = table => table.file.ratings.map(entry => entry.revealed);
+  const revealed = table => table.whole.ratings.map(entry => entry.revealed);
 
   test('each player rates once, within 14 days of confirmation', () => {
     expect(reported().refuses(rateOpponent, 'ana', rating)).toBe('notRateable');
     const table = completed().wait(days(14)).do(rateOpponent, 'ana', rating);
-    expect(table.file.ratings).toMatchObject([
+    expect(table.whole.ratings).toMatchObject([
       {rateeId: 'ben', tags: ['punctual']},
     ]);
     expect(table.refuses(rateOpponent, 'ana', rating)).toBe('alreadyRated');

@@ -239,7 +239,7 @@ describe('taking the seat', () => {
     ['accept', () => new Table().ask('ben'), [acceptRequest, 'ana'], 'host'],
     ['claim', () => new Table({mode: 'open'}), [claimSeat], 'joiner'],
     ['challenge', () => new Table(challenge), [claimSeat], 'joiner'],
-  ])('by %s', (_, open, move, actor) => {
+  ])('by %s', (_, open, command, actor) => {
     test.each(['host', 'joiner'])(
       'the %s may hold no other seat within 120 minutes',
       who => {
@@ -248,11 +248,11 @@ describe('taking the seat', () => {
           [who]: {...pairing()[who], booked: [start + gap]},
         });
         for (const gap of [0, minutes(120) - 1, 1 - minutes(120)]) {
-          expect(open().refuses(...move, bookedAt(gap))).toBe(
+          expect(open().refuses(...command, bookedAt(gap))).toBe(
             who === actor ? 'clash' : 'opponentClash',
           );
         }
-        expect(open().refuses(...move, bookedAt(minutes(120)))).toBeNull();
+        expect(open().refuses(...command, bookedAt(minutes(120)))).toBeNull();
       },
     );
   });

@@ -48,7 +48,7 @@ export class Table {
   lateCancels = [];
 
   constructor(post = {}) {
-    this.file = core.draftPost(
+    this.whole = core.draftPost(
       {id: 'match', hostId: 'ana', source: 'post'},
       {...raceToFive, ...post},
       this.now,
@@ -76,7 +76,7 @@ export class Table {
       opponentId: 'ben',
       startAt: core.toIso(posted - core.hours(3)),
     };
-    table.file = core.draftLog(
+    table.whole = core.draftLog(
       {
         id: 'match',
         hostId: 'ana',
@@ -91,28 +91,30 @@ export class Table {
   }
 
   get match() {
-    return this.file.match;
+    return this.whole.match;
   }
 
   get result() {
-    return this.file.result;
+    return this.whole.result;
   }
 
-  keep(turn) {
-    this.file = turn;
-    this.notices.push(...turn.notices);
-    this.lateCancels.push(...(turn.lateCancelBy ? [turn.lateCancelBy] : []));
+  keep(update) {
+    this.whole = update;
+    this.notices.push(...update.notices);
+    this.lateCancels.push(
+      ...(update.lateCancelBy ? [update.lateCancelBy] : []),
+    );
     return this;
   }
 
-  do(move, ...input) {
+  do(command, ...input) {
     return this.keep(
-      core.play(this.file, this.now, turn => move(turn, ...input)),
+      core.play(this.whole, this.now, update => command(update, ...input)),
     );
   }
 
-  refuses(move, ...input) {
-    return refusalOf(() => this.do(move, ...input));
+  refuses(command, ...input) {
+    return refusalOf(() => this.do(command, ...input));
   }
 
   ask(playerId) {
@@ -127,17 +129,17 @@ export class Table {
     return this.do(core.decide, 'moderator', {
       outcome,
       reason: 'Because',
-      version: core.caseVersion(this.file),
+      version: core.caseVersion(this.whole),
       ...rest,
     });
   }
 
   /** Runs each deadline on time, or after an outage all at the end. */
   until(at, {outage = false} = {}) {
-    for (let next; (next = core.nextDeadline(this.file)) && next.at <= at;) {
+    for (let next; (next = core.nextDeadline(this.whole)) && next.at <= at;) {
       this.now = outage ? at : Math.max(this.now, next.at);
-      const {changes, notices} = core.wakeAll([this.file], this.now, next.at);
-      this.keep({...changes[0].turn, notices});
+      const {changes, notices} = core.wakeAll([this.whole], this.now, next.at);
+      this.keep({...changes[0].update, notices});
     }
     this.now = at;
     return this;
@@ -154,13 +156,13 @@ export class Table {
   }
 
   request(playerId) {
-    const {state, ending} = core.requestOf(this.file, playerId);
+    const {state, ending} = core.requestOf(this.whole, playerId);
     return [state, ending];
   }
 
   side(playerId) {
     return core
-      .sidesOf(this.file, this.now)
+      .sidesOf(this.whole, this.now)
       .find(side => side.playerId === playerId);
   }
 }

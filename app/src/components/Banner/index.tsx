@@ -3,7 +3,7 @@ import {Row, Stack} from 'components/Layout';
 import {Text, type Tone} from 'components/Text';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useCramped, useTheme} from 'theme';
+import {makeStyles, useTightSpace, useTheme} from 'theme';
 
 const looks = {
   info: {fill: 'chip', ink: 'muted', icon: 'info'},
@@ -33,7 +33,7 @@ export function Banner({
 }: Props): ReactNode {
   const styles = useStyles();
   const {colors} = useTheme();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const look = looks[tone];
   if (!text) {
     return null;
@@ -41,7 +41,7 @@ export function Banner({
   return (
     <View style={[styles.banner, {backgroundColor: colors[look.fill]}]}>
       <Row gap="md">
-        {!cramped && <Icon name={icon ?? look.icon} tone={look.ink} />}
+        {!tight && <Icon name={icon ?? look.icon} tone={look.ink} />}
         <Stack
           grow
           role={tone === 'error' ? 'alert' : 'status'}

@@ -4,7 +4,7 @@ import {Tappable} from 'components/Tappable';
 import {Text, type Tone} from 'components/Text';
 import {Children, type ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
-import {useCramped, useTheme} from 'theme';
+import {useTightSpace, useTheme} from 'theme';
 import {HeroFill} from './HeroFill';
 import {useStyles} from './styles';
 
@@ -42,7 +42,7 @@ export function Button({
   const styles = useStyles();
   const {colors} = useTheme();
   const offline = useOffline();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const tone = labelTones[variant];
   const hero = variant === 'hero';
   return (
@@ -51,7 +51,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy || (online && offline)}
       onPress={onPress}
-      style={[styles.button, styles[variant], cramped && styles.tight]}>
+      style={[styles.button, styles[variant], tight && styles.tight]}>
       {hero && (
         <View style={styles.heroClip}>
           <HeroFill colors={colors.heroFill} />
@@ -60,7 +60,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && !cramped && <Icon name={icon} tone={tone} />
+        icon && !tight && <Icon name={icon} tone={tone} />
       )}
       <Text
         variant={hero ? 'heading' : 'label'}
@@ -77,14 +77,14 @@ export function Button({
 /** Buttons side by side, which stack when their labels do not fit. */
 export function ButtonRow({children}: {children: ReactNode}): ReactNode {
   const styles = useStyles();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   return (
     <View style={styles.row}>
       {Children.map(
         children,
         child =>
           child && (
-            <View style={cramped ? styles.whole : styles.share}>{child}</View>
+            <View style={tight ? styles.whole : styles.share}>{child}</View>
           ),
       )}
     </View>

@@ -3,7 +3,7 @@ import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 
 interface Props {
   title: string;
@@ -24,11 +24,11 @@ export function RowWords({
   danger,
 }: Pick<Props, 'title' | 'detail' | 'danger'>): ReactNode {
   const styles = useStyles();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   return (
-    <View style={[styles.words, cramped && styles.wide]}>
+    <View style={[styles.words, tight && styles.wide]}>
       <Text
-        variant={cramped ? 'small' : 'label'}
+        variant={tight ? 'small' : 'label'}
         weight="bold"
         tone={danger ? 'accentText' : 'text'}>
         {title}
@@ -51,11 +51,11 @@ export function ListRow({
   ...words
 }: Props): ReactNode {
   const styles = useStyles();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const choice = selected !== undefined;
   const content = (
     <>
-      {icon && !cramped && (
+      {icon && !tight && (
         <Icon name={icon} tone={words.danger ? 'accentText' : 'muted'} />
       )}
       <RowWords {...words} />

@@ -5,7 +5,7 @@ import {Text} from 'components/Text';
 import {useLocale} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 
 interface Props {
   match: Target & {game: Game};
@@ -25,7 +25,7 @@ export function MatchHeading({
 }: Props): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const details = lines.map(line => (
     <Text key={line} variant="small" tone="muted">
       {line}
@@ -34,17 +34,17 @@ export function MatchHeading({
   return (
     <>
       <Row gap="md">
-        <BallMark game={match.game} size={large && !cramped ? 52 : 42} />
+        <BallMark game={match.game} size={large && !tight ? 52 : 42} />
         <View style={styles.words}>
           <Text variant={large ? 'heading' : 'label'} weight="black">
             {matchTitle(match, locale)}
           </Text>
-          {!cramped && details}
+          {!tight && details}
         </View>
-        {aside && !cramped && <View style={styles.aside}>{aside}</View>}
+        {aside && !tight && <View style={styles.aside}>{aside}</View>}
       </Row>
-      {cramped && <View>{details}</View>}
-      {aside && cramped && <Row wrap>{aside}</Row>}
+      {tight && <View>{details}</View>}
+      {aside && tight && <Row wrap>{aside}</Row>}
     </>
   );
 }

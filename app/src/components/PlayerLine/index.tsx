@@ -6,7 +6,7 @@ import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 
 interface Props {
   player: PlayerSummary;
@@ -21,11 +21,11 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {percent, completed, noShows} = player.reliability;
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const badge = !player.former && <CategoryBadge category={player.category} />;
   const name = (
     <Text
-      variant={cramped ? 'small' : 'label'}
+      variant={tight ? 'small' : 'label'}
       weight="bold"
       tone={player.former ? 'muted' : 'text'}>
       {playerName(player, locale)}
@@ -48,7 +48,7 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
   );
   const opening = (content: ReactNode): ReactNode =>
     onPress && !player.former ? (
-      <Tappable onPress={onPress} style={!cramped && styles.target}>
+      <Tappable onPress={onPress} style={!tight && styles.target}>
         {content}
       </Tappable>
     ) : (
@@ -56,7 +56,7 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
     );
 
   // With large text a surname needs the whole width.
-  return cramped ? (
+  return tight ? (
     <Stack gap="none">
       {opening(name)}
       <Row>

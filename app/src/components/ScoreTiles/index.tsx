@@ -13,7 +13,7 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 import {usePanelLook} from './panelLook';
 
 interface TileProps {
@@ -37,7 +37,7 @@ function Tile({
 }: TileProps): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const locale = useLocale();
   const {box, ink} = usePanelLook(discipline, left, won);
   const figures = [
@@ -55,15 +55,15 @@ function Tile({
       ]
         .filter(Boolean)
         .join(', ')}
-      style={[styles.tile, cramped ? styles.whole : styles.half, box]}>
-      <Row gap="xs" wrap={cramped} style={styles.name}>
+      style={[styles.tile, tight ? styles.whole : styles.half, box]}>
+      <Row gap="xs" wrap={tight} style={styles.name}>
         {won && <Icon name="trophy" size={14} tone={ink} />}
         <Text
           variant="small"
           weight="bold"
           tone={ink}
           center
-          numberOfLines={cramped ? undefined : 1}>
+          numberOfLines={tight ? undefined : 1}>
           {name}
         </Text>
       </Row>
@@ -89,7 +89,7 @@ interface Props {
 export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const locale = useLocale();
   if (!score.played || !match.opponent) {
     return <Banner icon="ban" text={t('results.outcome.notPlayed')} />;
@@ -122,7 +122,7 @@ export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
   ].filter(Boolean);
   return (
     <Stack gap="xs">
-      <View style={[styles.pair, !cramped && styles.abreast]}>
+      <View style={[styles.pair, !tight && styles.abreast]}>
         {sides.map(({player, ...side}, index) => (
           <Tile
             key={player.id}

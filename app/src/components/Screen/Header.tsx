@@ -4,7 +4,7 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 import {useStyles} from './styles';
 
 export interface HeaderProps {
@@ -24,7 +24,7 @@ export function Header({
 }: HeaderProps): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const slot = useCramped() ? styles.tightSlot : styles.slot;
+  const slot = useTightSpace() ? styles.tightSlot : styles.slot;
   return (
     <View style={styles.header}>
       <View style={styles.side}>

@@ -1,7 +1,7 @@
 import type {RequestCard} from '@steka/core';
 import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {TrustCard} from './TrustCard';
 
@@ -10,11 +10,11 @@ export function AskerCard({request}: {request: RequestCard}): ReactNode {
   const t = useT();
   const {id} = request;
   const name = request.player.displayName;
-  const accept = useToldWrite(
+  const accept = useWriteWithToast(
     'acceptRequest',
     t('play.asker.accepted', {name}),
   );
-  const decline = useToldWrite('declineRequest', t('play.asker.declined'));
+  const decline = useWriteWithToast('declineRequest', t('play.asker.declined'));
   return (
     <TrustCard {...request}>
       <ButtonRow>

@@ -9,14 +9,14 @@ import {Denial} from 'parts/ResultPanel/Denial';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
 import {Score} from 'parts/ResultPanel/Score';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 
 /** A started match that waits for an answer, with the means to give or amend it on the spot. */
 export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {name, lines, accusation} = useContest(match);
+  const {name, lines, accusation} = useMySide(match);
   const {awaiting, result, source} = match;
   const doubtful = result && (!result.played || source === 'logged');
   return (

@@ -9,9 +9,9 @@ import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {OutcomeLabel} from 'parts/ResultPanel/Outcome';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 
 /** `offerRating` adds Rate and Rematch for as long as the opponent can be rated. */
 export function HistoryCard({
@@ -24,14 +24,14 @@ export function HistoryCard({
   const t = useT();
   const locale = useLocale();
   const now = useNow();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const navigation = useAppNavigation();
-  const {myId, name} = useContest(match);
+  const {myId, name} = useMySide(match);
   return (
     <Card>
       <Tappable onPress={() => navigation.navigate('Match', {id: match.id})}>
         <Stack gap="sm">
-          <Row spread wrap={cramped}>
+          <Row spread wrap={tight}>
             <Text variant="small" tone="muted">
               {matchTitle(match, locale)} ·{' '}
               {dateName(Date.parse(match.startAt), now, locale)}

@@ -2,7 +2,7 @@ import {playerName, type MatchDetail} from '@steka/core';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from 'theme';
@@ -12,7 +12,7 @@ export function MatchStory({match}: {match: MatchDetail}): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const {myId, when} = useContest(match);
+  const {myId, when} = useMySide(match);
   const {story} = match;
   if (story.length < 2) {
     return null;

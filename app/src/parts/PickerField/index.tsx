@@ -5,7 +5,7 @@ import {RowWords} from 'components/ListRow';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useState, type ReactNode} from 'react';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 
 export interface PickerProps {
   value: string | null | undefined;
@@ -39,7 +39,7 @@ export function PickerField({
 }: Props): ReactNode {
   const styles = useStyles();
   // With large text the choice needs the whole width.
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const [open, setOpen] = useState(false);
   return (
     <Stack gap="xs">
@@ -52,9 +52,7 @@ export function PickerField({
         aria-label={`${label ?? name}: ${[chosen || placeholder, detail].filter(Boolean).join(', ')}`}
         onPress={() => setOpen(true)}
         style={[styles.box, !!error && styles.invalid]}>
-        {!cramped && (
-          <Icon name={icon} tone={chosen ? 'accentText' : 'muted'} />
-        )}
+        {!tight && <Icon name={icon} tone={chosen ? 'accentText' : 'muted'} />}
         {chosen ? (
           <RowWords title={chosen} detail={detail} />
         ) : (
@@ -62,7 +60,7 @@ export function PickerField({
             {placeholder}
           </Text>
         )}
-        {!(cramped && chosen) && <Icon name="chevron-down" tone="muted" />}
+        {!(tight && chosen) && <Icon name="chevron-down" tone="muted" />}
       </Tappable>
       <FieldError text={error} />
       {open && renderSheet(() => setOpen(false))}

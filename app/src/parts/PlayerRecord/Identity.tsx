@@ -13,7 +13,7 @@ import {Text} from 'components/Text';
 import {useCities} from 'data/cities';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 
 /** `own` adds how far the next title is. */
 export function Identity({
@@ -26,20 +26,20 @@ export function Identity({
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const {cityName} = useCities();
   const [title = 'rookie', next] = titles.slice(player.titleIdx);
   const {completed} = player.reliability;
   return (
     <Card accent>
       <Row gap="md" wrap>
-        <CategoryBadge category={player.category} large={!cramped} />
-        <Stack grow={!cramped} gap="none" style={styles.words}>
+        <CategoryBadge category={player.category} large={!tight} />
+        <Stack grow={!tight} gap="none" style={styles.words}>
           <Row>
             <Text
               role="heading"
               aria-level={2}
-              variant={cramped ? 'small' : 'title'}
+              variant={tight ? 'small' : 'title'}
               weight="black">
               {player.displayName}
             </Text>

@@ -3,12 +3,12 @@ import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {NotPlayed} from './NotPlayed';
 import {TakeBack} from './TakeBack';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 
 /** The way to say that no game took place, for a player who has not already said whether one did. */
 export function Denial({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const {myId} = useContest(match);
+  const {myId} = useMySide(match);
   const {id, source, actions, result, noShows} = match;
   if (source === 'logged') {
     return (

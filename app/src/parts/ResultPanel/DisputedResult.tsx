@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 import {useSettle} from './useSettle';
 
 export function DisputedResult({
@@ -17,7 +17,7 @@ export function DisputedResult({
   result: Result;
 }): ReactNode {
   const t = useT();
-  const {myId, name} = useContest(match);
+  const {myId, name} = useMySide(match);
   const settle = useSettle();
   const accept = useWrite('acceptCounterScore');
   const reporter = result.reporterId === myId;

@@ -4,7 +4,7 @@ import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
 import {TakeBack} from './TakeBack';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 
 interface Props {
   match: MatchDetail;
@@ -13,7 +13,7 @@ interface Props {
 
 export function NoShowNote({match, noShow}: Props): ReactNode {
   const t = useT();
-  const {myId, name, when} = useContest(match);
+  const {myId, name, when} = useMySide(match);
   const {id, actions} = match;
   const accused = noShow.accusedId === myId;
   const {state, dueAt, appealUntil} = noShow;

@@ -15,7 +15,7 @@ import {useNow} from 'data/clock';
 import {useWrite} from 'data/writes';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 
 interface Props {
   match: MatchDetail;
@@ -36,7 +36,7 @@ export function NotPlayed({
   const locale = useLocale();
   const now = useNow();
   const toast = useToast();
-  const {name, when} = useContest(match);
+  const {name, when} = useMySide(match);
   const [open, setOpen] = useState(false);
   const agreed = useWrite('reportNotPlayed');
   const absent = useWrite('reportNoShow');

@@ -7,7 +7,7 @@ import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
 import {TakeBack} from './TakeBack';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 
 interface Props {
   match: MatchDetail;
@@ -59,7 +59,7 @@ function questionOf(
 
 export function PendingResult({match, result}: Props): ReactNode {
   const t = useT();
-  const {myId, name, when} = useContest(match);
+  const {myId, name, when} = useMySide(match);
   const mine = result.reporterId === myId;
   const clock = match.source === 'logged' ? 'lapsesAt' : 'confirmsAt';
   return (

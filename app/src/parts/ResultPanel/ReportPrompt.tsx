@@ -3,11 +3,11 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 
 export function ReportPrompt({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const {myId, name, when} = useContest(match);
+  const {myId, name, when} = useMySide(match);
   const until = match.awaiting?.kind === 'report' && match.awaiting.until;
   const latest = match.story.at(-1);
   // A withdrawal can take the score off an open screen, so it is named.

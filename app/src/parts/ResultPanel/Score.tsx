@@ -4,11 +4,11 @@ import type {ReactNode} from 'react';
 import {DisputedResult} from './DisputedResult';
 import {PendingResult} from './PendingResult';
 import {ReportPrompt} from './ReportPrompt';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 
 /** The score as it stands, or the call to report one. */
 export function Score({match}: {match: MatchDetail}): ReactNode {
-  const {myId} = useContest(match);
+  const {myId} = useMySide(match);
   const {result} = match;
   switch (result?.state) {
     case 'pending':

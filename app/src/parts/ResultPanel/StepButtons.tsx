@@ -6,7 +6,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import type {Step} from './steps';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 import {useSettle} from './useSettle';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 function Contest({match, variant}: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const upheld = useContest(match).accusation?.state === 'upheld';
+  const upheld = useMySide(match).accusation?.state === 'upheld';
   return (
     <Button
       variant={variant}
@@ -73,7 +73,7 @@ function Report({match: {id}, variant}: Props): ReactNode {
 function Afterwards({match, variant}: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {rival} = useContest(match);
+  const {rival} = useMySide(match);
   const {id} = match;
   const mayRate = match.actions.includes('rate');
   return (
@@ -111,7 +111,7 @@ export function StepButtons({
   step,
   ...props
 }: Props & {step?: Step}): ReactNode {
-  const {next} = useContest(props.match).steps;
+  const {next} = useMySide(props.match).steps;
   const shown = step ?? next;
   const Buttons = shown && buttons[shown];
   return Buttons && <Buttons {...props} />;

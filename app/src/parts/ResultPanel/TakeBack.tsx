@@ -1,6 +1,6 @@
 import {Button, type ButtonProps} from 'components/Button';
 import {useConfirm} from 'components/Confirm';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 
 interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
@@ -12,7 +12,7 @@ interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
 /** A button that undoes a report, after asking. */
 export function TakeBack({id, write, question, ...button}: Props): ReactNode {
   const ask = useConfirm();
-  const {run, busy} = useToldWrite(write);
+  const {run, busy} = useWriteWithToast(write);
 
   async function askFirst(): Promise<void> {
     if (await ask({...question, danger: true})) {

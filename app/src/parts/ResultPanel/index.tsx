@@ -9,7 +9,7 @@ import {NoShowNote} from './NoShowNote';
 import {OutcomeLabel} from './Outcome';
 import {Score} from './Score';
 import {StepButtons} from './StepButtons';
-import {useContest} from './useContest';
+import {useMySide} from './useMySide';
 import {usePinnedStep} from './usePinnedStep';
 
 /** Why a match ended without a score, where neither a no-show report nor a moderator says so. */
@@ -30,7 +30,7 @@ function endingOf({
 export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {myId, rival, steps} = useContest(match);
+  const {myId, rival, steps} = useMySide(match);
   const pinned = usePinnedStep(match);
   const {state, result, noShows, decision, myRating} = match;
   const ending = endingOf(match);

@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useCramped, useTheme} from 'theme';
+import {useTightSpace, useTheme} from 'theme';
 import type {ScoreDraft} from './draft';
 import {NumberInput} from './NumberInput';
 import {useStyles} from './styles';
@@ -24,13 +24,13 @@ function Detail({
 }): ReactNode {
   const styles = useStyles();
   const {colors} = useTheme();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const [focused, setFocused] = useState(false);
   return (
     <View
       style={[
         styles.detail,
-        cramped && styles.wholeLine,
+        tight && styles.wholeLine,
         focused && styles.focused,
       ]}>
       <Text

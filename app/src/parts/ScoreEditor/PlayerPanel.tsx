@@ -7,7 +7,7 @@ import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {haptic} from 'services/haptics';
-import {typeScale, useTheme, useCramped} from 'theme';
+import {typeScale, useTheme, useTightSpace} from 'theme';
 import type {Scoring, Side} from './draft';
 import {NumberInput} from './NumberInput';
 import {useStyles} from './styles';
@@ -36,7 +36,7 @@ export function PlayerPanel({
   const styles = useStyles();
   const {colors} = useTheme();
   const t = useT();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const {box, ink} = usePanelLook(scoring.discipline, side === 'mine', won);
   const score = t(`results.editor.${side}.score`);
   const claim = t(`results.editor.${side}.won`);
@@ -54,7 +54,7 @@ export function PlayerPanel({
         style={styles.name}
         maxScale={1.4}
         numberOfLines={1}>
-        {cramped && side === 'theirs' ? t('results.editor.opponent') : name}
+        {tight && side === 'theirs' ? t('results.editor.opponent') : name}
       </Text>
       <NumberInput
         aria-label={score}

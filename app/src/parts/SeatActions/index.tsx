@@ -4,7 +4,7 @@ import {useMe} from 'data/account';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {leavingOf, useLeaveQuestion} from './useLeaveQuestion';
-import {useToldWrite} from './useToldWrite';
+import {useWriteWithToast} from './useWriteWithToast';
 
 interface Props {
   match: MatchDetail;
@@ -14,7 +14,10 @@ export function useCancel(match: MatchDetail): ButtonProps {
   const t = useT();
   const leaving = leavingOf(match, useMe()?.id);
   const agrees = useLeaveQuestion(match);
-  const cancel = useToldWrite('cancelMatch', t(`play.leave.${leaving}.done`));
+  const cancel = useWriteWithToast(
+    'cancelMatch',
+    t(`play.leave.${leaving}.done`),
+  );
   return {
     label: t(`play.leave.${leaving}.button`),
     variant: leaving === 'challenge' ? 'outline' : 'danger',
@@ -34,7 +37,10 @@ export function CancelButton({match}: Props): ReactNode {
 
 export function WithdrawButton({match}: Props): ReactNode {
   const t = useT();
-  const withdraw = useToldWrite('withdrawRequest', t('play.match.withdrawn'));
+  const withdraw = useWriteWithToast(
+    'withdrawRequest',
+    t('play.match.withdrawn'),
+  );
   const {myRequest} = match;
   return (
     myRequest && (

@@ -3,14 +3,14 @@ import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
 import {useLeaveQuestion} from 'parts/SeatActions/useLeaveQuestion';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 
 /** Asks the joiner whether they are coming, for as long as the question waits. */
 export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const yes = useToldWrite('answerStillOn', t('play.stillOn.confirmed'));
-  const no = useToldWrite('answerStillOn', t('play.leave.seat.done'));
+  const yes = useWriteWithToast('answerStillOn', t('play.stillOn.confirmed'));
+  const no = useWriteWithToast('answerStillOn', t('play.leave.seat.done'));
   const agrees = useLeaveQuestion(match);
   const {id, stillOn} = match;
   if (!stillOn || !match.actions.includes('answerStillOn')) {

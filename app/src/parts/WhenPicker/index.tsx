@@ -15,7 +15,7 @@ import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useCramped} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 import {choicesAhead, choicesPast, type When} from './choices';
 
 export type {When};
@@ -52,7 +52,7 @@ function QuickChips({
 /** Chips for the likely days and times, and the phone's own pickers for any other. */
 export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
   const styles = useStyles();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const t = useT();
   const locale = useLocale();
   const now = useNow();
@@ -87,8 +87,8 @@ export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
           onChange={setTime}
         />
       )}
-      <View style={[styles.fields, !cramped && styles.sideBySide]}>
-        <View style={!cramped && styles.date}>
+      <View style={[styles.fields, !tight && styles.sideBySide]}>
+        <View style={!tight && styles.date}>
           <DateTimeField
             mode="date"
             label={t('play.pick.day')}
@@ -98,7 +98,7 @@ export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
             onChange={setDate}
           />
         </View>
-        <View style={!cramped && styles.time}>
+        <View style={!tight && styles.time}>
           <DateTimeField
             mode="time"
             label={t('play.pick.time')}

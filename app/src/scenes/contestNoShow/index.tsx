@@ -8,14 +8,14 @@ import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import {useContestNoShow} from './useContestNoShow';
 
 function Statement({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {lines, accusation} = useContest(match);
+  const {lines, accusation} = useMySide(match);
   const form = useContestNoShow(match.id);
   return (
     <Screen

@@ -2,7 +2,7 @@ import {Chip, ChipRow} from 'components/Chip';
 import {Row, Stack} from 'components/Layout';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 import {chipNames, useChipLabels, type ChipName} from './useChipLabels';
 import type {Filter} from './useDiscover';
 import {useSavedSearch} from './useSavedSearch';
@@ -15,7 +15,7 @@ interface Props {
 export function FilterChips({filter, onOpen}: Props): ReactNode {
   const t = useT();
   // With large text one chip fills the row, and nothing would show that it scrolls.
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const labelOf = useChipLabels(filter);
   const bookmark = useSavedSearch(filter);
   const bookmarkChip = (
@@ -33,7 +33,7 @@ export function FilterChips({filter, onOpen}: Props): ReactNode {
   return (
     <Row>
       <Stack grow>
-        <ChipRow scroll={!cramped} label={t('play.discover.filters')}>
+        <ChipRow scroll={!tight} label={t('play.discover.filters')}>
           {chipNames.map(name => (
             <Chip
               key={name}
@@ -42,10 +42,10 @@ export function FilterChips({filter, onOpen}: Props): ReactNode {
               onPress={() => onOpen(name)}
             />
           ))}
-          {cramped && bookmarkChip}
+          {tight && bookmarkChip}
         </ChipRow>
       </Stack>
-      {!cramped && bookmarkChip}
+      {!tight && bookmarkChip}
     </Row>
   );
 }

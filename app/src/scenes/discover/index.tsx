@@ -13,7 +13,7 @@ import {SuspendedNotice} from 'parts/SuspendedNotice';
 import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 import {FilterChips} from './FilterChips';
 import {FilterSheet} from './FilterSheet';
 import {useStyles} from './styles';
@@ -22,7 +22,7 @@ import {useDiscover} from './useDiscover';
 
 export function DiscoverScene(): ReactNode {
   const styles = useStyles();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const t = useT();
   const locale = useLocale();
 
@@ -92,7 +92,7 @@ export function DiscoverScene(): ReactNode {
       fixed
       title={t('account.tabs.Discover')}
       leading={
-        <View style={!cramped && styles.leading}>
+        <View style={!tight && styles.leading}>
           <IconButton
             icon="trophy"
             label={t('play.discover.rankings')}
@@ -119,7 +119,7 @@ export function DiscoverScene(): ReactNode {
           />
         </>
       }
-      top={!cramped && controls}
+      top={!tight && controls}
       floating={
         <Button
           variant="hero"
@@ -133,12 +133,12 @@ export function DiscoverScene(): ReactNode {
         {...feed}
         underFloating
         header={
-          (cramped || stillOn.length > 0) && (
+          (tight || stillOn.length > 0) && (
             <>
               {stillOn.map(match => (
                 <StillOnCard key={match.id} match={match} />
               ))}
-              {cramped && controls}
+              {tight && controls}
             </>
           )
         }

@@ -2,7 +2,7 @@ import type {SavedSearch} from '@steka/core';
 import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {Filter} from './useDiscover';
 
 type Terms = Omit<SavedSearch, 'id' | 'hall'>;
@@ -40,8 +40,11 @@ interface Bookmark {
 export function useSavedSearch(filter: Filter): Bookmark {
   const t = useT();
   const signedIn = useSignedIn();
-  const save = useToldWrite('saveSearch', t('play.discover.searchSaved'));
-  const remove = useToldWrite('deleteSearch', t('play.discover.searchRemoved'));
+  const save = useWriteWithToast('saveSearch', t('play.discover.searchSaved'));
+  const remove = useWriteWithToast(
+    'deleteSearch',
+    t('play.discover.searchRemoved'),
+  );
   const terms = termsOf(filter);
   const saved = useRead('mySearches', {}).data?.items.find(
     search => keyOf(search) === keyOf(terms),

@@ -9,7 +9,7 @@ import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import {ScoreEditor} from 'parts/ScoreEditor';
 import type {ReactNode} from 'react';
 import {useDisputeResult} from './useDisputeResult';
@@ -17,7 +17,7 @@ import {useDisputeResult} from './useDisputeResult';
 function Dispute({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {myId, name} = useContest(match);
+  const {myId, name} = useMySide(match);
   const dispute = useDisputeResult(match);
   const {withScore, score} = dispute.values;
   return (

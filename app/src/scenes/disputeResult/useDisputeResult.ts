@@ -2,7 +2,7 @@ import {refusalMessage, type MatchDetail} from '@steka/core';
 import {useApiForm, type ApiForm} from 'data/forms';
 import {useLocale, useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import {toDraft, toScore, type ScoreDraft} from 'parts/ScoreEditor/draft';
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
 import {useState} from 'react';
@@ -20,7 +20,7 @@ interface DisputeForm extends ApiForm<Values>, ScoreCheck {
 
 export function useDisputeResult(match: MatchDetail): DisputeForm {
   const t = useT();
-  const {terms} = useContest(match);
+  const {terms} = useMySide(match);
   const locale = useLocale();
   const version = match.result?.version ?? 0;
   const [firstSeen] = useState(version);

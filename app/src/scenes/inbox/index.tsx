@@ -11,13 +11,13 @@ import {useAppNavigation} from 'navigation/hooks';
 import {openNotice} from 'navigation/root';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 import {useStyles} from './styles';
 import {useInbox} from './useInbox';
 
 export function InboxScene(): ReactNode {
   const styles = useStyles();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const t = useT();
   const locale = useLocale();
 
@@ -39,8 +39,8 @@ export function InboxScene(): ReactNode {
           <Section title={dayOf(notice)} />
         )}
         <Card accent={isNew(notice)} onPress={() => open(notice)}>
-          <View style={[styles.notice, !cramped && styles.row]}>
-            {cramped ? null : notice.match ? (
+          <View style={[styles.notice, !tight && styles.row]}>
+            {tight ? null : notice.match ? (
               <BallMark game={notice.match.game} size={32} />
             ) : (
               <Icon
@@ -49,7 +49,7 @@ export function InboxScene(): ReactNode {
                 tone="gold"
               />
             )}
-            <View style={!cramped && styles.words}>
+            <View style={!tight && styles.words}>
               <Text variant="small" weight="bold">
                 {title}
               </Text>

@@ -13,7 +13,7 @@ import {Messages} from './Messages';
 import {Players} from './Players';
 import {Requests} from './Requests';
 import {Status} from './Status';
-import {Subject} from './Subject';
+import {MatchSummary} from './MatchSummary';
 import {useMatch} from './useMatch';
 import {useMatchRead} from './useMatchReads';
 import {useNextStep} from './useNextStep';
@@ -39,7 +39,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
         )
       }
       footer={step.kind && <Footer match={match} step={step} />}>
-      <Subject view={view} />
+      <MatchSummary view={view} />
       <Status view={view} />
       {step.kind === 'join' && step.clashAt && (
         <Banner

@@ -1,6 +1,6 @@
 import type {MatchDetail, MessageCode} from '@steka/core';
 import {useCancel} from 'parts/SeatActions';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import {haptic} from 'services/haptics';
 
 interface Messenger {
@@ -9,7 +9,7 @@ interface Messenger {
 }
 
 export function useMessages(match: MatchDetail): Messenger {
-  const message = useToldWrite('sendMessage');
+  const message = useWriteWithToast('sendMessage');
   const cancel = useCancel(match);
   return {
     async send(code) {

@@ -9,14 +9,17 @@ import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import {joining} from 'parts/SeatActions/joining';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {useRequestEntries} from './useLists';
 
 function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const name = match.host.displayName;
-  const accept = useToldWrite('claimMatch', t('play.asker.accepted', {name}));
+  const accept = useWriteWithToast(
+    'claimMatch',
+    t('play.asker.accepted', {name}),
+  );
   return (
     <ButtonRow>
       <CancelButton match={match} />

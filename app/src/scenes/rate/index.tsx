@@ -14,10 +14,10 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 import {useStyles} from './styles';
 import {useRate} from './useRate';
 
@@ -26,9 +26,9 @@ function Rating({match, closed}: FormProps): ReactNode {
   const t = useT();
   const locale = useLocale();
   const offline = useOffline();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const {goBack} = useAppNavigation();
-  const {myId, name} = useContest(match);
+  const {myId, name} = useMySide(match);
   const rate = useRate(match.id);
   const {stars} = rate.values;
   return (
@@ -57,7 +57,7 @@ function Rating({match, closed}: FormProps): ReactNode {
         </>
       }>
       <Card accent>
-        {match.result && !cramped && (
+        {match.result && !tight && (
           <ScoreTiles match={match} score={match.result} viewerId={myId} />
         )}
         <Text variant="heading" center>

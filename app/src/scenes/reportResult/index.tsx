@@ -10,10 +10,10 @@ import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
 import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import {ScoreEditor} from 'parts/ScoreEditor';
 import type {ReactNode} from 'react';
-import {useCramped} from 'theme';
+import {useTightSpace} from 'theme';
 import {useStyles} from './styles';
 import {useReportResult} from './useReportResult';
 
@@ -21,9 +21,9 @@ function Report({match, closed}: FormProps): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const cramped = useCramped();
+  const tight = useTightSpace();
   const {goBack} = useAppNavigation();
-  const {myId, name} = useContest(match);
+  const {myId, name} = useMySide(match);
   const {result} = match;
   const theirs =
     result?.reporterId !== myId && result?.state === 'pending' && result;
@@ -48,7 +48,7 @@ function Report({match, closed}: FormProps): ReactNode {
             onPress={report.send}
             hint={t(hint, {name, hours: windows.answer / hours(1)})}
           />
-          {!cramped && notPlayed}
+          {!tight && notPlayed}
         </>
       }>
       <Row style={styles.game}>
@@ -73,7 +73,7 @@ function Report({match, closed}: FormProps): ReactNode {
         value={report.values.score}
         onChange={score => report.change('score', score)}
       />
-      {cramped && notPlayed}
+      {tight && notPlayed}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import {useToast} from 'components/Toast';
 import {useApiForm, type ApiForm} from 'data/forms';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {useContest} from 'parts/ResultPanel/useContest';
+import {useMySide} from 'parts/ResultPanel/useMySide';
 import {toDraft, toScore, type ScoreDraft} from 'parts/ScoreEditor/draft';
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
 import {useState} from 'react';
@@ -17,7 +17,7 @@ export function useReportResult(match: MatchDetail): ReportForm {
   const t = useT();
   const toast = useToast();
   const navigation = useAppNavigation();
-  const {myId, terms} = useContest(match);
+  const {myId, terms} = useMySide(match);
   const [earlier] = useState(
     match.result?.reporterId === myId ? match.result : null,
   );

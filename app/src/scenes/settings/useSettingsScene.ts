@@ -2,7 +2,7 @@ import type {Me} from '@steka/core';
 import {useMe} from 'data/account';
 import {useSettings} from 'data/settings';
 import {openSignIn} from 'navigation/root';
-import {useToldWrite} from 'parts/SeatActions/useToldWrite';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import {buildInfo} from 'services/buildInfo';
 
 type SettingsScene = ReturnType<typeof useSettings> & {
@@ -15,7 +15,7 @@ type SettingsScene = ReturnType<typeof useSettings> & {
 };
 
 export function useSettingsScene(): SettingsScene {
-  const signOut = useToldWrite('signOut');
+  const signOut = useWriteWithToast('signOut');
   return {
     ...useSettings(),
     me: useMe(),

@@ -1,5 +1,5 @@
 import type {ImportReport} from '@steka/core';
-import type {Db, Work} from '../../platform/index.ts';
+import type {Db, Transaction} from '../../platform/index.ts';
 import {logStaffAction, type NewEntry} from '../../staff/audit.ts';
 import {allHalls, lockDirectory, saveHalls} from '../store.ts';
 import {planImport} from './planImport.ts';
@@ -14,17 +14,17 @@ export async function previewImport(
 
 /** Stores and logs the whole file, or nothing where the report has problems. */
 export async function importHalls(
-  work: Work,
+  tx: Transaction,
   bytes: Uint8Array,
   author: Pick<NewEntry, 'moderatorId' | 'reason'>,
 ): Promise<ImportReport> {
   const file = readHallFile(bytes);
-  await lockDirectory(work.db);
-  const stored = await allHalls(work.db);
+  await lockDirectory(tx.db);
+  const stored = await allHalls(tx.db);
   const {report, writes} = planImport(file, stored);
   if (report.problems.length === 0) {
-    await saveHalls(work, writes, stored);
-    await logStaffAction(work, {...author, action: 'hallsImported'});
+    await saveHalls(tx, writes, stored);
+    await logStaffAction(tx, {...author, action: 'hallsImported'});
   }
   return report;
 }

@@ -89,14 +89,14 @@ function socialPage(tags: Tags, site: string): string | undefined {
 }
 
 function amenitiesOf(tags: Tags): string {
-  const found: Partial<Record<Amenity, boolean>> = {
+  const tagged: Partial<Record<Amenity, boolean>> = {
     bar: tags.bar === 'yes' || /^(bar|pub|cafe)$/.test(tags.amenity ?? ''),
     food: tags.food === 'yes',
     wifi: /^(wlan|yes)$/.test(tags.internet_access ?? ''),
     airConditioning: tags.air_conditioning === 'yes',
     wheelchair: tags.wheelchair === 'yes',
   };
-  return Object.entries(found)
+  return Object.entries(tagged)
     .flatMap(([amenity, has]) => (has ? [amenity] : []))
     .join();
 }

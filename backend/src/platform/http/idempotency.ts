@@ -13,7 +13,7 @@ import {storedAnswers} from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
 import {prepared} from '../database/prepared.ts';
 import {digest} from '../secrets.ts';
-import type {Work} from '../store.ts';
+import type {Transaction} from '../store.ts';
 
 const keptFor = days(2);
 const cipher = 'aes-256-gcm';
@@ -37,7 +37,7 @@ const insertAnswer = prepared<
  * Where the answer to one `Idempotency-Key` is kept. It is encrypted with a secret made from the request itself,
  * so the table holds no readable token or name, and only the very same request opens it.
  */
-export class AnswerSlot {
+export class StoredAnswer {
   readonly #id: string;
   readonly #secret: Buffer;
 
@@ -50,7 +50,7 @@ export class AnswerSlot {
     owner: string,
     key: string,
     request: string,
-  ): Promise<AnswerSlot> {
+  ): Promise<StoredAnswer> {
     if (key.length > 255) {
       throw new Refused({
         code: 'tooLong',
@@ -63,7 +63,7 @@ export class AnswerSlot {
     const secret = /password":/i.test(request)
       ? await slowHash(request, salt, 32)
       : hash('sha256', `${salt} ${request}`, 'buffer');
-    return new AnswerSlot(digest(salt), secret);
+    return new StoredAnswer(digest(salt), secret);
   }
 
   async read(db: Db): Promise<string | undefined> {
@@ -88,22 +88,22 @@ export class AnswerSlot {
     }
   }
 
-  async keep(work: Work, answer: string): Promise<void> {
+  async keep(tx: Transaction, answer: string): Promise<void> {
     const nonce = randomBytes(12);
     const sealer = createCipheriv(cipher, this.#secret, nonce);
     const text = Buffer.concat([sealer.update(answer), sealer.final()]);
-    await insertAnswer(work.db, {
+    await insertAnswer(tx.db, {
       id: this.#id,
       sealed: Buffer.concat([nonce, sealer.getAuthTag(), text]).toString(
         'base64',
       ),
-      now: work.now,
+      now: tx.now,
     });
   }
 }
 
-export async function sweepAnswers(work: Work): Promise<void> {
-  await work.db
+export async function sweepAnswers(tx: Transaction): Promise<void> {
+  await tx.db
     .delete(storedAnswers)
-    .where(lt(storedAnswers.createdAt, work.now - keptFor));
+    .where(lt(storedAnswers.createdAt, tx.now - keptFor));
 }

@@ -8,7 +8,7 @@ import type {
 } from '@steka/core';
 import type {Db} from '../database/engine.ts';
 import type {Caller} from '../sessions.ts';
-import type {Store, Work} from '../store.ts';
+import type {Store, Transaction} from '../store.ts';
 
 type CallerOf<E extends Endpoint> = 'anyone' extends E['access']
   ? Caller | null
@@ -32,7 +32,7 @@ export interface WriteInput<E extends Endpoint> {
   address: string;
 }
 
-type Commit<E extends Endpoint> = (work: Work) => Promise<AnswerOf<E>>;
+type Commit<E extends Endpoint> = (tx: Transaction) => Promise<AnswerOf<E>>;
 
 /** An answer that is JSON already, where encoding it for each request would be most of the work. */
 export class Encoded<Answer> {
@@ -71,13 +71,13 @@ export function read<E extends Endpoint>(
 export function write<E extends Endpoint>(
   endpoint: E,
   answer: (
-    input: WriteInput<E> & {work: Work},
+    input: WriteInput<E> & {tx: Transaction},
   ) => Promise<NoInfer<AnswerOf<E>>>,
 ): Route {
   const route: WriteRoute<E> = {
     kind: 'write',
     endpoint,
-    prepare: async input => work => answer({...input, work}),
+    prepare: async input => tx => answer({...input, tx}),
   };
   return route as Route;
 }

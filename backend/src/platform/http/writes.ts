@@ -2,7 +2,7 @@ import {api, minutes, Refused, type Endpoint} from '@steka/core';
 import {spend, type Allowance} from '../rateLimits.ts';
 import {isSuspendedNow} from '../sessions.ts';
 import type {Store} from '../store.ts';
-import {AnswerSlot} from './idempotency.ts';
+import {StoredAnswer} from './idempotency.ts';
 import type {WriteInput, WriteRoute} from './route.ts';
 
 const writes: Allowance = {name: 'writes', max: 1200, per: minutes(1)};
@@ -35,10 +35,10 @@ export async function runWrite(
   const owner = ownerOf(input);
   const slow = route.kind === 'slowWrite';
   if (slow) {
-    await store.work(work => spend(work, slowWrites, address));
+    await store.transaction(tx => spend(tx, slowWrites, address));
   }
   const slot = idempotencyKey
-    ? await AnswerSlot.of(
+    ? await StoredAnswer.of(
         owner,
         idempotencyKey,
         JSON.stringify([endpoint.method, endpoint.path, params, body]),
@@ -50,22 +50,22 @@ export async function runWrite(
     return earlier;
   }
   const commit = await route.prepare({...input, store});
-  return store.work(async work => {
+  return store.transaction(async tx => {
     // This locks the owner's count, so their writes take turns and a repeat finds the first one's answer.
-    await spend(work, writes, owner);
-    const stored = await slot?.read(work.db);
+    await spend(tx, writes, owner);
+    const stored = await slot?.read(tx.db);
     if (stored) {
       return stored;
     }
     if (
       caller &&
-      (await isSuspendedNow(work, caller)) &&
+      (await isSuspendedNow(tx, caller)) &&
       !openToSuspended.includes(endpoint)
     ) {
       throw new Refused('suspended');
     }
-    const answer = JSON.stringify(await commit(work));
-    await slot?.keep(work, answer);
+    const answer = JSON.stringify(await commit(tx));
+    await slot?.keep(tx, answer);
     return answer;
   });
 }

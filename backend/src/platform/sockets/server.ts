@@ -87,7 +87,7 @@ export class SocketServer implements Hub {
     );
     // A client need not wait for `ready`, so each step waits for the one before.
     let steps = Promise.resolve();
-    const inTurn = (step: () => Promise<void>): void => {
+    const enqueue = (step: () => Promise<void>): void => {
       const before = steps;
       steps = this.#guarded(connection, () => before.then(step));
     };
@@ -95,12 +95,12 @@ export class SocketServer implements Hub {
       clearTimeout(deadline);
       const event = connection.read(data);
       if (event) {
-        inTurn(() => this.#onEvent(connection, event));
+        enqueue(() => this.#onEvent(connection, event));
       }
     });
     socket.on('close', () => {
       clearTimeout(deadline);
-      inTurn(() => this.#remove(connection));
+      enqueue(() => this.#remove(connection));
     });
   }
 

@@ -12,7 +12,7 @@ import {useLocale} from 'i18n';
 import type {DraftTerms} from 'parts/ScoreEditor/draft';
 import {stepsOf, type Steps} from './steps';
 
-interface Contest {
+interface MySide {
   myId: string;
   /** Null for someone who does not play in the match. */
   rival: PlayerSummary | null;
@@ -28,7 +28,7 @@ interface Contest {
 }
 
 /** A match from the side of the player who is signed in. */
-export function useContest(match: MatchDetail): Contest {
+export function useMySide(match: MatchDetail): MySide {
   const myId = useMe()?.id ?? '';
   const locale = useLocale();
   const now = useNow();

@@ -140,7 +140,7 @@ export interface RatingEntry {
 }
 
 /** Everything that the rules need to know about one match. It is read, changed and stored as a whole. */
-export interface MatchFile {
+export interface WholeMatch {
   match: MatchEntry;
   requests: RequestEntry[];
   result: ResultEntry | null;

@@ -7,7 +7,7 @@ import {haptic} from 'services/haptics';
  * A write that tells its outcome in a toast. Either outcome may remove the card that it was sent from,
  * so the card cannot be the one to tell it.
  */
-export function useToldWrite<Name extends WriteName>(
+export function useWriteWithToast<Name extends WriteName>(
   name: Name,
   doneText?: string,
 ): Write<Name> {

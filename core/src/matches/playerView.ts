@@ -3,7 +3,7 @@ import {matchActions, type MatchAction} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {isOn, mayAnswerStillOn, mayMessage} from './beforeTheGame.ts';
 import {mayCancel} from './cancelling.ts';
-import type {MatchEntry, MatchFile} from './file.ts';
+import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {
   liveNoShows,
   mayContestNoShow,
@@ -12,7 +12,7 @@ import {
   noShowAgainst,
 } from './noShows.ts';
 import {mayEdit} from './posting.ts';
-import {counts, mayRate} from './ratings.ts';
+import {countsInRecord, mayRate} from './ratings.ts';
 import {mayAsk, mayWithdrawRequest} from './requests.ts';
 import {
   mayAcceptCounter,
@@ -21,7 +21,7 @@ import {
   mayWithdrawResult,
 } from './results.ts';
 import {mayClaim} from './seat.ts';
-import {plays, type Guard} from './turn.ts';
+import {plays, type Guard} from './update.ts';
 
 const guards: Record<MatchAction, Guard> = {
   edit: mayEdit,
@@ -44,12 +44,12 @@ const guards: Record<MatchAction, Guard> = {
 
 /** A no-show is offered from the start, so that an open screen need not be told when the first 15 minutes are over. */
 export function actionsFor(
-  file: MatchFile,
+  whole: WholeMatch,
   playerId: string,
   now: Instant,
 ): MatchAction[] {
   return matchActions.filter(action =>
-    [null, 'noShowTooEarly'].includes(guards[action](file, playerId, now)),
+    [null, 'noShowTooEarly'].includes(guards[action](whole, playerId, now)),
   );
 }
 
@@ -59,27 +59,29 @@ export interface Awaiting {
 }
 
 export function awaitingFrom(
-  file: MatchFile,
+  whole: WholeMatch,
   playerId: string,
   now: Instant,
 ): Awaiting | null {
-  const {match, result} = file;
-  const accusation = noShowAgainst(file, playerId);
+  const {match, result} = whole;
+  const accusation = noShowAgainst(whole, playerId);
   if (accusation?.state === 'open') {
     return {kind: 'noShow', until: accusation.dueAt};
   }
-  if (!mayAnswerResult(file, playerId, now)) {
+  if (!mayAnswerResult(whole, playerId, now)) {
     return {kind: 'result', until: result?.dueAt ?? null};
   }
-  if (!mayAcceptCounter(file, playerId, now)) {
+  if (!mayAcceptCounter(whole, playerId, now)) {
     return {kind: 'counterScore', until: null};
   }
   if (match.state === 'confirmed') {
-    return mayAnswerStillOn(file, playerId, now)
+    return mayAnswerStillOn(whole, playerId, now)
       ? null
       : {kind: 'stillOn', until: match.stillOn?.releaseAt ?? null};
   }
-  return plays(match, playerId) && isOn(file) && liveNoShows(file).length === 0
+  return plays(match, playerId) &&
+    isOn(whole) &&
+    liveNoShows(whole).length === 0
     ? {kind: 'report', until: match.reportBy}
     : null;
 }
@@ -88,10 +90,10 @@ export function hasStarted({reportBy, source}: MatchEntry): boolean {
   return reportBy !== null || source === 'logged';
 }
 
-export function isSettled(file: MatchFile): boolean {
-  const {match} = file;
-  const over = counts(file) || match.ending !== null;
-  return over && match.caseOpenedAt === null && liveNoShows(file).length === 0;
+export function isSettled(whole: WholeMatch): boolean {
+  const {match} = whole;
+  const over = countsInRecord(whole) || match.ending !== null;
+  return over && match.caseOpenedAt === null && liveNoShows(whole).length === 0;
 }
 
 export function inFeed({state, mode}: MatchEntry): boolean {
@@ -131,13 +133,13 @@ function sectionOf({
 }
 
 function outcomeFor(
-  file: MatchFile,
+  whole: WholeMatch,
   playerId: string,
 ): 'win' | 'draw' | 'loss' | null {
-  if (!counts(file)) {
+  if (!countsInRecord(whole)) {
     return null;
   }
-  const winnerId = file.result?.winnerId;
+  const winnerId = whole.result?.winnerId;
   return winnerId ? (winnerId === playerId ? 'win' : 'loss') : 'draw';
 }
 
@@ -154,8 +156,8 @@ export interface MatchSide extends Pick<
 }
 
 /** The host's side, and the opponent's if there is one. */
-export function sidesOf(file: MatchFile, now: Instant): MatchSide[] {
-  const {id, hostId, opponentId, discipline, hallId, startAt} = file.match;
+export function sidesOf(whole: WholeMatch, now: Instant): MatchSide[] {
+  const {id, hostId, opponentId, discipline, hallId, startAt} = whole.match;
   const side = (playerId: string, otherId: string | null): MatchSide => ({
     matchId: id,
     playerId,
@@ -163,11 +165,11 @@ export function sidesOf(file: MatchFile, now: Instant): MatchSide[] {
     discipline,
     hallId,
     startAt,
-    section: sectionOf(file.match),
+    section: sectionOf(whole.match),
     // A withdrawn result does not book the time again: a rematch may have taken it since.
-    booked: isOn(file) && file.match.resultVersion === 0,
-    awaiting: awaitingFrom(file, playerId, now) !== null,
-    outcome: outcomeFor(file, playerId),
+    booked: isOn(whole) && whole.match.resultVersion === 0,
+    awaiting: awaitingFrom(whole, playerId, now) !== null,
+    outcome: outcomeFor(whole, playerId),
   });
   return opponentId
     ? [side(hostId, opponentId), side(opponentId, hostId)]

@@ -2,19 +2,19 @@ import {Refused, type RefusalCode} from '../refusals/index.ts';
 import type {Ending, MatchState, StoryKind} from '../terms/matches.ts';
 import type {NewNotice, NoticeKind} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
-import type {MatchEntry, MatchFile} from './file.ts';
+import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 
-/** A match file while one move changes it, with what must follow from the move. */
-export interface Turn extends MatchFile {
+/** A whole match while one command changes it, with what must follow from the command. */
+export interface MatchUpdate extends WholeMatch {
   now: Instant;
   notices: NewNotice[];
   /** The player whose record takes a late cancel. */
   lateCancelBy: string | null;
 }
 
-/** Why this player may not do something now, or null if they may. Both the moves and the offered actions ask these. */
+/** Why this player may not do something now, or null if they may. Both the commands and the offered actions ask these. */
 export type Guard = (
-  file: MatchFile,
+  whole: WholeMatch,
   playerId: string,
   now: Instant,
 ) => RefusalCode | null;
@@ -30,7 +30,7 @@ export const nextStates: Record<MatchState, MatchState[]> = {
   expired: [],
 };
 
-export function enter({match}: Turn, state: MatchState): void {
+export function enter({match}: MatchUpdate, state: MatchState): void {
   if (state !== match.state && !nextStates[match.state].includes(state)) {
     throw new Error(`A match cannot go from ${match.state} to ${state}`);
   }
@@ -38,57 +38,57 @@ export function enter({match}: Turn, state: MatchState): void {
 }
 
 export function end(
-  turn: Turn,
+  update: MatchUpdate,
   ending: Ending,
   actorId: string | null = null,
 ): void {
   const ranOut =
     ending === 'noOpponent' || ending === 'noReport' || ending === 'lapsed';
-  enter(turn, ranOut ? 'expired' : 'cancelled');
-  turn.match.ending = ending;
-  turn.match.liveUntil = null;
-  note(turn, 'ended', actorId);
+  enter(update, ranOut ? 'expired' : 'cancelled');
+  update.match.ending = ending;
+  update.match.liveUntil = null;
+  addToStory(update, 'ended', actorId);
 }
 
-export function note(
-  turn: Turn,
+export function addToStory(
+  update: MatchUpdate,
   kind: StoryKind,
   actorId: string | null = null,
 ): void {
-  turn.match.story.push({kind, at: turn.now, actorId});
+  update.match.story.push({kind, at: update.now, actorId});
 }
 
 export function tell(
-  turn: Turn,
+  update: MatchUpdate,
   playerId: string | null,
   kind: NoticeKind,
   actorId: string | null = null,
   detail: string | null = null,
 ): void {
   if (playerId) {
-    turn.notices.push({
+    update.notices.push({
       playerId,
       kind,
-      matchId: turn.match.id,
+      matchId: update.match.id,
       actorId,
       detail,
     });
   }
 }
 
-export function tellBoth(turn: Turn, kind: NoticeKind): void {
-  tell(turn, turn.match.hostId, kind);
-  tell(turn, turn.match.opponentId, kind);
+export function tellBoth(update: MatchUpdate, kind: NoticeKind): void {
+  tell(update, update.match.hostId, kind);
+  tell(update, update.match.opponentId, kind);
 }
 
 /** Tells the actor's opponent. */
 export function tellOther(
-  turn: Turn,
+  update: MatchUpdate,
   actorId: string,
   kind: NoticeKind,
   detail: string | null = null,
 ): void {
-  tell(turn, otherPlayer(turn.match, actorId), kind, actorId, detail);
+  tell(update, otherPlayer(update.match, actorId), kind, actorId, detail);
 }
 
 export function plays(match: MatchEntry, playerId: string | null): boolean {
@@ -109,11 +109,11 @@ export function otherPlayer(
 
 /** A guard that also refuses everyone but the two players. */
 export function forPlayers(guard: Guard): Guard {
-  return (file, playerId, now) =>
-    plays(file.match, playerId) ? guard(file, playerId, now) : 'notYourMatch';
+  return (whole, playerId, now) =>
+    plays(whole.match, playerId) ? guard(whole, playerId, now) : 'notYourMatch';
 }
 
-export function found<Value>(
+export function orRefuse<Value>(
   value: Value | null | undefined,
   otherwise: RefusalCode,
 ): Value {

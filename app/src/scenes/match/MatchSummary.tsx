@@ -14,7 +14,7 @@ import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
 
 /** What is played, when and where. */
-export function Subject({view}: {view: MatchView}): ReactNode {
+export function MatchSummary({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const {match, when, place, playing, openSettings} = view;

@@ -1,0 +1,21 @@
+import {accountFeature} from './accounts/index.ts';
+import {communityFeature} from './community/index.ts';
+import {hallFeature} from './halls/index.ts';
+import {matchFeature} from './matches/index.ts';
+import {noticeFeature} from './notices/index.ts';
+import type {Feature} from './platform/index.ts';
+import {playerSearch} from './players/index.ts';
+import {recordFeature} from './records/index.ts';
+import {staffFeature} from './staff/index.ts';
+
+const others = [
+  matchFeature,
+  playerSearch,
+  communityFeature,
+  hallFeature,
+  recordFeature,
+  staffFeature,
+  noticeFeature,
+];
+
+export const features: Feature[] = [...others, accountFeature(others)];

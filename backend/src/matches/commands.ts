@@ -1,0 +1,132 @@
+import {
+  orRefuse,
+  applyCommand,
+  wakeAll,
+  type Instant,
+  type WholeMatch,
+  type Command,
+  type MatchUpdate,
+} from '@steka/core';
+import {sql} from 'drizzle-orm';
+import {
+  claimBacklog,
+  prepared,
+  Retry,
+  setTimer,
+  type Transaction,
+} from '../platform/index.ts';
+import {
+  activePlayer,
+  lockPlayers,
+  type LockedPlayers,
+} from '../players/locks.ts';
+import {loadMatches, loadVisibleMatch, type LoadedMatch} from './load.ts';
+import {dueAtOf, storeChanges, storeUpdate} from './store.ts';
+
+const lock = prepared<{ids: string[]}, {id: string}>(
+  'lock_matches',
+  sql`select id from matches where id = any(${sql.placeholder('ids')}::uuid[]) order by id for no key update`,
+);
+
+/** Call it once in a transaction, after `lockPlayers`. */
+export async function lockMatches(
+  tx: Transaction,
+  ids: string[],
+): Promise<void> {
+  await lock(tx.db, {ids});
+}
+
+/** Someone may have taken the seat while this transaction waited for its locks, and their lock would now be out of order. */
+function requireLocked(locked: LockedPlayers, {match}: WholeMatch): void {
+  if (match.opponentId && !locked.has(match.opponentId)) {
+    throw new Retry();
+  }
+}
+
+export async function commit(
+  tx: Transaction,
+  locked: LockedPlayers,
+  before: WholeMatch,
+  update: MatchUpdate,
+): Promise<MatchUpdate> {
+  requireLocked(locked, before);
+  await storeUpdate(tx, before, update);
+  return update;
+}
+
+/** Locks a match that the player may see, and reads it. `otherIds` are further players whom the command concerns. */
+export async function openAs(
+  tx: Transaction,
+  playerId: string,
+  matchId: string,
+  otherIds: string[] = [],
+): Promise<[LockedPlayers, LoadedMatch]> {
+  const locked = await lockPlayers(tx, [playerId, ...otherIds], [matchId]);
+  activePlayer(locked, playerId);
+  await lockMatches(tx, [matchId]);
+  return [locked, await loadVisibleMatch(tx.db, matchId, playerId)];
+}
+
+export async function runCommandAs(
+  tx: Transaction,
+  playerId: string,
+  matchId: string,
+  command: Command,
+): Promise<MatchUpdate> {
+  const [locked, whole] = await openAs(tx, playerId, matchId);
+  return commit(tx, locked, whole, applyCommand(whole, tx.now, command));
+}
+
+/** For the clock and for moderators, whom no block or privacy keeps out. */
+async function openAny(
+  tx: Transaction,
+  matchIds: string[],
+): Promise<WholeMatch[]> {
+  const locked = await lockPlayers(tx, [], matchIds);
+  await lockMatches(tx, matchIds);
+  const wholes = await loadMatches(tx.db, matchIds);
+  wholes.forEach(whole => requireLocked(locked, whole));
+  return wholes;
+}
+
+export async function runStaffCommand(
+  tx: Transaction,
+  matchId: string,
+  command: Command,
+): Promise<MatchUpdate> {
+  const whole = orRefuse((await openAny(tx, [matchId]))[0], 'notFound');
+  const update = applyCommand(whole, tx.now, command);
+  await storeUpdate(tx, whole, update);
+  return update;
+}
+
+/** Matches fall due in crowds, on the hour and after an outage, so one transaction takes those next in line too. */
+export async function runMatchTimer(
+  tx: Transaction,
+  matchId: string,
+  dueAt: Instant,
+): Promise<void> {
+  const {subjectIds, upTo} = await claimBacklog(tx, 'match');
+  const wholes = await openAny(tx, [...new Set([matchId, ...subjectIds])]);
+  const {changes, notices} = wakeAll(wholes, tx.now, Math.max(dueAt, upTo));
+  await storeChanges(tx, changes, notices);
+  // The sweep uses a timer up, even where a command got there first and nothing was left to do.
+  for (const {before, update} of changes) {
+    if (dueAtOf(before) === dueAtOf(update)) {
+      await setTimer(tx, 'match', update.match.id, dueAtOf(update));
+    }
+  }
+}
+
+/** Runs the same command on several matches, whose players the caller has locked. */
+export async function runCommandOnAll(
+  tx: Transaction,
+  locked: LockedPlayers,
+  matchIds: string[],
+  command: Command,
+): Promise<void> {
+  await lockMatches(tx, matchIds);
+  for (const whole of await loadMatches(tx.db, matchIds)) {
+    await commit(tx, locked, whole, applyCommand(whole, tx.now, command));
+  }
+}
