@@ -37,7 +37,7 @@ export async function readHeader(
   highestLevel: number,
 ): Promise<Header> {
   const heading = parseLine((await lines.next()).value, header);
-  if (heading.version > formatVersion || found.level > highestLevel) {
+  if (heading.version > formatVersion || heading.level > highestLevel) {
     throw new OperatorError(
       'The backup was made by a newer version of Steka. Upgrade this one first.',
     );

@@ -28,6 +28,7 @@ export const matches = pgTable(
   'matches',
   {
     id: uuid().primaryKey(),
+    revision: integer().notNull().default(0),
     hostId: playerId(),
     opponentId: uuid().references(() => players.id),
     challengedId: uuid().references(() => players.id),

@@ -22,6 +22,8 @@ import {noShow, result} from './scores.ts';
 export const match = z
   .object({
     id,
+    /** Of two copies of a match, the one with the higher revision is the newer. */
+    revision: count,
     hostId: id,
     opponentId: id.nullable(),
     discipline: z.enum(disciplines),
@@ -36,6 +38,7 @@ export const match = z
     catMin: category,
     catMax: category,
     live: z.boolean(),
+    liveUntil: instant.nullable(),
     state: z.enum(matchStates),
     source: z.enum(matchSources),
     createdAt: instant,

@@ -28,17 +28,15 @@ function onCopy(
   now: Instant,
   command: Command,
 ): MatchUpdate {
-  const update: MatchUpdate = {
-    match,
-    requests,
-    result,
-    noShows,
-    ratings,
-    now,
-    notices: [],
-    lateCancelBy: null,
-  };
-  return produce(update, command);
+  const parts = {match, requests, result, noShows, ratings};
+  const before: MatchUpdate = {...parts, now, notices: [], lateCancelBy: null};
+  const after = produce(before, command);
+  const changed = (Object.keys(parts) as (keyof WholeMatch)[]).some(
+    part => after[part] !== before[part],
+  );
+  return changed
+    ? {...after, match: {...after.match, revision: match.revision + 1}}
+    : after;
 }
 
 /**

@@ -53,6 +53,7 @@ export function blankMatch(
   const match: MatchEntry = {
     ...origin,
     ...termsOf(post),
+    revision: 0,
     startAt,
     opponentId: null,
     challengedId: post.challengedId ?? null,

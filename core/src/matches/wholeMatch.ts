@@ -44,6 +44,8 @@ export interface Decision {
 
 export interface MatchEntry extends Target, CategoryRange {
   id: string;
+  /** Rises with every change to the whole match, so that a client can tell the newer of two copies. */
+  revision: number;
   hostId: string;
   opponentId: string | null;
   challengedId: string | null;

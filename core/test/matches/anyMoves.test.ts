@@ -99,7 +99,7 @@ function expectSound({whole, match, now}) {
     ['cancelled', 'expired'].includes(match.state),
   );
   expect(
-    core.counts(whole) &&
+    core.countsInRecord(whole) &&
       noShows.some(({state}) =>
         ['open', 'contested', 'upheld'].includes(state),
       ),

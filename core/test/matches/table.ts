@@ -109,7 +109,9 @@ export class Table {
 
   do(command, ...input) {
     return this.keep(
-      core.play(this.whole, this.now, update => command(update, ...input)),
+      core.applyCommand(this.whole, this.now, update =>
+        command(update, ...input),
+      ),
     );
   }
 

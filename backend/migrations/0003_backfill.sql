@@ -1,0 +1,1 @@
+-- Fills the new columns and tables from what the first release stored.
