@@ -6,7 +6,7 @@ import {
   refusalMessage,
   reliabilityOf,
   scoreRefusal,
-  winnerHasLowerScore,
+  oddityOf,
 } from '../src/index.ts';
 
 const terms = (discipline, targetValue) => ({
@@ -68,15 +68,18 @@ describe('carom to 40', () => {
   );
 });
 
-test('a custom target takes any score, and the form is told when the winner has less', () => {
+test('a custom target takes any score, and the form is told when the outcome does not follow from it', () => {
   expect(judge(terms('carom', null), 'ana', 50, 13, {innings: 17})).toBeNull();
   expect(judge(terms('pool', null), 'ana', 3, 4)).toBeNull();
   expect(judge(terms('pool', null), null, 4, 4)).toBe('noPoolDraw');
   expect(
     ['ana', 'ben', null].map(winnerId =>
-      winnerHasLowerScore('ana', {winnerId, scoreHost: 3, scoreOpp: 4}),
+      oddityOf('ana', {winnerId, scoreHost: 3, scoreOpp: 4}),
     ),
-  ).toEqual([true, false, false]);
+  ).toEqual(['lowerWinner', null, 'unevenDraw']);
+  expect(
+    oddityOf('ana', {winnerId: null, scoreHost: 30, scoreOpp: 30}),
+  ).toBeNull();
 });
 
 test.each([

@@ -38,6 +38,14 @@ test('naming the other player swaps the scores', () => {
   });
 });
 
+test('the high runs move with the points, and stay where a shoot-out moves none', () => {
+  const runs = {mine: '9', theirs: '4'};
+  const swapped = (theirs: number) =>
+    withOutcome({...typed(carom, 30, theirs), runs}, carom, 'theirs').runs;
+  expect(swapped(21)).toEqual({mine: '4', theirs: '9'});
+  expect(swapped(30)).toEqual(runs);
+});
+
 test.each([
   [0, 0, 'chooseWinner'],
   [6, 4, 'winnerShort'],

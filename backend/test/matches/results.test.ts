@@ -118,7 +118,7 @@ test('one pair logs three games a day, whoever logs them, from the past 7 days',
     'logOutOfRange',
   );
   expect((await ana.refusal('logGame', log(ana, ben, -hours(1)))).code).toBe(
-    'logOutOfRange',
+    'logInFuture',
   );
   expect((await ana.refusal('logGame', log(ana, ana))).code).toBe(
     'chooseOpponent',

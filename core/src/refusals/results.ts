@@ -97,6 +97,11 @@ export const resultRefusals = {
     'A logged game lies within the past 7 days',
     'Καταχωρίζεις μόνο παιχνίδια των τελευταίων 7 ημερών',
   ),
+  logInFuture: refusal(
+    422,
+    'That time is still to come. Choose when you played',
+    'Αυτή η ώρα δεν έχει έρθει ακόμη. Διάλεξε πότε παίξατε',
+  ),
   tooManyLogged: refusal(
     429,
     'Two players can log {max} games a day',

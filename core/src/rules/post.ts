@@ -89,7 +89,10 @@ export function loggedStartRefusal(
   now: Instant,
 ): Refusal | null {
   const age = now - startAt;
-  return age < -windows.clockSlack || age > windows.logBack
+  if (age < -windows.clockSlack) {
+    return {code: 'logInFuture', field: 'startAt'};
+  }
+  return age > windows.logBack
     ? {code: 'logOutOfRange', field: 'startAt'}
     : null;
 }

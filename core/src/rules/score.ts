@@ -103,11 +103,13 @@ export function scoreRefusal(
   );
 }
 
-/** Possible with a handicap, but more often a slip, so the form asks once more. */
-export function winnerHasLowerScore(
-  hostId: string,
-  score: ScoreInput,
-): boolean {
+export type Oddity = 'lowerWinner' | 'unevenDraw';
+
+/** Possible with a handicap, but more often a slip, so the form asks once more and whoever confirms is shown it. */
+export function oddityOf(hostId: string, score: ScoreInput): Oddity | null {
   const [winner, loser] = winnerFirst(hostId, score);
-  return score.winnerId !== null && winner < loser;
+  if (score.winnerId === null) {
+    return winner === loser ? null : 'unevenDraw';
+  }
+  return winner < loser ? 'lowerWinner' : null;
 }

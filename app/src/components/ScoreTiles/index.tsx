@@ -1,7 +1,7 @@
 import {
   decimal,
+  oddityOf,
   playerName,
-  winnerHasLowerScore,
   type Discipline,
   type Match,
   type ScoreView,
@@ -115,10 +115,12 @@ export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
     match.targetKind === 'points' &&
     score.winnerId &&
     score.scoreHost === score.scoreOpp;
+  const oddity = oddityOf(match.hostId, score);
   const notes = [
+    !score.winnerId && !oddity && t('results.editor.draw'),
     score.innings && t('results.tile.innings', {count: score.innings}),
     shootOut && t('results.editor.shootOut'),
-    winnerHasLowerScore(match.hostId, score) && t('results.editor.lowerTitle'),
+    oddity && t(`results.editor.${oddity}`),
   ].filter(Boolean);
   return (
     <Stack gap="xs">

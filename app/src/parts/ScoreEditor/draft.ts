@@ -63,7 +63,17 @@ export function withPoints(
   };
 }
 
-/** Fills in the target. Naming the other player swaps the scores, so a level carom score stays level: a shoot-out. */
+function swapped({
+  points,
+  runs,
+}: ScoreDraft): Pick<ScoreDraft, 'points' | 'runs'> {
+  return {
+    points: {mine: points.theirs, theirs: points.mine},
+    runs: {mine: runs.theirs, theirs: runs.mine},
+  };
+}
+
+/** Fills in the target. Naming the other player swaps the scores with their high runs, so a level carom score stays level: a shoot-out. */
 export function withOutcome(
   draft: ScoreDraft,
   {targetValue}: Scoring,
@@ -77,11 +87,10 @@ export function withOutcome(
     return {...draft, named, points: {mine: target, theirs: target}};
   }
   const loser = named === 'mine' ? 'theirs' : 'mine';
-  const points = {...draft.points, [named]: target};
-  if (Number(points[loser]) >= targetValue) {
-    points[loser] = draft.points[named];
-  }
-  return {...draft, named, points};
+  const ahead = Number(draft.points[loser]);
+  const swaps = ahead >= targetValue && ahead !== Number(draft.points[named]);
+  const {points, runs} = swaps ? swapped(draft) : draft;
+  return {...draft, named, runs, points: {...points, [named]: target}};
 }
 
 /** Whoever stood on the old target stands on the new one. */

@@ -1,4 +1,4 @@
-import {refusalMessage, winnerHasLowerScore} from '@steka/core';
+import {oddityOf, refusalMessage} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import {useLocale, useT} from 'i18n';
 import {draftRefusal, toScore, type DraftTerms, type ScoreDraft} from './draft';
@@ -6,7 +6,7 @@ import {draftRefusal, toScore, type DraftTerms, type ScoreDraft} from './draft';
 export interface ScoreCheck {
   /** Why the score cannot be sent. */
   blocked: string | undefined;
-  /** Sends, after asking once more if the winner has the lower score. */
+  /** Sends, after asking once more if the outcome does not follow from the points. */
   send: () => void;
 }
 
@@ -23,12 +23,11 @@ export function useScoreCheck(
   return {
     blocked: refusal ? refusalMessage(refusal, locale) : undefined,
     async send() {
-      const doubtful =
-        draft && winnerHasLowerScore(terms.hostId, toScore(draft, terms));
+      const oddity = draft && oddityOf(terms.hostId, toScore(draft, terms));
       const meant =
-        !doubtful ||
+        !oddity ||
         (await confirm({
-          title: t('results.editor.lowerTitle'),
+          title: t(`results.editor.${oddity}`),
           text: t('results.editor.lowerText'),
           confirmLabel: t('results.editor.lowerYes'),
           cancelLabel: t('results.editor.lowerNo'),
