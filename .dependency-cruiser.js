@@ -30,8 +30,8 @@ export default {
       {path: '^app/src/(data|services)/', ...values},
     ),
     forbid(
-      'only-navigation-imports-scenes',
-      {path: '^app/src/', pathNot: '^app/src/(navigation|scenes)/'},
+      'only-the-shell-imports-scenes',
+      {path: '^app/src/', pathNot: '^app/src/(shell|scenes)/'},
       {path: '^app/src/scenes/'},
     ),
     forbid(

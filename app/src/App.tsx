@@ -8,7 +8,6 @@ import {connection} from 'data/state';
 import {store, storeReady} from 'data/store';
 import {useAccountSync} from 'data/useAccountSync';
 import {i18n} from 'i18n';
-import {Navigator} from 'navigation/Navigator';
 import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import {Provider} from 'react-redux';
 import {crashReports} from 'services/crashReports';
 import {GestureRoot} from 'services/GestureRoot';
 import {followLook} from 'services/pageLook';
+import {Navigator} from 'shell/Navigator';
 import {ThemeProvider} from 'theme';
 
 /** A component of its own, so that what it reads redraws nothing else. */

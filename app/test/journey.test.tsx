@@ -8,11 +8,11 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import {stackRoutes} from 'navigation/linking';
 import {root} from 'navigation/root';
 import {AppRegistry, DeviceEventEmitter} from 'react-native';
 import {buildInfo} from 'services/buildInfo';
 import {tokenStore} from 'services/tokenStore';
+import {stackRoutes} from 'shell/linking';
 import {stored} from './support/phone';
 import {startServer} from './support/server';
 import {scratchFolder} from './support/tools';

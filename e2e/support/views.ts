@@ -1,10 +1,7 @@
-import type {SceneParams, TabParams} from '../../app/src/navigation/params.ts';
 import type {AwkwardWorld} from './awkwardWorld.ts';
 
 /** An address, words that prove what it has come to show, and the controls to tap first, each by the start of its name. */
 export type View = [path: string, shows: string, ...taps: string[]];
-
-type Route = keyof (SceneParams & TabParams);
 
 export const guestViews = {
   Welcome: [['/welcome', 'Βρες παιχνίδι για απόψε']],
@@ -15,18 +12,15 @@ export const guestViews = {
   SignUp: [['/sign-up', 'Όνομα παίκτη']],
   ForgotPassword: [['/forgot-password', 'Γράψε το email']],
   ResetPassword: [['/reset/made-up', 'Θα αποσυνδεθείς']],
-} satisfies Partial<Record<Route, View[]>>;
+} satisfies Record<string, View[]>;
 
-/** A route that is neither here nor among the guest's fails the type check. */
+/** A route that is neither here nor among the guest's fails `app/test/projects/screens.test.ts`. */
 export function playerViews({
   matches,
   rival,
   hallId,
   inviteCode,
-}: AwkwardWorld): Record<
-  Exclude<Route, keyof typeof guestViews>,
-  [View, ...View[]]
-> {
+}: AwkwardWorld): Record<string, [View, ...View[]]> {
   const match = (state: keyof typeof matches) => `/match/${matches[state]}`;
   return {
     Discover: [

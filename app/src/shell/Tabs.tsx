@@ -2,9 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import type {TabParams} from 'navigation/routes';
 import type {ReactNode} from 'react';
-import type {TabParams} from './routes';
-import {scenes} from './scenes';
+import {tabs} from 'scenes/screens';
 import {TabBar, tabNames} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -17,7 +17,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
       {tabNames.map(name => (
-        <Tab.Screen key={name} name={name} component={scenes[name]} />
+        <Tab.Screen key={name} name={name} component={tabs[name].Scene} />
       ))}
     </Tab.Navigator>
   );

@@ -2,26 +2,12 @@ import {ErrorBoundary} from 'components/ErrorBoundary';
 import {Screen} from 'components/Screen';
 import {useMe} from 'data/account';
 import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import type {StackRoute} from 'navigation/routes';
 import {SignInPrompt} from 'parts/SignInPrompt';
 import {useState, type ReactNode} from 'react';
+import {screens} from 'scenes/screens';
 import {crashReports} from 'services/crashReports';
-import {useAppNavigation} from './hooks';
-import type {StackRoute} from './routes';
-
-const openToGuests: StackRoute[] = [
-  'Welcome',
-  'SignIn',
-  'SignUp',
-  'ForgotPassword',
-  'ResetPassword',
-  'Match',
-  'Player',
-  'Hall',
-  'Scan',
-  'Invite',
-  'Rankings',
-  'Settings',
-];
 
 interface Props {
   route: StackRoute;
@@ -33,7 +19,7 @@ export function SceneFrame({route, children}: Props): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
   const visitor = useMe()?.id;
-  const allowed = openToGuests.includes(route) ? 'anyone' : visitor;
+  const allowed = screens[route].audience === 'anyone' ? 'anyone' : visitor;
   // A scene stays mounted when its session expires, so what was typed there outlives signing in again.
   // For another player it starts afresh.
   const [admitted, setAdmitted] = useState(allowed);

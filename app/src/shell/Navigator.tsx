@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useAppSelector} from 'data/hooks';
+import {openNotice, root} from 'navigation/root';
+import type {StackParams, StackRoute} from 'navigation/routes';
 import {
   useEffect,
   useMemo,
@@ -13,13 +15,11 @@ import {
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
+import {screens} from 'scenes/screens';
 import {pushGateway} from 'services/pushGateway';
 import {makeStyles, useTheme, widest} from 'theme';
 import {linking, stackRoutes} from './linking';
-import {openNotice, root} from './root';
-import type {StackParams, StackRoute} from './routes';
 import {SceneFrame} from './SceneFrame';
-import {scenes} from './scenes';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -78,9 +78,8 @@ export function Navigator(): ReactNode {
               <Stack.Screen
                 key={name}
                 name={name}
-                component={scenes[name]}
+                component={screens[name].Scene}
                 layout={frame}
-
                 options={name === 'Welcome' ? {animation: 'none'} : {}}
               />
             ))}

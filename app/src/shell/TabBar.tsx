@@ -4,10 +4,10 @@ import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useRead} from 'data/reads';
 import {useT} from 'i18n';
+import type {MatchesSection, TabParams} from 'navigation/routes';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from 'theme';
-import type {MatchesSection, TabParams} from './routes';
 
 const icons: Record<keyof TabParams, IconName> = {
   Discover: 'compass',
