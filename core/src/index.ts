@@ -1,5 +1,6 @@
 export * from './contract/index.ts';
 export * from './matches/index.ts';
+export * from './notices/mailRules.ts';
 export * from './places/index.ts';
 export * from './records/index.ts';
 export * from './refusals/index.ts';
@@ -11,6 +12,7 @@ export * from './terms/games.ts';
 export * from './terms/halls.ts';
 export * from './terms/limits.ts';
 export * from './terms/matches.ts';
+export * from './terms/noticeGroups.ts';
 export * from './terms/notices.ts';
 export * from './terms/players.ts';
 export * from './text/index.ts';

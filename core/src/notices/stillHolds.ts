@@ -1,0 +1,76 @@
+// Mail leaves minutes or hours after its notice. Each of these says whether a notice is still true by then.
+import {isOn, mayAnswerStillOn} from '../matches/beforeTheGame.ts';
+import {noShowAgainst} from '../matches/noShows.ts';
+import {requestOf} from '../matches/requests.ts';
+import {mayAnswerResult} from '../matches/results.ts';
+import {closesAt} from '../matches/seat.ts';
+import {plays} from '../matches/update.ts';
+import type {WholeMatch} from '../matches/wholeMatch.ts';
+import type {NewNotice} from '../terms/notices.ts';
+import type {Instant} from '../time/durations.ts';
+
+export type StoredNotice = NewNotice & {createdAt: Instant};
+
+export type Holds = (
+  whole: WholeMatch,
+  notice: StoredNotice,
+  now: Instant,
+) => boolean;
+
+/** For what cannot be undone. */
+export const always: Holds = () => true;
+
+export const seatIsFree: Holds = ({match}, _, now) =>
+  match.state === 'open' && now < closesAt(match);
+
+/** A direct challenge that has ended still names its two players. */
+export const holdsNoSeat: Holds = ({match}, {playerId}) =>
+  match.ending !== null || !plays(match, playerId);
+
+/** The player has neither asked again nor been given the seat since. */
+export const isLeftOut: Holds = (whole, {playerId}) =>
+  !plays(whole.match, playerId) &&
+  requestOf(whole, playerId)?.state !== 'pending';
+
+export const mayTakeSeat: Holds = (whole, notice, now) =>
+  seatIsFree(whole, notice, now) && isLeftOut(whole, notice, now);
+
+export const seatWentElsewhere: Holds = (whole, notice, now) =>
+  isOn(whole) && isLeftOut(whole, notice, now);
+
+export const requestWaits: Holds = (whole, notice, now) =>
+  seatIsFree(whole, notice, now) &&
+  requestOf(whole, notice.actorId)?.state === 'pending';
+
+/** The same two players still hold the seat that they held then. */
+export const matchIsOn: Holds = (whole, {playerId, actorId, createdAt}) =>
+  isOn(whole) &&
+  plays(whole.match, playerId) &&
+  plays(whole.match, actorId ?? playerId) &&
+  (whole.match.seatedAt ?? Infinity) <= createdAt;
+
+export const questionWaits: Holds = (whole, notice, now) =>
+  matchIsOn(whole, notice, now) &&
+  now < whole.match.startAt &&
+  !mayAnswerStillOn(whole, notice.playerId, now);
+
+/** Only the sender's last word counts, and only one that changes the other's plan. */
+export const warningStands: Holds = (whole, notice, now) =>
+  matchIsOn(whole, notice, now) &&
+  (notice.detail === 'cantMake' || notice.detail === 'running10') &&
+  whole.match.messages.filter(({senderId}) => senderId === notice.actorId).pop()
+    ?.code === notice.detail;
+
+/** A result that was corrected since has a notice of its own. */
+export const resultWaits: Holds = (whole, {playerId, createdAt}, now) =>
+  !mayAnswerResult(whole, playerId, now) &&
+  (whole.result?.reportedAt ?? Infinity) <= createdAt;
+
+export const resultIsDisputed: Holds = ({result}) =>
+  result?.state === 'disputed';
+
+export const accusationWaits: Holds = (whole, {playerId}) =>
+  noShowAgainst(whole, playerId)?.state === 'open';
+
+export const noShowStands: Holds = ({noShows}) =>
+  noShows.some(({state}) => state === 'upheld');
