@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import {join} from 'node:path';
 import {gunzipSync, gzipSync} from 'node:zlib';
+import {recordRulesVersion} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {restoreBackup} from '../src/backup/restore.ts';
@@ -10,6 +11,7 @@ import {knownMigrations} from '../src/platform/database/migrate.ts';
 import {readSettings} from '../src/platform/settings.ts';
 import {openEngine} from '../src/platform/store.ts';
 import {startServer} from '../src/server.ts';
+import {records} from '../src/tables/index.ts';
 import {contentsOf} from './operations/contents.ts';
 import {Client, newDatabase, temporaryFolder} from './support/index.ts';
 
@@ -46,6 +48,14 @@ test.each(releases)('the data of %s opens and can be played on', async name => {
       (await nikos.call('player', {id: player.id})).reliability.completed;
     const before = await played();
     expect(before).toBeGreaterThan(0);
+
+    await server.runDueWork();
+    expect(
+      await server.store.db
+        .selectDistinct({version: records.rulesVersion})
+        .from(records),
+    ).toEqual([{version: recordRulesVersion}]);
+    expect(await played()).toBe(before);
 
     const {awaiting} = await nikos.call('mySummary');
     const {id, result} = awaiting.find(match => match.result)!;

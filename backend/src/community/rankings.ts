@@ -1,13 +1,20 @@
 import {api, limits, minutes, windows, type Instant} from '@steka/core';
-import {sql, type SQL} from 'drizzle-orm';
-import {toHallSummary, type HallSummaryRow} from '../halls/summary.ts';
-import {prepared, read, type Db} from '../platform/index.ts';
 import {
-  summarySql,
-  toPlayerSummary,
-  type SummaryRow,
-} from '../players/summary.ts';
+  and,
+  count,
+  desc,
+  gte,
+  inArray,
+  isNotNull,
+  lt,
+  not,
+  type SQL,
+} from 'drizzle-orm';
+import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {read, type Db} from '../platform/index.ts';
+import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
+import {halls, matchSides, players} from '../tables/index.ts';
 
 /** Counting fewer matches than this is as quick as any other read, so it is done every time. */
 const slowToCountFrom = 500;
@@ -18,36 +25,39 @@ const leaders = limits.rankingRows * 5;
 type Count = {id: string; matches: number};
 type Tally = {halls: Count[]; players: Count[]; total: number};
 
-const value = sql.placeholder;
-const number = (count: number): SQL => sql.raw(String(count));
+async function countMatches(db: Db, since: Instant): Promise<Tally> {
+  const {playerId, opponentId, hallId, outcome, startAt} = matchSides;
+  const leadersBy = (
+    id: typeof hallId | typeof playerId,
+    only?: SQL,
+  ): Promise<Count[]> =>
+    db
+      .select({id, matches: count()})
+      .from(matchSides)
+      .where(and(isNotNull(outcome), gte(startAt, since), only))
+      .groupBy(id)
+      .orderBy(desc(count()), id)
+      .limit(leaders);
+  const [byHall, byPlayer] = await Promise.all([
+    leadersBy(hallId, lt(playerId, opponentId)),
+    leadersBy(playerId),
+  ]);
+  const total = byHall.reduce((sum, {matches}) => sum + matches, 0);
+  return {halls: byHall, players: byPlayer, total};
+}
 
-const countMatches = prepared<{since: Instant}, Tally>(
-  'countRankings',
-  sql`with counted as (select player_id, opponent_id, hall_id from match_sides
-      where outcome is not null and start_at >= ${value('since')}),
-    by_hall as (select hall_id as id, count(*) as matches from counted where player_id < opponent_id group by 1),
-    by_player as (select player_id as id, count(*) as matches from counted group by 1 order by 2 desc, 1 limit ${number(leaders)})
-    select (select coalesce(sum(matches), 0)::int from by_hall) as total,
-      (select coalesce(json_agg(top), '[]') from (select * from by_hall order by 2 desc, 1 limit ${number(leaders)}) as top) as halls,
-      (select coalesce(json_agg(by_player), '[]') from by_player) as players`,
-);
+const idsOf = (counts: Count[]): string[] => counts.map(({id}) => id);
 
-const counts = sql`json_to_recordset(${value('counts')}::text::json) as counts (id uuid, matches int)`;
-const topRows = sql`order by matches desc, counts.id limit ${number(limits.rankingRows)}`;
-
-const topHalls = prepared<{counts: string}, HallSummaryRow & Count>(
-  'topHalls',
-  sql`select h.id, h.name, h.city_id as "cityId", h.source, matches
-    from ${counts} join halls h on h.id = counts.id where not h.retired ${topRows}`,
-);
-const topPlayers = prepared<
-  {counts: string; viewer: string | null},
-  SummaryRow & Count
->(
-  'topPlayers',
-  sql`select ${summarySql}, matches from ${counts} join players p on p.id = counts.id
-    where not p.deleted and not p.suspended and ${visibleTo(value('viewer'), sql`p.id`)} ${topRows}`,
-);
+/** The leaders that are among these rows, in their order. */
+const ranked = <Row extends {id: string}>(
+  counts: Count[],
+  rows: Row[],
+): (Row & Count)[] =>
+  counts
+    .flatMap(leader =>
+      rows.filter(({id}) => id === leader.id).map(row => ({...row, ...leader})),
+    )
+    .slice(0, limits.rankingRows);
 
 const kept = new WeakMap<Db, {tally: Tally; at: Instant}>();
 
@@ -61,25 +71,36 @@ async function tallyAt(db: Db, now: Instant): Promise<Tally> {
     // One caller counts again, while the others still get the last tally.
     last.at = now;
   }
-  const [tally] = (await countMatches(db, {since: now - windows.rankings})) as [
-    Tally,
-  ];
+  const tally = await countMatches(db, now - windows.rankings);
   kept.set(db, {tally, at: now});
   return tally;
 }
 
 export const rankingsRoute = read(api.rankings, async ({db, now, caller}) => {
   const tally = await tallyAt(db, now);
-  const [halls, players] = await Promise.all([
-    topHalls(db, {counts: JSON.stringify(tally.halls)}),
-    topPlayers(db, {
-      counts: JSON.stringify(tally.players),
-      viewer: caller?.id ?? null,
-    }),
+  const [listedHalls, listedPlayers] = await Promise.all([
+    db
+      .select(hallSummaryColumns)
+      .from(halls)
+      .where(and(inArray(halls.id, idsOf(tally.halls)), not(halls.retired))),
+    db
+      .select(summaryColumns(players))
+      .from(players)
+      .where(
+        and(
+          inArray(players.id, idsOf(tally.players)),
+          not(players.deleted),
+          not(players.suspended),
+          visibleTo(caller?.id ?? null, players.id),
+        ),
+      ),
   ]);
   return {
-    halls: halls.map(row => ({hall: toHallSummary(row), matches: row.matches})),
-    players: players.map(row => ({
+    halls: ranked(tally.halls, listedHalls).map(row => ({
+      hall: toHallSummary(row),
+      matches: row.matches,
+    })),
+    players: ranked(tally.players, listedPlayers).map(row => ({
       player: toPlayerSummary(row),
       matches: row.matches,
     })),

@@ -11,6 +11,7 @@ export interface LockedPlayer {
 
 export type LockedPlayers = Map<string, LockedPlayer>;
 
+// Prepared, since nearly every write starts with it, and writes miss their speed target.
 const lock = prepared<{playerIds: string[]; matchIds: string[]}, LockedPlayer>(
   'lock_players',
   sql`select id, category, deleted, suspended from players

@@ -15,13 +15,15 @@ const beforeAll = '00000000-0000-0000-0000-000000000000';
 const recentMatches = 100;
 
 type Row = SummaryRow & {cityId: string; rank: 0 | 1; key: string};
-type Place = {viewer: string; rank: number; key: string; id: string};
+/** Without a viewer it is the moderators' search, which hides nobody. */
+type Place = {viewer: string | null; rank: number; key: string; id: string};
 
 const value = sql.placeholder;
 const viewer = sql`${value('viewer')}::uuid`;
 const size = sql.raw(String(limits.pageSize + 1));
 const followed = sql`(select followed_id from follows where follower_id = ${viewer})`;
-const listable = sql`not p.suspended and not p.deleted and p.id <> ${viewer} and ${visibleTo(viewer, sql`p.id`)}`;
+const listable = sql`not p.deleted and (${viewer} is null
+  or (not p.suspended and p.id <> ${viewer} and ${visibleTo(viewer, sql`p.id`)}))`;
 
 /** Takes a query of rank, key and player_id. */
 const pageOf = (found: SQL): SQL =>
@@ -37,6 +39,7 @@ const isMatch = sql`k.all_keys ~ all(${value('patterns')}::text[])
   and k.key = (select min(key collate "C") from string_to_table(k.all_keys, ' ') as key where key ^@ any(${prefixes}))`;
 
 /**
+ * Written by hand, since a plain prefix query slows as the players grow in number.
  * The prefixes, sorted, are ranges of the index, read in turn and only as far as a page needs.
  * The limit that is none makes the planner walk the range in order, where it would fetch and sort all of it.
  */
@@ -99,7 +102,7 @@ function findRows(db: Db, place: Place, text: string): Promise<Row[]> {
 
 export async function searchPlayers(
   db: Db,
-  viewerId: string,
+  viewerId: string | null,
   query: {q?: string; cursor?: string},
 ): Promise<Page<ListedPlayer>> {
   const [rank, key, id] = decodeCursor(query.cursor, position) ?? [

@@ -1,19 +1,11 @@
-import type {Game, HeadToHead, PlayerRecord, RequestCard} from '@steka/core';
-import {sql} from 'drizzle-orm';
-import {prepared, type Db} from '../platform/index.ts';
-import {headToHeadOf, neverMet} from './rivals.ts';
+import type {Game, RequestCard} from '@steka/core';
+import {eq, inArray} from 'drizzle-orm';
+import type {Db} from '../platform/index.ts';
+import {players, records, rivalries} from '../tables/index.ts';
+import {currentRecord} from './refresh.ts';
+import {headToHeadColumns, neverMet, rivalOf} from './rivals.ts';
 
 type AskerFacts = Pick<RequestCard, 'tags' | 'headToHead' | 'average'>;
-
-const loadRecords = prepared<
-  {hostId: string; playerIds: string[]},
-  {playerId: string; record: PlayerRecord; headToHead: HeadToHead | null}
->(
-  'asker_records',
-  sql`select r.player_id as "playerId", r.record,
-    ${headToHeadOf(sql.placeholder('hostId'), sql`r.player_id`)} as "headToHead"
-  from records r where r.player_id = any(${sql.placeholder('playerIds')}::uuid[])`,
-);
 
 /** What a host sees of each asker, in the order given. The head-to-head is from the host's side. */
 export async function loadAskerFacts(
@@ -24,18 +16,27 @@ export async function loadAskerFacts(
   if (askers.length === 0) {
     return [];
   }
-  const playerIds = askers.map(asker => asker.playerId);
-  const rows = await loadRecords(db, {hostId, playerIds});
-  const byPlayer = new Map(rows.map(row => [row.playerId, row]));
-  return askers.map(({playerId, game}) => {
-    const {record, headToHead} = byPlayer.get(playerId) ?? {};
-    const figures = record?.stats.carom.averages.find(
-      entry => entry.game === game,
+  const rows = await db
+    .select({id: players.id, stored: records, headToHead: headToHeadColumns})
+    .from(players)
+    .leftJoin(records, eq(records.playerId, players.id))
+    .leftJoin(rivalries, rivalOf(hostId))
+    .where(
+      inArray(
+        players.id,
+        askers.map(asker => asker.playerId),
+      ),
     );
-    return {
-      tags: record?.tags ?? {},
-      headToHead: headToHead ?? neverMet,
+  const facts: AskerFacts[] = [];
+  for (const {playerId, game} of askers) {
+    const row = rows.find(({id}) => id === playerId);
+    const {tags, stats} = await currentRecord(db, row?.stored ?? null);
+    const figures = stats.carom.averages.find(entry => entry.game === game);
+    facts.push({
+      tags,
+      headToHead: row?.headToHead ?? neverMet,
       average: figures?.generalAverage ?? null,
-    };
-  });
+    });
+  }
+  return facts;
 }

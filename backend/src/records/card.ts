@@ -1,80 +1,76 @@
 import {
   orRefuse,
-  recordOf,
   type DisciplineStats,
-  type HeadToHead,
   type PlayerCard,
-  type PlayerRecord,
   type Statistics,
 } from '@steka/core';
-import {sql} from 'drizzle-orm';
-import {
-  hallSummaryColumns,
-  toHallSummary,
-  type HallSummaryRow,
-} from '../halls/summary.ts';
-import {jsonOfFields} from '../matches/rowJson.ts';
-import {prepared, type Db} from '../platform/index.ts';
-import {
-  summaryColumns,
-  toPlayerSummary,
-  type SummaryRow,
-} from '../players/summary.ts';
+import {and, eq, not, sql} from 'drizzle-orm';
+import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import type {Db} from '../platform/index.ts';
+import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
-import {players} from '../tables/index.ts';
-import {headToHeadOf, neverMet} from './rivals.ts';
+import {follows, halls, players, records, rivalries} from '../tables/index.ts';
+import {currentRecord} from './refresh.ts';
+import {headToHeadColumns, neverMet, rivalOf} from './rivals.ts';
 
-interface CardRow {
-  player: SummaryRow;
-  cityId: string;
-  record: PlayerRecord | null;
-  venues: HallSummaryRow[] | null;
-  headToHead: HeadToHead | null;
-  following: boolean;
-}
-
-const viewer = sql.placeholder('viewerId');
-const blankRecord = recordOf({matches: [], ratings: []});
-
-const selectCard = prepared<{id: string; viewerId: string | null}, CardRow>(
-  'player_card',
-  sql`select ${jsonOfFields('p', Object.keys(summaryColumns(players)))} as player, p.city_id as "cityId", r.record,
-    (select json_agg(${jsonOfFields('h', Object.keys(hallSummaryColumns))}) from halls h where h.id in (
-      (r.record #>> '{stats,pool,bestVenue,hallId}')::uuid,
-      (r.record #>> '{stats,carom,bestVenue,hallId}')::uuid)) as venues,
-    ${headToHeadOf(viewer, sql`p.id`)} as "headToHead",
-    exists (select from follows where follower_id = ${viewer} and followed_id = p.id) as following
-  from players p left join records r on r.player_id = p.id
-  where p.id = ${sql.placeholder('id')} and not p.deleted and ${visibleTo(viewer, sql`p.id`)}`,
-);
-
-function toStats(stats: Statistics, row: CardRow): DisciplineStats {
+async function withVenue(db: Db, stats: Statistics): Promise<DisciplineStats> {
   if (!stats.bestVenue) {
     return {...stats, bestVenue: null};
   }
   const {hallId, ...tally} = stats.bestVenue;
-  const hall = orRefuse(
-    row.venues?.find(({id}) => id === hallId),
-    'serverError',
-  );
-  return {...stats, bestVenue: {...tally, hall: toHallSummary(hall)}};
+  const [hall] = await db
+    .select(hallSummaryColumns)
+    .from(halls)
+    .where(eq(halls.id, hallId));
+  return {
+    ...stats,
+    bestVenue: {...tally, hall: toHallSummary(orRefuse(hall, 'serverError'))},
+  };
 }
 
-/** One statement over stored counts, however many matches lie behind them. */
+/** Reads stored counts, however many matches lie behind them. */
 export async function loadCard(
   db: Db,
   id: string,
   viewerId: string | null,
 ): Promise<PlayerCard> {
-  const row = orRefuse((await selectCard(db, {id, viewerId}))[0], 'notFound');
-  const {stats, ...record} = row.record ?? blankRecord;
+  const [found] = await db
+    .select({
+      player: summaryColumns(players),
+      cityId: players.cityId,
+      stored: records,
+      headToHead: headToHeadColumns,
+      followerId: follows.followerId,
+    })
+    .from(players)
+    .leftJoin(records, eq(records.playerId, players.id))
+    .leftJoin(rivalries, viewerId ? rivalOf(viewerId) : sql`false`)
+    .leftJoin(
+      follows,
+      viewerId
+        ? and(eq(follows.followerId, viewerId), eq(follows.followedId, id))
+        : sql`false`,
+    )
+    .where(
+      and(
+        eq(players.id, id),
+        not(players.deleted),
+        visibleTo(viewerId, players.id),
+      ),
+    );
+  const row = orRefuse(found, 'notFound');
+  const {stats, ...record} = await currentRecord(db, row.stored);
+  const [pool, carom] = await Promise.all([
+    withVenue(db, stats.pool),
+    withVenue(db, stats.carom),
+  ]);
   const couldMeet = viewerId !== null && viewerId !== row.player.id;
   return {
     ...toPlayerSummary(row.player),
     ...record,
-    cityId: row.cityId,
-    stats: {pool: toStats(stats.pool, row), carom: toStats(stats.carom, row)},
+    cityId: row.cityId ?? '',
+    stats: {pool, carom},
     headToHead: couldMeet ? (row.headToHead ?? neverMet) : null,
-    following: row.following,
+    following: row.followerId !== null,
   };
 }

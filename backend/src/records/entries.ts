@@ -1,9 +1,20 @@
 import {toIso, type Page, type RecordEntry} from '@steka/core';
-import {and, eq, isNotNull, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, sql, type SQL} from 'drizzle-orm';
+import {unionAll} from 'drizzle-orm/pg-core';
 import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
 import type {Db} from '../platform/index.ts';
-import {halls, lateCancels, matchSides} from '../tables/index.ts';
+import {
+  halls,
+  lateCancels,
+  matchSides,
+  noShowReports,
+} from '../tables/index.ts';
 import {timeKeyset, toTimePage} from './timeKeyset.ts';
+
+type Outcome = RecordEntry['outcome'];
+
+const labelled = (outcome: Outcome): SQL.Aliased<Outcome> =>
+  sql<Outcome>`${outcome}::text`.as('outcome');
 
 /** Every entry behind a player's reliability record, newest first. */
 export async function loadEntries(
@@ -13,37 +24,65 @@ export async function loadEntries(
 ): Promise<Page<RecordEntry>> {
   const {matchId, startAt, hallId} = matchSides;
   const played = timeKeyset('newest', [startAt, matchId], cursor);
-  const all = timeKeyset('newest', [sql`entry.at`, sql`entry.id`], cursor);
+  const side = {
+    id: sql<string>`${matchId}`.as('entry_id'),
+    matchId,
+    startAt,
+    hallId,
+  };
   // Only completed matches can be many, so they alone are cut to a page before the merge.
-  const completed = db
-    .select({id: matchId, matchId, startAt, hallId, outcome: sql`'completed'`})
-    .from(matchSides)
-    .where(
-      and(
-        eq(matchSides.playerId, playerId),
-        eq(matchSides.section, 'history'),
-        isNotNull(matchSides.outcome),
-        played.beyond,
+  const entries = unionAll(
+    db
+      .select({...side, outcome: labelled('completed')})
+      .from(matchSides)
+      .where(
+        and(
+          eq(matchSides.playerId, playerId),
+          eq(matchSides.section, 'history'),
+          isNotNull(matchSides.outcome),
+          played.beyond,
+        ),
+      )
+      .orderBy(...played.order)
+      .limit(played.limit),
+    db
+      .select({...side, outcome: labelled('noShow')})
+      .from(noShowReports)
+      .innerJoin(
+        matchSides,
+        and(
+          eq(matchId, noShowReports.matchId),
+          eq(matchSides.playerId, playerId),
+        ),
+      )
+      .where(
+        and(
+          eq(noShowReports.accusedId, playerId),
+          eq(noShowReports.state, 'upheld'),
+        ),
       ),
-    )
-    .orderBy(...played.order)
-    .limit(played.limit);
+    db
+      .select({
+        id: lateCancels.id,
+        matchId: lateCancels.matchId,
+        startAt: lateCancels.startAt,
+        hallId: lateCancels.hallId,
+        outcome: labelled('lateCancel'),
+      })
+      .from(lateCancels)
+      .where(eq(lateCancels.playerId, playerId)),
+  ).as('entry');
+  const all = timeKeyset('newest', [entries.startAt, entries.id], cursor);
   const rows = await db
     .select({
-      id: sql<string>`entry.id`,
-      matchId: sql<string>`entry.match_id`,
-      outcome: sql<RecordEntry['outcome']>`entry.outcome`,
-      at: sql`entry.at`.mapWith(Number),
+      id: entries.id,
+      matchId: entries.matchId,
+      outcome: entries.outcome,
+      at: entries.startAt,
       hall: hallSummaryColumns,
     })
-    .from(
-      sql`(${completed}
-        union all select m.id, m.id, m.start_at, m.hall_id, 'noShow' from no_show_reports n
-          join matches m on m.id = n.match_id where n.accused_id = ${playerId} and n.state = 'upheld'
-        union all select id, match_id, start_at, hall_id, 'lateCancel' from ${lateCancels} where player_id = ${playerId}
-      ) entry (id, match_id, at, hall_id, outcome)`,
-    )
-    .innerJoin(halls, sql`${halls.id} = entry.hall_id`)
+    .from(entries)
+    .innerJoin(halls, eq(halls.id, entries.hallId))
     .where(all.beyond)
     .orderBy(...all.order)
     .limit(all.limit);

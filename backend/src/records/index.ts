@@ -5,6 +5,7 @@ import {ratings, records, rivalries} from '../tables/index.ts';
 import {loadCard} from './card.ts';
 import {removeComments} from './comments.ts';
 import {loadEntries} from './entries.ts';
+import {planRecount, recountOutdated} from './outdated.ts';
 import {loadRivals} from './rivals.ts';
 
 /** Opponents keep their wins and losses, and the stars and tags that they were given. */
@@ -29,5 +30,9 @@ export const recordFeature: Feature = {
       loadRivals(db, caller.id, query.cursor),
     ),
   ],
+  timers: {recount: recountOutdated},
+  onStart: planRecount,
+  // During an upgrade, a process of the older release may still have stored some.
+  upkeep: planRecount,
   erase,
 };

@@ -3,12 +3,15 @@ import {
   isVerified,
   newHonours,
   recordOf,
+  recordRulesVersion,
+  type PlayerRecord,
   type Honour,
   type RecordFacts,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {sendNotices} from '../notices/send.ts';
-import {prepared, type Transaction} from '../platform/index.ts';
+import {prepared, type Db, type Transaction} from '../platform/index.ts';
+import type {records} from '../tables/index.ts';
 
 interface Facts extends RecordFacts {
   playerId: string;
@@ -17,6 +20,7 @@ interface Facts extends RecordFacts {
   announced: Honour[];
 }
 
+// Written by hand to be one statement each: confirming a result is the slowest write, and its time follows their number.
 const loadFacts = prepared<{playerIds: string[]}, Facts>(
   'record_facts',
   sql`select p.id as "playerId",
@@ -68,9 +72,10 @@ const storeRecounts = prepared<{recounts: string}, never>(
     on conflict (player_id, opponent_id) do update
     set played = excluded.played, wins = excluded.wins, draws = excluded.draws, losses = excluded.losses
   )
-  insert into records (player_id, record, announced)
-  select "playerId", record, announced from recount
-  on conflict (player_id) do update set record = excluded.record, announced = excluded.announced`,
+  insert into records (player_id, record, announced, rules_version)
+  select "playerId", record, announced, ${recordRulesVersion}::int from recount
+  on conflict (player_id) do update
+  set record = excluded.record, announced = excluded.announced, rules_version = excluded.rules_version`,
 );
 
 /** Counts these players' records anew from their matches. The caller holds their locks and has stored the match. */
@@ -101,4 +106,18 @@ export async function refreshRecords(
       news.map(honour => ({...honour, playerId, matchId: null, actorId: null})),
     ),
   );
+}
+
+/** A record that older rules counted may lack fields, so until its recount it is counted for each reader. */
+export async function currentRecord(
+  db: Db,
+  stored: typeof records.$inferSelect | null,
+): Promise<PlayerRecord> {
+  if (stored && stored.rulesVersion >= recordRulesVersion) {
+    return stored.record;
+  }
+  const [facts] = stored
+    ? await loadFacts(db, {playerIds: [stored.playerId]})
+    : [];
+  return recordOf(facts ?? {matches: [], ratings: []});
 }

@@ -1,5 +1,5 @@
 import {limits, type HeadToHead, type Page, type Rival} from '@steka/core';
-import {and, desc, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 import {decodeCursor, toPage, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
@@ -8,11 +8,15 @@ import {players, rivalries} from '../tables/index.ts';
 
 export const neverMet: HeadToHead = {wins: 0, draws: 0, losses: 0};
 
-/** From the first player's side; null where the two have never met. */
-export function headToHeadOf(player: SQLWrapper, opponent: SQLWrapper): SQL {
-  return sql`(select json_build_object('wins', wins, 'draws', draws, 'losses', losses)
-    from rivalries where rivalries.player_id = ${player} and opponent_id = ${opponent})`;
-}
+export const headToHeadColumns = {
+  wins: rivalries.wins,
+  draws: rivalries.draws,
+  losses: rivalries.losses,
+};
+
+/** Joins `players` to their head-to-head from this player's side. */
+export const rivalOf = (playerId: string): SQL | undefined =>
+  and(eq(rivalries.playerId, playerId), eq(rivalries.opponentId, players.id));
 
 /** Each former player keeps an id, and so a row of their own. */
 export async function loadRivals(
@@ -20,10 +24,10 @@ export async function loadRivals(
   playerId: string,
   cursor: string | undefined,
 ): Promise<Page<Rival>> {
-  const {played, wins, draws, losses, opponentId} = rivalries;
+  const {played, opponentId} = rivalries;
   const after = decodeCursor(cursor, z.tuple([z.int32(), z.guid()]));
   const rows = await db
-    .select({wins, draws, losses, player: summaryColumns(players)})
+    .select({...headToHeadColumns, player: summaryColumns(players)})
     .from(rivalries)
     .innerJoin(players, eq(players.id, opponentId))
     .where(

@@ -4,7 +4,6 @@ import {
   fields,
   orRefuse,
   limits,
-  nameKeysOf,
   toIso,
   type StaffComment,
   type StaffPlayer,
@@ -13,6 +12,7 @@ import {
   and,
   desc,
   eq,
+  inArray,
   isNotNull,
   ne,
   not,
@@ -22,6 +22,7 @@ import {
 } from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {read, type Db, type Route} from '../platform/index.ts';
+import {searchPlayers} from '../players/search.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset} from '../records/timeKeyset.ts';
 import {
@@ -37,24 +38,20 @@ import {loadReports} from './reports.ts';
 
 /** Far more than a card shows. */
 const commentsListed = 200;
-/** A name has several keys, so more are read than a page has rows. */
-const namesRead = limits.pageSize * 10;
 
 /** Unlike the players' own search, it finds suspended and blocked players too. */
-function matching(text: string): SQL {
+async function matching(db: Db, text: string): Promise<SQL> {
   if (fields.id.safeParse(text).success) {
     return eq(players.id, text);
   }
   if (text.includes('@')) {
     return eq(players.email, text.toLowerCase());
   }
-  const words = nameKeysOf(text);
-  const patterns = words.map(keys => ` (${keys.join('|')})`);
-  return sql`${players.id} = any(array(
-    select player_id from unnest(${sql.param(words[0] ?? [])}::text[]) as prefix, lateral (
-      select player_id from name_keys
-      where key collate "C" between prefix and prefix || chr(1114111) and all_keys ~ all(${sql.param(patterns)}::text[])
-      order by key collate "C" limit ${namesRead}) as hit))`;
+  const {items} = await searchPlayers(db, null, {q: text});
+  return inArray(
+    players.id,
+    items.map(({id}) => id),
+  );
 }
 
 async function loadPlayers(db: Db, which: SQL): Promise<StaffPlayer[]> {
@@ -120,7 +117,7 @@ async function loadComments(
 
 export const lookUpRoutes: Route[] = [
   read(api.staffPlayers, async ({db, query}) => ({
-    items: await loadPlayers(db, matching(query.q)),
+    items: await loadPlayers(db, await matching(db, query.q)),
     next: null,
   })),
 

@@ -3,12 +3,18 @@ import {index, integer, jsonb, pgTable, primaryKey} from 'drizzle-orm/pg-core';
 import {playerId} from './players.ts';
 
 /** The latest recount of a player's matches, so that a card is one row to read. None until the first. */
-export const records = pgTable('records', {
-  playerId: playerId().primaryKey(),
-  record: jsonb().$type<PlayerRecord>().notNull(),
-  /** Every badge, title and mark that the player has been told of. */
-  announced: jsonb().$type<Honour[]>().notNull(),
-});
+export const records = pgTable(
+  'records',
+  {
+    playerId: playerId().primaryKey(),
+    record: jsonb().$type<PlayerRecord>().notNull(),
+    /** Every badge, title and mark that the player has been told of. */
+    announced: jsonb().$type<Honour[]>().notNull(),
+    /** The `recordRulesVersion` that counted it. */
+    rulesVersion: integer().notNull().default(1),
+  },
+  table => [index().on(table.rulesVersion)],
+);
 
 /** Head-to-head from `playerId`'s side, written by the same recount. */
 export const rivalries = pgTable(

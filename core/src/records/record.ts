@@ -13,6 +13,9 @@ export interface PlayerRecord
   stats: Record<Discipline, Statistics>;
 }
 
+/** Raise it with any change to what is counted, and the server recounts the stored records. */
+export const recordRulesVersion = 2;
+
 /** A plain recount, so a correction or a void needs no undoing. */
 export function recordOf(facts: RecordFacts): PlayerRecord {
   // The order of History, so that the streak is the one that can be read there.
