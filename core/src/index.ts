@@ -7,6 +7,7 @@ export * from './refusals/index.ts';
 export * from './rules/post.ts';
 export * from './rules/reliability.ts';
 export * from './rules/score.ts';
+export * from './rules/scoresheet.ts';
 export * from './terms/categories.ts';
 export * from './terms/games.ts';
 export * from './terms/halls.ts';

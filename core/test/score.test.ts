@@ -74,11 +74,15 @@ test('a custom target takes any score, and the form is told when the outcome doe
   expect(judge(terms('pool', null), null, 4, 4)).toBe('noPoolDraw');
   expect(
     ['ana', 'ben', null].map(winnerId =>
-      oddityOf('ana', {winnerId, scoreHost: 3, scoreOpp: 4}),
+      oddityOf(terms('carom', null), {winnerId, scoreHost: 3, scoreOpp: 4}),
     ),
   ).toEqual(['lowerWinner', null, 'unevenDraw']);
   expect(
-    oddityOf('ana', {winnerId: null, scoreHost: 30, scoreOpp: 30}),
+    oddityOf(terms('carom', null), {
+      winnerId: null,
+      scoreHost: 30,
+      scoreOpp: 30,
+    }),
   ).toBeNull();
 });
 

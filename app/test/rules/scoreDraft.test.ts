@@ -1,3 +1,4 @@
+import {noHandicap} from '@steka/core';
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {
@@ -10,7 +11,12 @@ import {
 } from '../../src/parts/ScoreEditor/draft';
 import type {DraftTerms} from '../../src/parts/ScoreEditor/draft';
 
-const players = {hostId: 'host', opponentId: 'guest', myId: 'guest'};
+const players = {
+  hostId: 'host',
+  opponentId: 'guest',
+  myId: 'guest',
+  ...noHandicap,
+};
 const race: DraftTerms = {...players, discipline: 'pool', targetValue: 7};
 const carom: DraftTerms = {...players, discipline: 'carom', targetValue: 30};
 const custom: DraftTerms = {...race, targetValue: null};
@@ -103,6 +109,7 @@ test('a result opened for correction is sent back unchanged, from either side', 
       const shown = {
         ...score,
         played: true,
+        sheet: null,
         averageHost: null,
         averageOpp: null,
       };

@@ -11,6 +11,7 @@ import {
   plays,
   requestOf,
   stillOnDueAt,
+  targetOf,
   toIso,
   toIsoOrNull,
   type Instant,
@@ -52,6 +53,7 @@ function toScore({
   innings,
   highRunHost,
   highRunOpp,
+  sheet,
 }: Score): ScoreView {
   const averageOf = (points: number) =>
     innings ? average(points, innings) : null;
@@ -63,6 +65,8 @@ function toScore({
     innings,
     highRunHost,
     highRunOpp,
+    // A counter-score stored by 0.1.0 has no such key.
+    sheet: sheet ?? null,
     averageHost: averageOf(scoreHost),
     averageOpp: averageOf(scoreOpp),
   };
@@ -143,9 +147,6 @@ export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
     opponentId,
     discipline,
     game,
-    targetKind,
-    targetValue,
-    targetText,
     hallId,
     note,
     mode,
@@ -160,9 +161,7 @@ export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
     opponentId,
     discipline,
     game,
-    targetKind,
-    targetValue,
-    targetText,
+    ...targetOf(match),
     hallId,
     note,
     mode,

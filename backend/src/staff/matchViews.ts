@@ -1,6 +1,7 @@
 import {
   limits,
   plays,
+  targetOf,
   toIso,
   type CaseKind,
   type Instant,
@@ -37,9 +38,7 @@ export function toStaffMatch(
     id: match.id,
     discipline: match.discipline,
     game: match.game,
-    targetKind: match.targetKind,
-    targetValue: match.targetValue,
-    targetText: match.targetText,
+    ...targetOf(match),
     state: match.state,
     ending: match.ending,
     startAt: detail.startAt,

@@ -37,6 +37,9 @@ export const matches = pgTable(
     targetKind: text().$type<MatchEntry['targetKind']>().notNull(),
     targetValue: integer(),
     targetText: text(),
+    distanceHost: integer(),
+    distanceOpp: integer(),
+    inningsLimit: integer(),
     hallId: hallId(),
     /** The hall's city, copied so that one index serves the feed. */
     cityId: text().notNull(),
@@ -174,6 +177,7 @@ export const results = pgTable('results', {
   innings: integer(),
   highRunHost: integer(),
   highRunOpp: integer(),
+  sheet: jsonb().$type<Score['sheet']>(),
   state: text().$type<ResultEntry['state']>().notNull(),
   reportedAt: instant().notNull(),
   confirmedAt: instant(),

@@ -1,15 +1,22 @@
 import * as z from 'zod';
 import {postTermsRefusal} from '../rules/post.ts';
 import {games, targetKinds} from '../terms/games.ts';
-import {maxLength} from '../terms/limits.ts';
+import {limits, maxLength} from '../terms/limits.ts';
 import {modes} from '../terms/matches.ts';
 import {addRefusal, category, givenInstant, id, userText} from './fields.ts';
+
+const bound = z.int().min(1).max(limits.score).nullish();
 
 export const gameFields = z.object({
   game: z.enum(games),
   targetKind: z.enum(targetKinds),
   targetValue: z.int().nullish(),
   targetText: userText(maxLength.targetText).nullish(),
+  distanceHost: bound.describe(
+    'With distanceOpp, a custom target in place of targetText',
+  ),
+  distanceOpp: bound,
+  inningsLimit: bound.describe('In carom, with the two distances'),
   hallId: id,
 });
 

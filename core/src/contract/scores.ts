@@ -9,6 +9,13 @@ import {count, id, instant, requiredText} from './fields.ts';
 
 const points = z.int().min(0).max(limits.score);
 
+const runs = z.array(points).max(limits.score);
+
+const scoresheet = z
+  .object({host: runs, opp: runs})
+  .meta({id: 'Scoresheet', description: 'Each player’s points in each inning'});
+export type Scoresheet = z.output<typeof scoresheet>;
+
 /** A score as a player enters it. `winnerId` is null for a draw. */
 export const scoreInput = z.object({
   winnerId: id.nullable(),
@@ -17,6 +24,7 @@ export const scoreInput = z.object({
   innings: points.min(1).nullish(),
   highRunHost: points.nullish(),
   highRunOpp: points.nullish(),
+  sheet: scoresheet.nullish(),
 });
 export type ScoreInput = z.output<typeof scoreInput>;
 
@@ -29,6 +37,7 @@ const score = z.object({
   innings: count.nullable(),
   highRunHost: count.nullable(),
   highRunOpp: count.nullable(),
+  sheet: scoresheet.nullable(),
   averageHost: z.string().nullable(),
   averageOpp: z.string().nullable(),
 });

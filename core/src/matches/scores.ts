@@ -1,6 +1,7 @@
 import type {ScoreInput} from '../contract/scores.ts';
 import {enforce} from '../refusals/index.ts';
 import {scoreRefusal} from '../rules/score.ts';
+import {withSheetDetails} from '../rules/scoresheet.ts';
 import type {MatchEntry, Score} from './wholeMatch.ts';
 
 const details = ['innings', 'highRunHost', 'highRunOpp'] as const;
@@ -13,10 +14,12 @@ export const notPlayed: Score = {
   innings: null,
   highRunHost: null,
   highRunOpp: null,
+  sheet: null,
 };
 
 /** The score alone, without whatever else its holder carries. */
 export function scoreOf(source: ScoreInput & {played?: boolean}): Score {
+  const {sheet} = source;
   return {
     played: source.played ?? true,
     winnerId: source.winnerId,
@@ -25,12 +28,14 @@ export function scoreOf(source: ScoreInput & {played?: boolean}): Score {
     innings: source.innings ?? null,
     highRunHost: source.highRunHost ?? null,
     highRunOpp: source.highRunOpp ?? null,
+    // The database reorders keys, and scores are compared as JSON.
+    sheet: sheet ? {host: sheet.host, opp: sheet.opp} : null,
   };
 }
 
 export function checkedScore(match: MatchEntry, input: ScoreInput): Score {
   enforce(scoreRefusal(match, input));
-  return scoreOf(input);
+  return scoreOf(withSheetDetails(input));
 }
 
 /** The one score that two reports make, or null if they differ. A detail that one leaves out is no difference. */
@@ -39,7 +44,7 @@ export function agreedScore(
   one: Score,
   other: Score,
 ): Score | null {
-  const merged = scoreOf(one);
+  const merged = scoreOf({...one, sheet: one.sheet ?? other.sheet});
   for (const detail of details) {
     merged[detail] ??= other[detail];
   }

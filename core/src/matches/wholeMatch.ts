@@ -1,3 +1,4 @@
+import type {Scoresheet} from '../contract/scores.ts';
 import type {Category, CategoryRange} from '../terms/categories.ts';
 import type {Discipline, Game, Target} from '../terms/games.ts';
 import type {
@@ -98,6 +99,7 @@ export interface Score {
   innings: number | null;
   highRunHost: number | null;
   highRunOpp: number | null;
+  sheet: Scoresheet | null;
 }
 
 /** A deadline for someone's answer. `dueAt` is null while it is stopped. */

@@ -27,6 +27,61 @@ export const resultRefusals = {
     'In a draw both players reach {target}',
     'Στην ισοπαλία φτάνουν και οι δύο στο {target}',
   ),
+  pastDistance: refusal(
+    422,
+    'A player who plays to {target} cannot score more',
+    'Όποιος παίζει στο {target} δεν πάει πιο πάνω',
+  ),
+  bothOnDistance: refusal(
+    422,
+    'Only the winner reaches their distance',
+    'Μόνο ο νικητής φτάνει στον στόχο του',
+  ),
+  drawShortOfDistances: refusal(
+    422,
+    'In a draw both players reach their distance',
+    'Στην ισοπαλία φτάνουν και οι δύο στον στόχο τους',
+  ),
+  pastLimit: refusal(
+    422,
+    'The match ends after {limit} innings',
+    'Ο αγώνας τελειώνει στις {limit} στεκιές',
+  ),
+  limitNotReached: refusal(
+    422,
+    'Nobody reached their distance, so the match goes on to {limit} innings',
+    'Κανείς δεν έφτασε στον στόχο του, άρα ο αγώνας πάει ως τις {limit} στεκιές',
+  ),
+  largerShareWins: refusal(
+    422,
+    'At the innings limit, the player with the larger share of their distance wins',
+    'Στο όριο στεκιών νικά όποιος έκανε μεγαλύτερο ποσοστό του στόχου του',
+  ),
+  equalShares: refusal(
+    422,
+    'Both made the same share of their distance, which is a draw',
+    'Έκαναν και οι δύο το ίδιο ποσοστό του στόχου τους, άρα είναι ισοπαλία',
+  ),
+  twoTargets: refusal(
+    422,
+    'Distances are a custom target, given in place of its text',
+    'Οι στόχοι ανά παίκτη μπαίνουν στη θέση του ελεύθερου στόχου, όχι μαζί με άλλον',
+  ),
+  sheetEmpty: refusal(
+    422,
+    'The scoresheet has no innings',
+    'Το φύλλο αγώνα δεν έχει καμία στεκιά',
+  ),
+  sheetUneven: refusal(
+    422,
+    'On a scoresheet, one player has at most one inning more than the other',
+    'Στο φύλλο αγώνα ο ένας έχει το πολύ μία στεκιά παραπάνω από τον άλλον',
+  ),
+  sheetDiffers: refusal(
+    422,
+    'The scoresheet gives {counted}, not {given}',
+    'Το φύλλο αγώνα βγάζει {counted}, όχι {given}',
+  ),
   caromOnly: refusal(
     422,
     'Innings and high runs belong to carom',

@@ -2,6 +2,7 @@ import type {Refusal} from '../refusals/index.ts';
 import {
   disciplineOf,
   listedTargets,
+  noHandicap,
   type Game,
   type Target,
   type TargetKind,
@@ -10,19 +11,31 @@ import type {Mode} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 
-interface TargetInput {
+export interface TargetInput extends Partial<Target> {
   game: Game;
   targetKind: TargetKind;
-  targetValue?: number | null;
-  targetText?: string | null;
 }
 
-export function targetRefusal({
-  game,
-  targetKind,
-  targetValue,
-  targetText,
-}: TargetInput): Refusal | null {
+const handicapFields = ['distanceHost', 'distanceOpp', 'inningsLimit'] as const;
+
+function handicapRefusal(target: TargetInput): Refusal | null {
+  if (target.targetKind !== 'custom' || target.targetText) {
+    return {code: 'twoTargets', field: 'targetKind'};
+  }
+  if (target.inningsLimit && disciplineOf(target.game) === 'pool') {
+    return {code: 'caromOnly', field: 'inningsLimit'};
+  }
+  if (!target.distanceHost) {
+    return {code: 'required', field: 'distanceHost'};
+  }
+  return target.distanceOpp ? null : {code: 'required', field: 'distanceOpp'};
+}
+
+export function targetRefusal(target: TargetInput): Refusal | null {
+  const {game, targetKind, targetValue, targetText} = target;
+  if (handicapFields.some(field => target[field])) {
+    return handicapRefusal(target);
+  }
   if (targetKind === 'custom') {
     return targetText ? null : {code: 'required', field: 'targetText'};
   }
@@ -39,15 +52,39 @@ export function targetRefusal({
       };
 }
 
-/** Keeps only the half of the target that its kind uses. */
-export function targetOf({
-  targetKind,
-  targetValue,
-  targetText,
-}: TargetInput): Target {
+/** Keeps only the part of the target that its kind uses. */
+export function targetOf(target: Omit<TargetInput, 'game'>): Target {
+  const {targetKind} = target;
   return targetKind === 'custom'
-    ? {targetKind, targetValue: null, targetText: targetText ?? null}
-    : {targetKind, targetValue: targetValue ?? null, targetText: null};
+    ? {
+        targetKind,
+        targetValue: null,
+        targetText: target.targetText || null,
+        distanceHost: target.distanceHost ?? null,
+        distanceOpp: target.distanceOpp ?? null,
+        inningsLimit: target.inningsLimit ?? null,
+      }
+    : {
+        targetKind,
+        targetValue: target.targetValue ?? null,
+        targetText: null,
+        ...noHandicap,
+      };
+}
+
+/** The target of a game that this player hosts next, so that each distance stays with its player. */
+export function targetHostedBy(
+  match: Target & {hostId: string},
+  playerId: string,
+): Target {
+  const target = targetOf(match);
+  return playerId === match.hostId
+    ? target
+    : {
+        ...target,
+        distanceHost: target.distanceOpp,
+        distanceOpp: target.distanceHost,
+      };
 }
 
 export function postTermsRefusal(

@@ -1,68 +1,163 @@
 import type {ScoreInput} from '../contract/scores.ts';
 import type {Refusal} from '../refusals/index.ts';
-import type {Discipline} from '../terms/games.ts';
+import type {Discipline, Handicap} from '../terms/games.ts';
+import {sheetRefusal, withSheetDetails} from './scoresheet.ts';
 
-/** What a score is judged against. A custom target has no `targetValue`. */
-export interface ScoreTerms {
+/** How a game ends. A target in words has neither a `targetValue` nor distances. */
+export interface GameTerms extends Handicap {
   discipline: Discipline;
   targetValue: number | null;
+}
+
+/** What a score is judged against. */
+export interface ScoreTerms extends GameTerms {
   hostId: string;
   opponentId: string | null;
 }
+
+export interface Distances {
+  host: number;
+  opp: number;
+}
+
+/** `level` is both players on their distance: a draw in carom, unless a shoot-out follows. */
+export type Verdict = 'host' | 'opp' | 'draw' | 'level';
+
+const scoreFields = {host: 'scoreHost', opp: 'scoreOpp'} as const;
 
 /** Points per inning, cut (not rounded) to three decimals. */
 export function average(points: number, innings: number): string {
   return (Math.floor((points * 1000) / innings) / 1000).toFixed(3);
 }
 
-function winnerFirst(
-  hostId: string,
-  {winnerId, scoreHost, scoreOpp}: ScoreInput,
-): [number, number] {
-  return winnerId === hostId ? [scoreHost, scoreOpp] : [scoreOpp, scoreHost];
+/** What each player plays to, or null where the target is in words. */
+export function distancesOf({
+  targetValue,
+  distanceHost,
+  distanceOpp,
+}: Omit<GameTerms, 'discipline'>): Distances | null {
+  const host = distanceHost ?? targetValue;
+  const opp = distanceOpp ?? targetValue;
+  return host && opp ? {host, opp} : null;
+}
+
+/** Who has the larger share of their own distance. The shares are cross-multiplied, so nothing is rounded. */
+export function leaderOf(
+  distances: Distances,
+  {scoreHost, scoreOpp}: Pick<ScoreInput, 'scoreHost' | 'scoreOpp'>,
+): 'host' | 'opp' | null {
+  const lead = scoreHost * distances.opp - scoreOpp * distances.host;
+  return lead === 0 ? null : lead > 0 ? 'host' : 'opp';
+}
+
+/** What the score says by itself. Null while the game is not over, and under a target in words. */
+export function verdictOf(
+  terms: GameTerms,
+  {
+    scoreHost,
+    scoreOpp,
+    innings,
+  }: Pick<ScoreInput, 'scoreHost' | 'scoreOpp' | 'innings'>,
+): Verdict | null {
+  const distances = distancesOf(terms);
+  if (!distances) {
+    return null;
+  }
+  if (scoreHost >= distances.host) {
+    return scoreOpp >= distances.opp ? 'level' : 'host';
+  }
+  if (scoreOpp >= distances.opp) {
+    return 'opp';
+  }
+  if (!terms.inningsLimit || (innings ?? 0) < terms.inningsLimit) {
+    return null;
+  }
+  return leaderOf(distances, {scoreHost, scoreOpp}) ?? 'draw';
+}
+
+function overrunRefusal(
+  {inningsLimit}: GameTerms,
+  distances: Distances,
+  score: ScoreInput,
+): Refusal | null {
+  const past = (['host', 'opp'] as const).find(
+    side => score[scoreFields[side]] > distances[side],
+  );
+  if (past) {
+    return {
+      code: distances.host === distances.opp ? 'pastTarget' : 'pastDistance',
+      field: scoreFields[past],
+      params: {target: distances[past]},
+    };
+  }
+  return inningsLimit && (score.innings ?? 0) > inningsLimit
+    ? {code: 'pastLimit', field: 'innings', params: {limit: inningsLimit}}
+    : null;
+}
+
+/** Whether the named winner, or the draw, is what the score says. */
+function verdictRefusal(
+  terms: ScoreTerms,
+  distances: Distances,
+  score: ScoreInput,
+): Refusal | null {
+  const verdict = verdictOf(terms, score);
+  const {winnerId, scoreHost, scoreOpp} = score;
+  const named =
+    winnerId === null ? 'draw' : winnerId === terms.hostId ? 'host' : 'opp';
+  if (verdict === named) {
+    return null;
+  }
+  if (verdict === 'level') {
+    // Level carom with a named winner is a shoot-out.
+    const loser = named === 'host' ? 'opp' : 'host';
+    return terms.discipline === 'carom'
+      ? null
+      : {
+          code:
+            distances.host === distances.opp
+              ? 'bothOnTarget'
+              : 'bothOnDistance',
+          field: scoreFields[loser],
+          params: {target: distances[loser]},
+        };
+  }
+  const limit = terms.inningsLimit;
+  if (limit && scoreHost < distances.host && scoreOpp < distances.opp) {
+    return verdict
+      ? {
+          code: verdict === 'draw' ? 'equalShares' : 'largerShareWins',
+          field: 'winnerId',
+        }
+      : {code: 'limitNotReached', field: 'innings', params: {limit}};
+  }
+  if (named !== 'draw') {
+    return {
+      code: 'winnerShort',
+      field: scoreFields[named],
+      params: {target: distances[named]},
+    };
+  }
+  return distances.host === distances.opp
+    ? {code: 'drawShort', field: 'winnerId', params: {target: distances.host}}
+    : {code: 'drawShortOfDistances', field: 'winnerId'};
 }
 
 function outcomeRefusal(terms: ScoreTerms, score: ScoreInput): Refusal | null {
-  const {discipline, targetValue: target, hostId, opponentId} = terms;
-  const {winnerId, scoreHost, scoreOpp} = score;
+  const {discipline, hostId, opponentId} = terms;
+  const {winnerId} = score;
   if (winnerId !== null && winnerId !== hostId && winnerId !== opponentId) {
     return {code: 'chooseWinner', field: 'winnerId'};
   }
   if (winnerId === null && discipline === 'pool') {
     return {code: 'noPoolDraw', field: 'winnerId'};
   }
-  if (target === null) {
-    return null;
-  }
-  const params = {target};
-  if (Math.max(scoreHost, scoreOpp) > target) {
-    return {
-      code: 'pastTarget',
-      field: scoreHost > target ? 'scoreHost' : 'scoreOpp',
-      params,
-    };
-  }
-  if (winnerId === null) {
-    return Math.min(scoreHost, scoreOpp) < target
-      ? {code: 'drawShort', field: 'winnerId', params}
-      : null;
-  }
-  const [winner, loser] = winnerFirst(hostId, score);
-  if (winner < target) {
-    return {
-      code: 'winnerShort',
-      field: winnerId === hostId ? 'scoreHost' : 'scoreOpp',
-      params,
-    };
-  }
-  // Level carom with a named winner is a shoot-out.
-  return loser === target && discipline === 'pool'
-    ? {
-        code: 'bothOnTarget',
-        field: winnerId === hostId ? 'scoreOpp' : 'scoreHost',
-        params,
-      }
-    : null;
+  const distances = distancesOf(terms);
+  return (
+    distances &&
+    (overrunRefusal(terms, distances, score) ??
+      verdictRefusal(terms, distances, score))
+  );
 }
 
 function highRunRefusal(
@@ -86,17 +181,20 @@ function highRunRefusal(
     : null;
 }
 
+/** The one judge of a score, under any terms, for the forms, the scoreboard and the server. */
 export function scoreRefusal(
   terms: ScoreTerms,
-  score: ScoreInput,
+  given: ScoreInput,
 ): Refusal | null {
-  const caromField = (['innings', 'highRunHost', 'highRunOpp'] as const).find(
-    field => typeof score[field] === 'number',
-  );
+  const caromField = (
+    ['innings', 'highRunHost', 'highRunOpp', 'sheet'] as const
+  ).find(field => (given[field] ?? null) !== null);
   if (caromField && terms.discipline === 'pool') {
     return {code: 'caromOnly', field: caromField};
   }
+  const score = withSheetDetails(given);
   return (
+    sheetRefusal(given) ??
     outcomeRefusal(terms, score) ??
     highRunRefusal(score, 'highRunHost', score.scoreHost) ??
     highRunRefusal(score, 'highRunOpp', score.scoreOpp)
@@ -105,11 +203,18 @@ export function scoreRefusal(
 
 export type Oddity = 'lowerWinner' | 'unevenDraw';
 
-/** Possible with a handicap, but more often a slip, so the form asks once more and whoever confirms is shown it. */
-export function oddityOf(hostId: string, score: ScoreInput): Oddity | null {
-  const [winner, loser] = winnerFirst(hostId, score);
-  if (score.winnerId === null) {
-    return winner === loser ? null : 'unevenDraw';
+/** Under a target in words it may be a handicap, but is more often a slip: the form asks once more, and whoever confirms is shown it. */
+export function oddityOf(
+  terms: Omit<ScoreTerms, 'opponentId'>,
+  {winnerId, scoreHost, scoreOpp}: ScoreInput,
+): Oddity | null {
+  if (distancesOf(terms) || scoreHost === scoreOpp) {
+    return null;
   }
-  return winner < loser ? 'lowerWinner' : null;
+  if (winnerId === null) {
+    return 'unevenDraw';
+  }
+  return (winnerId === terms.hostId) === scoreHost < scoreOpp
+    ? 'lowerWinner'
+    : null;
 }

@@ -13,7 +13,20 @@ export type Game = (typeof games)[number];
 export const targetKinds = ['race', 'points', 'custom'] as const;
 export type TargetKind = (typeof targetKinds)[number];
 
-export interface Target {
+/** A custom target given in numbers. The distances are both set or both null; only carom has a limit. */
+export interface Handicap {
+  distanceHost: number | null;
+  distanceOpp: number | null;
+  inningsLimit: number | null;
+}
+
+export const noHandicap: Handicap = {
+  distanceHost: null,
+  distanceOpp: null,
+  inningsLimit: null,
+};
+
+export interface Target extends Handicap {
   targetKind: TargetKind;
   targetValue: number | null;
   targetText: string | null;

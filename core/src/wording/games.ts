@@ -1,5 +1,11 @@
+import {distancesOf} from '../rules/score.ts';
 import type {CategoryRange} from '../terms/categories.ts';
-import type {Discipline, Game, Target} from '../terms/games.ts';
+import {
+  disciplineOf,
+  type Discipline,
+  type Game,
+  type Target,
+} from '../terms/games.ts';
 import type {Locale} from '../terms/players.ts';
 
 export const disciplineNames: Record<Locale, Record<Discipline, string>> = {
@@ -24,20 +30,41 @@ export const gameNames: Record<Locale, Record<Game, string>> = {
   },
 };
 
-export function targetName(
-  {targetKind, targetValue, targetText}: Target,
+function sharedDistanceName(
+  game: Game,
+  distance: number,
   locale: Locale,
 ): string {
-  switch (targetKind) {
-    case 'race':
-      return {en: `Race to ${targetValue}`, el: `Στις ${targetValue} νίκες`}[
-        locale
-      ];
-    case 'points':
-      return {en: `${targetValue} points`, el: `${targetValue} πόντοι`}[locale];
-    case 'custom':
-      return targetText ?? '';
+  return {
+    pool: {en: `Race to ${distance}`, el: `Στις ${distance} νίκες`},
+    carom: {en: `${distance} points`, el: `${distance} πόντοι`},
+  }[disciplineOf(game)][locale];
+}
+
+/** "Race to 7", or "Handicap 30 to 25, 40 innings" with the host's distance first. */
+export function targetName(
+  match: Target & {game: Game},
+  locale: Locale,
+): string {
+  const distances = distancesOf(match);
+  if (!distances) {
+    return match.targetText ?? '';
   }
+  const {host, opp} = distances;
+  const name =
+    host === opp
+      ? sharedDistanceName(match.game, host, locale)
+      : {
+          en: `Handicap ${host} to ${opp}`,
+          el: `Χάντικαπ ${host} προς ${opp}`,
+        }[locale];
+  const limit = match.inningsLimit;
+  if (!limit) {
+    return name;
+  }
+  const unit =
+    limit === 1 ? {en: 'inning', el: 'στεκιά'} : {en: 'innings', el: 'στεκιές'};
+  return `${name}, ${limit}\u00a0${unit[locale]}`;
 }
 
 /** "9-Ball · Race to 7" */

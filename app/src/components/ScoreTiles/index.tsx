@@ -115,7 +115,7 @@ export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
     match.targetKind === 'points' &&
     score.winnerId &&
     score.scoreHost === score.scoreOpp;
-  const oddity = oddityOf(match.hostId, score);
+  const oddity = oddityOf(match, score);
   const notes = [
     !score.winnerId && !oddity && t('results.editor.draw'),
     score.innings && t('results.tile.innings', {count: score.innings}),

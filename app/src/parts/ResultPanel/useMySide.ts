@@ -2,6 +2,7 @@ import {
   dayAndTime,
   hallName,
   playerName,
+  targetOf,
   type MatchDetail,
   type NoShow,
   type PlayerSummary,
@@ -32,7 +33,7 @@ export function useMySide(match: MatchDetail): MySide {
   const myId = useMe()?.id ?? '';
   const locale = useLocale();
   const now = useNow();
-  const {hostId, opponentId, discipline, targetValue} = match;
+  const {hostId, opponentId, discipline} = match;
   const rival =
     myId === hostId ? match.opponent : myId === opponentId ? match.host : null;
   const when = (iso: string): string =>
@@ -41,7 +42,7 @@ export function useMySide(match: MatchDetail): MySide {
     myId,
     rival,
     name: rival ? playerName(rival, locale) : '',
-    terms: {myId, hostId, opponentId, discipline, targetValue},
+    terms: {myId, hostId, opponentId, discipline, ...targetOf(match)},
     accusation: match.noShows.find(({accusedId}) => accusedId === myId),
     steps: stepsOf(match, rival),
     lines: [when(match.startAt), hallName(match.hall, locale)],

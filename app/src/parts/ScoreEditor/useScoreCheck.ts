@@ -23,7 +23,7 @@ export function useScoreCheck(
   return {
     blocked: refusal ? refusalMessage(refusal, locale) : undefined,
     async send() {
-      const oddity = draft && oddityOf(terms.hostId, toScore(draft, terms));
+      const oddity = draft && oddityOf(terms, toScore(draft, terms));
       const meant =
         !oddity ||
         (await confirm({

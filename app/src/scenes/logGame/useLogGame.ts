@@ -2,6 +2,7 @@ import {
   disciplineOf,
   fromHallTime,
   loggedStartRefusal,
+  targetOf,
   toHallTime,
   toIso,
 } from '@steka/core';
@@ -42,12 +43,12 @@ export function useLogGame(): LogForm {
   const navigation = useAppNavigation();
   const myId = useMe()?.id ?? '';
   const discipline = useUsualDiscipline();
-  const termsOf = ({game, targetValue, opponentId}: Values): DraftTerms => ({
+  const termsOf = (values: Values): DraftTerms => ({
     myId,
     hostId: myId,
-    opponentId,
-    discipline: disciplineOf(game),
-    targetValue,
+    opponentId: values.opponentId,
+    discipline: disciplineOf(values.game),
+    ...targetOf(values),
   });
   const form = useApiForm<'logGame', Values>('logGame', {
     defaultValues: {

@@ -13,7 +13,10 @@ export const both = 'both';
 
 export interface DecisionValues {
   outcome: DecisionOutcome | '';
-  score: Record<Exclude<keyof ScoreInput, 'winnerId'>, number | null> & {
+  score: Record<
+    Exclude<keyof ScoreInput, 'winnerId' | 'sheet'>,
+    number | null
+  > & {
     winnerId: string;
   };
   absentIds: string;

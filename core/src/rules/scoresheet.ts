@@ -1,0 +1,63 @@
+import type {ScoreInput, Scoresheet} from '../contract/scores.ts';
+import type {Refusal} from '../refusals/index.ts';
+
+export interface SheetTotals {
+  scoreHost: number;
+  scoreOpp: number;
+  innings: number;
+  highRunHost: number;
+  highRunOpp: number;
+}
+
+/** A player's points after each of their innings. */
+export function runningTotals(runs: readonly number[]): number[] {
+  let total = 0;
+  return runs.map(run => (total += run));
+}
+
+export function sheetTotals({host, opp}: Scoresheet): SheetTotals {
+  return {
+    scoreHost: runningTotals(host).at(-1) ?? 0,
+    scoreOpp: runningTotals(opp).at(-1) ?? 0,
+    innings: Math.max(host.length, opp.length),
+    highRunHost: Math.max(0, ...host),
+    highRunOpp: Math.max(0, ...opp),
+  };
+}
+
+/** Fills in the innings and the high runs from the score's sheet, if it has one. */
+export function withSheetDetails<Score extends ScoreInput>(
+  score: Score,
+): Score {
+  if (!score.sheet) {
+    return score;
+  }
+  const {innings, highRunHost, highRunOpp} = sheetTotals(score.sheet);
+  return {...score, innings, highRunHost, highRunOpp};
+}
+
+/** Every figure that is given beside a sheet must be the sheet's own. */
+export function sheetRefusal(score: ScoreInput): Refusal | null {
+  const {sheet} = score;
+  if (!sheet) {
+    return null;
+  }
+  const totals = sheetTotals(sheet);
+  if (totals.innings === 0) {
+    return {code: 'sheetEmpty', field: 'sheet'};
+  }
+  if (Math.abs(sheet.host.length - sheet.opp.length) > 1) {
+    return {code: 'sheetUneven', field: 'sheet'};
+  }
+  for (const field of Object.keys(totals) as (keyof SheetTotals)[]) {
+    const given = score[field] ?? totals[field];
+    if (given !== totals[field]) {
+      return {
+        code: 'sheetDiffers',
+        field,
+        params: {given, counted: totals[field]},
+      };
+    }
+  }
+  return null;
+}
