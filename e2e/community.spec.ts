@@ -1,5 +1,6 @@
 import {days, hours} from '@steka/core';
-import {isFollowing, win} from '../backend/test/community/games.ts';
+import {gamesOn} from '../backend/test/support/games.ts';
+import {isFollowing} from '../backend/test/support/reads.ts';
 import {
   button,
   expect,
@@ -197,8 +198,8 @@ test('a guest sees the rankings of players and halls', async ({
     await server.player({displayName: 'Busy Bea'}),
     await server.player(),
   ];
-  await win(server, winner, loser, sampleHallId);
-  await win(server, winner, await server.player(), sampleHallId);
+  await gamesOn(server).logWin(winner, loser, sampleHallId);
+  await gamesOn(server).logWin(winner, await server.player(), sampleHallId);
   const page = await open(null);
   await button(page, 'Rankings').tap();
   await expect(text(page, 'Busy Bea')).toBeVisible();

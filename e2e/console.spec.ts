@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {club} from '../backend/test/records/club.ts';
+import {gamesOn} from '../backend/test/support/games.ts';
 import {deskWidth, signInToConsole} from './support/console.ts';
 import {test as base, button, expect, radio, text} from './support/index.ts';
 
@@ -8,14 +8,14 @@ const link = (page: Page, name: string | RegExp) =>
 const row = (page: Page, words: string) =>
   page.getByRole('row').filter({hasText: words});
 
-const test = base.extend<{desk: Page; games: ReturnType<typeof club>}>({
+const test = base.extend<{desk: Page; games: ReturnType<typeof gamesOn>}>({
   async desk({server, open}, use) {
     const page = await open(null, '/staff', {width: deskWidth});
     await signInToConsole(page, await server.moderator());
     await expect(page.getByRole('heading', {name: 'Cases'})).toBeVisible();
     await use(page);
   },
-  games: ({server}, use) => use(club(server)),
+  games: ({server}, use) => use(gamesOn(server)),
 });
 
 async function giveReason(desk: Page, action: string, reason: string) {

@@ -7,7 +7,8 @@ import {
   tab,
   text,
 } from './support/index.ts';
-import {box, figure, test, threeCushion} from './support/matches.ts';
+import {caromTo30} from '../backend/test/support/games.ts';
+import {box, figure, test} from './support/matches.ts';
 
 test('acceptance check 6: result confirmation, in 4 taps and 2', async ({
   open,
@@ -63,7 +64,7 @@ test('a carom draw with innings gives both players an average', async ({
   babis,
   started,
 }) => {
-  const earlier = await started(threeCushion);
+  const earlier = await started(caromTo30);
   await anna.call('reportResult', {
     id: earlier,
     winnerId: anna.id,
@@ -72,7 +73,7 @@ test('a carom draw with innings gives both players an average', async ({
     innings: 24,
   });
   await babis.call('confirmResult', {id: earlier, version: 1});
-  const id = await started(threeCushion);
+  const id = await started(caromTo30);
   const page = await open(babis, `/match/${id}`);
   await button(page, 'Report result').tap();
   await radio(page, 'Draw').tap();

@@ -1,5 +1,5 @@
 import {amenities, hours, minutes, tags} from '@steka/core';
-import {caromTo30, club} from '../../backend/test/records/club.ts';
+import {caromTo30, gamesOn} from '../../backend/test/support/games.ts';
 import type {Player, TestServer} from '../../backend/test/support/index.ts';
 
 const note =
@@ -27,7 +27,7 @@ export async function awkwardWorld(server: TestServer) {
     amenities: [...amenities],
     links: [{kind: 'website', url: 'https://example.com/'}],
   });
-  const games = club(server);
+  const games = gamesOn(server);
   const carom = {...caromTo30, hallId};
   const score = {scoreHost: 30, scoreOpp: 24, innings: 26};
   const runs = {highRunHost: 6, highRunOpp: 4};

@@ -5,8 +5,6 @@ import {
   fromHallTime,
   toHallTime,
   toIso,
-  type Api,
-  type InputOf,
   type MatchDetail,
 } from '@steka/core';
 import {
@@ -14,6 +12,7 @@ import {
   type Player,
   type TestServer,
 } from '../../backend/test/support/index.ts';
+import {gamesOn, type Terms} from '../../backend/test/support/games.ts';
 import {collectErrors, newPhone, type PhoneOptions} from './phone.ts';
 
 export {expect};
@@ -39,10 +38,7 @@ interface Fixtures {
   /** A hall time, so many days from today, as the API takes it. */
   at(daysAhead: number, time: string): string;
   /** Posts through the API: 9-Ball, race to 5, pick players, at Sample Hall 1 today at 20:00, unless told otherwise. */
-  post(
-    host: Player,
-    terms?: Partial<InputOf<Api['postMatch']>>,
-  ): Promise<MatchDetail>;
+  post(host: Player, terms?: Terms): Promise<MatchDetail>;
   phones: Page[];
 }
 
@@ -102,13 +98,9 @@ export const test = base.extend<Fixtures, {workerServer: TestServer}>({
     });
   },
 
-  async post({at}, use) {
+  async post({server, at}, use) {
     await use((host, terms) =>
-      host.call('postMatch', {
-        game: '9ball',
-        targetKind: 'race',
-        targetValue: 5,
-        mode: 'pick',
+      gamesOn(server).post(host, {
         hallId: sampleHallId,
         startAt: at(0, '20:00'),
         ...terms,

@@ -1,9 +1,8 @@
 import type {Page} from '@playwright/test';
-import {hours, type Api, type InputOf} from '@steka/core';
+import {hours} from '@steka/core';
+import {gamesOn, win, type Terms} from '../../backend/test/support/games.ts';
 import type {Player} from '../../backend/test/support/index.ts';
-import {test as base} from './index.ts';
-
-type Terms = Partial<InputOf<Api['postMatch']>>;
+import {sampleHallId, test as base} from './index.ts';
 
 interface Fixtures {
   anna: Player;
@@ -22,14 +21,13 @@ export const test = base.extend<Fixtures>({
   babis: async ({server}, use) =>
     use(await server.player({displayName: 'Babis'})),
 
-  async started({server, post, advance, anna, babis}, use) {
+  async started({server, advance, anna, babis}, use) {
     await use(async terms => {
-      const {id} = await post(anna, {
-        mode: 'open',
+      const {id} = await gamesOn(server).seat(anna, babis, {
+        hallId: sampleHallId,
         startAt: server.in(hours(1)),
         ...terms,
       });
-      await babis.call('claimMatch', {id});
       await advance(hours(2));
       return id;
     });
@@ -38,12 +36,7 @@ export const test = base.extend<Fixtures>({
   async reported({started, anna}, use) {
     await use(async () => {
       const id = await started();
-      await anna.call('reportResult', {
-        id,
-        winnerId: anna.id,
-        scoreHost: 5,
-        scoreOpp: 3,
-      });
+      await anna.call('reportResult', {id, ...win(anna)});
       return id;
     });
   },
@@ -56,12 +49,6 @@ export const test = base.extend<Fixtures>({
     });
   },
 });
-
-export const threeCushion: Terms = {
-  game: '3cushion',
-  targetKind: 'points',
-  targetValue: 30,
-};
 
 export const box = (page: Page, name: string) =>
   page.getByRole('textbox', {name, exact: true});

@@ -94,14 +94,14 @@ async function playEvening(
   }
   await stage.reach(startAt + hours(2));
   for (const {id, host, joiner, figures} of matches) {
-    const {version} = await host.reportResult({
+    const {version} = await host.call('reportResult', {
       id,
       ...scoreOf(host.id, joiner.id, figures),
     });
-    await joiner.confirmResult({id, version});
+    await joiner.call('confirmResult', {id, version});
     for (const [side, rater] of [host, joiner].entries()) {
       const mood = (figures[side] ?? 0) - day;
-      await rater.rateOpponent({
+      await rater.call('rateOpponent', {
         id,
         stars: mood % 3 ? 5 : 4,
         tags: tags.filter(
@@ -119,14 +119,14 @@ async function letDown(stage: Stage, day: number): Promise<void> {
   const lunch = stage.at(day, '14:00');
   await stage.reach(lunch - hours(3));
   const post = await stage.post(stavros, ['8ball', 5], lunch, {mode: 'open'});
-  await christos.claimMatch({id: post.id});
+  await christos.call('claimMatch', {id: post.id});
   await stage.reach(lunch - minutes(90));
-  await stavros.cancelMatch({id: post.id});
+  await stavros.call('cancelMatch', {id: post.id});
 
   const evening = stage.at(day, '19:00');
   const id = await meet(stage, [christos, stavros], ['9ball', 7], evening);
   await stage.reach(evening + minutes(40));
-  await christos.reportNoShow({id});
+  await christos.call('reportNoShow', {id});
 }
 
 const letDownDay = -5;

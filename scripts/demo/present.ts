@@ -11,21 +11,21 @@ async function leaveUnsettled(stage: Stage): Promise<void> {
   const missed = await meet(stage, [maria, stavros], ['8ball', 5], startAt);
   await stage.reach(startAt - minutes(5));
   const {id, lat, lng} = stage.hall(maria.cityId);
-  await maria.checkIn({id, lat, lng});
-  await maria.sendMessage({id: missed, code: 'arrived'});
-  await stavros.sendMessage({id: missed, code: 'running10'});
+  await maria.call('checkIn', {id, lat, lng});
+  await maria.call('sendMessage', {id: missed, code: 'arrived'});
+  await stavros.call('sendMessage', {id: missed, code: 'running10'});
   await stage.reach(startAt + minutes(35));
-  await maria.reportNoShow({id: missed});
+  await maria.call('reportNoShow', {id: missed});
   await stage.reach(startAt + hours(2));
-  await stavros.contestNoShow({
+  await stavros.call('contestNoShow', {
     id: missed,
     contestText: 'Ήρθα στις 21:20 και περίμενα στον επάνω όροφο. Δεν τη βρήκα.',
   });
-  const {version} = await kostas.reportResult({
+  const {version} = await kostas.call('reportResult', {
     id: disputed,
     ...scoreOf(kostas.id, eleni.id, [9, 5]),
   });
-  await eleni.disputeResult({
+  await eleni.call('disputeResult', {
     id: disputed,
     version,
     reason: 'Τελείωσε 9-7. Πήρα και τα δύο προτελευταία παιχνίδια.',
@@ -40,7 +40,7 @@ async function leaveUnsettled(stage: Stage): Promise<void> {
     lastNight,
   );
   await stage.reach(lastNight + hours(2));
-  await christos.reportResult({
+  await christos.call('reportResult', {
     id: played,
     ...scoreOf(christos.id, nikos.id, [27, 30, 34, 5, 6]),
   });
@@ -48,28 +48,28 @@ async function leaveUnsettled(stage: Stage): Promise<void> {
 
 async function makeHabits(stage: Stage): Promise<void> {
   const {nikos, eleni, maria, stavros, alex, yannis, dimitra} = stage.players;
-  await nikos.starHall({id: stage.hall('athens').id});
-  await nikos.follow({id: eleni.id});
-  await nikos.saveSearch({
+  await nikos.call('starHall', {id: stage.hall('athens').id});
+  await nikos.call('follow', {id: eleni.id});
+  await nikos.call('saveSearch', {
     discipline: 'carom',
     games: ['3cushion'],
     cityId: 'athens',
   });
-  await nikos.createSlot({
+  await nikos.call('createSlot', {
     weekday: toHallTime(stage.at(4, '21:00')).weekday,
     time: '21:00',
     template: stage.terms(nikos, ['9ball', 9]),
   });
-  await alex.acceptInvite(await nikos.createInvite());
-  await dimitra.block({id: stavros.id});
-  await maria.reportPlayer({
+  await alex.call('acceptInvite', await nikos.call('createInvite'));
+  await dimitra.call('block', {id: stavros.id});
+  await maria.call('reportPlayer', {
     id: stavros.id,
     reason: 'other',
     context: 'card',
     text: 'Second time that he books a table and does not turn up.',
     appVersion: 'demo',
   });
-  await yannis.suggestCorrection({
+  await yannis.call('suggestCorrection', {
     id: stage.hall('thessaloniki').id,
     field: 'tablesCarom',
     proposed: 'There are 6 carom tables now.',
@@ -83,7 +83,7 @@ async function keepNikosBusy(stage: Stage): Promise<void> {
     note: 'Friendly race, we split the table.',
   });
   for (const asker of [maria, stavros, alex]) {
-    await asker.askToJoin({id: own.id});
+    await asker.call('askToJoin', {id: own.id});
   }
   await stage.post(kostas, ['10ball', 9], stage.at(3, '21:00'), {
     mode: 'direct',
@@ -95,13 +95,15 @@ async function keepNikosBusy(stage: Stage): Promise<void> {
     ['1cushion', 40, 2],
     stage.at(5, '19:00'),
   );
-  await nikos.askToJoin({id: wanted.id});
+  await nikos.call('askToJoin', {id: wanted.id});
   const agreed = await stage.post(
     eleni,
     ['3cushion', 30],
     stage.at(1, '20:00'),
   );
-  await eleni.acceptRequest({id: (await nikos.askToJoin({id: agreed.id})).id});
+  await eleni.call('acceptRequest', {
+    id: (await nikos.call('askToJoin', {id: agreed.id})).id,
+  });
 }
 
 const posts: [Name, Table, day: number, time: string, note?: string][] = [
@@ -147,8 +149,8 @@ export async function setThePresent(stage: Stage): Promise<void> {
   await leaveUnsettled(stage);
   await stage.reach(stage.present - minutes(40));
   await makeHabits(stage);
-  const [latest] = (await stage.players.nikos.myNotices()).items.slice(2);
-  await stage.players.nikos.readNotices({upToId: latest?.id ?? ''});
+  const [latest] = (await stage.players.nikos.call('myNotices')).items.slice(2);
+  await stage.players.nikos.call('readNotices', {upToId: latest?.id ?? ''});
   await fillFeed(stage);
   await keepNikosBusy(stage);
 }

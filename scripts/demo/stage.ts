@@ -17,10 +17,10 @@ import {setRole} from '../../backend/src/accounts/moderators.ts';
 import type {RunningServer} from '../../backend/src/platform/serve.ts';
 import {readSettings} from '../../backend/src/platform/settings.ts';
 import {startServer} from '../../backend/src/server.ts';
-import {clientOf, type Client} from '../client.ts';
+import {ApiClient} from '../client.ts';
 import {cast, emailOf, password, type Name} from './cast.ts';
 
-export type Actor = Client & {id: string; cityId: string};
+export type Actor = ApiClient & {id: string; cityId: string};
 type PostInput = InputOf<Api['postMatch']>;
 
 /** A game, its target, and which of the city's halls. */
@@ -48,7 +48,7 @@ export interface Stage {
 
 async function signUp(origin: string, name: Name): Promise<[Name, Actor]> {
   const [displayName, cityId, category, locale] = cast[name];
-  const {token, player} = await clientOf(origin).signUp({
+  const {token, player} = await new ApiClient(origin).call('signUp', {
     email: emailOf(name),
     password,
     displayName: `${displayName} (demo)`,
@@ -56,7 +56,10 @@ async function signUp(origin: string, name: Name): Promise<[Name, Actor]> {
     category,
     locale,
   });
-  return [name, {...clientOf(origin, token), id: player.id, cityId}];
+  return [
+    name,
+    Object.assign(new ApiClient(origin, token), {id: player.id, cityId}),
+  ];
 }
 
 export async function openStage(
@@ -83,7 +86,7 @@ export async function openStage(
     setRole(tx, emailOf('moderator'), 'moderator'),
   );
 
-  const halls = (await clientOf(server.url).halls()).items
+  const halls = (await new ApiClient(server.url).call('halls')).items
     .filter(({tablesPool, tablesCarom}) => tablesPool && tablesCarom)
     .sort((one, other) => one.id.localeCompare(other.id));
   const hall: Stage['hall'] = (cityId, index = 0) => {
@@ -114,7 +117,11 @@ export async function openStage(
       await server.runDueWork();
     },
     post: (host, table, startAt, more) =>
-      host.postMatch({...terms(host, table), startAt: toIso(startAt), ...more}),
+      host.call('postMatch', {
+        ...terms(host, table),
+        startAt: toIso(startAt),
+        ...more,
+      }),
   };
 }
 
@@ -127,6 +134,6 @@ export async function meet(
 ): Promise<string> {
   await stage.reach(startAt - minutes(100));
   const {id} = await stage.post(host, table, startAt, {mode: 'open'});
-  await joiner.claimMatch({id});
+  await joiner.call('claimMatch', {id});
   return id;
 }

@@ -20,7 +20,7 @@ const {server, players, present} = await buildWorld(
 );
 const {db, engine} = server.store;
 
-await players.moderator.issueResetLink({
+await players.moderator.call('issueResetLink', {
   id: players.alex.id,
   reason: 'Made up, so that the fixture has a staff action.',
 });

@@ -5,13 +5,15 @@ import {expect, test} from 'vitest';
 import {announce} from '../../src/community/announce.ts';
 import {notices} from '../../src/tables/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {noticesOf, post, twoPlayers} from './games.ts';
+import {gamesOn} from '../support/games.ts';
+import {noticesOf} from '../support/reads.ts';
 
 const server = useServer();
+const {pair, postOpen} = gamesOn(server);
 
 test('one post sends one notice, and none to its host or across a block', async () => {
   const {id: hallId} = await server.hall();
-  const [host, fan] = await twoPlayers(server);
+  const [host, fan] = await pair();
   const blocked = await server.player();
   await host.call('block', {id: blocked.id});
   for (const player of [host, fan, blocked]) {
@@ -20,7 +22,7 @@ test('one post sends one notice, and none to its host or across a block', async 
       await player.call('saveSearch', {discipline: 'pool', ...terms});
     }
   }
-  const {id} = await post(server, host, {hallId});
+  const {id} = await postOpen(host, {hallId});
   expect(await noticesOf(fan)).toEqual([['postAtStarredHall', id]]);
   expect(await noticesOf(host)).toEqual([]);
   expect(await noticesOf(blocked)).toEqual([]);
@@ -28,12 +30,12 @@ test('one post sends one notice, and none to its host or across a block', async 
 
 test('a direct challenge and a post that is no longer open are told to nobody', async () => {
   const {id: hallId} = await server.hall();
-  const [host, rival] = await twoPlayers(server);
-  const cancelled = await post(server, host, {hallId});
+  const [host, rival] = await pair();
+  const cancelled = await postOpen(host, {hallId});
   await host.call('cancelMatch', {id: cancelled.id});
   const fan = await server.player();
   await fan.call('starHall', {id: hallId});
-  await post(server, host, {hallId, mode: 'direct', challengedId: rival.id});
+  await postOpen(host, {hallId, mode: 'direct', challengedId: rival.id});
   await server.store.transaction(tx => announce(tx, cancelled.id));
   expect(await noticesOf(fan)).toEqual([]);
 });
@@ -62,7 +64,7 @@ test('a saved search matches by discipline, game, place and the host’s categor
     });
     expect((await searchers[index]!.call('mySearches')).items).toHaveLength(1);
   }
-  const {id} = await post(server, await server.player({category: 'C'}), {
+  const {id} = await postOpen(await server.player({category: 'C'}), {
     hallId: hall.id,
   });
   expect(await Promise.all(searchers.map(noticesOf))).toEqual(
@@ -71,7 +73,7 @@ test('a saved search matches by discipline, game, place and the host’s categor
 });
 
 test('a search saved twice is kept once, and only its owner deletes it', async () => {
-  const [owner, other] = await twoPlayers(server);
+  const [owner, other] = await pair();
   const saved = await owner.call('saveSearch', {
     discipline: 'pool',
     games: ['9ball', '8ball'],
@@ -120,7 +122,7 @@ test('everyone is told in a hall with 2,000 stars', async () => {
       insert into players (id, display_name, category, locale, created_at)
       select gen_random_uuid(), 'Fan', 'C', 'en', 0 from generate_series(1, 2000) returning id)
     insert into hall_stars select ${hallId}, id from fans`);
-  const {id} = await post(server, await server.player(), {hallId});
+  const {id} = await postOpen(await server.player(), {hallId});
   const told = sql`${eq(notices.matchId, id)} and kind = 'postAtStarredHall'`;
   expect(await server.db.$count(notices, told)).toBe(2000);
 });

@@ -2,25 +2,25 @@ import {randomUUID} from 'node:crypto';
 import {days, limits} from '@steka/core';
 import {expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {idsOf, isFollowing, noticesOf, post, twoPlayers} from './games.ts';
+import {gamesOn} from '../support/games.ts';
+import {ids, isFollowing, noticesOf} from '../support/reads.ts';
 
 const server = useServer();
+const {pair, postOpen} = gamesOn(server);
 
 test('a block hides each from the other in the feed, search, cards and links, until it is lifted', async () => {
   const {id: hallId} = await server.hall();
   const anna = await server.player({displayName: 'Zeta Anna'});
   const boris = await server.player({displayName: 'Zeta Boris'});
   const views = [
-    {viewer: anna, other: boris, game: await post(server, boris, {hallId})},
-    {viewer: boris, other: anna, game: await post(server, anna, {hallId})},
+    {viewer: anna, other: boris, game: await postOpen(boris, {hallId})},
+    {viewer: boris, other: anna, game: await postOpen(anna, {hallId})},
   ];
   async function expectSeen(seen: boolean) {
     for (const {viewer, other, game} of views) {
       expect([
-        idsOf(await viewer.call('feed', {hallId})).includes(game.id),
-        idsOf(await viewer.call('searchPlayers', {q: 'zeta'})).includes(
-          other.id,
-        ),
+        ids(await viewer.call('feed', {hallId})).includes(game.id),
+        ids(await viewer.call('searchPlayers', {q: 'zeta'})).includes(other.id),
         (await viewer.attempt('player', {id: other.id})).status === 200,
         (await viewer.attempt('match', {id: game.id})).status === 200,
         (await viewer.attempt('follow', {id: other.id})).status === 200,
@@ -32,8 +32,8 @@ test('a block hides each from the other in the feed, search, cards and links, un
   await anna.call('block', {id: boris.id});
   await boris.call('unblock', {id: anna.id});
   await expectSeen(false);
-  expect(idsOf(await anna.call('myBlocks'))).toEqual([boris.id]);
-  expect(idsOf(await boris.call('myBlocks'))).toEqual([]);
+  expect(ids(await anna.call('myBlocks'))).toEqual([boris.id]);
+  expect(ids(await boris.call('myBlocks'))).toEqual([]);
 
   await anna.call('unblock', {id: boris.id});
   await expectSeen(true);
@@ -41,8 +41,8 @@ test('a block hides each from the other in the feed, search, cards and links, un
 
 test('a block ends follows and upcoming matches, and the other hears only of the cancellation', async () => {
   const {id: hallId} = await server.hall();
-  const [anna, boris] = await twoPlayers(server);
-  const {id} = await post(server, anna, {hallId});
+  const [anna, boris] = await pair();
+  const {id} = await postOpen(anna, {hallId});
   await boris.call('claimMatch', {id});
   await anna.call('follow', {id: boris.id});
   await boris.call('follow', {id: anna.id});
@@ -64,7 +64,7 @@ test('a block ends follows and upcoming matches, and the other hears only of the
 });
 
 test('following goes one way and can be undone', async () => {
-  const [anna, boris] = await twoPlayers(server);
+  const [anna, boris] = await pair();
   await anna.call('follow', {id: boris.id});
   await anna.call('follow', {id: boris.id});
   expect([
@@ -99,7 +99,7 @@ test.each(['block', 'follow', 'reportPlayer'] as const)(
 );
 
 test('a report reaches moderators unscreened, also across a block, and never the player', async () => {
-  const [anna, boris] = await twoPlayers(server);
+  const [anna, boris] = await pair();
   await boris.call('block', {id: anna.id});
   await anna.call('reportPlayer', {...report, id: boris.id});
   const moderator = await server.moderator();
@@ -109,7 +109,7 @@ test('a report reaches moderators unscreened, also across a block, and never the
 });
 
 test('reports have a daily limit', async () => {
-  const [anna, {id}] = await twoPlayers(server);
+  const [anna, {id}] = await pair();
   for (let sent = 0; sent < limits.playerReportsPerDay; sent++) {
     await anna.call('reportPlayer', {...report, id});
   }

@@ -3,9 +3,10 @@ import {days, hours} from '@steka/core';
 import {expect, test} from 'vitest';
 import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
-import {post, raceToFive, twoPlayers, win} from './games.ts';
+import {gamesOn, raceToFive} from '../support/games.ts';
 
 const server = useServer();
+const {logWin, pair, postOpen} = gamesOn(server);
 
 test('after a deletion no table holds the name, email or words, and the opponent’s record is unchanged', async () => {
   const {id: hallId} = await server.hall();
@@ -13,14 +14,14 @@ test('after a deletion no table holds the name, email or words, and the opponent
     displayName: 'Zebedee',
     email: 'quillon@example.com',
   });
-  const [opponent, other] = await twoPlayers(server);
+  const [opponent, other] = await pair();
   const moderator = await server.moderator();
   const words = 'marzipan';
   // Answers are stored under their keys, and some of them name the player.
   const keyed = () => ({'Idempotency-Key': randomUUID()});
 
-  const won = await win(server, leaver, opponent, hallId);
-  await win(server, opponent, leaver, hallId);
+  const won = await logWin(leaver, opponent, hallId);
+  await logWin(opponent, leaver, hallId);
   await leaver.call(
     'rateOpponent',
     {id: won.id, stars: 4, tags: ['punctual'], comment: words},
@@ -31,7 +32,7 @@ test('after a deletion no table holds the name, email or words, and the opponent
     {id: won.id, stars: 5, tags: []},
     keyed(),
   );
-  const missed = await post(server, other, {
+  const missed = await postOpen(other, {
     hallId,
     startAt: server.in(hours(1)),
   });
@@ -43,7 +44,7 @@ test('after a deletion no table holds the name, email or words, and the opponent
     {id: missed.id, contestText: words},
     keyed(),
   );
-  const upcoming = await post(server, leaver, {
+  const upcoming = await postOpen(leaver, {
     hallId,
     note: words,
     targetKind: 'custom',

@@ -1,11 +1,13 @@
 import {expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {isFollowing, noticesOf, twoPlayers} from './games.ts';
+import {gamesOn} from '../support/games.ts';
+import {isFollowing, noticesOf} from '../support/reads.ts';
 
 const server = useServer();
+const {pair} = gamesOn(server);
 
 test('an invite makes the two follow each other, and a new one takes its place', async () => {
-  const [inviter, guest] = await twoPlayers(server);
+  const [inviter, guest] = await pair();
   const {code} = await inviter.call('createInvite');
   expect(await inviter.call('createInvite')).toMatchObject({code});
   expect(await server.guest.call('invite', {code})).toMatchObject({
@@ -26,9 +28,7 @@ test('an invite makes the two follow each other, and a new one takes its place',
 test('of two who accept at once, one gets it', async () => {
   const {code} = await (await server.player()).call('createInvite');
   const answers = await Promise.all(
-    (await twoPlayers(server)).map(player =>
-      player.attempt('acceptInvite', {code}),
-    ),
+    (await pair()).map(player => player.attempt('acceptInvite', {code})),
   );
   expect(answers.map(answer => answer.body.code).sort()).toEqual([
     code,
@@ -37,7 +37,7 @@ test('of two who accept at once, one gets it', async () => {
 });
 
 test('one’s own invite, a blocked player’s and an unknown one are refused', async () => {
-  const [inviter, blocked] = await twoPlayers(server);
+  const [inviter, blocked] = await pair();
   const {code} = await inviter.call('createInvite');
   await inviter.call('block', {id: blocked.id});
   expect(await inviter.refusal('acceptInvite', {code})).toMatchObject({

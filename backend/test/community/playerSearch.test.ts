@@ -2,18 +2,20 @@ import {expect, test} from 'vitest';
 import {indexName} from '../../src/players/nameIndex.ts';
 import {players} from '../../src/tables/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {idsOf, twoPlayers, win} from './games.ts';
+import {gamesOn} from '../support/games.ts';
+import {ids} from '../support/reads.ts';
 
 const server = useServer();
+const {logWin, pair} = gamesOn(server);
 
 test('finds the start of any word, across scripts, and never the caller', async () => {
   const me = await server.player({displayName: 'Χρήστος Άλλος'});
   const {id} = await server.player({displayName: 'Χρήστος Παπαδάκης'});
   for (const q of ['χρη', 'ΧΡΗΣ', 'xristos', 'christos', 'papad', 'παπ xri']) {
-    expect(idsOf(await me.call('searchPlayers', {q})), q).toEqual([id]);
+    expect(ids(await me.call('searchPlayers', {q})), q).toEqual([id]);
   }
   for (const q of ['στος', 'χρη νικ', '%', '.*', "');--"]) {
-    expect(idsOf(await me.call('searchPlayers', {q})), q).toEqual([]);
+    expect(ids(await me.call('searchPlayers', {q})), q).toEqual([]);
   }
 });
 
@@ -21,10 +23,8 @@ test('follows a change of name', async () => {
   const me = await server.player();
   const other = await server.player({displayName: 'Ορέστης'});
   await other.call('editProfile', {displayName: 'Πυλάδης'});
-  expect(idsOf(await me.call('searchPlayers', {q: 'orest'}))).toEqual([]);
-  expect(idsOf(await me.call('searchPlayers', {q: 'pylad'}))).toEqual([
-    other.id,
-  ]);
+  expect(ids(await me.call('searchPlayers', {q: 'orest'}))).toEqual([]);
+  expect(ids(await me.call('searchPlayers', {q: 'pylad'}))).toEqual([other.id]);
 });
 
 test('pages list each player once, followed players first', async () => {
@@ -55,7 +55,7 @@ test('pages list each player once, followed players first', async () => {
     found.push(...page.items);
     cursor = page.next ?? undefined;
   } while (cursor);
-  expect(idsOf({items: found}).sort()).toEqual(idsOf({items: rows}).sort());
+  expect(ids({items: found}).sort()).toEqual(ids({items: rows}).sort());
   expect(found.map(player => player.following)).toEqual(
     rows.map((_, index) => index < 22),
   );
@@ -65,14 +65,14 @@ test('pages list each player once, followed players first', async () => {
 });
 
 test('with no text, offers followed players and then recent opponents', async () => {
-  const [me, friend] = await twoPlayers(server);
-  const [earlier, later] = await twoPlayers(server);
+  const [me, friend] = await pair();
+  const [earlier, later] = await pair();
   const hall = await server.hall();
   for (const opponent of [earlier, later, friend]) {
-    await win(server, me, opponent, hall.id);
+    await logWin(me, opponent, hall.id);
   }
   await me.call('follow', {id: friend.id});
-  expect(idsOf(await me.call('searchPlayers'))).toEqual([
+  expect(ids(await me.call('searchPlayers'))).toEqual([
     friend.id,
     later.id,
     earlier.id,

@@ -3,9 +3,10 @@ import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import type {Client} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {post, twoPlayers, win} from './games.ts';
+import {gamesOn} from '../support/games.ts';
 
 const server = useServer();
+const {logWin, pair, postOpen} = gamesOn(server);
 
 async function rankingsOf(viewer: Client) {
   const {halls, players} = await viewer.call('rankings');
@@ -17,15 +18,15 @@ async function rankingsOf(viewer: Client) {
 
 test('count the completed matches of 30 days, without blocked or deleted players', async () => {
   const [busy, quiet] = [await server.hall(), await server.hall()];
-  const [anna, boris] = await twoPlayers(server);
+  const [anna, boris] = await pair();
   const clio = await server.player();
-  await win(server, clio, boris, quiet.id);
+  await logWin(clio, boris, quiet.id);
   await server.advance(days(30));
-  await win(server, anna, boris, busy.id);
-  await win(server, boris, anna, busy.id);
-  await win(server, anna, clio, quiet.id);
+  await logWin(anna, boris, busy.id);
+  await logWin(boris, anna, busy.id);
+  await logWin(anna, clio, quiet.id);
   await clio.call('claimMatch', {
-    id: (await post(server, boris, {hallId: quiet.id})).id,
+    id: (await postOpen(boris, {hallId: quiet.id})).id,
   });
 
   const halls = [
@@ -48,8 +49,8 @@ test('count the completed matches of 30 days, without blocked or deleted players
 test('large counts are kept for five minutes, but a block applies at once', async () => {
   await server.advance(days(31));
   const hall = await server.hall();
-  const [anna, boris] = await twoPlayers(server);
-  const {id} = await win(server, anna, boris, hall.id);
+  const [anna, boris] = await pair();
+  const {id} = await logWin(anna, boris, hall.id);
   await server.db.execute(sql`with copies as (
       insert into matches (id, host_id, discipline, game, target_kind, hall_id, city_id, start_at, mode, cat_min, cat_max, state, source, created_at, opponent_id)
       select gen_random_uuid(), host_id, discipline, game, target_kind, hall_id, city_id, start_at, mode, cat_min, cat_max, state, source, 0, opponent_id
@@ -59,7 +60,7 @@ test('large counts are kept for five minutes, but a block applies at once', asyn
     from copies, match_sides where match_id = ${id}`);
   expect((await rankingsOf(anna)).halls).toEqual([[hall.id, 500]]);
 
-  await win(server, anna, boris, hall.id);
+  await logWin(anna, boris, hall.id);
   await anna.call('block', {id: boris.id});
   expect((await rankingsOf(anna)).players).toEqual([[anna.id, 500]]);
   await server.advance(minutes(5));

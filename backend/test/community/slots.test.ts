@@ -4,7 +4,8 @@ import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {halls} from '../../src/tables/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {noticesOf, raceToFive} from './games.ts';
+import {raceToFive} from '../support/games.ts';
+import {noticesOf} from '../support/reads.ts';
 
 const server = useServer({now: '2027-03-22T10:00:00Z', frozen: true});
 const friday = {weekday: 5, time: '21:00'};

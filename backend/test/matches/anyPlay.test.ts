@@ -3,7 +3,7 @@ import {sql} from 'drizzle-orm';
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {gamesOn} from './games.ts';
+import {gamesOn} from '../support/games.ts';
 
 const server = useServer({frozen: true, now: '2027-03-10T10:00:00Z'});
 const rows = async query => (await server.db.execute(query)).rows;
@@ -23,8 +23,9 @@ const faults = {
 };
 
 test('random actions and clock jumps by several players keep every match sound', async () => {
-  const games = await gamesOn(server);
+  const games = gamesOn(server);
   const players = await games.players(5);
+  const terms = await games.terms();
   const matches = [];
   const requests = [];
   const recent = (list, pick) =>
@@ -49,13 +50,11 @@ test('random actions and clock jumps by several players keep every match sound',
       pick,
     );
     return player
-      .attempt(
-        'postMatch',
-        games.terms({
-          startAt: server.in(minutes(30 + (pick % 7) * 45)),
-          ...kind,
-        }),
-      )
+      .attempt('postMatch', {
+        ...terms,
+        startAt: server.in(minutes(30 + (pick % 7) * 45)),
+        ...kind,
+      })
       .then(keepIn(matches));
   };
   const ask = (player, pick) =>
@@ -79,9 +78,10 @@ test('random actions and clock jumps by several players keep every match sound',
     onMatch('claimMatch'),
     onMatch('claimMatch'),
     onMatch('cancelMatch'),
-    onMatch('editMatch', pick =>
-      games.terms({startAt: server.in(minutes(30 + (pick % 200)))}),
-    ),
+    onMatch('editMatch', pick => ({
+      ...terms,
+      startAt: server.in(minutes(30 + (pick % 200))),
+    })),
     onMatch('answerStillOn', pick => ({on: pick % 3 > 0})),
     onMatch('reportNotPlayed'),
     (player, pick) =>

@@ -2,18 +2,19 @@ import {days, hours, limits, minutes} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {beforeEach, expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {gamesOn, ids, told} from './games.ts';
+import {gamesOn} from '../support/games.ts';
+import {ids, told} from '../support/reads.ts';
 
 const server = useServer({frozen: true});
 let games, ana, ben;
 
 beforeEach(async () => {
-  games = await gamesOn(server);
+  games = gamesOn(server);
   [ana, ben] = await games.players(2);
 });
 
-const feed = (viewer, filter = {}) =>
-  viewer.call('feed', {hallId: games.hall.id, ...filter});
+const feed = async (viewer, filter = {}) =>
+  viewer.call('feed', {hallId: await games.hallId(), ...filter});
 
 test('the feed shows the same card as the match, to guests too, and no email', async () => {
   const {id} = await games.post(ana, {
@@ -85,12 +86,12 @@ test('a card that has been shown follows every change to its post, host and hall
   const {id} = await games.post(ana);
   const card = async () => (await feed(ben)).items[0];
   await card();
-  await ana.call('editMatch', {id, ...games.terms({note: 'Table 2'})});
+  await ana.call('editMatch', {id, ...(await games.terms({note: 'Table 2'}))});
   expect((await card()).note).toBe('Table 2');
   await ana.call('editProfile', {displayName: 'Renamed'});
   expect((await card()).host.displayName).toBe('Renamed');
   await server.db.execute(
-    sql`update halls set name = 'New sign' where id = ${games.hall.id}`,
+    sql`update halls set name = 'New sign' where id = ${await games.hallId()}`,
   );
   expect((await card()).hall.name).toBe('New sign');
   await ana.call('block', ben);
@@ -108,7 +109,7 @@ test('a card says whether the caller has asked', async () => {
 
 test('a direct challenge is seen by its two players only', async () => {
   const [stranger] = await games.players(1);
-  await stranger.call('starHall', {id: games.hall.id});
+  await stranger.call('starHall', {id: await games.hallId()});
   const {id} = await games.post(ana, {mode: 'direct', challengedId: ben.id});
   await server.settle();
   expect([
@@ -154,9 +155,9 @@ test.each([
 ])(
   'a post with %o is refused and nothing is saved',
   async (change, refusal) => {
-    expect(await ana.refusal('postMatch', games.terms(change))).toMatchObject(
-      refusal,
-    );
+    expect(
+      await ana.refusal('postMatch', await games.terms(change)),
+    ).toMatchObject(refusal);
     expect(ids(await ana.call('myMatches'))).toEqual([]);
   },
 );
@@ -166,7 +167,7 @@ test('an edit moves the post to its new hall’s city and moves its expiry', asy
   const {id} = await games.post(ana, {startAt: server.in(hours(1))});
   await ana.call('editMatch', {
     id,
-    ...games.terms({hallId: patras.id, startAt: server.in(hours(3))}),
+    ...(await games.terms({hallId: patras.id, startAt: server.in(hours(3))})),
   });
   await server.advance(hours(2));
   expect(ids(await ben.call('feed', {cityId: 'patras'}))).toEqual([id]);
@@ -178,8 +179,8 @@ test('an edit moves the post to its new hall’s city and moves its expiry', asy
 });
 
 test('a repeated post with one idempotency key makes one match', async () => {
-  const send = () =>
-    ana.call('postMatch', games.terms(), {
+  const send = async () =>
+    ana.call('postMatch', await games.terms(), {
       'Idempotency-Key': 'one-post-only-0001',
     });
   const [first, second] = await Promise.all([send(), send()]);
@@ -190,7 +191,7 @@ test('open posts are limited', async () => {
   for (let count = 0; count < limits.openPosts; count++) {
     await games.post(ana, {startAt: server.in(days(2))});
   }
-  expect(await ana.refusal('postMatch', games.terms())).toMatchObject({
+  expect(await ana.refusal('postMatch', await games.terms())).toMatchObject({
     status: 429,
     code: 'tooManyPosts',
   });

@@ -4,13 +4,13 @@ import {sql} from 'drizzle-orm';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {startProcess, until} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {gamesOn, win} from './games.ts';
+import {gamesOn, win} from '../support/games.ts';
 
 const server = useServer();
 let games, processes, crowd;
 
 beforeAll(async () => {
-  games = await gamesOn(server);
+  games = gamesOn(server);
   processes = await Promise.all([
     startProcess(server.environment),
     startProcess(server.environment),

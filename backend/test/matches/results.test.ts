@@ -1,20 +1,21 @@
 import {days, hours} from '@steka/core';
 import {beforeEach, expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {gamesOn, ids, win} from './games.ts';
+import {gamesOn, win} from '../support/games.ts';
+import {ids} from '../support/reads.ts';
 
 const server = useServer({frozen: true});
 let games, ana, ben, cleo;
 
 beforeEach(async () => {
-  games = await gamesOn(server);
+  games = gamesOn(server);
   [ana, ben, cleo] = await games.players(3);
 });
 
 const history = (player, query = {}) =>
   player.call('myMatches', {section: 'history', ...query});
-const log = (host, opponent, age = hours(3)) => ({
-  ...games.terms({startAt: server.in(-age)}),
+const log = async (host, opponent, age = hours(3)) => ({
+  ...(await games.terms({startAt: server.in(-age)})),
   ...win(host),
   opponentId: opponent.id,
 });
@@ -97,9 +98,9 @@ test('what is written for the moderators is not screened, and the opponent never
 });
 
 test('a logged game counts only once confirmed, and history goes by start time', async () => {
-  const newer = await ana.call('logGame', log(ana, ben, hours(1)));
-  const older = await ana.call('logGame', log(ana, ben, days(2)));
-  await ana.call('logGame', log(ana, cleo));
+  const newer = await ana.call('logGame', await log(ana, ben, hours(1)));
+  const older = await ana.call('logGame', await log(ana, ben, days(2)));
+  await ana.call('logGame', await log(ana, cleo));
   expect(ids(await history(ben))).toEqual([newer.id, older.id]);
   expect(ids(await history(ana, {opponentId: ben.id}))).toEqual([
     newer.id,
@@ -114,23 +115,25 @@ test('a logged game counts only once confirmed, and history goes by start time',
 });
 
 test('one pair logs three games a day, whoever logs them, from the past 7 days', async () => {
-  expect((await ana.refusal('logGame', log(ana, ben, days(7) + 1))).code).toBe(
-    'logOutOfRange',
-  );
-  expect((await ana.refusal('logGame', log(ana, ben, -hours(1)))).code).toBe(
-    'logInFuture',
-  );
-  expect((await ana.refusal('logGame', log(ana, ana))).code).toBe(
+  expect(
+    (await ana.refusal('logGame', await log(ana, ben, days(7) + 1))).code,
+  ).toBe('logOutOfRange');
+  expect(
+    (await ana.refusal('logGame', await log(ana, ben, -hours(1)))).code,
+  ).toBe('logInFuture');
+  expect((await ana.refusal('logGame', await log(ana, ana))).code).toBe(
     'chooseOpponent',
   );
-  await ana.call('logGame', log(ana, ben, days(6)));
-  await ben.call('logGame', log(ben, ana, days(3)));
-  await ana.call('logGame', log(ana, ben));
-  expect((await ben.refusal('logGame', log(ben, ana, days(1)))).code).toBe(
-    'tooManyLogged',
-  );
+  await ana.call('logGame', await log(ana, ben, days(6)));
+  await ben.call('logGame', await log(ben, ana, days(3)));
+  await ana.call('logGame', await log(ana, ben));
+  expect(
+    (await ben.refusal('logGame', await log(ben, ana, days(1)))).code,
+  ).toBe('tooManyLogged');
   await server.advance(days(1));
-  expect((await ben.call('logGame', log(ben, ana))).source).toBe('logged');
+  expect((await ben.call('logGame', await log(ben, ana))).source).toBe(
+    'logged',
+  );
 });
 
 test('nobody escapes a loss by blocking, and once it is settled the blocker has no name', async () => {

@@ -1,13 +1,14 @@
 import {days, hours, minutes} from '@steka/core';
 import {beforeEach, expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {gamesOn, ids, told, win} from './games.ts';
+import {gamesOn, win} from '../support/games.ts';
+import {ids, told} from '../support/reads.ts';
 
 const server = useServer({frozen: true});
 let games, ana, ben, cleo;
 
 beforeEach(async () => {
-  games = await gamesOn(server);
+  games = gamesOn(server);
   [ana, ben, cleo] = await games.players(3);
 });
 
@@ -170,7 +171,7 @@ test('sockets hear of their own matches and their city’s feed, but nothing of 
   const {id} = await games.post(ana, {mode: 'open'});
   await games.post(ana, {mode: 'direct', challengedId: ben.id});
   expect((await guests.next('feed')).match).toEqual(
-    (await server.guest.call('feed', {hallId: games.hall.id})).items[0],
+    (await server.guest.call('feed', {hallId: await games.hallId()})).items[0],
   );
 
   await ben.call('claimMatch', {id});

@@ -2,10 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {days, hours} from '@steka/core';
 import {describe, expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {allPages, caromTo30, club, honoursOf} from './club.ts';
+import {caromTo30, gamesOn} from '../support/games.ts';
+import {allPages, honoursOf} from '../support/reads.ts';
 
 const server = useServer({frozen: true});
-const {accuse, arrange, card, decide, hallId, pair, play, start} = club(server);
+const {accuse, arrange, card, decide, hallId, pair, play, start} =
+  gamesOn(server);
 
 describe('the card', () => {
   test('a new player reads as new, to a guest too', async () => {

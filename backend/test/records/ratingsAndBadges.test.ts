@@ -2,10 +2,11 @@ import {hours} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import {useServer} from '../support/useServer.ts';
-import {club, honoursOf} from './club.ts';
+import {gamesOn} from '../support/games.ts';
+import {honoursOf} from '../support/reads.ts';
 
 const server = useServer({frozen: true});
-const {card, decide, pair, play, start} = club(server);
+const {card, decide, pair, play, start} = gamesOn(server);
 
 describe('ratings and tags', () => {
   test('tags show at once and count each opponent once', async () => {

@@ -3,11 +3,11 @@ import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {caromTo30, club} from './club.ts';
+import {caromTo30, gamesOn} from '../support/games.ts';
 import {recount, type Ledger, type Played} from './recount.ts';
 
 const server = useServer({frozen: true});
-const {accuse, arrange, card, decide, start} = club(server);
+const {accuse, arrange, card, decide, start} = gamesOn(server);
 
 const resultFates = [
   'confirmed',

@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {api, hours, minutes, type Api} from '@steka/core';
 import {beforeAll, describe, expect, test} from 'vitest';
-import {allPages, club} from '../records/club.ts';
+import {gamesOn} from '../support/games.ts';
+import {allPages} from '../support/reads.ts';
 import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 
 const server = useServer({frozen: true});
 const {accuse, arrange, card, decide, dispute, hallId, pair, play} =
-  club(server);
+  gamesOn(server);
 let moderator: Player;
 beforeAll(async () => void (moderator = await server.moderator()));
 

@@ -1,11 +1,12 @@
 import {days, minutes} from '@steka/core';
 import {beforeAll, describe, expect, test} from 'vitest';
-import {allPages, club} from '../records/club.ts';
+import {gamesOn} from '../support/games.ts';
+import {allPages} from '../support/reads.ts';
 import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 
 const server = useServer({frozen: true});
-const {arrange, card, pair, play} = club(server);
+const {arrange, card, pair, play} = gamesOn(server);
 let moderator: Player;
 beforeAll(async () => void (moderator = await server.moderator()));
 

@@ -2,99 +2,38 @@ import {deepStrictEqual} from 'node:assert';
 import {randomUUID} from 'node:crypto';
 import {
   api,
-  apiBase,
   errorBody,
-  toHttpRequest,
-  type AnswerOf,
   type Api,
   type Endpoint,
   type ErrorBody,
   type InputOf,
   type Me,
 } from '@steka/core';
+import {ApiClient, type ExtraHeaders} from '../../../scripts/client.ts';
 import {openSocket} from './socket.ts';
-
-type Name = keyof Api;
-type Headers = Record<string, string>;
-type Arguments<N extends Name> =
-  object extends InputOf<Api[N]>
-    ? [input?: InputOf<Api[N]>, headers?: Headers]
-    : [input: InputOf<Api[N]>, headers?: Headers];
 
 export const testPassword = 'a made-up password';
 
-/** Calls the API as a guest or as one player, and checks every answer against the contract. */
-export class Client {
-  readonly url: string;
-  readonly token?: string;
-
-  constructor(url: string, token?: string) {
-    this.url = url;
-    this.token = token;
-  }
-
-  /** Any request below `/api/v1`. A string body goes as it is. */
-  async send(
-    method: string,
-    path: string,
-    body?: unknown,
-    headers: Headers = {},
+/** The plain client, which here also checks every answer against the contract. */
+export class Client extends ApiClient {
+  override async attempt<Name extends keyof Api>(
+    name: Name,
+    input?: object,
+    headers?: ExtraHeaders,
   ) {
-    const response = await fetch(this.url + apiBase + path, {
-      method,
-      body: typeof body === 'string' ? body : JSON.stringify(body),
-      headers: {
-        'Content-Type': 'application/json',
-        ...(this.token && {Authorization: `Bearer ${this.token}`}),
-        ...headers,
-      },
-    });
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: (await response.json()) as unknown,
-    };
-  }
-
-  /** Gives the status and the body, whatever they are. The input may be anything. */
-  async attempt<N extends Name>(
-    name: N,
-    input: object = {},
-    headers?: Headers,
-  ) {
+    const reply = await super.attempt(name, input, headers);
     const endpoint: Endpoint = api[name];
-    const {method, url, params = {}, data} = toHttpRequest(endpoint, input);
-    const query = new URLSearchParams(
-      Object.entries(params)
-        .filter(([, value]) => value !== undefined && value !== null)
-        .map(([key, value]) => [key, String(value)] as [string, string]),
-    );
-    const answer = await this.send(
-      method,
-      query.size ? `${url}?${query}` : url,
-      data,
-      headers,
-    );
-    const schema = answer.status === 200 ? endpoint.answer : errorBody;
+    const schema = reply.status === 200 ? endpoint.answer : errorBody;
     deepStrictEqual(
-      answer.body,
-      schema.parse(answer.body),
+      reply.body,
+      schema.parse(reply.body),
       `${name} gave fields that its contract lacks`,
     );
-    return {...answer, body: answer.body as AnswerOf<Api[N]> & ErrorBody};
-  }
-
-  /** Gives the answer, and throws on a refusal. */
-  async call<N extends Name>(name: N, ...[input, headers]: Arguments<N>) {
-    const {status, body} = await this.attempt(name, input as object, headers);
-    if (status !== 200) {
-      throw new Error(`${name} gave ${status} ${JSON.stringify(body)}`);
-    }
-    return body as AnswerOf<Api[N]>;
+    return reply;
   }
 
   /** Gives the refusal with its status, and throws if there is none. */
-  async refusal(name: Name, input?: object, headers?: Headers) {
+  async refusal(name: keyof Api, input?: object, headers?: ExtraHeaders) {
     const {status, body} = await this.attempt(name, input, headers);
     if (status === 200) {
       throw new Error(`${name} was not refused`);
