@@ -1,4 +1,5 @@
 import './noEval';
+import './reloadAfterRelease';
 import {App} from 'App';
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';

@@ -69,7 +69,11 @@ const {match, hall, invite, reset} = linkRoots;
 export const tabs = {
   Discover: screen('', DiscoverScene, 'anyone'),
   Matches: screen<Section | undefined>('matches', MatchesScene, 'anyone'),
-  Venues: screen('venues', VenuesScene, 'anyone'),
+  Venues: screen<{view?: 'list' | 'map'} | undefined>(
+    'venues',
+    VenuesScene,
+    'anyone',
+  ),
   Profile: screen('profile', ProfileScene, 'anyone'),
 };
 

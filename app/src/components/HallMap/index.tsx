@@ -1,5 +1,6 @@
+import {lazyPart} from 'components/LazyPart';
 import {StateView} from 'components/StateView';
-import {lazy, Suspense, type ReactNode} from 'react';
+import {Suspense, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from 'theme';
 import {mapAvailable} from './available';
@@ -7,9 +8,7 @@ import type {HallMapProps} from './types';
 
 export {mapAvailable};
 
-const Surface = lazy(async () => ({
-  default: (await import('./Surface')).Surface,
-}));
+const Surface = lazyPart(async () => (await import('./Surface')).Surface);
 
 export function HallMap(props: HallMapProps): ReactNode {
   const styles = useStyles();

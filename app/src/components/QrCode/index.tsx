@@ -1,8 +1,11 @@
-import {lazy, Suspense, type ReactNode} from 'react';
+import {lazyPart} from 'components/LazyPart';
+import {Suspense, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTheme} from 'theme';
 
-const Pattern = lazy(() => import('react-native-qrcode-svg'));
+const Pattern = lazyPart(
+  async () => (await import('react-native-qrcode-svg')).default,
+);
 
 interface Props {
   value: string;

@@ -1,7 +1,7 @@
+import {lazyPart} from 'components/LazyPart';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {
-  lazy,
   Suspense,
   useCallback,
   useEffect,
@@ -14,9 +14,9 @@ import {openAppSettings} from 'services/appSettings';
 import {makeStyles} from 'theme';
 import type {CameraProblem} from './types';
 
-const Viewfinder = lazy(async () => ({
-  default: (await import('./Viewfinder')).Viewfinder,
-}));
+const Viewfinder = lazyPart(
+  async () => (await import('./Viewfinder')).Viewfinder,
+);
 
 interface Props {
   /** The camera is off while this is false. */
@@ -101,6 +101,8 @@ const useStyles = makeStyles(({colors, radius}) => ({
     backgroundColor: colors.ink,
   },
   sight: {
+    position: 'absolute',
+    pointerEvents: 'none',
     width: 200,
     height: 200,
     borderWidth: 3,

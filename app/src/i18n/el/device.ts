@@ -16,5 +16,6 @@ export const device: Translation<typeof english> = {
   cameraFailed: 'Η κάμερα δεν άνοιξε',
   cameraFailedHint:
     'Δοκίμασε ξανά ή σάρωσε τον κωδικό με την εφαρμογή κάμερας του κινητού σου.',
+  partMissing: 'Έλεγξε τη σύνδεσή σου και δοκίμασε ξανά.',
   openSettings: 'Άνοιξε τις ρυθμίσεις',
 };

@@ -12,5 +12,6 @@ export const device = {
     'Allow the camera for Steka in your settings to scan a code.',
   cameraFailed: 'The camera didn’t start',
   cameraFailedHint: 'Try again, or scan the code with your phone’s camera app.',
+  partMissing: 'Check your connection, and try again.',
   openSettings: 'Open settings',
 } as const;

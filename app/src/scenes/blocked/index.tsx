@@ -44,7 +44,7 @@ export function BlockedScene(): ReactNode {
                 spokenLabel={t('community.blocked.unblockName', {
                   name: player.displayName,
                 })}
-                disabled={unblock.busy}
+                disabled={unblock.disabled}
                 onPress={() => unblock.run({id: player.id})}
               />
             </ButtonRow>

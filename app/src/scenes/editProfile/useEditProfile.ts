@@ -3,12 +3,21 @@ import {useApiForm, type ApiForm} from 'data/forms';
 import {useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 import type {ProfileValues} from 'parts/ProfileFields';
+import {useState} from 'react';
 
 export function useEditProfile(): ApiForm<ProfileValues> {
   const t = useT();
   const {displayName = '', cityId = '', category = ''} = useMe() ?? {};
+  const [opened] = useState<ProfileValues>({displayName, cityId, category});
   return useApiForm<'editProfile', ProfileValues>('editProfile', {
-    defaultValues: {displayName, cityId, category},
+    defaultValues: opened,
+    // Only what was changed here is sent, so that a change made on another device stays.
+    toInput: values =>
+      Object.fromEntries(
+        Object.entries(values).filter(
+          ([field, value]) => value !== opened[field as keyof ProfileValues],
+        ),
+      ),
     guard: true,
     onDone: useSent(t('settings.profileSaved')),
   });

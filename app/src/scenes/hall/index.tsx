@@ -63,7 +63,7 @@ export function HallScene(): ReactNode {
             variant={starred ? 'primary' : 'outline'}
             icon="star"
             label={t(starred ? 'venues.hall.unstar' : 'venues.hall.star')}
-            disabled={model.starBusy}
+            disabled={model.starDisabled}
             onPress={model.toggleStar}
           />
         )}

@@ -18,7 +18,7 @@ interface HallModel {
   loading: Loading;
   checkedInAt: string | null;
   starred: boolean;
-  starBusy: boolean;
+  starDisabled: boolean;
   starError: string | undefined;
   toggleStar: () => void;
   showDirections: () => void;
@@ -70,7 +70,7 @@ export function useHall(): HallModel {
     loading,
     checkedInAt: detail?.checkedInAt ?? null,
     starred,
-    starBusy: tapped !== undefined,
+    starDisabled: tapped !== undefined || star.disabled || unstar.disabled,
     starError: (starred ? unstar : star).error,
     toggleStar: () => signedIn(() => setStar(!starred)),
     showDirections: () =>

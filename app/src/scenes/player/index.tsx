@@ -40,6 +40,7 @@ export function PlayerScene(): ReactNode {
                   player.following ? 'players.unfollow' : 'players.follow',
                 )}
                 busy={follow.busy}
+                disabled={follow.disabled}
                 onPress={follow.toggle}
               />
               <Button

@@ -12,7 +12,12 @@ interface PlayerView {
   /** The latest confirmed matches against the player who is signed in. */
   meetings: MatchDetail[];
   challenge: () => void;
-  follow: {toggle: () => void; busy: boolean; error: string | undefined};
+  follow: {
+    toggle: () => void;
+    busy: boolean;
+    disabled: boolean;
+    error: string | undefined;
+  };
 }
 
 export function usePlayer(): PlayerView {

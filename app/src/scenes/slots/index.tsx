@@ -21,7 +21,7 @@ export function SlotsScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {goBack, navigate} = useAppNavigation();
-  const {now, list, busy, error, togglePause, remove} = useSlots();
+  const {now, list, disabled, error, togglePause, remove} = useSlots();
 
   function statusOf({paused, nextStartAt}: RecurringSlot): string {
     return nextStartAt
@@ -76,13 +76,13 @@ export function SlotsScene(): ReactNode {
                     ? 'community.slots.resume'
                     : 'community.slots.pause',
                 )}
-                disabled={busy}
+                disabled={disabled}
                 onPress={() => togglePause(slot)}
               />
               <Button
                 variant="danger"
                 label={t('community.delete')}
-                disabled={busy}
+                disabled={disabled}
                 onPress={() => remove(slot)}
               />
             </ButtonRow>

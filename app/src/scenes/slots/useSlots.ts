@@ -8,7 +8,7 @@ import {useT} from 'i18n';
 interface Slots {
   now: Instant;
   list: Loading & {items: RecurringSlot[]};
-  busy: boolean;
+  disabled: boolean;
   error: string | undefined;
   togglePause: (slot: RecurringSlot) => void;
   remove: (slot: RecurringSlot) => void;
@@ -23,7 +23,7 @@ export function useSlots(): Slots {
   return {
     now: useNow(),
     list: {...loading, items: data?.items ?? []},
-    busy: pause.busy || remove.busy,
+    disabled: pause.disabled || remove.disabled,
     error: pause.error ?? remove.error,
     togglePause({id, paused}) {
       remove.reset();

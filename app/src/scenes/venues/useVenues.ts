@@ -1,3 +1,4 @@
+import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {
   hasWords,
   metresBetween,
@@ -9,7 +10,9 @@ import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
 import type {Loading} from 'data/reads';
-import {useAppNavigation} from 'navigation/hooks';
+import {mapAvailable} from 'components/HallMap';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import type {TabParams} from 'navigation/routes';
 import {useHallChoices, type HallChoice} from 'parts/HallPicker/useHallChoices';
 import {useMemo, useState} from 'react';
 
@@ -42,7 +45,10 @@ export function useVenues(): Venues {
   const {cities, cityName} = useCities();
   const {choices, ...directory} = useHallChoices();
   const {outcome, locate} = usePosition();
-  const [view, setView] = useState<VenuesView>('list');
+  // The view is part of the address, so that a reload comes back to it.
+  const tab = useNavigation<NavigationProp<TabParams, 'Venues'>>();
+  const view =
+    useParams('Venues').view === 'map' && mapAvailable ? 'map' : 'list';
   const [query, setQuery] = useState('');
   const [cityId, setCityId] = useState<string | null>(null);
 
@@ -76,7 +82,7 @@ export function useVenues(): Venues {
     found,
     view,
     changeView(next) {
-      setView(next);
+      tab.setParams({view: next});
       if (next === 'map' && !outcome) {
         locate();
       }

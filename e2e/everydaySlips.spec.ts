@@ -1,0 +1,119 @@
+import type {Locator, Page} from '@playwright/test';
+import {
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  tab,
+  test,
+  text,
+} from './support/index.ts';
+
+test('a name saved on one device outlives a category saved on another', async ({
+  server,
+  open,
+}) => {
+  const player = await server.player({category: 'C'});
+  const phone = await open(player, '/settings/profile');
+  const laptop = await open(player, '/settings/profile');
+  await radio(laptop, 'A').click();
+
+  await phone.getByLabel('Display name').fill('Nikos Neos');
+  await button(phone, 'Save').click();
+  await expect(text(phone, 'Profile saved')).toBeVisible();
+  await button(laptop, 'Save').click();
+  await expect(text(laptop, 'Profile saved')).toBeVisible();
+
+  expect(await player.call('me', {})).toMatchObject({
+    displayName: 'Nikos Neos',
+    category: 'A',
+  });
+});
+
+/** Taps twice, 300 ms apart by the phone's clock, with the first tap answered in between. */
+async function doubleTap(page: Page, control: Locator): Promise<string[]> {
+  const writes: string[] = [];
+  page.on('request', request => {
+    if (request.method() !== 'GET' && !request.url().includes('push')) {
+      writes.push(request.method());
+    }
+  });
+  await control.click({trial: true});
+  const {x, y, width, height} = (await control.boundingBox())!;
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await tap();
+  for (let step = 0; step < 6; step += 1) {
+    await page.waitForTimeout(100);
+    await page.clock.runFor(50);
+  }
+  await tap();
+  await page.clock.resume();
+  return writes;
+}
+
+test('a double tap turns a switch on, and not off again', async ({
+  server,
+  open,
+}) => {
+  const player = await server.player();
+  const rival = await server.player();
+  await player.call('createSlot', {
+    weekday: 4,
+    time: '21:00',
+    template: {
+      game: '9ball',
+      targetKind: 'race',
+      targetValue: 5,
+      mode: 'pick',
+      hallId: sampleHallId,
+    },
+  });
+  const page = await open(player, '/settings');
+  for (const [path, before, after] of [
+    [`/hall/${sampleHallId}`, 'Star', 'Remove star'],
+    [`/player/${rival.id}`, 'Follow', 'Unfollow'],
+    ['/slots', 'Pause', 'Resume'],
+    ['/', 'Save search', 'Remove saved search'],
+  ] as const) {
+    await page.goto(path);
+    const writes = await doubleTap(
+      page,
+      page.getByLabel(before, {exact: true}),
+    );
+    await expect
+      .soft(page.getByLabel(after, {exact: true}))
+      .toBeEnabled({timeout: 5000});
+    expect.soft(writes, before).toHaveLength(1);
+  }
+});
+
+test('a script that a release has removed costs one reload, and then only its own part', async ({
+  open,
+}) => {
+  const page = await open(null, '/venues');
+  await expect(tab(page, 'Map')).toBeVisible();
+  let loads = 0;
+  let goneUntilLoad = 1;
+  page.on(
+    'request',
+    request => (loads += Number(request.isNavigationRequest())),
+  );
+  await page.route('**/assets/Surface*.js', route =>
+    loads < goneUntilLoad ? route.fulfill({status: 404}) : route.fallback(),
+  );
+
+  await tab(page, 'Map').click();
+  await expect(text(page, 'Natural Earth')).toBeVisible();
+  expect(loads).toBe(1);
+
+  goneUntilLoad = 3;
+  await page.reload();
+  await expect(text(page, 'That didn’t load')).toBeVisible();
+  await expect(tab(page, 'Discover')).toBeVisible();
+  await expect(tab(page, 'List')).toBeVisible();
+  expect(loads).toBe(2);
+
+  await button(page, 'Try again').click();
+  await expect(text(page, 'Natural Earth')).toBeVisible();
+});
