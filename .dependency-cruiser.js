@@ -5,6 +5,10 @@ const values = {dependencyTypesNot: ['type-only']};
 export default {
   forbidden: [
     forbid('no-cycles-of-values', {}, {circular: true, viaOnly: values}),
+    {
+      ...forbid('no-cycles-of-folders', {path: '^(backend|core|client)/src/[^/]+$'}, {circular: true}),
+      scope: 'folder',
+    },
     forbid('every-import-resolves', {}, {couldNotResolve: true}),
     forbid(
       'workspaces-share-only-core',

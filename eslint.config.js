@@ -4,6 +4,9 @@ import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+const matchTables =
+  'matches|match_?sides|join_?requests|results|no_?show_?reports|ratings|late_?cancels';
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -44,6 +47,22 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from the theme.',
         },
+      ],
+    },
+  },
+  {
+    files: ['backend/src/**/*.ts'],
+    ignores: ['backend/src/matches/store.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `CallExpression[callee.property.name=/^(insert|update|delete)$/] > Identifier[name=/^(${matchTables})$/i]`,
+          `TemplateElement[value.raw=/(insert into|update|delete from) (${matchTables})\\b/i]`,
+        ].map(selector => ({
+          selector,
+          message: 'Change a match with a command: matches/store.ts is the only writer.',
+        })),
       ],
     },
   },

@@ -1,6 +1,6 @@
 import {Refused, type HallSummary} from '@steka/core';
 import {eq} from 'drizzle-orm';
-import {toHallSummary} from '../halls/summary.ts';
+import {toHallSummary} from '../tables/hallSummary.ts';
 import type {Db} from '../platform/index.ts';
 import {halls} from '../tables/index.ts';
 

@@ -10,7 +10,7 @@ import {
   not,
   type SQL,
 } from 'drizzle-orm';
-import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {read, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';

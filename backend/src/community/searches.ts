@@ -10,7 +10,7 @@ import {
   type SavedSearch,
 } from '@steka/core';
 import {and, asc, eq} from 'drizzle-orm';
-import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {read, write, type Db} from '../platform/index.ts';
 import {cities, halls, savedSearches} from '../tables/index.ts';
 import {listedHall} from './listedHall.ts';

@@ -13,7 +13,7 @@ import {
   type RecurringSlot,
 } from '@steka/core';
 import {and, asc, eq, type SQL} from 'drizzle-orm';
-import {toHallSummary} from '../halls/summary.ts';
+import {toHallSummary} from '../tables/hallSummary.ts';
 import {createPost} from '../matches/service.ts';
 import {
   read,

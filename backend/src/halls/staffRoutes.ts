@@ -1,6 +1,6 @@
 import {api, linkTo, Refused} from '@steka/core';
 import {read, write, type Route} from '../platform/index.ts';
-import {logStaffAction} from '../staff/audit.ts';
+import {logStaffAction} from '../audit/log.ts';
 import {closeCorrection, openCorrections} from './corrections.ts';
 import {createHall, editHall} from './editor.ts';
 import {importHalls, previewImport} from './files/importHalls.ts';

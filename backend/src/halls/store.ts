@@ -1,7 +1,7 @@
 import {Refused, type HallEntry, type HallSource} from '@steka/core';
-import {eq, getTableColumns, sql} from 'drizzle-orm';
-import {toSnakeCase} from 'drizzle-orm/casing';
+import {eq, sql} from 'drizzle-orm';
 import {followHallMoves} from '../matches/hallMoves.ts';
+import {newValuesOf} from '../platform/database/rowJson.ts';
 import type {Db, Transaction} from '../platform/index.ts';
 import {halls} from '../tables/index.ts';
 
@@ -9,15 +9,6 @@ export type StoredHall = HallEntry & {id: string; source: HallSource};
 
 /** Keeps a statement well under the limit on its parameters. */
 const hallsPerStatement = 500;
-
-const newValues = Object.fromEntries(
-  Object.keys(getTableColumns(halls))
-    .filter(column => column !== 'id')
-    .map(column => [
-      column,
-      sql`excluded.${sql.identifier(toSnakeCase(column))}`,
-    ]),
-);
 
 const collator = new Intl.Collator('el', {numeric: true});
 
@@ -58,14 +49,11 @@ export async function saveHalls(
     await tx.db
       .insert(halls)
       .values(changed.slice(from, from + hallsPerStatement))
-      .onConflictDoUpdate({target: halls.id, set: newValues});
+      .onConflictDoUpdate({target: halls.id, set: newValuesOf(halls, ['id'])});
   }
   const oldCity = new Map(before.map(({id, cityId}) => [id, cityId]));
   const moved = changed.filter(
     ({id, cityId}) => (oldCity.get(id) ?? cityId) !== cityId,
   );
-  await followHallMoves(
-    tx,
-    moved.map(({id}) => id),
-  );
+  await followHallMoves(tx, moved);
 }

@@ -23,6 +23,7 @@ import {
 import {loadMatches, loadVisibleMatch, type LoadedMatch} from './load.ts';
 import {dueAtOf, storeChanges, storeUpdate} from './store.ts';
 
+// Prepared, since every command runs it.
 const lock = prepared<{ids: string[]}, {id: string}>(
   'lock_matches',
   sql`select id from matches where id = any(${sql.placeholder('ids')}::uuid[]) order by id for no key update`,
@@ -89,15 +90,36 @@ async function openAny(
   return wholes;
 }
 
+async function runOnEach(
+  tx: Transaction,
+  wholes: WholeMatch[],
+  command: Command,
+): Promise<MatchUpdate[]> {
+  const changes = wholes.map(before => ({
+    before,
+    update: applyCommand(before, tx.now, command),
+  }));
+  const updates = changes.map(({update}) => update);
+  await storeChanges(tx, changes, updates.flatMap(({notices}) => notices));
+  return updates;
+}
+
+/** Runs the same command on several matches, and takes all the locks for it. */
+export async function runCommandOnAny(
+  tx: Transaction,
+  matchIds: string[],
+  command: Command,
+): Promise<MatchUpdate[]> {
+  return runOnEach(tx, await openAny(tx, matchIds), command);
+}
+
 export async function runStaffCommand(
   tx: Transaction,
   matchId: string,
   command: Command,
 ): Promise<MatchUpdate> {
-  const whole = orRefuse((await openAny(tx, [matchId]))[0], 'notFound');
-  const update = applyCommand(whole, tx.now, command);
-  await storeUpdate(tx, whole, update);
-  return update;
+  const [update] = await runCommandOnAny(tx, [matchId], command);
+  return orRefuse(update, 'notFound');
 }
 
 /** Matches fall due in crowds, on the hour and after an outage, so one transaction takes those next in line too. */
@@ -126,7 +148,7 @@ export async function runCommandOnAll(
   command: Command,
 ): Promise<void> {
   await lockMatches(tx, matchIds);
-  for (const whole of await loadMatches(tx.db, matchIds)) {
-    await commit(tx, locked, whole, applyCommand(whole, tx.now, command));
-  }
+  const wholes = await loadMatches(tx.db, matchIds);
+  wholes.forEach(whole => requireLocked(locked, whole));
+  await runOnEach(tx, wholes, command);
 }

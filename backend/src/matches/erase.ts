@@ -1,17 +1,28 @@
-import {sql} from 'drizzle-orm';
+import {applyCommand, forgetPlayer, type Command} from '@steka/core';
+import {eq} from 'drizzle-orm';
+import {compact} from 'es-toolkit';
 import type {Transaction} from '../platform/index.ts';
+import {matchSides, players} from '../tables/index.ts';
+import {runCommandOnAny} from './commands.ts';
+import {loadMatches} from './load.ts';
 
-/** Removes what a deleted player wrote in their matches. The matches stay, for their opponents' sake. */
 export async function eraseFromMatches(
-  {db}: Transaction,
+  tx: Transaction,
   playerId: string,
 ): Promise<void> {
-  const theirs = sql`select match_id from match_sides where player_id = ${playerId}`;
-  await db.execute(sql`update matches set note = null, target_text = case when target_text is not null then '…' end
-    where host_id = ${playerId} and id in (${theirs}) and (note is not null or target_text is not null)`);
-  await db.execute(sql`update results set dispute_reason = null
-    where match_id in (${theirs}) and reporter_id <> ${playerId} and dispute_reason is not null`);
-  await db.execute(
-    sql`update no_show_reports set contest_text = null where accused_id = ${playerId}`,
+  const [player] = await tx.db
+    .select({email: players.email, name: players.displayName})
+    .from(players)
+    .where(eq(players.id, playerId));
+  const forget: Command = update =>
+    forgetPlayer(update, playerId, compact([player?.email, player?.name]));
+  const sides = await tx.db
+    .select({id: matchSides.matchId})
+    .from(matchSides)
+    .where(eq(matchSides.playerId, playerId));
+  // Tried first without locks: most matches hold no words, and their opponents need not wait.
+  const worded = (await loadMatches(tx.db, sides.map(({id}) => id))).filter(
+    whole => applyCommand(whole, tx.now, forget).match !== whole.match,
   );
+  await runCommandOnAny(tx, worded.map(({match}) => match.id), forget);
 }

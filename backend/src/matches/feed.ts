@@ -96,7 +96,7 @@ function readRows(db: Db, terms: Terms): Promise<FeedRow[]> {
 }
 
 /** A sort value and the id that breaks its ties. */
-export const keyset = z.tuple([z.int(), fields.id]);
+const keyset = z.tuple([z.int(), fields.id]);
 
 export async function loadFeed(
   db: Db,

@@ -3,11 +3,11 @@ import {inFeed, type Match, type Page} from '@steka/core';
 import {LRUCache} from 'lru-cache';
 import {Encoded, type Db} from '../platform/index.ts';
 import {loadMatches} from './load.ts';
-import {toMatch} from './views.ts';
+import {cardRowsOf, toCard} from './views.ts';
 
 export interface Listing {
   id: string;
-  /** The transactions that last wrote the match, its host and its hall: all that a card is made from. */
+  /** The transactions that last wrote the card's three rows: see `CardRows`. */
   version: string;
   asked: boolean;
 }
@@ -47,7 +47,7 @@ async function cardsOf(
     const card = {
       version,
       json: Buffer.from(
-        JSON.stringify({...toMatch(fresh, null), asked: undefined}).slice(
+        JSON.stringify(toCard(cardRowsOf(fresh))).slice(
           0,
           -1,
         ),

@@ -1,37 +1,32 @@
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, inArray, sql} from 'drizzle-orm';
 import type {Transaction} from '../platform/index.ts';
-import {lockPlayers} from '../players/locks.ts';
-import {halls, matches} from '../tables/index.ts';
+import {matches} from '../tables/index.ts';
+import {runCommandOnAny} from './commands.ts';
 
 /** The feed files a post under its hall's city. A confirmed match follows too, as its seat may open again. */
 export async function followHallMoves(
   tx: Transaction,
-  movedHallIds: string[],
+  moved: {id: string; cityId: string}[],
 ): Promise<void> {
-  if (movedHallIds.length === 0) {
+  if (moved.length === 0) {
     return;
   }
-  const upcoming = tx.db
+  const cityOf = new Map(moved.map(({id, cityId}) => [id, cityId]));
+  const upcoming = await tx.db
     .select({id: matches.id})
     .from(matches)
     .where(
       and(
-        inArray(matches.hallId, movedHallIds),
+        inArray(matches.hallId, [...cityOf.keys()]),
         // Written out, so that the partial index is known to apply.
         sql`${matches.state} in ('open', 'confirmed')`,
       ),
-    )
-    .orderBy(matches.id);
-  const matchIds = (await upcoming).map(({id}) => id);
-  await lockPlayers(tx, [], matchIds);
-  await tx.db
-    .update(matches)
-    .set({cityId: sql`${halls.cityId}`})
-    .from(halls)
-    .where(
-      and(
-        eq(halls.id, matches.hallId),
-        inArray(matches.id, upcoming.for('no key update')),
-      ),
     );
+  await runCommandOnAny(
+    tx,
+    upcoming.map(({id}) => id),
+    ({match}) => {
+      match.cityId = cityOf.get(match.hallId) ?? match.cityId;
+    },
+  );
 }

@@ -10,10 +10,11 @@ import {
   type QueryOf,
   type Summary,
 } from '@steka/core';
-import {sql} from 'drizzle-orm';
+import {and, eq, gt, inArray, isNull, ne, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {countUnread} from '../notices/queries.ts';
-import {decodeCursor, prepared, toPage, type Db} from '../platform/index.ts';
-import {keyset} from './feed.ts';
+import {toPage, type Db} from '../platform/index.ts';
+import {timeKeyset} from '../platform/timeKeyset.ts';
+import {joinRequests, matches, matchSides} from '../tables/index.ts';
 import {loadVisibleMatches} from './load.ts';
 import {toRequestCards} from './requestCards.ts';
 import {toMatchDetail} from './views.ts';
@@ -24,115 +25,72 @@ export interface Reader {
   playerId: string;
 }
 
-const me = sql.placeholder('playerId');
-
 async function detailsOf(
   {db, now, playerId}: Reader,
-  ids: string[],
+  rows: {id: string}[],
 ): Promise<MatchDetail[]> {
+  const ids = rows.map(({id}) => id);
   return (await loadVisibleMatches(db, ids, playerId)).map(loaded =>
     toMatchDetail(loaded, playerId, now),
   );
 }
 
-interface SectionTerms {
-  playerId: string;
-  discipline: string | null;
-  opponentId?: string;
-  afterStart: Instant;
-  afterId: string;
-}
-
-function sectionStatement(
-  section: 'upcoming' | 'history',
-  againstOne: boolean,
-) {
-  const [beyond, order] =
-    section === 'upcoming' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
-  return prepared<SectionTerms, {matchId: string; startAt: Instant}>(
-    `matches_${section}${againstOne ? '_against' : ''}`,
-    sql`select match_id as "matchId", start_at as "startAt" from match_sides
-      where player_id = ${me} and section = ${sql.raw(`'${section}'`)}
-        and discipline = coalesce(${sql.placeholder('discipline')}, discipline)
-        ${againstOne ? sql`and opponent_id = ${sql.placeholder('opponentId')}` : sql``}
-        and (start_at, match_id) ${beyond} (${sql.placeholder('afterStart')}, ${sql.placeholder('afterId')})
-      order by start_at ${order}, match_id ${order} limit ${sql.raw(String(limits.pageSize + 1))}`,
-  );
-}
-
-const sections = {
-  upcoming: {
-    first: 0,
-    all: sectionStatement('upcoming', false),
-    againstOne: sectionStatement('upcoming', true),
-  },
-  history: {
-    first: Number.MAX_SAFE_INTEGER,
-    all: sectionStatement('history', false),
-    againstOne: sectionStatement('history', true),
-  },
-};
-
 export async function loadMyMatches(
   reader: Reader,
-  query: QueryOf<typeof api.myMatches>,
+  {section, discipline, opponentId, cursor}: QueryOf<typeof api.myMatches>,
 ): Promise<Page<MatchDetail>> {
-  const {db, playerId} = reader;
-  const {opponentId, cursor, discipline = null} = query;
-  const section = sections[query.section];
-  const [afterStart, afterId] = cursor
-    ? decodeCursor(cursor, keyset)
-    : [section.first, playerId];
-  const rows = await (opponentId ? section.againstOne : section.all)(db, {
-    playerId,
-    discipline,
-    opponentId,
-    afterStart,
-    afterId,
-  });
-  const {items, next} = toPage(rows, limits.pageSize, row => [
-    row.startAt,
-    row.matchId,
-  ]);
-  return {
-    items: await detailsOf(
-      reader,
-      items.map(row => row.matchId),
-    ),
-    next,
-  };
+  const {matchId: id, startAt} = matchSides;
+  const page = timeKeyset(section === 'upcoming' ? 'oldest' : 'newest', [startAt, id], cursor);
+  const rows = await reader.db
+    .select({id, startAt})
+    .from(matchSides)
+    .where(
+      and(
+        eq(matchSides.playerId, reader.playerId),
+        eq(matchSides.section, section),
+        discipline && eq(matchSides.discipline, discipline),
+        opponentId ? eq(matchSides.opponentId, opponentId) : undefined,
+        page.beyond,
+      ),
+    )
+    .orderBy(...page.order)
+    .limit(page.limit);
+  const {items, next} = toPage(rows, limits.pageSize, row => [row.startAt, row.id]);
+  return {items: await detailsOf(reader, items), next};
 }
 
-const myOpenPosts = sql`select match_id from match_sides where player_id = ${me} and section = 'upcoming' and opponent_id is null`;
-const challengesToMe = sql`select id from matches where challenged_id = ${me} and state = 'open'`;
-/** Keeps one answer small however many strangers send challenges. */
-const mostListed = sql.raw(
-  String(limits.openPosts + 2 * limits.pendingRequests),
-);
+/** Runs the subquery first, so that each of its ids is then found by index. */
+const among = (id: SQLWrapper, ids: SQLWrapper): SQL => sql`${id} = any(array${ids})`;
 
-const loadRequestMatchIds = prepared<
-  {playerId: string; askedSince: Instant},
-  {id: string}
->(
-  'request_matches',
-  sql`select id from matches m where id = any(array(
-      ${myOpenPosts} union all ${challengesToMe}
-      union all select match_id from join_requests
-        where player_id = ${me} and created_at > ${sql.placeholder('askedSince')} and (state = 'pending' or ending <> 'player')
-      union all select match_id from join_requests where player_id = ${me} and state = 'pending'))
-      and state in ('open', 'confirmed')
-    order by start_at, id limit ${mostListed}`,
-);
+const openPostsOf = (db: Db, hostId: string) =>
+  db
+    .select({id: matchSides.matchId})
+    .from(matchSides)
+    .where(and(eq(matchSides.playerId, hostId), eq(matchSides.section, 'upcoming'), isNull(matchSides.opponentId)));
+
+const challengeTo = (playerId: string): SQL | undefined =>
+  and(eq(matches.challengedId, playerId), eq(matches.state, 'open'));
+
+/** Keeps one answer small however many strangers send challenges. */
+const mostListed = limits.openPosts + 2 * limits.pendingRequests;
 
 export async function loadMyRequests({
   db,
   now,
   playerId,
 }: Reader): Promise<MyRequests> {
-  const rows = await loadRequestMatchIds(db, {
-    playerId,
-    askedSince: now - windows.latestStart,
-  });
+  const askedFor = (which: SQL | undefined) =>
+    db.select({id: joinRequests.matchId}).from(joinRequests).where(and(eq(joinRequests.playerId, playerId), which));
+  const mine = openPostsOf(db, playerId)
+    .unionAll(db.select({id: matches.id}).from(matches).where(challengeTo(playerId)))
+    .unionAll(askedFor(eq(joinRequests.state, 'pending')))
+    .unionAll(askedFor(and(gt(joinRequests.createdAt, now - windows.latestStart), ne(joinRequests.ending, 'player'))));
+  const rows = await db
+    .select({id: matches.id})
+    .from(matches)
+    .where(and(among(matches.id, mine), inArray(matches.state, ['open', 'confirmed'])))
+    .orderBy(matches.startAt, matches.id)
+    .limit(mostListed);
   const games = await loadVisibleMatches(
     db,
     rows.map(({id}) => id),
@@ -165,28 +123,25 @@ export async function loadMyRequests({
   };
 }
 
-const loadWaiting = prepared<
-  {playerId: string},
-  {requests: number; awaitingIds: string[]}
->(
-  'waiting_for_me',
-  sql`select (select count(*) from join_requests where match_id = any(array(${myOpenPosts})) and state = 'pending')
-      + (select count(*) from (${challengesToMe}) challenge) as requests,
-    to_json(array(select match_id from match_sides where player_id = ${me} and awaiting order by start_at limit ${mostListed})) as "awaitingIds"`,
-);
-
 export async function loadSummary(reader: Reader): Promise<Summary> {
   const {db, playerId} = reader;
-  const [[waiting], unreadNotices] = await Promise.all([
-    loadWaiting(db, {playerId}),
+  const [requests, challenges, unreadNotices, sides] = await Promise.all([
+    db.$count(joinRequests, and(among(joinRequests.matchId, openPostsOf(db, playerId)), eq(joinRequests.state, 'pending'))),
+    db.$count(matches, challengeTo(playerId)),
     countUnread(db, playerId),
+    db
+      .select({id: matchSides.matchId})
+      .from(matchSides)
+      .where(and(eq(matchSides.playerId, playerId), eq(matchSides.awaiting, true)))
+      .orderBy(matchSides.startAt)
+      .limit(mostListed),
   ]);
-  const awaiting = await detailsOf(reader, waiting?.awaitingIds ?? []);
+  const awaiting = await detailsOf(reader, sides);
   // A question with no deadline of its own is as urgent as the match's start.
   const urgency = (match: MatchDetail) =>
     match.awaiting?.until ?? match.startAt;
   return {
-    requests: waiting?.requests ?? 0,
+    requests: requests + challenges,
     unreadNotices,
     awaiting: awaiting.sort((one, other) =>
       urgency(one).localeCompare(urgency(other)),

@@ -1,7 +1,7 @@
 import {orRefuse, maySee, type WholeMatch} from '@steka/core';
 import {sql, type SQL} from 'drizzle-orm';
 import type {PgTable} from 'drizzle-orm/pg-core';
-import {hallSummaryColumns, type HallSummaryRow} from '../halls/summary.ts';
+import {hallSummaryColumns, type HallSummaryRow} from '../tables/hallSummary.ts';
 import {prepared, type Db} from '../platform/index.ts';
 import {summaryColumns, type SummaryRow} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
@@ -13,7 +13,7 @@ import {
   ratings,
   results,
 } from '../tables/index.ts';
-import {jsonOfFields, jsonOfRow} from './rowJson.ts';
+import {jsonOfColumns, jsonOfRow} from '../platform/database/rowJson.ts';
 
 /** A whole match with what it takes to show it to one viewer. */
 export interface LoadedMatch extends WholeMatch {
@@ -25,23 +25,24 @@ export interface LoadedMatch extends WholeMatch {
 }
 
 function partsOf(table: PgTable, order: string): SQL {
-  return sql`(select coalesce(json_agg(${jsonOfRow('part', table)} order by ${sql.raw(order)}), '[]')
-    from ${table} part where part.match_id = m.id)`;
+  return sql`(select coalesce(json_agg(${jsonOfRow(table)} order by ${sql.raw(order)}), '[]')
+    from ${table} where match_id = matches.id)`;
 }
 
+// Written by hand: every read of a match and every command runs it, and one statement is one round trip.
 const load = prepared<{ids: string[]; viewerId: string | null}, LoadedMatch>(
   'load_matches',
-  sql`select ${jsonOfRow('m', matches)} as match,
+  sql`select ${jsonOfRow(matches)} as match,
     ${partsOf(joinRequests, 'created_at, id')} as requests,
-    (select ${jsonOfRow('r', results)} from results r where r.match_id = m.id) as result,
+    (select ${jsonOfRow(results)} from results where match_id = matches.id) as result,
     ${partsOf(noShowReports, 'reported_at')} as "noShows",
     ${partsOf(ratings, 'rated_at')} as ratings,
-    (select ${jsonOfFields('h', Object.keys(hallSummaryColumns))} from halls h where h.id = m.hall_id) as hall,
-    (select json_agg(${jsonOfFields('p', Object.keys(summaryColumns(players)))})
-      from players p where p.id in (m.host_id, m.opponent_id, m.challenged_id)) as people,
-    (select coalesce(json_agg(person), '[]') from unnest(array[m.host_id, m.opponent_id, m.challenged_id]) person
+    (select ${jsonOfColumns(hallSummaryColumns)} from halls where id = hall_id) as hall,
+    (select json_agg(${jsonOfColumns(summaryColumns(players))})
+      from players where id in (host_id, opponent_id, challenged_id)) as people,
+    (select coalesce(json_agg(person), '[]') from unnest(array[host_id, opponent_id, challenged_id]) person
       where person is not null and not ${visibleTo(sql.placeholder('viewerId'), sql`person`)}) as "hiddenIds"
-  from matches m where m.id = any(${sql.placeholder('ids')}::uuid[])`,
+  from matches where id = any(${sql.placeholder('ids')}::uuid[])`,
 );
 
 /** In the order of `ids`, whether or not the viewer may see them. */

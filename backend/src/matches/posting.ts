@@ -16,7 +16,7 @@ import {
   type Post,
   type MatchUpdate,
 } from '@steka/core';
-import {sql} from 'drizzle-orm';
+import {and, count, eq, gt, gte, sql} from 'drizzle-orm';
 import {prepared, setTimer, type Transaction} from '../platform/index.ts';
 import {
   activePlayer,
@@ -26,6 +26,7 @@ import {
 } from '../players/locks.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {screen} from '../screening/index.ts';
+import {matches, matchSides} from '../tables/index.ts';
 import {commit, openAs} from './commands.ts';
 import {storeUpdate} from './store.ts';
 
@@ -39,6 +40,7 @@ interface PostChecks {
   openPosts: number;
 }
 
+// One prepared statement, since every post runs it under its host's lock.
 const loadPostChecks = prepared<
   {hostId: string; hallId: string; opponentId: string | null},
   PostChecks
@@ -47,16 +49,6 @@ const loadPostChecks = prepared<
   sql`select (select city_id from halls where id = ${sql.placeholder('hallId')} and not retired) as "cityId",
     ${visibleTo(host, opponent)} as "opponentVisible",
     (select count(*) from match_sides where player_id = ${host} and section = 'upcoming' and opponent_id is null) as "openPosts"`,
-);
-
-const countLogged = prepared<
-  {hostId: string; opponentId: string; since: number; playedSince: number},
-  {count: number}
->(
-  'count_logged',
-  sql`select count(*) from match_sides s join matches m on m.id = s.match_id
-    where s.player_id = ${host} and s.opponent_id = ${opponent} and s.start_at >= ${sql.placeholder('playedSince')}
-      and m.source = 'logged' and m.created_at > ${sql.placeholder('since')}`,
 );
 
 async function postChecksOf(
@@ -168,12 +160,11 @@ export async function logGame(
 
   const since = now - days(1);
   const max = limits.loggedPerPairPerDay;
-  const [logged] = await countLogged(db, {
-    hostId,
-    opponentId,
-    since,
-    playedSince: since - windows.logBack,
-  });
+  const [logged] = await db
+    .select({count: count()})
+    .from(matchSides)
+    .innerJoin(matches, eq(matches.id, matchSides.matchId))
+    .where(and(eq(matchSides.playerId, hostId), eq(matchSides.opponentId, opponentId), gte(matchSides.startAt, since - windows.logBack), eq(matches.source, 'logged'), gt(matches.createdAt, since)));
   enforce(
     (logged?.count ?? 0) >= max ? {code: 'tooManyLogged', params: {max}} : null,
   );

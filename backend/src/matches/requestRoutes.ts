@@ -27,6 +27,7 @@ interface Ask {
   askerId: string;
 }
 
+// Asking and accepting are hot paths, so these two are prepared.
 const loadAsk = prepared<{id: string; playerId: string}, Ask>(
   'find_request',
   sql`select r.match_id as "matchId", r.player_id as "askerId" from join_requests r join matches m on m.id = r.match_id

@@ -25,7 +25,7 @@ interface Plans {
 
 const joiner = sql.placeholder('joinerId');
 
-/** The seats that the two players hold, and the other games that they have asked to join. */
+/** The seats that the two players hold, and the other games that they have asked to join. One statement, as it runs under both players' locks. */
 const loadPlans = prepared<{matchId: string; joinerId: string}, Plans>(
   'seat_plans',
   sql`select m.host_id as "hostId", m.start_at as "startAt",

@@ -3,31 +3,40 @@ import {
   decide,
   leaveMatch,
   partPlayers,
+  removeComment,
   type DecisionInput,
   type MatchUpdate,
 } from '@steka/core';
-import {sql} from 'drizzle-orm';
-import {prepared, Retry, type Transaction} from '../platform/index.ts';
+import {and, eq, inArray, sql} from 'drizzle-orm';
+import {Retry, type Db, type Transaction} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
+import {joinRequests, matches, matchSides} from '../tables/index.ts';
 import {runCommandOnAll, runStaffCommand} from './commands.ts';
 
 export {createPost} from './posting.ts';
 
-const players = sql`${sql.placeholder('playerIds')}::uuid[]`;
-
 /** The games ahead that these players host, hold a seat in, are challenged to or have asked to join. */
-const loadGamesAhead = prepared<
-  {playerIds: string[]},
-  {id: string; playerId: string; otherId: string | null}
->(
-  'games_ahead',
-  sql`select m.id, s.player_id as "playerId", coalesce(s.opponent_id, m.challenged_id) as "otherId"
-      from match_sides s join matches m on m.id = s.match_id
-      where s.player_id = any(${players}) and s.section = 'upcoming' and m.state in ('open', 'confirmed')
-    union all select id, challenged_id, host_id from matches where challenged_id = any(${players}) and state = 'open'
-    union all select m.id, r.player_id, m.host_id from join_requests r join matches m on m.id = r.match_id
-      where r.player_id = any(${players}) and r.state = 'pending'`,
-);
+function loadGamesAhead(
+  db: Db,
+  playerIds: string[],
+): Promise<{id: string; otherId: string | null}[]> {
+  const {id, hostId, challengedId, state} = matches;
+  const playing = db
+    .select({id, otherId: sql<string | null>`coalesce(${matchSides.opponentId}, ${challengedId})`})
+    .from(matchSides)
+    .innerJoin(matches, eq(id, matchSides.matchId))
+    .where(and(inArray(matchSides.playerId, playerIds), eq(matchSides.section, 'upcoming'), inArray(state, ['open', 'confirmed'])));
+  const challenged = db
+    .select({id, otherId: hostId})
+    .from(matches)
+    .where(and(inArray(challengedId, playerIds), eq(state, 'open')));
+  const asking = db
+    .select({id, otherId: hostId})
+    .from(joinRequests)
+    .innerJoin(matches, eq(id, joinRequests.matchId))
+    .where(and(inArray(joinRequests.playerId, playerIds), eq(joinRequests.state, 'pending')));
+  return playing.unionAll(challenged).unionAll(asking);
+}
 
 /** Ends the two players' requests to each other and their upcoming matches. It takes both players' locks. */
 export async function endMatchesBetween(
@@ -37,7 +46,7 @@ export async function endMatchesBetween(
 ): Promise<void> {
   const playerIds = [blockerId, blockedId];
   const locked = await lockPlayers(tx, playerIds);
-  const shared = (await loadGamesAhead(tx.db, {playerIds})).filter(
+  const shared = (await loadGamesAhead(tx.db, playerIds)).filter(
     ({otherId}) => otherId && playerIds.includes(otherId),
   );
   await runCommandOnAll(
@@ -54,7 +63,7 @@ export async function leaveMatches(
   playerId: string,
 ): Promise<void> {
   const findIds = async () =>
-    (await loadGamesAhead(tx.db, {playerIds: [playerId]})).map(({id}) => id);
+    (await loadGamesAhead(tx.db, [playerId])).map(({id}) => id);
   const seen = await findIds();
   const locked = await lockPlayers(tx, [playerId], seen);
   if ((await findIds()).some(id => !seen.includes(id))) {
@@ -74,4 +83,12 @@ export function decideCase(
   return runStaffCommand(tx, matchId, update =>
     decide(update, moderatorId, decision),
   );
+}
+
+export function deleteComment(
+  tx: Transaction,
+  matchId: string,
+  raterId: string,
+): Promise<MatchUpdate> {
+  return runStaffCommand(tx, matchId, update => removeComment(update, raterId));
 }

@@ -23,7 +23,7 @@ import {
   ratings,
   results,
 } from '../tables/index.ts';
-import {upserter} from './rowJson.ts';
+import {upserter} from '../platform/database/rowJson.ts';
 
 const upsertMatches = upserter(matches, ['id']);
 const upsertSides = upserter(matchSides, ['matchId', 'playerId']);

@@ -18,6 +18,7 @@ import {
   type JoinRequest,
   type Match,
   type MatchDetail,
+  type MatchEntry,
   type WholeMatch,
   type NoShow,
   type NoShowEntry,
@@ -27,21 +28,15 @@ import {
   type Score,
   type ScoreView,
 } from '@steka/core';
-import {toHallSummary} from '../halls/summary.ts';
-import {toPlayerSummary} from '../players/summary.ts';
+import {pick} from 'es-toolkit';
+import {toHallSummary, type HallSummaryRow} from '../tables/hallSummary.ts';
+import {toPlayerSummary, type SummaryRow} from '../players/summary.ts';
 import type {LoadedMatch} from './load.ts';
 
 export function toJoinRequest(request: RequestEntry): JoinRequest {
-  const {id, matchId, playerId, state, ending, createdAt, remindedCount} =
-    request;
   return {
-    id,
-    matchId,
-    playerId,
-    state,
-    ending,
-    remindedCount,
-    createdAt: toIso(createdAt),
+    ...pick(request, ['id', 'matchId', 'playerId', 'state', 'ending', 'remindedCount']),
+    createdAt: toIso(request.createdAt),
   };
 }
 
@@ -125,56 +120,49 @@ function toNoShow(noShow: NoShowEntry, withText: boolean): NoShow {
   };
 }
 
+const rowOf = ({people}: LoadedMatch, playerId: string): SummaryRow =>
+  orRefuse(people.find(({id}) => id === playerId), 'serverError');
+
 /** A blocked opponent keeps their name only while a started match is being settled. */
 function personOf(loaded: LoadedMatch, playerId: string): PlayerSummary {
   const hidden =
     loaded.hiddenIds.includes(playerId) &&
     (!hasStarted(loaded.match) || isSettled(loaded));
-  return toPlayerSummary(
-    orRefuse(
-      loaded.people.find(({id}) => id === playerId),
-      'serverError',
-    ),
-    hidden,
-  );
+  return toPlayerSummary(rowOf(loaded, playerId), hidden);
+}
+
+/** All that a feed card is made from. The feed keeps a card for as long as these three rows are unchanged. */
+export interface CardRows {
+  match: MatchEntry;
+  host: SummaryRow;
+  hall: HallSummaryRow;
+}
+
+/** The match as everyone sees it while its seat is free. */
+export function toCard({match, host, hall}: CardRows): Omit<Match, 'asked'> {
+  return {
+    ...pick(match, ['id', 'revision', 'hostId', 'opponentId', 'discipline', 'game', 'hallId', 'note', 'mode', 'catMin', 'catMax', 'state', 'source']),
+    ...targetOf(match),
+    startAt: toIso(match.startAt),
+    createdAt: toIso(match.createdAt),
+    live: match.liveUntil !== null,
+    liveUntil: toIsoOrNull(match.liveUntil),
+    hall: toHallSummary(hall),
+    host: toPlayerSummary(host),
+    opponent: null,
+    result: null,
+  };
+}
+
+export function cardRowsOf(loaded: LoadedMatch): CardRows {
+  const {match, hall} = loaded;
+  return {match, hall, host: rowOf(loaded, match.hostId)};
 }
 
 export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
-  const {match} = loaded;
-  const {
-    id,
-    hostId,
-    opponentId,
-    discipline,
-    game,
-    hallId,
-    note,
-    mode,
-    catMin,
-    catMax,
-    state,
-    source,
-  } = match;
+  const {hostId, opponentId} = loaded.match;
   return {
-    id,
-    hostId,
-    opponentId,
-    discipline,
-    game,
-    ...targetOf(match),
-    hallId,
-    note,
-    mode,
-    catMin,
-    catMax,
-    state,
-    source,
-    startAt: toIso(match.startAt),
-    createdAt: toIso(match.createdAt),
-    revision: match.revision,
-    live: match.liveUntil !== null,
-    liveUntil: toIsoOrNull(match.liveUntil),
-    hall: toHallSummary(loaded.hall),
+    ...toCard(cardRowsOf(loaded)),
     host: personOf(loaded, hostId),
     opponent: opponentId ? personOf(loaded, opponentId) : null,
     // Others see a result only once it is confirmed.

@@ -7,7 +7,7 @@ import {
   type NoticeKind,
 } from '@steka/core';
 import {sql, type SQL} from 'drizzle-orm';
-import {toHallSummary, type HallSummaryRow} from '../halls/summary.ts';
+import {toHallSummary, type HallSummaryRow} from '../tables/hallSummary.ts';
 import {prepared, type Db} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
 

@@ -5,7 +5,7 @@ import {
   type Statistics,
 } from '@steka/core';
 import {and, eq, not, sql} from 'drizzle-orm';
-import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import type {Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';

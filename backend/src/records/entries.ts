@@ -1,7 +1,7 @@
 import {toIso, type Page, type RecordEntry} from '@steka/core';
 import {and, eq, isNotNull, sql, type SQL} from 'drizzle-orm';
 import {unionAll} from 'drizzle-orm/pg-core';
-import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import type {Db} from '../platform/index.ts';
 import {
   halls,
@@ -9,7 +9,7 @@ import {
   matchSides,
   noShowReports,
 } from '../tables/index.ts';
-import {timeKeyset, toTimePage} from './timeKeyset.ts';
+import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
 
 type Outcome = RecordEntry['outcome'];
 

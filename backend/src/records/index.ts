@@ -1,19 +1,14 @@
 import {api} from '@steka/core';
-import {eq, or} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {read, type Feature, type Transaction} from '../platform/index.ts';
-import {ratings, records, rivalries} from '../tables/index.ts';
+import {records, rivalries} from '../tables/index.ts';
 import {loadCard} from './card.ts';
-import {removeComments} from './comments.ts';
 import {loadEntries} from './entries.ts';
 import {planRecount, recountOutdated} from './outdated.ts';
 import {loadRivals} from './rivals.ts';
 
 /** Opponents keep their wins and losses, and the stars and tags that they were given. */
 async function erase(tx: Transaction, playerId: string): Promise<void> {
-  await removeComments(
-    tx,
-    or(eq(ratings.raterId, playerId), eq(ratings.rateeId, playerId)),
-  );
   await tx.db.delete(records).where(eq(records.playerId, playerId));
   await tx.db.delete(rivalries).where(eq(rivalries.playerId, playerId));
 }

@@ -11,7 +11,7 @@ import {
   type Transaction,
 } from '../platform/index.ts';
 import {matches, playerReports, players} from '../tables/index.ts';
-import {logStaffAction} from './audit.ts';
+import {logStaffAction} from '../audit/log.ts';
 
 interface Order {
   tx: Transaction;

@@ -1,23 +1,11 @@
 import {api, toIso, type AuditEntry} from '@steka/core';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {hallSummaryColumns, toHallSummary} from '../halls/summary.ts';
+import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {read, type Db, type Transaction} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {timeKeyset, toTimePage} from '../records/timeKeyset.ts';
+import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
 import {halls, players, staffActions} from '../tables/index.ts';
-
-export type NewEntry = Omit<typeof staffActions.$inferInsert, 'id' | 'at'> & {
-  moderatorId: string | null;
-};
-
-/** Call it in the transaction of the action itself, so that neither is stored without the other. */
-export async function logStaffAction(
-  tx: Transaction,
-  entry: NewEntry,
-): Promise<void> {
-  await tx.db.insert(staffActions).values({...entry, at: tx.now});
-}
 
 const moderators = alias(players, 'moderator');
 
@@ -69,12 +57,7 @@ export async function eraseFromReasons(
   {db}: Transaction,
   playerId: string,
 ): Promise<void> {
-  const unnamed = (text: SQL): SQL =>
-    sql`replace(replace(${text}, p.email, '…'), p.display_name, '…')`;
-  const theirMatches = sql`array(select match_id from match_sides where player_id = ${playerId})`;
-  await db.execute(sql`update staff_actions a set reason = ${unnamed(sql`a.reason`)} from players p
-    where p.id = ${playerId} and (a.player_id = ${playerId} or a.match_id = any(${theirMatches}))`);
-  await db.execute(sql`update matches m
-    set decision = jsonb_set(decision, '{reason}', to_jsonb(${unnamed(sql`decision ->> 'reason'`)})) from players p
-    where p.id = ${playerId} and m.id = any(${theirMatches}) and decision is not null`);
+  await db.execute(sql`update staff_actions a set reason = replace(replace(a.reason, p.email, '…'), p.display_name, '…')
+    from players p where p.id = ${playerId}
+      and (a.player_id = ${playerId} or a.match_id = any(array(select match_id from match_sides where player_id = ${playerId})))`);
 }

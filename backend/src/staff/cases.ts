@@ -11,14 +11,14 @@ import {
   type MatchEntry,
 } from '@steka/core';
 import {and, between, eq, inArray, isNotNull} from 'drizzle-orm';
+import {logStaffAction} from '../audit/log.ts';
 import {loadMatches, type LoadedMatch} from '../matches/load.ts';
-import {decideCase} from '../matches/service.ts';
+import {decideCase, deleteComment} from '../matches/service.ts';
 import {toStaffMatchDetail} from '../matches/views.ts';
 import {read, write, type Db, type Route} from '../platform/index.ts';
-import {removeComments} from '../records/comments.ts';
-import {timeKeyset} from '../records/timeKeyset.ts';
-import {checkIns, matches, ratings, staffActions} from '../tables/index.ts';
-import {loadLog, logStaffAction} from './audit.ts';
+import {timeKeyset} from '../platform/timeKeyset.ts';
+import {checkIns, matches, staffActions} from '../tables/index.ts';
+import {loadLog} from './audit.ts';
 import {loadMatchPage, toStaffMatch} from './matchViews.ts';
 
 /** A check-in further from the start says nothing about the match, and is none of a moderator's business. */
@@ -94,21 +94,13 @@ export const caseRoutes: Route[] = [
   }),
 
   write(api.removeComment, async ({tx, caller, params, body}) => {
-    const loaded = await loadOthersMatch(tx.db, params.id, caller.id);
-    const {matchId, raterId} = orRefuse(
-      loaded.ratings.find(rating => rating.raterId === body.raterId),
-      'notFound',
-    );
-    const rateeIds = await removeComments(
-      tx,
-      and(eq(ratings.matchId, matchId), eq(ratings.raterId, raterId)),
-    );
-    enforce(rateeIds.length === 0 ? 'alreadyDone' : null);
+    await loadOthersMatch(tx.db, params.id, caller.id);
+    await deleteComment(tx, params.id, body.raterId);
     await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'commentRemoved',
-      playerId: raterId,
-      matchId,
+      playerId: body.raterId,
+      matchId: params.id,
       reason: body.reason,
     });
     return {};

@@ -24,7 +24,7 @@ import {alias} from 'drizzle-orm/pg-core';
 import {read, type Db, type Route} from '../platform/index.ts';
 import {searchPlayers} from '../players/search.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {timeKeyset} from '../records/timeKeyset.ts';
+import {timeKeyset} from '../platform/timeKeyset.ts';
 import {
   matchSides,
   playerReports,

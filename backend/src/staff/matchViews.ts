@@ -1,4 +1,5 @@
 import {
+  isUndecided,
   limits,
   plays,
   targetOf,
@@ -17,9 +18,7 @@ function caseKindOf({noShows, result}: WholeMatch): CaseKind {
   if (noShows.some(noShow => noShow.appealed)) {
     return 'appeal';
   }
-  const standing = noShows.filter(
-    ({state}) => state === 'open' || state === 'contested',
-  ).length;
+  const standing = noShows.filter(isUndecided).length;
   if (standing === 0) {
     return 'dispute';
   }

@@ -3,9 +3,9 @@ import {and, eq, isNull, ne, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {read, write, type Db, type Route} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {timeKeyset, toTimePage} from '../records/timeKeyset.ts';
+import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
 import {playerReports, players} from '../tables/index.ts';
-import {logStaffAction} from './audit.ts';
+import {logStaffAction} from '../audit/log.ts';
 
 const reporters = alias(players, 'reporter');
 

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import {hallColumns} from '../places/columns.ts';
 import {refusalCodes} from '../refusals/index.ts';
-import {correctionFields} from '../terms/halls.ts';
+import {correctionFields, hallColumns} from '../terms/halls.ts';
 import {maxLength} from '../terms/limits.ts';
 import type {Endpoint} from './endpoint.ts';
 import {

@@ -7,15 +7,17 @@ export {
 } from './cancelling.ts';
 export {caseVersion, decide, outcomesFor} from './cases.ts';
 export {nextDeadline} from './deadlines.ts';
+export {forgetPlayer, removeComment} from './erasing.ts';
 export type * from './wholeMatch.ts';
 export {draftLog, publishLog} from './logging.ts';
-export {contestNoShow, reportNoShow, withdrawNoShow} from './noShows.ts';
+export {contestNoShow, isUndecided, reportNoShow, withdrawNoShow} from './noShows.ts';
 export {applyCommand, wakeAll, type Change, type Command} from './commands.ts';
 export {
   checkSeen,
   draftPost,
   editPost,
   isAnotherGame,
+  keepsStart,
   publishPost,
 } from './posting.ts';
 export {countsInRecord, rateOpponent} from './ratings.ts';

@@ -13,9 +13,12 @@ import {
   type MatchUpdate,
 } from './update.ts';
 
-/** The reports that are not yet decided. */
+export function isUndecided({state}: Pick<NoShowEntry, 'state'>): boolean {
+  return state === 'open' || state === 'contested';
+}
+
 export function liveNoShows({noShows}: WholeMatch): NoShowEntry[] {
-  return noShows.filter(({state}) => state === 'open' || state === 'contested');
+  return noShows.filter(isUndecided);
 }
 
 const madeBy = ({noShows}: WholeMatch, playerId: string) =>

@@ -128,6 +128,18 @@ export function checkSeen({match}: WholeMatch, seen?: SeenPost): void {
   enforce(changed ? 'postChanged' : null);
 }
 
+/** A start that is left alone is not judged again, or the note could not be fixed in the last quarter of an hour. */
+export function keepsStart(
+  post: Pick<Post, 'live' | 'startAt'>,
+  startAt: Instant,
+  live: boolean,
+): boolean {
+  return (
+    Boolean(post.live) === live &&
+    (post.startAt ? Date.parse(post.startAt) === startAt : live)
+  );
+}
+
 export function editPost(
   update: MatchUpdate,
   playerId: string,
@@ -141,12 +153,8 @@ export function editPost(
       : {code: 'challengeFixed', field: 'mode'},
   );
 
-  // A start that is left alone is not judged again, or the note could not be fixed in the last quarter of an hour.
-  const wasLive = match.liveUntil !== null;
-  const keepsStart =
-    Boolean(post.live) === wasLive &&
-    (post.startAt ? Date.parse(post.startAt) === match.startAt : wasLive);
-  const startAt = keepsStart ? match.startAt : checkedStart(post, now);
+  const kept = keepsStart(post, match.startAt, match.liveUntil !== null);
+  const startAt = kept ? match.startAt : checkedStart(post, now);
   if (startAt !== match.startAt || isAnotherGame(post, match)) {
     endPendingRequests(update, 'postChanged', 'postChanged');
   }

@@ -3,10 +3,10 @@ import {check} from '../contract/fields.ts';
 import type {City} from '../contract/halls.ts';
 import {hallEntry, type HallEntry} from '../contract/staffHalls.ts';
 import type {Refusal, RefusalCode} from '../refusals/index.ts';
-import {amenities, linkKinds, type Amenity} from '../terms/halls.ts';
+import {amenities, hallColumns, linkKinds, type Amenity, type HallColumn} from '../terms/halls.ts';
 import {locales} from '../terms/players.ts';
 import {nameKeysOf} from '../text/index.ts';
-import {hallColumns, nameKey, type HallColumn} from './columns.ts';
+import {nameKey} from './columns.ts';
 import {readHours, writeHours} from './hoursText.ts';
 import {amenityNames} from './names.ts';
 

@@ -1,25 +1,7 @@
+import type {HallColumn} from '../terms/halls.ts';
 import type {Locale} from '../terms/players.ts';
 import {plainLetters} from '../text/index.ts';
 import {correctionFieldNames, linkKindNames} from './names.ts';
-
-/** A hall's columns in a file, which are also the fields of the staff's editor. */
-export const hallColumns = [
-  'name',
-  'city',
-  'address',
-  'lat',
-  'lng',
-  'tablesPool',
-  'tablesCarom',
-  'priceText',
-  'hours',
-  'amenities',
-  'website',
-  'facebook',
-  'instagram',
-  'retired',
-] as const;
-export type HallColumn = (typeof hallColumns)[number];
 
 export const hallColumnNames: Record<Locale, Record<HallColumn, string>> = {
   en: {

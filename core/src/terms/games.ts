@@ -41,16 +41,17 @@ export const listedTargets = {
   {kind: TargetKind; values: readonly number[]}
 >;
 
-export const defaultTarget: Record<Game, number> = {
-  '8ball': 9,
-  '9ball': 9,
-  '10ball': 9,
-  '3cushion': 30,
-  '1cushion': 40,
+/** What each game is. */
+export const gameFacts: Record<Game, {discipline: Discipline; defaultTarget: number}> = {
+  '8ball': {discipline: 'pool', defaultTarget: 9},
+  '9ball': {discipline: 'pool', defaultTarget: 9},
+  '10ball': {discipline: 'pool', defaultTarget: 9},
+  '3cushion': {discipline: 'carom', defaultTarget: 30},
+  '1cushion': {discipline: 'carom', defaultTarget: 40},
 };
 
 export function disciplineOf(game: Game): Discipline {
-  return game.endsWith('cushion') ? 'carom' : 'pool';
+  return gameFacts[game].discipline;
 }
 
 export function gamesOf(discipline: Discipline): Game[] {

@@ -31,3 +31,22 @@ export type CorrectionField = (typeof correctionFields)[number];
 
 export const correctionStates = ['open', 'applied', 'rejected'] as const;
 export type CorrectionState = (typeof correctionStates)[number];
+
+/** A hall's columns in a file, which are also the fields of the staff's editor. */
+export const hallColumns = [
+  'name',
+  'city',
+  'address',
+  'lat',
+  'lng',
+  'tablesPool',
+  'tablesCarom',
+  'priceText',
+  'hours',
+  'amenities',
+  'website',
+  'facebook',
+  'instagram',
+  'retired',
+] as const;
+export type HallColumn = (typeof hallColumns)[number];

@@ -1,5 +1,5 @@
 import {
-  defaultTarget,
+  gameFacts,
   disciplineOf,
   gameNames,
   games,
@@ -31,7 +31,7 @@ export function usualChoice(game: Game): Required<GameChoice> {
   return {
     game,
     targetKind: listedTargets[disciplineOf(game)].kind,
-    targetValue: defaultTarget[game],
+    targetValue: gameFacts[game].defaultTarget,
     targetText: null,
   };
 }
@@ -56,7 +56,7 @@ export function GamePicker({value, onChange, error}: Props): ReactNode {
     const ownTarget =
       custom ||
       (disciplineOf(chosen) === disciplineOf(game) &&
-        targetValue !== defaultTarget[game]);
+        targetValue !== gameFacts[game].defaultTarget);
     onChange(
       ownTarget
         ? {game: chosen, targetKind, targetValue, targetText}

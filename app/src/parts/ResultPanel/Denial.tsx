@@ -1,4 +1,4 @@
-import type {MatchDetail} from '@steka/core';
+import {isUndecided, type MatchDetail} from '@steka/core';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {NotPlayed} from './NotPlayed';
@@ -30,8 +30,7 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
   const myScore =
     result?.reporterId === myId ? result : result?.dispute?.counter;
   const accusing = noShows.some(
-    ({reporterId, state}) =>
-      reporterId === myId && (state === 'open' || state === 'contested'),
+    noShow => noShow.reporterId === myId && isUndecided(noShow),
   );
   return (
     !myScore?.played &&

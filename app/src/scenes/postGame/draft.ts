@@ -1,4 +1,5 @@
 import {
+  keepsStart,
   addDays,
   fromHallTime,
   minutes,
@@ -98,19 +99,12 @@ export function toPost(draft: Draft, edited?: Match): Input<'postMatch'> {
   };
 }
 
-export function keepsStart(post: Input<'postMatch'>, edited: Match): boolean {
-  return (
-    post.live === edited.live &&
-    (post.startAt ? post.startAt === edited.startAt : edited.live)
-  );
-}
-
 export function startProblem(
   post: Input<'postMatch'>,
   edited: Match | undefined,
   now: Instant,
 ): Refusal | null {
-  if (edited && keepsStart(post, edited)) {
+  if (edited && keepsStart(post, Date.parse(edited.startAt), edited.live)) {
     return null;
   }
   const at = post.startAt ? Date.parse(post.startAt) : null;

@@ -1,6 +1,7 @@
 import {
   gamesOf,
   isAnotherGame,
+  keepsStart,
   toHallTime,
   type Discipline,
   type Instant,
@@ -21,7 +22,6 @@ import {useState} from 'react';
 import {haptic} from 'services/haptics';
 import {
   draftOf,
-  keepsStart,
   liveStartIn,
   nextStart,
   startProblem,
@@ -126,7 +126,7 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   const {values} = form;
   const moved =
     edited !== undefined &&
-    (!keepsStart(toPost(values, edited), edited) ||
+    (!keepsStart(toPost(values, edited), Date.parse(edited.startAt), edited.live) ||
       isAnotherGame(values, edited));
   return {
     ...form,

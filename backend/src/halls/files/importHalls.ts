@@ -1,6 +1,6 @@
 import type {ImportReport} from '@steka/core';
 import type {Db, Transaction} from '../../platform/index.ts';
-import {logStaffAction, type NewEntry} from '../../staff/audit.ts';
+import {logStaffAction, type NewEntry} from '../../audit/log.ts';
 import {allHalls, lockDirectory, saveHalls} from '../store.ts';
 import {planImport} from './planImport.ts';
 import {readHallFile} from './readHallFile.ts';

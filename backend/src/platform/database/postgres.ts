@@ -18,6 +18,11 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 /** The query that was running fails with the same error, and the pool drops the connection. */
 const leaveToQuery = (): void => {};
 
+const dbOver = (client: pg.Pool | pg.PoolClient): Db =>
+  Object.assign(drizzle(client, dialectOptions) as unknown as Db, {
+    send: statement => client.query(statement),
+  } satisfies Pick<Db, 'send'>);
+
 export async function openPostgres(connectionString: string): Promise<Engine> {
   const processName = newProcessName();
   const config: pg.ClientConfig = {
@@ -52,16 +57,16 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   return {
     name: 'postgres',
     processName,
-    db: drizzle(pool, dialectOptions) as unknown as Db,
+    db: dbOver(pool),
     // Drizzle's own pooled transaction never gives the connection back when `begin` fails.
     async transaction(run) {
       const client = await pool.connect();
       const handle =
         handles.get(client) ??
-        (drizzle(client, dialectOptions) as unknown as Db);
+        dbOver(client);
       handles.set(client, handle);
       try {
-        return await handle.transaction(run);
+        return await handle.transaction(() => run(handle));
       } finally {
         client.release();
       }

@@ -1,8 +1,5 @@
-import type {SQLWrapper} from 'drizzle-orm';
-import {PgDialect} from 'drizzle-orm/pg-core';
-import {dialectOptions, type Db} from './engine.ts';
-
-const dialect = new PgDialect(dialectOptions);
+import {fillPlaceholders, type Query, type SQLWrapper} from 'drizzle-orm';
+import type {Db} from './engine.ts';
 
 /** PostgreSQL cuts longer names, which would make two statements one. */
 const longestName = 63;
@@ -10,16 +7,19 @@ const longestName = 63;
 /** For hot paths: the SQL is built once, and rows come as the driver gives them. */
 export function prepared<Params extends object, Row>(
   name: string,
-  statement: SQLWrapper,
+  statement: SQLWrapper | ((db: Db) => SQLWrapper),
 ): (db: Db, params: Params) => Promise<Row[]> {
   if (name.length > longestName) {
     throw new Error(`The statement name ${name} is too long`);
   }
-  const query = dialect.sqlToQuery(statement.getSQL());
+  let query: Query | undefined;
   return async (db, params) => {
-    const result = await db._.session
-      .prepareQuery(query, undefined, name, false)
-      .execute(params as Record<string, unknown>);
-    return (result as {rows: Row[]}).rows;
+    // Drizzle runs nothing until it is awaited.
+    query ??= db
+      .execute(typeof statement === 'function' ? statement(db) : statement)
+      .getQuery();
+    const values = fillPlaceholders(query.params, params as Record<string, unknown>);
+    const {rows} = await db.send({name, text: query.sql, values});
+    return rows as Row[];
   };
 }

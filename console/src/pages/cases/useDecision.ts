@@ -1,4 +1,5 @@
 import {
+  isUndecided,
   scoreRefusal,
   type CaseFile,
   type DecisionOutcome,
@@ -26,8 +27,7 @@ export interface DecisionValues {
 /** Only where two reports stand is there a choice of who was absent. */
 export function accuseEachOther({noShows}: CaseFile): boolean {
   const standing = noShows.filter(
-    ({state, appealed}) =>
-      state === 'open' || state === 'contested' || appealed,
+    noShow => isUndecided(noShow) || noShow.appealed,
   );
   return standing.length > 1;
 }

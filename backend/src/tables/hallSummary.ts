@@ -1,5 +1,5 @@
 import type {HallSummary} from '@steka/core';
-import {halls} from '../tables/index.ts';
+import {halls} from './halls.ts';
 
 export const hallSummaryColumns = {
   id: halls.id,

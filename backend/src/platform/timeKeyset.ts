@@ -1,7 +1,7 @@
 import {limits, type Page} from '@steka/core';
 import {asc, desc, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import * as z from 'zod';
-import {decodeCursor, toPage} from '../platform/index.ts';
+import {decodeCursor, toPage} from './paging.ts';
 
 interface Keyset {
   /** Undefined on the first page. */

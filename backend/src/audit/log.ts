@@ -1,0 +1,14 @@
+import type {Transaction} from '../platform/index.ts';
+import {staffActions} from '../tables/index.ts';
+
+export type NewEntry = Omit<typeof staffActions.$inferInsert, 'id' | 'at'> & {
+  moderatorId: string | null;
+};
+
+/** Call it in the transaction of the action itself, so that neither is stored without the other. */
+export async function logStaffAction(
+  tx: Transaction,
+  entry: NewEntry,
+): Promise<void> {
+  await tx.db.insert(staffActions).values({...entry, at: tx.now});
+}
