@@ -6,7 +6,11 @@ export default {
   forbidden: [
     forbid('no-cycles-of-values', {}, {circular: true, viaOnly: values}),
     {
-      ...forbid('no-cycles-of-folders', {path: '^(backend|core|client)/src/[^/]+$'}, {circular: true}),
+      ...forbid(
+        'no-cycles-of-folders',
+        {path: '^(backend|core|client)/src/[^/]+$'},
+        {circular: true},
+      ),
       scope: 'folder',
     },
     forbid('every-import-resolves', {}, {couldNotResolve: true}),

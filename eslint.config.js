@@ -61,7 +61,8 @@ export default defineConfig(
           `TemplateElement[value.raw=/(insert into|update|delete from) (${matchTables})\\b/i]`,
         ].map(selector => ({
           selector,
-          message: 'Change a match with a command: matches/store.ts is the only writer.',
+          message:
+            'Change a match with a command: matches/store.ts is the only writer.',
         })),
       ],
     },

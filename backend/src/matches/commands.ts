@@ -100,7 +100,11 @@ async function runOnEach(
     update: applyCommand(before, tx.now, command),
   }));
   const updates = changes.map(({update}) => update);
-  await storeChanges(tx, changes, updates.flatMap(({notices}) => notices));
+  await storeChanges(
+    tx,
+    changes,
+    updates.flatMap(({notices}) => notices),
+  );
   return updates;
 }
 

@@ -21,8 +21,15 @@ export async function eraseFromMatches(
     .from(matchSides)
     .where(eq(matchSides.playerId, playerId));
   // Tried first without locks: most matches hold no words, and their opponents need not wait.
-  const worded = (await loadMatches(tx.db, sides.map(({id}) => id))).filter(
-    whole => applyCommand(whole, tx.now, forget).match !== whole.match,
+  const worded = (
+    await loadMatches(
+      tx.db,
+      sides.map(({id}) => id),
+    )
+  ).filter(whole => applyCommand(whole, tx.now, forget).match !== whole.match);
+  await runCommandOnAny(
+    tx,
+    worded.map(({match}) => match.id),
+    forget,
   );
-  await runCommandOnAny(tx, worded.map(({match}) => match.id), forget);
 }

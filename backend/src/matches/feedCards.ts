@@ -46,12 +46,7 @@ async function cardsOf(
     }
     const card = {
       version,
-      json: Buffer.from(
-        JSON.stringify(toCard(cardRowsOf(fresh))).slice(
-          0,
-          -1,
-        ),
-      ),
+      json: Buffer.from(JSON.stringify(toCard(cardRowsOf(fresh))).slice(0, -1)),
     };
     cards.set(id, card);
     return card;

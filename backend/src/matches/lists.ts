@@ -10,7 +10,17 @@ import {
   type QueryOf,
   type Summary,
 } from '@steka/core';
-import {and, eq, gt, inArray, isNull, ne, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import {countUnread} from '../notices/queries.ts';
 import {toPage, type Db} from '../platform/index.ts';
 import {timeKeyset} from '../platform/timeKeyset.ts';
@@ -40,7 +50,11 @@ export async function loadMyMatches(
   {section, discipline, opponentId, cursor}: QueryOf<typeof api.myMatches>,
 ): Promise<Page<MatchDetail>> {
   const {matchId: id, startAt} = matchSides;
-  const page = timeKeyset(section === 'upcoming' ? 'oldest' : 'newest', [startAt, id], cursor);
+  const page = timeKeyset(
+    section === 'upcoming' ? 'oldest' : 'newest',
+    [startAt, id],
+    cursor,
+  );
   const rows = await reader.db
     .select({id, startAt})
     .from(matchSides)
@@ -55,18 +69,28 @@ export async function loadMyMatches(
     )
     .orderBy(...page.order)
     .limit(page.limit);
-  const {items, next} = toPage(rows, limits.pageSize, row => [row.startAt, row.id]);
+  const {items, next} = toPage(rows, limits.pageSize, row => [
+    row.startAt,
+    row.id,
+  ]);
   return {items: await detailsOf(reader, items), next};
 }
 
 /** Runs the subquery first, so that each of its ids is then found by index. */
-const among = (id: SQLWrapper, ids: SQLWrapper): SQL => sql`${id} = any(array${ids})`;
+const among = (id: SQLWrapper, ids: SQLWrapper): SQL =>
+  sql`${id} = any(array${ids})`;
 
 const openPostsOf = (db: Db, hostId: string) =>
   db
     .select({id: matchSides.matchId})
     .from(matchSides)
-    .where(and(eq(matchSides.playerId, hostId), eq(matchSides.section, 'upcoming'), isNull(matchSides.opponentId)));
+    .where(
+      and(
+        eq(matchSides.playerId, hostId),
+        eq(matchSides.section, 'upcoming'),
+        isNull(matchSides.opponentId),
+      ),
+    );
 
 const challengeTo = (playerId: string): SQL | undefined =>
   and(eq(matches.challengedId, playerId), eq(matches.state, 'open'));
@@ -80,15 +104,32 @@ export async function loadMyRequests({
   playerId,
 }: Reader): Promise<MyRequests> {
   const askedFor = (which: SQL | undefined) =>
-    db.select({id: joinRequests.matchId}).from(joinRequests).where(and(eq(joinRequests.playerId, playerId), which));
+    db
+      .select({id: joinRequests.matchId})
+      .from(joinRequests)
+      .where(and(eq(joinRequests.playerId, playerId), which));
   const mine = openPostsOf(db, playerId)
-    .unionAll(db.select({id: matches.id}).from(matches).where(challengeTo(playerId)))
+    .unionAll(
+      db.select({id: matches.id}).from(matches).where(challengeTo(playerId)),
+    )
     .unionAll(askedFor(eq(joinRequests.state, 'pending')))
-    .unionAll(askedFor(and(gt(joinRequests.createdAt, now - windows.latestStart), ne(joinRequests.ending, 'player'))));
+    .unionAll(
+      askedFor(
+        and(
+          gt(joinRequests.createdAt, now - windows.latestStart),
+          ne(joinRequests.ending, 'player'),
+        ),
+      ),
+    );
   const rows = await db
     .select({id: matches.id})
     .from(matches)
-    .where(and(among(matches.id, mine), inArray(matches.state, ['open', 'confirmed'])))
+    .where(
+      and(
+        among(matches.id, mine),
+        inArray(matches.state, ['open', 'confirmed']),
+      ),
+    )
     .orderBy(matches.startAt, matches.id)
     .limit(mostListed);
   const games = await loadVisibleMatches(
@@ -126,13 +167,21 @@ export async function loadMyRequests({
 export async function loadSummary(reader: Reader): Promise<Summary> {
   const {db, playerId} = reader;
   const [requests, challenges, unreadNotices, sides] = await Promise.all([
-    db.$count(joinRequests, and(among(joinRequests.matchId, openPostsOf(db, playerId)), eq(joinRequests.state, 'pending'))),
+    db.$count(
+      joinRequests,
+      and(
+        among(joinRequests.matchId, openPostsOf(db, playerId)),
+        eq(joinRequests.state, 'pending'),
+      ),
+    ),
     db.$count(matches, challengeTo(playerId)),
     countUnread(db, playerId),
     db
       .select({id: matchSides.matchId})
       .from(matchSides)
-      .where(and(eq(matchSides.playerId, playerId), eq(matchSides.awaiting, true)))
+      .where(
+        and(eq(matchSides.playerId, playerId), eq(matchSides.awaiting, true)),
+      )
       .orderBy(matchSides.startAt)
       .limit(mostListed),
   ]);

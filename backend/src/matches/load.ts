@@ -1,7 +1,10 @@
 import {orRefuse, maySee, type WholeMatch} from '@steka/core';
 import {sql, type SQL} from 'drizzle-orm';
 import type {PgTable} from 'drizzle-orm/pg-core';
-import {hallSummaryColumns, type HallSummaryRow} from '../tables/hallSummary.ts';
+import {
+  hallSummaryColumns,
+  type HallSummaryRow,
+} from '../tables/hallSummary.ts';
 import {prepared, type Db} from '../platform/index.ts';
 import {summaryColumns, type SummaryRow} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';

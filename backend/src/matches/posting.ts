@@ -164,7 +164,15 @@ export async function logGame(
     .select({count: count()})
     .from(matchSides)
     .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(and(eq(matchSides.playerId, hostId), eq(matchSides.opponentId, opponentId), gte(matchSides.startAt, since - windows.logBack), eq(matches.source, 'logged'), gt(matches.createdAt, since)));
+    .where(
+      and(
+        eq(matchSides.playerId, hostId),
+        eq(matchSides.opponentId, opponentId),
+        gte(matchSides.startAt, since - windows.logBack),
+        eq(matches.source, 'logged'),
+        gt(matches.createdAt, since),
+      ),
+    );
   enforce(
     (logged?.count ?? 0) >= max ? {code: 'tooManyLogged', params: {max}} : null,
   );

@@ -17,7 +17,19 @@ export async function toRequestCards(
     return [];
   }
   const [askers, facts] = await Promise.all([
-    db.select(summaryColumns(players)).from(players).where(and(inArray(players.id, asks.map(({request}) => request.playerId)), not(players.deleted), visibleTo(viewerId, players.id))),
+    db
+      .select(summaryColumns(players))
+      .from(players)
+      .where(
+        and(
+          inArray(
+            players.id,
+            asks.map(({request}) => request.playerId),
+          ),
+          not(players.deleted),
+          visibleTo(viewerId, players.id),
+        ),
+      ),
     loadAskerFacts(
       db,
       viewerId,

@@ -22,10 +22,21 @@ function loadGamesAhead(
 ): Promise<{id: string; otherId: string | null}[]> {
   const {id, hostId, challengedId, state} = matches;
   const playing = db
-    .select({id, otherId: sql<string | null>`coalesce(${matchSides.opponentId}, ${challengedId})`})
+    .select({
+      id,
+      otherId: sql<
+        string | null
+      >`coalesce(${matchSides.opponentId}, ${challengedId})`,
+    })
     .from(matchSides)
     .innerJoin(matches, eq(id, matchSides.matchId))
-    .where(and(inArray(matchSides.playerId, playerIds), eq(matchSides.section, 'upcoming'), inArray(state, ['open', 'confirmed'])));
+    .where(
+      and(
+        inArray(matchSides.playerId, playerIds),
+        eq(matchSides.section, 'upcoming'),
+        inArray(state, ['open', 'confirmed']),
+      ),
+    );
   const challenged = db
     .select({id, otherId: hostId})
     .from(matches)
@@ -34,7 +45,12 @@ function loadGamesAhead(
     .select({id, otherId: hostId})
     .from(joinRequests)
     .innerJoin(matches, eq(id, joinRequests.matchId))
-    .where(and(inArray(joinRequests.playerId, playerIds), eq(joinRequests.state, 'pending')));
+    .where(
+      and(
+        inArray(joinRequests.playerId, playerIds),
+        eq(joinRequests.state, 'pending'),
+      ),
+    );
   return playing.unionAll(challenged).unionAll(asking);
 }
 

@@ -35,7 +35,14 @@ import type {LoadedMatch} from './load.ts';
 
 export function toJoinRequest(request: RequestEntry): JoinRequest {
   return {
-    ...pick(request, ['id', 'matchId', 'playerId', 'state', 'ending', 'remindedCount']),
+    ...pick(request, [
+      'id',
+      'matchId',
+      'playerId',
+      'state',
+      'ending',
+      'remindedCount',
+    ]),
     createdAt: toIso(request.createdAt),
   };
 }
@@ -121,7 +128,10 @@ function toNoShow(noShow: NoShowEntry, withText: boolean): NoShow {
 }
 
 const rowOf = ({people}: LoadedMatch, playerId: string): SummaryRow =>
-  orRefuse(people.find(({id}) => id === playerId), 'serverError');
+  orRefuse(
+    people.find(({id}) => id === playerId),
+    'serverError',
+  );
 
 /** A blocked opponent keeps their name only while a started match is being settled. */
 function personOf(loaded: LoadedMatch, playerId: string): PlayerSummary {
@@ -141,7 +151,21 @@ export interface CardRows {
 /** The match as everyone sees it while its seat is free. */
 export function toCard({match, host, hall}: CardRows): Omit<Match, 'asked'> {
   return {
-    ...pick(match, ['id', 'revision', 'hostId', 'opponentId', 'discipline', 'game', 'hallId', 'note', 'mode', 'catMin', 'catMax', 'state', 'source']),
+    ...pick(match, [
+      'id',
+      'revision',
+      'hostId',
+      'opponentId',
+      'discipline',
+      'game',
+      'hallId',
+      'note',
+      'mode',
+      'catMin',
+      'catMax',
+      'state',
+      'source',
+    ]),
     ...targetOf(match),
     startAt: toIso(match.startAt),
     createdAt: toIso(match.createdAt),

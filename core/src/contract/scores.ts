@@ -5,6 +5,7 @@ import {
   noShowStates,
   resultStates,
 } from '../terms/matches.ts';
+import type {ScoreInput} from '../terms/scores.ts';
 import {count, id, instant, requiredText} from './fields.ts';
 
 const points = z.int().min(0).max(limits.score);
@@ -14,9 +15,7 @@ const runs = z.array(points).max(limits.score);
 const scoresheet = z
   .object({host: runs, opp: runs})
   .meta({id: 'Scoresheet', description: 'Each player’s points in each inning'});
-export type Scoresheet = z.output<typeof scoresheet>;
 
-/** A score as a player enters it. `winnerId` is null for a draw. */
 export const scoreInput = z.object({
   winnerId: id.nullable(),
   scoreHost: points,
@@ -25,8 +24,7 @@ export const scoreInput = z.object({
   highRunHost: points.nullish(),
   highRunOpp: points.nullish(),
   sheet: scoresheet.nullish(),
-});
-export type ScoreInput = z.output<typeof scoreInput>;
+}) satisfies z.ZodType<ScoreInput>;
 
 /** `played` is false for "We didn't play"; the rest is then empty. */
 const score = z.object({

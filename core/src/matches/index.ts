@@ -10,7 +10,12 @@ export {nextDeadline} from './deadlines.ts';
 export {forgetPlayer, removeComment} from './erasing.ts';
 export type * from './wholeMatch.ts';
 export {draftLog, publishLog} from './logging.ts';
-export {contestNoShow, isUndecided, reportNoShow, withdrawNoShow} from './noShows.ts';
+export {
+  contestNoShow,
+  isUndecided,
+  reportNoShow,
+  withdrawNoShow,
+} from './noShows.ts';
 export {applyCommand, wakeAll, type Change, type Command} from './commands.ts';
 export {
   checkSeen,

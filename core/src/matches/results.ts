@@ -1,4 +1,4 @@
-import type {ScoreInput} from '../contract/scores.ts';
+import type {ScoreInput} from '../terms/scores.ts';
 import {enforce, type RefusalCode} from '../refusals/index.ts';
 import {limits} from '../terms/limits.ts';
 import {windows} from '../time/windows.ts';

@@ -1,4 +1,4 @@
-import type {ScoreInput} from '../contract/scores.ts';
+import type {ScoreInput} from '../terms/scores.ts';
 import {enforce} from '../refusals/index.ts';
 import {scoreRefusal} from '../rules/score.ts';
 import {withSheetDetails} from '../rules/scoresheet.ts';

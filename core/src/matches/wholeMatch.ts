@@ -1,4 +1,4 @@
-import type {Scoresheet} from '../contract/scores.ts';
+import type {Scoresheet} from '../terms/scores.ts';
 import type {Category, CategoryRange} from '../terms/categories.ts';
 import type {Discipline, Game, Target} from '../terms/games.ts';
 import type {

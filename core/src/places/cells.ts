@@ -3,7 +3,13 @@ import {check} from '../contract/fields.ts';
 import type {City} from '../contract/halls.ts';
 import {hallEntry, type HallEntry} from '../contract/staffHalls.ts';
 import type {Refusal, RefusalCode} from '../refusals/index.ts';
-import {amenities, hallColumns, linkKinds, type Amenity, type HallColumn} from '../terms/halls.ts';
+import {
+  amenities,
+  hallColumns,
+  linkKinds,
+  type Amenity,
+  type HallColumn,
+} from '../terms/halls.ts';
 import {locales} from '../terms/players.ts';
 import {nameKeysOf} from '../text/index.ts';
 import {nameKey} from './columns.ts';

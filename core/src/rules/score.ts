@@ -1,4 +1,4 @@
-import type {ScoreInput} from '../contract/scores.ts';
+import type {ScoreInput} from '../terms/scores.ts';
 import type {Refusal} from '../refusals/index.ts';
 import type {Discipline, Handicap} from '../terms/games.ts';
 import {sheetRefusal, withSheetDetails} from './scoresheet.ts';

@@ -1,4 +1,4 @@
-import type {ScoreInput, Scoresheet} from '../contract/scores.ts';
+import type {ScoreInput, Scoresheet} from '../terms/scores.ts';
 import type {Refusal} from '../refusals/index.ts';
 
 export interface SheetTotals {

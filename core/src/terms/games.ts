@@ -42,7 +42,10 @@ export const listedTargets = {
 >;
 
 /** What each game is. */
-export const gameFacts: Record<Game, {discipline: Discipline; defaultTarget: number}> = {
+export const gameFacts: Record<
+  Game,
+  {discipline: Discipline; defaultTarget: number}
+> = {
   '8ball': {discipline: 'pool', defaultTarget: 9},
   '9ball': {discipline: 'pool', defaultTarget: 9},
   '10ball': {discipline: 'pool', defaultTarget: 9},

@@ -126,7 +126,11 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   const {values} = form;
   const moved =
     edited !== undefined &&
-    (!keepsStart(toPost(values, edited), Date.parse(edited.startAt), edited.live) ||
+    (!keepsStart(
+      toPost(values, edited),
+      Date.parse(edited.startAt),
+      edited.live,
+    ) ||
       isAnotherGame(values, edited));
   return {
     ...form,

@@ -13,7 +13,11 @@ interface Rows extends PgQueryResultHKT {
 /** The database, or a transaction on it. */
 export interface Db extends PgDatabase<Rows> {
   /** Hands a finished statement to the driver. Drizzle can name only the queries that its builders make. */
-  send(statement: {name: string; text: string; values: unknown[]}): Promise<Result<unknown>>;
+  send(statement: {
+    name: string;
+    text: string;
+    values: unknown[];
+  }): Promise<Result<unknown>>;
 }
 export type EngineName = 'embedded' | 'postgres';
 

@@ -61,9 +61,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     // Drizzle's own pooled transaction never gives the connection back when `begin` fails.
     async transaction(run) {
       const client = await pool.connect();
-      const handle =
-        handles.get(client) ??
-        dbOver(client);
+      const handle = handles.get(client) ?? dbOver(client);
       handles.set(client, handle);
       try {
         return await handle.transaction(() => run(handle));

@@ -18,7 +18,10 @@ export function prepared<Params extends object, Row>(
     query ??= db
       .execute(typeof statement === 'function' ? statement(db) : statement)
       .getQuery();
-    const values = fillPlaceholders(query.params, params as Record<string, unknown>);
+    const values = fillPlaceholders(
+      query.params,
+      params as Record<string, unknown>,
+    );
     const {rows} = await db.send({name, text: query.sql, values});
     return rows as Row[];
   };

@@ -1,0 +1,16 @@
+/** Each player's points in each inning. */
+export interface Scoresheet {
+  host: number[];
+  opp: number[];
+}
+
+/** A score as a player enters it. `winnerId` is null for a draw. */
+export interface ScoreInput {
+  winnerId: string | null;
+  scoreHost: number;
+  scoreOpp: number;
+  innings?: number | null;
+  highRunHost?: number | null;
+  highRunOpp?: number | null;
+  sheet?: Scoresheet | null;
+}
