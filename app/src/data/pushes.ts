@@ -56,7 +56,7 @@ export async function scheduleStillOnPrompts(
       matchId: id,
       createdAt: stillOnAt,
       read: false,
-      detail: null,
+      detail: match.stillOn ? 'answered' : null,
       actor: host,
       match,
     };

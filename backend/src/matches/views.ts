@@ -1,5 +1,6 @@
 import {
   actionsFor,
+  askedPlayer,
   average,
   awaitingFrom,
   orRefuse,
@@ -196,7 +197,6 @@ export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
 }
 
 const outsiders = {
-  lateCancelFrom: null,
   stillOnAt: null,
   stillOn: null,
   messages: [],
@@ -216,10 +216,10 @@ function insiders(
   return {
     result: toResult(whole, readsWordsOf),
     ending: match.ending,
-    lateCancelFrom: toIsoOrNull(lateCancelFrom(match)),
     stillOnAt: toIsoOrNull(stillOnDueAt(match)),
     stillOn: stillOn && {
       kind: stillOn.kind,
+      playerId: askedPlayer(match),
       askedAt: toIso(stillOn.askedAt),
       releaseAt: toIsoOrNull(stillOn.releaseAt),
       confirmedAt: toIsoOrNull(stillOn.confirmedAt),
@@ -269,6 +269,9 @@ export function toMatchDetail(
       kind: awaiting.kind,
       until: toIsoOrNull(awaiting.until),
     },
+    lateCancelFrom: plays(match, viewerId)
+      ? toIsoOrNull(lateCancelFrom(match, viewerId))
+      : null,
     myRequest: request ? toJoinRequest(request) : null,
     pendingRequests:
       viewerId === match.hostId ? pendingRequests(loaded).length : 0,

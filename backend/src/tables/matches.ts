@@ -53,6 +53,7 @@ export const matches = pgTable(
     ending: text().$type<MatchEntry['ending']>(),
     source: text().$type<MatchEntry['source']>().notNull(),
     createdAt: instant().notNull(),
+    editedAt: instant(),
     seatedAt: instant(),
     hostCategory: text().$type<MatchEntry['hostCategory']>(),
     opponentCategory: text().$type<MatchEntry['opponentCategory']>(),

@@ -137,6 +137,7 @@ test('the host’s reminders go once each', async () => {
 test('a late cancel is counted apart from the reliability figure', async () => {
   const {id} = await games.seat(ana, ben, {startAt: server.in(hours(3))});
   await server.advance(minutes(90));
+  await ben.call('answerStillOn', {id, on: true});
   await ben.call('cancelMatch', {id});
   expect((await ana.call('player', ben)).reliability).toEqual({
     percent: null,

@@ -98,11 +98,13 @@ export const matchDetail = match
     pendingRequests: count,
     /** A cancel from this moment on goes on the record as late. Null where none can. */
     lateCancelFrom: instant.nullable(),
-    /** When the joiner will be asked if it is still on. Null once asked, or where the check is skipped. */
+    /** When the joiner will be asked if it is still on, or after an early Yes reminded. Null once sent, or where the check is skipped. */
     stillOnAt: instant.nullable(),
     stillOn: z
       .object({
         kind: z.enum(['check', 'stillComing']),
+        /** Who is asked: the joiner, or for "Still coming?" either player. */
+        playerId: id.nullable(),
         askedAt: instant,
         releaseAt: instant.nullable(),
         confirmedAt: instant.nullable(),

@@ -158,7 +158,8 @@ export const matchApi = {
     method: 'POST',
     path: '/matches/:id/still-on',
     access: 'player',
-    summary: 'Answer "Still on?" or "Still coming?"',
+    summary:
+      'Answer "Still on?" or "Still coming?"; a Yes is taken from 12 hours before the start',
     body: z.object({on: z.boolean()}),
     answer: matchDetail,
   },

@@ -1,13 +1,14 @@
-import {enforce} from '../refusals/index.ts';
+import {enforce, type RefusalCode} from '../refusals/index.ts';
 import {limits} from '../terms/limits.ts';
 import type {MessageCode} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
-import {freeSeat} from './cancelling.ts';
+import {cancelMatch, freeSeat} from './cancelling.ts';
+import {askedPlayer, unansweredBy} from './stillComing.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {
   forPlayers,
-  orRefuse,
+  plays,
   addToStory,
   tell,
   tellOther,
@@ -15,7 +16,7 @@ import {
   type MatchUpdate,
 } from './update.ts';
 
-/** When the joiner is due to be asked. Null once asked, or where the seat was taken later than that. */
+/** When the joiner is due to be asked, or after an early Yes reminded. Null once that is sent, or where the seat was taken later than that. */
 export function stillOnDueAt({
   state,
   startAt,
@@ -24,7 +25,7 @@ export function stillOnDueAt({
 }: MatchEntry): Instant | null {
   const dueAt = startAt - windows.stillOnLead;
   return state === 'confirmed' &&
-    !stillOn &&
+    (!stillOn || stillOn.reminderDue) &&
     seatedAt !== null &&
     seatedAt <= dueAt
     ? dueAt
@@ -33,6 +34,13 @@ export function stillOnDueAt({
 
 export function askStillOn(update: MatchUpdate): void {
   const {match, now} = update;
+  if (match.stillOn) {
+    match.stillOn.reminderDue = false;
+    if (now < match.startAt) {
+      tell(update, match.opponentId, 'stillOn', null, 'answered');
+    }
+    return;
+  }
   // After an outage there may be no full hour left to answer in, and then nobody loses a seat.
   const releaseAt = now + windows.stillOnAnswer;
   match.stillOn = {
@@ -59,25 +67,42 @@ export function isOn({match, result}: WholeMatch): boolean {
 }
 
 export const mayAnswerStillOn: Guard = (whole, playerId) => {
-  const {hostId, opponentId, stillOn, state} = whole.match;
-  if (playerId === hostId) {
+  const {match} = whole;
+  if (!plays(match, playerId)) {
+    // Most likely a joiner whose answer comes after their seat was released.
+    return match.opponentId ? 'notYourMatch' : 'seatNotHeld';
+  }
+  if (playerId === match.hostId && playerId !== askedPlayer(match)) {
     return 'forbidden';
   }
-  if (playerId !== opponentId) {
-    // Most likely a joiner whose answer comes after their seat was released.
-    return opponentId ? 'notYourMatch' : 'seatNotHeld';
-  }
+  const kind = unansweredBy(match, playerId);
   const waits =
-    stillOn?.confirmedAt === null &&
-    (stillOn.kind === 'check' ? state === 'confirmed' : isOn(whole));
+    kind && (kind === 'check' ? match.state === 'confirmed' : isOn(whole));
   return waits ? null : 'nothingAsked';
 };
 
+/** "I'll be there": the joiner's Yes to a check that is still to come. */
+export const maySayYesEarly: Guard = ({match}, playerId, now) => {
+  if (playerId !== match.opponentId || match.stillOn || !stillOnDueAt(match)) {
+    return 'nothingAsked';
+  }
+  return now < match.startAt - windows.earlyYes ? 'yesTooEarly' : null;
+};
+
+function yesRefusal(update: MatchUpdate, playerId: string): RefusalCode | null {
+  const early = maySayYesEarly(update, playerId, update.now);
+  return early === 'nothingAsked'
+    ? mayAnswerStillOn(update, playerId, update.now)
+    : early;
+}
+
 function confirmStillOn(update: MatchUpdate, playerId: string): void {
-  Object.assign(orRefuse(update.match.stillOn, 'nothingAsked'), {
-    confirmedAt: update.now,
+  const {match, now} = update;
+  match.stillOn = {
+    ...(match.stillOn ?? {kind: 'check', askedAt: now, reminderDue: true}),
+    confirmedAt: now,
     releaseAt: null,
-  });
+  };
   addToStory(update, 'stillOn', playerId);
 }
 
@@ -86,13 +111,13 @@ export function answerStillOn(
   playerId: string,
   on: boolean,
 ): void {
-  enforce(mayAnswerStillOn(update, playerId, update.now));
   if (on) {
+    enforce(yesRefusal(update, playerId));
     confirmStillOn(update, playerId);
     tellOther(update, playerId, 'stillOnConfirmed');
   } else {
-    enforce(update.match.state === 'confirmed' ? null : 'tooLateToCancel');
-    freeSeat(update, 'cancelled');
+    enforce(mayAnswerStillOn(update, playerId, update.now));
+    cancelMatch(update, playerId);
   }
 }
 
@@ -114,7 +139,7 @@ export function sendMessage(
   enforce(sent >= max ? {code: 'tooManyMessages', params: {max}} : null);
   match.messages.push({senderId, code, sentAt: now});
   // Someone who is on their way, late or already there has answered the question.
-  if (code !== 'cantMake' && !mayAnswerStillOn(update, senderId, now)) {
+  if (code !== 'cantMake' && !yesRefusal(update, senderId)) {
     confirmStillOn(update, senderId);
   }
   tellOther(update, senderId, 'message', code);

@@ -1,9 +1,10 @@
 import {enforce} from '../refusals/index.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
-import type {MatchEntry} from './wholeMatch.ts';
+import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {dropRequest, endPendingRequests, endRequest} from './requests.ts';
 import {closesAt} from './seat.ts';
+import {unansweredBy} from './stillComing.ts';
 import {
   end,
   enter,
@@ -15,16 +16,19 @@ import {
   type MatchUpdate,
 } from './update.ts';
 
-/** The moment after which a cancel is late. Null where the seat was taken inside those two hours. */
-export function lateCancelFrom({
-  state,
-  startAt,
-  seatedAt,
-}: MatchEntry): Instant | null {
+/**
+ * The moment after which this player's cancel is late. Null where the seat was taken inside those two hours,
+ * and while "Still on?" waits for them, since every way of leaving is then a No.
+ */
+export function lateCancelFrom(
+  match: MatchEntry,
+  playerId: string | null,
+): Instant | null {
+  const {state, startAt, seatedAt} = match;
   const from = startAt - windows.lateCancel;
-  return state === 'confirmed' && seatedAt !== null && seatedAt <= from
-    ? from
-    : null;
+  const seatedEarly =
+    state === 'confirmed' && seatedAt !== null && seatedAt <= from;
+  return seatedEarly && !unansweredBy(match, playerId) ? from : null;
 }
 
 /** The joiner leaves: a posted game is open again, and a direct challenge is cancelled. */
@@ -65,13 +69,16 @@ export function freeSeat(
   }
 }
 
-export const mayCancel: Guard = ({match, result}, playerId) => {
+export function isWaitingLog({match, result}: WholeMatch): boolean {
+  return match.source === 'logged' && result?.state === 'pending';
+}
+
+export const mayCancel: Guard = (whole, playerId) => {
+  const {match} = whole;
   if (!plays(match, playerId) && playerId !== match.challengedId) {
     return 'notYourMatch';
   }
-  const unconfirmedLog =
-    match.source === 'logged' && result?.state === 'pending';
-  if (match.state === 'open' || match.state === 'confirmed' || unconfirmedLog) {
+  if (liesAhead(match) || isWaitingLog(whole)) {
     return null;
   }
   return match.state === 'awaitingResult' || match.state === 'disputed'
@@ -82,7 +89,7 @@ export const mayCancel: Guard = ({match, result}, playerId) => {
 export function cancelMatch(update: MatchUpdate, playerId: string): void {
   const {match, now} = update;
   enforce(mayCancel(update, playerId, now));
-  if (now > (lateCancelFrom(match) ?? Infinity)) {
+  if (now > (lateCancelFrom(match, playerId) ?? Infinity)) {
     update.lateCancelBy = playerId;
   }
   if (match.state === 'confirmed' && playerId === match.opponentId) {
@@ -102,7 +109,7 @@ function liesAhead({state}: MatchEntry): boolean {
   return state === 'open' || state === 'confirmed';
 }
 
-/** What a block does to a match of either player. One that has started is left to be settled. */
+/** What a block does to a match of either player. One that has started is left to be settled, but for a waiting log. */
 export function partPlayers(
   update: MatchUpdate,
   blockerId: string,
@@ -115,7 +122,8 @@ export function partPlayers(
   }
   const guestId = match.hostId === blockerId ? blockedId : blockerId;
   dropRequest(update, guestId, 'closed');
-  if (liesAhead(match) && otherPlayer(match, match.hostId) === guestId) {
+  const ends = liesAhead(match) || isWaitingLog(update);
+  if (ends && otherPlayer(match, match.hostId) === guestId) {
     cancelMatch(update, blockerId);
   }
 }

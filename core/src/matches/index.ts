@@ -45,6 +45,7 @@ export {
   withdrawResult,
 } from './results.ts';
 export {claimSeat, startIfSeated, type Pairing} from './seat.ts';
+export {askedPlayer} from './stillComing.ts';
 export * from './playerView.ts';
 export {
   orRefuse,

@@ -1,6 +1,7 @@
 import {enforce} from '../refusals/index.ts';
 import {windows} from '../time/windows.ts';
 import type {WholeMatch, NoShowEntry} from './wholeMatch.ts';
+import {unansweredBy} from './stillComing.ts';
 import {
   end,
   forPlayers,
@@ -35,7 +36,7 @@ export function leaveTimeToReport({match, now}: MatchUpdate): void {
 }
 
 export const mayReportNoShow = forPlayers((whole, playerId, now) => {
-  const {state, source, startAt, hostId, stillOn} = whole.match;
+  const {state, source, startAt} = whole.match;
   if (state === 'open' || state === 'confirmed') {
     return 'notStarted';
   }
@@ -49,9 +50,8 @@ export const mayReportNoShow = forPlayers((whole, playerId, now) => {
     return 'noShowReported';
   }
   if (
-    playerId === hostId &&
-    stillOn?.kind === 'stillComing' &&
-    stillOn.confirmedAt === null
+    unansweredBy(whole.match, otherPlayer(whole.match, playerId)) ===
+    'stillComing'
   ) {
     return 'neverSaidYes';
   }

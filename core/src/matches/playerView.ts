@@ -1,7 +1,12 @@
 // A match from one player's side: what they see, what they may do, and where it stands in their lists.
 import {matchActions, type MatchAction} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
-import {isOn, mayAnswerStillOn, mayMessage} from './beforeTheGame.ts';
+import {
+  isOn,
+  mayAnswerStillOn,
+  mayMessage,
+  maySayYesEarly,
+} from './beforeTheGame.ts';
 import {mayCancel} from './cancelling.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {
@@ -30,6 +35,7 @@ const guards: Record<MatchAction, Guard> = {
   withdrawRequest: mayWithdrawRequest,
   claim: mayClaim,
   answerStillOn: mayAnswerStillOn,
+  sayYesEarly: maySayYesEarly,
   message: mayMessage,
   report: mayReport,
   withdrawResult: mayWithdrawResult,
@@ -42,14 +48,16 @@ const guards: Record<MatchAction, Guard> = {
   rate: mayRate,
 };
 
-/** A no-show is offered from the start, so that an open screen need not be told when the first 15 minutes are over. */
+/** What only has to wait for its hour is offered already, so that an open screen need not be told when that comes. */
 export function actionsFor(
   whole: WholeMatch,
   playerId: string,
   now: Instant,
 ): MatchAction[] {
   return matchActions.filter(action =>
-    [null, 'noShowTooEarly'].includes(guards[action](whole, playerId, now)),
+    [null, 'noShowTooEarly', 'yesTooEarly'].includes(
+      guards[action](whole, playerId, now),
+    ),
   );
 }
 

@@ -61,6 +61,7 @@ export function blankMatch(
     state: 'open',
     ending: null,
     createdAt: now,
+    editedAt: null,
     seatedAt: null,
     hostCategory: null,
     opponentCategory: null,
@@ -160,6 +161,7 @@ export function editPost(
   }
   Object.assign(match, termsOf(post), {
     startAt,
+    editedAt: now,
     liveUntil: post.live ? (match.liveUntil ?? now + windows.live) : null,
   });
   tell(update, match.challengedId, 'postChanged', playerId);

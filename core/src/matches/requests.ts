@@ -4,9 +4,9 @@ import {limits} from '../terms/limits.ts';
 import type {RequestEnding} from '../terms/matches.ts';
 import type {NoticeKind} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
-import {windows} from '../time/windows.ts';
 import type {WholeMatch, RequestEntry} from './wholeMatch.ts';
 import {openRefusal, startIfSeated, takeSeat, type Pairing} from './seat.ts';
+import {tellMatchIsOn} from './stillComing.ts';
 import {
   orRefuse,
   addToStory,
@@ -154,29 +154,10 @@ export function acceptRequest(
   actorId: string,
   pairing: Pairing,
 ): void {
-  const {match, now} = update;
   const request = requestToAnswer(update, actorId, pairing.joiner.id);
   takeSeat(update, pairing, actorId);
   request.state = 'accepted';
   endPendingRequests(update, 'seatFilled', 'seatFilled');
   addToStory(update, 'accepted', actorId);
-
-  // Someone who asked a while ago may have given up and may never see this.
-  const inDoubt =
-    now - request.createdAt > windows.staleRequest &&
-    match.startAt - now < windows.stillOnLead;
-  if (inDoubt) {
-    match.stillOn = {
-      kind: 'stillComing',
-      askedAt: now,
-      releaseAt: null,
-      confirmedAt: null,
-    };
-  }
-  tell(
-    update,
-    request.playerId,
-    inDoubt ? 'stillComing' : 'requestAccepted',
-    actorId,
-  );
+  tellMatchIsOn(update, request.playerId, request.createdAt, 'requestAccepted');
 }

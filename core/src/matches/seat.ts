@@ -5,13 +5,8 @@ import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {rangeName} from '../wording/games.ts';
 import type {MatchEntry} from './wholeMatch.ts';
-import {
-  enter,
-  addToStory,
-  tell,
-  type Guard,
-  type MatchUpdate,
-} from './update.ts';
+import {tellMatchIsOn} from './stillComing.ts';
+import {enter, addToStory, type Guard, type MatchUpdate} from './update.ts';
 
 /** What taking a seat must know about one of the two players. */
 export interface Contender {
@@ -88,5 +83,10 @@ export function claimSeat(update: MatchUpdate, pairing: Pairing): void {
   takeSeat(update, pairing, id);
   const direct = match.mode === 'direct';
   addToStory(update, direct ? 'challengeAccepted' : 'claimed', id);
-  tell(update, match.hostId, direct ? 'challengeAccepted' : 'seatClaimed', id);
+  tellMatchIsOn(
+    update,
+    match.hostId,
+    match.editedAt ?? match.createdAt,
+    direct ? 'challengeAccepted' : 'seatClaimed',
+  );
 }

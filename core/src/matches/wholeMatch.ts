@@ -19,6 +19,10 @@ import type {Instant} from '../time/durations.ts';
 
 export interface StillOnQuestion {
   kind: 'check' | 'stillComing';
+  /** Otherwise it is the joiner's to answer. */
+  ofHost?: boolean;
+  /** The Yes came before the question, which is still to be sent as a reminder. */
+  reminderDue?: boolean;
   askedAt: Instant;
   /** When silence costs the seat. Null where it never does. */
   releaseAt: Instant | null;
@@ -63,6 +67,8 @@ export interface MatchEntry extends Target, CategoryRange {
   ending: Ending | null;
   source: MatchSource;
   createdAt: Instant;
+  /** When the host last changed the post. */
+  editedAt: Instant | null;
   seatedAt: Instant | null;
   /** Both categories as they were when the seat was taken. */
   hostCategory: Category | null;

@@ -147,6 +147,11 @@ export const matchRefusals = {
     'You no longer hold this seat. If the game is still open, you can join it again',
     'Η θέση δεν είναι πια δική σου. Αν το παιχνίδι είναι ακόμη ανοιχτό, μπορείς να μπεις ξανά',
   ),
+  yesTooEarly: refusal(
+    409,
+    'You can say that you’ll be there from 12 hours before the start',
+    'Μπορείς να δηλώσεις ότι θα έρθεις από 12 ώρες πριν από την έναρξη',
+  ),
   nothingAsked: refusal(
     409,
     'There is no question waiting for your answer',

@@ -108,6 +108,7 @@ export const matchActions = [
   'withdrawRequest',
   'claim',
   'answerStillOn',
+  'sayYesEarly',
   'message',
   'report',
   'withdrawResult',

@@ -14,13 +14,16 @@ export const windows = {
   lateCancel: hours(2),
   stillOnLead: hours(2),
   stillOnAnswer: minutes(60),
-  staleRequest: minutes(30),
+  earlyYes: hours(12),
+  staleOffer: minutes(30),
   report: days(7),
   /** To confirm a result, contest a no-show, or report after a withdrawal. */
   answer: hours(72),
   answerReminderLead: hours(24),
   logBack: days(7),
   logLapse: days(7),
+  /** Two equal scores whose starts are this near are taken for one game. */
+  sameGame: hours(2),
   noShowFrom: minutes(15),
   noShowUntil: hours(24),
   appeal: days(30),

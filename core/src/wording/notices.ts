@@ -63,8 +63,8 @@ const headlines: Record<NoticeKind, [string, string]> = {
     'Ισχύει ο αγώνας; Απάντησε για να κρατήσεις τη θέση σου',
   ],
   stillComing: [
-    'You were accepted. Still coming?',
-    'Το αίτημά σου έγινε δεκτό. Θα έρθεις;',
+    'Your match with {name} is on. Still coming?',
+    '{name}: το ματς σας κλείστηκε. Θα έρθεις;',
   ],
   stillOnConfirmed: [
     '{name} confirmed: the match is still on',
@@ -157,6 +157,11 @@ const headlines: Record<NoticeKind, [string, string]> = {
   ],
 };
 
+const stillOnReminder: [string, string] = [
+  'Your match starts soon. You said you’ll be there',
+  'Το ματς σου ξεκινά σύντομα. Είπες ότι θα έρθεις',
+];
+
 const unnamed: Record<Locale, string> = {
   en: 'Your opponent',
   el: 'Ο αντίπαλός σου',
@@ -173,7 +178,10 @@ export function noticeText(
     ...badgeNames[locale],
     ...titleNames[locale],
   };
-  const [en, el] = headlines[notice.kind];
+  const [en, el] =
+    notice.kind === 'stillOn' && notice.detail
+      ? stillOnReminder
+      : headlines[notice.kind];
   const title = {en, el}[locale].replace(
     /\{(name|detail)\}/g,
     (_, part: string) =>

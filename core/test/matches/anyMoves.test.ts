@@ -17,6 +17,7 @@ const actions = {
   withdrawRequest: (table, id) => table.do(core.withdrawRequest, id),
   claim: (table, id) => table.do(core.claimSeat, pairing(player(id))),
   answerStillOn: (table, id) => table.do(core.answerStillOn, id, true),
+  sayYesEarly: (table, id) => table.do(core.answerStillOn, id, true),
   message: (table, id) => table.do(core.sendMessage, id, 'onMyWay'),
   report: (table, id, pick) =>
     table.do(core.reportResult, id, score(5, pick % 2)),
@@ -52,7 +53,7 @@ function offeredAction(table, id, pick) {
     pick,
   );
   if (action) {
-    expect([null, 'noShowTooEarly']).toContain(
+    expect([null, 'noShowTooEarly', 'yesTooEarly']).toContain(
       refusalOf(() => actions[action](table, id, pick)),
     );
   }

@@ -58,9 +58,10 @@ describe('cancelling', () => {
     '%s’s cancel is late under 2 hours before the start',
     playerId => {
       expect(asked().do(cancelMatch, playerId).lateCancels).toEqual([]);
-      expect(asked().wait(1).do(cancelMatch, playerId).lateCancels).toEqual([
-        playerId,
-      ]);
+      expect(
+        asked().do(answerStillOn, 'ben', true).wait(1).do(cancelMatch, playerId)
+          .lateCancels,
+      ).toEqual([playerId]);
     },
   );
 
@@ -158,7 +159,7 @@ describe('the still-on check', () => {
   });
 
   test('it takes one answer, from the joiner', () => {
-    expect(Table.seated().refuses(answerStillOn, 'ben', true)).toBe(
+    expect(Table.seated().refuses(answerStillOn, 'ben', false)).toBe(
       'nothingAsked',
     );
     expect(asked().refuses(answerStillOn, 'ana', true)).toBe('forbidden');

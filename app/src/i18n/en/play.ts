@@ -193,18 +193,21 @@ export const play = {
     check: 'Still on?',
     stillComing: 'Still coming?',
     answerBy: 'Answer by {{time}}, or you lose the seat.',
-    letThemKnow: 'Let the host know that you are coming.',
+    letThemKnow: 'Let your opponent know that you are coming.',
     yes: 'Yes, I’m coming',
     no: 'No',
-    confirmed: 'The host knows that you are coming',
+    confirmed: 'Your opponent knows that you are coming',
+    early: 'I’ll be there',
+    earlyFrom: 'You can also confirm here ahead of that, from: {{when}}.',
     planned: {
-      host: 'We’ll check that {{name}} is still coming: {{when}}.',
-      joiner:
-        'We’ll ask “Still on?” 2 hours before ({{when}}). Answer within an hour to keep your seat.',
+      theirs: 'We’ll check that {{name}} is still coming: {{when}}.',
+      mine: 'We’ll ask “Still on?” 2 hours before ({{when}}). Answer within an hour to keep your seat.',
     },
     answered: {
-      host: '{{name}} has confirmed: still on.',
-      joiner: 'You have confirmed: still on.',
+      theirs: '{{name}} has confirmed: still on.',
+      mine: 'You have confirmed: still on.',
+      early:
+        'You have confirmed, so the seat is yours. We’ll remind you: {{when}}.',
     },
     unanswered: 'We’ve asked {{name}} if it’s still on. No answer yet.',
   },

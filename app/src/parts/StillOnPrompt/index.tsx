@@ -1,16 +1,21 @@
 import {toHallTime, type MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
+import {useMe} from 'data/account';
 import {useT} from 'i18n';
-import {useLeaveQuestion} from 'parts/SeatActions/useLeaveQuestion';
+import {leavingOf, useLeaveQuestion} from 'parts/SeatActions/useLeaveQuestion';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 
-/** Asks the joiner whether they are coming, for as long as the question waits. */
+/** Asks the player whether they are coming, for as long as the question waits. */
 export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const yes = useWriteWithToast('answerStillOn', t('play.stillOn.confirmed'));
-  const no = useWriteWithToast('answerStillOn', t('play.leave.seat.done'));
+  const leaving = leavingOf(match, useMe()?.id);
+  const no = useWriteWithToast(
+    'answerStillOn',
+    t(`play.leave.${leaving}.done`),
+  );
   const agrees = useLeaveQuestion(match);
   const {id, stillOn} = match;
   if (!stillOn || !match.actions.includes('answerStillOn')) {

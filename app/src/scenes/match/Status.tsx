@@ -3,6 +3,8 @@ import {Banner, type BannerTone} from 'components/Banner';
 import {useLocale, useT} from 'i18n';
 import {standingOf, type Standing} from 'parts/SeatActions/standing';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
+import {EarlyYes} from 'parts/StillOnPrompt/EarlyYes';
+import {useStillOnText} from 'parts/StillOnPrompt/useStillOnText';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
 import {useMatchNews} from './useMatchNews';
@@ -19,25 +21,11 @@ export function Status({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const locale = useLocale();
 
-  const {match, myId, hosting, others, dayAndTimeOf} = view;
-  const {stillOn, stillOnAt} = match;
+  const {match, myId, others} = view;
+  const stillOnText = useStillOnText(match);
   const standing = standingOf(match, myId);
   const reopened = useMatchNews(match);
   const name = others[0] ? playerName(others[0], locale) : '';
-
-  function stillOnText(): string | undefined {
-    const side = hosting ? 'host' : 'joiner';
-    if (stillOnAt) {
-      return t(`play.stillOn.planned.${side}`, {
-        name,
-        when: dayAndTimeOf(stillOnAt),
-      });
-    }
-    if (stillOn?.confirmedAt) {
-      return t(`play.stillOn.answered.${side}`, {name});
-    }
-    return stillOn ? t('play.stillOn.unanswered', {name}) : undefined;
-  }
 
   if (match.actions.includes('answerStillOn')) {
     return <StillOnPrompt match={match} />;
@@ -53,10 +41,11 @@ export function Status({view}: {view: MatchView}): ReactNode {
         icon={standing === 'challenged' ? 'swords' : undefined}
         title={t(`play.standing.${standing}.title`)}
         text={
-          (standing === 'confirmed' && stillOnText()) ||
+          (standing === 'confirmed' && stillOnText) ||
           t(`play.standing.${standing}.text`, {name})
-        }
-      />
+        }>
+        <EarlyYes announce match={match} />
+      </Banner>
     )
   );
 }

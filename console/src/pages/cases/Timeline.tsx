@@ -18,7 +18,7 @@ interface Moment {
   weight?: 'start' | 'evidence';
 }
 
-function stillOnMoments({stillOn, opponent}: CaseFile, t: TFunction): Moment[] {
+function stillOnMoments({stillOn}: CaseFile, t: TFunction): Moment[] {
   if (!stillOn) {
     return [];
   }
@@ -26,7 +26,7 @@ function stillOnMoments({stillOn, opponent}: CaseFile, t: TFunction): Moment[] {
   return [
     {
       at: stillOn.askedAt,
-      playerId: opponent?.id,
+      playerId: stillOn.playerId,
       text: stillOn.confirmedAt
         ? question
         : t('timeline.unanswered', {question}),

@@ -1,0 +1,21 @@
+import type {MatchDetail} from '@steka/core';
+import {useT} from 'i18n';
+import {useMySide} from 'parts/ResultPanel/useMySide';
+
+/** Where "Still on?" stands, for a player whose answer it does not wait for. */
+export function useStillOnText(match: MatchDetail): string | undefined {
+  const t = useT();
+  const {myId, name, when} = useMySide(match);
+  const {stillOn, stillOnAt} = match;
+  const side =
+    myId === (stillOn?.playerId ?? match.opponentId) ? 'mine' : 'theirs';
+  if (stillOn?.confirmedAt) {
+    return side === 'mine' && stillOnAt
+      ? t('play.stillOn.answered.early', {when: when(stillOnAt)})
+      : t(`play.stillOn.answered.${side}`, {name});
+  }
+  if (stillOnAt) {
+    return t(`play.stillOn.planned.${side}`, {name, when: when(stillOnAt)});
+  }
+  return stillOn ? t('play.stillOn.unanswered', {name}) : undefined;
+}
