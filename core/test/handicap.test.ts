@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
+  fairDistances,
   noHandicap,
   scoreRefusal,
   sheetTotals,
@@ -178,4 +179,13 @@ describe('a custom target', () => {
       ['ana', 'ben'].map(id => targetHostedBy(match, id).distanceHost),
     ).toEqual([30, 25]);
   });
+});
+
+test.each([
+  [0.9, 0.75, {host: 30, opp: 25}],
+  [0.4, 1.2, {host: 10, opp: 30}],
+  [0, 0.5, {host: 1, opp: 30}],
+  [0, 0, {host: 30, opp: 30}],
+])('for averages of %d and %d, %j is fair', (host, opp, distances) => {
+  expect(fairDistances(host, opp, 30)).toEqual(distances);
 });

@@ -1,6 +1,8 @@
 import {
+  inCurrentSeason,
   orRefuse,
   type DisciplineStats,
+  type Instant,
   type PlayerCard,
   type Statistics,
 } from '@steka/core';
@@ -33,6 +35,7 @@ export async function loadCard(
   db: Db,
   id: string,
   viewerId: string | null,
+  now: Instant,
 ): Promise<PlayerCard> {
   const [found] = await db
     .select({
@@ -60,9 +63,12 @@ export async function loadCard(
     );
   const row = orRefuse(found, 'notFound');
   const {stats, ...record} = await currentRecord(db, row.stored);
+  const averages = stats.carom.averages.map(figures =>
+    inCurrentSeason(figures, now),
+  );
   const [pool, carom] = await Promise.all([
     withVenue(db, stats.pool),
-    withVenue(db, stats.carom),
+    withVenue(db, {...stats.carom, averages}),
   ]);
   const couldMeet = viewerId !== null && viewerId !== row.player.id;
   return {

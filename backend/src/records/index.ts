@@ -15,8 +15,8 @@ async function erase(tx: Transaction, playerId: string): Promise<void> {
 
 export const recordFeature: Feature = {
   routes: [
-    read(api.player, ({db, caller, params}) =>
-      loadCard(db, params.id, caller?.id ?? null),
+    read(api.player, ({db, caller, params, now}) =>
+      loadCard(db, params.id, caller?.id ?? null, now),
     ),
     read(api.myRecord, ({db, caller, query}) =>
       loadEntries(db, caller.id, query.cursor),

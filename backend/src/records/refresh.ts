@@ -54,7 +54,7 @@ const storeRecounts = prepared<{recounts: string}, never>(
       "playerId" uuid, completed int, "noShows" int, "lateCancels" int, record jsonb, announced jsonb, rivals jsonb)
   ), rival as (
     select "playerId", given.* from recount,
-      jsonb_to_recordset(rivals) as given("opponentId" uuid, wins int, draws int, losses int)
+      jsonb_to_recordset(rivals) as given("opponentId" uuid, wins int, draws int, losses int, averages jsonb)
   ), counts as (
     update players set completed_count = completed, no_show_count = "noShows", late_cancel_count = "lateCancels"
     from recount
@@ -65,12 +65,13 @@ const storeRecounts = prepared<{recounts: string}, never>(
     where player_id = any(array(select "playerId" from recount))
       and (player_id, opponent_id) not in (select "playerId", "opponentId" from rival)
   ), changed as (
-    insert into rivalries (player_id, opponent_id, played, wins, draws, losses)
-    select "playerId", "opponentId", wins + draws + losses, wins, draws, losses from rival
-    except select player_id, opponent_id, played, wins, draws, losses from rivalries
+    insert into rivalries (player_id, opponent_id, played, wins, draws, losses, averages)
+    select "playerId", "opponentId", wins + draws + losses, wins, draws, losses, averages from rival
+    except select player_id, opponent_id, played, wins, draws, losses, averages from rivalries
       where player_id = any(array(select "playerId" from recount))
     on conflict (player_id, opponent_id) do update
-    set played = excluded.played, wins = excluded.wins, draws = excluded.draws, losses = excluded.losses
+    set played = excluded.played, wins = excluded.wins, draws = excluded.draws, losses = excluded.losses,
+      averages = excluded.averages
   )
   insert into records (player_id, record, announced, rules_version)
   select "playerId", record, announced, ${recordRulesVersion}::int from recount

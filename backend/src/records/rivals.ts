@@ -6,12 +6,18 @@ import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {players, rivalries} from '../tables/index.ts';
 
-export const neverMet: HeadToHead = {wins: 0, draws: 0, losses: 0};
+export const neverMet: HeadToHead = {
+  wins: 0,
+  draws: 0,
+  losses: 0,
+  averages: [],
+};
 
 export const headToHeadColumns = {
   wins: rivalries.wins,
   draws: rivalries.draws,
   losses: rivalries.losses,
+  averages: rivalries.averages,
 };
 
 /** Joins `players` to their head-to-head from this player's side. */

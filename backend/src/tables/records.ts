@@ -1,4 +1,4 @@
-import type {Honour, PlayerRecord} from '@steka/core';
+import type {HeadToHead, Honour, PlayerRecord} from '@steka/core';
 import {index, integer, jsonb, pgTable, primaryKey} from 'drizzle-orm/pg-core';
 import {playerId} from './players.ts';
 
@@ -26,6 +26,7 @@ export const rivalries = pgTable(
     wins: integer().notNull(),
     draws: integer().notNull(),
     losses: integer().notNull(),
+    averages: jsonb().$type<HeadToHead['averages']>().notNull().default([]),
   },
   table => [
     primaryKey({columns: [table.playerId, table.opponentId]}),

@@ -120,7 +120,17 @@ export function recount(ledger: Ledger, player: Player) {
           wins: won,
           draws,
         } = statsOf(mine.filter(match => match.other.id === id));
-        return [id, {wins: won, draws, losses: played - won - draws}];
+        const timed = carom.filter(
+          match => match.other.id === id && match.innings,
+        );
+        const total = (key: 'own' | 'theirs' | 'innings') =>
+          timed.reduce((sum, match) => sum + match[key]!, 0);
+        const mean = (key: 'own' | 'theirs') =>
+          (total(key) / total('innings')).toFixed(9).slice(0, -6);
+        const averages = timed.length
+          ? [{game: '3cushion', mine: mean('own'), theirs: mean('theirs')}]
+          : [];
+        return [id, {wins: won, draws, losses: played - won - draws, averages}];
       }),
     ),
   };

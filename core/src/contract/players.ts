@@ -47,13 +47,25 @@ const tally = z.object({played: count, wins: count, draws: count});
 export type Tally = z.output<typeof tally>;
 
 /** From the caller's side. */
-export const headToHead = z.object({wins: count, draws: count, losses: count});
+export const headToHead = z.object({
+  wins: count,
+  draws: count,
+  losses: count,
+  /** For each carom game, both general averages over the matches between the two. */
+  averages: z.array(
+    z.object({game: z.enum(games), mine: z.string(), theirs: z.string()}),
+  ),
+});
 export type HeadToHead = z.output<typeof headToHead>;
 
 const caromFigures = z.object({
   game: z.enum(games),
   generalAverage: z.string().nullable(),
+  /** The general average since 1 September of `year`. Null until a match of this season has innings. */
+  season: z.object({year: count, average: z.string()}).nullable(),
   bestAverage: z.string().nullable(),
+  /** The match behind `bestAverage`. */
+  bestGame: z.object({points: count, innings: count, at: instant}).nullable(),
   highRun: count.nullable(),
   /** The latest matches with innings, oldest first. */
   trend: z.array(z.object({at: instant, average: z.string()})),

@@ -1,4 +1,5 @@
 export * from './badgeDescriptions.ts';
+export {inCurrentSeason} from './caromFigures.ts';
 export type * from './facts.ts';
 export {matchesForTitle} from './honours.ts';
 export * from './record.ts';

@@ -1,22 +1,11 @@
-import type {
-  CaromFigures,
-  DisciplineStats,
-  Tally,
-} from '../contract/players.ts';
-import {average} from '../rules/score.ts';
+import type {DisciplineStats, Tally} from '../contract/players.ts';
 import {categories} from '../terms/categories.ts';
-import {
-  disciplineOf,
-  gamesOf,
-  type Discipline,
-  type Game,
-} from '../terms/games.ts';
-import {toIso} from '../time/durations.ts';
+import {disciplineOf, gamesOf, type Discipline} from '../terms/games.ts';
+import {caromFiguresOf} from './caromFigures.ts';
 import type {CountedMatch} from './facts.ts';
 import {groupBy, streaksOf, tallyOf, winRateOf} from './tallies.ts';
 
 const matchesForBestVenue = 3;
-const trendLength = 20;
 
 /** Names the best venue by id, since a hall may be renamed after the count. */
 export interface Statistics extends Omit<DisciplineStats, 'bestVenue'> {
@@ -32,29 +21,6 @@ function bestVenueOf(matches: CountedMatch[]): Statistics['bestVenue'] {
       (a, b) => b.wins * a.played - a.wins * b.played || b.played - a.played,
     );
   return best ?? null;
-}
-
-const highest = (values: number[]): number | null =>
-  values.length === 0 ? null : values.reduce((a, b) => Math.max(a, b));
-const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
-
-function caromFiguresOf(game: Game, matches: CountedMatch[]): CaromFigures {
-  const measured = matches.flatMap(({score, innings, startAt}) =>
-    innings ? [{score, innings, startAt, mean: average(score, innings)}] : [],
-  );
-  const allInnings = sum(measured.map(match => match.innings));
-  return {
-    game,
-    generalAverage: allInnings
-      ? average(sum(measured.map(match => match.score)), allInnings)
-      : null,
-    bestAverage:
-      highest(measured.map(match => Number(match.mean)))?.toFixed(3) ?? null,
-    highRun: highest(matches.flatMap(match => match.highRun ?? [])),
-    trend: measured
-      .slice(-trendLength)
-      .map(match => ({at: toIso(match.startAt), average: match.mean})),
-  };
 }
 
 export function inDiscipline(
@@ -89,10 +55,6 @@ export function statisticsOf(
         ...tallyOf(byCategory.get(category) ?? []),
       })),
     bestVenue: bestVenueOf(matches),
-    averages: (discipline === 'carom' ? playedGames : [])
-      .map(game => caromFiguresOf(game, byGame.get(game) ?? []))
-      .filter(
-        figures => figures.generalAverage !== null || figures.highRun !== null,
-      ),
+    averages: caromFiguresOf(matches),
   };
 }

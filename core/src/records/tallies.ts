@@ -1,4 +1,5 @@
 import type {HeadToHead, Tally} from '../contract/players.ts';
+import {sharedAverages} from './caromFigures.ts';
 import type {CountedMatch} from './facts.ts';
 
 export const won = (match: CountedMatch): boolean => match.outcome === 'win';
@@ -50,7 +51,13 @@ export function headToHeads(
   return [...groupBy(matches, match => match.opponentId)].map(
     ([opponentId, shared]) => {
       const {played, wins, draws} = tallyOf(shared);
-      return {opponentId, wins, draws, losses: played - wins - draws};
+      return {
+        opponentId,
+        wins,
+        draws,
+        losses: played - wins - draws,
+        averages: sharedAverages(shared),
+      };
     },
   );
 }

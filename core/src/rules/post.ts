@@ -10,6 +10,7 @@ import {
 import type {Mode} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
+import type {Distances} from './score.ts';
 
 export interface TargetInput extends Partial<Target> {
   game: Game;
@@ -136,4 +137,18 @@ export function loggedStartRefusal(
 
 export function startsClash(one: Instant, other: Instant): boolean {
   return Math.abs(one - other) < windows.clash;
+}
+
+/** The better average plays to `longest`, and the other to what they would make in as many innings. */
+export function fairDistances(
+  hostAverage: number,
+  oppAverage: number,
+  longest: number,
+): Distances {
+  const better = Math.max(hostAverage, oppAverage);
+  const distance = (average: number) =>
+    average === better
+      ? longest
+      : Math.max(1, Math.round((longest * average) / better));
+  return {host: distance(hostAverage), opp: distance(oppAverage)};
 }

@@ -74,8 +74,8 @@ describe('statistics', () => {
     expect(
       headToHeads(history(win, loss, draw, {opponentId: 'other'})),
     ).toEqual([
-      {opponentId: 'rival', wins: 1, draws: 1, losses: 1},
-      {opponentId: 'other', wins: 1, draws: 0, losses: 0},
+      {opponentId: 'rival', wins: 1, draws: 1, losses: 1, averages: []},
+      {opponentId: 'other', wins: 1, draws: 0, losses: 0, averages: []},
     ]);
   });
 });
@@ -142,6 +142,33 @@ describe('carom', () => {
         trend: [{average: '3.000'}, {average: '0.400'}],
       },
       {game: '1cushion', generalAverage: '13.333', highRun: null},
+    ]);
+  });
+
+  test('a season begins on 1 September in hall time, and the best game is kept for all time', () => {
+    const {averages} = recordAfter(
+      {...carom, innings: 10, startAt: Date.parse('2026-08-31T20:59Z')},
+      {...carom, innings: 60, startAt: Date.parse('2026-08-31T21:00Z')},
+      {...carom, innings: 40, startAt: Date.parse('2027-08-31T20:59Z')},
+    ).stats.carom;
+    expect(averages).toMatchObject([
+      {
+        generalAverage: '0.818',
+        season: {year: 2026, average: '0.600'},
+        bestGame: {points: 30, innings: 10, at: '2026-08-31T20:59:00.000Z'},
+      },
+    ]);
+  });
+
+  test('a head-to-head has both averages, for each game, over the matches with innings', () => {
+    const matches = history(
+      {...carom, opponentScore: 20, innings: 20},
+      {...carom, score: 15, opponentScore: 30, innings: 40},
+      carom,
+      {...carom, opponentId: 'other', innings: 5},
+    );
+    expect(headToHeads(matches)[0]?.averages).toEqual([
+      {game: '3cushion', mine: '0.750', theirs: '0.833'},
     ]);
   });
 

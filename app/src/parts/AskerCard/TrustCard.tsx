@@ -42,7 +42,8 @@ export function TrustCard({
   const locale = useLocale();
   const navigation = useAppNavigation();
   const {noShows, lateCancels} = player.reliability;
-  const met = headToHead && Object.values(headToHead).some(Boolean);
+  const met =
+    headToHead && headToHead.wins + headToHead.draws + headToHead.losses > 0;
   const facts = [
     headToHead &&
       (met
