@@ -8,6 +8,7 @@ export * from './records/reliability.ts';
 export * from './rules/post.ts';
 export * from './rules/score.ts';
 export * from './rules/scoresheet.ts';
+export * from './scoreboard/index.ts';
 export * from './terms/categories.ts';
 export * from './terms/games.ts';
 export * from './terms/halls.ts';

@@ -16,6 +16,10 @@ export const windows = {
   stillOnAnswer: minutes(60),
   earlyYes: hours(12),
   staleOffer: minutes(30),
+  /** Until then a match is taken to be under way, and nobody is asked how it went. */
+  justStarted: minutes(45),
+  /** For so long after a start, the two may still be at the table for another game. */
+  evening: hours(8),
   report: days(7),
   /** To confirm a result, contest a no-show, or report after a withdrawal. */
   answer: hours(72),

@@ -1,0 +1,68 @@
+import type {ScoreInput} from '../terms/scores.ts';
+import {average, distancesOf} from '../rules/score.ts';
+import {sheetTotals} from '../rules/scoresheet.ts';
+import {
+  isInPlay,
+  otherSide,
+  type Board,
+  type BoardRules,
+  type Side,
+} from './board.ts';
+import {sheetSoFar} from './innings.ts';
+
+export interface SideFigures {
+  score: number;
+  /** Null under a target in words. */
+  distance: number | null;
+  highRun: number;
+  /** Null before the player's first inning, and in pool. */
+  average: string | null;
+}
+
+/** The inning that is being played, or the last that was. In pool, the frame. */
+export function inningOf(rules: BoardRules, board: Board): number {
+  const {score, sheet, turn, shootOut} = board;
+  const goesOn = isInPlay(board) && !shootOut;
+  if (rules.discipline === 'pool') {
+    return score.host + score.opp + Number(goesOn);
+  }
+  return goesOn ? sheet[turn].length + 1 : sheetTotals(sheet).innings;
+}
+
+export function figuresOf(
+  rules: BoardRules,
+  board: Board,
+  side: Side,
+): SideFigures {
+  const sheet = sheetSoFar(board);
+  const totals = sheetTotals(sheet);
+  // A result has one number of innings for both. Until then, nobody is charged an inning that is still to come.
+  const innings = isInPlay(board) ? sheet[side].length : totals.innings;
+  return {
+    score: board.score[side],
+    distance: distancesOf(rules)?.[side] ?? null,
+    highRun: side === 'host' ? totals.highRunHost : totals.highRunOpp,
+    average: innings > 0 ? average(board.score[side], innings) : null,
+  };
+}
+
+/** A finished game as the server takes it. `hosting` is the side of the board that hosts the match. */
+export function scoreOfBoard(
+  rules: BoardRules,
+  {outcome, score, sheet}: Board,
+  playerIds: Record<Side, string>,
+  hosting: Side,
+): ScoreInput | null {
+  const joining = otherSide(hosting);
+  return (
+    outcome && {
+      winnerId: outcome === 'draw' ? null : playerIds[outcome],
+      scoreHost: score[hosting],
+      scoreOpp: score[joining],
+      sheet:
+        rules.discipline === 'carom'
+          ? {host: sheet[hosting], opp: sheet[joining]}
+          : null,
+    }
+  );
+}
