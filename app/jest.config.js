@@ -8,7 +8,7 @@ const onPhone = (platform, tests) => ({
   resolver: '<rootDir>/test/support/resolver.js',
   // These publish only modules or source, which Node cannot load as they are.
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@notifee|standard-navigation)',
+    'node_modules/(?!@?react-native|@react-navigation|@notifee|@sayem314|standard-navigation)',
   ],
   clearMocks: true,
 });

@@ -12,7 +12,6 @@ import {
   longestRun,
   noHandicap,
   otherSide,
-
   scoreOfBoard,
   scoreRefusal,
   usualHouseRules,
@@ -208,7 +207,9 @@ test('any taps and undos give a score that the server accepts, with the board’
         const joining = otherSide(hosting);
         const host = figuresOf(rules, board, hosting);
         const opp = figuresOf(rules, board, joining);
-        const sent = appApi.reportResult.body.parse(scoreOfBoard(rules, board, ids, hosting));
+        const sent = appApi.reportResult.body.parse(
+          scoreOfBoard(rules, board, ids, hosting),
+        );
         const terms = {
           ...rules,
           ...(rules.distanceHost && {

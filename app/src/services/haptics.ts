@@ -4,6 +4,7 @@ import type {Haptic} from './types';
 
 const effects = {
   tick: 'impactLight',
+  thud: 'impactHeavy',
   success: 'notificationSuccess',
   error: 'notificationError',
 } as const;

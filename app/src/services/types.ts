@@ -96,8 +96,11 @@ export type ShareLink = (link: {
 
 export type CopyText = (text: string) => Promise<Outcome>;
 
-export type Feedback = 'tick' | 'success' | 'error';
+export type Feedback = 'tick' | 'thud' | 'success' | 'error';
 export type Haptic = (feedback: Feedback) => void;
+
+/** Keeps the screen on until the function that it gives is called. */
+export type KeepAwake = () => Unsubscribe;
 
 export type OpenDirections = (
   place: Position & {name: string},

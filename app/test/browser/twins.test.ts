@@ -2,6 +2,7 @@
 import {afterEach, describe, expect, jest, test} from '@jest/globals';
 import {gatherPins} from 'components/HallMap/clusters';
 import {deviceLocale} from 'services/deviceLocale.web';
+import {keepAwake} from 'services/keepAwake.web';
 import {currentPosition} from 'services/location.web';
 import {pushGateway} from 'services/pushGateway.web';
 import {shareLink} from 'services/share.web';
@@ -55,6 +56,20 @@ test('the first language that the app speaks is chosen', () => {
   expect(deviceLocale()).toBe('el');
   inBrowser({navigator: {languages: ['de']}});
   expect(deviceLocale()).toBe('en');
+});
+
+test('the wake lock is taken again when the page comes back, until it is let go', async () => {
+  const release = jest.fn();
+  const request = jest.fn(async () => ({release}));
+  const page = Object.assign(new EventTarget(), {visibilityState: 'visible'});
+  inBrowser({navigator: {wakeLock: {request}}, document: page});
+  const letGo = keepAwake();
+  page.dispatchEvent(new Event('visibilitychange'));
+  letGo();
+  page.dispatchEvent(new Event('visibilitychange'));
+  await new Promise(resolve => setTimeout(resolve));
+  expect(request).toHaveBeenCalledTimes(2);
+  expect(release).toHaveBeenCalledTimes(1);
 });
 
 describe('notifications', () => {

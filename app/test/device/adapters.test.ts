@@ -10,6 +10,7 @@ import {crashReports} from 'services/crashReports';
 import {deviceLocale} from 'services/deviceLocale';
 import {openDirections} from 'services/directions';
 import {haptic} from 'services/haptics';
+import {keepAwake} from 'services/keepAwake';
 import {currentPosition} from 'services/location';
 import {watchNetwork} from 'services/network';
 import {randomId} from 'services/randomId';
@@ -150,6 +151,15 @@ test('a confirmation is felt', () => {
     'notificationSuccess',
     expect.anything(),
   );
+});
+
+test('the screen stays on until it is let go', () => {
+  const {activate, deactivate} = phone.ReactNativeKCKeepAwake;
+  const letGo = keepAwake();
+  expect(activate).toHaveBeenCalledTimes(1);
+  expect(deactivate).not.toHaveBeenCalled();
+  letGo();
+  expect(deactivate).toHaveBeenCalledTimes(1);
 });
 
 describe('leaving the app', () => {

@@ -94,6 +94,7 @@ export const phone = {
   },
   RNCClipboard: {...emitter, setString: jest.fn()},
   RNHapticFeedback: {trigger: jest.fn()},
+  ReactNativeKCKeepAwake: {activate: jest.fn(), deactivate: jest.fn()},
   RNCDatePicker: {open: resolves()},
   RNCTimePicker: {open: resolves()},
   RNCMaterialDatePicker: {},
