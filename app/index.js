@@ -1,7 +1,10 @@
 import {AppRegistry} from 'react-native';
 import {App} from './src/App';
 import {crashReports} from './src/services/crashReports';
+import {hearTaps} from './src/services/notificationTaps';
 
+// Metro loads a module only when it is first used, so whatever must start with the bundle is called here.
 crashReports.start();
+hearTaps();
 
 AppRegistry.registerComponent('Steka', () => App);

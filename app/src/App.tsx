@@ -24,7 +24,12 @@ function AccountSync(): null {
   return null;
 }
 
-function Shell(): ReactNode {
+interface Props {
+  /** On iOS, the link that opened the app. */
+  firstLink?: string;
+}
+
+function Shell({firstLink}: Props): ReactNode {
   const {locale, theme} = useSettings();
   const offline = useAppSelector(connection.selectors.offline);
   const deviceScheme = useColorScheme() === 'light' ? 'light' : 'dark';
@@ -45,7 +50,7 @@ function Shell(): ReactNode {
           <ToastProvider>
             <ConfirmProvider>
               <AccountSync />
-              <Navigator />
+              <Navigator firstLink={firstLink} />
             </ConfirmProvider>
           </ToastProvider>
         </ErrorBoundary>
@@ -54,7 +59,7 @@ function Shell(): ReactNode {
   );
 }
 
-export function App(): ReactNode {
+export function App(props: Props): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     storeReady.then(() => setReady(true));
@@ -62,7 +67,7 @@ export function App(): ReactNode {
   return (
     <GestureRoot>
       <SafeAreaProvider>
-        <Provider store={store}>{ready && <Shell />}</Provider>
+        <Provider store={store}>{ready && <Shell {...props} />}</Provider>
       </SafeAreaProvider>
     </GestureRoot>
   );

@@ -2,8 +2,6 @@ import notifee, {
   AlarmType,
   AndroidNotificationSetting,
   AuthorizationStatus,
-  type Event,
-  EventType,
   type Notification,
   type NotificationSettings,
   TriggerType,
@@ -11,46 +9,18 @@ import notifee, {
 import {Platform} from 'react-native';
 import {attempt, orElse} from './attempt';
 import {localPushToken} from './localPushToken';
+import {onOpenTarget} from './notificationTaps';
 import {channelFor} from './pushChannels';
+import {randomId} from './randomId';
 import {storage} from './storage';
 import type {
   GuardedOutcome,
   PushGateway,
   PushMessage,
   PushPermission,
-  PushTarget,
 } from './types';
 
 const askedKey = 'steka.pushAsked';
-
-let openTarget: ((target: PushTarget) => void) | null = null;
-let waitingTap: Notification | null = null;
-
-function open(notification: Notification): void {
-  const matchId = notification.data?.matchId;
-  waitingTap = openTarget ? null : notification;
-  openTarget?.({matchId: typeof matchId === 'string' ? matchId : null});
-}
-
-async function hearEvent({type, detail}: Event): Promise<void> {
-  if (type === EventType.PRESS && detail.notification) {
-    open(detail.notification);
-  }
-}
-
-// A tap can arrive before any screen exists, so these start with the bundle.
-notifee.onBackgroundEvent(hearEvent);
-notifee.onForegroundEvent(hearEvent);
-
-/** Android keeps the tap that started the app; iOS sends it as an ordinary event. */
-async function openEarlierTap(): Promise<void> {
-  const launch =
-    Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-  const tap = waitingTap ?? launch?.notification;
-  if (tap) {
-    open(tap);
-  }
-}
 
 async function readPermission({
   authorizationStatus,
@@ -95,7 +65,7 @@ function deliver(
       id,
       title: asPlainText(title),
       body: asPlainText(body),
-      data: matchId ? {matchId} : {},
+      data: {stamp: randomId(), ...(matchId && {matchId})},
       android: {
         channelId: channel.id,
         smallIcon: 'ic_notification',
@@ -138,11 +108,5 @@ export const pushGateway: PushGateway = {
   scheduledIds: () => orElse([], () => notifee.getTriggerNotificationIds()),
   cancel: id => attempt(() => notifee.cancelNotification(id)),
   cancelAll: () => attempt(() => notifee.cancelAllNotifications()),
-  onOpenTarget: listener => {
-    openTarget = listener;
-    attempt(openEarlierTap);
-    return () => {
-      openTarget = null;
-    };
-  },
+  onOpenTarget,
 };

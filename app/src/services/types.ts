@@ -66,6 +66,17 @@ export interface PushGateway {
   onOpenTarget(listener: (target: PushTarget) => void): Unsubscribe;
 }
 
+/** Says whether the phone should be woken for it any more. */
+export type BackgroundWork = () => Promise<'again' | 'stop'>;
+
+export interface BackgroundTask {
+  /** Must be called as the bundle starts, since the phone may have started it for this alone. */
+  define(work: BackgroundWork): void;
+  /** Has the phone do the work as often as it allows, also after a restart. Fails where it allows none. */
+  start(): Promise<Outcome>;
+  stop(): Promise<Outcome>;
+}
+
 export interface Position {
   lat: number;
   lng: number;

@@ -39,7 +39,7 @@ const frame = ({
   </SceneFrame>
 );
 
-export function Navigator(): ReactNode {
+export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
   const styles = useStyles();
   const {scheme, colors} = useTheme();
   const firstRun = useAppSelector(state => state.settings.locale === null);
@@ -69,7 +69,9 @@ export function Navigator(): ReactNode {
         <NavigationContainer
           ref={root}
           theme={theme}
-          linking={linking}
+          linking={
+            firstLink ? {...linking, getInitialURL: () => firstLink} : linking
+          }
           documentTitle={{enabled: false}}
           onReady={start}>
           <Stack.Navigator screenOptions={{headerShown: false}}>

@@ -6,6 +6,7 @@ import {
   EventType,
 } from '@notifee/react-native';
 import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
+import {hearTaps} from 'services/notificationTaps';
 import {pushGateway} from 'services/pushGateway';
 import type {PushMessage} from 'services/types';
 import {phone, stored} from '../support/phone';
@@ -151,8 +152,18 @@ test('failures are reported, never thrown', async () => {
 });
 
 describe('a tap', () => {
-  const notification = {id: 'n1', data: {matchId: 'm1'}};
-  const press = {type: EventType.PRESS, detail: {notification}};
+  let notification: object;
+  let press: object;
+  hearTaps();
+
+  // The same id each time, as when a message replaces another.
+  beforeEach(async () => {
+    await pushGateway.receiveMessage(message);
+    notification = native.displayNotification.mock.calls[0]?.[0] as object;
+    press = {type: EventType.PRESS, detail: {notification}};
+    // As on Android, whose activity gives the tap that launched it however often it is asked.
+    native.getInitialNotification.mockResolvedValue({notification});
+  });
   const inForeground = (event: object) =>
     DeviceEventEmitter.emit('app.notifee.notification-event', event);
 
@@ -175,6 +186,7 @@ describe('a tap', () => {
   }
 
   test('opens its match from the foreground and the background, and a swipe opens nothing', async () => {
+    native.getInitialNotification.mockResolvedValue(null);
     const {opened, stop} = await listen();
     inForeground({...press, type: EventType.DISMISSED});
     inForeground(press);
@@ -185,7 +197,6 @@ describe('a tap', () => {
 
   test('that came before the screens is opened once', async () => {
     inBackground(press);
-    native.getInitialNotification.mockResolvedValueOnce({notification});
     const first = await listen();
     first.stop();
     const second = await listen();
@@ -193,8 +204,33 @@ describe('a tap', () => {
     expect([first.opened(), second.opened()]).toEqual([[{matchId: 'm1'}], []]);
   });
 
+  test('that comes by two routes is opened once', async () => {
+    const {opened, stop} = await listen();
+    inBackground(press);
+    stop();
+    expect(opened()).toEqual([{matchId: 'm1'}]);
+  });
+
+  test('is not opened again when the process is started afresh', async () => {
+    inForeground(press);
+    (await listen()).stop();
+    const listener = jest.fn();
+    await jest.isolateModulesAsync(async () => {
+      await import('../support/setUpPhone');
+      const afresh = (await import('../support/phone')).phone.NotifeeApiModule;
+      const storedAfresh = (await import('../support/phone')).stored;
+      stored.forEach((value, key) => storedAfresh.set(key, value));
+      afresh.getInitialNotification.mockResolvedValue({notification});
+      (await import('services/notificationTaps')).onOpenTarget(listener);
+      await new Promise(setImmediate);
+      expect(afresh.getInitialNotification).toHaveBeenCalledTimes(
+        android ? 1 : 0,
+      );
+    });
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   test('that started the app is asked for on Android, which may send no event', async () => {
-    native.getInitialNotification.mockResolvedValueOnce({notification});
     const {opened, stop} = await listen();
     stop();
     expect(opened()).toEqual(android ? [{matchId: 'm1'}] : []);

@@ -115,7 +115,19 @@ describe('Android', () => {
     expect(
       captures(manifest, /permission\.(\w+)" tools:node="remove"/g),
     ).toEqual(expect.arrayContaining(['AD_ID', 'FOREGROUND_SERVICE']));
-    expect(manifest).toContain('permission.SCHEDULE_EXACT_ALARM" />');
+    expect(manifest).toContain(
+      'SCHEDULE_EXACT_ALARM" tools:remove="android:maxSdkVersion" />',
+    );
+  });
+
+  test('no library asks React Native for the bridge, which it no longer has', () => {
+    const tasks = nativeLibraries.flatMap(name =>
+      globSync(inModules(`${name}/android/src/main/**/*Headless*.{java,kt}`)),
+    );
+    expect(tasks.length).toBeGreaterThan(1);
+    expect(
+      tasks.filter(file => read(file).includes('"getBridgelessEnabled"')),
+    ).toEqual([]);
   });
 
   test('every kind of link opens the app', () => {
@@ -140,6 +152,26 @@ describe('iOS', () => {
     const paths = captures(project, /path = "?((?:Steka|\.\.)\/[^";]+)/g);
     expect(paths.length).toBeGreaterThan(10);
     expect(paths.filter(named => !existsSync(inApp('ios', named)))).toEqual([]);
+  });
+
+  test('the background task is permitted, and finds the bundle running with no scene', () => {
+    const listed = (key: string) =>
+      captures(
+        info,
+        new RegExp(`${key}</key>\\s*<array>\\s*<string>(.*)<`, 'g'),
+      );
+    expect(listed('BGTaskSchedulerPermittedIdentifiers')).toEqual([
+      'com.transistorsoft.fetch',
+    ]);
+    expect(listed('UIBackgroundModes')).toEqual(['fetch']);
+    expect(read('ios/Steka/AppDelegate.swift')).toContain(
+      '.initializeReactHost(',
+    );
+    expect(
+      read(
+        inModules('react-native/Libraries/AppDelegate/RCTRootViewFactory.h'),
+      ),
+    ).toContain('initializeReactHostWithLaunchOptions:');
   });
 
   test('the fonts are copied and declared', () => {
