@@ -1,9 +1,48 @@
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"player_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"notice_serial" bigint,
+	"address" text,
+	"created_at" bigint NOT NULL,
+	"run_at" bigint NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"claimed_by" text
+);
+--> statement-breakpoint
+CREATE TABLE "mail_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"address" text,
+	"match_id" uuid,
+	"asked_at" bigint,
+	"groups" jsonb,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "new_game_mails" (
+	"player_id" uuid NOT NULL,
+	"sent_at" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_host" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_opp" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "innings_limit" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "edited_at" bigint;--> statement-breakpoint
 ALTER TABLE "results" ADD COLUMN "sheet" jsonb;--> statement-breakpoint
+ALTER TABLE "players" ADD COLUMN "email_verified" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "players" ADD COLUMN "pending_email" text;--> statement-breakpoint
+ALTER TABLE "players" ADD COLUMN "muted_groups" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "records" ADD COLUMN "rules_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "rivalries" ADD COLUMN "averages" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "mail_links" ADD CONSTRAINT "mail_links_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "new_game_mails" ADD CONSTRAINT "new_game_mails_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "deliveries_kind_run_at_index" ON "deliveries" USING btree ("kind","run_at");--> statement-breakpoint
+CREATE INDEX "deliveries_player_id_index" ON "deliveries" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "mail_links_player_id_index" ON "mail_links" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "mail_links_expires_at_index" ON "mail_links" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "new_game_mails_player_id_index" ON "new_game_mails" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "new_game_mails_sent_at_index" ON "new_game_mails" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "records_rules_version_index" ON "records" USING btree ("rules_version");

@@ -1,6 +1,7 @@
 import {accountFeature} from './accounts/index.ts';
 import {communityFeature} from './community/index.ts';
 import {hallFeature} from './halls/index.ts';
+import {mailFeature} from './mail/index.ts';
 import {matchFeature} from './matches/index.ts';
 import {noticeFeature} from './notices/index.ts';
 import type {Feature} from './platform/index.ts';
@@ -16,6 +17,7 @@ const others = [
   recordFeature,
   staffFeature,
   noticeFeature,
+  mailFeature,
 ];
 
 export const features: Feature[] = [...others, accountFeature(others)];

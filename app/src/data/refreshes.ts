@@ -37,6 +37,13 @@ export const staleAfter: Record<
   deleteAccount: [],
   askPasswordReset: [],
   resetPassword: [],
+  sendVerification: [],
+  verifyEmail: ['me'],
+  changeEmail: ['me'],
+  cancelEmailChange: ['me'],
+  switchMail: ['me'],
+  answerByMail: [...seats, 'match'],
+  unsubscribe: ['me'],
 
   postMatch: seats,
   editMatch: seats,

@@ -1,4 +1,4 @@
-import {hours, minutes} from '@steka/core';
+import {days, hours, minutes} from '@steka/core';
 import type {Allowance} from '../platform/index.ts';
 
 const allowance = (name: string, max: number, per: number): Allowance => ({
@@ -16,8 +16,15 @@ export const allowances = {
   /** Where a signed-in player is asked for the password again. */
   guessesBySession: allowance('guessesBySession', 10, minutes(15)),
   resetMailsByAccount: allowance('resetMails', 5, hours(1)),
+  resetMailsByMailbox: allowance('resetMailsDaily', 10, days(1)),
+  verifyLinksByMailbox: allowance('verifyLinksTo', 5, days(1)),
+  verifyLinksByAccount: allowance('verifyLinksBy', 10, days(1)),
   resetsByAddress: allowance('resets', 60, hours(1)),
 };
+
+/** Most providers deliver `a.b+c@` to `ab@`, which would give a flood as many addresses as it liked. */
+export const mailboxOf = (email: string): string =>
+  email.replace(/\+.*(?=@)|\.(?=.*@)/g, '');
 
 /** What one try at signing in counts against, in the order in which the counts are locked. */
 export const guessesOf = (

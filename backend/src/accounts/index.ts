@@ -3,6 +3,8 @@ import {sql} from 'drizzle-orm';
 import {read, type Feature} from '../platform/index.ts';
 import {deletionRoute, profileRoutes} from './profile.ts';
 import {resetRoutes} from './reset.ts';
+import {accountCouriers} from './couriers.ts';
+import {emailRoutes} from './email.ts';
 import {endIdleSessions} from './sessions.ts';
 import {signInRoutes} from './signIn.ts';
 
@@ -17,6 +19,8 @@ export const accountFeature = (others: Feature[]): Feature => ({
     ...profileRoutes,
     deletionRoute(others),
     ...resetRoutes,
+    ...emailRoutes,
   ],
+  couriers: accountCouriers,
   upkeep: endIdleSessions,
 });

@@ -1,22 +1,17 @@
-import {api, enforce, formerPlayer, type Refusal} from '@steka/core';
+import {api, formerPlayer} from '@steka/core';
 import {leaveMatches} from '../matches/service.ts';
 import {
   dropCachedSessions,
   read,
-  refund,
   slowWrite,
-  spend,
   write,
-  type Caller,
   type Route,
-  type Store,
   type Feature,
-  type Transaction,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
 import {screen} from '../screening/index.ts';
-import {allowances} from './allowances.ts';
-import {hashPassword, isPassword} from './passwords.ts';
+import {confirmPassword} from './confirmPassword.ts';
+import {hashPassword} from './passwords.ts';
 import {
   loadAccount,
   lockAccount,
@@ -26,29 +21,12 @@ import {
 } from './queries.ts';
 import {withdrawResetLink} from './resetLinks.ts';
 import {endAllSessions, endOtherSessions} from './sessions.ts';
-
-const wrongPassword: Refusal = {code: 'wrongPassword', field: 'password'};
-
-/** Gives the check to run in the transaction, that the password is still this one. */
-async function confirmPassword(
-  store: Store,
-  {id, sessionId}: Caller,
-  password: string,
-): Promise<(tx: Transaction) => Promise<void>> {
-  const {passwordHash} = await store.transaction(async tx => {
-    await spend(tx, allowances.guessesBySession, sessionId);
-    return loadAccount(tx.db, id);
-  });
-  enforce((await isPassword(passwordHash, password)) ? null : wrongPassword);
-  return async tx => {
-    const current = await lockAccount(tx, id);
-    enforce(current.passwordHash === passwordHash ? null : wrongPassword);
-    await refund(tx, allowances.guessesBySession, sessionId);
-  };
-}
+import {cancelEmailChange} from './verification.ts';
 
 export const profileRoutes: Route[] = [
-  read(api.me, async ({db, caller}) => toMe(await loadAccount(db, caller.id))),
+  read(api.me, async ({db, caller, canMail}) =>
+    toMe(await loadAccount(db, caller.id), {canMail}),
+  ),
 
   write(api.editProfile, async ({tx, caller, body}) => {
     screen({displayName: body.displayName});
@@ -70,14 +48,14 @@ export const profileRoutes: Route[] = [
       await indexName(tx, caller.id, account.displayName);
     }
     dropCachedSessions(tx, caller.id);
-    return toMe(account);
+    return toMe(account, tx);
   }),
 
   slowWrite(api.changePassword, async ({store, caller, body}) => {
     const recheck = await confirmPassword(store, caller, body.password);
     const passwordHash = await hashPassword(body.newPassword);
     return async tx => {
-      await recheck(tx);
+      await cancelEmailChange(tx, await recheck(tx));
       await updateAccount(tx, caller.id, {passwordHash});
       await withdrawResetLink(tx, caller.id);
       await endOtherSessions(tx, caller.id, caller.sessionId);
@@ -101,6 +79,9 @@ export const deletionRoute = (others: Feature[]): Route =>
       await updateAccount(tx, caller.id, {
         deleted: true,
         email: null,
+        emailVerified: false,
+        pendingEmail: null,
+        mutedGroups: [],
         passwordHash: null,
         displayName: formerPlayer.en,
         cityId: null,

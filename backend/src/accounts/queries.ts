@@ -5,9 +5,10 @@ import {cities, players} from '../tables/index.ts';
 
 export type Account = typeof players.$inferSelect;
 
-export function toMe(account: Account): Me {
+export function toMe(account: Account, {canMail}: {canMail: boolean}): Me {
   const {id, email, displayName, cityId, category, locale, role, suspended} =
     account;
+  const {emailVerified, pendingEmail, mutedGroups} = account;
   return {
     id,
     email: email ?? '',
@@ -17,8 +18,15 @@ export function toMe(account: Account): Me {
     locale,
     role,
     suspended,
+    canMail,
+    emailVerified,
+    pendingEmail,
+    mutedGroups,
   };
 }
+
+export const addressToVerify = (account: Account): string | null =>
+  account.pendingEmail ?? (account.emailVerified ? null : account.email);
 
 export async function findByEmail(
   db: Db,

@@ -1,12 +1,12 @@
 import {api} from '@steka/core';
 import {
+  queueMail,
   refund,
-  sendMail,
   slowWrite,
   spend,
   type Route,
 } from '../platform/index.ts';
-import {allowances, guessesOf} from './allowances.ts';
+import {allowances, guessesOf, mailboxOf} from './allowances.ts';
 import {hashPassword} from './passwords.ts';
 import {
   findByEmail,
@@ -14,13 +14,9 @@ import {
   lockAccount,
   updateAccount,
 } from './queries.ts';
-import {
-  issueResetLink,
-  ownerOfResetLink,
-  withdrawResetLink,
-} from './resetLinks.ts';
-import {resetMail} from './resetMail.ts';
+import {ownerOfResetLink, withdrawResetLink} from './resetLinks.ts';
 import {endAllSessions} from './sessions.ts';
+import {cancelEmailChange} from './verification.ts';
 
 /** It answers the same, and as quickly, whether or not the email has an account. */
 const askReset = slowWrite(
@@ -29,18 +25,15 @@ const askReset = slowWrite(
     await store.transaction(tx =>
       spend(tx, allowances.resetsByAddress, address),
     );
-    const {settings} = store;
     return async tx => {
-      if (!settings.SMTP_URL) {
+      if (!tx.canMail) {
         return {byMail: false};
       }
       await spend(tx, allowances.resetMailsByAccount, body.email);
+      await spend(tx, allowances.resetMailsByMailbox, mailboxOf(body.email));
       const account = await findByEmail(tx.db, body.email);
       if (account) {
-        const mail = resetMail[account.locale](
-          await issueResetLink(tx, account.id),
-        );
-        tx.afterCommit(() => sendMail(settings, {to: body.email, ...mail}));
+        await queueMail(tx, account.id, 'reset', body.email);
       }
       return {byMail: true};
     };
@@ -62,7 +55,7 @@ const finishReset = slowWrite(
       for (const [allowance, key] of guessesOf(email ?? '', address).slice(1)) {
         await refund(tx, allowance, key, allowance.max);
       }
-      await lockAccount(tx, playerId);
+      await cancelEmailChange(tx, await lockAccount(tx, playerId));
       // Of two uses at once, the second finds the link gone.
       await ownerOfResetLink(tx.db, body.token, tx.now);
       await withdrawResetLink(tx, playerId);

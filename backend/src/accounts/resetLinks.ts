@@ -2,6 +2,7 @@ import {hours, linkTo, Refused} from '@steka/core';
 import {and, eq, gt} from 'drizzle-orm';
 import {
   digest,
+  dropDeliveries,
   newToken,
   type Db,
   type Transaction,
@@ -12,7 +13,7 @@ import {resetLinks} from '../tables/index.ts';
 export const resetLinkHours = 24;
 
 /** Gives the whole link. It works once, and replaces any earlier one. */
-export async function issueResetLink(
+export async function replaceResetLink(
   {db, now, publicUrl}: Transaction,
   playerId: string,
 ): Promise<string> {
@@ -28,11 +29,21 @@ export async function issueResetLink(
   return linkTo(publicUrl, 'reset', token);
 }
 
+/** For a link that is passed on by hand. A reset mail that is still being retried would replace it. */
+export async function issueResetLink(
+  tx: Transaction,
+  playerId: string,
+): Promise<string> {
+  await dropDeliveries(tx, playerId, 'reset');
+  return replaceResetLink(tx, playerId);
+}
+
 export async function withdrawResetLink(
-  {db}: Transaction,
+  tx: Transaction,
   playerId: string,
 ): Promise<void> {
-  await db.delete(resetLinks).where(eq(resetLinks.playerId, playerId));
+  await dropDeliveries(tx, playerId, 'reset');
+  await tx.db.delete(resetLinks).where(eq(resetLinks.playerId, playerId));
 }
 
 export async function ownerOfResetLink(

@@ -62,12 +62,12 @@ export async function endIdleSessions({db, now}: Transaction): Promise<void> {
 }
 
 export async function startSession(
-  {db, now}: Transaction,
+  {db, now, canMail}: Transaction,
   account: Account,
 ): Promise<Session> {
   const token = newToken();
   await db
     .insert(sessions)
     .values({tokenHash: digest(token), playerId: account.id, usedAt: now});
-  return {token, player: toMe(account)};
+  return {token, player: toMe(account, {canMail})};
 }

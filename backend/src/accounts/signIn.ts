@@ -14,6 +14,7 @@ import {guessesOf} from './allowances.ts';
 import {hashPassword, isPassword} from './passwords.ts';
 import {findByEmail, lockAccount, requireCity} from './queries.ts';
 import {endSession, endSurplusSessions, startSession} from './sessions.ts';
+import {mailVerifyLink} from './verification.ts';
 
 const signUp = slowWrite(api.signUp, async ({body}) => {
   const {password, ...profile} = body;
@@ -31,6 +32,9 @@ const signUp = slowWrite(api.signUp, async ({body}) => {
       throw new Refused({code: 'emailTaken', field: 'email'});
     }
     await indexName(tx, account.id, account.displayName);
+    if (tx.canMail) {
+      await mailVerifyLink(tx, account.id, profile.email);
+    }
     return startSession(tx, account);
   };
 });

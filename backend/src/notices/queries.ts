@@ -17,6 +17,7 @@ export interface NoticeRow {
   playerId: string;
   kind: NoticeKind;
   matchId: string | null;
+  actorId: string | null;
   detail: string | null;
   read: boolean;
   createdAt: Instant;
@@ -37,7 +38,7 @@ const matchShown = sql`(notices.player_id in (matches.host_id, matches.opponent_
   or ${seen(sql`matches.host_id`)})`;
 
 const selectNotices = sql`select notices.id, serial, player_id as "playerId", kind, match_id as "matchId",
-    detail, read, notices.created_at as "createdAt",
+    actor_id as "actorId", detail, read, notices.created_at as "createdAt",
     (select json_build_object('id', id, 'displayName', display_name) from players
       where id = notices.actor_id and not deleted and ${seen(sql`notices.actor_id`)}) as actor,
     (select json_build_object('game', game, 'startAt', start_at, 'hall',
@@ -63,6 +64,19 @@ export const selectBatch = prepared<
   sql`${selectNotices} and player_id = any(${value('playerIds')}::uuid[])
     and serial >= ${value('firstSerial')} and batch_id = ${value('batchId')} order by serial`,
 );
+
+const selectBySerial = prepared<
+  {playerId: string; serials: number[]},
+  NoticeRow
+>(
+  'selectNoticesBySerial',
+  sql`${selectNotices} and player_id = ${value('playerId')} and serial = any(${value('serials')}::bigint[]) order by serial`,
+);
+export const selectNoticesBySerial = (
+  db: Db,
+  playerId: string,
+  serials: number[],
+) => selectBySerial(db, {playerId, serials});
 
 /** Gives no row if the notice is not this player's. */
 export const markRead = prepared<

@@ -3,6 +3,7 @@ import {unblockableKinds, type NewNotice} from '@steka/core';
 import {sql, type SQLWrapper} from 'drizzle-orm';
 import {prepared, type Transaction} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
+import {queueNoticeMail} from './queueMail.ts';
 
 type Stored = {first: number | null};
 
@@ -24,13 +25,14 @@ const insertNotices = prepared<
     select min(serial) as first from stored`,
 );
 
-function announce(
+async function announce(
   tx: Transaction,
   batchId: string,
   [stored]: Stored[],
   playerIds: string[] | null,
-): void {
+): Promise<void> {
   if (stored?.first) {
+    await queueNoticeMail(tx, batchId);
     tx.publish({
       kind: 'notices',
       batchId,
@@ -52,7 +54,9 @@ export async function sendNotices(
       batchId,
       now: tx.now,
     });
-    announce(tx, batchId, stored, [...new Set(list.map(one => one.playerId))]);
+    await announce(tx, batchId, stored, [
+      ...new Set(list.map(one => one.playerId)),
+    ]);
   }
 }
 
@@ -76,5 +80,5 @@ export async function sendNoticeToAll(
         returning serial)
       select min(serial) as first from stored`,
   );
-  announce(tx, batchId, rows, null);
+  await announce(tx, batchId, rows, null);
 }

@@ -1,5 +1,4 @@
-import {isDatabaseAway} from './database/errors.ts';
-import {reportError} from './log.ts';
+import {reportUnlessAway} from './log.ts';
 
 /** Work that no request waits for. Its failures are reported, and a stopping server lets it finish. */
 export class Background {
@@ -7,11 +6,7 @@ export class Background {
 
   run(name: string, task: () => void | Promise<void>): Promise<void> {
     const running: Promise<void> = (async () => task())()
-      .catch(error => {
-        if (!isDatabaseAway(error)) {
-          reportError(error, name);
-        }
-      })
+      .catch(error => reportUnlessAway(error, name))
       .finally(() => this.#running.delete(running));
     this.#running.add(running);
     return running;

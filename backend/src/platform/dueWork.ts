@@ -1,6 +1,5 @@
 import {minutes} from '@steka/core';
-import {isDatabaseAway} from './database/errors.ts';
-import {reportError} from './log.ts';
+import {reportUnlessAway} from './log.ts';
 import type {Store} from './store.ts';
 import type {Feature} from './feature.ts';
 import {runDueTimers} from './timers.ts';
@@ -15,11 +14,7 @@ export interface DueWork {
   stop(): Promise<void>;
 }
 
-function reportUnlessAway(error: unknown): void {
-  if (!isDatabaseAway(error)) {
-    reportError(error, 'due work');
-  }
-}
+const report = (error: unknown): void => reportUnlessAway(error, 'due work');
 
 export function startDueWork(store: Store, features: Feature[]): DueWork {
   const handlers = Object.fromEntries(
@@ -34,13 +29,13 @@ export function startDueWork(store: Store, features: Feature[]): DueWork {
     if (Math.abs(store.clock() - lastUpkeep) >= upkeepEvery) {
       lastUpkeep = store.clock();
       for (const upkeep of features.flatMap(feature => feature.upkeep ?? [])) {
-        await store.transaction(upkeep).catch(reportUnlessAway);
+        await store.transaction(upkeep).catch(report);
       }
     }
   }
 
   function run(): Promise<void> {
-    latestPass = latestPass.then(pass).catch(reportUnlessAway);
+    latestPass = latestPass.then(pass).catch(report);
     return latestPass;
   }
 

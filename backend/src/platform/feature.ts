@@ -1,5 +1,6 @@
 import type {Db, EngineName} from './database/engine.ts';
 import type {Route} from './http/route.ts';
+import type {Couriers} from './outbox/outbox.ts';
 import type {Signal} from './signals.ts';
 import type {Hub} from './sockets/hub.ts';
 import type {Transaction} from './store.ts';
@@ -14,6 +15,8 @@ export interface Feature {
   onSignal?: (signal: Signal, hub: Hub, db: Db) => void | Promise<void>;
   /** Removes this feature's personal data of a player who deletes their account. */
   erase?: (tx: Transaction, playerId: string) => Promise<void>;
+  /** By the kind of the stored delivery. */
+  couriers?: Couriers;
   /** Runs at every start, after the migrations, in one process at a time. */
   onStart?: (tx: Transaction, engine: EngineName) => Promise<void>;
   /** Clears out what has grown old, every ten minutes. */

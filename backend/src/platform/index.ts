@@ -3,7 +3,7 @@ export {prepared} from './database/prepared.ts';
 export {Encoded, read, slowWrite, write, type Route} from './http/route.ts';
 export {log, reportError} from './log.ts';
 export {decodeCursor, encodeCursor, toPage} from './paging.ts';
-export {refund, spend, type Allowance} from './rateLimits.ts';
+export {refund, spend, trySpend, type Allowance} from './rateLimits.ts';
 export {digest, newToken} from './secrets.ts';
 export {dropCachedSessions, type Caller} from './sessions.ts';
 export type {Signal} from './signals.ts';
@@ -11,5 +11,12 @@ export type {Hub} from './sockets/hub.ts';
 export {Retry, type Store, type Transaction} from './store.ts';
 export type {Feature} from './feature.ts';
 export {claimBacklog, setTimer, type TimerHandler} from './timers.ts';
-export {sendMail} from './mail.ts';
+export {byMail, type Mail} from './mail.ts';
+export {
+  dropDeliveries,
+  queueMail,
+  type Courier,
+  type Parcel,
+} from './outbox/deliveries.ts';
+export type {Couriers} from './outbox/outbox.ts';
 export {OperatorError} from './operatorError.ts';

@@ -1,5 +1,5 @@
 import {destination, pino} from 'pino';
-import {rootCause} from './database/errors.ts';
+import {isDatabaseAway, rootCause} from './database/errors.ts';
 import type {Settings} from './settings.ts';
 
 /** On standard error, which leaves standard output to the commands. */
@@ -42,4 +42,11 @@ export function reportError(error: unknown, during: string): void {
     reported.message,
   );
   sentry?.captureException(reported, {tags: {during}});
+}
+
+/** For work that is tried again by itself, and would fill the log during an outage. */
+export function reportUnlessAway(error: unknown, during: string): void {
+  if (!isDatabaseAway(error)) {
+    reportError(error, during);
+  }
 }

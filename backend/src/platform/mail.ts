@@ -1,20 +1,35 @@
-import {reportError} from './log.ts';
-import {publicUrlOf, type Settings} from './settings.ts';
+import type {Parcel} from './outbox/deliveries.ts';
+import {publicUrlOf} from './settings.ts';
 
-/** Never throws, and nobody waits for it: a failure is logged. */
-export async function sendMail(
-  settings: Settings,
-  mail: {to: string; subject: string; text: string},
-): Promise<void> {
-  try {
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  /** Where a POST stops this sort of mail, as in RFC 8058. */
+  unsubscribeUrl?: string;
+}
+
+export const byMail = ({unsubscribeUrl, ...mail}: Mail): Parcel => ({
+  async send(settings, signal) {
     const {createTransport} = await import('nodemailer');
     const address =
       settings.MAIL_FROM ?? `steka@${new URL(publicUrlOf(settings)).hostname}`;
-    await createTransport(settings.SMTP_URL).sendMail({
-      from: {name: 'Steka', address},
+    await createTransport({
+      url: settings.SMTP_URL,
+      // A server that hangs never closes its side, and would keep a stopping process alive.
+      socketCloseTimeout: 500,
+    }).sendMail({
       ...mail,
+      from: {name: 'Steka', address},
+      headers: {
+        'Auto-Submitted': 'auto-generated',
+        ...(unsubscribeUrl && {
+          'List-Unsubscribe': {prepared: true, value: `<${unsubscribeUrl}>`},
+          'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+        }),
+      },
+      signal,
     });
-  } catch (error) {
-    reportError(error, 'sending mail');
-  }
-}
+  },
+});

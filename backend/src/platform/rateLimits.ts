@@ -31,22 +31,41 @@ const countUse = prepared<
 const keyOf = ({name}: Allowance, key: string): string =>
   digest(`${name} ${key}`);
 
-/** Counts one use across all processes, or refuses it. A use is taken back if the transaction is. */
+/** Counts one use across all processes. Gives how long to wait, or null if the use is allowed. */
+async function count(
+  tx: Transaction,
+  allowance: Allowance,
+  key: string,
+): Promise<number | null> {
+  const [counted] = await countUse(tx.db, {
+    key: keyOf(allowance, key),
+    now: tx.now,
+    per: allowance.per,
+  });
+  return counted && counted.used > allowance.max
+    ? counted.resets_at - tx.now
+    : null;
+}
+
+/** Counts one use, or refuses it. A use is taken back if the transaction is. */
 export async function spend(
   tx: Transaction,
   allowance: Allowance,
   key: string,
 ): Promise<void> {
-  const [count] = await countUse(tx.db, {
-    key: keyOf(allowance, key),
-    now: tx.now,
-    per: allowance.per,
-  });
-  if (count && count.used > allowance.max) {
-    const seconds = Math.ceil((count.resets_at - tx.now) / 1000);
+  const wait = await count(tx, allowance, key);
+  if (wait !== null) {
+    const seconds = Math.ceil(wait / 1000);
     throw new Refused({code: 'tooFast', params: {seconds}});
   }
 }
+
+/** As `spend`, for a step that may be left out. */
+export const trySpend = async (
+  tx: Transaction,
+  allowance: Allowance,
+  key: string,
+): Promise<boolean> => (await count(tx, allowance, key)) === null;
 
 /** Takes back uses, where only failures should count. */
 export async function refund(

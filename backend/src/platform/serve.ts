@@ -8,6 +8,7 @@ import {startDueWork} from './dueWork.ts';
 import {createApp} from './http/app.ts';
 import {sweepAnswers} from './http/idempotency.ts';
 import {OperatorError} from './operatorError.ts';
+import {Outbox} from './outbox/outbox.ts';
 import {sweepRateCounts} from './rateLimits.ts';
 import {Callers} from './sessions.ts';
 import {localUrlOf, type Settings} from './settings.ts';
@@ -22,7 +23,7 @@ const stopWithin = 10_000;
 export interface RunningServer {
   url: string;
   store: Store;
-  /** Ends once all that is due has run and has been told to this process's sockets. */
+  /** Ends once all that is due has run, has been mailed, and has been told to this process's sockets. */
   runDueWork(): Promise<void>;
   close(): Promise<void>;
 }
@@ -105,11 +106,16 @@ export async function serve(
       },
     },
   ]);
+  const outbox = new Outbox(
+    store,
+    Object.assign({}, ...features.map(({couriers}) => couriers)),
+  );
   return {
     url: localUrlOf(store.settings),
     store,
     async runDueWork() {
       await dueWork.run();
+      await outbox.drain();
       await background.finished();
     },
     async close() {
@@ -117,6 +123,7 @@ export async function serve(
         finishRequests(server),
         sockets.close(),
         dueWork.stop(),
+        outbox.stop(),
       ]);
       await background.finished();
       await store.close();

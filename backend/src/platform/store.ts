@@ -16,10 +16,9 @@ export interface Transaction {
   now: Instant;
   /** Tells every process, once the transaction has committed. */
   publish(signal: Signal): void;
-  /** For what cannot be undone and must not hold the transaction open, such as sending mail. */
-  afterCommit(action: () => void): void;
   /** What links start with. */
   publicUrl: string;
+  canMail: boolean;
 }
 
 /** Thrown to run the transaction again, when what it read before taking its locks has changed. */
@@ -48,6 +47,10 @@ export class Store extends EventEmitter<StoreEvents> {
     this.clock = clock;
   }
 
+  get canMail(): boolean {
+    return this.settings.SMTP_URL !== undefined;
+  }
+
   /** Inside `run`, use `tx.db` alone: on the embedded engine, `store.db` would wait for ever. */
   async transaction<Value>(
     run: (tx: Transaction) => Promise<Value>,
@@ -69,14 +72,13 @@ export class Store extends EventEmitter<StoreEvents> {
     run: (tx: Transaction) => Promise<Value>,
   ): Promise<Value> {
     const signals: Signal[] = [];
-    const actions: (() => void)[] = [];
     const value = await this.engine.transaction(async db => {
       const result = await run({
         db,
         now: this.clock(),
         publish: signal => signals.push(signal),
-        afterCommit: action => actions.push(action),
         publicUrl: publicUrlOf(this.settings),
+        canMail: this.canMail,
       });
       if (signals.length > 0) {
         await this.engine.broadcast(db, JSON.stringify(signals));
@@ -84,7 +86,6 @@ export class Store extends EventEmitter<StoreEvents> {
       return result;
     });
     this.#deliver(signals);
-    actions.forEach(action => action());
     return value;
   }
 

@@ -1,6 +1,7 @@
 export * from './cities.ts';
 export * from './community.ts';
 export * from './halls.ts';
+export * from './mail.ts';
 export * from './matches.ts';
 export * from './platform.ts';
 export * from './players.ts';

@@ -1,5 +1,12 @@
-import type {Category, Locale, Role} from '@steka/core';
-import {boolean, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import type {Category, Locale, NoticeGroup, Role} from '@steka/core';
+import {
+  boolean,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {cities} from './cities.ts';
 import {instant, randomId} from './columns.ts';
 
@@ -7,6 +14,10 @@ import {instant, randomId} from './columns.ts';
 export const players = pgTable('players', {
   id: randomId(),
   email: text().unique(),
+  emailVerified: boolean().notNull().default(false),
+  /** Replaces `email` once it is verified. */
+  pendingEmail: text(),
+  mutedGroups: jsonb().$type<NoticeGroup[]>().notNull().default([]),
   passwordHash: text(),
   displayName: text().notNull(),
   cityId: text().references(() => cities.id),

@@ -1,32 +1,17 @@
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
 import {hours} from '@steka/core';
-import {simpleParser, type ParsedMail} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
 import {afterAll, expect, test} from 'vitest';
 import {issueResetLink} from '../../src/accounts/resetLinks.ts';
-import {until, type Player} from '../support/index.ts';
+import type {Player} from '../support/index.ts';
+import {startMailServer} from '../support/mailServer.ts';
 import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
 
-const inbox: {to: string; mail: ParsedMail}[] = [];
-const smtp = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  async onData(stream, {envelope}, done) {
-    inbox.push({
-      to: envelope.rcptTo[0]!.address,
-      mail: await simpleParser(stream),
-    });
-    done();
-  },
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => new Promise<void>(done => smtp.close(done)));
+const mails = await startMailServer();
+afterAll(mails.close);
 
 const server = useServer({
   settings: {
-    SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    SMTP_URL: mails.url,
     PUBLIC_URL: 'https://steka.example/',
   },
 });
@@ -42,14 +27,16 @@ const finish = async (token: string) =>
 test('a mailed link sets a new password and ends every session', async () => {
   const ana = await server.player({locale: 'el'});
   await ana.call('me');
+  await mails.next(ana.email);
   expect(
     await server.guest.call('askPasswordReset', {email: 'nobody@example.com'}),
   ).toEqual({byMail: true});
   expect(
     await server.guest.call('askPasswordReset', {email: ana.email}),
   ).toEqual({byMail: true});
-  const {mail} = await until(() => inbox[0]);
-  expect(inbox.map(({to}) => to)).toEqual([ana.email]);
+  await server.settle();
+  const mail = await mails.next(ana.email);
+  expect(mails.take('nobody@example.com')).toEqual([]);
   expect(mail.subject).toBe('Διάλεξε νέο κωδικό για το Steka');
   const token = tokenIn(mail.text);
   expect(await tablesHolding(server.db, token)).toEqual([]);

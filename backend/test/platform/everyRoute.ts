@@ -62,6 +62,13 @@ export function routeCases(
     ],
     ['changePassword', inGoodStanding, {password, newPassword: password}],
     ['deleteAccount', signedIn, {password}],
+    ['sendVerification', inGoodStanding],
+    ['verifyEmail', everyone, {token: scene.verifyToken}],
+    ['changeEmail', inGoodStanding, {email: 'moved@example.com', password}],
+    ['cancelEmailChange', inGoodStanding],
+    ['switchMail', inGoodStanding, {group: 'plans', on: false}],
+    ['answerByMail', everyone, {token: scene.answerToken, on: true}],
+    ['unsubscribe', everyone, {token: scene.unsubscribeToken, all: true}],
     ['myNotices', signedIn],
     ['readNotices', '401 404 404 200 404 404 404', {upToId: scene.noticeId}],
 

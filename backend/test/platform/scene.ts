@@ -1,5 +1,6 @@
 import {days, hours, minutes} from '@steka/core';
 import {issueResetLink} from '../../src/accounts/resetLinks.ts';
+import {issueMailLink} from '../../src/mail/links.ts';
 import {plainPost} from '../support/games.ts';
 import {type TestServer} from '../support/index.ts';
 
@@ -73,6 +74,11 @@ export async function setScene(server: TestServer) {
   });
   await moderator.call('suspendPlayer', {id: suspended.id, reason});
 
+  const tokenOf = async (link: Parameters<typeof issueMailLink>[1]) =>
+    (await server.store.transaction(tx => issueMailLink(tx, link)))
+      .split('/')
+      .at(-1);
+
   return {
     callers: {
       guest: server.guest,
@@ -118,6 +124,21 @@ export async function setScene(server: TestServer) {
     )
       .split('/')
       .at(-1),
+    verifyToken: await tokenOf({
+      purpose: 'verify',
+      playerId: stranger.id,
+      address: stranger.email,
+    }),
+    answerToken: await tokenOf({
+      purpose: 'answer',
+      playerId: joiner.id,
+      matchId: asking.id,
+      askedAt: server.now(),
+    }),
+    unsubscribeToken: await tokenOf({
+      purpose: 'unsubscribe',
+      playerId: host.id,
+    }),
     yesterday: server.in(-days(1)),
   };
 }

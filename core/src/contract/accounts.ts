@@ -1,8 +1,16 @@
 import * as z from 'zod';
 import {maxLength, passwordLength} from '../terms/limits.ts';
+import {noticeGroups} from '../terms/noticeGroups.ts';
 import {locales, roles} from '../terms/players.ts';
 import type {Endpoint} from './endpoint.ts';
-import {category, cityId, id, nothing, requiredText} from './fields.ts';
+import {
+  category,
+  cityId,
+  id,
+  linkToken,
+  nothing,
+  requiredText,
+} from './fields.ts';
 
 const email = z
   .string()
@@ -35,6 +43,13 @@ const me = z
     locale: z.enum(locales),
     role: z.enum(roles),
     suspended: z.boolean(),
+    /** Whether this server has a mail server. Without one, no email can be verified. */
+    canMail: z.boolean(),
+    emailVerified: z.boolean(),
+    /** The address that replaces `email` once its link is opened. */
+    pendingEmail: z.string().nullable(),
+    /** The groups of notices whose mail the player has turned off. */
+    mutedGroups: z.array(z.enum(noticeGroups)),
   })
   .meta({id: 'Me'});
 export type Me = z.output<typeof me>;
@@ -108,6 +123,46 @@ export const accountApi = {
     body: z.object({password, newPassword}),
     answer: nothing,
   },
+  sendVerification: {
+    method: 'POST',
+    path: '/me/email-verification',
+    access: 'player',
+    summary:
+      'Mail the link that verifies the caller’s email, or their new one; `byMail` is false where the server cannot mail',
+    answer: z.object({byMail: z.boolean()}),
+  },
+  verifyEmail: {
+    method: 'POST',
+    path: '/email-verifications',
+    access: 'anyone',
+    summary: 'Verify an email with the token of the link `/verify/TOKEN`',
+    body: z.object({token: linkToken}),
+    answer: nothing,
+  },
+  changeEmail: {
+    method: 'POST',
+    path: '/me/email-change',
+    access: 'player',
+    summary:
+      'Change the email: once its link is opened, or at once where the server cannot mail',
+    body: z.object({email, password}),
+    answer: me,
+  },
+  cancelEmailChange: {
+    method: 'DELETE',
+    path: '/me/email-change',
+    access: 'player',
+    summary: 'Keep the present email',
+    answer: me,
+  },
+  switchMail: {
+    method: 'PATCH',
+    path: '/me/mail',
+    access: 'player',
+    summary: 'Turn the mail of one group of notices on or off',
+    body: z.object({group: z.enum(noticeGroups), on: z.boolean()}),
+    answer: me,
+  },
   deleteAccount: {
     method: 'DELETE',
     path: '/me',
@@ -131,7 +186,7 @@ export const accountApi = {
     access: 'anyone',
     summary:
       'Set a new password with a reset link’s token and end all sessions',
-    body: z.object({token: z.string().min(1).max(200), newPassword}),
+    body: z.object({token: linkToken, newPassword}),
     answer: nothing,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -143,3 +143,6 @@ export const errorBody = z
   })
   .meta({id: 'Error'});
 export type ErrorBody = z.output<typeof errorBody>;
+
+/** The last part of a mailed link. */
+export const linkToken = z.string().min(1).max(200);

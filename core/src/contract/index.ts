@@ -1,6 +1,7 @@
 import {accountApi} from './accounts.ts';
 import {communityApi} from './community.ts';
 import {hallApi} from './halls.ts';
+import {mailApi} from './mail.ts';
 import {matchApi} from './matches.ts';
 import {noticeApi} from './notices.ts';
 import {playerApi} from './players.ts';
@@ -40,6 +41,7 @@ export const appApi = {
   ...resultApi,
   ...playerApi,
   ...noticeApi,
+  ...mailApi,
   ...hallApi,
   ...communityApi,
 };

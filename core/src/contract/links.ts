@@ -17,6 +17,13 @@ export function linkTo(
   return `${publicUrl}/${linkRoots[subject]}/${key}`;
 }
 
+/** Each opens a page with a button, in the browser, so that a mail scanner's visit changes nothing. */
+export const mailLinkTo = (
+  publicUrl: string,
+  page: 'verify' | 'answer' | 'unsubscribe',
+  token: string,
+): string => `${publicUrl}/${page}/${token}`;
+
 /** What a scanned text leads to, or null unless it is this server's link to a match, hall or invite. */
 export function readLink(
   publicUrl: string,

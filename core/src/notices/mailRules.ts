@@ -1,3 +1,4 @@
+import type {Me} from '../contract/accounts.ts';
 import type {WholeMatch} from '../matches/wholeMatch.ts';
 import type {NoticeGroup} from '../terms/noticeGroups.ts';
 import type {NoticeKind} from '../terms/notices.ts';
@@ -118,3 +119,7 @@ export function isWorthMailing(
     (!whole || rule.holds(whole, notice, now))
   );
 }
+
+/** Whether a screen may promise this player a mail. */
+export const hearsByMail = (me: Me, group: NoticeGroup): boolean =>
+  me.canMail && me.emailVerified && !me.mutedGroups.includes(group);

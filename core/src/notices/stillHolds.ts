@@ -5,7 +5,7 @@ import {requestOf} from '../matches/requests.ts';
 import {mayAnswerResult} from '../matches/results.ts';
 import {closesAt} from '../matches/seat.ts';
 import {plays} from '../matches/update.ts';
-import type {WholeMatch} from '../matches/wholeMatch.ts';
+import type {MatchEntry, WholeMatch} from '../matches/wholeMatch.ts';
 import type {NewNotice} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
 
@@ -42,12 +42,16 @@ export const requestWaits: Holds = (whole, notice, now) =>
   seatIsFree(whole, notice, now) &&
   requestOf(whole, notice.actorId)?.state === 'pending';
 
+/** A seat that was taken afresh, or moved, owes nothing to what was said before. */
+export const isSeatedSince = ({seatedAt}: MatchEntry, at: Instant): boolean =>
+  seatedAt !== null && seatedAt > at;
+
 /** The same two players still hold the seat that they held then. */
 export const matchIsOn: Holds = (whole, {playerId, actorId, createdAt}) =>
   isOn(whole) &&
   plays(whole.match, playerId) &&
   plays(whole.match, actorId ?? playerId) &&
-  (whole.match.seatedAt ?? Infinity) <= createdAt;
+  !isSeatedSince(whole.match, createdAt);
 
 export const questionWaits: Holds = (whole, notice, now) =>
   matchIsOn(whole, notice, now) &&

@@ -4,6 +4,7 @@ import {communityRefusals} from './community.ts';
 import {connectionRefusals} from './connection.ts';
 import {generalRefusals} from './general.ts';
 import {hallRefusals} from './halls.ts';
+import {mailRefusals} from './mail.ts';
 import {matchRefusals} from './matches.ts';
 import {resultRefusals} from './results.ts';
 import {staffRefusals} from './staff.ts';
@@ -12,6 +13,7 @@ const entries = {
   ...generalRefusals,
   ...connectionRefusals,
   ...accountRefusals,
+  ...mailRefusals,
   ...matchRefusals,
   ...resultRefusals,
   ...communityRefusals,

@@ -25,6 +25,7 @@ export const limits = {
   slots: 20,
   follows: 1000,
   playerReportsPerDay: 20,
+  newGameMailsPerDay: 3,
   rankingRows: 20,
   pageSize: 20,
 } as const;

@@ -11,6 +11,7 @@ import type {Store} from '../store.ts';
 import {addressOf} from './address.ts';
 import {answerError, sendJson} from './answers.ts';
 import {bodyOf, paramsOf, queryOf} from './input.ts';
+import {oneClickUnsubscribe} from './oneClick.ts';
 import {describeApi} from './openApi.ts';
 import {pages} from './pages.ts';
 import {Encoded, type Route} from './route.ts';
@@ -54,6 +55,7 @@ function handlerOf(
         params,
         query: queryOf(request, endpoint) as never,
         publicUrl: publicUrlOf(store.settings),
+        canMail: store.canMail,
       });
       sendJson(
         response,
@@ -115,6 +117,7 @@ export function createApp(
     sendJson(response, 200, openApi);
   });
   app.use('/api', notFound);
+  app.use(oneClickUnsubscribe(store, routes));
   app.use(pages(store.settings));
   app.use(notFound);
   app.use(answerError);

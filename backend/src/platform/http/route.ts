@@ -22,6 +22,7 @@ interface ReadInput<E extends Endpoint> {
   query: QueryOf<E>;
   /** What links start with. */
   publicUrl: string;
+  canMail: boolean;
 }
 
 export interface WriteInput<E extends Endpoint> {
