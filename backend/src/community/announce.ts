@@ -1,8 +1,15 @@
-import {categories, categoriesAbove} from '@steka/core';
+import {categories, categoriesAbove, days, limits} from '@steka/core';
 import {and, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
 import {sendNoticeToAll} from '../notices/send.ts';
-import type {Transaction} from '../platform/index.ts';
+import {trySpend, type Transaction} from '../platform/index.ts';
 import {hallStars, matches, players, savedSearches} from '../tables/index.ts';
+
+/** A host's further posts stand in the feed, but nobody is told of them. */
+const announcements = {
+  name: 'announce',
+  max: limits.announcedPerDay,
+  per: days(1),
+};
 
 /** Tells those who starred the hall or saved a search that fits. */
 export async function announce(
@@ -28,7 +35,7 @@ export async function announce(
         ne(matches.mode, 'direct'),
       ),
     );
-  if (!post) {
+  if (!post || !(await trySpend(tx, announcements, post.hostId))) {
     return;
   }
   const search = savedSearches;

@@ -1,20 +1,58 @@
 import {api, limits} from '@steka/core';
-import {and, asc, eq, gt, or} from 'drizzle-orm';
+import {and, asc, eq, gt, not, notInArray, or} from 'drizzle-orm';
 import * as z from 'zod';
 import {endMatchesBetween} from '../matches/service.ts';
-import {decodeCursor, read, toPage, write} from '../platform/index.ts';
+import {
+  decodeCursor,
+  read,
+  toPage,
+  write,
+  type Transaction,
+} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {blocks, follows, players} from '../tables/index.ts';
+import {
+  blocks,
+  follows,
+  matchSides,
+  notices,
+  players,
+} from '../tables/index.ts';
 import {followOf} from './follows.ts';
 import {lockMembers} from './members.ts';
 
 const position = z.tuple([z.guid()]);
+
+/** A block hides most notices, but not cancellations. Of these, only a match that waits for an answer stays unread. */
+async function markNoticesRead(
+  {db}: Transaction,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  const waiting = db
+    .select({id: matchSides.matchId})
+    .from(matchSides)
+    .where(
+      and(eq(matchSides.playerId, blockerId), eq(matchSides.awaiting, true)),
+    );
+  await db
+    .update(notices)
+    .set({read: true})
+    .where(
+      and(
+        eq(notices.playerId, blockerId),
+        not(notices.read),
+        eq(notices.actorId, blockedId),
+        notInArray(notices.matchId, waiting),
+      ),
+    );
+}
 
 export const blockRoutes = [
   write(api.block, async ({tx, caller, params}) => {
     const [blockerId, blockedId] = [caller.id, params.id];
     await lockMembers(tx, blockerId, blockedId);
     await endMatchesBetween(tx, blockerId, blockedId);
+    await markNoticesRead(tx, blockerId, blockedId);
     await tx.db
       .insert(blocks)
       .values({blockerId, blockedId, createdAt: tx.now})

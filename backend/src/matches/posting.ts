@@ -28,6 +28,7 @@ import {visibleTo} from '../players/visibility.ts';
 import {screen} from '../screening/index.ts';
 import {matches, matchSides} from '../tables/index.ts';
 import {commit, openAs} from './commands.ts';
+import {limitPost} from './limits.ts';
 import {storeUpdate} from './store.ts';
 
 const host = sql.placeholder('hostId');
@@ -111,6 +112,7 @@ export async function createPost(
     now,
   );
   const update = applyCommand(draft, now, publishPost);
+  await limitPost(tx, update.match, null);
   await storeUpdate(tx, null, update);
   if (!challengedId) {
     // Telling those who starred the hall is left to a timer, so that posting is as quick in a popular hall.
@@ -131,14 +133,11 @@ export async function changePost(
   const cityId = sameHall
     ? whole.match.cityId
     : listedCity(await postChecksOf(tx, hostId, post.hallId, null));
-  return commit(
-    tx,
-    locked,
-    whole,
-    applyCommand(whole, tx.now, update =>
-      editPost(update, hostId, {...post, cityId}),
-    ),
+  const edited = applyCommand(whole, tx.now, update =>
+    editPost(update, hostId, {...post, cityId}),
   );
+  await limitPost(tx, edited.match, whole.match);
+  return commit(tx, locked, whole, edited);
 }
 
 export async function logGame(

@@ -15,6 +15,7 @@ import {
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {prepared, read, write, type Transaction} from '../platform/index.ts';
+import {limitTries} from './limits.ts';
 import {loadMyRequests} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
 import {runCommandAs} from './commands.ts';
@@ -87,6 +88,7 @@ export const requestRoutes = [
       checkSeen(draft, body.seen);
       askToJoin(draft, caller.id, randomUUID());
     });
+    await limitTries(tx, caller.id, update.match);
     // Counted under the asker's lock, with this request among them.
     const [pending] = await countPending(tx.db, {playerId: caller.id});
     const max = limits.pendingRequests;

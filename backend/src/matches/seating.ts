@@ -14,6 +14,7 @@ import {prepared, type Transaction} from '../platform/index.ts';
 import {activePlayer, lockPlayers} from '../players/locks.ts';
 import {loadMatches, loadVisibleMatch} from './load.ts';
 import {commit, lockMatches} from './commands.ts';
+import {limitSeats, limitTries} from './limits.ts';
 import {storeUpdate} from './store.ts';
 
 interface Plans {
@@ -99,6 +100,10 @@ export async function seat(
     whole,
     applyCommand(whole, now, update => command(update, pairing)),
   );
+  if (actorId === joinerId) {
+    await limitTries(tx, joinerId, seated.match);
+  }
+  await limitSeats(tx, actorId, joinerId, seated.match);
   await withdrawRequests(tx, clashing, [plans.hostId, joinerId]);
   return seated;
 }

@@ -1,4 +1,4 @@
-import {Refused} from '@steka/core';
+import {Refused, type RefusalCode} from '@steka/core';
 import {eq, sql} from 'drizzle-orm';
 import {rateCounts} from '../tables/index.ts';
 import {prepared} from './database/prepared.ts';
@@ -10,6 +10,8 @@ export interface Allowance {
   name: string;
   max: number;
   per: number;
+  /** What is said past the limit, where a time to wait would not explain it. */
+  refusal?: RefusalCode;
 }
 
 const now = sql.placeholder('now');
@@ -56,7 +58,12 @@ export async function spend(
   const wait = await count(tx, allowance, key);
   if (wait !== null) {
     const seconds = Math.ceil(wait / 1000);
-    throw new Refused({code: 'tooFast', params: {seconds}});
+    const {refusal, max} = allowance;
+    throw new Refused(
+      refusal
+        ? {code: refusal, params: {max}}
+        : {code: 'tooFast', params: {seconds}},
+    );
   }
 }
 

@@ -34,9 +34,12 @@ test('the feed shows the same card as the match, to guests too, and no email', a
 
 test('live tables lead the feed, and paging loses and repeats nothing', async () => {
   const later = [];
+  const hosts = await games.players(5);
   for (let count = 0; count < 22; count++) {
     later.push(
-      await games.post(ana, {startAt: server.in(minutes(20 + (count % 3)))}),
+      await games.post(hosts[count % 5], {
+        startAt: server.in(minutes(20 + (count % 3))),
+      }),
     );
   }
   const live = await games.post(ben, {
@@ -189,7 +192,7 @@ test('a repeated post with one idempotency key makes one match', async () => {
 
 test('open posts are limited', async () => {
   for (let count = 0; count < limits.openPosts; count++) {
-    await games.post(ana, {startAt: server.in(days(2))});
+    await games.post(ana, {startAt: server.in(days(2 + count))});
   }
   expect(await ana.refusal('postMatch', await games.terms())).toMatchObject({
     status: 429,

@@ -3,11 +3,13 @@ import {randomInt} from 'node:crypto';
 import {setTimeout as wait} from 'node:timers/promises';
 import {days, hours, limits, minutes, toIso, windows} from '@steka/core';
 import {expect, onTestFinished, test} from 'vitest';
+import {win} from '../support/games.ts';
 import {runSql, signUp, until, type Player} from '../support/index.ts';
 import {pick, startFaultyCluster} from './faultyCluster.ts';
 
 const kills = Number(process.env.FAULT_KILLS ?? 3);
 const hallId = '00000000-0000-4000-8000-000000000001';
+const game = {game: '9ball', targetKind: 'race', targetValue: 5, hallId};
 
 test(
   `nothing is lost or doubled through ${kills} kills of each process and crashes of the database`,
@@ -22,8 +24,8 @@ test(
     );
     const group = (size: number) =>
       Promise.all(Array.from({length: size}, () => signUp(urls[0]!)));
-    const [[fan], racers, ...pairs] = (await Promise.all(
-      [1, 5, 2, 2, 2].map(group),
+    const [[fan, lastHost], racers, ...pairs] = (await Promise.all(
+      [2, 5, 2, 2, 2].map(group),
     )) as [Player[], Player[], ...Player[][]];
     await fan!.call('starHall', {id: hallId});
     const sockets = urls.map(url => cluster.listen(fan!, url));
@@ -39,10 +41,21 @@ test(
       return answer;
     };
     async function post(host: Player, terms: object) {
-      const game = {game: '9ball', targetKind: 'race', targetValue: 5, hallId};
       const {body} = await mustDo(host, 'postMatch', {...game, ...terms});
       promised.set(body.id, {state: 'open', opponent: null});
       return body.id;
+    }
+
+    // A player with no completed match could hold only a few seats.
+    for (const racer of racers) {
+      const {body} = await mustDo(lastHost!, 'logGame', {
+        ...game,
+        ...win(lastHost!),
+        opponentId: racer.id,
+        startAt: toIso(Date.now() - days(1)),
+      });
+      await mustDo(racer, 'confirmResult', {id: body.id, version: 1});
+      promised.set(body.id, {state: 'completed', opponent: racer.id});
     }
 
     /** The same few players race for seats at times that overlap. */
@@ -95,9 +108,9 @@ test(
     }
 
     /** These stay open, so each must be announced. */
-    const hosts = await group(Math.ceil(kills / 2));
+    const hosts = await group(kills * 5);
     const turns = hosts.flatMap(host =>
-      Array<Player>(limits.openPosts).fill(host),
+      Array<Player>(limits.openPostsPerDay).fill(host),
     );
     async function postAndLeave() {
       const host = turns.pop();
@@ -124,7 +137,7 @@ test(
 
     // Whichever process takes the write, the sockets on both hear of it.
     await until(() => sockets.every(heard => heard()), 'the sockets to return');
-    const last = await post(racers[0]!, {
+    const last = await post(lastHost!, {
       mode: 'open',
       startAt: toIso(firstStart),
     });

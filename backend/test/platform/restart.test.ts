@@ -36,8 +36,10 @@ test('after kill -9 during writes, every acknowledged write is there', async () 
   const acknowledged: string[] = [];
   await Promise.allSettled(
     hosts.map(async host => {
-      for (;;) {
-        if (acknowledged.push((await host.call('postMatch', post)).id) === 30) {
+      for (let day = 4; ; day++) {
+        const startAt = toIso(Date.now() + days(day));
+        const {id} = await host.call('postMatch', {...post, startAt});
+        if (acknowledged.push(id) === 30) {
           first.stop('SIGKILL');
         }
       }

@@ -11,6 +11,16 @@ export const accountRefusals = {
     'This email already has an account. Sign in instead',
     'Υπάρχει ήδη λογαριασμός με αυτό το email. Συνδέσου',
   ),
+  emailBarred: refusal(
+    403,
+    'This email belonged to a suspended account, and cannot be used for a year',
+    'Αυτό το email ανήκε σε λογαριασμό σε αναστολή και δεν μπορεί να χρησιμοποιηθεί για έναν χρόνο',
+  ),
+  nameReserved: refusal(
+    422,
+    'The app keeps this name for itself. Use the one that players know you by',
+    'Αυτό το όνομα το κρατά η εφαρμογή. Γράψε αυτό με το οποίο σε ξέρουν οι παίκτες',
+  ),
   wrongSignIn: refusal(
     401,
     'The email or the password is wrong',

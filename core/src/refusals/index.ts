@@ -4,6 +4,7 @@ import {communityRefusals} from './community.ts';
 import {connectionRefusals} from './connection.ts';
 import {generalRefusals} from './general.ts';
 import {hallRefusals} from './halls.ts';
+import {limitRefusals} from './limits.ts';
 import {mailRefusals} from './mail.ts';
 import {matchRefusals} from './matches.ts';
 import {resultRefusals} from './results.ts';
@@ -15,6 +16,7 @@ const entries = {
   ...accountRefusals,
   ...mailRefusals,
   ...matchRefusals,
+  ...limitRefusals,
   ...resultRefusals,
   ...communityRefusals,
   ...hallRefusals,

@@ -16,6 +16,12 @@ export const passwordLength = {min: 8, max: 200} as const;
 export const limits = {
   score: 999,
   openPosts: 50,
+  openPostsPerDay: 5,
+  announcedPerDay: 10,
+  challengesPerPairPerDay: 10,
+  challengeEditsPerPairPerDay: 20,
+  triesPerMatch: 3,
+  newcomerSeats: 5,
   pendingRequests: 100,
   requestsPerMatch: 300,
   messagesPerPlayer: 30,

@@ -1,0 +1,39 @@
+import {refusal} from './define.ts';
+
+export const limitRefusals = {
+  alreadyLive: refusal(
+    429,
+    'You already have a live table. Edit or cancel that one first',
+    'Έχεις ήδη ένα τραπέζι για τώρα. Άλλαξε ή ακύρωσε πρώτα εκείνο',
+  ),
+  tooManyPostsThatDay: refusal(
+    429,
+    'You have {max} open posts on that day. Cancel one, or choose another day',
+    'Έχεις {max} ανοιχτά παιχνίδια εκείνη τη μέρα. Ακύρωσε ένα ή διάλεξε άλλη μέρα',
+  ),
+  tooManyChallenges: refusal(
+    429,
+    'You have challenged this player {max} times in a day. Try again tomorrow',
+    'Έστειλες {max} προκλήσεις σε αυτόν τον παίκτη μέσα σε μία μέρα. Δοκίμασε ξανά αύριο',
+  ),
+  tooManyChallengeEdits: refusal(
+    429,
+    'You have changed your challenges to this player {max} times in a day. Wait for their answer',
+    'Άλλαξες {max} φορές τις προκλήσεις σου σε αυτόν τον παίκτη μέσα σε μία μέρα. Περίμενε την απάντησή του',
+  ),
+  tooManyTries: refusal(
+    429,
+    'You have asked for or taken this seat {max} times. Try another game',
+    'Ζήτησες ή πήρες αυτή τη θέση {max} φορές. Δοκίμασε άλλο παιχνίδι',
+  ),
+  newcomerSeats: refusal(
+    429,
+    'Until your first completed match you can hold {max} seats. Play one, or give one back',
+    'Μέχρι τον πρώτο σου ολοκληρωμένο αγώνα μπορείς να κρατάς έως {max} θέσεις. Παίξε έναν ή άφησε μία θέση',
+  ),
+  askerHasEnoughSeats: refusal(
+    409,
+    'This player is new, and cannot take another seat yet. Choose someone else',
+    'Ο παίκτης είναι νέος και δεν μπορεί ακόμη να πάρει άλλη θέση. Διάλεξε κάποιον άλλον',
+  ),
+};
