@@ -55,6 +55,7 @@ test('a dispute is corrected in the console, and both the reason and the score r
 
   await link(desk, /Audit log/).click();
   await button(desk, 'Stay').click();
+  await expect(desk.getByRole('dialog')).toBeHidden();
   await desk.getByLabel('Score: Ismini').fill('5');
   await button(desk, 'Send decision').click();
   await expect(link(desk, 'Back to the queue')).toBeFocused();

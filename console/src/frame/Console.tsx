@@ -5,6 +5,7 @@ import {Navigate, Route, Routes} from 'react-router';
 import {ErrorText} from '../components/fields.tsx';
 import {Loaded} from '../components/Loaded.tsx';
 import {Page} from '../components/Page.tsx';
+import {ReasonDialogs} from '../components/ReasonDialog.tsx';
 import {useRead} from '../data/hooks.ts';
 import {usePreferences} from '../data/store.ts';
 import {CasePage} from '../pages/cases/CasePage.tsx';
@@ -50,7 +51,11 @@ export function Console(): ReactElement {
     return <SignIn />;
   }
   if (me.data?.role === 'moderator') {
-    return <Desk me={me.data} />;
+    return (
+      <ReasonDialogs>
+        <Desk me={me.data} />
+      </ReasonDialogs>
+    );
   }
   return (
     <Entrance>

@@ -91,6 +91,7 @@ export const cases: typeof english = {
     title: 'Απόφαση',
     earlier: 'Αποφάσεις ως τώρα',
     none: 'Δεν υπάρχει κάτι να κριθεί σε αυτόν τον αγώνα.',
+    overtaken: 'Η υπόθεση έκλεισε όσο έγραφες. Η αιτιολογία σου δεν στάλθηκε.',
     outcome: 'Έκβαση',
     chooseOutcome: 'Διάλεξε απόφαση',
     winner: 'Νικητής',

@@ -87,6 +87,8 @@ export const cases = {
     title: 'Decision',
     earlier: 'Decisions so far',
     none: 'There is nothing to decide on this match.',
+    overtaken:
+      'This case was settled while you were writing. Your reason was not sent.',
     outcome: 'Outcome',
     chooseOutcome: 'Choose an outcome',
     winner: 'Winner',

@@ -1,5 +1,5 @@
 import {playerName, type CaseFile, type PlayerSummary} from '@steka/core';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Button} from '../../components/Button.tsx';
@@ -12,6 +12,7 @@ import {
 } from '../../components/fields.tsx';
 import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Empty} from '../../components/Loaded.tsx';
+import {useHeld} from '../../components/useHeld.ts';
 import {asNumber, type ApiForm} from '../../data/forms.ts';
 import {usePreferences} from '../../data/store.ts';
 import {
@@ -98,11 +99,33 @@ function DecisionForm({
   onDone: () => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const {form, field, submit, busy, error, unsaved} = useDecision(file, onDone);
+  // A decision answers the case as it stood when it was begun. Only a refusal moves it on.
+  const {value: version, hold, release} = useHeld(file.version);
+  const {form, field, submit, busy, error, unsaved} = useDecision(
+    {...file, version},
+    onDone,
+  );
+  useEffect(() => {
+    if (error) {
+      release();
+    }
+  }, [error, release]);
+  // After a colleague's ruling the same outcome would overrule them, so it must be chosen again.
+  const rulings = file.log.length;
+  useEffect(() => form.setValue('outcome', ''), [form, rulings]);
   const {error: outcomeError, ...outcomeField} = field('outcome');
   const chosen = form.watch('outcome');
+  const nothingToDecide = file.outcomes.length === 0;
+  if (nothingToDecide && !form.watch('reason')) {
+    return <Empty>{t('decision.none')}</Empty>;
+  }
   return (
-    <form className="card glow stack" onSubmit={submit} noValidate>
+    <form
+      className="card glow stack"
+      onChange={hold}
+      onSubmit={submit}
+      noValidate>
+      {nothingToDecide && <p role="status">{t('decision.overtaken')}</p>}
       <fieldset className="stack tight">
         <legend className="unseen">{t('decision.outcome')}</legend>
         {file.outcomes.map(outcome => (
@@ -130,9 +153,11 @@ function DecisionForm({
         {...field('reason')}
       />
       <ErrorText>{error}</ErrorText>
-      <Button type="submit" tone="primary" busy={busy}>
-        {t('decision.send')}
-      </Button>
+      {!nothingToDecide && (
+        <Button type="submit" tone="primary" busy={busy}>
+          {t('decision.send')}
+        </Button>
+      )}
       <LeaveGuard unsaved={unsaved} />
     </form>
   );
@@ -156,9 +181,5 @@ export function Decision({file}: {file: CaseFile}): ReactElement {
       </div>
     );
   }
-  return file.outcomes.length === 0 ? (
-    <Empty>{t('decision.none')}</Empty>
-  ) : (
-    <DecisionForm file={file} onDone={() => setSent(true)} />
-  );
+  return <DecisionForm file={file} onDone={() => setSent(true)} />;
 }

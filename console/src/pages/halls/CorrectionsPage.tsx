@@ -74,25 +74,34 @@ function CorrectionCard({
   );
 }
 
+/** The correction being edited keeps its place, and its form, after a colleague has closed it. */
+function including(
+  open: HallCorrection[],
+  edited?: HallCorrection,
+): HallCorrection[] {
+  return !edited || open.some(({id}) => id === edited.id)
+    ? open
+    : [...open, edited].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+}
+
 export function CorrectionsPage(): ReactElement {
   const {t} = useTranslation();
   const pages = usePages('hallCorrections', {});
-  const [editedId, setEditedId] = useState<string>();
-  const formOpen = pages.data?.some(({id}) => id === editedId) ?? false;
+  const [edited, setEdited] = useState<HallCorrection>();
   return (
     <Page title={t('nav.corrections.label')} intro={t('nav.corrections.hint')}>
-      <Paged pages={pages} empty={t('halls.corrections.empty')}>
+      <Paged
+        pages={{...pages, data: pages.data && including(pages.data, edited)}}
+        empty={t('halls.corrections.empty')}>
         {corrections => (
           <div className="stack">
             {corrections.map(correction => (
               <CorrectionCard
                 key={correction.id}
                 correction={correction}
-                editing={correction.id === editedId}
-                waiting={formOpen || pages.busy}
-                onEdit={editing =>
-                  setEditedId(editing ? correction.id : undefined)
-                }
+                editing={correction.id === edited?.id}
+                waiting={!!edited || pages.busy}
+                onEdit={editing => setEdited(editing ? correction : undefined)}
               />
             ))}
             <OsmCredit

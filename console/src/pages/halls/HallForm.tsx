@@ -11,6 +11,7 @@ import {
 } from '../../components/fields.tsx';
 import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
+import {useHeld} from '../../components/useHeld.ts';
 import {useCityName} from '../../data/cities.ts';
 import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
@@ -26,8 +27,9 @@ function Fields({
   cities,
   submitLabel,
   children,
+  onChange,
   ...task
-}: Props & {cities: City[]}): ReactElement {
+}: Props & {cities: City[]; onChange: () => void}): ReactElement {
   const {t} = useTranslation();
   const {locale} = usePreferences();
   const cityName = useCityName();
@@ -52,7 +54,7 @@ function Fields({
   );
 
   return (
-    <form className="stack" onSubmit={submit} noValidate>
+    <form className="stack" onChange={onChange} onSubmit={submit} noValidate>
       <div className="columns">
         {text('name')}
         <Select label={names.city} {...cell('city')}>
@@ -120,10 +122,20 @@ function Fields({
   );
 }
 
+/** Shows the hall's present values, also when they arrive after an older copy, until something is typed. */
 export function HallForm(props: Props): ReactElement {
+  const {value: hall, hold} = useHeld(props.hall);
   return (
     <Loaded read={useRead('cities', {})}>
-      {({items}) => <Fields {...props} cities={items} />}
+      {({items}) => (
+        <Fields
+          {...props}
+          key={JSON.stringify(hall)}
+          hall={hall}
+          cities={items}
+          onChange={hold}
+        />
+      )}
     </Loaded>
   );
 }

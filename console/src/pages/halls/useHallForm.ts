@@ -12,7 +12,6 @@ import {
   type HallColumn,
   type HallEntry,
 } from '@steka/core';
-import {useState} from 'react';
 import {useApiForm, type ApiForm} from '../../data/forms.ts';
 import {usePreferences} from '../../data/store.ts';
 
@@ -28,6 +27,7 @@ export interface HallTask {
   write: 'createHall' | 'editHall' | 'applyCorrection';
   /** Of the hall or the correction. */
   id?: string;
+  /** What the fields start from. The server keeps what colleagues have changed since. */
   hall?: HallEntry;
   /** Starts with the hall marked as retired. */
   retire?: boolean;
@@ -44,8 +44,6 @@ export function useHallForm(
   cities: City[],
 ): HallForm {
   const {locale} = usePreferences();
-  // The fields keep their first values when the hall is fetched again, so this does too.
-  const [seen] = useState(hall);
   const findCity = cityFinder(cities);
   const read = (values: Values): ReturnType<typeof fromCells> =>
     fromCells(
@@ -68,7 +66,7 @@ export function useHallForm(
     toInput: values => ({
       ...(read(values).hall as HallEntry),
       id,
-      ...(seen && {seen: hallEntry.parse(seen)}),
+      ...(hall && {seen: hallEntry.parse(hall)}),
       reason: values.reason,
     }),
     onDone,
