@@ -31,6 +31,7 @@ ALTER TABLE "matches" ADD COLUMN "distance_host" integer;--> statement-breakpoin
 ALTER TABLE "matches" ADD COLUMN "distance_opp" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "innings_limit" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "edited_at" bigint;--> statement-breakpoint
+ALTER TABLE "no_show_reports" ADD COLUMN "reporter_gone" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "results" ADD COLUMN "sheet" jsonb;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "email_verified" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "pending_email" text;--> statement-breakpoint
@@ -45,4 +46,5 @@ CREATE INDEX "mail_links_player_id_index" ON "mail_links" USING btree ("player_i
 CREATE INDEX "mail_links_expires_at_index" ON "mail_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "new_game_mails_player_id_index" ON "new_game_mails" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "new_game_mails_sent_at_index" ON "new_game_mails" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "no_show_reports_reporter_id_index" ON "no_show_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "records_rules_version_index" ON "records" USING btree ("rules_version");

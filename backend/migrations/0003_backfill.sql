@@ -1,1 +1,19 @@
 -- Fills the new columns and tables from what the first release stored.
+--> statement-breakpoint
+-- Agreeing that a game was called off withdraws the no-show report.
+with withdrawn as (
+  update no_show_reports set state = 'withdrawn', due_at = null
+  where state in ('open', 'contested') and match_id in (select id from matches where ending = 'notPlayed')
+  returning match_id
+), answered as (
+  update match_sides set awaiting = false where match_id in (select match_id from withdrawn)
+)
+update matches set case_opened_at = null where id in (select match_id from withdrawn);
+--> statement-breakpoint
+-- A report whose reporter is suspended or has left goes to the moderators.
+with referred as (
+  update no_show_reports set reporter_gone = true, due_at = null
+  where state in ('open', 'contested') and reporter_id in (select id from players where suspended or deleted)
+  returning match_id, reported_at
+)
+update matches set case_opened_at = coalesce(case_opened_at, reported_at) from referred where id = match_id;

@@ -61,6 +61,8 @@ export const staleAfter: Record<
   withdrawResult: myGames,
   confirmResult: results,
   disputeResult: myGames,
+  withdrawDispute: myGames,
+  appealResult: myGames,
   acceptCounterScore: results,
   logGame: myGames,
   rateOpponent: results,

@@ -5,6 +5,7 @@ import {
   type MatchUpdate,
 } from '@steka/core';
 import type {Transaction} from '../platform/index.ts';
+import type {Admit} from '../players/locks.ts';
 import {loadMatches} from './load.ts';
 import {runCommandAs} from './commands.ts';
 import {toMatchDetail} from './views.ts';
@@ -33,10 +34,15 @@ export function commandHandler<Body>(
     playerId: string,
     body: Body,
   ) => ReturnType<Command>,
+  admit?: Admit,
 ): (call: MatchCall<Body>) => Promise<MatchDetail> {
   return async ({tx, caller, params, body}) => {
-    const update = await runCommandAs(tx, caller.id, params.id, draft =>
-      command(draft, caller.id, body),
+    const update = await runCommandAs(
+      tx,
+      caller.id,
+      params.id,
+      draft => command(draft, caller.id, body),
+      admit,
     );
     return detailAfter(tx, caller.id, update);
   };

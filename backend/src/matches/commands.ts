@@ -18,6 +18,7 @@ import {
 import {
   activePlayer,
   lockPlayers,
+  type Admit,
   type LockedPlayers,
 } from '../players/locks.ts';
 import {loadMatches, loadVisibleMatch, type LoadedMatch} from './load.ts';
@@ -61,9 +62,10 @@ export async function openAs(
   playerId: string,
   matchId: string,
   otherIds: string[] = [],
+  admit: Admit = activePlayer,
 ): Promise<[LockedPlayers, LoadedMatch]> {
   const locked = await lockPlayers(tx, [playerId, ...otherIds], [matchId]);
-  activePlayer(locked, playerId);
+  admit(locked, playerId);
   await lockMatches(tx, [matchId]);
   return [locked, await loadVisibleMatch(tx.db, matchId, playerId)];
 }
@@ -73,8 +75,9 @@ export async function runCommandAs(
   playerId: string,
   matchId: string,
   command: Command,
+  admit?: Admit,
 ): Promise<MatchUpdate> {
-  const [locked, whole] = await openAs(tx, playerId, matchId);
+  const [locked, whole] = await openAs(tx, playerId, matchId, [], admit);
   return commit(tx, locked, whole, applyCommand(whole, tx.now, command));
 }
 

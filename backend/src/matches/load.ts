@@ -25,6 +25,7 @@ export interface LoadedMatch extends WholeMatch {
   people: SummaryRow[];
   /** Those of them whom a block hides from the viewer. */
   hiddenIds: string[];
+  viewerSuspended: boolean;
 }
 
 function partsOf(table: PgTable, order: string): SQL {
@@ -44,7 +45,8 @@ const load = prepared<{ids: string[]; viewerId: string | null}, LoadedMatch>(
     (select json_agg(${jsonOfColumns(summaryColumns(players))})
       from players where id in (host_id, opponent_id, challenged_id)) as people,
     (select coalesce(json_agg(person), '[]') from unnest(array[host_id, opponent_id, challenged_id]) person
-      where person is not null and not ${visibleTo(sql.placeholder('viewerId'), sql`person`)}) as "hiddenIds"
+      where person is not null and not ${visibleTo(sql.placeholder('viewerId'), sql`person`)}) as "hiddenIds",
+    exists (select from players where id = ${sql.placeholder('viewerId')} and suspended) as "viewerSuspended"
   from matches where id = any(${sql.placeholder('ids')}::uuid[])`,
 );
 

@@ -1,6 +1,7 @@
 import {
   acceptCounterScore,
   api,
+  appealResult,
   confirmResult,
   contestNoShow,
   disputeResult,
@@ -9,12 +10,14 @@ import {
   reportNoShow,
   reportNotPlayed,
   reportResult,
+  withdrawDispute,
   withdrawNoShow,
   withdrawResult,
   type Result,
   type MatchUpdate,
 } from '@steka/core';
 import {write} from '../platform/index.ts';
+import {evenIfSuspended} from '../players/locks.ts';
 import {screen} from '../screening/index.ts';
 import {detailAfter, commandHandler} from './answers.ts';
 import {runCommandAs} from './commands.ts';
@@ -42,12 +45,18 @@ export const resultRoutes = [
   write(api.withdrawResult, commandHandler(withdrawResult)),
   write(
     api.confirmResult,
-    commandHandler((update, playerId, {version}) =>
-      confirmResult(update, playerId, version),
+    commandHandler(
+      (update, playerId, {version}) => confirmResult(update, playerId, version),
+      evenIfSuspended,
     ),
   ),
-  write(api.disputeResult, commandHandler(disputeResult)),
-  write(api.acceptCounterScore, commandHandler(acceptCounterScore)),
+  write(api.disputeResult, commandHandler(disputeResult, evenIfSuspended)),
+  write(api.withdrawDispute, commandHandler(withdrawDispute, evenIfSuspended)),
+  write(api.appealResult, commandHandler(appealResult, evenIfSuspended)),
+  write(
+    api.acceptCounterScore,
+    commandHandler(acceptCounterScore, evenIfSuspended),
+  ),
   write(api.logGame, async ({tx, caller, body}) =>
     detailAfter(tx, caller.id, await logGame(tx, caller.id, body)),
   ),
@@ -62,8 +71,10 @@ export const resultRoutes = [
   write(api.withdrawNoShow, commandHandler(withdrawNoShow)),
   write(
     api.contestNoShow,
-    commandHandler((update, playerId, {contestText}) =>
-      contestNoShow(update, playerId, contestText),
+    commandHandler(
+      (update, playerId, {contestText}) =>
+        contestNoShow(update, playerId, contestText),
+      evenIfSuspended,
     ),
   ),
 ];

@@ -1,7 +1,9 @@
 // What other features may do to matches.
 import {
   decide,
+  isUndecided,
   leaveMatch,
+  noShowStates,
   partPlayers,
   removeComment,
   type DecisionInput,
@@ -10,7 +12,12 @@ import {
 import {and, eq, inArray, sql} from 'drizzle-orm';
 import {Retry, type Db, type Transaction} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
-import {joinRequests, matches, matchSides} from '../tables/index.ts';
+import {
+  joinRequests,
+  matches,
+  matchSides,
+  noShowReports,
+} from '../tables/index.ts';
 import {runCommandOnAll, runStaffCommand} from './commands.ts';
 
 export {createPost} from './posting.ts';
@@ -54,7 +61,44 @@ function loadGamesAhead(
   return playing.unionAll(challenged).unionAll(asking);
 }
 
-/** Ends the two players' requests to each other and their upcoming matches. It takes both players' locks. */
+function loadWaitingLogs(
+  db: Db,
+  playerId: string,
+  opponentId: string,
+): Promise<{id: string}[]> {
+  return db
+    .select({id: matches.id})
+    .from(matchSides)
+    .innerJoin(matches, eq(matches.id, matchSides.matchId))
+    .where(
+      and(
+        inArray(matchSides.playerId, [playerId, opponentId]),
+        inArray(matchSides.opponentId, [playerId, opponentId]),
+        eq(matchSides.awaiting, true),
+        eq(matches.source, 'logged'),
+      ),
+    );
+}
+
+function loadUndecidedReports(
+  db: Db,
+  reporterId: string,
+): Promise<{id: string}[]> {
+  return db
+    .select({id: noShowReports.matchId})
+    .from(noShowReports)
+    .where(
+      and(
+        eq(noShowReports.reporterId, reporterId),
+        inArray(
+          noShowReports.state,
+          noShowStates.filter(state => isUndecided({state})),
+        ),
+      ),
+    );
+}
+
+/** Ends the two players' requests to each other, their upcoming matches and their waiting logs. It takes both players' locks. */
 export async function endMatchesBetween(
   tx: Transaction,
   blockerId: string,
@@ -65,21 +109,25 @@ export async function endMatchesBetween(
   const shared = (await loadGamesAhead(tx.db, playerIds)).filter(
     ({otherId}) => otherId && playerIds.includes(otherId),
   );
+  const logs = await loadWaitingLogs(tx.db, blockerId, blockedId);
   await runCommandOnAll(
     tx,
     locked,
-    [...new Set(shared.map(({id}) => id))],
+    [...new Set([...shared, ...logs].map(({id}) => id))],
     update => partPlayers(update, blockerId, blockedId),
   );
 }
 
-/** Takes a deleted or suspended player out of every game ahead. It takes their lock and their opponents'. */
+/** Takes a deleted or suspended player out of every game ahead, and hands their no-show reports to the moderators. It takes their lock and their opponents'. */
 export async function leaveMatches(
   tx: Transaction,
   playerId: string,
 ): Promise<void> {
   const findIds = async () =>
-    (await loadGamesAhead(tx.db, [playerId])).map(({id}) => id);
+    [
+      ...(await loadGamesAhead(tx.db, [playerId])),
+      ...(await loadUndecidedReports(tx.db, playerId)),
+    ].map(({id}) => id);
   const seen = await findIds();
   const locked = await lockPlayers(tx, [playerId], seen);
   if ((await findIds()).some(id => !seen.includes(id))) {

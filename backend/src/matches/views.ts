@@ -1,5 +1,6 @@
 import {
   actionsFor,
+  answeringActions,
   askedPlayer,
   average,
   awaitingFrom,
@@ -11,6 +12,7 @@ import {
   pendingRequests,
   plays,
   requestOf,
+  resultAppealOf,
   stillOnDueAt,
   targetOf,
   toIso,
@@ -202,6 +204,7 @@ const outsiders = {
   messages: [],
   story: [],
   noShows: [],
+  resultAppeal: null,
   withModerators: false,
   decision: null,
 } satisfies Partial<MatchDetail>;
@@ -213,6 +216,7 @@ function insiders(
 ): Pick<MatchDetail, keyof typeof outsiders | 'result' | 'ending'> {
   const {match} = whole;
   const {stillOn, decision} = match;
+  const appeal = resultAppealOf(whole);
   return {
     result: toResult(whole, readsWordsOf),
     ending: match.ending,
@@ -237,6 +241,13 @@ function insiders(
     noShows: whole.noShows.map(noShow =>
       toNoShow(noShow, readsWordsOf(noShow.accusedId)),
     ),
+    resultAppeal: appeal && {
+      playerId: appeal.playerId,
+      until: toIsoOrNull(appeal.until),
+      reason: readsWordsOf(appeal.playerId)
+        ? (whole.result?.disputeReason ?? null)
+        : null,
+    },
     withModerators: match.caseOpenedAt !== null,
     decision: decision && {
       outcome: decision.outcome,
@@ -264,7 +275,9 @@ export function toMatchDetail(
       ? personOf(loaded, match.challengedId)
       : null,
     // A guest is offered what a stranger could do, and signs in to do it.
-    actions: actionsFor(loaded, viewerId ?? 'guest', now),
+    actions: actionsFor(loaded, viewerId ?? 'guest', now).filter(
+      action => !loaded.viewerSuspended || answeringActions.includes(action),
+    ),
     awaiting: awaiting && {
       kind: awaiting.kind,
       until: toIsoOrNull(awaiting.until),

@@ -33,14 +33,17 @@ export async function lockPlayers(
   return new Map(rows.map(row => [row.id, row]));
 }
 
-/** The acting player, who may have been deleted or suspended while their request waited for the lock. */
-export function activePlayer(
-  locked: LockedPlayers,
-  playerId: string,
-): LockedPlayer {
+/** Gives the acting player, who may have been deleted or suspended while their request waited for the lock. */
+export type Admit = (locked: LockedPlayers, playerId: string) => LockedPlayer;
+
+export const evenIfSuspended: Admit = (locked, playerId) => {
   const player = orRefuse(locked.get(playerId), 'signInNeeded');
-  enforce(
-    player.deleted ? 'signInNeeded' : player.suspended ? 'suspended' : null,
-  );
+  enforce(player.deleted ? 'signInNeeded' : null);
   return player;
-}
+};
+
+export const activePlayer: Admit = (locked, playerId) => {
+  const player = evenIfSuspended(locked, playerId);
+  enforce(player.suspended ? 'suspended' : null);
+  return player;
+};

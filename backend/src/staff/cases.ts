@@ -68,13 +68,15 @@ export const caseRoutes: Route[] = [
 
   read(api.staffCase, async ({db, now, caller, params}) => {
     const loaded = await loadOthersMatch(db, params.id, caller.id);
-    const {story, messages, stillOn, noShows} = toStaffMatchDetail(loaded, now);
+    const {story, messages, stillOn, noShows, resultAppeal} =
+      toStaffMatchDetail(loaded, now);
     return {
       ...toStaffMatch(loaded, caller.id, now),
       story,
       messages,
       stillOn,
       noShows,
+      resultAppeal,
       version: caseVersion(loaded),
       outcomes: outcomesFor(loaded),
       checkIns: await loadCheckIns(db, loaded.match),

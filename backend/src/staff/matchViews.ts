@@ -1,12 +1,10 @@
 import {
-  isUndecided,
+  caseKindOf,
   limits,
   plays,
   targetOf,
   toIso,
-  type CaseKind,
   type Instant,
-  type WholeMatch,
   type Page,
   type StaffMatch,
 } from '@steka/core';
@@ -14,23 +12,13 @@ import {loadMatches, type LoadedMatch} from '../matches/load.ts';
 import {toStaffMatchDetail} from '../matches/views.ts';
 import {toPage, type Caller, type Db} from '../platform/index.ts';
 
-function caseKindOf({noShows, result}: WholeMatch): CaseKind {
-  if (noShows.some(noShow => noShow.appealed)) {
-    return 'appeal';
-  }
-  const standing = noShows.filter(isUndecided).length;
-  if (standing === 0) {
-    return 'dispute';
-  }
-  return standing > 1 || result?.played ? 'conflict' : 'noShow';
-}
-
 export function toStaffMatch(
   loaded: LoadedMatch,
   moderatorId: string,
   now: Instant,
 ): StaffMatch {
   const {match} = loaded;
+  const kind = caseKindOf(loaded);
   const own = plays(match, moderatorId);
   const detail = toStaffMatchDetail(loaded, now);
   return {
@@ -47,9 +35,9 @@ export function toStaffMatch(
     // It would carry the reason for a dispute, which the other player may not read.
     result: own ? null : detail.result,
     openCase:
-      match.caseOpenedAt === null
-        ? null
-        : {kind: caseKindOf(loaded), openedAt: toIso(match.caseOpenedAt)},
+      kind && match.caseOpenedAt
+        ? {kind, openedAt: toIso(match.caseOpenedAt)}
+        : null,
     own,
   };
 }

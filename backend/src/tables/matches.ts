@@ -198,11 +198,13 @@ export const noShowReports = pgTable(
     contestText: text(),
     appealUntil: instant(),
     appealed: boolean().notNull().default(false),
+    reporterGone: boolean().notNull().default(false),
     ...answerClock(),
   },
   table => [
     primaryKey({columns: [table.matchId, table.reporterId]}),
     index().on(table.accusedId),
+    index().on(table.reporterId),
   ],
 );
 

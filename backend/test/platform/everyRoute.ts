@@ -10,6 +10,8 @@ const inGoodStanding = '401 200 200 200 200 403 200';
 const staffOnly = '401 403 403 403 403 403 200';
 const hostOnly = '401 403 404 200 403 403 403';
 const joinerOnly = '401 403 404 403 200 403 403';
+/** A suspended player may answer, but not in someone else's match. */
+const joinersOwn = '401 403 404 409 200 403 403';
 const bothPlayers = '401 403 404 200 200 403 403';
 const hostsOwn = '401 404 404 200 404 403 404';
 const anyoneButHost = '401 200 404 403 200 403 200';
@@ -119,7 +121,9 @@ export function routeCases(
       joinerOnly,
       {id: scene.reported, version, reason, counter},
     ],
-    ['acceptCounterScore', hostOnly, {id: scene.disputed}],
+    ['withdrawDispute', joinersOwn, {id: scene.disputed}],
+    ['appealResult', joinersOwn, {id: scene.unanswered, reason}],
+    ['acceptCounterScore', hostOnly, {id: scene.disputed, version}],
     [
       'logGame',
       '401 200 404 422 200 403 200',

@@ -21,6 +21,11 @@ export async function setScene(server: TestServer) {
   const counter = {...score, scoreOpp: 4};
   const reason = 'A made-up reason';
 
+  const unanswered = (await seated({startAt: server.in(minutes(30))})).id;
+  await server.advance(hours(1));
+  await host.call('reportResult', {id: unanswered, ...score});
+  await server.advance(hours(72));
+
   const past = [];
   for (let count = 0; count < 6; count++) {
     past.push((await seated({startAt: server.in(minutes(30))})).id);
@@ -96,6 +101,7 @@ export async function setScene(server: TestServer) {
     reason,
     hallEntry,
     complaint,
+    unanswered,
     started,
     accused,
     reported,

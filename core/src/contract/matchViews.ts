@@ -117,6 +117,15 @@ export const matchDetail = match
       z.object({kind: z.enum(storyKinds), at: instant, actorId: id.nullable()}),
     ),
     noShows: z.array(noShow),
+    /** Set while the result stands by `playerId`'s silence. They can appeal `until` then; it is null once they have. */
+    resultAppeal: z
+      .object({
+        playerId: id,
+        until: instant.nullable(),
+        /** For its author and the moderators only. */
+        reason: z.string().nullable(),
+      })
+      .nullable(),
     withModerators: z.boolean(),
     decision: z
       .object({

@@ -58,18 +58,37 @@ export const resultApi = {
     method: 'POST',
     path: '/matches/:id/result/dispute',
     access: 'player',
-    summary: 'Dispute it, with another score if wanted',
+    summary:
+      'Dispute it, with another score if wanted; its author’s second is a correction',
     body: seenVersion.extend({
       reason: statement,
       counter: scoreInput.optional(),
     }),
     answer: matchDetail,
   },
+  withdrawDispute: {
+    method: 'POST',
+    path: '/matches/:id/result/dispute/withdraw',
+    access: 'player',
+    summary:
+      'Withdraw one’s dispute, so that the result waits for an answer again',
+    answer: matchDetail,
+  },
+  appealResult: {
+    method: 'POST',
+    path: '/matches/:id/result/appeal',
+    access: 'player',
+    summary: 'Appeal a result that one’s silence confirmed',
+    body: z.object({reason: statement}),
+    answer: matchDetail,
+  },
   acceptCounterScore: {
     method: 'POST',
     path: '/matches/:id/result/accept-counter',
     access: 'player',
-    summary: 'Close a dispute by accepting the opponent’s score',
+    summary:
+      'Close a dispute by accepting the opponent’s score, in the version that was seen',
+    body: seenVersion.partial(),
     answer: matchDetail,
   },
   logGame: {

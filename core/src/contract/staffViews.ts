@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {decisionOutcomes} from '../terms/matches.ts';
+import {caseKinds, decisionOutcomes} from '../terms/matches.ts';
 import {reportReasons, roles} from '../terms/players.ts';
 import {cityId, count, id, instant} from './fields.ts';
 import {hallSummary} from './halls.ts';
@@ -39,9 +39,6 @@ export const auditEntry = z
 export type AuditEntry = z.output<typeof auditEntry>;
 
 /** `conflict` is a result against a no-show report, or two players accusing each other. */
-const caseKind = z.enum(['dispute', 'noShow', 'appeal', 'conflict']);
-export type CaseKind = z.output<typeof caseKind>;
-
 export const staffMatch = matchDetail
   .pick({
     id: true,
@@ -63,7 +60,7 @@ export const staffMatch = matchDetail
   })
   .extend({
     /** Null unless it waits for a moderator. */
-    openCase: z.object({kind: caseKind, openedAt: instant}).nullable(),
+    openCase: z.object({kind: z.enum(caseKinds), openedAt: instant}).nullable(),
     /** The caller plays in it, and so may neither read nor decide it. */
     own: z.boolean(),
   })
@@ -77,6 +74,7 @@ export const caseFile = staffMatch
       messages: true,
       stillOn: true,
       noShows: true,
+      resultAppeal: true,
     }).shape,
     /** A decision names it. */
     version: count,

@@ -2,6 +2,7 @@ import {enforce} from '../refusals/index.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
+import {referNoShow} from './noShows.ts';
 import {dropRequest, endPendingRequests, endRequest} from './requests.ts';
 import {closesAt} from './seat.ts';
 import {unansweredBy} from './stillComing.ts';
@@ -131,6 +132,7 @@ export function partPlayers(
 /** What deletion or suspension does to a match. It marks nobody's record. */
 export function leaveMatch(update: MatchUpdate, playerId: string): void {
   dropRequest(update, playerId, 'player');
+  referNoShow(update, playerId);
   if (liesAhead(update.match) && !mayCancel(update, playerId, update.now)) {
     cancelMatch(update, playerId);
     update.lateCancelBy = null;

@@ -1,8 +1,9 @@
 import type {DecisionInput} from '../contract/scores.ts';
 import {enforce} from '../refusals/index.ts';
-import type {DecisionOutcome} from '../terms/matches.ts';
+import type {CaseKind, DecisionOutcome} from '../terms/matches.ts';
 import {windows} from '../time/windows.ts';
 import type {AnswerClock, WholeMatch, NoShowEntry} from './wholeMatch.ts';
+import {isResultAppealed} from './appeals.ts';
 import {endAsNoShow, leaveTimeToReport, liveNoShows} from './noShows.ts';
 import {settle} from './results.ts';
 import {checkedScore} from './scores.ts';
@@ -26,11 +27,26 @@ function storiesConflict(whole: WholeMatch): boolean {
   return reports > 1 || (reports === 1 && claimsPlay(whole));
 }
 
+/** The reports that a decision falls on. With none waiting, those that were upheld can be looked at again. */
 function noShowsUnderReview(whole: WholeMatch): NoShowEntry[] {
-  return [
-    ...liveNoShows(whole),
-    ...whole.noShows.filter(noShow => noShow.appealed),
+  const live = liveNoShows(whole);
+  return live.length > 0
+    ? live
+    : whole.noShows.filter(({state}) => state === 'upheld');
+}
+
+/** Why the match waits for a moderator, if it does. */
+export function caseKindOf(whole: WholeMatch): CaseKind | null {
+  const live = liveNoShows(whole);
+  const kinds: [CaseKind, boolean][] = [
+    ['appeal', whole.noShows.some(({appealed}) => appealed)],
+    ['resultAppeal', isResultAppealed(whole)],
+    ['conflict', storiesConflict(whole)],
+    ['dispute', whole.result?.state === 'disputed'],
+    ['noShow', live.some(({state}) => state === 'contested')],
+    ['reporterGone', live.some(({reporterGone}) => reporterGone)],
   ];
+  return kinds.find(([, applies]) => applies)?.[0] ?? null;
 }
 
 function runClock(
@@ -58,13 +74,15 @@ export function reviewCase(update: MatchUpdate): void {
     );
   }
   for (const noShow of noShows) {
-    runClock(update, noShow, noShow.state === 'open' && !conflict);
+    runClock(
+      update,
+      noShow,
+      noShow.state === 'open' && !conflict && !noShow.reporterGone,
+    );
   }
-  const waits =
-    conflict ||
-    result?.state === 'disputed' ||
-    noShows.some(({state, appealed}) => state === 'contested' || appealed);
-  match.caseOpenedAt = waits ? (match.caseOpenedAt ?? update.now) : null;
+  match.caseOpenedAt = caseKindOf(update)
+    ? (match.caseOpenedAt ?? update.now)
+    : null;
 }
 
 /** Grows with everything that a moderator would want to have read. */
@@ -74,13 +92,18 @@ export function caseVersion({match}: WholeMatch): number {
 
 export function outcomesFor(whole: WholeMatch): DecisionOutcome[] {
   const {match, result} = whole;
+  const reports = noShowsUnderReview(whole).length;
   if (match.caseOpenedAt === null) {
+    if (match.ending === 'noShow') {
+      // Of two who were both found absent, one alone can be cleared.
+      return reports > 1 ? ['uphold', 'overturn'] : ['overturn'];
+    }
     return match.state === 'completed' && result?.state === 'confirmed'
       ? ['correct', 'void']
       : [];
   }
-  if (noShowsUnderReview(whole).length === 0) {
-    return ['keep', 'correct', 'void'];
+  if (reports === 0) {
+    return match.ending ? ['keep', 'correct'] : ['keep', 'correct', 'void'];
   }
   return claimsPlay(whole)
     ? ['keep', 'correct', 'void', 'uphold']
@@ -126,6 +149,7 @@ export function decide(
   for (const noShow of reports) {
     noShow.state = absent.includes(noShow.accusedId) ? 'upheld' : 'overturned';
     noShow.appealed = false;
+    noShow.appealUntil = null;
   }
   match.decision = {outcome, reason, at: update.now};
   addToStory(update, 'decided');

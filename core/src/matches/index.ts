@@ -1,11 +1,13 @@
 export {answerStillOn, sendMessage, stillOnDueAt} from './beforeTheGame.ts';
+export {appealResult, resultAppealOf} from './appeals.ts';
 export {
   cancelMatch,
   lateCancelFrom,
   leaveMatch,
   partPlayers,
 } from './cancelling.ts';
-export {caseVersion, decide, outcomesFor} from './cases.ts';
+export {disputeResult, withdrawDispute} from './disputes.ts';
+export {caseKindOf, caseVersion, decide, outcomesFor} from './cases.ts';
 export {nextDeadline} from './deadlines.ts';
 export {forgetPlayer, removeComment} from './erasing.ts';
 export type * from './wholeMatch.ts';
@@ -39,7 +41,6 @@ export {
 export {
   acceptCounterScore,
   confirmResult,
-  disputeResult,
   reportNotPlayed,
   reportResult,
   withdrawResult,

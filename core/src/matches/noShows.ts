@@ -75,6 +75,7 @@ export function reportNoShow(update: MatchUpdate, reporterId: string): void {
     contestText: null,
     appealUntil: null,
     appealed: false,
+    reporterGone: false,
   });
   addToStory(update, 'noShowReported', reporterId);
   tellOther(update, reporterId, 'noShowReported');
@@ -90,6 +91,22 @@ export function withdrawNoShow(update: MatchUpdate, playerId: string): void {
   leaveTimeToReport(update);
   addToStory(update, 'noShowWithdrawn', playerId);
   tellOther(update, playerId, 'noShowWithdrawn');
+}
+
+/** Whoever agrees that the game was called off takes their report back. */
+export function callOffNoShows(update: MatchUpdate): void {
+  for (const noShow of liveNoShows(update)) {
+    noShow.state = 'withdrawn';
+    addToStory(update, 'noShowWithdrawn', noShow.reporterId);
+  }
+}
+
+/** Silence upholds nothing whose reporter has been suspended or has left. */
+export function referNoShow(update: MatchUpdate, reporterId: string): void {
+  const noShow = madeBy(update, reporterId);
+  if (noShow && isUndecided(noShow)) {
+    noShow.reporterGone = true;
+  }
 }
 
 export const mayContestNoShow = forPlayers((whole, playerId, now) => {

@@ -7,7 +7,9 @@ import {
   mayMessage,
   maySayYesEarly,
 } from './beforeTheGame.ts';
+import {mayAppealResult} from './appeals.ts';
 import {mayCancel} from './cancelling.ts';
+import {mayAmendDispute} from './disputes.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
 import {
   liveNoShows,
@@ -41,12 +43,24 @@ const guards: Record<MatchAction, Guard> = {
   withdrawResult: mayWithdrawResult,
   confirm: mayAnswerResult,
   dispute: mayAnswerResult,
+  amendDispute: mayAmendDispute,
   acceptCounter: mayAcceptCounter,
+  appealResult: mayAppealResult,
   reportNoShow: mayReportNoShow,
   withdrawNoShow: mayWithdrawNoShow,
   contestNoShow: mayContestNoShow,
   rate: mayRate,
 };
+
+/** A suspended player can still answer what is said of them. */
+export const answeringActions: MatchAction[] = [
+  'confirm',
+  'dispute',
+  'amendDispute',
+  'acceptCounter',
+  'appealResult',
+  'contestNoShow',
+];
 
 /** What only has to wait for its hour is offered already, so that an open screen need not be told when that comes. */
 export function actionsFor(

@@ -1,11 +1,18 @@
 import type {ScoreInput} from '../terms/scores.ts';
 import {enforce, type RefusalCode} from '../refusals/index.ts';
 import {limits} from '../terms/limits.ts';
+import type {StoryKind} from '../terms/matches.ts';
 import {windows} from '../time/windows.ts';
 import {cancelMatch} from './cancelling.ts';
 import type {WholeMatch, ResultEntry, Score} from './wholeMatch.ts';
-import {leaveTimeToReport, liveNoShows} from './noShows.ts';
-import {agreedScore, checkedScore, notPlayed, scoreOf} from './scores.ts';
+import {callOffNoShows, leaveTimeToReport, liveNoShows} from './noShows.ts';
+import {
+  agreedScore,
+  checkedScore,
+  isSameScore,
+  notPlayed,
+  scoreOf,
+} from './scores.ts';
 import {
   end,
   enter,
@@ -14,12 +21,11 @@ import {
   addToStory,
   otherPlayer,
   tell,
-  tellBoth,
   tellOther,
   type MatchUpdate,
 } from './update.ts';
 
-const standing = (update: MatchUpdate): ResultEntry =>
+export const standing = (update: MatchUpdate): ResultEntry =>
   orRefuse(update.result, 'noPendingResult');
 
 /** Puts a score on the match as a new version, waiting for an answer. */
@@ -47,7 +53,7 @@ export function enterScore(
   };
 }
 
-/** Makes `score` final. A match that was played ends every no-show report; "We didn't play" ends none. */
+/** Makes `score` final, which ends every no-show report. */
 export function settle(update: MatchUpdate, score: Score): void {
   const result = standing(update);
   Object.assign(result, scoreOf(score), {
@@ -57,10 +63,14 @@ export function settle(update: MatchUpdate, score: Score): void {
     counter: null,
   });
   if (!score.played) {
-    end(update, 'notPlayed');
+    callOffNoShows(update);
+    if (!update.match.ending) {
+      end(update, 'notPlayed');
+    }
     return;
   }
   enter(update, 'completed');
+  update.match.ending = null;
   update.match.liveUntil = null;
   for (const noShow of liveNoShows(update)) {
     noShow.state = 'overturned';
@@ -84,7 +94,9 @@ export function confirmByClock(update: MatchUpdate): void {
   const result = standing(update);
   addToStory(update, 'autoConfirmed');
   settle(update, result);
-  tellBoth(update, confirmedNotice(result));
+  const silentId = otherPlayer(update.match, result.reporterId);
+  tell(update, result.reporterId, confirmedNotice(result));
+  tell(update, silentId, confirmedNotice(result), null, 'silence');
 }
 
 export function remindOfResult(update: MatchUpdate): void {
@@ -99,7 +111,7 @@ export function remindOfResult(update: MatchUpdate): void {
   }
 }
 
-function openDispute(
+export function openDispute(
   update: MatchUpdate,
   playerId: string,
   reason: string | null,
@@ -128,6 +140,18 @@ export const mayReport = forPlayers(({match, result}) => {
     : 'matchOver';
 });
 
+/** Each version sends a notice, so one player has only so many. */
+export function limitVersions(
+  {match}: WholeMatch,
+  playerId: string,
+  kinds: StoryKind[],
+): void {
+  const earlier = match.story.filter(
+    ({kind, actorId}) => actorId === playerId && kinds.includes(kind),
+  );
+  enforce(earlier.length >= limits.resultVersions ? 'tooManyVersions' : null);
+}
+
 function report(update: MatchUpdate, playerId: string, score: Score): void {
   const {match, result} = update;
   if (result && result.reporterId !== playerId) {
@@ -139,11 +163,10 @@ function report(update: MatchUpdate, playerId: string, score: Score): void {
     }
     return;
   }
-  const earlier = match.story.filter(
-    ({kind, actorId}) =>
-      actorId === playerId && (kind === 'reported' || kind === 'corrected'),
-  );
-  enforce(earlier.length >= limits.resultVersions ? 'tooManyVersions' : null);
+  if (isSameScore(result, score)) {
+    return;
+  }
+  limitVersions(update, playerId, ['reported', 'corrected']);
   enterScore(update, playerId, score);
   addToStory(update, result ? 'corrected' : 'reported', playerId);
   tellOther(
@@ -214,7 +237,7 @@ export const mayAnswerResult = forPlayers(
     (whole.result?.reporterId === playerId ? 'ownReport' : null),
 );
 
-function resultAsSeen(
+export function resultAsSeen(
   update: MatchUpdate,
   playerId: string,
   version: number,
@@ -232,21 +255,6 @@ export function confirmResult(
   confirmByHand(update, playerId, resultAsSeen(update, playerId, version));
 }
 
-export function disputeResult(
-  update: MatchUpdate,
-  playerId: string,
-  dispute: {version: number; reason: string; counter?: ScoreInput},
-): void {
-  const result = resultAsSeen(update, playerId, dispute.version);
-  const counter = dispute.counter
-    ? checkedScore(update.match, dispute.counter)
-    : null;
-  const repeats =
-    counter && JSON.stringify(counter) === JSON.stringify(scoreOf(result));
-  enforce(repeats ? {code: 'sameScore', field: 'counter'} : null);
-  openDispute(update, playerId, dispute.reason, counter);
-}
-
 export const mayAcceptCounter = forPlayers(({result}, playerId) => {
   if (result?.state !== 'disputed' || !result.counter) {
     return 'noCounterScore';
@@ -257,8 +265,10 @@ export const mayAcceptCounter = forPlayers(({result}, playerId) => {
 export function acceptCounterScore(
   update: MatchUpdate,
   playerId: string,
+  {version = update.match.resultVersion}: {version?: number} = {},
 ): void {
   enforce(mayAcceptCounter(update, playerId, update.now));
+  enforce(version === update.match.resultVersion ? null : 'resultChanged');
   confirmByHand(
     update,
     playerId,

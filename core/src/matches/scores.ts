@@ -33,6 +33,13 @@ export function scoreOf(source: ScoreInput & {played?: boolean}): Score {
   };
 }
 
+export function isSameScore(one: Score | null, other: Score | null): boolean {
+  const [first, second] = [one, other].map(score =>
+    JSON.stringify(score && scoreOf(score)),
+  );
+  return first === second;
+}
+
 export function checkedScore(match: MatchEntry, input: ScoreInput): Score {
   enforce(scoreRefusal(match, input));
   return scoreOf(withSheetDetails(input));

@@ -19,14 +19,17 @@ export type Guard = (
   now: Instant,
 ) => RefusalCode | null;
 
-/** A completed match moves on only as a logged game that is not yet confirmed, or when a moderator voids it. */
+/**
+ * A completed match moves on only as a logged game that is not yet confirmed, or when a moderator voids it.
+ * A cancelled one only when an appeal shows that it was played after all.
+ */
 export const nextStates: Record<MatchState, MatchState[]> = {
   open: ['confirmed', 'cancelled', 'expired'],
   confirmed: ['open', 'awaitingResult', 'cancelled'],
   awaitingResult: ['completed', 'disputed', 'cancelled', 'expired'],
-  disputed: ['completed', 'cancelled'],
+  disputed: ['awaitingResult', 'completed', 'cancelled'],
   completed: ['disputed', 'cancelled', 'expired'],
-  cancelled: [],
+  cancelled: ['completed'],
   expired: [],
 };
 

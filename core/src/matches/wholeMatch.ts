@@ -120,6 +120,7 @@ export interface ResultEntry extends Score, AnswerClock {
   state: ResultState;
   reportedAt: Instant;
   confirmedAt: Instant | null;
+  /** What the reporter's opponent told the moderators, in a dispute or an appeal. */
   disputeReason: string | null;
   counter: Score | null;
 }
@@ -135,6 +136,8 @@ export interface NoShowEntry extends AnswerClock {
   appealUntil: Instant | null;
   /** An appeal waits for a moderator; the no-show counts meanwhile. */
   appealed: boolean;
+  /** Its reporter was suspended or left before it was decided, so a moderator decides it. */
+  reporterGone: boolean;
 }
 
 export interface RatingEntry {

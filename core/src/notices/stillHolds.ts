@@ -1,4 +1,5 @@
 // Mail leaves minutes or hours after its notice. Each of these says whether a notice is still true by then.
+import {mayAppealResult} from '../matches/appeals.ts';
 import {isOn, mayAnswerStillOn} from '../matches/beforeTheGame.ts';
 import {noShowAgainst} from '../matches/noShows.ts';
 import {requestOf} from '../matches/requests.ts';
@@ -69,6 +70,9 @@ export const warningStands: Holds = (whole, notice, now) =>
 export const resultWaits: Holds = (whole, {playerId, createdAt}, now) =>
   !mayAnswerResult(whole, playerId, now) &&
   (whole.result?.reportedAt ?? Infinity) <= createdAt;
+
+export const appealIsOpen: Holds = (whole, {playerId}, now) =>
+  !mayAppealResult(whole, playerId, now);
 
 export const resultIsDisputed: Holds = ({result}) =>
   result?.state === 'disputed';

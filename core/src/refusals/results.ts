@@ -137,6 +137,21 @@ export const resultRefusals = {
     'That is the score that was reported. Confirm it instead',
     'Αυτό είναι το σκορ που δηλώθηκε. Επιβεβαίωσέ το',
   ),
+  sameScoreInDispute: refusal(
+    422,
+    'That is the score that was reported. Withdraw your dispute instead',
+    'Αυτό είναι το σκορ που δηλώθηκε. Απόσυρε την αμφισβήτησή σου',
+  ),
+  noOwnDispute: refusal(
+    409,
+    'You have no open dispute on this match',
+    'Δεν έχεις ανοιχτή αμφισβήτηση σε αυτόν τον αγώνα',
+  ),
+  noAppeal: refusal(
+    409,
+    'You can appeal once, within 30 days, against a result that you left unanswered',
+    'Επανεξέταση ζητάς μία φορά, μέσα σε 30 ημέρες, για αποτέλεσμα που άφησες αναπάντητο',
+  ),
   noCounterScore: refusal(
     409,
     'Your opponent has given no other score',

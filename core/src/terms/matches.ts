@@ -68,6 +68,17 @@ export const noShowStates = [
 ] as const;
 export type NoShowState = (typeof noShowStates)[number];
 
+/** Why a match waits for a moderator. `appeal` is against a no-show. */
+export const caseKinds = [
+  'dispute',
+  'noShow',
+  'appeal',
+  'conflict',
+  'resultAppeal',
+  'reporterGone',
+] as const;
+export type CaseKind = (typeof caseKinds)[number];
+
 export const decisionOutcomes = [
   'keep',
   'correct',
@@ -88,8 +99,11 @@ export const storyKinds = [
   'corrected',
   'withdrawn',
   'disputed',
+  'disputeCorrected',
+  'disputeWithdrawn',
   'confirmed',
   'autoConfirmed',
+  'resultAppealed',
   'noShowReported',
   'noShowWithdrawn',
   'noShowContested',
@@ -114,7 +128,9 @@ export const matchActions = [
   'withdrawResult',
   'confirm',
   'dispute',
+  'amendDispute',
   'acceptCounter',
+  'appealResult',
   'reportNoShow',
   'withdrawNoShow',
   'contestNoShow',

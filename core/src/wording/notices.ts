@@ -111,6 +111,18 @@ const headlines: Record<NoticeKind, [string, string]> = {
     '{name} disputes the result',
     '{name}: αμφισβητεί το αποτέλεσμα',
   ],
+  disputeCorrected: [
+    '{name} corrected their dispute. Check the score again',
+    '{name}: διόρθωσε την αμφισβήτηση. Δες ξανά το σκορ',
+  ],
+  disputeWithdrawn: [
+    '{name} withdrew their dispute',
+    '{name}: απέσυρε την αμφισβήτηση',
+  ],
+  resultAppealed: [
+    '{name} appeals against the result. A moderator will decide',
+    '{name}: ζήτησε επανεξέταση του αποτελέσματος. Θα αποφασίσει συντονιστής',
+  ],
   notPlayedReported: [
     '{name} says you did not play. Confirm or dispute it',
     '{name}: δήλωσε ότι δεν παίξατε. Επιβεβαίωσε ή αμφισβήτησέ το',
@@ -157,10 +169,21 @@ const headlines: Record<NoticeKind, [string, string]> = {
   ],
 };
 
-const stillOnReminder: [string, string] = [
-  'Your match starts soon. You said you’ll be there',
-  'Το ματς σου ξεκινά σύντομα. Είπες ότι θα έρθεις',
-];
+/** These take the place of the headline where the notice has a `detail`. */
+const variants: Partial<typeof headlines> = {
+  stillOn: [
+    'Your match starts soon. You said you’ll be there',
+    'Το ματς σου ξεκινά σύντομα. Είπες ότι θα έρθεις',
+  ],
+  resultConfirmed: [
+    'A result that you did not answer now counts. If it is wrong, appeal',
+    'Ένα αποτέλεσμα που δεν απάντησες μετρά πλέον. Αν είναι λάθος, ζήτα επανεξέταση',
+  ],
+  notPlayedConfirmed: [
+    'You did not answer, so the match is closed as not played. If you played, appeal',
+    'Δεν απάντησες και ο αγώνας έκλεισε ως άπαιχτος. Αν παίξατε, ζήτα επανεξέταση',
+  ],
+};
 
 const unnamed: Record<Locale, string> = {
   en: 'Your opponent',
@@ -179,9 +202,7 @@ export function noticeText(
     ...titleNames[locale],
   };
   const [en, el] =
-    notice.kind === 'stillOn' && notice.detail
-      ? stillOnReminder
-      : headlines[notice.kind];
+    (notice.detail && variants[notice.kind]) || headlines[notice.kind];
   const title = {en, el}[locale].replace(
     /\{(name|detail)\}/g,
     (_, part: string) =>

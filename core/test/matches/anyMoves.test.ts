@@ -29,6 +29,12 @@ const actions = {
       reason: 'No',
       counter: score(5, 4),
     }),
+  amendDispute: (table, id, pick) =>
+    pick % 2
+      ? table.do(core.withdrawDispute, id)
+      : table.do(core.disputeResult, id, {version: 0, reason: 'Or rather'}),
+  appealResult: (table, id) =>
+    table.do(core.appealResult, id, {reason: 'I won'}),
   acceptCounter: (table, id) => table.do(core.acceptCounterScore, id),
   reportNoShow: (table, id) => table.do(core.reportNoShow, id),
   withdrawNoShow: (table, id) => table.do(core.withdrawNoShow, id),
@@ -74,9 +80,8 @@ const steps = [
       table.decide(outcome, {
         score: score(2, 5),
         absentIds: table.whole.noShows
-          .filter(
-            noShow =>
-              ['open', 'contested'].includes(noShow.state) || noShow.appealed,
+          .filter(noShow =>
+            ['open', 'contested', 'upheld'].includes(noShow.state),
           )
           .map(noShow => noShow.accusedId),
       })

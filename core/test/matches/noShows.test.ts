@@ -1,11 +1,14 @@
 import {expect, test} from 'vitest';
 import {
   answerStillOn,
+  caseKindOf,
   confirmResult,
   contestNoShow,
   days,
   hours,
+  leaveMatch,
   minutes,
+  outcomesFor,
   reportNoShow,
   reportNotPlayed,
   reportResult,
@@ -152,7 +155,7 @@ test('two players accusing each other make one case, and the moderator says who 
   ]);
 });
 
-test('"We didn’t play" neither ends a report nor confirms itself beside one', () => {
+test('"We didn’t play" never confirms itself beside a report', () => {
   const unanswered = Table.started()
     .do(reportNotPlayed, 'ben')
     .wait(hours(20))
@@ -163,11 +166,59 @@ test('"We didn’t play" neither ends a report nor confirms itself beside one', 
     ['upheld'],
     'noShow',
   ]);
-  const confirmed = accused()
-    .do(reportNotPlayed, 'ben')
-    .do(confirmResult, 'ana', 1);
-  expect([states(confirmed), states(confirmed.wait(hours(72)))]).toEqual([
+});
+
+test('agreeing by hand that it was called off withdraws the report, contested or not', () => {
+  for (const table of [
+    accused().do(reportNotPlayed, 'ben').do(confirmResult, 'ana', 1),
+    accused().do(reportNotPlayed, 'ana').do(reportNotPlayed, 'ben'),
+    accused()
+      .do(contestNoShow, 'ben', 'We spoke')
+      .do(reportNotPlayed, 'ana')
+      .do(confirmResult, 'ben', 1),
+  ]) {
+    expect(states(table.wait(days(4)))).toEqual(['withdrawn']);
+    expect(table.match).toMatchObject({
+      ending: 'notPlayed',
+      caseOpenedAt: null,
+    });
+  }
+});
+
+test('a report whose reporter has gone waits for a moderator, and can still be contested', () => {
+  const left = () =>
+    accused().wait(hours(71)).do(leaveMatch, 'ana').wait(days(20));
+  expect([states(left()), caseKindOf(left().whole)]).toEqual([
     ['open'],
-    ['upheld'],
+    'reporterGone',
+  ]);
+  expect(states(left().do(contestNoShow, 'ben', 'I came'))).toEqual([
+    'contested',
+  ]);
+  expect(states(left().decide('uphold'))).toEqual(['upheld']);
+  expect(states(accused().do(leaveMatch, 'ben').wait(hours(72)))).toEqual([
+    'upheld',
+  ]);
+});
+
+test('a moderator can overturn any upheld no-show, which ends its appeal time', () => {
+  for (const table of [
+    accused().wait(hours(72)),
+    accused().wait(days(90)),
+    accused().do(contestNoShow, 'ben', 'I came').decide('uphold'),
+  ]) {
+    expect(states(table.decide('overturn'))).toEqual(['overturned']);
+    expect(table.refuses(contestNoShow, 'ben', 'Again')).toBe('noOpenNoShow');
+    expect([table.match.ending, outcomesFor(table.whole)]).toEqual([
+      'voided',
+      [],
+    ]);
+  }
+  const both = accused()
+    .do(reportNoShow, 'ben')
+    .decide('uphold', {absentIds: ['ana', 'ben']});
+  expect(states(both.decide('uphold', {absentIds: ['ana']}))).toEqual([
+    'overturned',
+    'upheld',
   ]);
 });

@@ -9,8 +9,14 @@ const writes: Allowance = {name: 'writes', max: 1200, per: minutes(1)};
 /** Sign-ups, sign-ins and whatever else hashes a password, from one address. */
 const slowWrites: Allowance = {name: 'slowWrites', max: 1200, per: minutes(1)};
 
-/** Those that touch nobody but the player. */
+/** Those that touch nobody but the player, or answer what is said of them. */
 const openToSuspended: Endpoint[] = [
+  api.confirmResult,
+  api.disputeResult,
+  api.withdrawDispute,
+  api.acceptCounterScore,
+  api.appealResult,
+  api.contestNoShow,
   api.signOut,
   api.deleteAccount,
   api.readNotices,

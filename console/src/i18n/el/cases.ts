@@ -15,6 +15,8 @@ export const cases: typeof english = {
       dispute: 'Αμφισβήτηση αποτελέσματος',
       noShow: 'Ένσταση για απουσία',
       appeal: 'Έφεση για απουσία',
+      resultAppeal: 'Επανεξέταση αποτελέσματος',
+      reporterGone: 'Απουσία, χωρίς τον δηλώσαντα',
       conflict: 'Αντίθετες δηλώσεις',
     },
     states: {
@@ -38,6 +40,9 @@ export const cases: typeof english = {
     counter: 'Το σκορ που δίνει',
     disputes: 'Αμφισβητεί το αποτέλεσμα',
     accuses: 'Δηλώνει απουσία: {{name}}',
+    appeals: 'Ζητά επανεξέταση του αποτελέσματος που άφησε αναπάντητο',
+    reporterGone:
+      'Ο λογαριασμός ανεστάλη ή διαγράφηκε πριν κριθεί η δήλωση, οπότε η σιωπή δεν την επικυρώνει.',
     contests: 'Κάνει ένσταση για την απουσία',
     silent: 'Δεν έχει δηλώσει κάτι.',
     notPlayed: 'Δεν παίξαμε',
@@ -77,6 +82,9 @@ export const cases: typeof english = {
       withdrawn: 'Απέσυρε το αποτέλεσμα',
       disputed: 'Αμφισβήτησε το αποτέλεσμα',
       confirmed: 'Επιβεβαίωσε το αποτέλεσμα',
+      disputeCorrected: 'Διόρθωσε την αμφισβήτηση',
+      disputeWithdrawn: 'Απέσυρε την αμφισβήτηση',
+      resultAppealed: 'Ζήτησε επανεξέταση του αποτελέσματος',
       autoConfirmed: 'Το αποτέλεσμα επιβεβαιώθηκε αυτόματα',
       noShowReported: 'Δήλωσε απουσία',
       noShowWithdrawn: 'Απέσυρε τη δήλωση απουσίας',

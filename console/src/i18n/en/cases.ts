@@ -12,6 +12,8 @@ export const cases = {
       dispute: 'Disputed result',
       noShow: 'Contested no-show',
       appeal: 'No-show appeal',
+      resultAppeal: 'Result appeal',
+      reporterGone: 'No-show, reporter gone',
       conflict: 'Conflicting reports',
     },
     states: {
@@ -35,6 +37,9 @@ export const cases = {
     counter: 'Their score',
     disputes: 'Disputes the result',
     accuses: 'Says that {{name}} did not come',
+    appeals: 'Appeals the result that their silence confirmed',
+    reporterGone:
+      'Was suspended or left before the report was decided, so silence cannot uphold it.',
     contests: 'Contests the no-show',
     silent: 'Has made no statement.',
     notPlayed: 'We didn’t play',
@@ -73,6 +78,9 @@ export const cases = {
       withdrawn: 'Withdrew the result',
       disputed: 'Disputed the result',
       confirmed: 'Confirmed the result',
+      disputeCorrected: 'Corrected the dispute',
+      disputeWithdrawn: 'Withdrew the dispute',
+      resultAppealed: 'Appealed the result',
       autoConfirmed: 'The result confirmed by itself',
       noShowReported: 'Reported a no-show',
       noShowWithdrawn: 'Withdrew the no-show report',

@@ -37,9 +37,16 @@ function Statements({file, player}: Props): ReactNode {
   // Once a match is completed its score may be a moderator's, and stands above both sides.
   const reported = reporter && state !== 'completed' ? result : null;
   const dispute = reporter ? null : result?.dispute;
+  const appeal = reporter ? null : file.resultAppeal?.reason;
   const accusation = noShows.find(entry => entry.reporterId === player.id);
   const defence = noShows.find(entry => entry.accusedId === player.id);
-  if (!reported && !dispute && !accusation && !defence?.contestText) {
+  if (
+    !reported &&
+    !dispute &&
+    !appeal &&
+    !accusation &&
+    !defence?.contestText
+  ) {
     return (
       state !== 'completed' && (
         <p className="statement muted">{t('sides.silent')}</p>
@@ -63,12 +70,20 @@ function Statements({file, player}: Props): ReactNode {
           <blockquote>{dispute.reason}</blockquote>
         </Statement>
       )}
+      {appeal && (
+        <Statement title={t('sides.appeals')}>
+          <blockquote>{appeal}</blockquote>
+        </Statement>
+      )}
       {accusation && (
         <Statement
           title={t('sides.accuses', {name: playerName(other, locale)})}>
           <StateBadge tone={accusation.state === 'upheld' ? 'red' : 'grey'}>
             {t(`sides.noShowStates.${accusation.state}`)}
           </StateBadge>
+          {file.openCase?.kind === 'reporterGone' && (
+            <p className="muted small">{t('sides.reporterGone')}</p>
+          )}
         </Statement>
       )}
       {defence?.contestText && (

@@ -27,7 +27,7 @@ export interface DecisionValues {
 /** Only where two reports stand is there a choice of who was absent. */
 export function accuseEachOther({noShows}: CaseFile): boolean {
   const standing = noShows.filter(
-    noShow => isUndecided(noShow) || noShow.appealed,
+    noShow => isUndecided(noShow) || noShow.state === 'upheld',
   );
   return standing.length > 1;
 }
