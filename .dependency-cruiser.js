@@ -16,12 +16,23 @@ export default {
     forbid('every-import-resolves', {}, {couldNotResolve: true}),
     forbid(
       'workspaces-share-only-core',
-      {path: '^(core|app|backend|console)/'},
+      {path: '^(core|client|backend)/'},
       {
         pathNot: ['^$1/', '^core/', 'node_modules/'],
         dependencyTypesNot: ['core'],
       },
     ),
+    forbid(
+      'app-and-console-share-the-client',
+      {path: '^(app|console)/'},
+      {pathNot: ['^$1/', '^(core|client)/', 'node_modules/']},
+    ),
+    forbid(
+      'the-client-knows-no-screens',
+      {path: '^client/'},
+      {path: 'node_modules/(@react-navigation|react-(native|router|dom))'},
+    ),
+    forbid('no-cycles-in-the-client', {path: '^client/'}, {circular: true}),
     forbid(
       'source-imports-no-tests',
       {path: '^\\w+/src/'},
@@ -29,13 +40,13 @@ export default {
     ),
     forbid(
       'node-is-for-the-server',
-      {path: '^(core|app|console)/'},
+      {path: '^(core|client|app|console)/'},
       {dependencyTypes: ['core']},
     ),
     forbid(
       'views-reach-data-through-their-hook',
       {path: '^app/src/scenes/.+\\.tsx$'},
-      {path: '^app/src/(data|services)/', ...values},
+      {path: '^(app/src/(data|services)|client)/', ...values},
     ),
     forbid(
       'only-the-shell-imports-scenes',
@@ -45,12 +56,12 @@ export default {
     forbid(
       'components-fetch-nothing',
       {path: '^app/src/(components|theme)/'},
-      {path: '^app/src/(data|parts)/', ...values},
+      {path: '^(app/src/(data|forms|parts)|client)/', ...values},
     ),
     forbid(
       'data-and-services-draw-nothing',
       {path: '^app/src/(data|services)/'},
-      {path: '^app/src/(components|parts)/'},
+      {path: '^app/src/(components|forms|navigation|parts)/'},
     ),
   ],
   options: {

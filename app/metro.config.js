@@ -24,7 +24,7 @@ function resolveRequest(context, name, platform) {
 }
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: ['../core', '../node_modules'].map(folder =>
+  watchFolders: ['../core', '../client', '../node_modules'].map(folder =>
     path.join(__dirname, folder),
   ),
   resolver: {resolveRequest},

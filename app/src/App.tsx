@@ -1,10 +1,10 @@
+import {connection} from '@steka/client';
 import {ConfirmProvider} from 'components/Confirm';
 import {ErrorBoundary} from 'components/ErrorBoundary';
 import {OfflineContext} from 'components/Offline';
 import {ToastProvider} from 'components/Toast';
 import {useAppSelector} from 'data/hooks';
 import {useSettings} from 'data/settings';
-import {connection} from 'data/state';
 import {store, storeReady} from 'data/store';
 import {useAccountSync} from 'data/useAccountSync';
 import {i18n} from 'i18n';

@@ -20,7 +20,7 @@ function buildIfStale(workspace: string): void {
   const stamp = join(root, workspace, 'dist/.built-from');
   const sources = fingerprint(root, [
     'package-lock.json',
-    'core/src/**',
+    '{core,client}/src/**',
     `${workspace}/*`,
     `${workspace}/{src,web,public}/**`,
   ]);

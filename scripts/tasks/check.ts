@@ -11,6 +11,7 @@ const typeChecks = [
   'app',
   'backend',
   'bench',
+  'client',
   'console',
   'scripts',
   'core',
@@ -34,7 +35,7 @@ const failed = await runJobs(
     ),
     job(
       'imports',
-      'depcruise core/src backend/src app/src app/web console/src',
+      'depcruise core/src client/src backend/src app/src app/web console/src',
     ),
     job('unused', 'knip --no-progress --cache --cache-location .cache/knip'),
   ],

@@ -1,7 +1,7 @@
+import {useRead, type Loading} from '@steka/client';
 import type {City, Locale} from '@steka/core';
 import {useMemo} from 'react';
 import {useAppSelector} from './hooks';
-import {useRead, type Loading} from './reads';
 import {localeOf} from './settings';
 
 interface Cities extends Loading {

@@ -1,13 +1,12 @@
+import {writeAnswered, type EndpointName} from '@steka/client';
 import {AppState as DeviceState} from 'react-native';
 import {pushGateway} from 'services/pushGateway';
-import {api} from './api';
-import type {WriteName} from './endpoints';
 import {listen} from './listeners';
-import {connection} from './state';
+import {pushes} from './state';
 import type {AppThunk} from './store';
 
 /** After these a player expects news, so the question makes sense to them. */
-const awaitingNews: WriteName[] = [
+const awaitingNews: EndpointName[] = [
   'postMatch',
   'askToJoin',
   'claimMatch',
@@ -17,8 +16,8 @@ const awaitingNews: WriteName[] = [
 ];
 
 export const askForPushes: AppThunk<Promise<void>> = async dispatch => {
-  const pushPermission = await pushGateway.requestPermission();
-  dispatch(connection.actions.changed({pushPermission}));
+  const permission = await pushGateway.requestPermission();
+  dispatch(pushes.actions.changed({permission}));
 };
 
 /** Keeps the permission current, also after a visit to the phone's settings, and asks for it when it first matters. */
@@ -27,19 +26,19 @@ export const followPushPermission: AppThunk<() => void> = (
   getState,
 ) => {
   async function read(): Promise<void> {
-    const pushPermission = await pushGateway.permission();
+    const permission = await pushGateway.permission();
     const punctual = await pushGateway.isPunctual();
-    dispatch(connection.actions.changed({pushPermission, punctual}));
+    dispatch(pushes.actions.changed({permission, punctual}));
   }
 
   read();
   const waking = DeviceState.addEventListener('change', read);
   const stop = listen({
-    matcher: api.endpoints.write.matchFulfilled,
-    effect({meta}) {
+    actionCreator: writeAnswered,
+    effect({payload}) {
       if (
-        getState().connection.pushPermission === 'undecided' &&
-        awaitingNews.includes(meta.arg.originalArgs.name)
+        getState().pushes.permission === 'undecided' &&
+        awaitingNews.includes(payload.call.name)
       ) {
         dispatch(askForPushes);
       }

@@ -1,9 +1,7 @@
-import {leaveAccountScenes} from 'navigation/root';
+import {session, signedIn, signedOut} from '@steka/client';
 import {pushGateway} from 'services/pushGateway';
 import {tokenStore} from 'services/tokenStore';
-import {api} from './api';
 import {listen} from './listeners';
-import {signedIn, signedOut, token} from './state';
 import type {AppThunk} from './store';
 
 /** Takes up the last run's session. The keychain outlives an uninstall, so it counts only beside the stored account. */
@@ -14,7 +12,7 @@ export const restoreSession: AppThunk<Promise<void>> = async (
   const stored = await tokenStore.read();
   const {me} = getState().account;
   if (stored && me) {
-    dispatch(token.actions.restored(stored));
+    dispatch(session.actions.restored(stored));
   } else if (stored || me) {
     dispatch(signedOut({expired: false}));
   }
@@ -29,9 +27,7 @@ export function followSession(): void {
   });
   listen({
     actionCreator: signedOut,
-    async effect({payload}, {dispatch}) {
-      dispatch(api.util.resetApiState());
-      leaveAccountScenes(payload.expired);
+    async effect() {
       await Promise.all([tokenStore.clear(), pushGateway.cancelAll()]);
     },
   });

@@ -4,33 +4,63 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {createMigrate, persistReducer, persistStore} from 'redux-persist';
+import {
+  clientMiddleware,
+  clientReducers,
+  restoreCache,
+  saveCache,
+  type Cache,
+  type Call,
+  type Host,
+  type SavedAnswer,
+} from '@steka/client';
+import {appApi} from '@steka/core';
+import {
+  createMigrate,
+  createTransform,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import {buildInfo} from 'services/buildInfo';
 import {storage} from 'services/storage';
-import {spreadAnswers} from './answers';
-import {api} from './api';
 import {listeners} from './listeners';
 import {migrations, storedVersion} from './migrations';
 import {followSession, restoreSession} from './session';
-import {account, connection, justTapped, saved, settings, token} from './state';
+import {localeOf} from './settings';
+import {account, pushes, settings} from './state';
 
-const reducer = combineSlices(
-  api,
-  settings,
-  token,
-  account,
-  connection,
-  justTapped,
-  saved,
-);
+const reducer = combineSlices(clientReducers, settings, account, pushes);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppThunk<Result> = ThunkAction<
   Result,
   AppState,
-  unknown,
+  Host,
   UnknownAction
 >;
+
+const host: Host = {
+  serverUrl: buildInfo.serverUrl,
+  endpoints: appApi,
+  timeout: 15_000,
+  localeOf,
+};
+
+/** What the app opens on: the home city's feeds and the player's upcoming matches. */
+function isOpenedOn({name, input}: Call, {account: {me}}: AppState): boolean {
+  const {cityId, discipline, section, ...narrowing} = input;
+  const whole = Object.values(narrowing).every(term => term === undefined);
+  return name === 'feed'
+    ? whole && Boolean(discipline) && cityId === me?.cityId
+    : section === 'upcoming';
+}
+
+const savedCache = createTransform<Cache, SavedAnswer[], AppState>(
+  (cache, _, state) => saveCache(cache, call => isOpenedOn(call, state)),
+  saved => restoreCache(saved, appApi),
+  {whitelist: ['cache']},
+);
 
 export const store = configureStore({
   reducer: persistReducer<AppState>(
@@ -38,7 +68,8 @@ export const store = configureStore({
       key: 'steka',
       version: storedVersion,
       storage,
-      whitelist: [settings.name, account.name, saved.name],
+      whitelist: [settings.name, account.name, 'cache'],
+      transforms: [savedCache],
       timeout: 0,
       migrate: createMigrate(migrations),
       stateReconciler: autoMergeLevel2,
@@ -46,9 +77,13 @@ export const store = configureStore({
     reducer,
   ),
   middleware: defaults =>
-    defaults({serializableCheck: false, immutableCheck: false})
-      .prepend(listeners.middleware, spreadAnswers)
-      .concat(api.middleware),
+    defaults({
+      serializableCheck: false,
+      immutableCheck: false,
+      thunk: {extraArgument: host},
+    })
+      .prepend(listeners.middleware)
+      .concat(clientMiddleware),
 });
 
 export type AppDispatch = typeof store.dispatch;

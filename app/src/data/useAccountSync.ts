@@ -1,14 +1,12 @@
+import {connection, sendWrite, usePages, useRead} from '@steka/client';
 import {useEffect} from 'react';
 import {pushGateway} from 'services/pushGateway';
 import {useMe} from './account';
 import {useAppDispatch, useAppSelector} from './hooks';
-import {goLive} from './live';
+import {stayConnected} from './live';
 import {followPushPermission} from './pushPermission';
 import {scheduleStillOnPrompts} from './pushes';
-import {usePages, useRead} from './reads';
 import {useSettings} from './settings';
-import {connection} from './state';
-import {sendWrite} from './writes';
 
 /** Keeps the device and the server in step for as long as the app is open. */
 export function useAccountSync(): void {
@@ -18,15 +16,15 @@ export function useAccountSync(): void {
   const me = useMe();
   const playerId = me?.id;
   const permitted = useAppSelector(
-    state => state.connection.pushPermission === 'granted',
+    state => state.pushes.permission === 'granted',
   );
-  const punctual = useAppSelector(state => state.connection.punctual);
+  const punctual = useAppSelector(state => state.pushes.punctual);
   useRead('me', {});
   // Still-on prompts and clash warnings need every match, not the first page.
   const upcoming = usePages('myMatches', {section: 'upcoming'}, {all: true});
   const known = upcoming.complete && !upcoming.error;
 
-  useEffect(() => dispatch(goLive), [dispatch]);
+  useEffect(() => dispatch(stayConnected), [dispatch]);
   useEffect(() => dispatch(followPushPermission), [dispatch]);
 
   // A prompt keeps the kind of alarm that it was set with, so a change of `punctual` sets it again.

@@ -1,5 +1,5 @@
 import {type AndroidChannel, AndroidImportance} from '@notifee/react-native';
-import type {Locale, NoticeKind} from '@steka/core';
+import type {Locale, Notice} from '@steka/core';
 
 // Android lists these in its settings, where a player can silence each one.
 const channels = {
@@ -21,7 +21,7 @@ const channels = {
   },
 };
 
-const channelOfKind: Partial<Record<NoticeKind, keyof typeof channels>> = {
+const channelOfKind: Partial<Record<Notice['kind'], keyof typeof channels>> = {
   message: 'messages',
   postAtStarredHall: 'newGames',
   postForSavedSearch: 'newGames',
@@ -31,7 +31,10 @@ const channelOfKind: Partial<Record<NoticeKind, keyof typeof channels>> = {
   inviteUsed: 'profile',
 };
 
-export function channelFor(kind: NoticeKind, locale: Locale): AndroidChannel {
+export function channelFor(
+  kind: Notice['kind'],
+  locale: Locale,
+): AndroidChannel {
   const id = channelOfKind[kind] ?? 'matches';
   const {name, importance} = channels[id];
   return {id, name: name[locale], importance, sound: 'default'};

@@ -1,5 +1,5 @@
 // What each device adapter promises. The phone's version and the browser's twin are both held to these.
-import type {Instant, Locale, NoticeKind} from '@steka/core';
+import type {Instant, Locale, Notice} from '@steka/core';
 
 export type Outcome = 'done' | 'failed';
 /** The outcome of something that needs the player's permission. */
@@ -37,7 +37,7 @@ export type PushPermission = 'granted' | 'denied' | 'undecided';
 export interface PushMessage {
   /** A message replaces an earlier one with the same id, shown or scheduled. */
   id: string;
-  kind: NoticeKind;
+  kind: Notice['kind'];
   title: string;
   body: string;
   locale: Locale;

@@ -4,8 +4,15 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {signedOut, signInWanted} from '@steka/client';
 import {useAppSelector} from 'data/hooks';
-import {openNotice, root} from 'navigation/root';
+import {listen} from 'data/listeners';
+import {
+  leaveAccountScenes,
+  openNotice,
+  openSignIn,
+  root,
+} from 'navigation/root';
 import type {StackParams, StackRoute} from 'navigation/routes';
 import {
   useEffect,
@@ -54,6 +61,19 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
       return pushGateway.onOpenTarget(({matchId}) => openNotice(matchId));
     }
   }, [ready]);
+
+  useEffect(
+    () => listen({actionCreator: signInWanted, effect: () => openSignIn()}),
+    [],
+  );
+  useEffect(
+    () =>
+      listen({
+        actionCreator: signedOut,
+        effect: ({payload}) => leaveAccountScenes(payload.expired),
+      }),
+    [],
+  );
 
   function start(): void {
     // A link goes straight to what it names, even on the first run.

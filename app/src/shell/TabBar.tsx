@@ -1,8 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useRead} from '@steka/client';
 import {Icon, type IconName} from 'components/Icon';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import type {MatchesSection, TabParams} from 'navigation/routes';
 import type {ReactNode} from 'react';

@@ -1,6 +1,6 @@
 import {api} from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {read, type Feature} from '../platform/index.ts';
+import {closeKey, read, write, type Feature} from '../platform/index.ts';
 import {deletionRoute, profileRoutes} from './profile.ts';
 import {resetRoutes} from './reset.ts';
 import {accountCouriers} from './couriers.ts';
@@ -15,6 +15,9 @@ export const accountFeature = (others: Feature[]): Feature => ({
       await db.execute(sql`select 1`);
       return {status: 'ok' as const};
     }),
+    write(api.closeWrite, async ({tx, caller, body}) => ({
+      done: await closeKey(tx, caller.id, body.key),
+    })),
     ...signInRoutes,
     ...profileRoutes,
     deletionRoute(others),

@@ -63,10 +63,13 @@ export async function lockAccount(
 }
 
 export async function updateAccount(
-  {db}: Transaction,
+  {db, publish}: Transaction,
   id: string,
   change: Partial<Account>,
 ): Promise<Account> {
+  if (change.displayName || change.category || change.cityId) {
+    publish({kind: 'profile', playerId: id});
+  }
   return onlyAccount(
     await db.update(players).set(change).where(living(id)).returning(),
   );

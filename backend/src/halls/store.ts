@@ -51,6 +51,9 @@ export async function saveHalls(
       .values(changed.slice(from, from + hallsPerStatement))
       .onConflictDoUpdate({target: halls.id, set: newValuesOf(halls, ['id'])});
   }
+  if (changed.length > 0) {
+    tx.publish({kind: 'refresh', playerIds: null});
+  }
   const oldCity = new Map(before.map(({id, cityId}) => [id, cityId]));
   const moved = changed.filter(
     ({id, cityId}) => (oldCity.get(id) ?? cityId) !== cityId,

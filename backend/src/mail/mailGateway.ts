@@ -88,7 +88,7 @@ export const mailGateway: PushGateway = {
       passages.push({title, lines: []});
     }
     const groups = pushes.flatMap(
-      ({notice}) => mailRules[notice.kind]?.group ?? [],
+      ({notice: {kind}}) => (kind !== 'other' && mailRules[kind]?.group) || [],
     );
     const unsubscribeUrl = await issueMailLink(tx, {
       purpose: 'unsubscribe',

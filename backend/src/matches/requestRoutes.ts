@@ -11,11 +11,13 @@ import {
   requestOf,
   withdrawRequest,
   type JoinRequest,
+  type MatchDetail,
   type MatchUpdate,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {prepared, read, write, type Transaction} from '../platform/index.ts';
 import {limitTries} from './limits.ts';
+import {detailAfter} from './answers.ts';
 import {loadMyRequests} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
 import {runCommandAs} from './commands.ts';
@@ -40,8 +42,16 @@ const countPending = prepared<{playerId: string}, {count: number}>(
   sql`select count(*) from join_requests where player_id = ${sql.placeholder('playerId')} and state = 'pending'`,
 );
 
-function answerWith(update: MatchUpdate, askerId: string): JoinRequest {
-  return toJoinRequest(orRefuse(requestOf(update, askerId), 'notFound'));
+async function answerWith(
+  tx: Transaction,
+  playerId: string,
+  update: MatchUpdate,
+  askerId = playerId,
+): Promise<JoinRequest & {match: MatchDetail}> {
+  return {
+    ...toJoinRequest(orRefuse(requestOf(update, askerId), 'notFound')),
+    match: await detailAfter(tx, playerId, update),
+  };
 }
 
 /** The handler of a route on `/requests/:id`, which only its asker and the host know of. */
@@ -56,12 +66,17 @@ function onRequest(
     tx: Transaction;
     caller: {id: string};
     params: {id: string};
-  }): Promise<JoinRequest> => {
+  }): ReturnType<typeof answerWith> => {
     const ask = orRefuse(
       (await loadAsk(tx.db, {id: params.id, playerId: caller.id}))[0],
       'notFound',
     );
-    return answerWith(await act(tx, caller.id, ask), ask.askerId);
+    return answerWith(
+      tx,
+      caller.id,
+      await act(tx, caller.id, ask),
+      ask.askerId,
+    );
   };
 }
 
@@ -97,7 +112,7 @@ export const requestRoutes = [
         ? {code: 'tooManyRequests', params: {max}}
         : null,
     );
-    return answerWith(update, caller.id);
+    return answerWith(tx, caller.id, update);
   }),
   write(
     api.acceptRequest,

@@ -14,33 +14,25 @@ import {
   withdrawNoShow,
   withdrawResult,
   type Result,
-  type MatchUpdate,
+  type MatchDetail,
 } from '@steka/core';
 import {write} from '../platform/index.ts';
 import {evenIfSuspended} from '../players/locks.ts';
 import {screen} from '../screening/index.ts';
 import {detailAfter, commandHandler} from './answers.ts';
-import {runCommandAs} from './commands.ts';
 import {logGame} from './posting.ts';
-import {toResult} from './views.ts';
 
-const resultOf = (update: MatchUpdate): Result =>
-  orRefuse(toResult(update), 'noPendingResult');
+const resultAnd = (match: MatchDetail): Result & {match: MatchDetail} => ({
+  ...orRefuse(match.result, 'noPendingResult'),
+  match,
+});
 
 export const resultRoutes = [
-  write(api.reportResult, async ({tx, caller, params, body}) =>
-    resultOf(
-      await runCommandAs(tx, caller.id, params.id, update =>
-        reportResult(update, caller.id, body),
-      ),
-    ),
+  write(api.reportResult, call =>
+    commandHandler(reportResult)(call).then(resultAnd),
   ),
-  write(api.reportNotPlayed, async ({tx, caller, params}) =>
-    resultOf(
-      await runCommandAs(tx, caller.id, params.id, update =>
-        reportNotPlayed(update, caller.id),
-      ),
-    ),
+  write(api.reportNotPlayed, call =>
+    commandHandler(reportNotPlayed)(call).then(resultAnd),
   ),
   write(api.withdrawResult, commandHandler(withdrawResult)),
   write(

@@ -1,6 +1,5 @@
 import {
   countsInRecord,
-  inFeed,
   nextDeadline,
   pendingRequests,
   sidesOf,
@@ -24,6 +23,7 @@ import {
   results,
 } from '../tables/index.ts';
 import {upserter} from '../platform/database/rowJson.ts';
+import {topicsOf} from './live.ts';
 
 const upsertMatches = upserter(matches, ['id']);
 const upsertSides = upserter(matchSides, ['matchId', 'playerId']);
@@ -116,10 +116,9 @@ function publishChange(
   update: MatchUpdate,
 ): void {
   const versions = before ? [before.match, update.match] : [update.match];
-  const matchChanged = update.match !== before?.match;
   const askers = [
     ...changed(before?.requests, update.requests),
-    ...(matchChanged ? pendingRequests(update) : []),
+    ...pendingRequests(update),
   ];
   tx.publish({
     kind: 'match',
@@ -132,9 +131,12 @@ function publishChange(
       ]),
       ...askers.map(({playerId}) => playerId),
     ]),
-    feedCityIds: matchChanged
-      ? distinct(versions.filter(inFeed).map(({cityId}) => cityId))
-      : [],
+    topics: distinct(versions.flatMap(topicsOf)),
+    minor:
+      before !== null &&
+      update.match.messages !== before.match.messages &&
+      update.match.stillOn === before.match.stillOn &&
+      update.match.story === before.match.story,
   });
 }
 

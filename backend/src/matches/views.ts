@@ -13,6 +13,7 @@ import {
   plays,
   requestOf,
   resultAppealOf,
+  sectionOf,
   stillOnDueAt,
   targetOf,
   toIso,
@@ -271,6 +272,7 @@ export function toMatchDetail(
     ...(plays(match, viewerId)
       ? insiders(loaded, authorId => authorId === viewerId)
       : {...outsiders, ending: hasStarted(match) ? null : match.ending}),
+    section: plays(match, viewerId) ? sectionOf(match) : null,
     challenged: match.challengedId
       ? personOf(loaded, match.challengedId)
       : null,

@@ -10,7 +10,13 @@ import {
 } from '../platform/index.ts';
 import {notices} from '../tables/index.ts';
 import {socketGateway} from './pushGateway.ts';
-import {markRead, selectBatch, selectInbox, toNotice} from './queries.ts';
+import {
+  countUnread,
+  markRead,
+  selectBatch,
+  selectInbox,
+  toNotice,
+} from './queries.ts';
 
 const keptFor = days(180);
 const sweptAtOnce = 50_000;
@@ -39,7 +45,7 @@ export const noticeFeature: Feature = {
         matchId,
       });
       enforce(marked.length > 0 ? null : {code: 'notFound', field: 'upToId'});
-      return {};
+      return {unreadNotices: await countUnread(tx.db, caller.id)};
     }),
   ],
 
@@ -51,7 +57,8 @@ export const noticeFeature: Feature = {
     const playerIds = gateway.reachable(signal.playerIds);
     if (playerIds.length > 0) {
       for (const row of await selectBatch(db, {...signal, playerIds})) {
-        gateway.push(row.playerId, toNotice(row));
+        const unread = await countUnread(db, row.playerId);
+        gateway.push(row.playerId, toNotice(row), unread);
       }
     }
   },

@@ -5,12 +5,13 @@ import type {Hub} from '../platform/index.ts';
 export interface PushGateway {
   /** Those of these players, or with null of all players, whom it can reach now. */
   reachable(playerIds: string[] | null): string[];
-  push(playerId: string, notice: Notice): void;
+  push(playerId: string, notice: Notice, unreadNotices: number): void;
 }
 
 /** With no push vendor, only an open, signed-in app can be reached. Signing out closes its socket. */
 export const socketGateway = (hub: Hub): PushGateway => ({
   reachable: playerIds =>
     playerIds?.filter(id => hub.hasPlayer(id)) ?? hub.playerIds(),
-  push: (playerId, notice) => hub.toPlayer(playerId, {type: 'notice', notice}),
+  push: (playerId, notice, unreadNotices) =>
+    hub.toPlayer(playerId, {type: 'notice', notice, unreadNotices}),
 });

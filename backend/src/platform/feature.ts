@@ -1,3 +1,4 @@
+import type {Instant} from '@steka/core';
 import type {Db, EngineName} from './database/engine.ts';
 import type {Route} from './http/route.ts';
 import type {Couriers} from './outbox/outbox.ts';
@@ -12,7 +13,12 @@ export interface Feature {
   /** By the kind given to `setTimer`. */
   timers?: Record<string, TimerHandler>;
   /** Runs in every process, after the commit that published the signal. */
-  onSignal?: (signal: Signal, hub: Hub, db: Db) => void | Promise<void>;
+  onSignal?: (
+    signal: Signal,
+    hub: Hub,
+    db: Db,
+    now: Instant,
+  ) => void | Promise<void>;
   /** Removes this feature's personal data of a player who deletes their account. */
   erase?: (tx: Transaction, playerId: string) => Promise<void>;
   /** By the kind of the stored delivery. */

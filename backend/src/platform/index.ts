@@ -7,7 +7,7 @@ export {refund, spend, trySpend, type Allowance} from './rateLimits.ts';
 export {digest, newToken} from './secrets.ts';
 export {dropCachedSessions, type Caller} from './sessions.ts';
 export type {Signal} from './signals.ts';
-export type {Hub} from './sockets/hub.ts';
+export type {Hub, Tell} from './sockets/hub.ts';
 export {Retry, type Store, type Transaction} from './store.ts';
 export type {Feature} from './feature.ts';
 export {claimBacklog, setTimer, type TimerHandler} from './timers.ts';
@@ -20,3 +20,4 @@ export {
 } from './outbox/deliveries.ts';
 export type {Couriers} from './outbox/outbox.ts';
 export {OperatorError} from './operatorError.ts';
+export {closeKey} from './http/idempotency.ts';

@@ -68,7 +68,7 @@ export async function serve(
   store.on('signal', signal => {
     for (const {onSignal} of features) {
       background.run(`signal ${signal.kind}`, () =>
-        onSignal?.(signal, sockets, store.db),
+        onSignal?.(signal, sockets, store.db, store.clock()),
       );
     }
   });

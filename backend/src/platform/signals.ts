@@ -1,8 +1,17 @@
 /** What a committed transaction tells every process. It carries ids alone: each process reads the rest itself. */
 export type Signal =
-  | {kind: 'match'; matchId: string; playerIds: string[]; feedCityIds: string[]}
-  /** What these players may see has changed as a whole. */
-  | {kind: 'refresh'; playerIds: string[]}
+  | {
+      kind: 'match';
+      matchId: string;
+      playerIds: string[];
+      topics: string[];
+      /** Only a quick message was added. */
+      minor: boolean;
+    }
+  /** What these players, or with null everyone, may see has changed as a whole. */
+  | {kind: 'refresh'; playerIds: string[] | null}
+  /** What others see of this player has changed. */
+  | {kind: 'profile'; playerId: string}
   /** A player's sessions, profile or standing have changed. */
   | {kind: 'account'; playerId: string}
   /** New notices, from `firstSerial` on. `playerIds` is null where they are too many to list. */

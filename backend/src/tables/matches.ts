@@ -6,6 +6,7 @@ import type {
   Score,
   Tag,
 } from '@steka/core';
+import {liveHeadStart} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {
   boolean,
@@ -68,7 +69,7 @@ export const matches = pgTable(
     feedRank: instant()
       .notNull()
       .generatedAlwaysAs(
-        sql`case when live_until is null then start_at else start_at - 10000000000000 end`,
+        sql`case when live_until is null then start_at else start_at - ${sql.raw(String(liveHeadStart))} end`,
       ),
   },
   table => [

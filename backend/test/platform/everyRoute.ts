@@ -56,6 +56,7 @@ export function routeCases(
     ],
     ['me', signedIn],
     ['signOut', signedIn],
+    ['closeWrite', signedIn, {key: 'never sent'}],
     ['registerPushToken', signedIn, {pushToken: 'made-up'}],
     [
       'editProfile',

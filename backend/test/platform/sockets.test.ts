@@ -19,7 +19,7 @@ async function helloFrom({token}: Pick<Client, 'token'>) {
 test('a client may send hello and watch without waiting between them', async () => {
   const [ana, hall] = [await server.player(), await server.hall()];
   const socket = await helloFrom(server.guest);
-  socket.send({type: 'watch', cityId: 'athens'});
+  socket.send({type: 'watch', topics: ['city:athens']});
   await socket.next('ready');
   await socket.flush();
   const {id} = await ana.call('postMatch', {
@@ -30,7 +30,7 @@ test('a client may send hello and watch without waiting between them', async () 
     hallId: hall.id,
     live: true,
   });
-  expect((await socket.next('feed')).matchId).toBe(id);
+  expect((await socket.next('match')).matchId).toBe(id);
 });
 
 test.each([

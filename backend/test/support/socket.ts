@@ -1,5 +1,10 @@
 import {once} from 'node:events';
-import {socketPath, type ClientEvent, type ServerEvent} from '@steka/core';
+import {
+  socketPath,
+  topics,
+  type ClientEvent,
+  type ServerEvent,
+} from '@steka/core';
 import {WebSocket} from 'ws';
 import {until} from './until.ts';
 
@@ -32,7 +37,10 @@ export async function openSocket(
     send,
     flush,
     async watch(cityId: string | null) {
-      send({type: 'watch', cityId});
+      send({
+        type: 'watch',
+        topics: [cityId ? topics.city(cityId) : topics.everyPost],
+      });
       await flush();
     },
     /** Takes the first such event, waiting for it if need be. */

@@ -1,12 +1,12 @@
+import type {Pages, Read} from '@steka/client';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Pages, Read} from '../data/hooks.ts';
 import {Button} from './Button.tsx';
 import {ErrorText} from './fields.tsx';
 
 /** Shows loading and failure. What was read before stays on the page, with any form in it. */
 export function Loaded<Data>({
-  read: {data, error, refetch},
+  read: {data, error, onRetry},
   children,
 }: {
   read: Read<Data>;
@@ -18,7 +18,7 @@ export function Loaded<Data>({
       {error && (
         <div className="card row spread">
           <ErrorText>{error}</ErrorText>
-          <Button onClick={refetch}>{t('common.retry')}</Button>
+          <Button onClick={onRetry}>{t('common.retry')}</Button>
         </div>
       )}
       {data === undefined
@@ -46,13 +46,14 @@ export function Paged<Item>({
   children: (items: Item[]) => ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
+  const unknown = pages.items.length === 0 && !pages.complete;
   return (
-    <Loaded read={pages}>
+    <Loaded read={{...pages, data: unknown ? undefined : pages.items}}>
       {items => (
         <>
           {items.length === 0 ? <Empty>{empty}</Empty> : children(items)}
-          {pages.loadMore && (
-            <Button busy={pages.busy} onClick={pages.loadMore}>
+          {pages.onMore && (
+            <Button busy={pages.loadingMore} onClick={pages.onMore}>
               {t('common.more')}
             </Button>
           )}

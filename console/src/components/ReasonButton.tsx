@@ -1,5 +1,5 @@
+import type {WriteName} from '@steka/client';
 import {use, type ReactElement} from 'react';
-import type {WriteName} from '../data/server.ts';
 import {Button} from './Button.tsx';
 import {AskReason, type Action} from './ReasonDialog.tsx';
 

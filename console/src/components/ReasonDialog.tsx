@@ -1,3 +1,4 @@
+import type {Answer, Input, WriteName} from '@steka/client';
 import {
   createContext,
   useEffect,
@@ -8,7 +9,6 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useLocation} from 'react-router';
 import {useApiForm} from '../data/forms.ts';
-import type {Answer, Input, WriteName} from '../data/server.ts';
 import {Dialog, DialogButtons} from './Dialog.tsx';
 import {ErrorText, TextArea} from './fields.tsx';
 

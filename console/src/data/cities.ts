@@ -1,4 +1,4 @@
-import {useRead} from './hooks.ts';
+import {useRead} from '@steka/client';
 import {usePreferences} from './store.ts';
 
 /** Gives a city's name in the reader's language. */

@@ -1,40 +1,22 @@
 import {
-  api,
-  check,
-  refusalMessage,
-  toHttpRequest,
-  type Endpoint,
-  type Refusal,
-} from '@steka/core';
-import {useRef, useState, type FormEventHandler} from 'react';
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type RegisterOptions,
-  type UseFormRegisterReturn,
-  type UseFormReturn,
+  useWriteForm,
+  type FormOptions,
+  type WriteForm,
+  type WriteName,
+} from '@steka/client';
+import {useRef, type FormEventHandler} from 'react';
+import type {
+  FieldValues,
+  Path,
+  RegisterOptions,
+  UseFormRegisterReturn,
 } from 'react-hook-form';
-import {useRefusalText, useWrite} from './hooks.ts';
-import type {Answer, Input, WriteName} from './server.ts';
-import {usePreferences} from './store.ts';
 
-interface Options<N extends WriteName, Values extends FieldValues> {
-  defaultValues: Values;
-  /** The call's input. A refusal shows at the form's field of the same name. */
-  toInput: (values: Values) => Input<N>;
-  /** A rule of core's that the schema cannot apply by itself. */
-  rule?: (values: Values) => Refusal | null;
-  onDone: (answer: Answer<N>) => void;
-}
-
-export interface ApiForm<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+export interface ApiForm<Values extends FieldValues> extends Omit<
+  WriteForm<Values>,
+  'submit'
+> {
   submit: FormEventHandler;
-  busy: boolean;
-  /** A refusal that belongs to no field. */
-  error: string | undefined;
   /** For a `LeaveGuard`. */
   unsaved: () => boolean;
   /** Spread it on a `TextField`, `TextArea` or `Select`. */
@@ -50,65 +32,26 @@ export const asNumber = {
     typed === '' || typed === null ? null : Number(typed),
 };
 
-/** A form that sends one write, checked first by the same schema as on the server. */
-export function useApiForm<N extends WriteName, Values extends FieldValues>(
-  name: N,
-  {defaultValues, toInput, rule, onDone}: Options<N, Values>,
+/** The client's form, bound to a page's inputs. */
+export function useApiForm<Name extends WriteName, Values extends FieldValues>(
+  name: Name,
+  options: FormOptions<Name, Values>,
 ): ApiForm<Values> {
-  const {locale} = usePreferences();
-  const write = useWrite(name);
-  const [unplaced, setUnplaced] = useState<Refusal>();
-  const form = useForm({defaultValues: defaultValues as DefaultValues<Values>});
-  const {formState} = form;
-  const {isDirty} = formState;
-  const sent = useRef('');
-  const shown = new Set<string>();
-
-  function show(refusal: Refusal, index = 0): void {
-    if (refusal.field && shown.has(refusal.field)) {
-      form.setError(
-        refusal.field as Path<Values>,
-        {message: refusalMessage(refusal, locale)},
-        {shouldFocus: index === 0},
-      );
-    } else {
-      setUnplaced(refusal);
-    }
-  }
-
-  async function send(values: Values): Promise<void> {
-    setUnplaced(undefined);
-    const endpoint: Endpoint = api[name];
-    const input = toInput(values);
-    const refusals =
-      (endpoint.body &&
-        check(endpoint.body, toHttpRequest(endpoint, input).data).refusals) ??
-      [rule?.(values) ?? []].flat();
-    if (refusals.length > 0) {
-      refusals.forEach(show);
-      return;
-    }
-    const {data, error} = await write.run(input);
-    if (error) {
-      show(error);
-    } else {
-      sent.current = JSON.stringify(form.getValues());
-      onDone(data as Answer<N>);
-    }
-  }
-
+  const writeForm = useWriteForm(name, options);
+  const {form, submit, errorAt, saved} = writeForm;
+  // The guard may ask before it has been given this render's answer.
+  const unsaved = useRef(false);
+  unsaved.current = form.formState.isDirty && !saved;
   return {
-    form,
-    submit: form.handleSubmit(send),
-    busy: write.busy,
-    error: useRefusalText(unplaced),
-    unsaved: () => isDirty && sent.current !== JSON.stringify(form.getValues()),
-    field: (fieldName, options) => {
-      shown.add(fieldName);
-      return {
-        ...form.register(fieldName, options),
-        error: form.getFieldState(fieldName, formState).error?.message,
-      };
+    ...writeForm,
+    submit(event) {
+      event.preventDefault();
+      submit();
     },
+    unsaved: () => unsaved.current,
+    field: (field, fieldOptions) => ({
+      ...form.register(field, fieldOptions),
+      error: errorAt(field),
+    }),
   };
 }

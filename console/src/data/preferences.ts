@@ -10,7 +10,6 @@ const browserTheme = matchMedia('(prefers-color-scheme: light)').matches
   : 'dark';
 
 const stored = z.object({
-  token: z.string().nullable(),
   locale: z.enum(locales).catch(browserLocale),
   theme: z.enum(themes).catch(browserTheme),
 });
@@ -18,7 +17,11 @@ export type Preferences = z.output<typeof stored>;
 
 const storageKey = (name: string): string => `steka.staff.${name}`;
 
-export function remember(choices: Partial<Preferences>): void {
+export const recall = (name: string): string | null =>
+  localStorage.getItem(storageKey(name));
+
+/** What this browser keeps between visits: the session, the language and the theme. */
+export function remember(choices: object): void {
   for (const [name, value] of Object.entries(choices)) {
     if (value) {
       localStorage.setItem(storageKey(name), value);
@@ -28,15 +31,11 @@ export function remember(choices: Partial<Preferences>): void {
   }
 }
 
-/** What this browser keeps between visits: the session, the language and the theme. */
 export const preferences = createSlice({
   name: 'preferences',
   initialState: stored.parse(
     Object.fromEntries(
-      Object.keys(stored.shape).map(name => [
-        name,
-        localStorage.getItem(storageKey(name)),
-      ]),
+      Object.keys(stored.shape).map(name => [name, recall(name)]),
     ),
   ),
   reducers: {

@@ -1,3 +1,4 @@
+import {useRead} from '@steka/client';
 import type {Me} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,8 +7,7 @@ import {ErrorText} from '../components/fields.tsx';
 import {Loaded} from '../components/Loaded.tsx';
 import {Page} from '../components/Page.tsx';
 import {ReasonDialogs} from '../components/ReasonDialog.tsx';
-import {useRead} from '../data/hooks.ts';
-import {usePreferences} from '../data/store.ts';
+import {useSignedIn} from '../data/store.ts';
 import {CasePage} from '../pages/cases/CasePage.tsx';
 import {CasesPage} from '../pages/cases/CasesPage.tsx';
 import {hallRoutes} from '../pages/halls/index.tsx';
@@ -45,9 +45,8 @@ function Desk({me}: {me: Me}): ReactElement {
 
 export function Console(): ReactElement {
   const {t} = useTranslation();
-  const {token} = usePreferences();
-  const me = useRead('me', {}, {skip: !token});
-  if (!token) {
+  const me = useRead('me', {});
+  if (!useSignedIn()) {
     return <SignIn />;
   }
   if (me.data?.role === 'moderator') {

@@ -1,11 +1,12 @@
+import {useRead, useWrite} from '@steka/client';
 import {locales, minutes, type Locale, type Me} from '@steka/core';
 import {Flag, MapPin, PencilLine, Scale, ScrollText, Users} from 'lucide-react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NavLink} from 'react-router';
 import {Button} from '../components/Button.tsx';
-import {useRead, useWrite} from '../data/hooks.ts';
 import {themes} from '../data/preferences.ts';
+import {ErrorText} from '../components/fields.tsx';
 import {usePreferences} from '../data/store.ts';
 
 const sections = [
@@ -61,14 +62,14 @@ export function LookChoices(): ReactElement {
 
 export function SignOutButton(): ReactElement {
   const {t} = useTranslation();
-  const {choose} = usePreferences();
   const signOut = useWrite('signOut');
   return (
-    <Button
-      busy={signOut.busy}
-      onClick={() => signOut.run({}).then(() => choose({token: null}))}>
-      {t('frame.signOut')}
-    </Button>
+    <>
+      <Button busy={signOut.busy} onClick={() => signOut.run({})}>
+        {t('frame.signOut')}
+      </Button>
+      <ErrorText>{signOut.error}</ErrorText>
+    </>
   );
 }
 

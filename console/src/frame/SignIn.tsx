@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../components/Button.tsx';
 import {ErrorText, TextField} from '../components/fields.tsx';
 import {useApiForm} from '../data/forms.ts';
-import {usePreferences} from '../data/store.ts';
 import {Brand, LookChoices} from './Sidebar.tsx';
 
 /** What stands in place of the console until a moderator is signed in. */
@@ -21,11 +20,8 @@ export function Entrance({children}: {children: ReactNode}): ReactElement {
 
 export function SignIn(): ReactElement {
   const {t} = useTranslation();
-  const {choose} = usePreferences();
   const {submit, busy, error, field} = useApiForm('signIn', {
     defaultValues: {email: '', password: ''},
-    toInput: values => values,
-    onDone: ({token}) => choose({token}),
   });
   return (
     <Entrance>

@@ -85,6 +85,15 @@ export const accountApi = {
     body: z.object({email, password}),
     answer: session,
   },
+  closeWrite: {
+    method: 'POST',
+    path: '/me/writes/close',
+    access: 'player',
+    summary:
+      'Find out whether the write under this Idempotency-Key was done. If it was not, it never will be',
+    body: z.object({key: z.string().min(1).max(255)}),
+    answer: z.object({done: z.boolean()}),
+  },
   signOut: {
     method: 'DELETE',
     path: '/sessions/current',

@@ -25,6 +25,7 @@ export {hallFacts} from './halls.ts';
 export * from './links.ts';
 export type * from './matches.ts';
 export type * from './matchViews.ts';
+export {match as matchCard, matchDetail} from './matchViews.ts';
 export type * from './notices.ts';
 export type * from './players.ts';
 export type * from './posts.ts';

@@ -83,6 +83,8 @@ export type RequestCard = z.output<typeof requestCard>;
 /** A match with the caller's part in it. What only its two players may know is empty for everyone else. */
 export const matchDetail = match
   .extend({
+    /** Which of the caller's lists holds it. */
+    section: z.enum(['upcoming', 'history']).nullable(),
     challenged: playerSummary.nullable(),
     ending: z.enum(endings).nullable(),
     actions: z.array(z.enum(matchActions)),
@@ -144,3 +146,6 @@ export const matchDetail = match
   })
   .meta({id: 'MatchDetail'});
 export type MatchDetail = z.output<typeof matchDetail>;
+
+/** A write on a part of a match answers with the match too. */
+export const withMatch = {match: matchDetail};

@@ -3,7 +3,13 @@ import {disciplines, games} from '../terms/games.ts';
 import {messageCodes} from '../terms/matches.ts';
 import type {Endpoint} from './endpoint.ts';
 import {category, cityId, count, cursor, id, page} from './fields.ts';
-import {joinRequest, match, matchDetail, requestCard} from './matchViews.ts';
+import {
+  joinRequest,
+  match,
+  matchDetail,
+  requestCard,
+  withMatch,
+} from './matchViews.ts';
 import {post, seenPost} from './posts.ts';
 
 const feedFilter = z.object({
@@ -124,7 +130,7 @@ export const matchApi = {
     access: 'player',
     summary: 'Ask to join',
     body: joining,
-    answer: joinRequest,
+    answer: joinRequest.extend(withMatch),
   },
   matchRequests: {
     method: 'GET',
@@ -138,21 +144,21 @@ export const matchApi = {
     path: '/requests/:id/accept',
     access: 'player',
     summary: 'Seat this player and decline the rest',
-    answer: joinRequest,
+    answer: joinRequest.extend(withMatch),
   },
   declineRequest: {
     method: 'POST',
     path: '/requests/:id/decline',
     access: 'player',
     summary: 'Decline a request',
-    answer: joinRequest,
+    answer: joinRequest.extend(withMatch),
   },
   withdrawRequest: {
     method: 'POST',
     path: '/requests/:id/withdraw',
     access: 'player',
     summary: 'Withdraw one’s own request',
-    answer: joinRequest,
+    answer: joinRequest.extend(withMatch),
   },
   answerStillOn: {
     method: 'POST',

@@ -2,13 +2,14 @@ import * as z from 'zod';
 import {games} from '../terms/games.ts';
 import {noticeKinds} from '../terms/notices.ts';
 import type {Endpoint} from './endpoint.ts';
-import {id, instant, nothing, page, pageQuery} from './fields.ts';
+import {count, id, instant, page, pageQuery} from './fields.ts';
 import {hallSummary} from './halls.ts';
 
 export const notice = z
   .object({
     id,
-    kind: z.enum(noticeKinds),
+    /** The server never sends `other`: a client reads a kind that it does not know as that. */
+    kind: z.enum([...noticeKinds, 'other']),
     matchId: id.nullable(),
     createdAt: instant,
     read: z.boolean(),
@@ -40,6 +41,6 @@ export const noticeApi = {
     summary:
       'Mark this notice and all older ones as read, or only those of one match',
     body: z.object({upToId: id, matchId: id.optional()}),
-    answer: nothing,
+    answer: z.object({unreadNotices: count}),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -4,7 +4,7 @@ import {maxLength} from '../terms/limits.ts';
 import {tags} from '../terms/players.ts';
 import type {Endpoint} from './endpoint.ts';
 import {addRefusal, count, givenInstant, id, userText} from './fields.ts';
-import {matchDetail} from './matchViews.ts';
+import {matchDetail, withMatch} from './matchViews.ts';
 import {gameFields} from './posts.ts';
 import {result, scoreInput, statement} from './scores.ts';
 
@@ -30,14 +30,14 @@ export const resultApi = {
     access: 'player',
     summary: 'Report a result; the reporter’s second is a correction',
     body: scoreInput,
-    answer: result,
+    answer: result.extend(withMatch),
   },
   reportNotPlayed: {
     method: 'POST',
     path: '/matches/:id/not-played',
     access: 'player',
     summary: 'Report "We didn’t play", which is confirmed like a result',
-    answer: result,
+    answer: result.extend(withMatch),
   },
   withdrawResult: {
     method: 'POST',

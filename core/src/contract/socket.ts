@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import {apiBase} from './endpoint.ts';
-import {cityId} from './fields.ts';
-import type {Match} from './matchViews.ts';
-import type {Notice} from './notices.ts';
+import {count, id} from './fields.ts';
+import {matchDetail} from './matchViews.ts';
+import {notice} from './notices.ts';
 
 export const socketPath = `${apiBase}/socket`;
 
@@ -13,21 +13,42 @@ export const socketClose = {
   overLimit: 4429,
 } as const;
 
+/** What a socket can watch, beside the matches that its player has a part in. */
+export const topics = {
+  everyPost: 'posts',
+  city: (cityId: string): string => `city:${cityId}`,
+  hall: (hallId: string): string => `hall:${hallId}`,
+  match: (matchId: string): string => `match:${matchId}`,
+};
+export const maxTopics = 40;
+
 export const clientEvent = z.discriminatedUnion('type', [
   /** Always first, so that the token stays out of the URL. A guest sends no token. */
   z.object({type: z.literal('hello'), token: z.string().max(200).optional()}),
-  /** Which city's feed to hear of; null for all cities. */
-  z.object({type: z.literal('watch'), cityId: cityId.nullable()}),
+  /** Replaces the topics that were watched. */
+  z.object({
+    type: z.literal('watch'),
+    topics: z.array(z.string().max(50)).max(maxTopics),
+  }),
 ]);
 export type ClientEvent = z.output<typeof clientEvent>;
 
-export type ServerEvent =
+export const serverEvents = {
   /** Hello was accepted. Whatever happened before it must be fetched. */
-  | {type: 'ready'}
-  /** A match that the player has a part in has changed. */
-  | {type: 'match'; matchId: string}
-  /** A post in the watched city appeared or changed, or (null) left the feed. `asked` is always false here. */
-  | {type: 'feed'; matchId: string; match: Match | null}
-  | {type: 'notice'; notice: Notice}
-  /** What the player may see has changed as a whole. */
-  | {type: 'refresh'};
+  ready: z.object({type: z.literal('ready')}),
+  match: z.object({
+    type: z.literal('match'),
+    matchId: id,
+    revision: count,
+    /** As this reader may see it. Null where they no longer may. */
+    match: matchDetail.nullable(),
+    /** The reader's requests, what waits for them or their record may have changed with it. */
+    concernsReader: z.boolean(),
+  }),
+  notice: z.object({type: z.literal('notice'), notice, unreadNotices: count}),
+  /** What the reader sees has changed as a whole. */
+  refresh: z.object({type: z.literal('refresh')}),
+};
+export type ServerEvent = z.output<
+  (typeof serverEvents)[keyof typeof serverEvents]
+>;

@@ -11,6 +11,7 @@ export {caseKindOf, caseVersion, decide, outcomesFor} from './cases.ts';
 export {nextDeadline} from './deadlines.ts';
 export {forgetPlayer, removeComment} from './erasing.ts';
 export type * from './wholeMatch.ts';
+export * from './lists.ts';
 export {draftLog, publishLog} from './logging.ts';
 export {
   contestNoShow,

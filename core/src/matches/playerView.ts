@@ -118,7 +118,10 @@ export function isSettled(whole: WholeMatch): boolean {
   return over && match.caseOpenedAt === null && liveNoShows(whole).length === 0;
 }
 
-export function inFeed({state, mode}: MatchEntry): boolean {
+export function inFeed({
+  state,
+  mode,
+}: Pick<MatchEntry, 'state' | 'mode'>): boolean {
   return state === 'open' && mode !== 'direct';
 }
 
@@ -143,7 +146,7 @@ export function maySee(
   return hiddenIds.length === 0 || keepsSight;
 }
 
-function sectionOf({
+export function sectionOf({
   state,
   source,
   reportBy,

@@ -1,6 +1,6 @@
 import {refusal} from './define.ts';
 
-/** Raised by a client when no answer came. */
+/** Raised by a client, when no answer came or the answer is from a newer server. */
 export const connectionRefusals = {
   unreachable: refusal(
     503,
@@ -12,4 +12,15 @@ export const connectionRefusals = {
     'This is taking too long. Try again',
     'Η απάντηση αργεί πολύ. Δοκίμασε ξανά',
   ),
+  arrivedAfterAll: refusal(
+    409,
+    'Your first try did arrive. Send again to finish: it will not count twice',
+    'Η πρώτη προσπάθεια τελικά έφτασε. Στείλε ξανά για να ολοκληρωθεί: δεν θα μετρήσει δύο φορές',
+  ),
+  updateNeeded: refusal(
+    422,
+    'Update Steka to see this',
+    'Ενημέρωσε το Steka για να το δεις',
+  ),
+  newerRefusal: refusal(409, '{message}', '{message}'),
 };

@@ -36,6 +36,11 @@ export const generalRefusals = {
     'This Idempotency-Key was used for another request',
     'Αυτό το Idempotency-Key χρησιμοποιήθηκε για άλλο αίτημα',
   ),
+  keyClosed: refusal(
+    409,
+    'This request was called off before it arrived',
+    'Αυτό το αίτημα ακυρώθηκε πριν φτάσει',
+  ),
   busy: refusal(
     409,
     'Someone else changed this at the same moment. Try again',

@@ -1,5 +1,4 @@
 import type {Notice} from '../contract/notices.ts';
-import type {NoticeKind} from '../terms/notices.ts';
 import type {Locale} from '../terms/players.ts';
 import type {Instant} from '../time/durations.ts';
 import {dayAndTime} from './dates.ts';
@@ -7,7 +6,11 @@ import {gameNames} from './games.ts';
 import {badgeNames, hallName, messageNames, titleNames} from './players.ts';
 
 /** English, then Greek. The Greek needs no article before a name, so it suits any player. */
-const headlines: Record<NoticeKind, [string, string]> = {
+const headlines: Record<Notice['kind'], [string, string]> = {
+  other: [
+    'You have news. Update Steka to read it',
+    'Έχεις νέα. Ενημέρωσε το Steka για να τα διαβάσεις',
+  ],
   postAtStarredHall: [
     'New game at a hall you starred',
     'Νέο παιχνίδι σε αγαπημένη σου αίθουσα',
@@ -201,14 +204,17 @@ export function noticeText(
     ...badgeNames[locale],
     ...titleNames[locale],
   };
+  const detail = details[notice.detail ?? ''];
+  const known = detail || !headlines[notice.kind][0].includes('{detail}');
   const [en, el] =
-    (notice.detail && variants[notice.kind]) || headlines[notice.kind];
+    (notice.detail && variants[notice.kind]) ||
+    headlines[known ? notice.kind : 'other'];
   const title = {en, el}[locale].replace(
     /\{(name|detail)\}/g,
     (_, part: string) =>
       part === 'name'
         ? (notice.actor?.displayName ?? unnamed[locale])
-        : (details[notice.detail ?? ''] ?? ''),
+        : (detail ?? ''),
   );
   const {match} = notice;
   const parts = match

@@ -1,8 +1,8 @@
+import {useRead, type Loading} from '@steka/client';
 import {hallName, type Hall} from '@steka/core';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useAppSelector} from 'data/hooks';
-import {useRead, type Loading} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import type {Choice} from 'parts/SearchSheet';
 import {useMemo} from 'react';

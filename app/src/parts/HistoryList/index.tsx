@@ -1,9 +1,9 @@
+import {usePages} from '@steka/client';
 import {disciplineNames, disciplines, type Discipline} from '@steka/core';
 import {Button} from 'components/Button';
 import {ChipChoice} from 'components/Chip';
 import {Row} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
-import {usePages} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useRead} from '@steka/client';
 import type {MatchAction, MatchDetail} from '@steka/core';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useState, type ComponentType, type ReactNode} from 'react';

@@ -1,5 +1,5 @@
+import {useRead} from '@steka/client';
 import {Sheet} from 'components/Sheet';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {PickerField, type PickerProps} from 'parts/PickerField';
 import type {ChoiceSheetProps} from 'parts/SearchSheet';

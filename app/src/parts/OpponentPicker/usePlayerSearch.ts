@@ -1,6 +1,6 @@
+import {usePages, type Pages} from '@steka/client';
 import type {ListedPlayer} from '@steka/core';
 import type {EmptyState} from 'components/StateView';
-import {usePages, type Pages} from 'data/reads';
 import {useT} from 'i18n';
 import {useEffect, useState} from 'react';
 

@@ -1,9 +1,8 @@
+import {useRead, useWrite} from '@steka/client';
 import type {PlayerSummary} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
-import {useRead} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 import {useAppNavigation, useSignedIn} from 'navigation/hooks';
 import {useState} from 'react';

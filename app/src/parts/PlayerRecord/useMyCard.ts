@@ -1,6 +1,6 @@
+import {useRead, type Read} from '@steka/client';
 import type {PlayerCard} from '@steka/core';
 import {useMe} from 'data/account';
-import {useRead, type Read} from 'data/reads';
 
 export function useMyCard(): Read<PlayerCard> {
   const me = useMe();

@@ -4,7 +4,7 @@ import {Field, FieldError} from 'components/Field';
 import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import type {ApiForm} from 'data/forms';
+import type {ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {CityPicker} from 'parts/CityPicker';
 import type {ReactNode} from 'react';

@@ -11,8 +11,8 @@ import {pushGateway} from 'services/pushGateway';
 export function PushNotice(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
-  const permission = useAppSelector(state => state.connection.pushPermission);
-  const punctual = useAppSelector(state => state.connection.punctual);
+  const permission = useAppSelector(state => state.pushes.permission);
+  const punctual = useAppSelector(state => state.pushes.punctual);
   if (permission === 'granted' && !punctual) {
     return (
       <Banner

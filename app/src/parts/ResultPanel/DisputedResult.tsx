@@ -1,9 +1,9 @@
+import {useWrite} from '@steka/client';
 import type {MatchDetail, Result} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Text} from 'components/Text';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {useMySide} from './useMySide';

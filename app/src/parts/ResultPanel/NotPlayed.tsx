@@ -1,3 +1,4 @@
+import {useWrite} from '@steka/client';
 import {
   hours,
   refusalMessage,
@@ -12,7 +13,6 @@ import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {useToast} from 'components/Toast';
 import {useNow} from 'data/clock';
-import {useWrite} from 'data/writes';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {useMySide} from './useMySide';

@@ -1,7 +1,7 @@
+import {useWrite} from '@steka/client';
 import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';

@@ -1,5 +1,5 @@
+import type {Input} from '@steka/client';
 import type {Match} from '@steka/core';
-import type {Input} from 'data/endpoints';
 
 /** A request or a claim names the game as it is on the screen, which may be behind the server. */
 export function joining({

@@ -1,6 +1,5 @@
+import {useWrite, type Write, type WriteName} from '@steka/client';
 import {useToast} from 'components/Toast';
-import type {WriteName} from 'data/endpoints';
-import {useWrite, type Write} from 'data/writes';
 import {haptic} from 'services/haptics';
 
 /**

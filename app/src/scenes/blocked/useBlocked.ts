@@ -1,7 +1,5 @@
+import {usePages, useWrite, type Pages, type Write} from '@steka/client';
 import type {PlayerSummary} from '@steka/core';
-import {usePages, type Pages} from 'data/reads';
-import type {Write} from 'data/writes';
-import {useWrite} from 'data/writes';
 
 export function useBlocked(): {
   list: Pages<PlayerSummary>;

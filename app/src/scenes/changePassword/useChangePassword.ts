@@ -1,4 +1,4 @@
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 

@@ -1,5 +1,5 @@
+import {useWrite} from '@steka/client';
 import {useToast} from 'components/Toast';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 import {useState} from 'react';
 

@@ -1,6 +1,6 @@
+import {useRead} from '@steka/client';
 import {gameNames, hallName} from '@steka/core';
 import {useCities} from 'data/cities';
-import {useRead} from 'data/reads';
 import {useLocale, useT} from 'i18n';
 import type {Filter} from './useDiscover';
 

@@ -1,3 +1,4 @@
+import {usePages, useRead, type Pages} from '@steka/client';
 import {
   dayName,
   type Discipline,
@@ -9,10 +10,9 @@ import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {usePages, useRead, type Pages} from 'data/reads';
-import {connection, settings} from 'data/state';
+import {settings} from 'data/state';
 import {useLocale} from 'i18n';
-import {useEffect, useMemo, useState} from 'react';
+import {useState} from 'react';
 
 export type Filter = FeedFilter & {discipline: Discipline};
 type Chips = Omit<FeedFilter, 'discipline'>;
@@ -57,21 +57,9 @@ export function useDiscover(): Discover {
   const other = discipline === 'pool' ? 'carom' : 'pool';
   usePages('feed', {...filter, discipline: other, game: games[other]});
 
-  const watchedCityId = filter.cityId ?? null;
-  useEffect(() => {
-    dispatch(connection.actions.changed({watchedCityId}));
-  }, [dispatch, watchedCityId]);
-
-  // A copy kept for use offline may hold games that have started since.
-  const items = useMemo(
-    () =>
-      feed.items.filter(({live, startAt}) => live || Date.parse(startAt) > now),
-    [feed.items, now],
-  );
-
   return {
     filter,
-    feed: {...feed, items},
+    feed,
     unreadNotices: summary?.unreadNotices ?? 0,
     stillOn:
       summary?.awaiting.filter(({awaiting}) => awaiting?.kind === 'stillOn') ??

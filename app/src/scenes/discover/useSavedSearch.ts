@@ -1,5 +1,5 @@
+import {useRead} from '@steka/client';
 import type {SavedSearch} from '@steka/core';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';

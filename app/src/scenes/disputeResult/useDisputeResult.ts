@@ -1,5 +1,5 @@
 import {refusalMessage, type MatchDetail} from '@steka/core';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 import {useMySide} from 'parts/ResultPanel/useMySide';

@@ -1,5 +1,5 @@
 import {useMe} from 'data/account';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 import type {ProfileValues} from 'parts/ProfileFields';

@@ -1,4 +1,4 @@
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useState} from 'react';
 
 type ForgotPassword = ApiForm<{email: string}> & {

@@ -1,7 +1,7 @@
+import {useWrite} from '@steka/client';
 import {dayAndTime, hours} from '@steka/core';
 import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
-import {useWrite} from 'data/writes';
 import {useLocale, useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
 import {openAppSettings} from 'services/appSettings';

@@ -1,9 +1,8 @@
+import {useRead, useWrite, type Loading} from '@steka/client';
 import {hallName, type Hall, type Instant} from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
-import {useRead, type Loading} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams, useSignedIn} from 'navigation/hooks';
 import {useState} from 'react';

@@ -1,6 +1,6 @@
+import {usePages, type Loading} from '@steka/client';
 import {dayName, type Match} from '@steka/core';
 import {useNow} from 'data/clock';
-import {usePages, type Loading} from 'data/reads';
 import {useLocale} from 'i18n';
 import {useState} from 'react';
 

@@ -1,9 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
+import {sendWrite, usePages, type Pages} from '@steka/client';
 import type {Instant, Notice} from '@steka/core';
 import {useNow} from 'data/clock';
 import {useAppDispatch} from 'data/hooks';
-import {usePages, type Pages} from 'data/reads';
-import {sendWrite} from 'data/writes';
 import {useEffect, useState} from 'react';
 
 interface Inbox {

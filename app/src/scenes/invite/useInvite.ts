@@ -1,9 +1,7 @@
+import {useRead, useWrite, type Read} from '@steka/client';
 import {refusalMessage, type Invite} from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
-import type {Read} from 'data/reads';
-import {useRead} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation, useParams, useSignedIn} from 'navigation/hooks';
 

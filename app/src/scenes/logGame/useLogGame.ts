@@ -1,3 +1,4 @@
+import {useRead} from '@steka/client';
 import {
   disciplineOf,
   fromHallTime,
@@ -8,8 +9,7 @@ import {
 } from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
-import {useApiForm, type ApiForm} from 'data/forms';
-import {useRead} from 'data/reads';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {usualChoice, type GameChoice} from 'parts/GamePicker';

@@ -1,14 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
-import {noticeText, type MatchDetail, type NoticeKind} from '@steka/core';
+import {sendWrite, usePages} from '@steka/client';
+import {noticeText, type MatchDetail, type Notice} from '@steka/core';
 import {useAppDispatch} from 'data/hooks';
-import {usePages} from 'data/reads';
-import {sendWrite} from 'data/writes';
 import {useLocale} from 'i18n';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 
 /** After these the game looks freshly posted, and only the notice says what happened. */
-const reopenings: NoticeKind[] = ['seatLost', 'seatReleased', 'seatGivenBack'];
+const reopenings: Notice['kind'][] = [
+  'seatLost',
+  'seatReleased',
+  'seatGivenBack',
+];
 
 function useInSight(): boolean {
   const [awake, setAwake] = useState(AppState.currentState === 'active');

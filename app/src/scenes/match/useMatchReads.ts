@@ -1,10 +1,10 @@
+import {useRead, type Loading, type Read} from '@steka/client';
 import type {
   MatchDetail,
   PlayerCard,
   PlayerSummary,
   RequestCard,
 } from '@steka/core';
-import {useRead, type Loading, type Read} from 'data/reads';
 import {useParams} from 'navigation/hooks';
 
 export function useMatchRead(): Read<MatchDetail> {

@@ -1,6 +1,5 @@
+import {usePages, useWrite} from '@steka/client';
 import {startsClash, type MatchAction} from '@steka/core';
-import {usePages} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useSignedIn} from 'navigation/hooks';
 import {usePinnedStep} from 'parts/ResultPanel/usePinnedStep';
 import {joining} from 'parts/SeatActions/joining';

@@ -1,5 +1,5 @@
+import {usePages, useRead, type Loading, type Pages} from '@steka/client';
 import type {MatchDetail, MyRequests, RequestCard} from '@steka/core';
-import {usePages, useRead, type Loading, type Pages} from 'data/reads';
 
 /** What waits for the player's answer, then the rest, soonest first. */
 export function useUpcoming(awaiting: MatchDetail[]): Pages<MatchDetail> {

@@ -1,7 +1,7 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
+import {useRead} from '@steka/client';
 import type {MatchDetail} from '@steka/core';
 import {useMe} from 'data/account';
-import {useRead} from 'data/reads';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import type {MatchesSection, TabParams} from 'navigation/routes';

@@ -1,7 +1,6 @@
+import {useRead, useWrite} from '@steka/client';
 import {linkTo} from '@steka/core';
 import {useToast} from 'components/Toast';
-import {useRead} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 import {useState, useEffect} from 'react';
 import {buildInfo} from 'services/buildInfo';

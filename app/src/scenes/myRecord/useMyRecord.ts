@@ -1,3 +1,4 @@
+import {usePages, type Pages} from '@steka/client';
 import {
   dateName,
   hallName,
@@ -5,7 +6,6 @@ import {
   type RecordEntry,
 } from '@steka/core';
 import {useNow} from 'data/clock';
-import {usePages, type Pages} from 'data/reads';
 import {useLocale} from 'i18n';
 import {useMyCard} from 'parts/PlayerRecord/useMyCard';
 

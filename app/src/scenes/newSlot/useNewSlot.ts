@@ -1,7 +1,7 @@
+import type {Input} from '@steka/client';
 import {dayAndTime, firstSlotStart} from '@steka/core';
 import {useNow} from 'data/clock';
-import type {Input} from 'data/endpoints';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {usualChoice} from 'parts/GamePicker';

@@ -1,7 +1,6 @@
+import {usePages, useRead, useWrite, type Read} from '@steka/client';
 import type {MatchDetail, PlayerCard} from '@steka/core';
 import {useMe} from 'data/account';
-import {usePages, useRead, type Read} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useAppNavigation, useParams, useSignedIn} from 'navigation/hooks';
 
 const meetingsShown = 3;

@@ -1,3 +1,4 @@
+import type {Input} from '@steka/client';
 import {
   keepsStart,
   addDays,
@@ -15,7 +16,6 @@ import {
   type PostTemplate,
   type Refusal,
 } from '@steka/core';
-import type {Input} from 'data/endpoints';
 import type {GameChoice} from 'parts/GamePicker';
 import type {ModeChoice} from 'parts/ModePicker';
 import type {When} from 'parts/WhenPicker';

@@ -1,3 +1,4 @@
+import {useRead, type Input, type Read} from '@steka/client';
 import {
   gamesOf,
   isAnotherGame,
@@ -9,10 +10,8 @@ import {
 } from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useNow} from 'data/clock';
-import type {Input} from 'data/endpoints';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {useRead, type Read} from 'data/reads';
 import {account, settings, type LastPost} from 'data/state';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';

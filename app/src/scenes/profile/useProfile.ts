@@ -1,6 +1,6 @@
+import type {Read} from '@steka/client';
 import type {PlayerCard} from '@steka/core';
 import {useMe} from 'data/account';
-import type {Read} from 'data/reads';
 import {useMyCard} from 'parts/PlayerRecord/useMyCard';
 
 export function useProfile(): {signedIn: boolean; card: Read<PlayerCard>} {

@@ -1,6 +1,6 @@
+import {useRead, type Loading} from '@steka/client';
 import type {Rankings} from '@steka/core';
 import {useCities} from 'data/cities';
-import {useRead, type Loading} from 'data/reads';
 import {useState} from 'react';
 
 export type Board = keyof Rankings;

@@ -1,5 +1,5 @@
 import type {Tag} from '@steka/core';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 import {haptic} from 'services/haptics';

@@ -1,6 +1,6 @@
+import type {Input} from '@steka/client';
 import type {ReportReason} from '@steka/core';
-import type {Input} from 'data/endpoints';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useSent} from 'parts/MatchForm/useSent';
 import {useParams} from 'navigation/hooks';

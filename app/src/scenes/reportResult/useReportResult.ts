@@ -1,6 +1,6 @@
 import type {MatchDetail} from '@steka/core';
 import {useToast} from 'components/Toast';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useMySide} from 'parts/ResultPanel/useMySide';

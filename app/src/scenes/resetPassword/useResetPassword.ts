@@ -1,9 +1,9 @@
+import {signedOut} from '@steka/client';
+import {sendWrite} from '@steka/client';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
-import {useApiForm, type ApiForm} from 'data/forms';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useAppDispatch} from 'data/hooks';
-import {signedOut} from 'data/state';
-import {sendWrite} from 'data/writes';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import {openSignIn} from 'navigation/root';

@@ -1,3 +1,4 @@
+import {useRead, useWrite, type Loading, type Write} from '@steka/client';
 import {
   disciplineNames,
   gameNames,
@@ -6,9 +7,6 @@ import {
   type SavedSearch,
 } from '@steka/core';
 import {useCities} from 'data/cities';
-import {useRead, type Loading} from 'data/reads';
-import type {Write} from 'data/writes';
-import {useWrite} from 'data/writes';
 import {useT, useLocale} from 'i18n';
 
 interface SearchRow {

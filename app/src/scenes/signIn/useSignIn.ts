@@ -1,5 +1,5 @@
-import type {Input} from 'data/endpoints';
-import {useApiForm, type ApiForm} from 'data/forms';
+import type {Input} from '@steka/client';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {leaveSignIn} from 'navigation/root';
 
 export function useSignIn(): ApiForm<Input<'signIn'>> {

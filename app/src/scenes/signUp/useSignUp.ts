@@ -1,5 +1,5 @@
-import type {Input} from 'data/endpoints';
-import {useApiForm, type ApiForm} from 'data/forms';
+import type {Input} from '@steka/client';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale} from 'i18n';
 import {leaveSignIn} from 'navigation/root';
 import type {ProfileValues} from 'parts/ProfileFields';

@@ -1,8 +1,7 @@
+import {useRead, useWrite, type Loading} from '@steka/client';
 import type {Instant, RecurringSlot} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import {useNow} from 'data/clock';
-import {useRead, type Loading} from 'data/reads';
-import {useWrite} from 'data/writes';
 import {useT} from 'i18n';
 
 interface Slots {

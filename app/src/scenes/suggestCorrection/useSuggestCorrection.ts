@@ -1,7 +1,7 @@
+import {useRead} from '@steka/client';
 import {hallName, type CorrectionField} from '@steka/core';
 import {useToast} from 'components/Toast';
-import {useApiForm, type ApiForm} from 'data/forms';
-import {useRead} from 'data/reads';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 

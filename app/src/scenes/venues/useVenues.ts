@@ -1,4 +1,5 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
+import type {Loading} from '@steka/client';
 import {
   hasWords,
   metresBetween,
@@ -9,7 +10,6 @@ import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
-import type {Loading} from 'data/reads';
 import {mapAvailable} from 'components/HallMap';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import type {TabParams} from 'navigation/routes';

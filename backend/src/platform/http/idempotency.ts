@@ -7,8 +7,8 @@ import {
   type BinaryLike,
 } from 'node:crypto';
 import {promisify} from 'node:util';
-import {days, Refused, type Instant} from '@steka/core';
-import {lt, sql} from 'drizzle-orm';
+import {days, enforce, Refused, type Instant} from '@steka/core';
+import {eq, lt, sql} from 'drizzle-orm';
 import {storedAnswers} from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
 import {prepared} from '../database/prepared.ts';
@@ -16,6 +16,8 @@ import {digest} from '../secrets.ts';
 import type {Transaction} from '../store.ts';
 
 const keptFor = days(2);
+/** Stands in for the answer of a write that was called off before it came. */
+const closed = '';
 const cipher = 'aes-256-gcm';
 const slowHash = promisify<BinaryLike, BinaryLike, number, Buffer>(scrypt);
 
@@ -32,6 +34,8 @@ const insertAnswer = prepared<
   sql`insert into stored_answers (id, sealed, created_at)
     values (${id}, ${sql.placeholder('sealed')}, ${sql.placeholder('now')})`,
 );
+
+const saltOf = (owner: string, key: string): string => `${owner} ${key}`;
 
 /**
  * Where the answer to one `Idempotency-Key` is kept. It is encrypted with a secret made from the request itself,
@@ -58,7 +62,7 @@ export class StoredAnswer {
         params: {max: 255},
       });
     }
-    const salt = `${owner} ${key}`;
+    const salt = saltOf(owner, key);
     // With a quick hash, a stolen table would be a quick way to try passwords.
     const secret = /password":/i.test(request)
       ? await slowHash(request, salt, 32)
@@ -71,6 +75,7 @@ export class StoredAnswer {
     if (!row) {
       return undefined;
     }
+    enforce(row.sealed === closed ? 'keyClosed' : null);
     const sealed = Buffer.from(row.sealed, 'base64');
     const opener = createDecipheriv(
       cipher,
@@ -100,6 +105,24 @@ export class StoredAnswer {
       now: tx.now,
     });
   }
+}
+
+/** Says whether the write under this key was done. If it was not, it never will be, however late it arrives. */
+export async function closeKey(
+  {db, now}: Transaction,
+  owner: string,
+  key: string,
+): Promise<boolean> {
+  const answerId = digest(saltOf(owner, key));
+  await db
+    .insert(storedAnswers)
+    .values({id: answerId, sealed: closed, createdAt: now})
+    .onConflictDoNothing();
+  const [row] = await db
+    .select({sealed: storedAnswers.sealed})
+    .from(storedAnswers)
+    .where(eq(storedAnswers.id, answerId));
+  return row?.sealed !== closed;
 }
 
 export async function sweepAnswers(tx: Transaction): Promise<void> {

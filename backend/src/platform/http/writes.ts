@@ -18,6 +18,7 @@ const openToSuspended: Endpoint[] = [
   api.appealResult,
   api.contestNoShow,
   api.signOut,
+  api.closeWrite,
   api.deleteAccount,
   api.readNotices,
   api.registerPushToken,

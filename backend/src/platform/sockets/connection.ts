@@ -17,8 +17,7 @@ export class Connection implements Watcher {
   readonly address: string;
   playerId: string | null = null;
   token: string | undefined;
-  /** Null for all cities, undefined for none. */
-  cityId: string | null | undefined;
+  topics: string[] = [];
   readonly #socket: WebSocket;
   #answered = true;
   #messages = 0;

@@ -5,11 +5,13 @@ export interface Watcher {
   send(json: string): void;
 }
 
+export type Tell = (watchers: Watcher[]) => Promise<void>;
+
 /** This process's sockets. */
 export interface Hub {
   toPlayer(playerId: string, event: ServerEvent): void;
-  /** The sockets that watch this city's feed, or all cities'. */
-  watchers(cityId: string): Watcher[];
+  /** Tells the sockets of these players, and those that watch any of the topics or are about to. */
+  announce(topics: string[], playerIds: string[], tell: Tell): Promise<void>;
   hasPlayer(playerId: string): boolean;
   playerIds(): string[];
 }

@@ -8,13 +8,14 @@ import type {Callers} from '../sessions.ts';
 import type {Signal} from '../signals.ts';
 import type {Store} from '../store.ts';
 import {Connection} from './connection.ts';
-import {Groups, type Hub, type Watcher} from './hub.ts';
+import {Groups, type Hub, type Tell} from './hub.ts';
 import {SocketPlaces} from './places.ts';
+import {RecentNews} from './recent.ts';
 
 const maxPerPlayer = 20;
 /** Mobile networks put many phones behind one address. */
 const maxGuestsPerAddress = 1000;
-const maxMessageBytes = 1024;
+const maxMessageBytes = 4096;
 const helloWithin = 10_000;
 const beatEvery = 30_000;
 
@@ -36,7 +37,8 @@ export class SocketServer implements Hub {
   readonly #all = new Set<Connection>();
   readonly #beforeHello = new Groups<string, Connection>();
   readonly #byPlayer = new Groups<string, Connection>();
-  readonly #byCity = new Groups<string | null | undefined, Connection>();
+  readonly #byTopic = new Groups<string, Connection>();
+  #recent = new RecentNews();
   readonly #heartbeat = setInterval(
     () => this.#all.forEach(connection => connection.beat()),
     beatEvery,
@@ -55,8 +57,14 @@ export class SocketServer implements Hub {
     this.#byPlayer.get(playerId)?.forEach(connection => connection.tell(event));
   }
 
-  watchers(cityId: string): Watcher[] {
-    return [...this.#byCity.of(cityId), ...this.#byCity.of(null)];
+  announce(topics: string[], playerIds: string[], tell: Tell): Promise<void> {
+    this.#recent.keep(topics, tell);
+    return tell([
+      ...new Set([
+        ...playerIds.flatMap(id => this.#byPlayer.of(id)),
+        ...topics.flatMap(topic => this.#byTopic.of(topic)),
+      ]),
+    ]);
   }
 
   hasPlayer(playerId: string): boolean {
@@ -122,11 +130,19 @@ export class SocketServer implements Hub {
     if (event.type === 'hello' && isFirst) {
       await this.#greet(connection, event.token);
     } else if (event.type === 'watch' && !isFirst) {
-      this.#byCity.leave(connection.cityId, connection);
-      connection.cityId = event.cityId;
-      this.#byCity.join(connection.cityId, connection);
+      await this.#watch(connection, event.topics);
     } else {
       connection.close(socketClose.badMessage);
+    }
+  }
+
+  async #watch(connection: Connection, topics: string[]): Promise<void> {
+    const added = topics.filter(topic => !connection.topics.includes(topic));
+    connection.topics.forEach(topic => this.#byTopic.leave(topic, connection));
+    connection.topics = topics;
+    topics.forEach(topic => this.#byTopic.join(topic, connection));
+    for (const tell of this.#recent.on(added)) {
+      await tell([connection]);
     }
   }
 
@@ -165,7 +181,7 @@ export class SocketServer implements Hub {
   async #remove(connection: Connection): Promise<void> {
     this.#all.delete(connection);
     this.#beforeHello.leave(connection.address, connection);
-    this.#byCity.leave(connection.cityId, connection);
+    await this.#watch(connection, []);
     if (connection.playerId) {
       this.#byPlayer.leave(connection.playerId, connection);
     }
@@ -174,7 +190,11 @@ export class SocketServer implements Hub {
 
   #onSignal(signal: Signal): void {
     if (signal.kind === 'refresh') {
-      signal.playerIds.forEach(id => this.toPlayer(id, {type: 'refresh'}));
+      // It was read before this change, which may be a block.
+      this.#recent = new RecentNews();
+      const readers =
+        signal.playerIds?.flatMap(id => this.#byPlayer.of(id)) ?? this.#all;
+      readers.forEach(connection => connection.tell({type: 'refresh'}));
     } else if (signal.kind === 'account') {
       for (const connection of this.#byPlayer.of(signal.playerId)) {
         this.#guarded(connection, () => this.#closeIfSignedOut(connection));

@@ -1,4 +1,5 @@
 import './case.css';
+import {useRead} from '@steka/client';
 import {hallName, matchTitle, type CaseFile} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +8,6 @@ import {Author} from '../../components/Author.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page, Section} from '../../components/Page.tsx';
 import {dateAndTime, When} from '../../components/When.tsx';
-import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {Decision} from './Decision.tsx';
 import {MatchBadge} from './MatchTable.tsx';

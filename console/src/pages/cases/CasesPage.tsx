@@ -1,3 +1,4 @@
+import {usePages} from '@steka/client';
 import type {StaffMatch} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,7 +6,6 @@ import {Paged} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
 import type {Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
-import {usePages} from '../../data/hooks.ts';
 import {MatchTable} from './MatchTable.tsx';
 
 export function CasesPage(): ReactElement {

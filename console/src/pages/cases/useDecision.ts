@@ -97,7 +97,7 @@ export function useDecision(
           : undefined,
       reason: values.reason,
     }),
-    rule: values => decisionRefusal(file, values),
+    rule: (_, values) => decisionRefusal(file, values),
     onDone,
   });
 }

@@ -1,3 +1,4 @@
+import {usePages} from '@steka/client';
 import {correctionFieldNames, hallName, type HallCorrection} from '@steka/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {ReasonButton} from '../../components/ReasonButton.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {When} from '../../components/When.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {usePages} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {HallForm} from './HallForm.tsx';
 import {OsmCredit} from './OsmCredit.tsx';
@@ -91,7 +91,7 @@ export function CorrectionsPage(): ReactElement {
   return (
     <Page title={t('nav.corrections.label')} intro={t('nav.corrections.hint')}>
       <Paged
-        pages={{...pages, data: pages.data && including(pages.data, edited)}}
+        pages={{...pages, items: including(pages.items, edited)}}
         empty={t('halls.corrections.empty')}>
         {corrections => (
           <div className="stack">
@@ -100,7 +100,7 @@ export function CorrectionsPage(): ReactElement {
                 key={correction.id}
                 correction={correction}
                 editing={correction.id === edited?.id}
-                waiting={!!edited || pages.busy}
+                waiting={Boolean(edited ?? pages.fetching)}
                 onEdit={editing => setEdited(editing ? correction : undefined)}
               />
             ))}

@@ -1,20 +1,20 @@
+import {useFetch} from '@steka/client';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.tsx';
 import {ErrorText} from '../../components/fields.tsx';
-import {useRefusalText} from '../../data/hooks.ts';
-import {server, type Answer} from '../../data/server.ts';
 
 export function ExportButton(): ReactElement {
   const {t} = useTranslation();
-  const [read, {isFetching, error}] = server.useLazyReadQuery();
+  const {run, busy, error} = useFetch('exportHalls');
 
   async function download(): Promise<void> {
-    const {data, isError} = await read({name: 'exportHalls', input: {}});
-    if (!isError) {
-      const {csv} = data as Answer<'exportHalls'>;
+    const answer = await run({});
+    if (answer) {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([csv], {type: 'text/csv'}));
+      link.href = URL.createObjectURL(
+        new Blob([answer.csv], {type: 'text/csv'}),
+      );
       link.download = 'halls.csv';
       link.click();
       URL.revokeObjectURL(link.href);
@@ -23,10 +23,10 @@ export function ExportButton(): ReactElement {
 
   return (
     <>
-      <Button busy={isFetching} onClick={download}>
+      <Button busy={busy} onClick={download}>
         {t('halls.export')}
       </Button>
-      <ErrorText>{useRefusalText(error)}</ErrorText>
+      <ErrorText>{error}</ErrorText>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import {useRead} from '@steka/client';
 import {amenities, amenityNames, hallColumnNames, type City} from '@steka/core';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,6 @@ import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {useHeld} from '../../components/useHeld.ts';
 import {useCityName} from '../../data/cities.ts';
-import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {useHallForm, type HallTask, type TextColumn} from './useHallForm.ts';
 
@@ -33,10 +33,7 @@ function Fields({
   const {t} = useTranslation();
   const {locale} = usePreferences();
   const cityName = useCityName();
-  const {form, submit, busy, error, field, cell, unsaved} = useHallForm(
-    task,
-    cities,
-  );
+  const {form, submit, busy, error, field, unsaved} = useHallForm(task, cities);
   const names = hallColumnNames[locale];
   const cityIds = cities
     .map(city => city.id)
@@ -49,7 +46,7 @@ function Fields({
       label={names[column]}
       autoComplete="off"
       {...props}
-      {...cell(column)}
+      {...field(column)}
     />
   );
 
@@ -57,7 +54,7 @@ function Fields({
     <form className="stack" onChange={onChange} onSubmit={submit} noValidate>
       <div className="columns">
         {text('name')}
-        <Select label={names.city} {...cell('city')}>
+        <Select label={names.city} {...field('city')}>
           <option value="">{t('halls.chooseCity')}</option>
           {cityIds.map(id => (
             <option key={id} value={id}>

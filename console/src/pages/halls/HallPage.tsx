@@ -1,10 +1,10 @@
+import {useRead} from '@steka/client';
 import {hallName, type Hall} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, useNavigate, useParams} from 'react-router';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
-import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {HallForm} from './HallForm.tsx';
 import {OsmCredit} from './OsmCredit.tsx';

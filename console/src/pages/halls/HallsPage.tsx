@@ -1,3 +1,4 @@
+import {useRead} from '@steka/client';
 import {hallColumnNames, hallName, hasWords, type Hall} from '@steka/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {Page} from '../../components/Page.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {ExportButton} from './ExportButton.tsx';
 import {OsmCredit} from './OsmCredit.tsx';

@@ -1,3 +1,4 @@
+import {useWrite} from '@steka/client';
 import {importSummary, maxHallFileBytes, type ImportReport} from '@steka/core';
 import {useState, type ChangeEvent, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +8,6 @@ import {ErrorText, TextArea, TextField} from '../../components/fields.tsx';
 import {Empty} from '../../components/Loaded.tsx';
 import {Page, Section} from '../../components/Page.tsx';
 import {useApiForm} from '../../data/forms.ts';
-import {useWrite} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {ImportPreview} from './ImportPreview.tsx';
 
@@ -88,7 +88,7 @@ export function ImportPage(): ReactElement {
       return;
     }
     setStep({at: 'choosing'});
-    const {data: report} = await preview.run({file});
+    const report = await preview.run({file});
     if (report) {
       setStep({at: 'previewing', name: chosen.name, file, report});
     }

@@ -1,3 +1,4 @@
+import {useRead} from '@steka/client';
 import {hallName} from '@steka/core';
 import {QRCodeSVG} from 'qrcode.react';
 import type {ReactElement} from 'react';
@@ -6,7 +7,6 @@ import {useParams} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
-import {useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {OsmCredit} from './OsmCredit.tsx';
 

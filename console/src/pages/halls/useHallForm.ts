@@ -3,7 +3,6 @@ import {
   emptyCells,
   fromCells,
   hallEntry,
-  refusalMessage,
   toCells,
   type Amenity,
   type City,
@@ -13,7 +12,6 @@ import {
   type HallEntry,
 } from '@steka/core';
 import {useApiForm, type ApiForm} from '../../data/forms.ts';
-import {usePreferences} from '../../data/store.ts';
 
 export type TextColumn = Exclude<HallColumn, 'amenities' | 'retired'>;
 
@@ -34,16 +32,11 @@ export interface HallTask {
   onDone: (hall: Hall) => void;
 }
 
-interface HallForm extends ApiForm<Values> {
-  cell: (column: TextColumn) => ReturnType<ApiForm<Values>['field']>;
-}
-
 /** The editor's fields are a file's cells, so both accept the same texts and refuse them in the same words. */
 export function useHallForm(
   {write, id = '', hall, retire = false, onDone}: HallTask,
   cities: City[],
-): HallForm {
-  const {locale} = usePreferences();
+): ApiForm<Values> {
   const findCity = cityFinder(cities);
   const read = (values: Values): ReturnType<typeof fromCells> =>
     fromCells(
@@ -55,14 +48,14 @@ export function useHallForm(
       findCity,
     );
 
-  const form = useApiForm<HallTask['write'], Values>(write, {
+  return useApiForm<HallTask['write'], Values>(write, {
     defaultValues: {
       ...(hall ? toCells(hall) : emptyCells),
       amenities: hall?.amenities ?? [],
       retired: retire || !!hall?.retired,
       reason: '',
     },
-    // Called only once every cell has passed its `validate` below.
+    readable: values => read(values).refusals,
     toInput: values => ({
       ...(read(values).hall as HallEntry),
       id,
@@ -71,17 +64,4 @@ export function useHallForm(
     }),
     onDone,
   });
-
-  return {
-    ...form,
-    cell: column =>
-      form.field(column, {
-        validate(_, values) {
-          const refusal = read(values).refusals?.find(
-            ({field}) => field === column,
-          );
-          return refusal ? refusalMessage(refusal, locale) : true;
-        },
-      }),
-  };
 }

@@ -1,8 +1,8 @@
+import {usePages} from '@steka/client';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Paged} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
-import {usePages} from '../../data/hooks.ts';
 import {LogTable} from './LogTable.tsx';
 
 export function LogPage(): ReactElement {

@@ -1,3 +1,4 @@
+import {usePages, useRead} from '@steka/client';
 import {
   dateName,
   type PlayerFile,
@@ -14,7 +15,6 @@ import {ReasonButton} from '../../components/ReasonButton.tsx';
 import type {Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {usePages, useRead} from '../../data/hooks.ts';
 import {usePreferences} from '../../data/store.ts';
 import {MatchTable} from '../cases/MatchTable.tsx';
 import {LogTable} from '../log/LogTable.tsx';

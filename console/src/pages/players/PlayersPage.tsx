@@ -1,3 +1,4 @@
+import {usePages} from '@steka/client';
 import {limits, type StaffPlayer} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {Page} from '../../components/Page.tsx';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {usePages} from '../../data/hooks.ts';
 import {AccountBadges} from './AccountBadges.tsx';
 import {reliabilityText} from './RecordFigures.tsx';
 

@@ -1,9 +1,9 @@
+import {usePages} from '@steka/client';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Paged} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
-import {usePages} from '../../data/hooks.ts';
 import {ReportCard} from './ReportCard.tsx';
 
 export function ReportsPage(): ReactElement {

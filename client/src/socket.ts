@@ -1,22 +1,24 @@
 import {
+  serverEvents,
   socketClose,
   socketPath,
   type ClientEvent,
   type ServerEvent,
 } from '@steka/core';
-import {buildInfo} from 'services/buildInfo';
-import {waitAfter} from './backoff';
+import {waitAfter} from './backoff.ts';
+import {understand} from './understand.ts';
 
 interface SocketUser {
+  serverUrl: string;
   token: string | null;
-  watchedCityId: () => string | null;
+  topics: () => string[];
   onEvent: (event: ServerEvent) => void;
   /** The line broke, or the server ended the session. */
   onBreak: () => void;
 }
 
 export interface LiveSocket {
-  /** Tells the server that the watched city has changed. */
+  /** Tells the server that the topics have changed. */
   watch: () => void;
   close: () => void;
 }
@@ -37,20 +39,23 @@ export function openSocket(user: SocketUser): LiveSocket {
   }
 
   function watch(): void {
-    send({type: 'watch', cityId: user.watchedCityId()});
+    send({type: 'watch', topics: user.topics()});
   }
 
   function connect(): void {
-    socket = new WebSocket(
-      buildInfo.serverUrl.replace(/^http/, 'ws') + socketPath,
-    );
+    socket = new WebSocket(user.serverUrl.replace(/^http/, 'ws') + socketPath);
     socket.onopen = () => {
       send({type: 'hello', token: user.token ?? undefined});
       watch();
     };
     socket.onmessage = ({data}) => {
       failures = 0;
-      user.onEvent(JSON.parse(data) as ServerEvent);
+      const sent = JSON.parse(data) as ServerEvent;
+      const event =
+        sent.type in serverEvents && understand(serverEvents[sent.type], sent);
+      if (event) {
+        user.onEvent(event);
+      }
     };
     socket.onclose = ({code}) => {
       if (code === socketClose.overLimit || code === socketClose.badMessage) {

@@ -1,0 +1,20 @@
+export {heard} from './cache.ts';
+export type * from './calls.ts';
+export type {Cache, Host} from './state.ts';
+export {goLive} from './live.ts';
+export {forgetUnshownAnswers} from './reads.ts';
+export {readAnswered, writeAnswered} from './request.ts';
+export {restoreCache, saveCache, type SavedAnswer} from './saving.ts';
+export {
+  connection,
+  session,
+  signedIn,
+  signedOut,
+  signInWanted,
+} from './session.ts';
+export {clientMiddleware, clientReducers} from './store.ts';
+export {useFetch} from './useFetch.ts';
+export * from './useRead.ts';
+export * from './useWrite.ts';
+export * from './useWriteForm.ts';
+export {sendWrite} from './writes.ts';

@@ -1,0 +1,108 @@
+// A write belongs to what the player meant: however often a form is sent, and whatever is changed between tries,
+// it makes one thing.
+import equal from 'fast-deep-equal';
+import type {Call, Outcome, WriteName} from './calls.ts';
+import type {Thunk} from './state.ts';
+import {endpointOf} from './request.ts';
+import {findOut, isLost, newKey, sendWrite, writes} from './writes.ts';
+
+type Write = Call<WriteName>;
+
+/** What one form or one button remembers between tries. */
+export interface Intent {
+  /** A form's next try is the same wish. A button's is a new one, once the screen has shown what became of the last. */
+  form: boolean;
+  /** The last try, if its answer was lost. */
+  lost?: Write & {idempotencyKey: string};
+  /** What an earlier try turned out to have made. */
+  made?: {id: string; input: Call['input']};
+  /** Set while that is being taken back. */
+  undoing?: Intent;
+}
+
+/** How to take back what a form made, so that it can be made again with other values. */
+const undoWith: Partial<Record<WriteName, WriteName>> = {
+  postMatch: 'cancelMatch',
+  logGame: 'withdrawResult',
+  createSlot: 'deleteSlot',
+};
+
+const isSame = (one: Write, other: Write | undefined): boolean =>
+  one.name === other?.name && equal(one.input, other.input);
+
+const attempt =
+  (intent: Intent, call: Write, key: string): Thunk<Promise<Outcome>> =>
+  async (dispatch, getState, host) => {
+    const keyed = {...call, idempotencyKey: key};
+    const outcome = await dispatch(sendWrite(keyed));
+    const fate = getState().writes.lost[key];
+    intent.lost = isLost(outcome.error) ? keyed : undefined;
+    if (!intent.lost && fate === null) {
+      dispatch(writes.actions.fateChanged({[key]: !outcome.error}));
+    }
+    // A guest cannot ask about a key, and can only repeat it.
+    const askable = endpointOf(host, call.name).access !== 'anyone';
+    if (intent.lost && askable && fate === undefined) {
+      dispatch(writes.actions.fateChanged({[key]: null}));
+    }
+    return outcome;
+  };
+
+/** What is left to send, given what an earlier try has made. */
+const remainder =
+  (intent: Intent, call: Write): Thunk<Promise<Outcome<Write>>> =>
+  async dispatch => {
+    const {made} = intent;
+    const undo = undoWith[call.name];
+    if (!made || !undo) {
+      return {data: call};
+    }
+    const {id, input} = made;
+    const editable =
+      call.name === 'postMatch' &&
+      (input.challengedId ?? null) === (call.input.challengedId ?? null);
+    if (editable && !intent.undoing) {
+      return {data: {name: 'editMatch', input: {...call.input, id}}};
+    }
+    intent.undoing ??= {form: true};
+    const {error} = await dispatch(
+      sendFor(intent.undoing, {name: undo, input: {id}}),
+    );
+    if (error) {
+      return {error};
+    }
+    intent.made = intent.undoing = undefined;
+    return {data: call};
+  };
+
+export const sendFor =
+  (intent: Intent, call: Write): Thunk<Promise<Outcome>> =>
+  async (dispatch, getState) => {
+    const {lost} = intent;
+    if (lost) {
+      const key = lost.idempotencyKey;
+      const fate = (): boolean | null => getState().writes.lost[key] ?? null;
+      if (isSame(call, lost) && (fate() === null || (fate() && intent.form))) {
+        return dispatch(attempt(intent, lost, key));
+      }
+      const failure = await dispatch(findOut());
+      if (failure) {
+        return {error: failure};
+      }
+      if (intent.form && fate() && lost.name in undoWith) {
+        // Repeating a write that was done gives its answer.
+        const {data, error} = await dispatch(sendWrite(lost));
+        if (error) {
+          return {error};
+        }
+        intent.made = {id: (data as {id: string}).id, input: lost.input};
+      }
+      intent.lost = undefined;
+    }
+    const next = await dispatch(remainder(intent, call));
+    const outcome = next.error
+      ? next
+      : await dispatch(attempt(intent, next.data, newKey()));
+    intent.made = outcome.error && intent.made;
+    return outcome;
+  };

@@ -1,0 +1,138 @@
+import {addListener, type TypedAddListener} from '@reduxjs/toolkit';
+import {maxTopics, minutes, topics, type ServerEvent} from '@steka/core';
+import {waitAfter} from './backoff.ts';
+import {heard} from './cache.ts';
+import type {Call, Input} from './calls.ts';
+import type {ClientState, Thunk} from './state.ts';
+import {thisMoment} from './moments.ts';
+import {reads, refetch} from './reads.ts';
+import {request} from './request.ts';
+import {connection} from './session.ts';
+import {openSocket, type LiveSocket} from './socket.ts';
+import {refetchEverything} from './staleness.ts';
+import {findOut} from './writes.ts';
+
+const {offline} = connection.selectors;
+
+function topicOf({name, input}: Call): string | [] {
+  if (name === 'feed') {
+    const {hallId, cityId} = input as Input<'feed'>;
+    const wider = cityId ? topics.city(cityId) : topics.everyPost;
+    return hallId ? topics.hall(hallId) : wider;
+  }
+  return name === 'match' ? topics.match(String(input.id)) : [];
+}
+
+/** A client hears of whatever it shows. The text of a mistyped link must not close the socket. */
+function topicsShown(state: ClientState): string[] {
+  const calls = reads.util.selectCachedArgsForQuery(state as never, 'read');
+  const all = [...new Set(calls.flatMap(topicOf))].filter(
+    topic => topic.length <= 50,
+  );
+  const isPage = (topic: string): boolean => topic.startsWith(topics.match(''));
+  return [...all.filter(isPage), ...all.filter(topic => !isPage(topic))].slice(
+    -maxTopics,
+  );
+}
+
+/** Any answer shows whether the server is there; a player's own account also shows whether the session is. */
+const probe: Thunk<Promise<unknown>> = (dispatch, getState) =>
+  dispatch(
+    request({name: getState().session.token ? 'me' : 'health', input: {}}),
+  );
+
+export interface Live {
+  /** For a phone that slept, which may hold a socket that is dead without having closed. */
+  reconnect: () => void;
+  stop: () => void;
+}
+
+/** Keeps the socket open for whoever is signed in, and comes back from offline by itself. */
+export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
+  let socket: LiveSocket | undefined;
+  let heardBefore = false;
+
+  const set = (change: Partial<ClientState['connection']>): unknown =>
+    dispatch(connection.actions.changed({...change, now: Date.now()}));
+
+  function onEvent(event: ServerEvent): void {
+    if (event.type === 'ready') {
+      set({hearingSince: thisMoment()});
+      dispatch(
+        heardBefore ? refetchEverything : () => dispatch(refetch('all')),
+      );
+      heardBefore = true;
+    }
+    dispatch(heard({event, at: thisMoment()}));
+  }
+
+  function reconnect(): void {
+    socket?.close();
+    set({hearingSince: null});
+    socket = offline(getState())
+      ? undefined
+      : openSocket({
+          serverUrl,
+          token: getState().session.token,
+          topics: () => topicsShown(getState()),
+          onEvent,
+          onBreak() {
+            set({hearingSince: null});
+            dispatch(probe);
+          },
+        });
+  }
+
+  const onChange = (
+    valueOf: (state: ClientState) => unknown,
+    effect: (pause: (ms: number) => Promise<void>) => unknown,
+  ): ((options: {cancelActive: boolean}) => void) =>
+    dispatch(
+      (addListener as TypedAddListener<ClientState>)({
+        predicate: (_, now, before) => valueOf(now) !== valueOf(before),
+        async effect(_, {cancelActiveListeners, delay}) {
+          cancelActiveListeners();
+          await effect(delay);
+        },
+      }),
+    ) as never;
+
+  const unsettled = (state: ClientState): boolean =>
+    !offline(state) && Object.values(state.writes.lost).includes(null);
+  const seeking = (state: ClientState): boolean =>
+    state.connection.deviceOnline && offline(state);
+  const until = (needed: typeof seeking, step: Thunk<Promise<unknown>>) =>
+    onChange(needed, async pause => {
+      for (let failures = 0; needed(getState()); failures++) {
+        await pause(waitAfter(failures));
+        await dispatch(step);
+      }
+    });
+
+  const stops = [
+    onChange(state => state.session.token, reconnect),
+    onChange(offline, () => {
+      if (!offline(getState())) {
+        dispatch(refetchEverything);
+      }
+      reconnect();
+    }),
+    onChange(
+      state => topicsShown(state).join(),
+      () => socket?.watch(),
+    ),
+    until(seeking, probe),
+    until(unsettled, findOut()),
+  ];
+  const ticking = setInterval(() => set({}), minutes(0.25));
+  reconnect();
+
+  return {
+    reconnect,
+    stop() {
+      clearInterval(ticking);
+      stops.forEach(stop => stop({cancelActive: true}));
+      socket?.close();
+    },
+  };
+};

@@ -1,0 +1,100 @@
+// What has to be fetched again. Matches never do: they arrive in answers and events.
+import type {Middleware} from '@reduxjs/toolkit';
+import type {Match, ServerEvent} from '@steka/core';
+import {heard, inbox, summary} from './cache.ts';
+import type {ReadName, WriteName} from './calls.ts';
+import {withPointers} from './copies.ts';
+import type {ClientState, Dispatch, Thunk} from './state.ts';
+import {reads, refetch} from './reads.ts';
+import {writeAnswered, type Answered} from './request.ts';
+import {signedIn, signedOut} from './session.ts';
+
+/** What the server works out from a player's matches. */
+const ownGames: ReadName[] = [
+  'myRequests',
+  'mySummary',
+  'matchRequests',
+  'player',
+  'myRecord',
+  'myRivals',
+  'rankings',
+];
+const follows: ReadName[] = ['player', 'searchPlayers'];
+
+/** A write that answers with a match makes `ownGames` stale, and any other write everything, unless it is named here. */
+const staleAfter: Partial<Record<WriteName, ReadName[]>> = {
+  signUp: [],
+  signIn: [],
+  signOut: [],
+  deleteAccount: [],
+  registerPushToken: [],
+  readNotices: [],
+  sendMessage: [],
+  createInvite: [],
+  previewHallImport: [],
+  starHall: ['hall', 'halls'],
+  unstarHall: ['hall', 'halls'],
+  checkIn: ['hall'],
+  follow: follows,
+  unfollow: follows,
+  saveSearch: ['mySearches'],
+  deleteSearch: ['mySearches'],
+};
+
+/** Notices go straight into the cache, but an answer that is on its way would take them out again. */
+const refetchNoticesInFlight: Thunk<void> = (dispatch, getState) => {
+  const names = [inbox, summary]
+    .filter(
+      call => reads.endpoints.read.select(call)(getState() as never).isLoading,
+    )
+    .map(({name}) => name);
+  dispatch(refetch(names));
+};
+
+export const refetchEverything: Thunk<void> = dispatch => {
+  dispatch(refetch('all'));
+  dispatch(refetch(['halls']));
+};
+
+const afterWrite =
+  ({call, answer}: Answered): Thunk<void> =>
+  (dispatch, getState) => {
+    const matches: Match[] = [];
+    withPointers(answer, matches);
+    // Only the socket tells of the other matches that a write has changed.
+    const hearing = getState().connection.hearingSince !== null;
+    const usual = matches.length > 0 && hearing ? ownGames : 'all';
+    dispatch(refetch(staleAfter[call.name as WriteName] ?? usual));
+    if (call.name === 'readNotices') {
+      dispatch(refetchNoticesInFlight);
+    }
+  };
+
+const afterEvent =
+  (event: ServerEvent): Thunk<void> =>
+  dispatch => {
+    if (event.type === 'match' && event.concernsReader) {
+      dispatch(refetch(ownGames));
+    } else if (event.type === 'notice') {
+      dispatch(refetchNoticesInFlight);
+    } else if (event.type === 'refresh') {
+      dispatch(refetchEverything);
+    }
+  };
+
+export const refetchWhatIsStale: Middleware<object, ClientState, Dispatch> =
+  ({dispatch}) =>
+  next =>
+  action => {
+    const result = next(action);
+    if (writeAnswered.match(action)) {
+      dispatch(afterWrite(action.payload));
+    } else if (heard.match(action)) {
+      dispatch(afterEvent(action.payload.event));
+    } else if (signedIn.match(action)) {
+      dispatch(refetchEverything);
+    } else if (signedOut.match(action)) {
+      dispatch(reads.util.resetApiState());
+    }
+    return result;
+  };

@@ -1,0 +1,31 @@
+import {expect, type Page} from '@playwright/test';
+
+/** The phone saves a moment after it draws. */
+export async function untilSaved(page: Page, ...words: string[]) {
+  const missing = async () => {
+    const saved = await page.evaluate(() => localStorage['persist:steka']);
+    return words.filter(word => !saved.includes(word));
+  };
+  await expect.poll(missing).toEqual([]);
+}
+
+/** Starts the app afresh with no way to the server. */
+export async function reloadOffline(page: Page, path = '/') {
+  await page.route('**/api/**', route => route.abort());
+  await page.routeWebSocket('**/api/**', () => {});
+  await page.goto(path);
+}
+
+/** The next such write reaches the server, but its answer and all after it are lost, until the signal is given back. */
+export async function loseAnswerTo(page: Page, path: string) {
+  let lost = false;
+  await page.route('**/api/v1/**', async route => {
+    const request = route.request();
+    if (!lost && request.method() !== 'GET' && request.url().endsWith(path)) {
+      lost = true;
+      await route.fetch();
+    }
+    await (lost ? route.abort() : route.continue());
+  });
+  return () => page.unrouteAll({behavior: 'ignoreErrors'});
+}
