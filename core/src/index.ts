@@ -29,3 +29,4 @@ export * from './wording/dates.ts';
 export * from './wording/games.ts';
 export * from './wording/notices.ts';
 export * from './wording/players.ts';
+export * from './wording/scoresheet.ts';

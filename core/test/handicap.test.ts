@@ -3,7 +3,9 @@ import {describe, expect, test} from 'vitest';
 import {
   fairDistances,
   noHandicap,
+  raceLines,
   scoreRefusal,
+  sheetBlocks,
   sheetTotals,
   targetHostedBy,
   targetName,
@@ -128,6 +130,22 @@ describe('a scoresheet', () => {
     [{scoreHost: 6, sheet: {host: [2, 4], opp: [1, 1]}}, 'limitNotReached'],
   ])('with %j is answered %s', (change, code) => {
     expect(scoreRefusal(terms, {...score, ...change})?.code).toBe(code);
+  });
+
+  test('is charted against each player’s own distance, or else the higher score', () => {
+    expect(raceLines(sheet, {host: 7, opp: 5}).opp).toEqual([
+      {x: 0, y: 0},
+      {x: 1 / 3, y: 0.2},
+      {x: 2 / 3, y: 0.4},
+    ]);
+    expect(raceLines(sheet, null).opp.at(-1)?.y).toBe(2 / 7);
+  });
+
+  test('is broken into lines that end with the score so far', () => {
+    expect(sheetBlocks([sheet.host, sheet.opp], 2)).toEqual([
+      {innings: [1, 2], totals: [2, 2]},
+      {innings: [3, 4], totals: [7, 2]},
+    ]);
   });
 
   test('belongs to carom', () => {

@@ -9,7 +9,7 @@ import {
   withOutcome,
   withPoints,
 } from '../../src/parts/ScoreEditor/draft';
-import type {DraftTerms} from '../../src/parts/ScoreEditor/draft';
+import type {DraftTerms, ScoreDraft} from '../../src/parts/ScoreEditor/draft';
 
 const players = {
   hostId: 'host',
@@ -77,14 +77,42 @@ test('level carom is a draw until a shoot-out winner is named', () => {
   });
 });
 
-test('with a custom target the winner is named, whatever the score', () => {
+test('with a target in words the higher score is proposed, and the other player can be named', () => {
   const handicap = typed(custom, 3, 5);
-  expect(draftRefusal(handicap, custom)?.code).toBe('chooseWinner');
+  expect(toScore(handicap, custom).winnerId).toBe('host');
   expect(toScore(withOutcome(handicap, custom, 'mine'), custom)).toMatchObject({
     winnerId: 'guest',
     scoreHost: 5,
     scoreOpp: 3,
   });
+});
+
+const guestTo25: DraftTerms = {...carom, targetValue: null, distanceHost: 30, distanceOpp: 25, inningsLimit: 40};
+
+test.each([
+  [25, 28, '', 'guest', undefined],
+  [23, 27, '40', 'guest', undefined],
+  [22, 27, '40', 'host', undefined],
+  [20, 24, '40', null, undefined],
+  [22, 27, '', 'host', 'limitNotReached'],
+])('playing to 25 against 30, %i-%i in “%s” innings proposes %s', (mine, theirs, innings, winnerId, code) => {
+  const draft = {...typed(guestTo25, mine, theirs), innings};
+  expect(toScore(draft, guestTo25).winnerId).toBe(winnerId);
+  expect(draftRefusal(draft, guestTo25)?.code).toBe(code);
+});
+
+test('naming a winner fills in their own distance, but leaves alone a game won at the limit', () => {
+  const pointsAfter = (draft: ScoreDraft) => withOutcome(draft, guestTo25, 'mine').points;
+  expect(pointsAfter(blankDraft)).toEqual({mine: '25', theirs: ''});
+  expect(pointsAfter(typed(guestTo25, 12, 30))).toEqual({mine: '25', theirs: ''});
+  expect(pointsAfter({...typed(guestTo25, 23, 27), innings: '40'})).toEqual({mine: '23', theirs: '27'});
+});
+
+test('a correction keeps the sheet until a figure departs from it', () => {
+  const sheet = {host: [20, 10], opp: [5, 25]};
+  const level = {...typed(carom, 30, 30), sheet};
+  expect(toScore(withOutcome(level, carom, 'mine'), carom)).toMatchObject({winnerId: 'guest', sheet});
+  expect(toScore(withPoints(level, carom, 'mine', '29'), carom).sheet).toBeUndefined();
 });
 
 test('carom details typed before a change to pool are not sent', () => {

@@ -1,11 +1,4 @@
-import {
-  decimal,
-  oddityOf,
-  playerName,
-  type Discipline,
-  type Match,
-  type ScoreView,
-} from '@steka/core';
+import {decimal, distancesOf, oddityOf, verdictOf, type Discipline} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
@@ -15,26 +8,16 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTightSpace} from 'theme';
 import {usePanelLook} from './panelLook';
+import {useScoreSides, type ScoreSide, type ShownScore} from './sides';
 
 interface TileProps {
   discipline: Discipline;
   left: boolean;
-  name: string;
-  won: boolean;
-  points: number;
-  average: string | null;
-  run: number | null;
+  side: ScoreSide;
 }
 
-function Tile({
-  discipline,
-  left,
-  name,
-  won,
-  points,
-  average,
-  run,
-}: TileProps): ReactNode {
+function Tile({discipline, left, side}: TileProps): ReactNode {
+  const {name, won, points, distance, average, run} = side;
   const styles = useStyles();
   const t = useT();
   const tight = useTightSpace();
@@ -49,7 +32,7 @@ function Tile({
       accessible
       role="group"
       aria-label={[
-        `${name} ${points}`,
+        `${name} ${distance ? t('results.tile.outOf', {points, distance}) : points}`,
         won && t('results.editor.winner'),
         ...figures,
       ]
@@ -69,76 +52,44 @@ function Tile({
       </Row>
       <Text variant="score" tone={ink}>
         {points}
+        {distance && <Text variant="heading" tone={ink}>/{distance}</Text>}
       </Text>
-      {figures.length > 0 && (
-        <Text variant="caption" weight="bold" tone={ink} center>
-          {figures.join(' · ')}
+      {figures.map((figure, index) => (
+        <Text key={index} variant={average && index === 0 ? 'label' : 'small'} tone={ink} center>
+          {figure}
         </Text>
-      )}
+      ))}
     </View>
   );
 }
 
-interface Props {
-  match: Match;
-  score: ScoreView;
-  /** Stands on the left, as "You", if they played. */
-  viewerId: string | undefined;
-}
-
-export function ScoreTiles({match, score, viewerId}: Props): ReactNode {
+export function ScoreTiles(shown: ShownScore): ReactNode {
   const styles = useStyles();
   const t = useT();
   const tight = useTightSpace();
-  const locale = useLocale();
-  if (!score.played || !match.opponent) {
+  const sides = useScoreSides(shown);
+  const {match, score} = shown;
+  if (!score.played || sides.length === 0) {
     return <Banner icon="ban" text={t('results.outcome.notPlayed')} />;
   }
-  const sides = [
-    {
-      player: match.host,
-      points: score.scoreHost,
-      average: score.averageHost,
-      run: score.highRunHost,
-    },
-    {
-      player: match.opponent,
-      points: score.scoreOpp,
-      average: score.averageOpp,
-      run: score.highRunOpp,
-    },
-  ];
-  if (viewerId === match.opponentId) {
-    sides.reverse();
-  }
-  const shootOut =
-    match.targetKind === 'points' &&
-    score.winnerId &&
-    score.scoreHost === score.scoreOpp;
+  const distances = distancesOf(match);
+  const shootOut = score.winnerId && verdictOf(match, score) === 'level';
+  const onShares =
+    distances &&
+    distances.host !== distances.opp &&
+    sides.some(({won, points, seat}) => won && points < distances[seat]);
   const oddity = oddityOf(match, score);
   const notes = [
     !score.winnerId && !oddity && t('results.editor.draw'),
     score.innings && t('results.tile.innings', {count: score.innings}),
     shootOut && t('results.editor.shootOut'),
+    onShares && t('results.tile.largerShare'),
     oddity && t(`results.editor.${oddity}`),
   ].filter(Boolean);
   return (
     <Stack gap="xs">
       <View style={[styles.pair, !tight && styles.abreast]}>
-        {sides.map(({player, ...side}, index) => (
-          <Tile
-            key={player.id}
-            {...side}
-            discipline={match.discipline}
-            left={index === 0}
-            name={
-              player.id === viewerId
-                ? t('common.you')
-                : playerName(player, locale)
-            }
-            won={score.winnerId === player.id}
-          />
-        ))}
+        {sides.map((side, index) => (<Tile key={side.seat} side={side} discipline={match.discipline} left={index === 0} />))}
       </View>
       {notes.length > 0 && (
         <Text variant="small" tone="muted" center>

@@ -40,7 +40,11 @@ export const players: Translation<typeof english> = {
     bestVenue: 'Καλύτερη αίθουσα',
     share: '{{percent}}% · {{wins}} σε {{played}}',
     generalAverage: 'Γενικός μ.ό.',
-    bestAverage: 'Καλύτερος μ.ό.',
+    allTime: 'Όλες οι σεζόν',
+    seasonAverage: 'Μ.ό. σεζόν',
+    seasonEmpty: 'Τίποτα από τον Σεπτέμβριο',
+    bestGame: 'Καλύτερος αγώνας',
+    bestGameNote: '{{points}} σε {{innings}} · {{date}}',
     highRun: 'Μέγιστο σερί',
     trend: 'Μέσος όρος ανά αγώνα',
     trendSpoken: 'Μέσος όρος ανά αγώνα: {{averages}}',
@@ -85,6 +89,8 @@ export const players: Translation<typeof english> = {
       'Παίξε έναν αγώνα και επιβεβαίωσε το αποτέλεσμα για να ξεκινήσει.',
   },
   rivals: {
+    mine: '{{game}}: ο μ.ό. σου',
+    theirs: 'Μ.ό. αντιπάλου',
     tally: 'Νίκες {{wins}} · Ήττες {{losses}}',
     empty: 'Κανένας αντίπαλος ακόμη',
     emptyHint:

@@ -37,7 +37,11 @@ export const players = {
     bestVenue: 'Best venue',
     share: '{{percent}}% · {{wins}} of {{played}}',
     generalAverage: 'General average',
-    bestAverage: 'Best average',
+    allTime: 'All time',
+    seasonAverage: 'Season average',
+    seasonEmpty: 'Nothing since September',
+    bestGame: 'Best game',
+    bestGameNote: '{{points}} in {{innings}} · {{date}}',
     highRun: 'High run',
     trend: 'Average, match by match',
     trendSpoken: 'Average, match by match: {{averages}}',
@@ -78,6 +82,8 @@ export const players = {
     emptyHint: 'Play a match and confirm its result to start it.',
   },
   rivals: {
+    mine: 'Your {{game}} average',
+    theirs: 'Their average',
     tally: 'Won {{wins}} · Lost {{losses}}',
     empty: 'No opponents yet',
     emptyHint:

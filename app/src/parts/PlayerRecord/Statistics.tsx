@@ -1,17 +1,14 @@
 import {
-  decimal,
   disciplineNames,
   disciplines,
   gameNames,
   hallName,
   winRateOf,
-  type CaromFigures,
   type Discipline,
   type DisciplineStats,
   type PlayerCard,
   type Tally,
 } from '@steka/core';
-import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Figures} from 'components/Figures';
 import {Row, Stack} from 'components/Layout';
@@ -21,7 +18,7 @@ import {Segmented} from 'components/Segmented';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
-import {AverageChart} from './AverageChart';
+import {Averages} from './Averages';
 
 function WinRates({
   title,
@@ -55,37 +52,6 @@ function WinRates({
           </Stack>
         ))}
       </Stack>
-    )
-  );
-}
-
-function Averages({figures}: {figures: CaromFigures}): ReactNode {
-  const t = useT();
-  const locale = useLocale();
-  const {game, generalAverage, bestAverage, highRun} = figures;
-  return (
-    Boolean(generalAverage || highRun) && (
-      <Card>
-        <Row>
-          <BallMark game={game} size={24} />
-          <Text variant="label">{gameNames[locale][game]}</Text>
-        </Row>
-        <Figures
-          figures={[
-            {
-              label: t('players.stats.generalAverage'),
-              value: generalAverage && decimal(generalAverage, locale),
-              gold: true,
-            },
-            {
-              label: t('players.stats.bestAverage'),
-              value: bestAverage && decimal(bestAverage, locale),
-            },
-            {label: t('players.stats.highRun'), value: highRun},
-          ]}
-        />
-        <AverageChart figures={figures} />
-      </Card>
     )
   );
 }

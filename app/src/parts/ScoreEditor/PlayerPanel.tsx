@@ -8,14 +8,14 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {haptic} from 'services/haptics';
 import {typeScale, useTheme, useTightSpace} from 'theme';
-import type {Scoring, Side} from './draft';
+import {distanceOf, type DraftTerms, type Side} from './draft';
 import {NumberInput} from './NumberInput';
 import {useStyles} from './styles';
 
 const steps = {pool: [-1, 1], carom: [-5, -1, 1, 5]};
 
 interface Props {
-  scoring: Scoring;
+  scoring: DraftTerms;
   side: Side;
   name: string;
   points: string;
@@ -40,8 +40,9 @@ export function PlayerPanel({
   const {box, ink} = usePanelLook(scoring.discipline, side === 'mine', won);
   const score = t(`results.editor.${side}.score`);
   const claim = t(`results.editor.${side}.won`);
+  const distance = distanceOf(scoring, side);
   const move = (step: number): void => {
-    const most = scoring.targetValue ?? limits.score;
+    const most = distance ?? limits.score;
     haptic('tick');
     onPoints(String(Math.max(0, Math.min(most, Number(points) + step))));
   };
@@ -69,6 +70,11 @@ export function PlayerPanel({
           {color: colors[ink]},
         ]}
       />
+      {scoring.distanceHost && (
+        <Text variant="label" tone={ink} center maxScale={1.4} style={styles.distance}>
+          /{distance}
+        </Text>
+      )}
       <View style={styles.steppers}>
         {steps[scoring.discipline].map(size => {
           const step = size > 0 ? `+${size}` : `−${-size}`;

@@ -1,10 +1,15 @@
 import {
+  distancesOf,
+  leaderOf,
   scoreRefusal,
-  type Discipline,
+  sheetRefusal,
+  verdictOf,
   type Refusal,
   type ScoreInput,
+  type Scoresheet,
   type ScoreTerms,
   type ScoreView,
+  type Verdict,
 } from '@steka/core';
 
 export type Side = 'mine' | 'theirs';
@@ -16,15 +21,12 @@ export interface ScoreDraft {
   points: Record<Side, string>;
   runs: Record<Side, string>;
   innings: string;
+  /** Of the result that is being changed. It is sent for as long as the figures are its own. */
+  sheet: Scoresheet | null;
 }
 
 export interface DraftTerms extends ScoreTerms {
   myId: string;
-}
-
-export interface Scoring {
-  discipline: Discipline;
-  targetValue: number | null;
 }
 
 export const blankDraft: ScoreDraft = {
@@ -32,33 +34,63 @@ export const blankDraft: ScoreDraft = {
   points: {mine: '', theirs: ''},
   runs: {mine: '', theirs: ''},
   innings: '',
+  sheet: null,
 };
 
-/** With a listed target the higher score wins. With a custom one the winner is always named. */
-export function outcomeOf(
-  {named, points}: ScoreDraft,
-  {discipline, targetValue}: Scoring,
-): Outcome | null {
-  const mine = Number(points.mine);
-  const theirs = Number(points.theirs);
-  if (targetValue === null) {
-    return named;
+function hostFirst({myId, hostId}: DraftTerms): [Side, Side] {
+  return myId === hostId ? ['mine', 'theirs'] : ['theirs', 'mine'];
+}
+
+/** What a side plays to, or null where the target is in words. */
+export function distanceOf(terms: DraftTerms, side: Side): number | null {
+  const [host] = hostFirst(terms);
+  return distancesOf(terms)?.[side === host ? 'host' : 'opp'] ?? null;
+}
+
+function figuresOf(draft: ScoreDraft, terms: DraftTerms): Omit<ScoreInput, 'winnerId'> {
+  const [host, opponent] = hostFirst(terms);
+  const detail = (text: string): number | null =>
+    terms.discipline === 'carom' && text ? Number(text) : null;
+  return {
+    scoreHost: Number(draft.points[host]),
+    scoreOpp: Number(draft.points[opponent]),
+    innings: detail(draft.innings),
+    highRunHost: detail(draft.runs[host]),
+    highRunOpp: detail(draft.runs[opponent]),
+  };
+}
+
+export function verdictOfDraft(draft: ScoreDraft, terms: DraftTerms): Verdict | null {
+  return verdictOf(terms, figuresOf(draft, terms));
+}
+
+const evenGame = {host: 1, opp: 1};
+
+/** The form proposes whoever is ahead. Only under a target in words, or on a level score, can the player name another. */
+export function outcomeOf(draft: ScoreDraft, terms: DraftTerms): Outcome | null {
+  const distances = distancesOf(terms);
+  const figures = figuresOf(draft, terms);
+  const leader = leaderOf(distances ?? evenGame, figures);
+  if (draft.named && !(distances && leader)) {
+    return draft.named;
   }
-  if (mine !== theirs) {
-    return mine > theirs ? 'mine' : 'theirs';
+  if (leader) {
+    const [host, opponent] = hostFirst(terms);
+    return leader === 'host' ? host : opponent;
   }
-  return named ?? (discipline === 'carom' && mine > 0 ? 'draw' : null);
+  const begun = figures.scoreHost > 0 || figures.innings;
+  return terms.discipline === 'carom' && begun ? 'draw' : null;
 }
 
 export function withPoints(
   draft: ScoreDraft,
-  {targetValue}: Scoring,
+  terms: DraftTerms,
   side: Side,
   points: string,
 ): ScoreDraft {
   return {
     ...draft,
-    named: targetValue === null ? draft.named : null,
+    named: distancesOf(terms) ? null : draft.named,
     points: {...draft.points, [side]: points},
   };
 }
@@ -73,60 +105,58 @@ function swapped({
   };
 }
 
-/** Fills in the target. Naming the other player swaps the scores with their high runs, so a level carom score stays level: a shoot-out. */
+/** Fills in the distance, unless the score already gives that outcome. Naming the other player of an even game swaps the scores with their high runs. */
 export function withOutcome(
   draft: ScoreDraft,
-  {targetValue}: Scoring,
+  terms: DraftTerms,
   named: Outcome,
 ): ScoreDraft {
-  if (targetValue === null) {
+  const mine = distanceOf(terms, 'mine');
+  const theirs = distanceOf(terms, 'theirs');
+  const verdict = verdictOfDraft(draft, terms);
+  const stands = verdict === 'level' || (verdict && outcomeOf({...draft, named: null}, terms) === named);
+  if (!mine || !theirs || stands) {
     return {...draft, named};
   }
-  const target = String(targetValue);
   if (named === 'draw') {
-    return {...draft, named, points: {mine: target, theirs: target}};
+    return {...draft, named, points: {mine: String(mine), theirs: String(theirs)}};
   }
+  const distances = {mine, theirs};
   const loser = named === 'mine' ? 'theirs' : 'mine';
-  const ahead = Number(draft.points[loser]);
-  const swaps = ahead >= targetValue && ahead !== Number(draft.points[named]);
-  const {points, runs} = swaps ? swapped(draft) : draft;
-  return {...draft, named, runs, points: {...points, [named]: target}};
+  const wasThere = Number(draft.points[loser]) >= distances[loser];
+  const {points, runs} = wasThere && mine === theirs ? swapped(draft) : draft;
+  // Under a handicap nothing can be swapped, so the loser's points are asked for again.
+  const lost = wasThere && mine !== theirs ? '' : points[loser];
+  return {...draft, named, runs, points: {...points, [loser]: lost, [named]: String(distances[named])}};
 }
 
-/** Whoever stood on the old target stands on the new one. */
+/** Whoever stood on their old distance stands on the new one. */
 export function withTarget(
   draft: ScoreDraft,
-  from: number | null,
-  to: number | null,
+  from: DraftTerms,
+  to: DraftTerms,
 ): ScoreDraft {
-  const moved = (points: string): string =>
-    to !== null && points === String(from) ? String(to) : points;
-  const {mine, theirs} = draft.points;
-  return {...draft, points: {mine: moved(mine), theirs: moved(theirs)}};
-}
-
-function hostFirst({myId, hostId}: DraftTerms): [Side, Side] {
-  return myId === hostId ? ['mine', 'theirs'] : ['theirs', 'mine'];
+  const moved = (side: Side): string =>
+    draft.points[side] === String(distanceOf(from, side))
+      ? String(distanceOf(to, side) ?? draft.points[side])
+      : draft.points[side];
+  return {...draft, points: {mine: moved('mine'), theirs: moved('theirs')}};
 }
 
 export function toScore(draft: ScoreDraft, terms: DraftTerms): ScoreInput {
   const [host, opponent] = hostFirst(terms);
   const outcome = outcomeOf(draft, terms);
-  const detail = (text: string): number | null =>
-    terms.discipline === 'carom' && text ? Number(text) : null;
-  return {
+  const score = {
+    ...figuresOf(draft, terms),
     winnerId:
       outcome === host
         ? terms.hostId
         : outcome === opponent
           ? terms.opponentId
           : null,
-    scoreHost: Number(draft.points[host]),
-    scoreOpp: Number(draft.points[opponent]),
-    innings: detail(draft.innings),
-    highRunHost: detail(draft.runs[host]),
-    highRunOpp: detail(draft.runs[opponent]),
   };
+  const withSheet = {...score, sheet: draft.sheet};
+  return draft.sheet && !sheetRefusal(withSheet) ? withSheet : score;
 }
 
 export function toDraft(
@@ -150,6 +180,7 @@ export function toDraft(
     points: pair(score.scoreHost, score.scoreOpp),
     runs: pair(score.highRunHost, score.highRunOpp),
     innings: String(score.innings ?? ''),
+    sheet: score.sheet,
   };
 }
 

@@ -1,3 +1,4 @@
+import {Banner} from 'components/Banner';
 import {Chip} from 'components/Chip';
 import {Row, Stack} from 'components/Layout';
 import {Text} from 'components/Text';
@@ -7,16 +8,18 @@ import {View} from 'react-native';
 import {CaromDetails} from './CaromDetails';
 import {
   outcomeOf,
+  toScore,
+  verdictOfDraft,
   withOutcome,
   withPoints,
   type ScoreDraft,
-  type Scoring,
+  type DraftTerms,
 } from './draft';
 import {PlayerPanel} from './PlayerPanel';
 import {useStyles} from './styles';
 
 interface Props {
-  scoring: Scoring;
+  scoring: DraftTerms;
   opponentName: string;
   value: ScoreDraft;
   onChange: (draft: ScoreDraft) => void;
@@ -31,10 +34,8 @@ export function ScoreEditor({
   const styles = useStyles();
   const t = useT();
   const outcome = outcomeOf(value, scoring);
-  const target = scoring.targetValue;
-  const level = Object.values(value.points).every(
-    points => Number(points) === target,
-  );
+  const verdict = verdictOfDraft(value, scoring);
+  const limit = scoring.inningsLimit;
   return (
     <Stack gap="sm">
       <View style={styles.panels}>
@@ -63,15 +64,25 @@ export function ScoreEditor({
               selected={outcome === 'draw'}
               onPress={() => onChange(withOutcome(value, scoring, 'draw'))}
             />
-            {level && target !== null && (
+            {limit && !verdict && (
+              <Chip
+                icon="hourglass"
+                label={t('results.editor.stopped', {limit})}
+                onPress={() => onChange({...value, named: null, innings: String(limit)})}
+              />
+            )}
+            {verdict === 'level' && (
               <Text variant="small" tone="muted" style={styles.drawNote}>
                 {outcome === 'draw'
-                  ? t('results.editor.level', {target})
+                  ? t('results.editor.level')
                   : t('results.editor.shootOut')}
               </Text>
             )}
           </Row>
           <CaromDetails value={value} onChange={onChange} />
+          {value.sheet && !toScore(value, scoring).sheet && (
+            <Banner tone="warning" text={t('results.editor.sheetDropped')} />
+          )}
         </>
       )}
     </Stack>

@@ -17,7 +17,7 @@ import {useDisputeResult} from './useDisputeResult';
 function Dispute({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {myId, name} = useMySide(match);
+  const {myId, name, terms} = useMySide(match);
   const dispute = useDisputeResult(match);
   const {withScore, score} = dispute.values;
   return (
@@ -53,7 +53,7 @@ function Dispute({match, closed}: FormProps): ReactNode {
       />
       {withScore && (
         <ScoreEditor
-          scoring={match}
+          scoring={terms}
           opponentName={name}
           value={score}
           onChange={draft => dispute.change('score', draft)}

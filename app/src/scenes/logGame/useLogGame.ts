@@ -102,7 +102,7 @@ export function useLogGame(): LogForm {
     chooseGame(choice) {
       form.change(
         'score',
-        withTarget(score, terms.targetValue, choice.targetValue),
+        withTarget(score, terms, termsOf({...form.values, ...choice})),
       );
       form.change('game', choice.game);
       form.change('targetKind', choice.targetKind);

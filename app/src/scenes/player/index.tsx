@@ -1,5 +1,6 @@
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
+import {RivalAverages} from 'components/RivalAverages';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
@@ -24,7 +25,7 @@ export function PlayerScene(): ReactNode {
       </Screen>
     );
   }
-  const {wins = 0, draws = 0, losses = 0} = player.headToHead ?? {};
+  const {wins = 0, draws = 0, losses = 0, averages = []} = player.headToHead ?? {};
   return (
     <Screen
       {...frame}
@@ -61,6 +62,7 @@ export function PlayerScene(): ReactNode {
               losses,
             })}
             aside={draws > 0 && t('players.stats.drawCount', {count: draws})}>
+            <RivalAverages averages={averages} />
             {meetings.map(match => (
               <HistoryCard key={match.id} match={match} />
             ))}

@@ -23,7 +23,7 @@ function Report({match, closed}: FormProps): ReactNode {
   const locale = useLocale();
   const tight = useTightSpace();
   const {goBack} = useAppNavigation();
-  const {myId, name} = useMySide(match);
+  const {myId, name, terms} = useMySide(match);
   const {result} = match;
   const theirs =
     result?.reporterId !== myId && result?.state === 'pending' && result;
@@ -68,7 +68,7 @@ function Report({match, closed}: FormProps): ReactNode {
         </Card>
       )}
       <ScoreEditor
-        scoring={match}
+        scoring={terms}
         opponentName={name}
         value={report.values.score}
         onChange={score => report.change('score', score)}

@@ -3,6 +3,7 @@ import {Card} from 'components/Card';
 import {Meter} from 'components/Meter';
 import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
+import {RivalAverages} from 'components/RivalAverages';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
@@ -15,7 +16,7 @@ export function RivalsScene(): ReactNode {
   const navigation = useAppNavigation();
   const rivals = useRivals();
 
-  function renderRival({player, wins, draws, losses}: Rival): ReactNode {
+  function renderRival({player, wins, draws, losses, averages}: Rival): ReactNode {
     return (
       <Card
         onPress={
@@ -29,6 +30,7 @@ export function RivalsScene(): ReactNode {
           {t('players.rivals.tally', {wins, losses})}
           {draws > 0 && ` · ${t('players.stats.drawCount', {count: draws})}`}
         </Text>
+        <RivalAverages averages={averages} />
       </Card>
     );
   }

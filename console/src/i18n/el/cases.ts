@@ -51,6 +51,9 @@ export const cases: typeof english = {
     innings: 'Στεκιές: {{count}}',
     average: 'Μ.ό. {{average}}',
     run: 'Σερί {{run}}',
+    race: 'Η πορεία του αγώνα, στεκιά προς στεκιά',
+    sheet: 'Φύλλο αγώνα',
+    total: 'Σκορ',
     checkedIn: 'Check-in: {{time}}',
     noCheckIn: 'Χωρίς check-in',
     noShowStates: {

@@ -48,6 +48,9 @@ export const cases = {
     innings: '{{count}} innings',
     average: 'Avg {{average}}',
     run: 'Run {{run}}',
+    race: 'The race, inning by inning',
+    sheet: 'Scoresheet',
+    total: 'Total',
     checkedIn: 'Checked in: {{time}}',
     noCheckIn: 'No check-in',
     noShowStates: {

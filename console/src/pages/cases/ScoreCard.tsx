@@ -1,7 +1,8 @@
-import {decimal, playerName, type CaseFile, type ScoreView} from '@steka/core';
+import {decimal, distancesOf, playerName, type CaseFile, type ScoreView} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePreferences} from '../../data/store.ts';
+import {Scoresheet} from './Scoresheet.tsx';
 
 /** The host always stands on the left, so that two scores can be compared at a glance. */
 export function ScoreCard({
@@ -27,6 +28,7 @@ export function ScoreCard({
         {seats.map(([seat, player]) => {
           const average = score[`average${seat}`];
           const run = score[`highRun${seat}`];
+          const distance = file[`distance${seat}`];
           const figures = [
             average && t('sides.average', {average: decimal(average, locale)}),
             run !== null && t('sides.run', {run}),
@@ -34,7 +36,7 @@ export function ScoreCard({
           return (
             <div key={seat} className="tile">
               <span>{playerName(player, locale)}</span>
-              <strong>{score[`score${seat}`]}</strong>
+              <strong>{score[`score${seat}`]}{distance && <small>/{distance}</small>}</strong>
               <span>{figures.filter(Boolean).join(' · ')}</span>
             </div>
           );
@@ -46,6 +48,9 @@ export function ScoreCard({
           : t('sides.draw')}
         {score.innings && ` · ${t('sides.innings', {count: score.innings})}`}
       </p>
+      {score.sheet && (
+        <Scoresheet sheet={score.sheet} distances={distancesOf(file)} names={{host: playerName(file.host, locale), opp: playerName(file.opponent, locale)}} />
+      )}
     </div>
   );
 }

@@ -43,6 +43,10 @@
   line-height: 1.15;
 }
 
+.tile small {
+  font-size: 1.125rem;
+}
+
 .carom .tile {
   background: var(--white-ball);
   color: var(--on-ball);
@@ -50,6 +54,66 @@
 
 .carom .tile + .tile {
   background: var(--yellow-ball);
+}
+
+.scoresheet {
+  max-width: 28.5rem;
+}
+
+.scoresheet svg {
+  border: 1px solid var(--hairline);
+  border-radius: 13px;
+  background: var(--on-ball);
+}
+
+.scoresheet .host {
+  --ball: var(--white-ball);
+}
+
+.scoresheet .opp {
+  --ball: var(--yellow-ball);
+}
+
+.scoresheet line {
+  stroke: var(--rule);
+  stroke-dasharray: 4 5;
+}
+
+.scoresheet polyline {
+  fill: none;
+  stroke: var(--ball);
+  stroke-width: 2;
+  stroke-linejoin: round;
+}
+
+.scoresheet [role='group'] {
+  overflow-x: auto;
+}
+
+.scoresheet table {
+  width: 100%;
+  min-width: 17rem;
+  border-spacing: 2px;
+  font-size: 0.875rem;
+  text-align: center;
+  table-layout: fixed;
+}
+
+.scoresheet th {
+  color: var(--muted);
+  font-size: 0.75rem;
+}
+
+.scoresheet tr > :last-child {
+  width: 3rem;
+  font-weight: 900;
+}
+
+.scoresheet td:not(:empty) {
+  border: 1px solid var(--outline);
+  border-radius: 4px;
+  background: var(--ball);
+  color: var(--on-ball);
 }
 
 .timeline {
