@@ -93,7 +93,7 @@ test('a carom draw with innings gives both players an average', async ({
   await expect(figure(page, 'Anna 30, Avg 1.153')).toBeVisible();
   await page.goto('/profile');
   await expect(figure(page, 'Draws: 1')).toBeVisible();
-  await expect(figure(page, 'General average: 1.000')).toBeVisible();
+  await expect(figure(page, 'General average: 1.000, All time')).toBeVisible();
   await expect(
     page.getByRole('img', {name: 'Average, match by match: 0.833; 1.153'}),
   ).toBeVisible();

@@ -87,7 +87,13 @@ test('with a target in words the higher score is proposed, and the other player 
   });
 });
 
-const guestTo25: DraftTerms = {...carom, targetValue: null, distanceHost: 30, distanceOpp: 25, inningsLimit: 40};
+const guestTo25: DraftTerms = {
+  ...carom,
+  targetValue: null,
+  distanceHost: 30,
+  distanceOpp: 25,
+  inningsLimit: 40,
+};
 
 test.each([
   [25, 28, '', 'guest', undefined],
@@ -95,24 +101,39 @@ test.each([
   [22, 27, '40', 'host', undefined],
   [20, 24, '40', null, undefined],
   [22, 27, '', 'host', 'limitNotReached'],
-])('playing to 25 against 30, %i-%i in “%s” innings proposes %s', (mine, theirs, innings, winnerId, code) => {
-  const draft = {...typed(guestTo25, mine, theirs), innings};
-  expect(toScore(draft, guestTo25).winnerId).toBe(winnerId);
-  expect(draftRefusal(draft, guestTo25)?.code).toBe(code);
-});
+])(
+  'playing to 25 against 30, %i-%i in “%s” innings proposes %s',
+  (mine, theirs, innings, winnerId, code) => {
+    const draft = {...typed(guestTo25, mine, theirs), innings};
+    expect(toScore(draft, guestTo25).winnerId).toBe(winnerId);
+    expect(draftRefusal(draft, guestTo25)?.code).toBe(code);
+  },
+);
 
 test('naming a winner fills in their own distance, but leaves alone a game won at the limit', () => {
-  const pointsAfter = (draft: ScoreDraft) => withOutcome(draft, guestTo25, 'mine').points;
+  const pointsAfter = (draft: ScoreDraft) =>
+    withOutcome(draft, guestTo25, 'mine').points;
   expect(pointsAfter(blankDraft)).toEqual({mine: '25', theirs: ''});
-  expect(pointsAfter(typed(guestTo25, 12, 30))).toEqual({mine: '25', theirs: ''});
-  expect(pointsAfter({...typed(guestTo25, 23, 27), innings: '40'})).toEqual({mine: '23', theirs: '27'});
+  expect(pointsAfter(typed(guestTo25, 12, 30))).toEqual({
+    mine: '25',
+    theirs: '',
+  });
+  expect(pointsAfter({...typed(guestTo25, 23, 27), innings: '40'})).toEqual({
+    mine: '23',
+    theirs: '27',
+  });
 });
 
 test('a correction keeps the sheet until a figure departs from it', () => {
   const sheet = {host: [20, 10], opp: [5, 25]};
   const level = {...typed(carom, 30, 30), sheet};
-  expect(toScore(withOutcome(level, carom, 'mine'), carom)).toMatchObject({winnerId: 'guest', sheet});
-  expect(toScore(withPoints(level, carom, 'mine', '29'), carom).sheet).toBeUndefined();
+  expect(toScore(withOutcome(level, carom, 'mine'), carom)).toMatchObject({
+    winnerId: 'guest',
+    sheet,
+  });
+  expect(
+    toScore(withPoints(level, carom, 'mine', '29'), carom).sheet,
+  ).toBeUndefined();
 });
 
 test('carom details typed before a change to pool are not sent', () => {

@@ -38,7 +38,11 @@ export function Figures({figures, even}: Props): ReactNode {
             <Text variant="title" tone={gold ? 'gold' : 'text'}>
               {value}
             </Text>
-{note && <Text variant="caption" tone="muted" center>{note}</Text>}
+            {note && (
+              <Text variant="caption" tone="muted" center>
+                {note}
+              </Text>
+            )}
           </View>
         ))}
     </View>

@@ -1,4 +1,11 @@
-import {disciplineOf, matchTitle, playerName, type Game, type MatchDetail, type Target} from '@steka/core';
+import {
+  disciplineOf,
+  matchTitle,
+  playerName,
+  type Game,
+  type MatchDetail,
+  type Target,
+} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Row} from 'components/Layout';
 import {Text} from 'components/Text';
@@ -8,7 +15,9 @@ import {View} from 'react-native';
 import {makeStyles, useTightSpace} from 'theme';
 
 /** One without a host is the player's own, such as a weekly slot. */
-type Headed = Target & {game: Game} & Partial<Pick<MatchDetail, 'host' | 'opponent' | 'challenged'>>;
+type Headed = Target & {game: Game} & Partial<
+    Pick<MatchDetail, 'host' | 'opponent' | 'challenged'>
+  >;
 
 /** "Nikos to 30 · Opponent to 25", where the two distances differ. */
 function useWhoPlaysTo(match: Headed): string | null {
@@ -21,8 +30,14 @@ function useWhoPlaysTo(match: Headed): string | null {
   return !distanceHost || !distanceOpp || distanceHost === distanceOpp
     ? null
     : [
-        playsTo(host ? playerName(host, locale) : t('common.you'), distanceHost),
-        playsTo(other ? playerName(other, locale) : t('results.editor.opponent'), distanceOpp),
+        playsTo(
+          host ? playerName(host, locale) : t('common.you'),
+          distanceHost,
+        ),
+        playsTo(
+          other ? playerName(other, locale) : t('results.editor.opponent'),
+          distanceOpp,
+        ),
       ].join(' · ');
 }
 
@@ -65,7 +80,11 @@ export function MatchHeading({
       </Row>
       {tight && <View>{details}</View>}
       {aside && tight && <Row wrap>{aside}</Row>}
-      {whoPlaysTo && <Text variant="small" weight="bold" tone="gold">{whoPlaysTo}</Text>}
+      {whoPlaysTo && (
+        <Text variant="small" weight="bold" tone="gold">
+          {whoPlaysTo}
+        </Text>
+      )}
     </>
   );
 }

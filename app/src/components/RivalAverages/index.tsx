@@ -4,7 +4,9 @@ import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 
 /** Both players' averages over their matches with each other. The better one is gold. */
-export function RivalAverages({averages}: Pick<HeadToHead, 'averages'>): ReactNode {
+export function RivalAverages({
+  averages,
+}: Pick<HeadToHead, 'averages'>): ReactNode {
   const t = useT();
   const locale = useLocale();
   return averages.map(({game, mine, theirs}) => (

@@ -1,4 +1,10 @@
-import {decimal, distancesOf, oddityOf, verdictOf, type Discipline} from '@steka/core';
+import {
+  decimal,
+  distancesOf,
+  oddityOf,
+  verdictOf,
+  type Discipline,
+} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
@@ -52,10 +58,18 @@ function Tile({discipline, left, side}: TileProps): ReactNode {
       </Row>
       <Text variant="score" tone={ink}>
         {points}
-        {distance && <Text variant="heading" tone={ink}>/{distance}</Text>}
+        {distance && (
+          <Text variant="heading" tone={ink}>
+            /{distance}
+          </Text>
+        )}
       </Text>
       {figures.map((figure, index) => (
-        <Text key={index} variant={average && index === 0 ? 'label' : 'small'} tone={ink} center>
+        <Text
+          key={index}
+          variant={average && index === 0 ? 'label' : 'small'}
+          tone={ink}
+          center>
           {figure}
         </Text>
       ))}
@@ -89,7 +103,14 @@ export function ScoreTiles(shown: ShownScore): ReactNode {
   return (
     <Stack gap="xs">
       <View style={[styles.pair, !tight && styles.abreast]}>
-        {sides.map((side, index) => (<Tile key={side.seat} side={side} discipline={match.discipline} left={index === 0} />))}
+        {sides.map((side, index) => (
+          <Tile
+            key={side.seat}
+            side={side}
+            discipline={match.discipline}
+            left={index === 0}
+          />
+        ))}
       </View>
       {notes.length > 0 && (
         <Text variant="small" tone="muted" center>

@@ -34,7 +34,8 @@ export function useScoreSides({
   const t = useT();
   const locale = useLocale();
   const distances = distancesOf(match);
-  const named = distances && (distances.host !== distances.opp || match.inningsLimit);
+  const named =
+    distances && (distances.host !== distances.opp || match.inningsLimit);
   const side = (player: PlayerSummary, seat: 'host' | 'opp'): ScoreSide => {
     const suffix = seat === 'host' ? 'Host' : 'Opp';
     return {

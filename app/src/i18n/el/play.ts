@@ -18,7 +18,19 @@ export const play: Translation<typeof english> = {
     unit: {race: 'νίκες', points: 'πόντοι'},
     custom: 'Άλλος',
     customTarget: 'Δικός σου στόχος',
-    customExample: {race: 'Στις 4 νίκες', points: '50 πόντοι'},
+    customExample: {race: 'Στα 2 νικηφόρα σετ', points: '3 σετ των 15'},
+    handicap: {pool: 'Χάντικαπ', carom: 'Χάντικαπ / όριο'},
+    distanceHost: 'Ο στόχος σου',
+    distanceOpp: 'Του αντιπάλου',
+    inningsLimit: 'Όριο στεκιών',
+    bothDistances: 'Δώσε στόχο και στους δύο παίκτες',
+    handicapHint: {
+      pool: 'Για αγώνα χωρίς χάντικαπ, βάλε τον ίδιο αριθμό και στους δύο.',
+      carom:
+        'Για αγώνα χωρίς χάντικαπ, βάλε τον ίδιο αριθμό και στους δύο. Το όριο είναι προαιρετικό.',
+      limit:
+        'Αν δεν φτάσει κανείς ως το όριο, νικά όποιος έκανε μεγαλύτερο ποσοστό του στόχου του.',
+    },
     city: 'Πόλη',
     chooseCity: 'Διάλεξε πόλη',
     searchCities: 'Αναζήτηση πόλης',

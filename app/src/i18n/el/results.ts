@@ -41,7 +41,8 @@ export const results: Translation<typeof english> = {
     level: 'Έφτασαν και οι δύο. Αν παίξατε πέναλτι, διάλεξε τον νικητή.',
     shootOut: 'Νίκη στα πέναλτι',
     stopped: 'Έληξε στις {{limit}} στεκιές',
-    sheetDropped: 'Τα νούμερα διαφέρουν από το φύλλο αγώνα, οπότε στέλνονται χωρίς αυτό.',
+    sheetDropped:
+      'Τα νούμερα διαφέρουν από το φύλλο αγώνα, οπότε στέλνονται χωρίς αυτό.',
     details: 'Στεκιές και σερί',
     innings: 'Στεκιές',
     lowerWinner: 'Ο νικητής έχει το μικρότερο σκορ',
@@ -60,7 +61,10 @@ export const results: Translation<typeof english> = {
     inning: 'Στεκιά {{inning}}',
     total: 'Σκορ',
   },
-  playsTo: {pool: '{{name}} στις {{distance}}', carom: '{{name}} στους {{distance}}'},
+  playsTo: {
+    pool: '{{name}} στις {{distance}}',
+    carom: '{{name}} στους {{distance}}',
+  },
   tile: {
     outOf: '{{points}} από {{distance}}',
     largerShare: 'Νίκη με το μεγαλύτερο ποσοστό του στόχου',

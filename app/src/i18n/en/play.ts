@@ -15,7 +15,19 @@ export const play = {
     unit: {race: 'race to', points: 'points'},
     custom: 'Custom',
     customTarget: 'Custom target',
-    customExample: {race: 'Race to 4', points: '50 points'},
+    customExample: {race: 'Best of 3 sets', points: '3 sets of 15'},
+    handicap: {pool: 'Handicap', carom: 'Handicap / limit'},
+    distanceHost: 'You play to',
+    distanceOpp: 'They play to',
+    inningsLimit: 'Innings limit',
+    bothDistances: 'Give each player a distance',
+    handicapHint: {
+      pool: 'For an even race of any length, give both the same number.',
+      carom:
+        'For an even game, give both the same number. The limit is optional.',
+      limit:
+        'If nobody gets there by the limit, the larger share of one’s own distance wins.',
+    },
     city: 'City',
     chooseCity: 'Choose a city',
     searchCities: 'Search cities',

@@ -37,7 +37,8 @@ export const results = {
     level: 'Both got there. If you played a shoot-out, choose its winner.',
     shootOut: 'Won in the shoot-out',
     stopped: 'Stopped at {{limit}} innings',
-    sheetDropped: 'These figures differ from the scoresheet, so they are sent without it.',
+    sheetDropped:
+      'These figures differ from the scoresheet, so they are sent without it.',
     details: 'Innings and high runs',
     innings: 'Innings',
     lowerWinner: 'The winner has the lower score',
@@ -56,7 +57,10 @@ export const results = {
     inning: 'Inning {{inning}}',
     total: 'Total',
   },
-  playsTo: {pool: '{{name}} to {{distance}}', carom: '{{name}} to {{distance}}'},
+  playsTo: {
+    pool: '{{name}} to {{distance}}',
+    carom: '{{name}} to {{distance}}',
+  },
   tile: {
     outOf: '{{points}} of {{distance}}',
     largerShare: 'Won on the larger share of the distance',

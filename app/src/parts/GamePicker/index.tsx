@@ -5,8 +5,10 @@ import {
   games,
   listedTargets,
   maxLength,
+  noHandicap,
+  targetOf,
   type Game,
-  type TargetKind,
+  type TargetInput,
 } from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {ChipChoice} from 'components/Chip';
@@ -17,14 +19,10 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {HandicapFields} from './HandicapFields';
 import {useStyles} from './styles';
 
-export interface GameChoice {
-  game: Game;
-  targetKind: TargetKind;
-  targetValue?: number | null;
-  targetText?: string | null;
-}
+export type GameChoice = TargetInput;
 
 /** A game with its usual target. */
 export function usualChoice(game: Game): Required<GameChoice> {
@@ -33,7 +31,54 @@ export function usualChoice(game: Game): Required<GameChoice> {
     targetKind: listedTargets[disciplineOf(game)].kind,
     targetValue: gameFacts[game].defaultTarget,
     targetText: null,
+    ...noHandicap,
   };
+}
+
+const targetFields = [
+  'targetValue',
+  'targetText',
+  'distanceHost',
+  'distanceOpp',
+] as const;
+
+/** What a form has against its target, whichever of the fields it is about. */
+export function targetError(
+  errorAt: (field: (typeof targetFields)[number]) => string | undefined,
+): string | undefined {
+  return targetFields.map(field => errorAt(field)).find(Boolean);
+}
+
+/** A listed target, or one of the two custom kinds. */
+type Option = number | 'handicap' | 'words';
+
+/** While a custom target is still empty, only a text of '' in place of null tells the two kinds apart. */
+function optionOf({
+  targetKind,
+  targetValue,
+  targetText,
+}: GameChoice): Option | null {
+  if (targetKind !== 'custom') {
+    return targetValue ?? null;
+  }
+  return typeof targetText === 'string' ? 'words' : 'handicap';
+}
+
+function withOption(
+  {game, targetValue}: GameChoice,
+  option: Option,
+): Required<GameChoice> {
+  const usual = usualChoice(game);
+  const custom = {...usual, targetKind: 'custom', targetValue: null} as const;
+  const distance = targetValue ?? usual.targetValue;
+  switch (option) {
+    case 'words':
+      return {...custom, targetText: ''};
+    case 'handicap':
+      return {...custom, distanceHost: distance, distanceOpp: distance};
+    default:
+      return {...usual, targetValue: option};
+  }
 }
 
 interface Props {
@@ -47,19 +92,21 @@ export function GamePicker({value, onChange, error}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const {game, targetKind, targetValue = null, targetText = null} = value;
-  const {kind, values} = listedTargets[disciplineOf(game)];
-  const custom = targetKind === 'custom';
+  const {game} = value;
+  const discipline = disciplineOf(game);
+  const {kind, values} = listedTargets[discipline];
+  const option = optionOf(value);
+  const choice = {game, ...targetOf(value)};
 
   function chooseGame(chosen: Game): void {
     // A target that the player chose is kept wherever it still applies.
     const ownTarget =
-      custom ||
-      (disciplineOf(chosen) === disciplineOf(game) &&
-        targetValue !== gameFacts[game].defaultTarget);
+      option === 'words' ||
+      (disciplineOf(chosen) === discipline &&
+        option !== gameFacts[game].defaultTarget);
     onChange(
       ownTarget
-        ? {game: chosen, targetKind, targetValue, targetText}
+        ? {...choice, game: chosen, targetText: value.targetText ?? null}
         : usualChoice(chosen),
     );
   }
@@ -71,23 +118,23 @@ export function GamePicker({value, onChange, error}: Props): ReactNode {
           role="radiogroup"
           aria-label={t('play.pick.game')}
           style={styles.games}>
-          {games.map(option => {
-            const selected = option === game;
+          {games.map(each => {
+            const selected = each === game;
             return (
               <Tappable
-                key={option}
+                key={each}
                 role="radio"
                 aria-checked={selected}
-                aria-label={gameNames[locale][option]}
-                onPress={() => chooseGame(option)}
+                aria-label={gameNames[locale][each]}
+                onPress={() => chooseGame(each)}
                 style={[
                   styles.game,
-                  styles[disciplineOf(option)],
+                  styles[disciplineOf(each)],
                   selected && styles.selected,
                 ]}>
-                <BallMark game={option} size={28} />
+                <BallMark game={each} size={28} />
                 <Text variant="small" weight="bold">
-                  {gameNames[locale][option]}
+                  {gameNames[locale][each]}
                 </Text>
               </Tappable>
             );
@@ -97,36 +144,36 @@ export function GamePicker({value, onChange, error}: Props): ReactNode {
       <Section
         title={t('play.pick.target')}
         aside={t(`play.pick.unit.${kind}`)}>
-        <ChipChoice<number | null>
+        <ChipChoice<Option>
           label={t('play.pick.target')}
           options={[
-            ...values.map(option => ({value: option, label: String(option)})),
-            {value: null, label: t('play.pick.custom')},
+            ...values.map(each => ({value: each, label: String(each)})),
+            {value: 'handicap', label: t(`play.pick.handicap.${discipline}`)},
+            {value: 'words', label: t('play.pick.custom')},
           ]}
-          value={custom ? null : targetValue}
+          value={option}
           onChange={chosen =>
-            onChange({
-              game,
-              targetKind: chosen === null ? 'custom' : kind,
-              targetValue: chosen,
-              targetText: chosen === null ? targetText : null,
-            })
+            chosen !== option && onChange(withOption(value, chosen))
           }
         />
-        {custom ? (
+        {option === 'handicap' && (
+          <HandicapFields
+            value={choice}
+            onChange={changes => onChange({...choice, ...changes})}
+            error={error}
+          />
+        )}
+        {option === 'words' && (
           <Field
             label={t('play.pick.customTarget')}
             placeholder={t(`play.pick.customExample.${kind}`)}
             max={maxLength.targetText}
-            value={targetText ?? ''}
-            onChangeText={text =>
-              onChange({game, targetKind, targetValue: null, targetText: text})
-            }
+            value={value.targetText ?? ''}
+            onChangeText={targetText => onChange({...choice, targetText})}
             error={error}
           />
-        ) : (
-          <FieldError text={error} />
         )}
+        {typeof option !== 'string' && <FieldError text={error} />}
       </Section>
     </>
   );

@@ -18,6 +18,14 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
   // Three pool games fill one row and two carom games the next.
   pool: {minWidth: '30%'},
   carom: {minWidth: '45%'},
+  numbers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: space.sm,
+  },
+  number: {flex: 1},
+  wholeLine: {width: '100%'},
   selected: {
     borderColor: colors.chosen,
     backgroundColor: colors.accentSoft,

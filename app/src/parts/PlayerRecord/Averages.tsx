@@ -14,7 +14,8 @@ export function Averages({figures}: {figures: CaromFigures}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const now = useNow();
-  const {game, generalAverage, season, bestAverage, bestGame, highRun} = figures;
+  const {game, generalAverage, season, bestAverage, bestGame, highRun} =
+    figures;
   return (
     Boolean(generalAverage || highRun) && (
       <Card>

@@ -41,7 +41,13 @@ function Sheets({match}: {match: MatchDetail}): ReactNode {
   return [result, dispute?.counter].map(
     (score, index) =>
       score && (
-        <Scoresheet key={index} match={match} score={score} viewerId={myId} title={titleOf((score === result) === (reporterId === myId))} />
+        <Scoresheet
+          key={index}
+          match={match}
+          score={score}
+          viewerId={myId}
+          title={titleOf((score === result) === (reporterId === myId))}
+        />
       ),
   );
 }

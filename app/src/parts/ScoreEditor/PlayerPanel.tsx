@@ -71,7 +71,12 @@ export function PlayerPanel({
         ]}
       />
       {scoring.distanceHost && (
-        <Text variant="label" tone={ink} center maxScale={1.4} style={styles.distance}>
+        <Text
+          variant="label"
+          tone={ink}
+          center
+          maxScale={1.4}
+          style={styles.distance}>
           /{distance}
         </Text>
       )}

@@ -47,7 +47,10 @@ export function distanceOf(terms: DraftTerms, side: Side): number | null {
   return distancesOf(terms)?.[side === host ? 'host' : 'opp'] ?? null;
 }
 
-function figuresOf(draft: ScoreDraft, terms: DraftTerms): Omit<ScoreInput, 'winnerId'> {
+function figuresOf(
+  draft: ScoreDraft,
+  terms: DraftTerms,
+): Omit<ScoreInput, 'winnerId'> {
   const [host, opponent] = hostFirst(terms);
   const detail = (text: string): number | null =>
     terms.discipline === 'carom' && text ? Number(text) : null;
@@ -60,14 +63,20 @@ function figuresOf(draft: ScoreDraft, terms: DraftTerms): Omit<ScoreInput, 'winn
   };
 }
 
-export function verdictOfDraft(draft: ScoreDraft, terms: DraftTerms): Verdict | null {
+export function verdictOfDraft(
+  draft: ScoreDraft,
+  terms: DraftTerms,
+): Verdict | null {
   return verdictOf(terms, figuresOf(draft, terms));
 }
 
 const evenGame = {host: 1, opp: 1};
 
 /** The form proposes whoever is ahead. Only under a target in words, or on a level score, can the player name another. */
-export function outcomeOf(draft: ScoreDraft, terms: DraftTerms): Outcome | null {
+export function outcomeOf(
+  draft: ScoreDraft,
+  terms: DraftTerms,
+): Outcome | null {
   const distances = distancesOf(terms);
   const figures = figuresOf(draft, terms);
   const leader = leaderOf(distances ?? evenGame, figures);
@@ -114,12 +123,18 @@ export function withOutcome(
   const mine = distanceOf(terms, 'mine');
   const theirs = distanceOf(terms, 'theirs');
   const verdict = verdictOfDraft(draft, terms);
-  const stands = verdict === 'level' || (verdict && outcomeOf({...draft, named: null}, terms) === named);
+  const stands =
+    verdict === 'level' ||
+    (verdict && outcomeOf({...draft, named: null}, terms) === named);
   if (!mine || !theirs || stands) {
     return {...draft, named};
   }
   if (named === 'draw') {
-    return {...draft, named, points: {mine: String(mine), theirs: String(theirs)}};
+    return {
+      ...draft,
+      named,
+      points: {mine: String(mine), theirs: String(theirs)},
+    };
   }
   const distances = {mine, theirs};
   const loser = named === 'mine' ? 'theirs' : 'mine';
@@ -127,7 +142,12 @@ export function withOutcome(
   const {points, runs} = wasThere && mine === theirs ? swapped(draft) : draft;
   // Under a handicap nothing can be swapped, so the loser's points are asked for again.
   const lost = wasThere && mine !== theirs ? '' : points[loser];
-  return {...draft, named, runs, points: {...points, [loser]: lost, [named]: String(distances[named])}};
+  return {
+    ...draft,
+    named,
+    runs,
+    points: {...points, [loser]: lost, [named]: String(distances[named])},
+  };
 }
 
 /** Whoever stood on their old distance stands on the new one. */

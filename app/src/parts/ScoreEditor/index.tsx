@@ -68,7 +68,9 @@ export function ScoreEditor({
               <Chip
                 icon="hourglass"
                 label={t('results.editor.stopped', {limit})}
-                onPress={() => onChange({...value, named: null, innings: String(limit)})}
+                onPress={() =>
+                  onChange({...value, named: null, innings: String(limit)})
+                }
               />
             )}
             {verdict === 'level' && (

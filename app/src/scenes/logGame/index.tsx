@@ -3,7 +3,7 @@ import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {GamePicker} from 'parts/GamePicker';
+import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {OpponentPicker} from 'parts/OpponentPicker';
 import {ScoreEditor} from 'parts/ScoreEditor';
@@ -41,7 +41,7 @@ export function LogGameScene(): ReactNode {
       <GamePicker
         value={values}
         onChange={log.chooseGame}
-        error={errorAt('targetText')}
+        error={targetError(errorAt)}
       />
       <Section title={t('results.log.score')}>
         <ScoreEditor

@@ -12,7 +12,7 @@ import {useMe} from 'data/account';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {usualChoice, type GameChoice} from 'parts/GamePicker';
+import {targetError, usualChoice, type GameChoice} from 'parts/GamePicker';
 import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';
 import {
   blankDraft,
@@ -94,7 +94,7 @@ export function useLogGame(): LogForm {
     error:
       form.error ??
       form.errorAt('opponentId') ??
-      form.errorAt('targetText') ??
+      targetError(form.errorAt) ??
       form.errorAt('hallId') ??
       form.errorAt('startAt'),
     terms,
@@ -104,10 +104,9 @@ export function useLogGame(): LogForm {
         'score',
         withTarget(score, terms, termsOf({...form.values, ...choice})),
       );
-      form.change('game', choice.game);
-      form.change('targetKind', choice.targetKind);
-      form.change('targetValue', choice.targetValue);
-      form.change('targetText', choice.targetText);
+      for (const field of Object.keys(choice) as (keyof GameChoice)[]) {
+        form.change(field, choice[field]);
+      }
     },
   };
 }

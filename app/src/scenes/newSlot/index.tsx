@@ -8,7 +8,7 @@ import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {GamePicker} from 'parts/GamePicker';
+import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
 import type {ReactNode} from 'react';
@@ -68,7 +68,7 @@ export function NewSlotScene(): ReactNode {
       <GamePicker
         value={values.template}
         onChange={changeTemplate}
-        error={errorAt('template.targetText')}
+        error={targetError(field => errorAt(`template.${field}`))}
       />
       <ModePicker value={values.template} onChange={changeTemplate} />
       <Field

@@ -20,6 +20,8 @@ const friday = 5;
 const fields = [
   ['hallId', 'play.pick.hall'],
   ['targetText', 'play.pick.target'],
+  ['distanceHost', 'play.pick.target'],
+  ['distanceOpp', 'play.pick.target'],
   ['note', 'community.slots.note'],
 ] as const;
 

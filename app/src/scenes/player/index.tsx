@@ -25,7 +25,12 @@ export function PlayerScene(): ReactNode {
       </Screen>
     );
   }
-  const {wins = 0, draws = 0, losses = 0, averages = []} = player.headToHead ?? {};
+  const {
+    wins = 0,
+    draws = 0,
+    losses = 0,
+    averages = [],
+  } = player.headToHead ?? {};
   return (
     <Screen
       {...frame}

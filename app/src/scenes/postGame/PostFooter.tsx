@@ -16,6 +16,8 @@ import type {PostGame} from './usePostGame';
 
 const fieldNames = {
   targetText: 'play.pick.target',
+  distanceHost: 'play.pick.target',
+  distanceOpp: 'play.pick.target',
   hallId: 'play.pick.hall',
   startAt: 'play.post.when',
   challengedId: 'play.pick.opponent',

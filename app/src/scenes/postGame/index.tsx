@@ -5,7 +5,7 @@ import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
-import {GamePicker} from 'parts/GamePicker';
+import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
 import {OpponentPicker} from 'parts/OpponentPicker';
@@ -56,7 +56,7 @@ function PostForm({title, source}: Props): ReactNode {
       <GamePicker
         value={values}
         onChange={changeAll}
-        error={errorAt('targetText') ?? errorAt('targetValue')}
+        error={targetError(errorAt)}
       />
       <Section title={t('play.pick.hall')}>
         <HallPicker

@@ -3,12 +3,14 @@ import {
   gamesOf,
   isAnotherGame,
   keepsStart,
+  targetHostedBy,
   toHallTime,
   type Discipline,
   type Instant,
   type MatchDetail,
 } from '@steka/core';
 import {useToast} from 'components/Toast';
+import {useMe} from 'data/account';
 import {useNow} from 'data/clock';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
@@ -46,6 +48,7 @@ function firstDraft(
   source: MatchDetail | undefined,
   lastPost: LastPost | null,
   discipline: Discipline,
+  myId: string,
 ): Draft {
   const now = Date.now();
   if (!source) {
@@ -59,7 +62,8 @@ function firstDraft(
   const {date, time} = toHallTime(Date.parse(source.startAt));
   const soon = nextStart(source.live ? null : time, now);
   if (!editId) {
-    return draftOf(source, soon, challengedId ?? null);
+    const terms = {...source, ...targetHostedBy(source, myId)};
+    return draftOf(terms, soon, challengedId ?? null);
   }
   const when = source.live ? soon : {date, time};
   return {
@@ -96,8 +100,9 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   const params = useParams('PostGame');
   const lastPost = useAppSelector(state => state.account.lastPost);
   const discipline = useAppSelector(state => state.settings.discipline);
+  const myId = useMe()?.id ?? '';
   const [first] = useState(() =>
-    firstDraft(params, source, lastPost, discipline),
+    firstDraft(params, source, lastPost, discipline, myId),
   );
   const edited = params.editId ? source : undefined;
 

@@ -16,7 +16,13 @@ export function RivalsScene(): ReactNode {
   const navigation = useAppNavigation();
   const rivals = useRivals();
 
-  function renderRival({player, wins, draws, losses, averages}: Rival): ReactNode {
+  function renderRival({
+    player,
+    wins,
+    draws,
+    losses,
+    averages,
+  }: Rival): ReactNode {
     return (
       <Card
         onPress={

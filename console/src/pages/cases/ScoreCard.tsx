@@ -1,4 +1,10 @@
-import {decimal, distancesOf, playerName, type CaseFile, type ScoreView} from '@steka/core';
+import {
+  decimal,
+  distancesOf,
+  playerName,
+  type CaseFile,
+  type ScoreView,
+} from '@steka/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePreferences} from '../../data/store.ts';
@@ -36,7 +42,10 @@ export function ScoreCard({
           return (
             <div key={seat} className="tile">
               <span>{playerName(player, locale)}</span>
-              <strong>{score[`score${seat}`]}{distance && <small>/{distance}</small>}</strong>
+              <strong>
+                {score[`score${seat}`]}
+                {distance && <small>/{distance}</small>}
+              </strong>
               <span>{figures.filter(Boolean).join(' · ')}</span>
             </div>
           );
@@ -49,7 +58,14 @@ export function ScoreCard({
         {score.innings && ` · ${t('sides.innings', {count: score.innings})}`}
       </p>
       {score.sheet && (
-        <Scoresheet sheet={score.sheet} distances={distancesOf(file)} names={{host: playerName(file.host, locale), opp: playerName(file.opponent, locale)}} />
+        <Scoresheet
+          sheet={score.sheet}
+          distances={distancesOf(file)}
+          names={{
+            host: playerName(file.host, locale),
+            opp: playerName(file.opponent, locale),
+          }}
+        />
       )}
     </div>
   );
