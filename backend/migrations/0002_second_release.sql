@@ -46,5 +46,6 @@ CREATE INDEX "mail_links_player_id_index" ON "mail_links" USING btree ("player_i
 CREATE INDEX "mail_links_expires_at_index" ON "mail_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "new_game_mails_player_id_index" ON "new_game_mails" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "new_game_mails_sent_at_index" ON "new_game_mails" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "matches_posted_by_city" ON "matches" USING btree ("city_id","discipline","created_at") WHERE mode <> 'direct' and source <> 'logged';--> statement-breakpoint
 CREATE INDEX "no_show_reports_reporter_id_index" ON "no_show_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "records_rules_version_index" ON "records" USING btree ("rules_version");

@@ -24,6 +24,7 @@ const channels = {
 const channelOfKind: Partial<Record<Notice['kind'], keyof typeof channels>> = {
   message: 'messages',
   postAtStarredHall: 'newGames',
+  postByFollowed: 'newGames',
   postForSavedSearch: 'newGames',
   badgeEarned: 'profile',
   titleEarned: 'profile',

@@ -1,5 +1,6 @@
 import {api, enforce, Refused} from '@steka/core';
 import {eq} from 'drizzle-orm';
+import {saveCitySearches} from '../community/searches.ts';
 import {
   refund,
   slowWrite,
@@ -17,7 +18,7 @@ import {endSession, endSurplusSessions, startSession} from './sessions.ts';
 import {mailVerifyLink} from './verification.ts';
 
 const signUp = slowWrite(api.signUp, async ({body}) => {
-  const {password, ...profile} = body;
+  const {password, hearOfGames, ...profile} = body;
   screen({displayName: profile.displayName});
 
   const passwordHash = await hashPassword(password);
@@ -32,6 +33,9 @@ const signUp = slowWrite(api.signUp, async ({body}) => {
       throw new Refused({code: 'emailTaken', field: 'email'});
     }
     await indexName(tx, account.id, account.displayName);
+    if (hearOfGames) {
+      await saveCitySearches(tx, account.id, profile.cityId);
+    }
     if (tx.canMail) {
       await mailVerifyLink(tx, account.id, profile.email);
     }

@@ -1,8 +1,14 @@
-import {categories, categoriesAbove, days, limits} from '@steka/core';
+import {categories, categoriesAbove, days, inRange, limits} from '@steka/core';
 import {and, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
 import {sendNoticeToAll} from '../notices/send.ts';
 import {trySpend, type Transaction} from '../platform/index.ts';
-import {hallStars, matches, players, savedSearches} from '../tables/index.ts';
+import {
+  follows,
+  hallStars,
+  matches,
+  players,
+  savedSearches,
+} from '../tables/index.ts';
 
 /** A host's further posts stand in the feed, but nobody is told of them. */
 const announcements = {
@@ -11,12 +17,13 @@ const announcements = {
   per: days(1),
 };
 
-/** Tells those who starred the hall or saved a search that fits. */
+/** Tells those who starred the hall, follow the host or saved a search that fits. */
 export async function announce(
   tx: Transaction,
   matchId: string,
 ): Promise<void> {
-  const {hostId, hallId, cityId, discipline, game} = matches;
+  const {hostId, hallId, cityId, discipline, game, mode, catMin, catMax} =
+    matches;
   const [post] = await tx.db
     .select({
       hostId,
@@ -24,6 +31,9 @@ export async function announce(
       cityId,
       discipline,
       game,
+      mode,
+      catMin,
+      catMax,
       category: players.category,
     })
     .from(matches)
@@ -61,10 +71,17 @@ export async function announce(
       ),
     ),
   );
+  const interested = sql`select player_id, 'postAtStarredHall' as kind from ${hallStars} where ${hallStars.hallId} = ${post.hallId}
+    union all select follower_id, 'postByFollowed' from ${follows} where ${follows.followedId} = ${post.hostId}
+    union all select player_id, 'postForSavedSearch' from ${search} where ${fits}`;
+  // An open challenge is no news to a player who could not claim it.
+  const welcome = categories.filter(
+    category => post.mode !== 'open' || inRange(category, post),
+  );
   await sendNoticeToAll(
     tx,
-    sql`select player_id, 'postAtStarredHall' from ${hallStars} where ${hallStars.hallId} = ${post.hallId}
-      union all select player_id, 'postForSavedSearch' from ${search} where ${fits}`,
+    sql`select player_id, kind from (${interested}) as interested
+      join ${players} on ${players.id} = player_id where ${inArray(players.category, welcome)}`,
     {matchId, actorId: post.hostId},
   );
 }

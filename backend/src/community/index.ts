@@ -16,6 +16,7 @@ import {rankingsRoute} from './rankings.ts';
 import {reportRoute} from './reports.ts';
 import {searchRoutes} from './searches.ts';
 import {deleteSlots, postFromSlot, slotRoutes} from './slots.ts';
+import {suggestionsRoute} from './suggestions.ts';
 
 /** Reports about the player go too, since their text may name them. */
 async function erase(tx: Transaction, playerId: string): Promise<void> {
@@ -37,6 +38,7 @@ export const communityFeature: Feature = {
   routes: [
     ...blockRoutes,
     ...followRoutes,
+    suggestionsRoute,
     reportRoute,
     ...searchRoutes,
     ...slotRoutes,

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {
   api,
+  disciplines,
   enforce,
   gamesOf,
   limits,
@@ -11,7 +12,7 @@ import {
 } from '@steka/core';
 import {and, asc, eq} from 'drizzle-orm';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
-import {read, write, type Db} from '../platform/index.ts';
+import {read, write, type Db, type Transaction} from '../platform/index.ts';
 import {cities, halls, savedSearches} from '../tables/index.ts';
 import {listedHall} from './listedHall.ts';
 import {lockMembers} from './members.ts';
@@ -55,6 +56,21 @@ async function searchesOf(db: Db, playerId: string): Promise<SavedSearch[]> {
     .where(eq(savedSearches.playerId, playerId))
     .orderBy(asc(savedSearches.createdAt), asc(id));
   return rows.map(row => ({...row, hall: row.hall && toHallSummary(row.hall)}));
+}
+
+/** For a new player, who has no searches yet. */
+export async function saveCitySearches(
+  {db, now}: Transaction,
+  playerId: string,
+  cityId: string,
+): Promise<void> {
+  await db.insert(savedSearches).values(
+    disciplines.map(discipline => ({
+      ...termsOf({discipline, games: [], cityId}),
+      playerId,
+      createdAt: now,
+    })),
+  );
 }
 
 export const searchRoutes = [

@@ -2,12 +2,13 @@ import type {Feature} from '../platform/index.ts';
 import {eraseFromMatches} from './erase.ts';
 import {onMatchSignal} from './live.ts';
 import {runMatchTimer} from './commands.ts';
+import {newsRoute} from './news.ts';
 import {requestRoutes} from './requestRoutes.ts';
 import {resultRoutes} from './resultRoutes.ts';
 import {matchRoutes} from './routes.ts';
 
 export const matchFeature: Feature = {
-  routes: [...matchRoutes, ...requestRoutes, ...resultRoutes],
+  routes: [...matchRoutes, ...requestRoutes, ...resultRoutes, newsRoute],
   timers: {match: runMatchTimer},
   onSignal: onMatchSignal,
   erase: eraseFromMatches,

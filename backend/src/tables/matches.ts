@@ -25,6 +25,9 @@ import {playerId, players} from './players.ts';
 
 const inFeed = sql`state = 'open' and mode <> 'direct'`;
 
+/** Whatever has become of it since. */
+export const isPublicPost = sql`mode <> 'direct' and source <> 'logged'`;
+
 export const matches = pgTable(
   'matches',
   {
@@ -83,6 +86,9 @@ export const matches = pgTable(
     index('matches_feed_by_hall')
       .on(table.hallId, table.feedRank, table.id)
       .where(inFeed),
+    index('matches_posted_by_city')
+      .on(table.cityId, table.discipline, table.createdAt)
+      .where(isPublicPost),
     index('matches_upcoming_by_hall')
       .on(table.hallId)
       .where(sql`state in ('open', 'confirmed')`),

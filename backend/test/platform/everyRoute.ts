@@ -157,6 +157,8 @@ export function routeCases(
     ['block', '401 200 200 422 200 403 200', {id: host.id}],
     ['unblock', inGoodStanding, {id: host.id}],
     ['myBlocks', signedIn],
+    ['myNews', signedIn],
+    ['suggestedPlayers', signedIn, {cityId: 'athens', discipline: 'pool'}],
     ['follow', '401 200 404 422 200 403 200', {id: host.id}],
     ['unfollow', inGoodStanding, {id: host.id}],
     [

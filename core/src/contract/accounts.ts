@@ -74,6 +74,8 @@ export const accountApi = {
       email,
       password: newPassword,
       locale: z.enum(locales).default('en'),
+      /** Saves a search for each discipline in the home city. */
+      hearOfGames: z.boolean().optional(),
     }),
     answer: session,
   },

@@ -64,6 +64,12 @@ const rankings = z.object({
 });
 export type Rankings = z.output<typeof rankings>;
 
+const suggestedPlayer = playerSummary.extend({
+  /** A past opponent, a followed player, or the host of a recent post. */
+  reason: z.enum(['opponent', 'followed', 'host']),
+});
+export type SuggestedPlayer = z.output<typeof suggestedPlayer>;
+
 export const communityApi = {
   block: {
     method: 'PUT',
@@ -91,7 +97,7 @@ export const communityApi = {
     method: 'PUT',
     path: '/players/:id/follow',
     access: 'player',
-    summary: 'Follow a player',
+    summary: 'Follow a player, and hear of their posts',
     answer: nothing,
   },
   unfollow: {
@@ -100,6 +106,14 @@ export const communityApi = {
     access: 'player',
     summary: 'Stop following',
     answer: nothing,
+  },
+  suggestedPlayers: {
+    method: 'GET',
+    path: '/me/suggested-players',
+    access: 'player',
+    summary: 'A few players of this city whom the caller might challenge',
+    query: z.object({cityId, discipline: z.enum(disciplines)}),
+    answer: page(suggestedPlayer),
   },
   reportPlayer: {
     method: 'POST',

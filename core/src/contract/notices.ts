@@ -34,6 +34,14 @@ export const noticeApi = {
     query: pageQuery,
     answer: page(notice),
   },
+  myNews: {
+    method: 'GET',
+    path: '/me/news',
+    access: 'player',
+    summary:
+      'Of the latest notices, those that are unread and still true, newest first',
+    answer: page(notice),
+  },
   readNotices: {
     method: 'POST',
     path: '/me/notices/read',

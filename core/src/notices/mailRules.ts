@@ -58,6 +58,7 @@ const inboxOnly = null;
 /** Mail is for what needs an answer or changes a plan. */
 export const mailRules: Record<NoticeKind, MailRule | null> = {
   postAtStarredHall: newGame,
+  postByFollowed: newGame,
   postForSavedSearch: newGame,
 
   requestReceived: ifUnread('requests', requestWaits),

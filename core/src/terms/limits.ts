@@ -32,6 +32,7 @@ export const limits = {
   follows: 1000,
   playerReportsPerDay: 20,
   newGameMailsPerDay: 3,
+  suggestedPlayers: 4,
   rankingRows: 20,
   pageSize: 20,
 } as const;

@@ -1,5 +1,6 @@
 const findingKinds = [
   'postAtStarredHall',
+  'postByFollowed',
   'postForSavedSearch',
   'requestReceived',
   'requestReminder',

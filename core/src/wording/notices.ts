@@ -15,6 +15,7 @@ const headlines: Record<Notice['kind'], [string, string]> = {
     'New game at a hall you starred',
     'Νέο παιχνίδι σε αγαπημένη σου αίθουσα',
   ],
+  postByFollowed: ['{name} posted a game', '{name}: ψάχνει αντίπαλο'],
   postForSavedSearch: [
     'New game for your saved search',
     'Νέο παιχνίδι για την αναζήτησή σου',

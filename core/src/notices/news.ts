@@ -1,0 +1,35 @@
+import type {WholeMatch} from '../matches/wholeMatch.ts';
+import type {NoticeKind} from '../terms/notices.ts';
+import {days, type Instant} from '../time/durations.ts';
+import {mailRules} from './mailRules.ts';
+import {
+  always,
+  matchIsOn,
+  type Holds,
+  type StoredNotice,
+} from './stillHolds.ts';
+
+const freshFor = days(2);
+
+const beforeTheGame: Holds = (whole, notice, now) =>
+  matchIsOn(whole, notice, now) && now < whole.match.startAt;
+
+/** A phone also shows these, which are not worth a mail. */
+const phoneRules: Partial<Record<NoticeKind, Holds>> = {
+  message: matchIsOn,
+  stillOnConfirmed: beforeTheGame,
+};
+
+/** Whether a phone that learns of a notice only now should still show it. `whole` is its match, if it has one. */
+export function isNews(
+  notice: StoredNotice,
+  whole: WholeMatch | undefined,
+  now: Instant,
+): boolean {
+  const {kind, detail, createdAt} = notice;
+  const holds =
+    kind === 'stillOn' && detail === 'answered'
+      ? beforeTheGame
+      : (phoneRules[kind] ?? mailRules[kind]?.holds ?? always);
+  return now - createdAt < freshFor && (!whole || holds(whole, notice, now));
+}
