@@ -1,5 +1,5 @@
 import {api, days, enforce, limits} from '@steka/core';
-import {eq, sql} from 'drizzle-orm';
+import {eq, lt, sql} from 'drizzle-orm';
 import * as z from 'zod';
 import {
   decodeCursor,
@@ -68,9 +68,11 @@ export const noticeFeature: Feature = {
   },
 
   async upkeep({db, now}) {
-    await db.execute(
-      sql`delete from notices where ctid = any(array(
-        select ctid from notices where created_at < ${now - keptFor} limit ${sweptAtOnce}))`,
-    );
+    const old = db
+      .select({place: sql`ctid`})
+      .from(notices)
+      .where(lt(notices.createdAt, now - keptFor))
+      .limit(sweptAtOnce);
+    await db.delete(notices).where(sql`ctid = any(array${old})`);
   },
 };

@@ -1,104 +1,148 @@
+import {toIso, unblockableKinds, type Notice} from '@steka/core';
 import {
-  toIso,
-  unblockableKinds,
-  type Game,
-  type Instant,
-  type Notice,
-  type NoticeKind,
-} from '@steka/core';
-import {sql, type SQL} from 'drizzle-orm';
-import {toHallSummary, type HallSummaryRow} from '../tables/hallSummary.ts';
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {prepared, type Db} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
+import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
+import {halls, matches, notices, players} from '../tables/index.ts';
 
-export interface NoticeRow {
-  id: string;
-  serial: number;
-  playerId: string;
-  kind: NoticeKind;
-  matchId: string | null;
-  actorId: string | null;
-  detail: string | null;
-  read: boolean;
-  createdAt: Instant;
-  actor: Notice['actor'];
-  match: {game: Game; startAt: Instant; hall: HallSummaryRow} | null;
-}
-
-const value = sql.placeholder;
-const seen = (player: SQL): SQL => visibleTo(sql`notices.player_id`, player);
+const actorSeen = visibleTo(notices.playerId, notices.actorId);
 
 /** A block also hides the notices that were sent before it. */
-const shown = sql`(notices.actor_id is null
-  or notices.kind = any(${sql.param(unblockableKinds)}::text[])
-  or ${seen(sql`notices.actor_id`)})`;
+const shown = or(
+  isNull(notices.actorId),
+  inArray(notices.kind, [...unblockableKinds]),
+  actorSeen,
+);
 
 /** Whatever the blocks, a player must be able to tell which of their own matches a notice means. */
-const matchShown = sql`(notices.player_id in (matches.host_id, matches.opponent_id, matches.challenged_id)
-  or ${seen(sql`matches.host_id`)})`;
-
-const selectNotices = sql`select notices.id, serial, player_id as "playerId", kind, match_id as "matchId",
-    actor_id as "actorId", detail, read, notices.created_at as "createdAt",
-    (select json_build_object('id', id, 'displayName', display_name) from players
-      where id = notices.actor_id and not deleted and ${seen(sql`notices.actor_id`)}) as actor,
-    (select json_build_object('game', game, 'startAt', start_at, 'hall',
-        json_build_object('id', halls.id, 'name', name, 'cityId', halls.city_id, 'source', halls.source))
-      from matches join halls on halls.id = matches.hall_id
-      where matches.id = notices.match_id and ${matchShown}) as match
-  from notices where ${shown}`;
-
-export const selectInbox = prepared<
-  {playerId: string; before: number; limit: number},
-  NoticeRow
->(
-  'selectInbox',
-  sql`${selectNotices} and player_id = ${value('playerId')} and serial < ${value('before')}
-    order by serial desc limit ${value('limit')}`,
+const matchShown = or(
+  eq(notices.playerId, matches.hostId),
+  eq(notices.playerId, matches.opponentId),
+  eq(notices.playerId, matches.challengedId),
+  visibleTo(notices.playerId, matches.hostId),
 );
 
-export const selectBatch = prepared<
-  {playerIds: string[]; batchId: string; firstSerial: number},
-  NoticeRow
->(
-  'selectNoticeBatch',
-  sql`${selectNotices} and player_id = any(${value('playerIds')}::uuid[])
-    and serial >= ${value('firstSerial')} and batch_id = ${value('batchId')} order by serial`,
-);
+const selectNotices = (db: Db, ...conditions: SQL[]) =>
+  db
+    .select({
+      ...getTableColumns(notices),
+      actor: {id: players.id, displayName: players.displayName},
+      match: {game: matches.game, startAt: matches.startAt},
+      hall: hallSummaryColumns,
+    })
+    .from(notices)
+    .leftJoin(
+      players,
+      and(eq(players.id, notices.actorId), not(players.deleted), actorSeen),
+    )
+    .leftJoin(matches, and(eq(matches.id, notices.matchId), matchShown))
+    .leftJoin(halls, eq(halls.id, matches.hallId))
+    .where(and(shown, ...conditions));
 
-const selectBySerial = prepared<
-  {playerId: string; serials: number[]},
-  NoticeRow
->(
-  'selectNoticesBySerial',
-  sql`${selectNotices} and player_id = ${value('playerId')} and serial = any(${value('serials')}::bigint[]) order by serial`,
-);
+export type NoticeRow = Awaited<ReturnType<typeof selectNotices>>[number];
+
+export const selectInbox = (
+  db: Db,
+  page: {playerId: string; before: number; limit: number},
+): Promise<NoticeRow[]> =>
+  selectNotices(
+    db,
+    eq(notices.playerId, page.playerId),
+    lt(notices.serial, page.before),
+  )
+    .orderBy(desc(notices.serial))
+    .limit(page.limit)
+    .prepare('selectInbox')
+    .execute();
+
+export const selectBatch = (
+  db: Db,
+  batch: {playerIds: string[]; batchId: string; firstSerial: number},
+): Promise<NoticeRow[]> =>
+  selectNotices(
+    db,
+    // One parameter, however many players are connected.
+    sql`${notices.playerId} = any(${sql.param(batch.playerIds)}::uuid[])`,
+    gte(notices.serial, batch.firstSerial),
+    eq(notices.batchId, batch.batchId),
+  )
+    .orderBy(notices.serial)
+    .prepare('selectNoticeBatch')
+    .execute();
+
 export const selectNoticesBySerial = (
   db: Db,
   playerId: string,
   serials: number[],
-) => selectBySerial(db, {playerId, serials});
+): Promise<NoticeRow[]> =>
+  selectNotices(
+    db,
+    eq(notices.playerId, playerId),
+    inArray(notices.serial, serials),
+  ).orderBy(notices.serial);
 
 /** Gives no row if the notice is not this player's. */
-export const markRead = prepared<
-  {playerId: string; upToId: string; matchId: string | null},
-  unknown
->(
-  'markNoticesRead',
-  sql`with last as (select serial from notices where player_id = ${value('playerId')}
-        and id = ${value('upToId')} order by serial desc limit 1),
-      marked as (update notices set read = true
-        where player_id = ${value('playerId')} and not read and serial <= (select serial from last)
-          and (${value('matchId')}::uuid is null or match_id = ${value('matchId')}))
-    select 1 from last`,
-);
+export async function markRead(
+  db: Db,
+  {
+    playerId,
+    upToId,
+    matchId,
+  }: {playerId: string; upToId: string; matchId: string | null},
+): Promise<{serial: number}[]> {
+  const own = eq(notices.playerId, playerId);
+  const [last] = await db
+    .select({serial: notices.serial})
+    .from(notices)
+    .where(and(own, eq(notices.id, upToId)))
+    .orderBy(desc(notices.serial))
+    .limit(1);
+  if (last) {
+    await db
+      .update(notices)
+      .set({read: true})
+      .where(
+        and(
+          own,
+          not(notices.read),
+          lte(notices.serial, last.serial),
+          matchId ? eq(notices.matchId, matchId) : undefined,
+        ),
+      );
+  }
+  return last ? [last] : [];
+}
 
 /** The badge shows "99+" long before this. */
 const mostCounted = 1000;
 
+/** It runs for each connected player whom a post reaches, and building it takes longer than running it. */
 const selectUnread = prepared<{playerId: string}, {count: number}>(
   'countUnreadNotices',
-  sql`select count(*) from (select from notices
-    where player_id = ${value('playerId')} and not read and ${shown} limit ${mostCounted}) as unread`,
+  db =>
+    db.select({count: count()}).from(
+      db
+        .select({serial: notices.serial})
+        .from(notices)
+        .where(and(eq(notices.playerId, sql.placeholder('playerId')), not(notices.read), shown))
+        .limit(mostCounted)
+        .as('unread'),
+    ),
 );
 
 export async function countUnread(db: Db, playerId: string): Promise<number> {
@@ -107,7 +151,7 @@ export async function countUnread(db: Db, playerId: string): Promise<number> {
 }
 
 export function toNotice(row: NoticeRow): Notice {
-  const {id, kind, matchId, read, detail, actor, match} = row;
+  const {id, kind, matchId, read, detail, actor, match, hall} = row;
   return {
     id,
     kind,
@@ -116,10 +160,11 @@ export function toNotice(row: NoticeRow): Notice {
     read,
     detail,
     actor,
-    match: match && {
-      game: match.game,
-      startAt: toIso(match.startAt),
-      hall: toHallSummary(match.hall),
-    },
+    match: match &&
+      hall && {
+        game: match.game,
+        startAt: toIso(match.startAt),
+        hall: toHallSummary(hall),
+      },
   };
 }

@@ -7,6 +7,8 @@ import {queueNoticeMail} from './queueMail.ts';
 
 type Stored = {first: number | null};
 
+// Both inserts are plain SQL. Every change to a match runs one of them, for up to thousands of players, and it must
+// stay a single statement that gives back one number: `npm run bench -- stars` measures it.
 const insertNotices = prepared<
   {list: string; batchId: string; now: number},
   Stored

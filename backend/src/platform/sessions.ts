@@ -6,9 +6,9 @@ import {
   type Locale,
   type Role,
 } from '@steka/core';
-import {eq, sql} from 'drizzle-orm';
-import {sessions} from '../tables/index.ts';
-import {prepared} from './database/prepared.ts';
+import {and, eq, not} from 'drizzle-orm';
+import {players, sessions} from '../tables/index.ts';
+import type {Db} from './database/engine.ts';
 import {digest} from './secrets.ts';
 import type {Store, Transaction} from './store.ts';
 
@@ -26,26 +26,28 @@ const maxCached = 50_000;
 /** How often a session's last use is written down. */
 const noteUseEvery = days(1);
 
-const selectCaller = prepared<{tokenHash: string}, Caller & {usedAt: Instant}>(
-  'selectCaller',
-  sql`select players.id, role, category, city_id as "cityId", locale, suspended,
-      sessions.id as "sessionId", used_at as "usedAt"
-    from sessions join players on players.id = sessions.player_id
-    where token_hash = ${sql.placeholder('tokenHash')} and not deleted`,
-);
-
-const selectStanding = prepared<{sessionId: string}, {suspended: boolean}>(
-  'selectStanding',
-  sql`select suspended from sessions join players on players.id = sessions.player_id
-    where sessions.id = ${sql.placeholder('sessionId')}`,
-);
+async function selectCaller(
+  db: Db,
+  token: string,
+): Promise<(Caller & {usedAt: Instant}) | undefined> {
+  const {id, role, category, cityId, locale, suspended} = players;
+  const [row] = await db
+    .select({id, role, category, cityId, locale, suspended, sessionId: sessions.id, usedAt: sessions.usedAt})
+    .from(sessions)
+    .innerJoin(players, eq(players.id, sessions.playerId))
+    .where(and(eq(sessions.tokenHash, digest(token)), not(players.deleted)))
+    .prepare('selectCaller')
+    .execute();
+  // Only a deleted player has no city.
+  return row?.cityId ? {...row, cityId: row.cityId} : undefined;
+}
 
 /** Asks the database itself, since the session may have ended while the request waited. */
 export async function isSuspendedNow(
   {db}: Transaction,
   {sessionId}: Caller,
 ): Promise<boolean> {
-  const [standing] = await selectStanding(db, {sessionId});
+  const [standing] = await db.select({suspended: players.suspended}).from(sessions).innerJoin(players, eq(players.id, sessions.playerId)).where(eq(sessions.id, sessionId)).prepare('selectStanding').execute();
   return orRefuse(standing, 'signInNeeded').suspended;
 }
 
@@ -93,7 +95,7 @@ export class Callers {
       return cached.caller;
     }
     const changesBefore = this.#changes;
-    const [row] = await selectCaller(db, {tokenHash: digest(token)});
+    const row = await selectCaller(db, token);
     if (!row) {
       return null;
     }

@@ -1,6 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {minutes, type Instant} from '@steka/core';
-import {sql} from 'drizzle-orm';
+import {and, eq, inArray, lte, sql, type SQL} from 'drizzle-orm';
+import {timers} from '../tables/index.ts';
 import {isDatabaseAway} from './database/errors.ts';
 import {prepared} from './database/prepared.ts';
 import {reportError} from './log.ts';
@@ -17,81 +19,56 @@ interface TimerKey {
   kind: string;
   subjectId: string;
 }
-type Timer = TimerKey & {dueAt: Instant; version: string; failures: number};
-type Due = {now: Instant; kinds: string[]};
+type Timer = Omit<typeof timers.$inferSelect, 'runAt'>;
 
 const longestBackOff = minutes(10);
 const backlogAtOnce = 100;
 
 const value = sql.placeholder;
-const sameTimer = sql`kind = ${value('kind')} and subject_id = ${value('subjectId')}`;
+
+const sameTimer = ({kind, subjectId}: TimerKey): SQL | undefined =>
+  and(eq(timers.kind, kind), eq(timers.subjectId, subjectId));
 /** A timer that was set again meanwhile has a new version, and stays. */
-const unchanged = sql`${sameTimer} and version = ${value('version')}`;
-const due = sql`from timers where run_at <= ${value('now')} and kind = any(${value('kinds')}::text[])`;
+const unchanged = (timer: Timer): SQL | undefined =>
+  and(sameTimer(timer), eq(timers.version, timer.version));
 
 const claimed = sql`pg_try_advisory_xact_lock(hashtextextended(kind || subject_id, 0))`;
 
-const upsertTimer = prepared<TimerKey & {dueAt: Instant}, never>(
-  'upsertTimer',
-  sql`insert into timers (kind, subject_id, due_at, run_at)
-    values (${value('kind')}, ${value('subjectId')}, ${value('dueAt')}, ${value('dueAt')})
-    on conflict (kind, subject_id) do update set
-      due_at = excluded.due_at, run_at = excluded.run_at, version = excluded.version, failures = 0`,
-);
-const deleteTimer = prepared<TimerKey, never>(
-  'deleteTimer',
-  sql`delete from timers where ${sameTimer}`,
-);
-const findDue = prepared<Due, unknown>(
-  'findDueTimer',
-  sql`select 1 ${due} order by run_at limit 1`,
-);
 /**
  * Skips what another process holds, as SKIP LOCKED would, but with an advisory lock.
  * Requests lock players first and timer rows last, so holding the row while waiting for a player could deadlock.
  */
-const claimNext = prepared<Due, Timer>(
+const claimNext = prepared<{now: Instant; kinds: string[]}, Timer>(
   'claimTimer',
   sql`select kind, subject_id as "subjectId", due_at as "dueAt", version, failures
-    from (select * ${due} order by run_at limit 50) as next
+    from (select * from timers where run_at <= ${value('now')} and kind = any(${value('kinds')}::text[])
+      order by run_at limit 50) as next
     where ${claimed} limit 1`,
-);
-const findBacklog = prepared<
-  {now: Instant},
-  TimerKey & {runAt: Instant; failures: number}
->(
-  'findTimerBacklog',
-  sql`select kind, subject_id as "subjectId", run_at as "runAt", failures from timers
-    where run_at <= ${value('now')} order by run_at limit ${sql.raw(String(backlogAtOnce + 1))}`,
 );
 const claimAll = prepared<{kind: string; subjectIds: string[]}, {id: string}>(
   'claimTimers',
   sql`select subject_id as id from (select ${value('kind')}::text as kind) as wanted,
     unnest(${value('subjectIds')}::text[]) as subject_id where ${claimed}`,
 );
-const findUnchanged = prepared<Timer, unknown>(
-  'findUnchangedTimer',
-  sql`select 1 from timers where ${unchanged}`,
-);
-const finishTimer = prepared<Timer, never>(
-  'finishTimer',
-  sql`delete from timers where ${unchanged}`,
-);
-const postponeTimer = prepared<Timer & {runAt: Instant}, never>(
-  'postponeTimer',
-  sql`update timers set run_at = ${value('runAt')}, failures = failures + 1 where ${unchanged}`,
-);
 
 /** Each kind and subject has one timer: this replaces it, or with null removes it. */
 export async function setTimer(
-  tx: Transaction,
+  {db}: Transaction,
   kind: string,
   subjectId: string,
   dueAt: Instant | null,
 ): Promise<void> {
-  await (dueAt === null
-    ? deleteTimer(tx.db, {kind, subjectId})
-    : upsertTimer(tx.db, {kind, subjectId, dueAt}));
+  if (dueAt === null) {
+    await db.delete(timers).where(sameTimer({kind, subjectId})).prepare('deleteTimer').execute();
+    return;
+  }
+  const set = {dueAt, runAt: dueAt, version: randomUUID(), failures: 0};
+  await db
+    .insert(timers)
+    .values({kind, subjectId, ...set})
+    .onConflictDoUpdate({target: [timers.kind, timers.subjectId], set})
+    .prepare('setTimer')
+    .execute();
 }
 
 /**
@@ -102,7 +79,7 @@ export async function claimBacklog(
   {db, now}: Transaction,
   kind: string,
 ): Promise<{subjectIds: string[]; upTo: Instant}> {
-  const line = await findBacklog(db, {now});
+  const line = await db.select().from(timers).where(lte(timers.runAt, now)).orderBy(timers.runAt).limit(backlogAtOnce + 1);
   const firstLeft = line.find(
     (timer, place) =>
       timer.kind !== kind || timer.failures > 0 || place === backlogAtOnce,
@@ -125,9 +102,9 @@ async function runNext(
     await store.transaction(async tx => {
       [timer] = await claimNext(tx.db, {now: tx.now, kinds});
       // The claim saw the rows as they were before it got the lock.
-      if (timer && (await findUnchanged(tx.db, timer)).length > 0) {
+      if (timer && (await tx.db.$count(timers, unchanged(timer))) > 0) {
         await handlers[timer.kind]?.(tx, timer.subjectId, timer.dueAt);
-        await finishTimer(tx.db, timer);
+        await tx.db.delete(timers).where(unchanged(timer));
       }
     });
   } catch (error) {
@@ -136,7 +113,7 @@ async function runNext(
     }
     reportError(error, `timer ${timer.kind}`);
     const backOff = Math.min(1000 * 2 ** timer.failures, longestBackOff);
-    await postponeTimer(store.db, {...timer, runAt: store.clock() + backOff});
+    await store.db.update(timers).set({runAt: store.clock() + backOff, failures: timer.failures + 1}).where(unchanged(timer));
   }
   return timer !== undefined;
 }
@@ -147,8 +124,8 @@ export async function runDueTimers(
   handlers: Record<string, TimerHandler>,
   stop: AbortSignal,
 ): Promise<void> {
-  const kinds = Object.keys(handlers);
-  if ((await findDue(store.db, {now: store.clock(), kinds})).length > 0) {
+  const due = await store.db.select({kind: timers.kind}).from(timers).where(and(lte(timers.runAt, store.clock()), inArray(timers.kind, Object.keys(handlers)))).orderBy(timers.runAt).limit(1);
+  if (due.length > 0) {
     while (!stop.aborted && (await runNext(store, handlers))) {
       // The embedded engine never waits, so a long backlog would shut requests out.
       await letOthersRun();
