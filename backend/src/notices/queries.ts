@@ -139,7 +139,13 @@ const selectUnread = prepared<{playerId: string}, {count: number}>(
       db
         .select({serial: notices.serial})
         .from(notices)
-        .where(and(eq(notices.playerId, sql.placeholder('playerId')), not(notices.read), shown))
+        .where(
+          and(
+            eq(notices.playerId, sql.placeholder('playerId')),
+            not(notices.read),
+            shown,
+          ),
+        )
         .limit(mostCounted)
         .as('unread'),
     ),

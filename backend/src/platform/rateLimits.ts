@@ -1,5 +1,5 @@
 import {Refused, type RefusalCode} from '@steka/core';
-import {eq, sql} from 'drizzle-orm';
+import {eq, inArray, lt, sql} from 'drizzle-orm';
 import {rateCounts} from '../tables/index.ts';
 import {prepared} from './database/prepared.ts';
 import {digest} from './secrets.ts';
@@ -16,6 +16,7 @@ export interface Allowance {
 
 const now = sql.placeholder('now');
 
+/** Every write runs it, and built anew by Drizzle it took twice as long. */
 const countUse = prepared<
   {key: string; now: number; per: number},
   {used: number; resets_at: number}
@@ -88,6 +89,10 @@ export async function refund(
 }
 
 export async function sweepRateCounts(tx: Transaction): Promise<void> {
-  await tx.db.execute(sql`delete from rate_counts where key in
-    (select key from rate_counts where resets_at < ${tx.now} for update skip locked)`);
+  const lapsed = tx.db
+    .select({key: rateCounts.key})
+    .from(rateCounts)
+    .where(lt(rateCounts.resetsAt, tx.now))
+    .for('update', {skipLocked: true});
+  await tx.db.delete(rateCounts).where(inArray(rateCounts.key, lapsed));
 }

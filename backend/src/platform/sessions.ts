@@ -32,7 +32,16 @@ async function selectCaller(
 ): Promise<(Caller & {usedAt: Instant}) | undefined> {
   const {id, role, category, cityId, locale, suspended} = players;
   const [row] = await db
-    .select({id, role, category, cityId, locale, suspended, sessionId: sessions.id, usedAt: sessions.usedAt})
+    .select({
+      id,
+      role,
+      category,
+      cityId,
+      locale,
+      suspended,
+      sessionId: sessions.id,
+      usedAt: sessions.usedAt,
+    })
     .from(sessions)
     .innerJoin(players, eq(players.id, sessions.playerId))
     .where(and(eq(sessions.tokenHash, digest(token)), not(players.deleted)))
@@ -47,7 +56,13 @@ export async function isSuspendedNow(
   {db}: Transaction,
   {sessionId}: Caller,
 ): Promise<boolean> {
-  const [standing] = await db.select({suspended: players.suspended}).from(sessions).innerJoin(players, eq(players.id, sessions.playerId)).where(eq(sessions.id, sessionId)).prepare('selectStanding').execute();
+  const [standing] = await db
+    .select({suspended: players.suspended})
+    .from(sessions)
+    .innerJoin(players, eq(players.id, sessions.playerId))
+    .where(eq(sessions.id, sessionId))
+    .prepare('selectStanding')
+    .execute();
   return orRefuse(standing, 'signInNeeded').suspended;
 }
 

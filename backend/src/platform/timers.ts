@@ -59,7 +59,11 @@ export async function setTimer(
   dueAt: Instant | null,
 ): Promise<void> {
   if (dueAt === null) {
-    await db.delete(timers).where(sameTimer({kind, subjectId})).prepare('deleteTimer').execute();
+    await db
+      .delete(timers)
+      .where(sameTimer({kind, subjectId}))
+      .prepare('deleteTimer')
+      .execute();
     return;
   }
   const set = {dueAt, runAt: dueAt, version: randomUUID(), failures: 0};
@@ -79,7 +83,12 @@ export async function claimBacklog(
   {db, now}: Transaction,
   kind: string,
 ): Promise<{subjectIds: string[]; upTo: Instant}> {
-  const line = await db.select().from(timers).where(lte(timers.runAt, now)).orderBy(timers.runAt).limit(backlogAtOnce + 1);
+  const line = await db
+    .select()
+    .from(timers)
+    .where(lte(timers.runAt, now))
+    .orderBy(timers.runAt)
+    .limit(backlogAtOnce + 1);
   const firstLeft = line.find(
     (timer, place) =>
       timer.kind !== kind || timer.failures > 0 || place === backlogAtOnce,
@@ -113,7 +122,10 @@ async function runNext(
     }
     reportError(error, `timer ${timer.kind}`);
     const backOff = Math.min(1000 * 2 ** timer.failures, longestBackOff);
-    await store.db.update(timers).set({runAt: store.clock() + backOff, failures: timer.failures + 1}).where(unchanged(timer));
+    await store.db
+      .update(timers)
+      .set({runAt: store.clock() + backOff, failures: timer.failures + 1})
+      .where(unchanged(timer));
   }
   return timer !== undefined;
 }
@@ -124,7 +136,17 @@ export async function runDueTimers(
   handlers: Record<string, TimerHandler>,
   stop: AbortSignal,
 ): Promise<void> {
-  const due = await store.db.select({kind: timers.kind}).from(timers).where(and(lte(timers.runAt, store.clock()), inArray(timers.kind, Object.keys(handlers)))).orderBy(timers.runAt).limit(1);
+  const due = await store.db
+    .select({kind: timers.kind})
+    .from(timers)
+    .where(
+      and(
+        lte(timers.runAt, store.clock()),
+        inArray(timers.kind, Object.keys(handlers)),
+      ),
+    )
+    .orderBy(timers.runAt)
+    .limit(1);
   if (due.length > 0) {
     while (!stop.aborted && (await runNext(store, handlers))) {
       // The embedded engine never waits, so a long backlog would shut requests out.

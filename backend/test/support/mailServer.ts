@@ -25,7 +25,10 @@ export async function startMailServer() {
       }
     },
     async onData(stream, {envelope}, done) {
-      const mail = await simpleParser(stream);
+      const mail = await simpleParser(stream).catch(done);
+      if (!mail) {
+        return;
+      }
       received.push(
         Object.assign(mail, {recipient: envelope.rcptTo[0]!.address}),
       );
