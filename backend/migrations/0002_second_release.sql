@@ -26,13 +26,20 @@ CREATE TABLE "new_game_mails" (
 	"sent_at" bigint NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "join_requests" ADD COLUMN "start_at" bigint;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_host" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_opp" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "innings_limit" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "edited_at" bigint;--> statement-breakpoint
+ALTER TABLE "matches" ADD COLUMN "proposal" jsonb;--> statement-breakpoint
+ALTER TABLE "matches" ADD COLUMN "host_booked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "matches" ADD COLUMN "hall_retired" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "no_show_reports" ADD COLUMN "reporter_gone" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "results" ADD COLUMN "sheet" jsonb;--> statement-breakpoint
+ALTER TABLE "notices" ADD COLUMN "start_at" bigint;--> statement-breakpoint
+ALTER TABLE "notices" ADD COLUMN "hall_id" uuid;--> statement-breakpoint
+ALTER TABLE "notices" ADD COLUMN "game" text;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "email_verified" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "pending_email" text;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "muted_groups" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint

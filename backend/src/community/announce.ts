@@ -43,6 +43,7 @@ export async function announce(
         eq(matches.id, matchId),
         eq(matches.state, 'open'),
         ne(matches.mode, 'direct'),
+        eq(matches.hostBooked, false),
       ),
     );
   if (!post || !(await trySpend(tx, announcements, post.hostId))) {

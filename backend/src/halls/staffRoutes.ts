@@ -1,4 +1,5 @@
 import {api, linkTo, Refused} from '@steka/core';
+import {countGamesAhead} from '../matches/hallChanges.ts';
 import {read, write, type Route} from '../platform/index.ts';
 import {logStaffAction} from '../audit/log.ts';
 import {closeCorrection, openCorrections} from './corrections.ts';
@@ -36,6 +37,10 @@ export const staffRoutes: Route[] = [
     });
     return toHall(hall);
   }),
+
+  read(api.hallGamesAhead, async ({db, params}) =>
+    countGamesAhead(db, [(await hallById(db, params.id)).id]),
+  ),
 
   read(api.hallPoster, async ({db, params, publicUrl}) => {
     const hall = toHall(await hallById(db, params.id));

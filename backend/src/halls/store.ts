@@ -1,6 +1,6 @@
 import {Refused, type HallEntry, type HallSource} from '@steka/core';
 import {eq, sql} from 'drizzle-orm';
-import {followHallMoves} from '../matches/hallMoves.ts';
+import {followHalls} from '../matches/hallChanges.ts';
 import {newValuesOf} from '../platform/database/rowJson.ts';
 import type {Db, Transaction} from '../platform/index.ts';
 import {halls} from '../tables/index.ts';
@@ -54,9 +54,13 @@ export async function saveHalls(
   if (changed.length > 0) {
     tx.publish({kind: 'refresh', playerIds: null});
   }
-  const oldCity = new Map(before.map(({id, cityId}) => [id, cityId]));
-  const moved = changed.filter(
-    ({id, cityId}) => (oldCity.get(id) ?? cityId) !== cityId,
+  const stored = new Map(before.map(hall => [hall.id, hall]));
+  const movedOrRetired = changed.filter(hall => {
+    const {cityId, retired} = stored.get(hall.id) ?? hall;
+    return cityId !== hall.cityId || retired !== hall.retired;
+  });
+  await followHalls(
+    tx,
+    movedOrRetired.map(({id}) => id),
   );
-  await followHallMoves(tx, moved);
 }

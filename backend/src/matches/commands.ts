@@ -7,10 +7,8 @@ import {
   type Command,
   type MatchUpdate,
 } from '@steka/core';
-import {sql} from 'drizzle-orm';
 import {
   claimBacklog,
-  prepared,
   Retry,
   setTimer,
   type Transaction,
@@ -21,22 +19,13 @@ import {
   type Admit,
   type LockedPlayers,
 } from '../players/locks.ts';
-import {loadMatches, loadVisibleMatch, type LoadedMatch} from './load.ts';
-import {dueAtOf, storeChanges, storeUpdate} from './store.ts';
-
-// Prepared, since every command runs it.
-const lock = prepared<{ids: string[]}, {id: string}>(
-  'lock_matches',
-  sql`select id from matches where id = any(${sql.placeholder('ids')}::uuid[]) order by id for no key update`,
-);
-
-/** Call it once in a transaction, after `lockPlayers`. */
-export async function lockMatches(
-  tx: Transaction,
-  ids: string[],
-): Promise<void> {
-  await lock(tx.db, {ids});
-}
+import {
+  loadMatches,
+  loadVisibleMatch,
+  lockMatches,
+  type LoadedMatch,
+} from './load.ts';
+import {dueAtOf, followBookings, storeChanges, storeUpdate} from './store.ts';
 
 /** Someone may have taken the seat while this transaction waited for its locks, and their lock would now be out of order. */
 function requireLocked(locked: LockedPlayers, {match}: WholeMatch): void {
@@ -145,6 +134,14 @@ export async function runMatchTimer(
       await setTimer(tx, 'match', update.match.id, dueAtOf(update));
     }
   }
+}
+
+export async function runHostBookedTimer(
+  tx: Transaction,
+  hostId: string,
+): Promise<void> {
+  await lockPlayers(tx, [hostId]);
+  await followBookings(tx, [hostId]);
 }
 
 /** Runs the same command on several matches, whose players the caller has locked. */

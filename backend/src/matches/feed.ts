@@ -78,7 +78,7 @@ export function feedQuery(terms: Terms): SQL {
   return sql`select m.id, m.feed_rank as rank, concat_ws(' ', m.xmin, p.xmin, h.xmin) as version,
       m.id = any(array(select match_id from join_requests where player_id = ${viewer} and state = 'pending')) as asked
     from matches m join players p on p.id = m.host_id join halls h on h.id = m.hall_id
-    where m.state = 'open' and m.mode <> 'direct' and ${sql.join(filters, sql` and `)}
+    where m.state = 'open' and m.mode <> 'direct' and not m.host_booked and ${sql.join(filters, sql` and `)}
     order by m.feed_rank, m.id limit ${unseen(sql.raw(String(limits.pageSize + 1)), 'int')}`;
 }
 

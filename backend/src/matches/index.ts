@@ -1,7 +1,7 @@
 import type {Feature} from '../platform/index.ts';
 import {eraseFromMatches} from './erase.ts';
 import {onMatchSignal} from './live.ts';
-import {runMatchTimer} from './commands.ts';
+import {runHostBookedTimer, runMatchTimer} from './commands.ts';
 import {newsRoute} from './news.ts';
 import {requestRoutes} from './requestRoutes.ts';
 import {resultRoutes} from './resultRoutes.ts';
@@ -9,7 +9,7 @@ import {matchRoutes} from './routes.ts';
 
 export const matchFeature: Feature = {
   routes: [...matchRoutes, ...requestRoutes, ...resultRoutes, newsRoute],
-  timers: {match: runMatchTimer},
+  timers: {match: runMatchTimer, hostBooked: runHostBookedTimer},
   onSignal: onMatchSignal,
   erase: eraseFromMatches,
 };

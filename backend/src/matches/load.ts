@@ -5,7 +5,7 @@ import {
   hallSummaryColumns,
   type HallSummaryRow,
 } from '../tables/hallSummary.ts';
-import {prepared, type Db} from '../platform/index.ts';
+import {prepared, type Db, type Transaction} from '../platform/index.ts';
 import {summaryColumns, type SummaryRow} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {
@@ -84,4 +84,20 @@ export async function loadVisibleMatch(
     (await loadVisibleMatches(db, [id], viewerId))[0],
     'notFound',
   );
+}
+
+// Prepared, since every command runs it.
+const lock = prepared<{ids: string[]}, {id: string}>(
+  'lock_matches',
+  sql`select id from matches where id = any(${sql.placeholder('ids')}::uuid[]) order by id for no key update`,
+);
+
+/** Call it after `lockPlayers`, with all the matches that the transaction is known to need. */
+export async function lockMatches(
+  tx: Transaction,
+  ids: string[],
+): Promise<void> {
+  if (ids.length > 0) {
+    await lock(tx.db, {ids});
+  }
 }

@@ -47,7 +47,7 @@ const loadPostChecks = prepared<
   PostChecks
 >(
   'post_checks',
-  sql`select (select city_id from halls where id = ${sql.placeholder('hallId')} and not retired) as "cityId",
+  sql`select (select city_id from halls where id = ${sql.placeholder('hallId')} and not retired for key share) as "cityId",
     ${visibleTo(host, opponent)} as "opponentVisible",
     (select count(*) from match_sides where player_id = ${host} and section = 'upcoming' and opponent_id is null) as "openPosts"`,
 );

@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {
   acceptRequest,
   api,
+  applyCommand,
+  askForTime,
   askToJoin,
   checkSeen,
   declineRequest,
@@ -16,11 +18,12 @@ import {
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {prepared, read, write, type Transaction} from '../platform/index.ts';
+import {activePlayer} from '../players/locks.ts';
 import {limitTries} from './limits.ts';
 import {detailAfter} from './answers.ts';
 import {loadMyRequests} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
-import {runCommandAs} from './commands.ts';
+import {commit, openAs, runCommandAs} from './commands.ts';
 import {toRequestCards} from './requestCards.ts';
 import {seat} from './seating.ts';
 import {toJoinRequest} from './views.ts';
@@ -99,10 +102,17 @@ export const requestRoutes = [
     };
   }),
   write(api.askToJoin, async ({tx, caller, params, body}) => {
-    const update = await runCommandAs(tx, caller.id, params.id, draft => {
+    const [locked, whole] = await openAs(tx, caller.id, params.id);
+    const asked = applyCommand(whole, tx.now, draft => {
       checkSeen(draft, body.seen);
-      askToJoin(draft, caller.id, randomUUID());
+      if (body.startAt) {
+        const asker = activePlayer(locked, caller.id);
+        askForTime(draft, asker, randomUUID(), Date.parse(body.startAt));
+      } else {
+        askToJoin(draft, caller.id, randomUUID());
+      }
     });
+    const update = await commit(tx, locked, whole, asked);
     await limitTries(tx, caller.id, update.match);
     // Counted under the asker's lock, with this request among them.
     const [pending] = await countPending(tx.db, {playerId: caller.id});
@@ -114,14 +124,16 @@ export const requestRoutes = [
     );
     return answerWith(tx, caller.id, update);
   }),
-  write(
-    api.acceptRequest,
-    onRequest((tx, actorId, {matchId, askerId}) =>
+  write(api.acceptRequest, call => {
+    const {startAt} = call.body;
+    const seenStart =
+      typeof startAt === 'string' ? Date.parse(startAt) : startAt;
+    return onRequest((tx, actorId, {matchId, askerId}) =>
       seat(tx, {actorId, matchId, joinerId: askerId}, (update, pairing) =>
-        acceptRequest(update, actorId, pairing),
+        acceptRequest(update, actorId, pairing, seenStart),
       ),
-    ),
-  ),
+    )(call);
+  }),
   write(
     api.declineRequest,
     onRequest((tx, playerId, {matchId, askerId}) =>

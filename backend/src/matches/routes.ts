@@ -1,9 +1,12 @@
 import {
+  acceptMove,
   answerStillOn,
   api,
   cancelMatch,
   checkSeen,
   claimSeat,
+  declineMove,
+  proposeMove,
   sendMessage,
 } from '@steka/core';
 import {read, write} from '../platform/index.ts';
@@ -54,6 +57,22 @@ export const matchRoutes = [
     );
     return detailAfter(tx, caller.id, update);
   }),
+  write(
+    api.proposeMove,
+    commandHandler((update, playerId, {startAt}) =>
+      proposeMove(update, playerId, Date.parse(startAt)),
+    ),
+  ),
+  write(api.acceptMove, async ({tx, caller, params, body}) => {
+    const update = await seat(
+      tx,
+      {actorId: caller.id, matchId: params.id},
+      (draft, pairing) =>
+        acceptMove(draft, caller.id, pairing, Date.parse(body.startAt)),
+    );
+    return detailAfter(tx, caller.id, update);
+  }),
+  write(api.declineMove, commandHandler(declineMove)),
   write(api.cancelMatch, commandHandler(cancelMatch)),
   write(
     api.answerStillOn,

@@ -10,6 +10,7 @@ import {
   type MatchUpdate,
 } from '@steka/core';
 import {and, eq} from 'drizzle-orm';
+import {isEqual, xorWith} from 'es-toolkit';
 import {sendNotices} from '../notices/send.ts';
 import {setTimer, type Transaction} from '../platform/index.ts';
 import {refreshRecords} from '../records/refresh.ts';
@@ -23,6 +24,7 @@ import {
   results,
 } from '../tables/index.ts';
 import {upserter} from '../platform/database/rowJson.ts';
+import {changesToPostsOf} from './bookedHosts.ts';
 import {topicsOf} from './live.ts';
 
 const upsertMatches = upserter(matches, ['id']);
@@ -110,6 +112,28 @@ function playersToRecount(before: WholeMatch, update: MatchUpdate): string[] {
   ]);
 }
 
+/** Those who gained, lost or moved a seat, and a host whose post is new or has a new start. */
+function playersWithNewPlans(
+  {before, update}: Change<WholeMatch | null>,
+  now: Instant,
+): string[] {
+  const plansIn = (whole: WholeMatch) =>
+    sidesOf(whole, now)
+      .filter(({booked}) => booked || whole.match.state === 'open')
+      .map(({playerId, startAt, booked}) => ({
+        playerId,
+        startAt,
+        booked,
+        liveUntil: booked ? null : whole.match.liveUntil,
+      }));
+  const [was, is] = [before ? plansIn(before) : [], plansIn(update)];
+  return xorWith(
+    was.filter(({booked}) => booked || is.length > 0),
+    is,
+    isEqual,
+  ).map(({playerId}) => playerId);
+}
+
 function publishChange(
   tx: Transaction,
   before: WholeMatch | null,
@@ -164,6 +188,26 @@ export async function storeChanges(
   }
   for (const {before, update} of changes) {
     publishChange(tx, before, update);
+  }
+  await followBookings(
+    tx,
+    distinct(changes.flatMap(change => playersWithNewPlans(change, tx.now))),
+  );
+}
+
+/** Hides these players' posts that clash with their seats, and brings back those that no longer do. */
+export async function followBookings(
+  tx: Transaction,
+  playerIds: string[],
+): Promise<void> {
+  const changes =
+    playerIds.length > 0 ? await changesToPostsOf(tx, playerIds) : [];
+  if (changes.length > 0) {
+    await storeChanges(
+      tx,
+      changes,
+      changes.flatMap(({update}) => update.notices),
+    );
   }
 }
 

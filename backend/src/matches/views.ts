@@ -47,6 +47,7 @@ export function toJoinRequest(request: RequestEntry): JoinRequest {
       'ending',
       'remindedCount',
     ]),
+    startAt: toIsoOrNull(request.startAt),
     createdAt: toIso(request.createdAt),
   };
 }
@@ -168,6 +169,7 @@ export function toCard({match, host, hall}: CardRows): Omit<Match, 'asked'> {
       'catMin',
       'catMax',
       'state',
+      'hostBooked',
       'source',
     ]),
     ...targetOf(match),
@@ -202,6 +204,7 @@ export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
 const outsiders = {
   stillOnAt: null,
   stillOn: null,
+  proposal: null,
   messages: [],
   story: [],
   noShows: [],
@@ -216,7 +219,7 @@ function insiders(
   readsWordsOf: ReadsWordsOf,
 ): Pick<MatchDetail, keyof typeof outsiders | 'result' | 'ending'> {
   const {match} = whole;
-  const {stillOn, decision} = match;
+  const {stillOn, proposal, decision} = match;
   const appeal = resultAppealOf(whole);
   return {
     result: toResult(whole, readsWordsOf),
@@ -228,6 +231,10 @@ function insiders(
       askedAt: toIso(stillOn.askedAt),
       releaseAt: toIsoOrNull(stillOn.releaseAt),
       confirmedAt: toIsoOrNull(stillOn.confirmedAt),
+    },
+    proposal: proposal && {
+      byId: proposal.byId,
+      startAt: toIso(proposal.startAt),
     },
     messages: match.messages.map(({senderId, code, sentAt}) => ({
       senderId,
@@ -273,6 +280,7 @@ export function toMatchDetail(
       ? insiders(loaded, authorId => authorId === viewerId)
       : {...outsiders, ending: hasStarted(match) ? null : match.ending}),
     section: plays(match, viewerId) ? sectionOf(match) : null,
+    hallRetired: match.hallRetired,
     challenged: match.challengedId
       ? personOf(loaded, match.challengedId)
       : null,

@@ -51,7 +51,10 @@ const selectNotices = (db: Db, ...conditions: SQL[]) =>
       and(eq(players.id, notices.actorId), not(players.deleted), actorSeen),
     )
     .leftJoin(matches, and(eq(matches.id, notices.matchId), matchShown))
-    .leftJoin(halls, eq(halls.id, matches.hallId))
+    .leftJoin(
+      halls,
+      eq(halls.id, sql`coalesce(${notices.hallId}, ${matches.hallId})`),
+    )
     .where(and(shown, ...conditions));
 
 export type NoticeRow = Awaited<ReturnType<typeof selectNotices>>[number];
@@ -168,8 +171,8 @@ export function toNotice(row: NoticeRow): Notice {
     actor,
     match: match &&
       hall && {
-        game: match.game,
-        startAt: toIso(match.startAt),
+        game: row.game ?? match.game,
+        startAt: toIso(row.startAt ?? match.startAt),
         hall: toHallSummary(hall),
       },
   };

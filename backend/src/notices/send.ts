@@ -15,14 +15,16 @@ const insertNotices = prepared<
 >(
   'insertNotices',
   sql`with stored as (
-      insert into notices (player_id, kind, match_id, actor_id, detail, batch_id, created_at)
-      select "playerId", kind, "matchId", "actorId", detail,
+      insert into notices (player_id, kind, match_id, actor_id, detail, start_at, hall_id, game, batch_id, created_at)
+      select "playerId", kind, "matchId", "actorId", detail, m.start_at, m.hall_id, m.game,
         ${sql.placeholder('batchId')}::uuid, ${sql.placeholder('now')}::bigint
-      from json_to_recordset(${sql.placeholder('list')}::text::json)
-        as given ("playerId" uuid, kind text, "matchId" uuid, "actorId" uuid, detail text)
+      from rows from (json_to_recordset(${sql.placeholder('list')}::text::json)
+        as ("playerId" uuid, kind text, "matchId" uuid, "actorId" uuid, detail text)) with ordinality as given
+        left join matches m on m.id = "matchId"
       where not (select deleted from players where id = "playerId")
         and ("actorId" is null or kind = any(${sql.param(unblockableKinds)}::text[])
           or ${visibleTo(sql`"playerId"`, sql`"actorId"`)})
+      order by ordinality
       returning serial)
     select min(serial) as first from stored`,
 );
@@ -74,11 +76,11 @@ export async function sendNoticeToAll(
   const batchId = randomUUID();
   const {rows} = await tx.db.execute<Stored>(
     sql`with stored as (
-        insert into notices (player_id, kind, match_id, actor_id, batch_id, created_at)
-        select player_id, min(kind), ${matchId}::uuid, ${actorId}::uuid, ${batchId}::uuid, ${tx.now}::bigint
-        from (${recipients.getSQL()}) as named (player_id, kind)
+        insert into notices (player_id, kind, match_id, actor_id, start_at, hall_id, game, batch_id, created_at)
+        select player_id, min(kind), m.id, ${actorId}::uuid, m.start_at, m.hall_id, m.game, ${batchId}::uuid, ${tx.now}::bigint
+        from (${recipients.getSQL()}) as named (player_id, kind) join matches m on m.id = ${matchId}
         where player_id <> ${actorId} and ${visibleTo(actorId, sql`player_id`)}
-        group by player_id
+        group by player_id, m.id
         returning serial)
       select min(serial) as first from stored`,
   );

@@ -1,4 +1,4 @@
-import type {NoticeKind} from '@steka/core';
+import type {Game, NoticeKind} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {
   bigserial,
@@ -47,6 +47,10 @@ export const notices = pgTable(
     matchId: uuid(),
     actorId: uuid(),
     detail: text(),
+    /** What the match was when this was sent. Null in the notices of the first release. */
+    startAt: instant(),
+    hallId: uuid(),
+    game: text().$type<Game>(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },

@@ -15,6 +15,8 @@ const faults = {
     where array[a.host_id, a.opponent_id] && array[b.host_id, b.opponent_id]
       and a.state in ('confirmed', 'awaitingResult') and b.state in ('confirmed', 'awaitingResult')
       and a.result_version = 0 and b.result_version = 0`,
+  wronglyListed: sql`select 1 from matches m where state = 'open' and live_until is null and host_booked <> exists (
+    select from match_sides s where s.player_id = m.host_id and booked and abs(s.start_at - m.start_at) < 7200000)`,
   pendingOnFilled: sql`select 1 from join_requests r join matches m on m.id = r.match_id where r.state = 'pending' and m.state <> 'open'`,
   noticesTwice: sql`select kind from notices where match_id is not null group by player_id, kind, match_id, actor_id, created_at
     having count(*) > case kind when 'requestReminder' then 2 else 1 end`,
@@ -38,6 +40,7 @@ test('random actions and clock jumps by several players keep every match sound',
     list.push(...(answer.status === 200 ? [answer.body] : []));
     return answer;
   };
+  const soon = pick => server.in(minutes(30 + (pick % 7) * 45));
   const post = (player, pick) => {
     const kind = from(
       [
@@ -52,13 +55,36 @@ test('random actions and clock jumps by several players keep every match sound',
     return player
       .attempt('postMatch', {
         ...terms,
-        startAt: server.in(minutes(30 + (pick % 7) * 45)),
+        startAt: soon(pick),
         ...kind,
       })
       .then(keepIn(matches));
   };
   const ask = (player, pick) =>
-    onMatch('askToJoin')(player, pick).then(keepIn(requests));
+    onMatch('askToJoin', () => ({startAt: pick % 3 ? null : soon(pick)}))(
+      player,
+      pick,
+    ).then(keepIn(requests));
+  let moved = 0;
+  const moveAny = async (_, pick) => {
+    const match = from(
+      await rows(
+        sql`select id, host_id, opponent_id from matches where state = 'confirmed' order by created_at`,
+      ),
+      pick,
+    );
+    if (!match) {
+      return;
+    }
+    const pair = players.filter(({id}) =>
+      [match.host_id, match.opponent_id].includes(id),
+    );
+    const input = {id: match.id, startAt: soon(pick)};
+    await from(pair, pick).attempt('proposeMove', input);
+    const answer = await from(pair, pick + 1).attempt('acceptMove', input);
+    moved += Number(answer.status === 200);
+    return answer;
+  };
   const accept = (_, pick) => {
     const request = recent(requests, pick);
     const hostId = matches.find(match => match.id === request.matchId)?.hostId;
@@ -75,6 +101,7 @@ test('random actions and clock jumps by several players keep every match sound',
     ask,
     accept,
     accept,
+    moveAny,
     onMatch('claimMatch'),
     onMatch('claimMatch'),
     onMatch('cancelMatch'),
@@ -122,9 +149,16 @@ test('random actions and clock jumps by several players keep every match sound',
         sql`(select count(*) from (${query}) found) as ${sql.identifier(name)}`,
     );
     expect(await rows(sql`select ${sql.join(counts, sql`, `)}`)).toEqual([
-      {doubleBookings: 0, pendingOnFilled: 0, noticesTwice: 0, withoutTimer: 0},
+      {
+        doubleBookings: 0,
+        wronglyListed: 0,
+        pendingOnFilled: 0,
+        noticesTwice: 0,
+        withoutTimer: 0,
+      },
     ]);
   }
+  expect(moved).toBeGreaterThan(2);
   expect([...seen]).toEqual(
     expect.arrayContaining([
       'open',

@@ -28,7 +28,7 @@ test('the feed shows the same card as the match, to guests too, and no email', a
   expect(items).toMatchObject([
     {id, note: 'Table 4', catMin: 'B', catMax: 'D', host: {id: ana.id}},
   ]);
-  expect(detail).toMatchObject({...items[0], actions: ['claim']});
+  expect(detail).toMatchObject({...items[0], actions: ['askForTime', 'claim']});
   expect(JSON.stringify(detail)).not.toContain(ana.email);
 });
 
@@ -129,7 +129,7 @@ test('a direct challenge is seen by its two players only', async () => {
     expect((await outsider.refusal(call, {id})).status).toBe(404);
   }
   expect(await ben.call('myRequests')).toMatchObject({
-    challenges: [{id, actions: ['cancel', 'claim']}],
+    challenges: [{id, actions: ['cancel', 'askForTime', 'claim']}],
     outgoing: [],
   });
   expect(await ana.call('myRequests')).toMatchObject({

@@ -100,6 +100,36 @@ test('one player racing for ten clashing seats by every way in gets one', async 
   }
 });
 
+test('moves, a claim and a request for another time that race for one evening book it once', async () => {
+  for (let round = 0; round < 3; round++) {
+    const [racer, ...rivals] = await games.players(5);
+    const startAt = server.in(days(9));
+    const calls = [];
+    for (const [index, rival] of rivals.slice(0, 2).entries()) {
+      const {id} = await games.seat(rival, racer, {
+        startAt: server.in(days(1 + index)),
+      });
+      const [proposer, other] = index ? [racer, rival] : [rival, racer];
+      await proposer.call('proposeMove', {id, startAt});
+      calls.push([other, 'acceptMove', {id, startAt}]);
+    }
+    const own = await games.post(racer, {mode: 'open', startAt});
+    const {id} = await games.post(rivals[3], {startAt: server.in(days(4))});
+    const request = await racer.call('askToJoin', {id, startAt});
+    calls.push(
+      [rivals[2], 'claimMatch', {id: own.id}],
+      [rivals[3], 'acceptRequest', {id: request.id}],
+    );
+    const {
+      done,
+      clash = 0,
+      opponentClash = 0,
+      requestEnded = 0,
+    } = await race([...calls.slice(round), ...calls.slice(0, round)]);
+    expect([done, clash + opponentClash + requestEnded]).toEqual([1, 3]);
+  }
+});
+
 test('hosts who all asked to join each other’s games can accept at once', async () => {
   const hosts = crowd.slice(60, 66);
   const posts = await Promise.all(

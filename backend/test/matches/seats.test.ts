@@ -171,7 +171,11 @@ test('sockets hear of their own matches and their city’s feed, but nothing of 
   const about = matchId => event => event.matchId === matchId;
   await Promise.all([guests.watch('athens'), blockers.watch(null)]);
   const {id} = await games.post(ana, {mode: 'open'});
-  await games.post(ana, {mode: 'direct', challengedId: ben.id});
+  await games.post(ana, {
+    mode: 'direct',
+    challengedId: ben.id,
+    startAt: server.in(days(2)),
+  });
   expect((await guests.next('match', about(id))).match).toEqual(
     await server.guest.call('match', {id}),
   );

@@ -110,6 +110,9 @@ export function routeCases(
     ['acceptRequest', '401 404 404 200 403 403 404', {id: scene.requestId}],
     ['declineRequest', '401 404 404 200 403 403 404', {id: scene.requestId}],
     ['withdrawRequest', '401 404 404 403 200 403 404', {id: scene.requestId}],
+    ['proposeMove', bothPlayers, {id: scene.seated, startAt: scene.newStart}],
+    ['acceptMove', joinerOnly, {id: scene.moving, startAt: scene.newStart}],
+    ['declineMove', bothPlayers, {id: scene.moving}],
     ['answerStillOn', joinerOnly, {id: scene.asking, on: true}],
     ['sendMessage', bothPlayers, {id: scene.seated, code: 'onMyWay'}],
 
@@ -227,6 +230,7 @@ export function routeCases(
     ['staffHalls', staffOnly],
     ['createHall', staffOnly, hallEntry],
     ['editHall', staffOnly, {id: hallId, ...hallEntry}],
+    ['hallGamesAhead', staffOnly, {id: hallId}],
     ['hallPoster', staffOnly, {id: hallId}],
     ['previewHallImport', staffOnly, {file}],
     ['importHalls', staffOnly, {file, reason}],

@@ -49,6 +49,9 @@ export async function setScene(server: TestServer) {
   await server.advance(hours(1));
 
   const pick = await post({mode: 'pick'});
+  const newStart = server.in(days(7));
+  const moving = await seated({startAt: server.in(days(6))});
+  await host.call('proposeMove', {id: moving.id, startAt: newStart});
   const template = plainPost(server, hall.id);
   const hallEntry = {
     name: 'Another Hall',
@@ -110,6 +113,8 @@ export async function setScene(server: TestServer) {
     rated,
     hallId: hall.id,
     asking: asking.id,
+    moving: moving.id,
+    newStart,
     pick: pick.id,
     open: (await post()).id,
     unasked: (await post({mode: 'pick'})).id,

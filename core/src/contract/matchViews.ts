@@ -43,6 +43,8 @@ export const match = z
     live: z.boolean(),
     liveUntil: instant.nullable(),
     state: z.enum(matchStates),
+    /** Its host has another match within 2 hours, so it is out of the feed and can be taken only for another time. */
+    hostBooked: z.boolean(),
     source: z.enum(matchSources),
     createdAt: instant,
     hall: hallSummary,
@@ -62,6 +64,8 @@ export const joinRequest = z
     playerId: id,
     state: z.enum(requestStates),
     ending: z.enum(requestEndings).nullable(),
+    /** The start that was asked for, where it is not the post's. */
+    startAt: instant.nullable(),
     createdAt: instant,
     remindedCount: count,
   })
@@ -91,7 +95,14 @@ export const matchDetail = match
     /** What waits for the caller's answer, and until when. */
     awaiting: z
       .object({
-        kind: z.enum(['stillOn', 'result', 'counterScore', 'noShow', 'report']),
+        kind: z.enum([
+          'stillOn',
+          'proposal',
+          'result',
+          'counterScore',
+          'noShow',
+          'report',
+        ]),
         until: instant.nullable(),
       })
       .nullable(),
@@ -112,6 +123,9 @@ export const matchDetail = match
         confirmedAt: instant.nullable(),
       })
       .nullable(),
+    /** A new start that waits for the other player's consent. */
+    proposal: z.object({byId: id, startAt: instant}).nullable(),
+    hallRetired: z.boolean(),
     messages: z.array(
       z.object({senderId: id, code: z.enum(messageCodes), sentAt: instant}),
     ),

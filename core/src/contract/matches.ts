@@ -2,7 +2,15 @@ import * as z from 'zod';
 import {disciplines, games} from '../terms/games.ts';
 import {messageCodes} from '../terms/matches.ts';
 import type {Endpoint} from './endpoint.ts';
-import {category, cityId, count, cursor, id, page} from './fields.ts';
+import {
+  category,
+  cityId,
+  count,
+  cursor,
+  givenInstant,
+  id,
+  page,
+} from './fields.ts';
 import {
   joinRequest,
   match,
@@ -128,8 +136,9 @@ export const matchApi = {
     method: 'POST',
     path: '/matches/:id/requests',
     access: 'player',
-    summary: 'Ask to join',
-    body: joining,
+    summary:
+      'Ask to join, or with startAt ask for another time, also of a challenge',
+    body: joining.extend({startAt: givenInstant.nullish()}),
     answer: joinRequest.extend(withMatch),
   },
   matchRequests: {
@@ -143,7 +152,13 @@ export const matchApi = {
     method: 'POST',
     path: '/requests/:id/accept',
     access: 'player',
-    summary: 'Seat this player and decline the rest',
+    summary:
+      'Seat this player at the time they asked for, and decline the rest',
+    body: z.object({
+      startAt: givenInstant
+        .nullish()
+        .describe('The request’s startAt as the host saw it'),
+    }),
     answer: joinRequest.extend(withMatch),
   },
   declineRequest: {
@@ -159,6 +174,30 @@ export const matchApi = {
     access: 'player',
     summary: 'Withdraw one’s own request',
     answer: joinRequest.extend(withMatch),
+  },
+  proposeMove: {
+    method: 'POST',
+    path: '/matches/:id/proposal',
+    access: 'player',
+    summary:
+      'Propose a new start for a confirmed match, or replace one’s own proposal',
+    body: z.object({startAt: givenInstant}),
+    answer: matchDetail,
+  },
+  acceptMove: {
+    method: 'POST',
+    path: '/matches/:id/proposal/accept',
+    access: 'player',
+    summary: 'Agree to the proposed start that one has seen',
+    body: z.object({startAt: givenInstant}),
+    answer: matchDetail,
+  },
+  declineMove: {
+    method: 'POST',
+    path: '/matches/:id/proposal/decline',
+    access: 'player',
+    summary: 'Keep the old start: decline a proposal, or withdraw one’s own',
+    answer: matchDetail,
   },
   answerStillOn: {
     method: 'POST',

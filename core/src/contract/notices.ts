@@ -13,11 +13,11 @@ export const notice = z
     matchId: id.nullable(),
     createdAt: instant,
     read: z.boolean(),
-    /** The message code, badge or title that the kind speaks of. */
+    /** The message code, badge, title or other start that the kind speaks of. */
     detail: z.string().nullable(),
     /** Null where the clock caused it, or the player is deleted or hidden. */
     actor: z.object({id, displayName: z.string()}).nullable(),
-    /** Null where there is no match, or a block hides it. */
+    /** As it was when the notice was sent. Null where there is no match, or a block hides it. */
     match: z
       .object({game: z.enum(games), startAt: instant, hall: hallSummary})
       .nullable(),

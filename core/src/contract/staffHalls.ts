@@ -114,6 +114,14 @@ export const staffHallApi = {
     body: hallEdit,
     answer: hall,
   },
+  hallGamesAhead: {
+    method: 'GET',
+    path: '/staff/halls/:id/games-ahead',
+    access: 'staff',
+    summary:
+      'How many open posts retiring a hall would end, and how many confirmed matches would stay',
+    answer: z.object({posts: count, matches: count}),
+  },
   hallPoster: {
     method: 'GET',
     path: '/staff/halls/:id/poster',

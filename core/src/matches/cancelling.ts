@@ -32,14 +32,14 @@ export function lateCancelFrom(
   return seatedEarly && !unansweredBy(match, playerId) ? from : null;
 }
 
-/** The joiner leaves: a posted game is open again, and a direct challenge is cancelled. */
+/** The joiner leaves: a posted game is open again, unless it is a direct challenge or its hall is retired. */
 export function freeSeat(
   update: MatchUpdate,
   cause: 'cancelled' | 'released',
 ): void {
   const {match} = update;
   const joinerId = match.opponentId;
-  if (match.mode === 'direct') {
+  if (match.mode === 'direct' || match.hallRetired) {
     end(update, cause, cause === 'cancelled' ? joinerId : null);
     tell(update, match.hostId, 'matchCancelled', joinerId);
     return;

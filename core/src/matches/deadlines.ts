@@ -5,7 +5,8 @@ import {askStillOn, releaseSeat, stillOnDueAt} from './beforeTheGame.ts';
 import type {AnswerClock, WholeMatch, RequestEntry} from './wholeMatch.ts';
 import {lapseLog} from './logging.ts';
 import {liveNoShows, remindOfNoShow, upholdBySilence} from './noShows.ts';
-import {endPendingRequests, pendingRequests} from './requests.ts';
+import {lapseProposal} from './proposals.ts';
+import {endPendingRequests, lapseRequest, pendingRequests} from './requests.ts';
 import {confirmByClock, remindOfResult} from './results.ts';
 import {closesAt} from './seat.ts';
 import {end, enter, tell, type MatchUpdate} from './update.ts';
@@ -38,6 +39,9 @@ function remindHost(update: MatchUpdate, request: RequestEntry): void {
 function* whileOpen(whole: WholeMatch): Generator<Deadline> {
   yield {at: closesAt(whole.match), run: expirePost};
   for (const request of pendingRequests(whole)) {
+    if (request.startAt !== null) {
+      yield {at: request.startAt, run: update => lapseRequest(update, request)};
+    }
     const wait = windows.hostReminders[request.remindedCount];
     if (wait !== undefined) {
       yield {
@@ -56,6 +60,12 @@ function* whileConfirmed({match}: WholeMatch): Generator<Deadline> {
   }
   if (match.stillOn?.releaseAt) {
     yield {at: match.stillOn.releaseAt, run: releaseSeat};
+  }
+  if (match.proposal) {
+    yield {
+      at: Math.min(match.proposal.startAt, match.startAt),
+      run: lapseProposal,
+    };
   }
   yield {at: match.startAt, run: start};
 }

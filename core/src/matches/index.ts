@@ -31,11 +31,11 @@ export {
 export {countsInRecord, rateOpponent} from './ratings.ts';
 export {
   acceptRequest,
+  askForTime,
   askToJoin,
   declineRequest,
-  dropRequest,
+  dropClashingRequest,
   pendingRequests,
-  requestClashes,
   requestOf,
   withdrawRequest,
 } from './requests.ts';
@@ -46,7 +46,11 @@ export {
   reportResult,
   withdrawResult,
 } from './results.ts';
-export {claimSeat, startIfSeated, type Pairing} from './seat.ts';
+export * from './bookedHosts.ts';
+export {claimSeat} from './claiming.ts';
+export {followHall} from './hallChanges.ts';
+export {acceptMove, declineMove, proposeMove} from './proposals.ts';
+export {clashesWith, startIfSeated, type Pairing} from './seat.ts';
 export {askedPlayer} from './stillComing.ts';
 export * from './playerView.ts';
 export {

@@ -18,16 +18,17 @@ import {
   mayWithdrawNoShow,
   noShowAgainst,
 } from './noShows.ts';
+import {mayClaim} from './claiming.ts';
 import {mayEdit} from './posting.ts';
+import {mayAcceptMove, mayDeclineMove, mayProposeMove} from './proposals.ts';
 import {countsInRecord, mayRate} from './ratings.ts';
-import {mayAsk, mayWithdrawRequest} from './requests.ts';
+import {mayAsk, mayAskForTime, mayWithdrawRequest} from './requests.ts';
 import {
   mayAcceptCounter,
   mayAnswerResult,
   mayReport,
   mayWithdrawResult,
 } from './results.ts';
-import {mayClaim} from './seat.ts';
 import {plays, type Guard} from './update.ts';
 
 const guards: Record<MatchAction, Guard> = {
@@ -35,7 +36,11 @@ const guards: Record<MatchAction, Guard> = {
   cancel: mayCancel,
   request: mayAsk,
   withdrawRequest: mayWithdrawRequest,
+  askForTime: mayAskForTime,
   claim: mayClaim,
+  proposeMove: mayProposeMove,
+  acceptMove: mayAcceptMove,
+  declineMove: mayDeclineMove,
   answerStillOn: mayAnswerStillOn,
   sayYesEarly: maySayYesEarly,
   message: mayMessage,
@@ -76,7 +81,8 @@ export function actionsFor(
 }
 
 export interface Awaiting {
-  kind: 'stillOn' | 'result' | 'counterScore' | 'noShow' | 'report';
+  kind:
+    'stillOn' | 'proposal' | 'result' | 'counterScore' | 'noShow' | 'report';
   until: Instant | null;
 }
 
@@ -97,9 +103,12 @@ export function awaitingFrom(
     return {kind: 'counterScore', until: null};
   }
   if (match.state === 'confirmed') {
-    return mayAnswerStillOn(whole, playerId, now)
+    if (!mayAnswerStillOn(whole, playerId, now)) {
+      return {kind: 'stillOn', until: match.stillOn?.releaseAt ?? null};
+    }
+    return mayAcceptMove(whole, playerId, now)
       ? null
-      : {kind: 'stillOn', until: match.stillOn?.releaseAt ?? null};
+      : {kind: 'proposal', until: null};
   }
   return plays(match, playerId) &&
     isOn(whole) &&
@@ -121,8 +130,9 @@ export function isSettled(whole: WholeMatch): boolean {
 export function inFeed({
   state,
   mode,
-}: Pick<MatchEntry, 'state' | 'mode'>): boolean {
-  return state === 'open' && mode !== 'direct';
+  hostBooked,
+}: Pick<MatchEntry, 'state' | 'mode' | 'hostBooked'>): boolean {
+  return state === 'open' && mode !== 'direct' && !hostBooked;
 }
 
 /** `hiddenIds` are those of the match's players whom a block hides from the viewer. */

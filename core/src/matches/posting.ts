@@ -7,7 +7,7 @@ import type {MatchSource} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
-import {endPendingRequests} from './requests.ts';
+import {endPendingRequests, tellAskers} from './requests.ts';
 import {openRefusal} from './seat.ts';
 import {tell, type Guard, type MatchUpdate} from './update.ts';
 
@@ -66,6 +66,9 @@ export function blankMatch(
     hostCategory: null,
     opponentCategory: null,
     stillOn: null,
+    proposal: null,
+    hostBooked: false,
+    hallRetired: false,
     reportBy: null,
     resultVersion: 0,
     caseOpenedAt: null,
@@ -158,10 +161,15 @@ export function editPost(
   const startAt = kept ? match.startAt : checkedStart(post, now);
   if (startAt !== match.startAt || isAnotherGame(post, match)) {
     endPendingRequests(update, 'postChanged', 'postChanged');
+  } else if (
+    JSON.stringify(targetOf(post)) !== JSON.stringify(targetOf(match))
+  ) {
+    tellAskers(update, 'targetChanged');
   }
   Object.assign(match, termsOf(post), {
     startAt,
     editedAt: now,
+    hallRetired: match.hallRetired && post.hallId === match.hallId,
     liveUntil: post.live ? (match.liveUntil ?? now + windows.live) : null,
   });
   tell(update, match.challengedId, 'postChanged', playerId);

@@ -1,11 +1,19 @@
 import {enforce} from '../refusals/index.ts';
-import {startsClash} from '../rules/post.ts';
+import {otherStartRefusal, startsClash} from '../rules/post.ts';
 import {limits} from '../terms/limits.ts';
 import type {RequestEnding} from '../terms/matches.ts';
 import type {NoticeKind} from '../terms/notices.ts';
-import type {Instant} from '../time/durations.ts';
+import {toIso, type Instant} from '../time/durations.ts';
 import type {WholeMatch, RequestEntry} from './wholeMatch.ts';
-import {openRefusal, startIfSeated, takeSeat, type Pairing} from './seat.ts';
+import {
+  mayJoin,
+  openRefusal,
+  rangeRefusal,
+  startIfSeated,
+  takeSeat,
+  type Contender,
+  type Pairing,
+} from './seat.ts';
 import {tellMatchIsOn} from './stillComing.ts';
 import {
   orRefuse,
@@ -40,15 +48,28 @@ export function endRequest(request: RequestEntry, ending: RequestEnding): void {
   request.ending = ending;
 }
 
+/** A challenged player is left out: they hear of the challenge itself. */
+export function tellAskers(update: MatchUpdate, notice: NoticeKind): void {
+  const {hostId, challengedId} = update.match;
+  for (const {playerId} of pendingRequests(update)) {
+    if (playerId !== challengedId) {
+      tell(update, playerId, notice, hostId);
+    }
+  }
+}
+
 export function endPendingRequests(
   update: MatchUpdate,
   ending: RequestEnding,
   notice: NoticeKind,
 ): void {
-  for (const request of pendingRequests(update)) {
-    endRequest(request, ending);
-    tell(update, request.playerId, notice, update.match.hostId);
-  }
+  tellAskers(update, notice);
+  pendingRequests(update).forEach(request => endRequest(request, ending));
+}
+
+export function lapseRequest(update: MatchUpdate, request: RequestEntry): void {
+  endRequest(request, 'timePassed');
+  tell(update, request.playerId, 'requestLapsed');
 }
 
 /** Ends this player's request, if one is pending, and tells nobody. */
@@ -63,20 +84,19 @@ export function dropRequest(
   }
 }
 
-/** Whether a request for a game at `askedStart` clashes with a seat just taken at `seatStart`. */
-export function requestClashes(
-  askedStart: Instant,
+/** Withdraws this player's request if it clashes with a seat that they have just taken elsewhere. */
+export function dropClashingRequest(
+  update: MatchUpdate,
+  playerId: string,
   seatStart: Instant,
-  now: Instant,
-): boolean {
-  return startsClash(startIfSeated(askedStart, now), seatStart);
+): void {
+  const asked = requestOf(update, playerId)?.startAt ?? update.match.startAt;
+  if (startsClash(startIfSeated(asked, update.now), seatStart)) {
+    dropRequest(update, playerId, 'clash');
+  }
 }
 
-export const mayAsk: Guard = (whole, playerId) => {
-  const {match} = whole;
-  if (playerId === match.hostId) {
-    return 'ownPost';
-  }
+export const mayAskForTime: Guard = (whole, playerId, now) => {
   const earlier = requestOf(whole, playerId);
   const repeat =
     earlier?.state === 'pending'
@@ -84,21 +104,31 @@ export const mayAsk: Guard = (whole, playerId) => {
       : earlier?.ending === 'host'
         ? 'alreadyDeclined'
         : null;
-  return (
-    openRefusal(match) ?? (match.mode === 'pick' ? repeat : 'claimInstead')
-  );
+  return mayJoin(whole, playerId, now) ?? repeat;
+};
+
+export const mayAsk: Guard = (whole, playerId, now) => {
+  if (whole.match.mode !== 'pick') {
+    return mayJoin(whole, playerId, now) ?? 'claimInstead';
+  }
+  const refusal = mayAskForTime(whole, playerId, now);
+  // A No to another time is not a No to the player.
+  return refusal === 'alreadyDeclined' && requestOf(whole, playerId)?.startAt
+    ? null
+    : refusal;
 };
 
 /** `newId` is used unless the player has asked here before. */
-export function askToJoin(
+function fileRequest(
   update: MatchUpdate,
   playerId: string,
   newId: string,
+  startAt: Instant | null,
 ): void {
-  enforce(mayAsk(update, playerId, update.now));
   const waiting = {
     state: 'pending',
     ending: null,
+    startAt,
     createdAt: update.now,
     remindedCount: 0,
   } as const;
@@ -118,7 +148,34 @@ export function askToJoin(
       ...waiting,
     });
   }
+}
+
+export function askToJoin(
+  update: MatchUpdate,
+  playerId: string,
+  newId: string,
+): void {
+  enforce(mayAsk(update, playerId, update.now));
+  fileRequest(update, playerId, newId, null);
   tell(update, update.match.hostId, 'requestReceived', playerId);
+}
+
+/** Open to a player who could claim the seat too, since another time needs the host's word. */
+export function askForTime(
+  update: MatchUpdate,
+  {id, category}: Omit<Contender, 'booked'>,
+  newId: string,
+  startAt: Instant,
+): void {
+  const {match, now} = update;
+  if (startAt === match.startAt) {
+    return askToJoin(update, id, newId);
+  }
+  enforce(mayAskForTime(update, id, now));
+  enforce(rangeRefusal(match, category));
+  enforce(otherStartRefusal(startAt, match.startAt, now));
+  fileRequest(update, id, newId, startAt);
+  tell(update, match.hostId, 'timeRequested', id, toIso(startAt));
 }
 
 export const mayWithdrawRequest: Guard = (whole, playerId) =>
@@ -149,13 +206,20 @@ export function declineRequest(
   tell(update, askerId, 'requestDeclined', actorId);
 }
 
+/** `seenStart` is the request's start as the host saw it: the player may have withdrawn and asked for another since. */
 export function acceptRequest(
   update: MatchUpdate,
   actorId: string,
   pairing: Pairing,
+  seenStart?: Instant | null,
 ): void {
   const request = requestToAnswer(update, actorId, pairing.joiner.id);
-  takeSeat(update, pairing, actorId);
+  enforce(
+    seenStart === undefined || seenStart === request.startAt
+      ? null
+      : 'requestChanged',
+  );
+  takeSeat(update, pairing, actorId, request.startAt);
   request.state = 'accepted';
   endPendingRequests(update, 'seatFilled', 'seatFilled');
   addToStory(update, 'accepted', actorId);

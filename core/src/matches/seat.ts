@@ -1,18 +1,17 @@
-import {enforce, type RefusalCode} from '../refusals/index.ts';
+import {enforce, type Refusal, type RefusalCode} from '../refusals/index.ts';
 import {startsClash} from '../rules/post.ts';
 import {inRange, type Category} from '../terms/categories.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {rangeName} from '../wording/games.ts';
 import type {MatchEntry} from './wholeMatch.ts';
-import {tellMatchIsOn} from './stillComing.ts';
-import {enter, addToStory, type Guard, type MatchUpdate} from './update.ts';
+import {enter, type Guard, type MatchUpdate} from './update.ts';
 
 /** What taking a seat must know about one of the two players. */
 export interface Contender {
   id: string;
   category: Category;
-  /** The starts of the matches that hold this player's time. */
+  /** The starts of the other matches that hold this player's time. */
   booked: Instant[];
 }
 
@@ -31,7 +30,10 @@ export function openRefusal({state}: MatchEntry): RefusalCode | null {
 }
 
 /** A live table stays open past its start. */
-export function closesAt({startAt, liveUntil}: MatchEntry): Instant {
+export function closesAt({
+  startAt,
+  liveUntil,
+}: Pick<MatchEntry, 'startAt' | 'liveUntil'>): Instant {
   return Math.max(startAt, liveUntil ?? 0);
 }
 
@@ -40,16 +42,21 @@ export function startIfSeated(startAt: Instant, now: Instant): Instant {
   return now >= startAt ? now + windows.liveSeatLead : startAt;
 }
 
-/** The one way to take a seat: accepting a request, claiming, and accepting a challenge all come here. */
+export function clashesWith(booked: Instant[], startAt: Instant): boolean {
+  return booked.some(other => startsClash(other, startAt));
+}
+
+/** The one way to a seat or a time: accepting a request or a challenge, claiming, and moving a match all come here. */
 export function takeSeat(
   update: MatchUpdate,
   {host, joiner}: Pairing,
   actorId: string,
+  agreedStart: Instant | null = null,
 ): void {
   const {match, now} = update;
-  const startAt = startIfSeated(match.startAt, now);
+  const startAt = agreedStart ?? startIfSeated(match.startAt, now);
   for (const player of actorId === host.id ? [host, joiner] : [joiner, host]) {
-    if (player.booked.some(other => startsClash(other, startAt))) {
+    if (clashesWith(player.booked, startAt)) {
       enforce(player.id === actorId ? 'clash' : 'opponentClash');
     }
   }
@@ -57,36 +64,29 @@ export function takeSeat(
   match.startAt = startAt;
   match.opponentId = joiner.id;
   match.seatedAt = now;
+  match.stillOn = null;
+  if (startAt - now > windows.latestLiveStart) {
+    match.liveUntil = null;
+  }
   match.hostCategory = host.category;
   match.opponentCategory = joiner.category;
 }
 
-export const mayClaim: Guard = ({match}, playerId) => {
+/** Whether the seat is free and meant for this player, by any way in. */
+export const mayJoin: Guard = ({match}, playerId) => {
   if (playerId === match.hostId) {
     return 'ownPost';
   }
-  if (match.mode === 'direct' && playerId !== match.challengedId) {
-    return 'notFound';
-  }
-  return openRefusal(match) ?? (match.mode === 'pick' ? 'askInstead' : null);
+  return match.mode === 'direct' && playerId !== match.challengedId
+    ? 'notFound'
+    : openRefusal(match);
 };
 
-export function claimSeat(update: MatchUpdate, pairing: Pairing): void {
-  const {match} = update;
-  const {id, category} = pairing.joiner;
-  enforce(mayClaim(update, id, update.now));
-  enforce(
-    inRange(category, match)
-      ? null
-      : {code: 'outsideRange', params: {range: rangeName(match), category}},
-  );
-  takeSeat(update, pairing, id);
-  const direct = match.mode === 'direct';
-  addToStory(update, direct ? 'challengeAccepted' : 'claimed', id);
-  tellMatchIsOn(
-    update,
-    match.hostId,
-    match.editedAt ?? match.createdAt,
-    direct ? 'challengeAccepted' : 'seatClaimed',
-  );
+export function rangeRefusal(
+  match: MatchEntry,
+  category: Category,
+): Refusal | null {
+  return inRange(category, match)
+    ? null
+    : {code: 'outsideRange', params: {range: rangeName(match), category}};
 }

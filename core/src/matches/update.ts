@@ -38,6 +38,9 @@ export function enter({match}: MatchUpdate, state: MatchState): void {
     throw new Error(`A match cannot go from ${match.state} to ${state}`);
   }
   match.state = state;
+  // These two speak of the state that ends here.
+  match.proposal = null;
+  match.hostBooked = false;
 }
 
 export function end(

@@ -29,6 +29,13 @@ export interface StillOnQuestion {
   confirmedAt: Instant | null;
 }
 
+/** A new start for a confirmed match, which waits for the other player's consent. */
+export interface Proposal {
+  byId: string;
+  startAt: Instant;
+  proposedAt: Instant;
+}
+
 export interface StoryEntry {
   kind: StoryKind;
   at: Instant;
@@ -74,6 +81,11 @@ export interface MatchEntry extends Target, CategoryRange {
   hostCategory: Category | null;
   opponentCategory: Category | null;
   stillOn: StillOnQuestion | null;
+  proposal: Proposal | null;
+  /** The seat is free, but the host has another match that clashes with this start. */
+  hostBooked: boolean;
+  /** Its hall left the directory while the match lay ahead. */
+  hallRetired: boolean;
   /** When a started match with nothing reported expires. */
   reportBy: Instant | null;
   /** Outlives a withdrawn result, so that no version is ever used twice. */
@@ -92,6 +104,8 @@ export interface RequestEntry {
   playerId: string;
   state: RequestState;
   ending: RequestEnding | null;
+  /** The start that the player asks for, where it is not the post's. */
+  startAt: Instant | null;
   createdAt: Instant;
   remindedCount: number;
 }

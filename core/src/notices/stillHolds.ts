@@ -47,12 +47,32 @@ export const requestWaits: Holds = (whole, notice, now) =>
 export const isSeatedSince = ({seatedAt}: MatchEntry, at: Instant): boolean =>
   seatedAt !== null && seatedAt > at;
 
+/** The player may have asked anew since, for a third time. */
+export const timeRequestWaits: Holds = (whole, notice, now) =>
+  requestWaits(whole, notice, now) &&
+  requestOf(whole, notice.actorId)?.startAt === Date.parse(notice.detail ?? '');
+
+export const stillAsks: Holds = (whole, {playerId}) =>
+  requestOf(whole, playerId)?.state === 'pending';
+
+export const hostIsBooked: Holds = (whole, notice, now) =>
+  seatIsFree(whole, notice, now) && whole.match.hostBooked;
+
 /** The same two players still hold the seat that they held then. */
 export const matchIsOn: Holds = (whole, {playerId, actorId, createdAt}) =>
   isOn(whole) &&
   plays(whole.match, playerId) &&
   plays(whole.match, actorId ?? playerId) &&
   !isSeatedSince(whole.match, createdAt);
+
+export const proposalWaits: Holds = ({match: {proposal}}, {actorId, detail}) =>
+  proposal?.byId === actorId && proposal.startAt === Date.parse(detail ?? '');
+
+export const startStands: Holds = (whole, notice, now) =>
+  matchIsOn(whole, notice, now) && !whole.match.proposal;
+
+export const hallIsRetired: Holds = (whole, {playerId}) =>
+  isOn(whole) && plays(whole.match, playerId) && whole.match.hallRetired;
 
 export const questionWaits: Holds = (whole, notice, now) =>
   matchIsOn(whole, notice, now) &&

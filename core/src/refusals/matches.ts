@@ -103,8 +103,8 @@ export const matchRefusals = {
   ),
   opponentClash: refusal(
     409,
-    'This player is no longer free for this game. Choose someone else',
-    'Ο παίκτης δεν είναι πια διαθέσιμος για αυτό το παιχνίδι. Διάλεξε κάποιον άλλον',
+    'The other player is no longer free at that time. Agree on another time, or find another opponent',
+    'Ο άλλος παίκτης δεν μπορεί πια εκείνη την ώρα. Βρείτε άλλη ώρα ή ψάξε άλλον αντίπαλο',
   ),
   claimInstead: refusal(
     409,
@@ -130,6 +130,51 @@ export const matchRefusals = {
     409,
     'This request is no longer waiting',
     'Το αίτημα δεν είναι πια σε αναμονή',
+  ),
+  requestChanged: refusal(
+    409,
+    'This player now asks for a different time. Check it, then answer again',
+    'Ο παίκτης ζητά πλέον άλλη ώρα. Δες την και απάντησε ξανά',
+  ),
+  timeTooSoon: refusal(
+    422,
+    'Pick a time at least 15 minutes from now',
+    'Διάλεξε ώρα σε 15 λεπτά ή αργότερα',
+  ),
+  sameStart: refusal(
+    422,
+    'The match starts then already. Pick another time',
+    'Ο αγώνας ξεκινά ήδη τότε. Διάλεξε άλλη ώρα',
+  ),
+  notMovable: refusal(
+    409,
+    'Only a confirmed match that has not started can be moved',
+    'Ώρα αλλάζει μόνο ένας κλεισμένος αγώνας που δεν έχει ξεκινήσει',
+  ),
+  proposalWaits: refusal(
+    409,
+    'Your opponent has proposed a time. Answer that first',
+    'Ο αντίπαλός σου έχει προτείνει ώρα. Απάντησε πρώτα σε αυτήν',
+  ),
+  noProposal: refusal(
+    409,
+    'No new time is waiting for an answer',
+    'Δεν υπάρχει νέα ώρα που να περιμένει απάντηση',
+  ),
+  ownProposal: refusal(
+    403,
+    'Only your opponent can agree to the time that you proposed',
+    'Την ώρα που πρότεινες μπορεί να τη δεχτεί μόνο ο αντίπαλός σου',
+  ),
+  proposalChanged: refusal(
+    409,
+    'Your opponent now proposes a different time. Check it, then answer again',
+    'Ο αντίπαλός σου προτείνει πλέον άλλη ώρα. Δες την και απάντησε ξανά',
+  ),
+  tooManyProposals: refusal(
+    429,
+    'You have proposed {max} times for this match. Keep its time or cancel',
+    'Έχεις προτείνει ήδη {max} ώρες για αυτόν τον αγώνα. Κράτησε την ώρα του ή ακύρωσε',
   ),
   seatHeld: refusal(
     409,

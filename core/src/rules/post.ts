@@ -122,6 +122,22 @@ export function startRefusal(
   return lead > windows.latestStart ? {code: 'startTooFar', field} : null;
 }
 
+/** For a start that a player asks for or proposes in place of `current`. */
+export function otherStartRefusal(
+  startAt: Instant,
+  current: Instant,
+  now: Instant,
+): Refusal | null {
+  if (startAt === current) {
+    return {code: 'sameStart', field: 'startAt'};
+  }
+  const refusal = startRefusal(startAt, false, now);
+  // A post's words for this offer Play Now.
+  return refusal?.code === 'startTooSoon'
+    ? {...refusal, code: 'timeTooSoon'}
+    : refusal;
+}
+
 export function loggedStartRefusal(
   startAt: Instant,
   now: Instant,

@@ -24,6 +24,7 @@ export const limits = {
   newcomerSeats: 5,
   pendingRequests: 100,
   requestsPerMatch: 300,
+  proposalsPerPlayer: 10,
   messagesPerPlayer: 30,
   resultVersions: 30,
   loggedPerPairPerDay: 3,

@@ -3,16 +3,23 @@ const findingKinds = [
   'postByFollowed',
   'postForSavedSearch',
   'requestReceived',
+  'timeRequested',
   'requestReminder',
+  'requestLapsed',
   'requestAccepted',
   'requestDeclined',
   'seatFilled',
   'seatReopened',
   'seatClaimed',
   'postChanged',
+  'targetChanged',
   'postExpired',
   'challengeReceived',
   'challengeAccepted',
+  'challengeClashes',
+  'moveProposed',
+  'moveDropped',
+  'matchMoved',
   'stillOn',
   'stillComing',
   'stillOnConfirmed',
@@ -52,6 +59,8 @@ export const noticeKinds = [
   ...findingKinds,
   ...unblockableKinds,
   'message',
+  'postHallRetired',
+  'matchHallRetired',
   'gameLogged',
   'logLapsed',
   'badgeEarned',
@@ -66,6 +75,6 @@ export interface NewNotice {
   matchId: string | null;
   /** The player who caused it. */
   actorId: string | null;
-  /** The message code, badge or title that the kind speaks of. */
+  /** The message code, badge, title or other start that the kind speaks of. */
   detail: string | null;
 }

@@ -24,6 +24,39 @@ const headlines: Record<Notice['kind'], [string, string]> = {
     '{name} asks to join your game',
     '{name}: αίτημα για το παιχνίδι σου',
   ],
+  timeRequested: [
+    '{name} asks for another time: {start}',
+    '{name}: ζητά άλλη ώρα ({start})',
+  ],
+  requestLapsed: [
+    'The time that you asked for has passed with no answer',
+    'Η ώρα που ζήτησες πέρασε χωρίς απάντηση',
+  ],
+  targetChanged: [
+    'The host changed the target. Your request still stands',
+    'Ο διοργανωτής άλλαξε τον στόχο. Το αίτημά σου ισχύει ακόμη',
+  ],
+  challengeClashes: [
+    'Your challenge clashes with another match of yours. Change its time or cancel it',
+    'Η πρόκλησή σου συμπίπτει με άλλον αγώνα σου. Άλλαξε την ώρα ή ακύρωσέ τη',
+  ],
+  moveProposed: [
+    '{name} proposes a new time: {start}',
+    '{name}: προτείνει νέα ώρα ({start})',
+  ],
+  moveDropped: [
+    'The new time is off. The match stays as it was',
+    'Η νέα ώρα δεν ισχύει. Ο αγώνας μένει όπως ήταν',
+  ],
+  matchMoved: ['{name} agreed to the new time', '{name}: δέχτηκε τη νέα ώρα'],
+  postHallRetired: [
+    'The hall is no longer listed, so the game has ended',
+    'Η αίθουσα βγήκε από τον κατάλογο και το παιχνίδι ακυρώθηκε',
+  ],
+  matchHallRetired: [
+    'The hall is no longer listed. Your match stands: check that it is open',
+    'Η αίθουσα βγήκε από τον κατάλογο. Ο αγώνας ισχύει: δες αν λειτουργεί',
+  ],
   requestReminder: [
     '{name} is still waiting for your answer',
     '{name}: περιμένει ακόμη την απάντησή σου',
@@ -210,12 +243,14 @@ export function noticeText(
   const [en, el] =
     (notice.detail && variants[notice.kind]) ||
     headlines[known ? notice.kind : 'other'];
+  const blanks = {
+    name: () => notice.actor?.displayName ?? unnamed[locale],
+    detail: () => detail ?? '',
+    start: () => dayAndTime(Date.parse(notice.detail ?? ''), now, locale),
+  };
   const title = {en, el}[locale].replace(
-    /\{(name|detail)\}/g,
-    (_, part: string) =>
-      part === 'name'
-        ? (notice.actor?.displayName ?? unnamed[locale])
-        : (detail ?? ''),
+    /\{(name|detail|start)\}/g,
+    (_, blank: keyof typeof blanks) => blanks[blank](),
   );
   const {match} = notice;
   const parts = match

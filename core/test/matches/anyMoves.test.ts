@@ -4,6 +4,10 @@ import * as core from '../../src/index.ts';
 import {pairing, player, raceToFive, refusalOf, score, Table} from './table.ts';
 
 const version = table => table.match.resultVersion;
+const otherStart = ({now, match}, pick) => {
+  const startAt = now + core.minutes(20 + (pick % 5) * 70);
+  return startAt === match.startAt ? startAt + core.minutes(1) : startAt;
+};
 
 /** Each offered action, made with input that is in order. */
 const actions = {
@@ -14,6 +18,23 @@ const actions = {
     }),
   cancel: (table, id) => table.do(core.cancelMatch, id),
   request: (table, id) => table.ask(id),
+  askForTime: (table, id, pick) =>
+    table.do(
+      core.askForTime,
+      player(id),
+      `request of ${id}`,
+      otherStart(table, pick),
+    ),
+  proposeMove: (table, id, pick) =>
+    table.do(core.proposeMove, id, otherStart(table, pick)),
+  acceptMove: (table, id) =>
+    table.do(
+      core.acceptMove,
+      id,
+      pairing(player(table.match.opponentId)),
+      table.match.proposal?.startAt,
+    ),
+  declineMove: (table, id) => table.do(core.declineMove, id),
   withdrawRequest: (table, id) => table.do(core.withdrawRequest, id),
   claim: (table, id) => table.do(core.claimSeat, pairing(player(id))),
   answerStillOn: (table, id) => table.do(core.answerStillOn, id, true),
@@ -100,6 +121,7 @@ function expectSound({whole, match, now}) {
       .filter(({state}) => state === 'accepted')
       .every(({playerId}) => playerId === match.opponentId),
   ).toBe(true);
+  expect(match.state === 'confirmed' || match.proposal === null).toBe(true);
   expect(match.state === 'disputed').toBe(result?.state === 'disputed');
   expect(match.ending !== null).toBe(
     ['cancelled', 'expired'].includes(match.state),

@@ -228,6 +228,8 @@ export const results: Translation<typeof english> = {
     accepted: 'Το αίτημα έγινε δεκτό',
     claimed: 'Η θέση πιάστηκε',
     challengeAccepted: 'Η πρόκληση έγινε δεκτή',
+    moveProposed: 'Προτάθηκε νέα ώρα',
+    moved: 'Η ώρα άλλαξε',
     stillOn: 'Ο αγώνας ισχύει',
     reported: 'Δηλώθηκε αποτέλεσμα',
     corrected: 'Το αποτέλεσμα διορθώθηκε',

@@ -222,6 +222,8 @@ export const results = {
     accepted: 'Request accepted',
     claimed: 'Seat claimed',
     challengeAccepted: 'Challenge accepted',
+    moveProposed: 'New time proposed',
+    moved: 'Moved to a new time',
     stillOn: 'Still on',
     reported: 'Result reported',
     corrected: 'Result corrected',

@@ -10,7 +10,10 @@ import type {ReactNode} from 'react';
 import {useUpcoming} from './useLists';
 
 function MatchEntry({match}: {match: MatchDetail}): ReactNode {
-  if (!match.awaiting && !match.result?.dueAt) {
+  if (
+    match.awaiting?.kind === 'proposal' ||
+    (!match.awaiting && !match.result?.dueAt)
+  ) {
     return <OwnMatchCard match={match} />;
   }
   return match.awaiting?.kind === 'stillOn' ? (

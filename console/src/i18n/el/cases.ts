@@ -78,6 +78,8 @@ export const cases: typeof english = {
       logged: 'Καταχώρισε το παιχνίδι',
       accepted: 'Δέχτηκε το αίτημα',
       claimed: 'Πήρε τη θέση',
+      moveProposed: 'Πρότεινε νέα ώρα',
+      moved: 'Δέχτηκε τη νέα ώρα',
       challengeAccepted: 'Δέχτηκε την πρόκληση',
       stillOn: 'Απάντησε ότι ο αγώνας ισχύει',
       reported: 'Δήλωσε αποτέλεσμα',

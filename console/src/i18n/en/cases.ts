@@ -74,6 +74,8 @@ export const cases = {
       logged: 'Logged the game',
       accepted: 'Accepted the request',
       claimed: 'Claimed the seat',
+      moveProposed: 'Proposed a new time',
+      moved: 'Agreed to the new time',
       challengeAccepted: 'Accepted the challenge',
       stillOn: 'Answered that it is still on',
       reported: 'Reported a result',
