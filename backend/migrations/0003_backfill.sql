@@ -17,6 +17,7 @@ with referred as (
   returning match_id, reported_at
 )
 update matches set case_opened_at = coalesce(case_opened_at, reported_at) from referred where id = match_id;
+--> statement-breakpoint
 UPDATE "matches" m SET "host_booked" = true WHERE "state" = 'open' AND EXISTS (
   SELECT FROM "match_sides" s WHERE s."player_id" = m."host_id" AND s."booked" AND abs(s."start_at" - m."start_at") < 7200000);
 --> statement-breakpoint
