@@ -7,6 +7,7 @@ import {noticeFeature} from './notices/index.ts';
 import type {Feature} from './platform/index.ts';
 import {playerSearch} from './players/index.ts';
 import {recordFeature} from './records/index.ts';
+import {fakesRoute} from './staff/fakes.ts';
 import {staffFeature} from './staff/index.ts';
 
 const others = [
@@ -20,4 +21,8 @@ const others = [
   mailFeature,
 ];
 
-export const features: Feature[] = [...others, accountFeature(others)];
+export const features: Feature[] = [
+  ...others,
+  accountFeature(others),
+  {routes: [fakesRoute(others)]},
+];

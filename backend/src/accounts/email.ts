@@ -8,6 +8,7 @@ import {
   type Route,
   type Transaction,
 } from '../platform/index.ts';
+import {refuseBarredEmail} from './barredEmails.ts';
 import {confirmPassword} from './confirmPassword.ts';
 import {
   addressToVerify,
@@ -25,6 +26,7 @@ const inUse: Refusal = {code: 'emailInUse', field: 'email'};
 
 async function requireUnused(tx: Transaction, email: string): Promise<void> {
   enforce((await findByEmail(tx.db, email)) ? inUse : null);
+  await refuseBarredEmail(tx, email);
 }
 
 /** No link that went to the old address works afterwards. */

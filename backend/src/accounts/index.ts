@@ -1,6 +1,7 @@
 import {api} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {closeKey, read, write, type Feature} from '../platform/index.ts';
+import {forgetOldBars} from './barredEmails.ts';
 import {deletionRoute, profileRoutes} from './profile.ts';
 import {resetRoutes} from './reset.ts';
 import {accountCouriers} from './couriers.ts';
@@ -25,5 +26,8 @@ export const accountFeature = (others: Feature[]): Feature => ({
     ...emailRoutes,
   ],
   couriers: accountCouriers,
-  upkeep: endIdleSessions,
+  async upkeep(tx) {
+    await endIdleSessions(tx);
+    await forgetOldBars(tx);
+  },
 });

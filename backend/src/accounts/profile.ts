@@ -1,4 +1,4 @@
-import {api, formerPlayer} from '@steka/core';
+import {api} from '@steka/core';
 import {leaveMatches} from '../matches/service.ts';
 import {
   dropCachedSessions,
@@ -9,8 +9,9 @@ import {
   type Feature,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
-import {screen} from '../screening/index.ts';
 import {confirmPassword} from './confirmPassword.ts';
+import {eraseAccount} from './erase.ts';
+import {screenName} from './names.ts';
 import {hashPassword} from './passwords.ts';
 import {
   loadAccount,
@@ -20,7 +21,7 @@ import {
   updateAccount,
 } from './queries.ts';
 import {withdrawResetLink} from './resetLinks.ts';
-import {endAllSessions, endOtherSessions} from './sessions.ts';
+import {endOtherSessions} from './sessions.ts';
 import {cancelEmailChange} from './verification.ts';
 
 export const profileRoutes: Route[] = [
@@ -29,7 +30,6 @@ export const profileRoutes: Route[] = [
   ),
 
   write(api.editProfile, async ({tx, caller, body}) => {
-    screen({displayName: body.displayName});
     if (body.cityId) {
       await requireCity(tx.db, body.cityId);
     }
@@ -45,6 +45,7 @@ export const profileRoutes: Route[] = [
       ...body,
     });
     if (account.displayName !== displayName) {
+      screenName(account.displayName);
       await indexName(tx, caller.id, account.displayName);
     }
     dropCachedSessions(tx, caller.id);
@@ -70,25 +71,7 @@ export const deletionRoute = (others: Feature[]): Route =>
     return async tx => {
       // First, since it takes the players' locks in their order.
       await leaveMatches(tx, caller.id);
-      await recheck(tx);
-      for (const {erase} of others) {
-        await erase?.(tx, caller.id);
-      }
-      await withdrawResetLink(tx, caller.id);
-      await endAllSessions(tx, caller.id);
-      await updateAccount(tx, caller.id, {
-        deleted: true,
-        email: null,
-        emailVerified: false,
-        pendingEmail: null,
-        mutedGroups: [],
-        passwordHash: null,
-        displayName: formerPlayer.en,
-        cityId: null,
-        category: 'E',
-        locale: 'en',
-        role: 'player',
-      });
+      await eraseAccount(tx, await recheck(tx), others);
       return {};
     };
   });

@@ -18,6 +18,7 @@ export function toMe(account: Account, {canMail}: {canMail: boolean}): Me {
     locale,
     role,
     suspended,
+    suspensionReason: account.suspensionReason,
     canMail,
     emailVerified,
     pendingEmail,

@@ -9,9 +9,10 @@ import {
   type Route,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
-import {screen} from '../screening/index.ts';
 import {players, sessions} from '../tables/index.ts';
 import {guessesOf} from './allowances.ts';
+import {refuseBarredEmail} from './barredEmails.ts';
+import {screenName} from './names.ts';
 import {hashPassword, isPassword} from './passwords.ts';
 import {findByEmail, lockAccount, requireCity} from './queries.ts';
 import {endSession, endSurplusSessions, startSession} from './sessions.ts';
@@ -19,7 +20,7 @@ import {mailVerifyLink} from './verification.ts';
 
 const signUp = slowWrite(api.signUp, async ({body}) => {
   const {password, hearOfGames, ...profile} = body;
-  screen({displayName: profile.displayName});
+  screenName(profile.displayName);
 
   const passwordHash = await hashPassword(password);
   return async tx => {
@@ -32,6 +33,8 @@ const signUp = slowWrite(api.signUp, async ({body}) => {
     if (!account) {
       throw new Refused({code: 'emailTaken', field: 'email'});
     }
+    // After the insert, which has waited for any deletion that frees this email.
+    await refuseBarredEmail(tx, profile.email);
     await indexName(tx, account.id, account.displayName);
     if (hearOfGames) {
       await saveCitySearches(tx, account.id, profile.cityId);

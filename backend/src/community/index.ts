@@ -4,7 +4,6 @@ import {
   blocks,
   follows,
   invites,
-  playerReports,
   savedSearches,
   slots,
 } from '../tables/index.ts';
@@ -13,18 +12,17 @@ import {blockRoutes} from './blocks.ts';
 import {followRoutes} from './follows.ts';
 import {inviteRoutes} from './invites.ts';
 import {rankingsRoute} from './rankings.ts';
-import {reportRoute} from './reports.ts';
+import {eraseReports, reportRoutes} from './reports.ts';
 import {searchRoutes} from './searches.ts';
 import {deleteSlots, postFromSlot, slotRoutes} from './slots.ts';
 import {suggestionsRoute} from './suggestions.ts';
 
-/** Reports about the player go too, since their text may name them. */
 async function erase(tx: Transaction, playerId: string): Promise<void> {
+  await eraseReports(tx, playerId);
   await deleteSlots(tx, eq(slots.playerId, playerId));
   for (const columns of [
     [blocks.blockerId, blocks.blockedId],
     [follows.followerId, follows.followedId],
-    [playerReports.reporterId, playerReports.targetId],
     [invites.inviterId, invites.usedBy],
     [savedSearches.playerId],
   ] as const) {
@@ -39,7 +37,7 @@ export const communityFeature: Feature = {
     ...blockRoutes,
     ...followRoutes,
     suggestionsRoute,
-    reportRoute,
+    ...reportRoutes,
     ...searchRoutes,
     ...slotRoutes,
     ...inviteRoutes,

@@ -74,6 +74,7 @@ export async function loadCard(
   return {
     ...toPlayerSummary(row.player),
     ...record,
+    comments: viewerId ? record.comments : [],
     cityId: row.cityId ?? '',
     stats: {pool, carom},
     headToHead: couldMeet ? (row.headToHead ?? neverMet) : null,

@@ -1,5 +1,6 @@
 import {api, enforce, orRefuse, type StaffAction} from '@steka/core';
-import {and, eq, isNotNull, isNull, not, or, type SQL} from 'drizzle-orm';
+import {and, eq, isNotNull, isNull, or, type SQL} from 'drizzle-orm';
+import type {Account} from '../accounts/queries.ts';
 import {issueResetLink} from '../accounts/resetLinks.ts';
 import {leaveMatches} from '../matches/service.ts';
 import {
@@ -48,16 +49,18 @@ async function areAtOdds(
 }
 
 /** Locks the account, checks that this moderator may act on it, and logs the action. */
-async function beginAction(
+export async function beginAction(
   {tx, caller, params, body}: Order,
   action: StaffAction,
-): Promise<{id: string; suspended: boolean}> {
+): Promise<Account> {
   const [row] = await tx.db
-    .select({id: players.id, role: players.role, suspended: players.suspended})
+    .select()
     .from(players)
-    .where(and(eq(players.id, params.id), not(players.deleted)))
+    .where(eq(players.id, params.id))
     .for('no key update');
   const player = orRefuse(row, 'notFound');
+  // A fake that has deleted itself still has matches to void.
+  enforce(player.deleted && action !== 'removedAsFake' ? 'notFound' : null);
   enforce(player.role === 'moderator' ? 'moderatorAccount' : null);
   enforce((await areAtOdds(tx.db, caller.id, player.id)) ? 'ownCase' : null);
   await logStaffAction(tx, {
@@ -69,11 +72,24 @@ async function beginAction(
   return player;
 }
 
+export async function closeReportsOn(
+  tx: Transaction,
+  playerId: string,
+): Promise<void> {
+  await tx.db
+    .update(playerReports)
+    .set({closedAt: tx.now})
+    .where(openReportsOn(playerId));
+}
+
 async function setSuspended(order: Order, suspended: boolean): Promise<void> {
   const {tx} = order;
   const player = await beginAction(order, suspended ? 'suspended' : 'restored');
   enforce(player.suspended === suspended ? 'alreadyDone' : null);
-  await tx.db.update(players).set({suspended}).where(eq(players.id, player.id));
+  await tx.db
+    .update(players)
+    .set({suspended, suspensionReason: suspended ? order.body.reason : null})
+    .where(eq(players.id, player.id));
   dropCachedSessions(tx, player.id);
   tx.publish({kind: 'refresh', playerIds: [player.id]});
 }
@@ -84,10 +100,7 @@ export const accountRoutes: Route[] = [
     // First, since it takes the players' locks in their order. A refusal further down undoes it.
     await leaveMatches(tx, params.id);
     await setSuspended(order, true);
-    await tx.db
-      .update(playerReports)
-      .set({closedAt: tx.now})
-      .where(openReportsOn(params.id));
+    await closeReportsOn(tx, params.id);
     return {};
   }),
 

@@ -1,11 +1,12 @@
-import {api, toIso, type AuditEntry} from '@steka/core';
+import {api, toIso, withoutPerson, type AuditEntry} from '@steka/core';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {read, type Db, type Transaction} from '../platform/index.ts';
+import {loadPerson} from '../players/person.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
-import {halls, players, staffActions} from '../tables/index.ts';
+import {halls, matchSides, players, staffActions} from '../tables/index.ts';
 
 const moderators = alias(players, 'moderator');
 
@@ -57,7 +58,23 @@ export async function eraseFromReasons(
   {db}: Transaction,
   playerId: string,
 ): Promise<void> {
-  await db.execute(sql`update staff_actions a set reason = replace(replace(a.reason, p.email, '…'), p.display_name, '…')
-    from players p where p.id = ${playerId}
-      and (a.player_id = ${playerId} or a.match_id = any(array(select match_id from match_sides where player_id = ${playerId})))`);
+  const person = await loadPerson(db, playerId);
+  const entry = {id: staffActions.id, reason: staffActions.reason};
+  const entries = await db
+    .select(entry)
+    .from(staffActions)
+    .where(eq(staffActions.playerId, playerId))
+    .union(
+      db
+        .select(entry)
+        .from(matchSides)
+        .innerJoin(staffActions, eq(staffActions.matchId, matchSides.matchId))
+        .where(eq(matchSides.playerId, playerId)),
+    );
+  for (const {id, reason} of entries) {
+    await db
+      .update(staffActions)
+      .set({reason: withoutPerson(reason, person)})
+      .where(eq(staffActions.id, id));
+  }
 }

@@ -34,6 +34,7 @@ import {
 } from '../tables/index.ts';
 import {loadLog} from './audit.ts';
 import {loadMatchPage} from './matchViews.ts';
+import {loadRecordOrigin} from './recordOrigin.ts';
 import {loadReports} from './reports.ts';
 
 /** Far more than a card shows. */
@@ -128,6 +129,7 @@ export const lookUpRoutes: Route[] = [
     const reportsOn = eq(playerReports.targetId, player.id);
     return {
       ...player,
+      origin: await loadRecordOrigin(db, player.id),
       reports: await loadReports(db, caller.id, reportsOn, 'newest'),
       comments: await loadComments(db, player.id, caller.id),
       log: await loadLog(db, eq(staffActions.playerId, player.id)),

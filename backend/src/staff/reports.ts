@@ -1,6 +1,14 @@
-import {api, enforce, orRefuse, toIso, type StaffReport} from '@steka/core';
-import {and, eq, isNull, ne, type SQL} from 'drizzle-orm';
+import {
+  api,
+  enforce,
+  orRefuse,
+  toIso,
+  withoutPerson,
+  type StaffReport,
+} from '@steka/core';
+import {and, eq, isNull, ne, or, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
+import {commentContext} from '../community/reports.ts';
 import {read, write, type Db, type Route} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
@@ -9,12 +17,18 @@ import {logStaffAction} from '../audit/log.ts';
 
 const reporters = alias(players, 'reporter');
 
-/** A reported player never sees the report, not even as a moderator. */
-const notAbout = (moderatorId: string): SQL =>
-  ne(playerReports.targetId, moderatorId);
+/** A moderator is a player too, who never sees a report on themselves, nor who wrote a comment on their card. */
+const readableBy = (moderatorId: string): SQL | undefined =>
+  and(
+    ne(playerReports.targetId, moderatorId),
+    or(
+      ne(playerReports.reporterId, moderatorId),
+      ne(playerReports.context, commentContext),
+    ),
+  );
 
 export const openReports = (moderatorId: string): SQL | undefined =>
-  and(isNull(playerReports.closedAt), notAbout(moderatorId));
+  and(isNull(playerReports.closedAt), readableBy(moderatorId));
 
 export async function loadReports(
   db: Db,
@@ -23,11 +37,12 @@ export async function loadReports(
   first: 'oldest' | 'newest',
   cursor?: string,
 ): Promise<StaffReport[]> {
-  const {id, reason, context, text, appVersion, createdAt} = playerReports;
+  const {id, reason, context, text, evidence, appVersion, createdAt} =
+    playerReports;
   const {beyond, order, limit} = timeKeyset(first, [createdAt, id], cursor);
   const rows = await db
     .select({
-      report: {id, reason, context, text, appVersion, createdAt},
+      report: {id, reason, context, text, evidence, appVersion, createdAt},
       closedAt: playerReports.closedAt,
       reporter: summaryColumns(reporters),
       target: summaryColumns(players),
@@ -35,7 +50,7 @@ export async function loadReports(
     .from(playerReports)
     .innerJoin(reporters, eq(reporters.id, playerReports.reporterId))
     .innerJoin(players, eq(players.id, playerReports.targetId))
-    .where(and(which, beyond))
+    .where(and(which, readableBy(moderatorId), beyond))
     .orderBy(...order)
     .limit(limit);
   return rows.map(({report, closedAt, reporter, target}) => ({
@@ -54,7 +69,7 @@ export const reportRoutes: Route[] = [
       await loadReports(
         db,
         caller.id,
-        openReports(caller.id),
+        isNull(playerReports.closedAt),
         'oldest',
         query.cursor,
       ),
@@ -62,8 +77,21 @@ export const reportRoutes: Route[] = [
     ),
   ),
 
+  read(api.staffPlayerReports, async ({db, caller, params, query}) =>
+    toTimePage(
+      await loadReports(
+        db,
+        caller.id,
+        eq(playerReports.targetId, params.id),
+        'newest',
+        query.cursor,
+      ),
+      report => report.createdAt,
+    ),
+  ),
+
   write(api.closeReport, async ({tx, caller, params, body}) => {
-    const thisOne = and(eq(playerReports.id, params.id), notAbout(caller.id));
+    const thisOne = and(eq(playerReports.id, params.id), readableBy(caller.id));
     const [row] = await tx.db
       .select()
       .from(playerReports)
@@ -72,12 +100,24 @@ export const reportRoutes: Route[] = [
     const report = orRefuse(row, 'notFound');
     enforce(report.reporterId === caller.id ? 'ownCase' : null);
     enforce(report.closedAt === null ? null : 'alreadyDone');
-    await tx.db.update(playerReports).set({closedAt: tx.now}).where(thisOne);
+    // Of a deleted account nothing is kept once the report is closed.
+    const targetLeft = await tx.db.$count(
+      players,
+      and(eq(players.id, report.targetId), eq(players.deleted, true)),
+    );
+    await (
+      targetLeft
+        ? tx.db.delete(playerReports)
+        : tx.db.update(playerReports).set({closedAt: tx.now})
+    ).where(thisOne);
     await logStaffAction(tx, {
       moderatorId: caller.id,
       action: 'reportClosed',
       playerId: report.targetId,
-      reason: body.reason,
+      reason:
+        targetLeft && report.evidence
+          ? withoutPerson(body.reason, {...report.evidence, email: null})
+          : body.reason,
     });
     return {};
   }),

@@ -1,6 +1,7 @@
 import type {
   Category,
   Discipline,
+  Evidence,
   Game,
   PostTemplate,
   ReportReason,
@@ -72,6 +73,7 @@ export const playerReports = pgTable(
     reason: text().$type<ReportReason>().notNull(),
     context: text().notNull(),
     text: text(),
+    evidence: jsonb().$type<Evidence>(),
     appVersion: text().notNull(),
     createdAt: instant().notNull(),
     /** Set when a moderator has dealt with it. */

@@ -98,6 +98,9 @@ export const matches = pgTable(
     index('matches_open_challenges')
       .on(table.challengedId)
       .where(sql`state = 'open' and challenged_id is not null`),
+    index('matches_challenges')
+      .on(table.challengedId)
+      .where(sql`challenged_id is not null`),
     index('matches_cases')
       .on(table.caseOpenedAt, table.id)
       .where(sql`case_opened_at is not null`),

@@ -29,6 +29,7 @@ export const players = pgTable('players', {
   noShowCount: integer().notNull().default(0),
   lateCancelCount: integer().notNull().default(0),
   suspended: boolean().notNull().default(false),
+  suspensionReason: text(),
   deleted: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
@@ -37,3 +38,15 @@ export const playerId = () =>
   uuid()
     .notNull()
     .references(() => players.id);
+
+/** The emails of accounts that were deleted while suspended, each as a keyed hash. */
+export const barredEmails = pgTable('barred_emails', {
+  hash: text().primaryKey(),
+  until: instant().notNull(),
+});
+
+/** Random keys that this installation made for itself. */
+export const serverKeys = pgTable('server_keys', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});

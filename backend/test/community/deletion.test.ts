@@ -3,10 +3,10 @@ import {days, hours} from '@steka/core';
 import {expect, test} from 'vitest';
 import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
-import {gamesOn, raceToFive} from '../support/games.ts';
+import {gamesOn, raceToFive, win} from '../support/games.ts';
 
 const server = useServer();
-const {logWin, pair, postOpen} = gamesOn(server);
+const {decide, logWin, pair, post, postOpen, start} = gamesOn(server);
 
 test('after a deletion no table holds the name, email or words, and the opponent’s record is unchanged', async () => {
   const {id: hallId} = await server.hall();
@@ -48,7 +48,7 @@ test('after a deletion no table holds the name, email or words, and the opponent
     hallId,
     note: words,
     targetKind: 'custom',
-    targetText: words,
+    targetText: 'Zebedee gives 2',
   });
   await opponent.call('claimMatch', {id: upcoming.id}, keyed());
   await leaver.call(
@@ -93,6 +93,17 @@ test('after a deletion no table holds the name, email or words, and the opponent
   );
 
   await leaver.call('deleteAccount', {password: leaver.password}, keyed());
+  expect(await tablesHolding(server.db, 'zebed')).toEqual(['player_reports']);
+  const [open] = (await moderator.call('staffReports')).items;
+  expect(open).toMatchObject({
+    target: {former: true},
+    text: 'Zebedee is rude',
+    evidence: {displayName: 'Zebedee'},
+  });
+  await moderator.call('closeReport', {
+    id: open.id,
+    reason: 'Zebedee has left',
+  });
   for (const text of ['zebed', 'quillon', words]) {
     expect(await tablesHolding(server.db, text), text).toEqual([]);
   }
@@ -113,4 +124,39 @@ test('after a deletion no table holds the name, email or words, and the opponent
     displayName: 'Former player',
   });
   expect((await opponent.call('feed', {hallId})).items).toEqual([]);
+});
+
+test('a short name leaves notes, statements, decisions and the log as a word, and nothing else does', async () => {
+  const al = await server.player({displayName: 'Al'});
+  const [opponent] = await pair();
+  const moderator = await server.moderator();
+  const said = 'Already told Al';
+  const left = 'Already told …';
+  const custom = {targetKind: 'custom', targetText: 'Race to 4'} as const;
+  async function disputed() {
+    const id = await start(al, opponent, custom);
+    const {version} = await al.call('reportResult', {id, ...win(al, 4, 2)});
+    await opponent.call('disputeResult', {id, version, reason: said});
+    return {id};
+  }
+  const [waiting, decided] = [await disputed(), await disputed()];
+  await decide(moderator, decided.id, {outcome: 'keep'}, said);
+  const challenge = await post(opponent, {
+    mode: 'direct',
+    challengedId: al.id,
+    note: said,
+  });
+  await al.call('cancelMatch', {id: challenge.id});
+
+  await al.call('deleteAccount', {password: al.password});
+  expect(await tablesHolding(server.db, said)).toEqual([]);
+  expect((await opponent.call('match', {id: challenge.id})).note).toBe(left);
+  expect(await opponent.call('match', waiting)).toMatchObject({
+    targetText: 'Race to 4',
+    result: {dispute: {reason: left}},
+  });
+  expect((await opponent.call('match', decided)).decision?.reason).toBe(left);
+  expect((await moderator.call('staffCase', decided)).log).toMatchObject([
+    {reason: left},
+  ]);
 });

@@ -169,6 +169,11 @@ export function routeCases(
       '401 200 200 422 200 403 200',
       {id: host.id, ...scene.complaint},
     ],
+    [
+      'reportComment',
+      '401 404 404 200 404 403 404',
+      {comment: 'Good game', appVersion: '1.0'},
+    ],
     ['mySearches', signedIn],
     [
       'saveSearch',
@@ -223,6 +228,8 @@ export function routeCases(
     ['staffPlayers', staffOnly, {q: 'host'}],
     ['staffPlayer', staffOnly, {id: host.id}],
     ['staffPlayerMatches', staffOnly, {id: host.id}],
+    ['staffPlayerReports', staffOnly, {id: stranger.id}],
+    ['removeFakes', staffOnly, {playerIds: [joiner.id], reason}],
     ['suspendPlayer', staffOnly, {id: stranger.id, reason}],
     ['restorePlayer', staffOnly, {id: suspended.id, reason}],
     ['issueResetLink', staffOnly, {id: host.id, reason}],

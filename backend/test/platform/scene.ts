@@ -45,6 +45,7 @@ export async function setScene(server: TestServer) {
     stars: 4,
     comment: 'Good game',
   });
+  await host.call('rateOpponent', {id: rated, stars: 4});
   const asking = await seated({startAt: server.in(hours(3))});
   await server.advance(hours(1));
 

@@ -1,12 +1,15 @@
 import {hours} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
+import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 import {gamesOn} from '../support/games.ts';
 import {honoursOf} from '../support/reads.ts';
 
 const server = useServer({frozen: true});
-const {card, decide, pair, play, start} = gamesOn(server);
+const {decide, pair, play, start} = gamesOn(server);
+/** Signed in, since a guest reads no comments. */
+const card = (player: Player) => player.call('player', {id: player.id});
 
 describe('ratings and tags', () => {
   test('tags show at once and count each opponent once', async () => {

@@ -6,7 +6,9 @@ import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 
 const server = useServer({frozen: true});
-const {arrange, card, pair, play} = gamesOn(server);
+const {arrange, pair, play} = gamesOn(server);
+/** Signed in, since a guest reads no comments. */
+const card = (player: Player) => player.call('player', {id: player.id});
 let moderator: Player;
 beforeAll(async () => void (moderator = await server.moderator()));
 

@@ -43,6 +43,8 @@ const me = z
     locale: z.enum(locales),
     role: z.enum(roles),
     suspended: z.boolean(),
+    /** The moderator's words, while it is suspended. */
+    suspensionReason: z.string().nullable(),
     /** Whether this server has a mail server. Without one, no email can be verified. */
     canMail: z.boolean(),
     emailVerified: z.boolean(),

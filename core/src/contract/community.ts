@@ -123,6 +123,17 @@ export const communityApi = {
     body: playerReport,
     answer: nothing,
   },
+  reportComment: {
+    method: 'POST',
+    path: '/me/comment-reports',
+    access: 'player',
+    summary:
+      'Report a comment on the caller’s own card; only moderators learn who wrote it',
+    body: playerReport
+      .pick({appVersion: true})
+      .extend({comment: userText(maxLength.comment)}),
+    answer: nothing,
+  },
   mySearches: {
     method: 'GET',
     path: '/searches',

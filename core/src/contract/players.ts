@@ -95,7 +95,7 @@ const playerCard = playerSummary
     tags: tagCounts,
     /** Null until three opponents have rated. */
     stars: z.number().nullable(),
-    /** The latest revealed comments, without their authors. */
+    /** The latest revealed comments, without their authors. Empty for guests. */
     comments: z.array(z.string()),
     stats: z.object({pool: disciplineStats, carom: disciplineStats}),
     /** Null for guests and on one's own card. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {limits} from '../terms/limits.ts';
 import type {Endpoint} from './endpoint.ts';
 import {count, id, nothing, page, pageQuery, requiredText} from './fields.ts';
 import {decisionInput, statement} from './scores.ts';
@@ -86,6 +87,14 @@ export const staffApi = {
     summary: 'A player’s account, reports and comments',
     answer: playerFile,
   },
+  staffPlayerReports: {
+    method: 'GET',
+    path: '/staff/players/:id/reports',
+    access: 'staff',
+    summary: 'Every report on a player, latest first',
+    query: pageQuery,
+    answer: page(staffReport),
+  },
   staffPlayerMatches: {
     method: 'GET',
     path: '/staff/players/:id/matches',
@@ -99,7 +108,7 @@ export const staffApi = {
     path: '/staff/players/:id/suspend',
     access: 'staff',
     summary:
-      'Suspend a player, ending their upcoming matches and closing the reports on them',
+      'Suspend a player, ending their upcoming matches and closing the reports on them; they read the reason',
     body: reasoned,
     answer: nothing,
   },
@@ -109,6 +118,17 @@ export const staffApi = {
     access: 'staff',
     summary: 'Lift a suspension',
     body: reasoned,
+    answer: nothing,
+  },
+  removeFakes: {
+    method: 'POST',
+    path: '/staff/fake-accounts',
+    access: 'staff',
+    summary:
+      'Delete these accounts as fake, voiding all their matches and barring their emails',
+    body: reasoned.extend({
+      playerIds: z.array(id).min(1).max(limits.fakesAtOnce),
+    }),
     answer: nothing,
   },
   issueResetLink: {

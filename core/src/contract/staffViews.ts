@@ -11,6 +11,7 @@ export const staffActionKinds = [
   'reportClosed',
   'suspended',
   'restored',
+  'removedAsFake',
   'commentRemoved',
   'resetLinkIssued',
   'hallCreated',
@@ -87,6 +88,15 @@ export const caseFile = staffMatch
   .meta({id: 'CaseFile'});
 export type CaseFile = z.output<typeof caseFile>;
 
+/** What was reported, as it stood when the report was sent. */
+const evidence = z.object({
+  displayName: z.string(),
+  note: z.string().nullable(),
+  targetText: z.string().nullable(),
+  comment: z.string().nullable(),
+});
+export type Evidence = z.output<typeof evidence>;
+
 export const staffReport = z
   .object({
     id,
@@ -95,6 +105,8 @@ export const staffReport = z
     reason: z.enum(reportReasons),
     context: z.string(),
     text: z.string().nullable(),
+    /** Null on a report from the first release. */
+    evidence: evidence.nullable(),
     appVersion: z.string(),
     createdAt: instant,
     open: z.boolean(),
@@ -124,8 +136,21 @@ const staffComment = z.object({
 });
 export type StaffComment = z.output<typeof staffComment>;
 
+/** How the completed matches were come by. */
+const recordOrigin = z.object({
+  posted: count,
+  logged: count,
+  opponents: count,
+  /** Those who have played nobody else, most played first. */
+  soleOpponents: z.array(
+    z.object({player: playerSummary, matches: count, createdAt: instant}),
+  ),
+});
+export type RecordOrigin = z.output<typeof recordOrigin>;
+
 /** Each list holds the latest entries, newest first. */
 export const playerFile = staffPlayer.extend({
+  origin: recordOrigin,
   reports: z.array(staffReport),
   /** Written by the player, or about them. */
   comments: z.array(staffComment),

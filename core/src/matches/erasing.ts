@@ -1,32 +1,32 @@
 import {enforce} from '../refusals/index.ts';
+import {withoutPerson, type Person} from '../text/withoutPerson.ts';
 import {orRefuse, otherPlayer, type MatchUpdate} from './update.ts';
 
-const erased = '…';
-
-/**
- * Removes what a deleted player wrote in a match and what was written of them. The match stays, for their opponent's sake.
- * `names` are their email and name, which a moderator may have typed into a reason.
- */
+/** Removes what a deleted player wrote in a match, and their name from what others wrote. The match stays, for their opponent's sake. */
 export function forgetPlayer(
   {match, result, noShows, ratings}: MatchUpdate,
   playerId: string,
-  names: string[],
+  person: Person,
 ): void {
-  if (match.hostId === playerId) {
-    match.note = null;
-    match.targetText &&= erased;
-  }
+  const leftOf = (
+    text: string | null,
+    authorId: string | null,
+  ): string | null =>
+    authorId === playerId ? null : text && withoutPerson(text, person);
+  match.note = leftOf(match.note, match.hostId);
+  // The target says what the opponent won or lost, whoever typed it.
+  match.targetText &&= withoutPerson(match.targetText, person);
   if (match.decision) {
-    match.decision.reason = names.reduce(
-      (reason, name) => reason.replaceAll(name, erased),
-      match.decision.reason,
+    match.decision.reason = withoutPerson(match.decision.reason, person);
+  }
+  if (result) {
+    result.disputeReason = leftOf(
+      result.disputeReason,
+      otherPlayer(match, result.reporterId),
     );
   }
-  if (result && otherPlayer(match, result.reporterId) === playerId) {
-    result.disputeReason = null;
-  }
-  for (const noShow of noShows.filter(each => each.accusedId === playerId)) {
-    noShow.contestText = null;
+  for (const noShow of noShows) {
+    noShow.contestText = leftOf(noShow.contestText, noShow.accusedId);
   }
   for (const rating of ratings) {
     rating.comment = null;

@@ -10,6 +10,7 @@ export {disputeResult, withdrawDispute} from './disputes.ts';
 export {caseKindOf, caseVersion, decide, outcomesFor} from './cases.ts';
 export {nextDeadline} from './deadlines.ts';
 export {forgetPlayer, removeComment} from './erasing.ts';
+export {voidAsFake} from './fakes.ts';
 export type * from './wholeMatch.ts';
 export * from './lists.ts';
 export {draftLog, publishLog} from './logging.ts';

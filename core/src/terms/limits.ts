@@ -34,6 +34,7 @@ export const limits = {
   playerReportsPerDay: 20,
   newGameMailsPerDay: 3,
   suggestedPlayers: 4,
+  fakesAtOnce: 100,
   rankingRows: 20,
   pageSize: 20,
 } as const;

@@ -61,6 +61,7 @@ export const common: typeof english = {
       reportClosed: 'Κλείσιμο αναφοράς',
       suspended: 'Αναστολή παίκτη',
       restored: 'Επαναφορά παίκτη',
+      removedAsFake: 'Διαγραφή ψεύτικου λογαριασμού',
       commentRemoved: 'Αφαίρεση σχολίου',
       resetLinkIssued: 'Σύνδεσμος νέου κωδικού',
       hallCreated: 'Προσθήκη αίθουσας',

@@ -59,6 +59,7 @@ export const common = {
       reportClosed: 'Report closed',
       suspended: 'Player suspended',
       restored: 'Player restored',
+      removedAsFake: 'Removed as fake',
       commentRemoved: 'Comment removed',
       resetLinkIssued: 'Reset link issued',
       hallCreated: 'Hall added',

@@ -52,7 +52,7 @@ export const people = {
     suspend: 'Suspend',
     suspendTitle: 'Suspend {{name}}',
     suspendHint:
-      'Their posts and upcoming matches are cancelled, and the reports on them are closed. They can only read until they are restored.',
+      'Their posts and upcoming matches are cancelled, and the reports on them are closed. They will read your reason, so name no reporter. They can still answer results and no-show reports.',
     restore: 'Restore',
     restoreTitle: 'Restore {{name}}',
     restoreHint: 'They can post and play again. Cancelled matches stay so.',
