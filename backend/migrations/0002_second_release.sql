@@ -26,6 +26,17 @@ CREATE TABLE "new_game_mails" (
 	"sent_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "barred_emails" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"until" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_keys" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "player_reports" ADD COLUMN "evidence" jsonb;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD COLUMN "start_at" bigint;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_host" integer;--> statement-breakpoint
@@ -43,6 +54,7 @@ ALTER TABLE "notices" ADD COLUMN "game" text;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "email_verified" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "pending_email" text;--> statement-breakpoint
 ALTER TABLE "players" ADD COLUMN "muted_groups" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "players" ADD COLUMN "suspension_reason" text;--> statement-breakpoint
 ALTER TABLE "records" ADD COLUMN "rules_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "rivalries" ADD COLUMN "averages" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "mail_links" ADD CONSTRAINT "mail_links_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -54,5 +66,6 @@ CREATE INDEX "mail_links_expires_at_index" ON "mail_links" USING btree ("expires
 CREATE INDEX "new_game_mails_player_id_index" ON "new_game_mails" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "new_game_mails_sent_at_index" ON "new_game_mails" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "matches_posted_by_city" ON "matches" USING btree ("city_id","discipline","created_at") WHERE mode <> 'direct' and source <> 'logged';--> statement-breakpoint
+CREATE INDEX "matches_challenges" ON "matches" USING btree ("challenged_id") WHERE challenged_id is not null;--> statement-breakpoint
 CREATE INDEX "no_show_reports_reporter_id_index" ON "no_show_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "records_rules_version_index" ON "records" USING btree ("rules_version");
