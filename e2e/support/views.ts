@@ -70,6 +70,15 @@ export function playerViews({
     PlayerSearch: [['/players', rival.displayName]],
     ReportResult: [[`${match('reported')}/result`, 'Στεκιές και σερί']],
     DisputeResult: [[`${match('toConfirm')}/dispute`, 'Τι δεν είναι σωστό;']],
+    Scoreboard: [
+      [match('confirmed'), 'Πάτα όποιον παίζει', 'Κράτα σκορ'],
+      [match('confirmed'), 'Ποιος ξεκινά', 'Κράτα σκορ', 'Επιλογές παιχνιδιού'],
+      [match('confirmed'), 'Πέρασε το σερί', 'Κράτα σκορ', 'Γράψε σερί'],
+      [match('stillOn'), 'Παρτίδα', 'Κράτα σκορ'],
+      [match('confirmed'), 'Αναίρεση', 'Κράτα σκορ', '\\+1'],
+      ['/scoreboard/made-up', 'δεν είναι σε αυτό το κινητό'],
+    ],
+    ConfirmGames: [['/confirm-games', 'Προβολή ή αμφισβήτηση']],
     LogGame: [
       ['/log-game', 'Στόχος'],
       ['/log-game', rival.displayName, 'Αντίπαλος:'],

@@ -145,8 +145,27 @@ async function fillFeed(stage: Stage): Promise<void> {
   }
 }
 
+/** A handicap that has just started when the demo opens, for Nikos or Eleni to keep on the scoreboard. */
+async function sitDownToPlay(stage: Stage): Promise<void> {
+  const {nikos, eleni} = stage.players;
+  await meet(
+    stage,
+    [eleni, nikos],
+    ['3cushion', 30],
+    stage.present - minutes(1),
+    {
+      targetKind: 'custom',
+      targetValue: null,
+      distanceHost: 30,
+      distanceOpp: 25,
+      inningsLimit: 40,
+    },
+  );
+}
+
 export async function setThePresent(stage: Stage): Promise<void> {
   await leaveUnsettled(stage);
+  await sitDownToPlay(stage);
   await stage.reach(stage.present - minutes(40));
   await makeHabits(stage);
   const [latest] = (await stage.players.nikos.call('myNotices')).items.slice(2);

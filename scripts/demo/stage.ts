@@ -131,9 +131,10 @@ export async function meet(
   [host, joiner]: [Actor, Actor],
   table: Table,
   startAt: Instant,
+  more?: Partial<PostInput>,
 ): Promise<string> {
   await stage.reach(startAt - minutes(100));
-  const {id} = await stage.post(host, table, startAt, {mode: 'open'});
+  const {id} = await stage.post(host, table, startAt, {mode: 'open', ...more});
   await joiner.call('claimMatch', {id});
   return id;
 }

@@ -28,7 +28,7 @@ console.log(`
 Everyone and everything here is made up, and is deleted when you stop.
 Every account has the password ${password}
 
-  ${emailOf('nikos')}      has requests, a challenge and a result waiting
+  ${emailOf('nikos')}      has requests, a result waiting, and a match for the scoreboard
   ${emailOf('eleni')}      his carom rival, in Greek
   ${emailOf('moderator')}  has cases to decide, at /staff
 

@@ -80,7 +80,7 @@ test('the demo is lively, leaves real data alone, and is gone once npm is killed
   ).toEqual([]);
   expect(await (await signIn('nikos')).call('mySummary')).toMatchObject({
     requests: 4,
-    awaiting: [{awaiting: {kind: 'result'}}],
+    awaiting: [{awaiting: {kind: 'result'}}, {awaiting: {kind: 'report'}}],
   });
   expect(await (await signIn('moderator')).call('staffQueues')).toEqual({
     cases: 2,

@@ -24,13 +24,20 @@ import {
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {buildInfo} from 'services/buildInfo';
 import {storage} from 'services/storage';
+import {keptGames} from './keptGames/slice';
 import {listeners} from './listeners';
 import {migrations, storedVersion} from './migrations';
 import {followSession, restoreSession} from './session';
 import {localeOf} from './settings';
 import {account, pushes, settings} from './state';
 
-const reducer = combineSlices(clientReducers, settings, account, pushes);
+const reducer = combineSlices(clientReducers, settings, account, pushes, {
+  // Under a key of its own, so that saving a tap does not mean writing out the offline copy.
+  keptGames: persistReducer(
+    {key: 'steka.games', storage, timeout: 0},
+    keptGames.reducer,
+  ),
+});
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppThunk<Result> = ThunkAction<

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {pushGateway} from 'services/pushGateway';
 import {useMe} from './account';
 import {useAppDispatch, useAppSelector} from './hooks';
+import {useSendKeptGames} from './keptGames/sending';
 import {stayConnected} from './live';
 import {followPushPermission} from './pushPermission';
 import {scheduleStillOnPrompts} from './pushes';
@@ -24,6 +25,7 @@ export function useAccountSync(): void {
   const upcoming = usePages('myMatches', {section: 'upcoming'}, {all: true});
   const known = upcoming.complete && !upcoming.error;
 
+  useSendKeptGames();
   useEffect(() => dispatch(stayConnected), [dispatch]);
   useEffect(() => dispatch(followPushPermission), [dispatch]);
 

@@ -2,6 +2,7 @@ import {linkRoots} from '@steka/core';
 import type {ComponentType} from 'react';
 import {BlockedScene} from './blocked';
 import {ChangePasswordScene} from './changePassword';
+import {ConfirmGamesScene} from './confirmGames';
 import {ContestNoShowScene} from './contestNoShow';
 import {DeleteAccountScene} from './deleteAccount';
 import {DiscoverScene} from './discover';
@@ -29,6 +30,7 @@ import {ResetPasswordScene} from './resetPassword';
 import {RivalsScene} from './rivals';
 import {SavedSearchesScene} from './savedSearches';
 import {ScanScene} from './scan';
+import {ScoreboardScene} from './scoreboard';
 import {SettingsScene} from './settings';
 import {SignInScene} from './signIn';
 import {SignUpScene} from './signUp';
@@ -108,7 +110,9 @@ export const screens = {
     `${match}/:id/contest`,
     ContestNoShowScene,
   ),
-  LogGame: screen('log-game', LogGameScene),
+  Scoreboard: screen<{id: string}>('scoreboard/:id', ScoreboardScene),
+  LogGame: screen<{opponentId?: string} | undefined>('log-game', LogGameScene),
+  ConfirmGames: screen('confirm-games', ConfirmGamesScene),
   Rate: screen<{id: string}>(`${match}/:id/rate`, RateScene),
 
   // Players

@@ -51,6 +51,7 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
   const {scheme, colors} = useTheme();
   const firstRun = useAppSelector(state => state.settings.locale === null);
   const [ready, setReady] = useState(false);
+  const [wide, setWide] = useState(false);
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {...base, colors: {...base.colors, background: colors.screen}};
@@ -75,17 +76,22 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
     [],
   );
 
+  // The scoreboard is read from across the table, so it alone takes the whole window.
+  const fitWidth = (): void =>
+    setWide(root.getCurrentRoute()?.name === 'Scoreboard');
+
   function start(): void {
     // A link goes straight to what it names, even on the first run.
     if (firstRun && root.getCurrentRoute()?.name === 'Discover') {
       root.navigate('Welcome');
     }
+    fitWidth();
     setReady(true);
   }
 
   return (
     <View style={styles.page}>
-      <View style={styles.column}>
+      <View style={[styles.column, !wide && styles.narrow]}>
         <NavigationContainer
           ref={root}
           theme={theme}
@@ -93,6 +99,7 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
             firstLink ? {...linking, getInitialURL: () => firstLink} : linking
           }
           documentTitle={{enabled: false}}
+          onStateChange={fitWidth}
           onReady={start}>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -114,5 +121,6 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
 
 const useStyles = makeStyles(({colors}) => ({
   page: {flex: 1, alignItems: 'center', backgroundColor: colors.screen},
-  column: {flex: 1, width: '100%', maxWidth: widest},
+  column: {flex: 1, width: '100%'},
+  narrow: {maxWidth: widest},
 }));

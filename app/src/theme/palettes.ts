@@ -57,6 +57,7 @@ export const fixedColors = {
   heroEdge: '#FF4229',
   heroLabel: '#F1D48D',
   ink: '#111111',
+  unlit: '#1C1C20',
   white: '#FFFFFF',
   caromYellow: '#DBCA0D',
   caromRed: '#E11D25',

@@ -35,4 +35,6 @@ export const windows = {
   ratingReveal: hours(72),
   slotLead: hours(24),
   rankings: days(30),
+  /** A write repeated under its key within this time gets its first answer. */
+  idempotency: days(2),
 } as const;

@@ -1,4 +1,4 @@
-import {Button} from 'components/Button';
+import {Button, ButtonRow} from 'components/Button';
 import {Text} from 'components/Text';
 import type {ReactNode} from 'react';
 
@@ -12,6 +12,8 @@ interface Props {
   error?: string;
   /** What sending will do. */
   hint?: string;
+  /** A lesser button, for another way on. */
+  beside?: ReactNode;
 }
 
 /** A form's hero button, with one line beside it. */
@@ -22,8 +24,11 @@ export function SubmitBar({
   blocked,
   error,
   hint,
+  beside,
 }: Props): ReactNode {
   const problem = busy ? undefined : (blocked ?? error);
+  // Beside another way on, an unfinished form is no fault.
+  const alarming = problem && !(beside && blocked);
   const line = problem ?? hint;
   return (
     <>
@@ -32,20 +37,23 @@ export function SubmitBar({
           role="status"
           aria-live="polite"
           variant="small"
-          weight={problem ? 'bold' : 'medium'}
-          tone={problem ? 'accentText' : 'muted'}
+          weight={alarming ? 'bold' : 'medium'}
+          tone={alarming ? 'accentText' : 'muted'}
           center
           maxScale={1.5}>
           {line}
         </Text>
       )}
-      <Button
-        variant="hero"
-        label={label}
-        onPress={onPress}
-        busy={busy}
-        disabled={!!blocked}
-      />
+      <ButtonRow>
+        {beside}
+        <Button
+          variant="hero"
+          label={label}
+          onPress={onPress}
+          busy={busy}
+          disabled={!!blocked}
+        />
+      </ButtonRow>
     </>
   );
 }

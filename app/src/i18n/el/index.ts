@@ -5,6 +5,7 @@ import {device} from './device';
 import {play} from './play';
 import {players} from './players';
 import {results} from './results';
+import {scoreboard} from './scoreboard';
 import {settings} from './settings';
 import {venues} from './venues';
 
@@ -16,6 +17,7 @@ export const el = {
   play,
   players,
   results,
+  scoreboard,
   settings,
   venues,
 };

@@ -5,6 +5,9 @@ import {MatchHeading} from 'components/MatchHeading';
 import {Tappable} from 'components/Tappable';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {JustStarted} from 'parts/KeepScore/JustStarted';
+import {KeepScoreButton} from 'parts/KeepScore/KeepScoreButton';
+import {useJustStarted} from 'parts/KeepScore/useKeepScore';
 import {Denial} from 'parts/ResultPanel/Denial';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
 import {Score} from 'parts/ResultPanel/Score';
@@ -17,6 +20,7 @@ export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const {name, lines, accusation} = useMySide(match);
+  const justStarted = useJustStarted(match);
   const {awaiting, result, source} = match;
   const doubtful = result && (!result.played || source === 'logged');
   return (
@@ -30,10 +34,16 @@ export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
       <Divider />
       {awaiting?.kind === 'noShow' && accusation ? (
         <NoShowNote match={match} noShow={accusation} />
+      ) : justStarted ? (
+        <JustStarted />
       ) : (
         <Score match={match} />
       )}
-      <StepButtons match={match} variant="primary" />
+      {justStarted && <KeepScoreButton match={match} variant="primary" />}
+      <StepButtons
+        match={match}
+        variant={justStarted ? 'outline' : 'primary'}
+      />
       {awaiting?.kind === 'result' && doubtful && <Denial match={match} />}
     </Card>
   );

@@ -1,11 +1,8 @@
 import {usePages} from '@steka/client';
 import {disciplineNames, disciplines, type Discipline} from '@steka/core';
-import {Button} from 'components/Button';
 import {ChipChoice} from 'components/Chip';
-import {Row} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';
 import {useState, type ReactNode} from 'react';
 import {HistoryCard} from './HistoryCard';
@@ -14,7 +11,6 @@ import {HistoryCard} from './HistoryCard';
 export function HistoryList({header}: {header?: ReactNode}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const navigation = useAppNavigation();
   const usual = useUsualDiscipline();
   const [chosen, setDiscipline] = useState<Discipline>();
   const discipline = chosen ?? usual;
@@ -32,23 +28,15 @@ export function HistoryList({header}: {header?: ReactNode}): ReactNode {
       header={
         <>
           {header}
-          <Row spread wrap>
-            <ChipChoice
-              label={t('results.history.discipline')}
-              options={disciplines.map(value => ({
-                value,
-                label: disciplineNames[locale][value],
-              }))}
-              value={discipline}
-              onChange={setDiscipline}
-            />
-            <Button
-              variant="outline"
-              icon="plus"
-              label={t('results.log.title')}
-              onPress={() => navigation.navigate('LogGame')}
-            />
-          </Row>
+          <ChipChoice
+            label={t('results.history.discipline')}
+            options={disciplines.map(value => ({
+              value,
+              label: disciplineNames[locale][value],
+            }))}
+            value={discipline}
+            onChange={setDiscipline}
+          />
         </>
       }
     />

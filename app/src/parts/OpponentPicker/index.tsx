@@ -34,8 +34,12 @@ function OpponentSheet({
 export function OpponentPicker({
   value,
   onChange,
+  knownName,
   ...field
-}: PickerProps): ReactNode {
+}: PickerProps & {
+  /** Shown until the player's card has come, as with no signal. */
+  knownName?: string;
+}): ReactNode {
   const t = useT();
   const player = useRead('player', {id: value ?? ''}, {skip: !value}).data;
   return (
@@ -43,7 +47,7 @@ export function OpponentPicker({
       {...field}
       name={t('play.pick.opponent')}
       icon="user"
-      chosen={player?.displayName}
+      chosen={player?.displayName ?? knownName}
       detail={player && t('common.category', {category: player.category})}
       placeholder={t('play.pick.chooseOpponent')}
       renderSheet={close => (

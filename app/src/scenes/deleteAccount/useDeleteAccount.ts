@@ -1,5 +1,8 @@
 import {useWrite} from '@steka/client';
 import {useToast} from 'components/Toast';
+import {useMe} from 'data/account';
+import {useAppDispatch} from 'data/hooks';
+import {keptGames} from 'data/keptGames/slice';
 import {useT} from 'i18n';
 import {useState} from 'react';
 
@@ -15,10 +18,13 @@ interface DeleteAccount {
 export function useDeleteAccount(): DeleteAccount {
   const t = useT();
   const toast = useToast();
+  const dispatch = useAppDispatch();
+  const id = useMe()?.id ?? '';
   const [password, setPassword] = useState('');
   const {run, error, busy} = useWrite('deleteAccount');
   async function submit(): Promise<void> {
     if (await run({password})) {
+      dispatch(keptGames.actions.ownerDeleted({id}));
       toast(t('settings.delete.done'));
     }
   }

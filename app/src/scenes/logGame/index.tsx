@@ -1,3 +1,5 @@
+import {Button} from 'components/Button';
+import {ChipChoice} from 'components/Chip';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
@@ -26,16 +28,36 @@ export function LogGameScene(): ReactNode {
           label={t('results.send')}
           hint={t('results.log.hint')}
           onPress={log.send}
+          beside={
+            log.keepScore && (
+              <Button
+                variant="outline"
+                icon="play"
+                online={false}
+                label={t('scoreboard.open')}
+                onPress={log.keepScore}
+              />
+            )
+          }
         />
       }>
+      {log.rival.recent.length > 0 && (
+        <ChipChoice
+          label={t('scoreboard.log.recent')}
+          options={log.rival.recent}
+          value={values.opponentId}
+          onChange={id => change('opponentId', id)}
+        />
+      )}
       <OpponentPicker
+        knownName={log.rival.name}
         value={values.opponentId || null}
         onChange={id => change('opponentId', id)}
         error={errorAt('opponentId')}
       />
       <HallPicker
         value={values.hallId || null}
-        onChange={id => change('hallId', id)}
+        onChange={log.chooseHall}
         error={errorAt('hallId')}
       />
       <GamePicker

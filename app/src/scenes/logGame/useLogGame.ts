@@ -1,18 +1,24 @@
-import {useRead} from '@steka/client';
 import {
   disciplineOf,
   fromHallTime,
   loggedStartRefusal,
+  refusalMessage,
   targetOf,
+  targetRefusal,
   toHallTime,
   toIso,
 } from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
+import {useAppDispatch} from 'data/hooks';
+import type {KeptGame, Pairing} from 'data/keptGames/game';
+import {newGame} from 'data/keptGames/opening';
+import {keptGames} from 'data/keptGames/slice';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
-import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
 import {targetError, usualChoice, type GameChoice} from 'parts/GamePicker';
+import {useOpenScoreboard} from 'parts/KeepScore/useKeepScore';
 import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';
 import {
   blankDraft,
@@ -22,7 +28,9 @@ import {
   type ScoreDraft,
 } from 'parts/ScoreEditor/draft';
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {haptic} from 'services/haptics';
+import {useRival, type Rival} from './useRival';
 
 interface Values extends Required<GameChoice> {
   opponentId: string;
@@ -35,7 +43,14 @@ interface LogForm extends ApiForm<Values>, ScoreCheck {
   terms: DraftTerms;
   opponentName: string;
   chooseGame: (choice: Required<GameChoice>) => void;
+  chooseHall: (id: string) => void;
+  rival: Rival;
+  /** Opens the scoreboard. Absent once a score is typed. */
+  keepScore: (() => void) | undefined;
 }
+
+const hasScore = ({score}: Values): boolean =>
+  Boolean(score.points.mine || score.points.theirs);
 
 export function useLogGame(): LogForm {
   const t = useT();
@@ -43,6 +58,12 @@ export function useLogGame(): LogForm {
   const navigation = useAppNavigation();
   const myId = useMe()?.id ?? '';
   const discipline = useUsualDiscipline();
+  const locale = useLocale();
+  const dispatch = useAppDispatch();
+  const params = useParams('LogGame');
+  // What the player has chosen is never replaced by what is remembered.
+  const [byHand, setByHand] = useState({hall: false, game: false});
+  const [onBoard, setOnBoard] = useState<KeptGame>();
   const termsOf = (values: Values): DraftTerms => ({
     myId,
     hostId: myId,
@@ -53,7 +74,7 @@ export function useLogGame(): LogForm {
   const form = useApiForm<'logGame', Values>('logGame', {
     defaultValues: {
       ...usualChoice(discipline === 'pool' ? '8ball' : '3cushion'),
-      opponentId: '',
+      opponentId: params.opponentId ?? '',
       hallId: '',
       startAt: toHallTime(Date.now()),
       score: blankDraft,
@@ -67,9 +88,10 @@ export function useLogGame(): LogForm {
       };
     },
     rule: ({startAt}) => loggedStartRefusal(Date.parse(startAt), Date.now()),
-    guard: ({score, targetText}) =>
-      Boolean(score.points.mine || score.points.theirs || targetText),
+    guard: values =>
+      !onBoard && (hasScore(values) || (byHand.game && !!values.targetText)),
     onDone({id}) {
+      dispatch(keptGames.actions.paired(pairing));
       haptic('success');
       toast(t('results.log.sent'));
       navigation.replace('Match', {id});
@@ -77,11 +99,51 @@ export function useLogGame(): LogForm {
   });
   const {opponentId, score} = form.values;
   const terms = termsOf(form.values);
-  const opponent = useRead(
-    'player',
-    {id: opponentId},
-    {skip: !opponentId},
-  ).data;
+
+  function setGame(choice: Required<GameChoice>): void {
+    form.change(
+      'score',
+      withTarget(score, terms, termsOf({...form.values, ...choice})),
+    );
+    for (const field of Object.keys(choice) as (keyof GameChoice)[]) {
+      form.change(field, choice[field]);
+    }
+  }
+
+  const rival = useRival(opponentId, last => {
+    if (!byHand.hall) {
+      form.change('hallId', last.hallId);
+    }
+    if (!byHand.game && !hasScore(form.values)) {
+      setGame(last.terms);
+    }
+  });
+  const opponentName = rival.name ?? t('results.editor.opponent');
+  const pairing: Pairing = {
+    ownerId: myId,
+    rival: {id: opponentId, name: opponentName},
+    hallId: form.values.hallId,
+    terms: {game: form.values.game, ...targetOf(form.values)},
+  };
+
+  function keepScore(): void {
+    const refusal = targetRefusal(pairing.terms);
+    const problem = unchosen || (refusal && refusalMessage(refusal, locale));
+    if (problem) {
+      toast(problem, 'error');
+    } else {
+      setOnBoard(newGame(pairing));
+    }
+  }
+
+  // It waits for a render, in which the question before leaving is dropped.
+  const leaveForBoard = useEffectEvent(useOpenScoreboard('replace'));
+  useEffect(() => {
+    if (onBoard) {
+      leaveForBoard(onBoard);
+    }
+  }, [onBoard]);
+
   const check = useScoreCheck(score, terms, form.submit);
   // These pickers are scrolled out of sight by the time the score is in, so the reason stands by the button.
   const unchosen = !opponentId
@@ -90,7 +152,11 @@ export function useLogGame(): LogForm {
   return {
     ...form,
     ...check,
-    blocked: unchosen || check.blocked,
+    blocked:
+      unchosen ||
+      (check.blocked && !hasScore(form.values)
+        ? t('scoreboard.log.either')
+        : check.blocked),
     error:
       form.error ??
       form.errorAt('opponentId') ??
@@ -98,15 +164,16 @@ export function useLogGame(): LogForm {
       form.errorAt('hallId') ??
       form.errorAt('startAt'),
     terms,
-    opponentName: opponent?.displayName ?? t('results.editor.opponent'),
+    rival,
+    opponentName,
     chooseGame(choice) {
-      form.change(
-        'score',
-        withTarget(score, terms, termsOf({...form.values, ...choice})),
-      );
-      for (const field of Object.keys(choice) as (keyof GameChoice)[]) {
-        form.change(field, choice[field]);
-      }
+      setByHand({...byHand, game: true});
+      setGame(choice);
     },
+    chooseHall(id) {
+      setByHand({...byHand, hall: true});
+      form.change('hallId', id);
+    },
+    keepScore: hasScore(form.values) ? undefined : keepScore,
   };
 }

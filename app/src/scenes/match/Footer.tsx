@@ -1,22 +1,24 @@
-import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {KeepScoreButton} from 'parts/KeepScore/KeepScoreButton';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
+import type {MatchView} from './useMatch';
 import type {NextStep} from './useNextStep';
 
 interface Props {
-  match: MatchDetail;
+  view: MatchView;
   step: NextStep;
 }
 
-export function Footer({match, step}: Props): ReactNode {
+export function Footer({view, step}: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
 
+  const {match} = view;
   const {id} = match;
   const {kind, error} = step;
   const cancel = step.mayCancel && <CancelButton match={match} />;
@@ -68,7 +70,22 @@ export function Footer({match, step}: Props): ReactNode {
         />
       )}
       {kind === 'result' && <StepButtons match={match} variant="hero" />}
-      {kind === 'cancel' && cancel}
+      {kind === 'underWay' && (
+        <>
+          <StepButtons match={match} variant="outline" />
+          <KeepScoreButton match={match} variant="hero" />
+        </>
+      )}
+      {kind === 'keepScore' && <KeepScoreButton match={match} variant="hero" />}
+      {kind === 'calendar' && (
+        <Button
+          variant="hero"
+          icon="calendar-plus"
+          online={false}
+          label={t('play.match.calendar')}
+          onPress={view.addToCalendar}
+        />
+      )}
     </>
   );
 }

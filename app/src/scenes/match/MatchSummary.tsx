@@ -12,9 +12,16 @@ import {useAppNavigation} from 'navigation/hooks';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
+import type {NextStep} from './useNextStep';
 
 /** What is played, when and where. */
-export function MatchSummary({view}: {view: MatchView}): ReactNode {
+export function MatchSummary({
+  view,
+  step,
+}: {
+  view: MatchView;
+  step: NextStep;
+}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const {match, when, place, playing, openSettings} = view;
@@ -48,13 +55,18 @@ export function MatchSummary({view}: {view: MatchView}): ReactNode {
             label={t('play.match.hall')}
             onPress={() => navigation.navigate('Hall', {id: match.hallId})}
           />
-          {playing && match.state === 'confirmed' && (
-            <Chip
-              icon="calendar-plus"
-              label={t('play.match.calendar')}
-              onPress={view.addToCalendar}
-            />
-          )}
+          {playing &&
+            match.state === 'confirmed' &&
+            step.kind !== 'calendar' && (
+              <Chip
+                icon="calendar-plus"
+                label={t('play.match.calendar')}
+                onPress={view.addToCalendar}
+              />
+            )}
+          {step.keepScore &&
+            step.kind !== 'keepScore' &&
+            step.kind !== 'underWay' && <Chip {...step.keepScore.button} />}
         </ChipRow>
       </Card>
       {view.calendarDenied && (

@@ -5,8 +5,12 @@ import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {JustStarted} from 'parts/KeepScore/JustStarted';
+import {useJustStarted} from 'parts/KeepScore/useKeepScore';
 import {MatchStory} from 'parts/MatchStory';
 import {ResultPanel} from 'parts/ResultPanel';
+import {Denial} from 'parts/ResultPanel/Denial';
+import {CancelButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
 import {Footer} from './Footer';
 import {Messages} from './Messages';
@@ -23,6 +27,10 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   const {goBack} = useAppNavigation();
   const view = useMatch(match);
   const step = useNextStep(view);
+  const justStarted = useJustStarted(match);
+  const messages = match.actions.includes('message') && (
+    <Messages view={view} />
+  );
   const choosing =
     view.hosting && match.state === 'open' && match.mode === 'pick';
   return (
@@ -38,8 +46,8 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
           />
         )
       }
-      footer={step.kind && <Footer match={match} step={step} />}>
-      <MatchSummary view={view} />
+      footer={step.kind && <Footer view={view} step={step} />}>
+      <MatchSummary view={view} step={step} />
       <Status view={view} />
       {step.kind === 'join' && step.clashAt && (
         <Banner
@@ -47,10 +55,20 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
           text={t('play.match.clash', {when: view.dayAndTimeOf(step.clashAt)})}
         />
       )}
-      <ResultPanel match={match} />
+      {justStarted ? (
+        <>
+          <JustStarted />
+          {messages}
+        </>
+      ) : (
+        <ResultPanel match={match} />
+      )}
       {choosing && <Requests view={view} />}
       <Players view={view} />
-      {match.actions.includes('message') && <Messages view={view} />}
+      {justStarted ? <Denial match={match} /> : messages}
+      {match.state === 'confirmed' && step.mayCancel && (
+        <CancelButton match={match} />
+      )}
       <MatchStory match={match} />
     </Screen>
   );

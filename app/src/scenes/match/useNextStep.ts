@@ -1,6 +1,7 @@
 import {usePages, useWrite} from '@steka/client';
 import {startsClash, type MatchAction} from '@steka/core';
 import {useSignedIn} from 'navigation/hooks';
+import {useKeepScore, type KeepScore} from 'parts/KeepScore/useKeepScore';
 import {usePinnedStep} from 'parts/ResultPanel/usePinnedStep';
 import {joining} from 'parts/SeatActions/joining';
 import {standingOf} from 'parts/SeatActions/standing';
@@ -16,9 +17,12 @@ export interface NextStep {
     | 'postAgain'
     | 'findAnother'
     | 'result'
-    | 'cancel'
+    | 'underWay'
+    | 'keepScore'
+    | 'calendar'
     | undefined;
   mayCancel: boolean;
+  keepScore: KeepScore | undefined;
   /** The start of one of the viewer's own matches that is too near this one to play both. */
   clashAt: string | undefined;
   join: () => void;
@@ -38,6 +42,7 @@ export function useNextStep({
   const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
   const may = (action: MatchAction): boolean => match.actions.includes(action);
   const resultStep = usePinnedStep(match);
+  const keepScore = useKeepScore(match);
   const posted = match.source !== 'logged';
   // While "Still on?" waits, its No is the way out. A logged game is declined beside its score.
   const mayCancel = may('cancel') && !may('answerStillOn') && posted;
@@ -49,12 +54,18 @@ export function useNextStep({
     ['edit', may('edit')],
     ['postAgain', hosting && posted && match.ending && standingOf(match, myId)],
     ['findAnother', !playing && match.state !== 'completed'],
+    [
+      'underWay',
+      keepScore?.game === 'this' && keepScore.atHand && may('report'),
+    ],
     ['result', resultStep],
-    ['cancel', mayCancel],
+    ['keepScore', keepScore?.atHand && !match.awaiting && !may('rate')],
+    ['calendar', match.state === 'confirmed' && !match.awaiting],
   ];
   return {
     kind: steps.find(([, applies]) => applies)?.[0],
     mayCancel,
+    keepScore,
     clashAt: upcoming.find(
       other =>
         other.id !== match.id &&

@@ -1,9 +1,12 @@
 import type {MatchDetail} from '@steka/core';
+import {Button} from 'components/Button';
 import {PagedList} from 'components/PagedList';
 import {Section} from 'components/Section';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AwaitingCard} from 'parts/AwaitingCard';
+import {scoresToConfirm} from 'parts/AwaitingCard/scoresToConfirm';
+import {UnsentGames} from 'parts/KeepScore/UnsentGames';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
 import type {ReactNode} from 'react';
@@ -27,15 +30,25 @@ export function Upcoming({awaiting}: {awaiting: MatchDetail[]}): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const upcoming = useUpcoming(awaiting);
+  const scores = scoresToConfirm(awaiting).length;
   return (
     <PagedList
       {...upcoming}
 
+      header={<UnsentGames />}
       keyOf={({id}) => id}
       renderItem={(match, index) => (
         <>
           {index === 0 && awaiting.length > 0 && (
-            <Section title={t('play.matches.awaiting')} />
+            <Section title={t('play.matches.awaiting')}>
+              {scores > 1 && (
+                <Button
+                  icon="check-check"
+                  label={t('scoreboard.confirm.open', {count: scores})}
+                  onPress={() => navigation.navigate('ConfirmGames')}
+                />
+              )}
+            </Section>
           )}
           {index > 0 && index === awaiting.length && (
             <Section title={t('play.matches.later')} />

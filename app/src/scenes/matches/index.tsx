@@ -1,3 +1,4 @@
+import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
@@ -6,6 +7,7 @@ import {useAppNavigation} from 'navigation/hooks';
 import {HistoryList} from 'parts/HistoryList';
 import {SignInPrompt} from 'parts/SignInPrompt';
 import type {ReactNode} from 'react';
+import {useTightSpace} from 'theme';
 import {RequestList} from './RequestList';
 import {Upcoming} from './Upcoming';
 import {useMatches} from './useMatches';
@@ -16,6 +18,11 @@ export function MatchesScene(): ReactNode {
 
   const {section, setSection, options, awaiting, guest} = useMatches();
   const title = t('account.tabs.Matches');
+  const tight = useTightSpace();
+  const logGame = {
+    label: t('results.log.title'),
+    onPress: () => navigation.navigate('LogGame'),
+  };
   if (guest) {
     return (
       <Screen tab title={title}>
@@ -28,6 +35,7 @@ export function MatchesScene(): ReactNode {
       tab
       fixed
       title={title}
+      leading={tight && <IconButton icon="plus" {...logGame} />}
       actions={
         <IconButton
           icon="search"
@@ -36,12 +44,17 @@ export function MatchesScene(): ReactNode {
         />
       }
       top={
-        <Segmented
-          label={title}
-          options={options}
-          value={section}
-          onChange={setSection}
-        />
+        <>
+          <Segmented
+            label={title}
+            options={options}
+            value={section}
+            onChange={setSection}
+          />
+          {!tight && (
+            <Button variant="outline" icon="plus" online={false} {...logGame} />
+          )}
+        </>
       }>
       {section === 'upcoming' && <Upcoming awaiting={awaiting} />}
       {section === 'requests' && <RequestList />}

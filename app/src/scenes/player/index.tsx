@@ -15,7 +15,7 @@ import {usePlayer} from './usePlayer';
 export function PlayerScene(): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {card, own, meetings, challenge, follow} = usePlayer();
+  const {card, own, meetings, challenge, logGame, follow} = usePlayer();
   const player = card.data;
   const frame = {title: t('players.player'), onBack: goBack};
   if (!player) {
@@ -59,6 +59,15 @@ export function PlayerScene(): ReactNode {
         )
       }>
       <PlayerRecord player={player}>
+        {!own && (
+          <Button
+            variant="outline"
+            icon="plus"
+            online={false}
+            label={t('results.log.title')}
+            onPress={logGame}
+          />
+        )}
         {wins + draws + losses > 0 && (
           <Section
             title={t('players.headToHead', {

@@ -11,6 +11,7 @@ interface PlayerView {
   /** The latest confirmed matches against the player who is signed in. */
   meetings: MatchDetail[];
   challenge: () => void;
+  logGame: () => void;
   follow: {
     toggle: () => void;
     busy: boolean;
@@ -42,6 +43,8 @@ export function usePlayer(): PlayerView {
       .slice(0, meetingsShown),
     challenge: () =>
       signedIn(() => navigation.navigate('PostGame', {challengedId: id})),
+    logGame: () =>
+      signedIn(() => navigation.navigate('LogGame', {opponentId: id})),
     follow: {...write, toggle: () => signedIn(() => write.run({id}))},
   };
 }

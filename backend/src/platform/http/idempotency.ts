@@ -7,7 +7,7 @@ import {
   type BinaryLike,
 } from 'node:crypto';
 import {promisify} from 'node:util';
-import {days, enforce, Refused, type Instant} from '@steka/core';
+import {enforce, Refused, windows, type Instant} from '@steka/core';
 import {eq, lt, sql} from 'drizzle-orm';
 import {storedAnswers} from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
@@ -15,7 +15,6 @@ import {prepared} from '../database/prepared.ts';
 import {digest} from '../secrets.ts';
 import type {Transaction} from '../store.ts';
 
-const keptFor = days(2);
 /** Stands in for the answer of a write that was called off before it came. */
 const closed = '';
 const cipher = 'aes-256-gcm';
@@ -128,5 +127,5 @@ export async function closeKey(
 export async function sweepAnswers(tx: Transaction): Promise<void> {
   await tx.db
     .delete(storedAnswers)
-    .where(lt(storedAnswers.createdAt, tx.now - keptFor));
+    .where(lt(storedAnswers.createdAt, tx.now - windows.idempotency));
 }

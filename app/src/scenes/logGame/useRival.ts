@@ -1,0 +1,45 @@
+import {usePages, useRead} from '@steka/client';
+import {useMe} from 'data/account';
+import {pairingOf, type Pairing} from 'data/keptGames/game';
+import {usePairings} from 'data/keptGames/hooks';
+import {useEffect, useEffectEvent} from 'react';
+
+const rivalsOffered = 6;
+
+export interface Rival {
+  /** Undefined until a rival is chosen and known. */
+  name: string | undefined;
+  recent: {value: string; label: string}[];
+}
+
+/** Calls `recall` with the last hall and terms against this rival: from this phone, or else from their last match. */
+export function useRival(
+  opponentId: string,
+  recall: (last: Pairing) => void,
+): Rival {
+  const myId = useMe()?.id ?? '';
+  const pairings = usePairings();
+  const kept = pairings.find(({rival}) => rival.id === opponentId);
+  const card = useRead('player', {id: opponentId}, {skip: !opponentId}).data;
+  const [latest] = usePages(
+    'myMatches',
+    {section: 'history', opponentId},
+    {skip: !opponentId || kept !== undefined},
+  ).items;
+  const last = kept ?? (latest && pairingOf(latest, myId));
+  const recalledId = last?.rival.id === opponentId ? opponentId : undefined;
+
+  const onRecalled = useEffectEvent(() => last && recall(last));
+  useEffect(() => {
+    if (recalledId) {
+      onRecalled();
+    }
+  }, [recalledId]);
+
+  return {
+    name: card?.displayName ?? kept?.rival.name,
+    recent: pairings
+      .slice(0, rivalsOffered)
+      .map(({rival}) => ({value: rival.id, label: rival.name})),
+  };
+}

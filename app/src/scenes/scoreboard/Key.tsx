@@ -1,0 +1,64 @@
+import {Icon, type IconName} from 'components/Icon';
+import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
+import type {ReactNode} from 'react';
+import {makeStyles} from 'theme';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** Shown in place of the label, which a screen reader still says. */
+  face?: string;
+  icon?: IconName;
+  /** `main` is the red one; a `small` one is for what is seldom needed. */
+  size?: 'main' | 'large' | 'small';
+  disabled?: boolean;
+}
+
+/** A button for a thumb that is not looking. It shares its row equally, and never needs the server. */
+export function Key({
+  label,
+  onPress,
+  face = label,
+  icon,
+  size = 'large',
+  disabled,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const variants = {main: 'score', large: 'title', small: 'label'} as const;
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.key, size === 'main' && styles.main]}>
+      {icon && <Icon name={icon} />}
+      {face !== '' && (
+        <Text
+          variant={variants[size]}
+          tone={size === 'main' ? 'onAccent' : 'text'}
+          maxScale={1.2}
+          center>
+          {face}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  key: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.chip,
+    userSelect: 'none',
+  },
+  main: {borderColor: colors.accent, backgroundColor: colors.accent},
+}));

@@ -1,0 +1,37 @@
+import {figuresOf, isInPlay, type Side, type Tap} from '@steka/core';
+import type {ReactNode} from 'react';
+import {Panel, type PanelProps} from './Panel';
+import type {Table} from './useTable';
+
+/** What the board means for one player's panel. */
+export function PlayerSide({
+  table,
+  side,
+}: {
+  table: Table;
+  side: Side;
+}): ReactNode {
+  const {rules, board, names, sideways} = table;
+  const inPlay = isInPlay(board);
+  const up = inPlay && board.turn === side;
+  const carom = rules.discipline === 'carom';
+  const [action, tap]: [PanelProps['action'], Tap] = !carom
+    ? ['addFrame', {kind: 'frame', side}]
+    : up
+      ? ['addPoint', {kind: 'point'}]
+      : ['passTurn', {kind: 'endTurn'}];
+  const turnMark = carom ? 'atTable' : 'breaks';
+  const ball = side === rules.opener ? 'white' : 'caromYellow';
+  return (
+    <Panel
+      {...figuresOf(rules, board, side)}
+      name={names[side]}
+      ball={carom ? ball : null}
+      mark={board.outcome === side ? 'winner' : up ? turnMark : null}
+      run={up && carom ? board.run : (board.shootOut?.[side].at(-1) ?? null)}
+      action={inPlay ? action : null}
+      sideways={sideways}
+      onPress={() => table.tap(tap)}
+    />
+  );
+}

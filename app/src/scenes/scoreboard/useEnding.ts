@@ -1,0 +1,147 @@
+import {
+  dayAndTime,
+  otherSide,
+  refusalMessage,
+  type Board,
+  type RefusalCode,
+} from '@steka/core';
+import type {BannerTone} from 'components/Banner';
+import {useConfirm} from 'components/Confirm';
+import type {IconName} from 'components/Icon';
+import {useOffline} from 'components/Offline';
+import {useNow} from 'data/clock';
+import {useAppDispatch} from 'data/hooks';
+import {isEarly, type KeptGame} from 'data/keptGames/game';
+import {newGame} from 'data/keptGames/opening';
+import {keptGames} from 'data/keptGames/slice';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {useOpenScoreboard} from 'parts/KeepScore/useKeepScore';
+import {useEffect, useState} from 'react';
+import {haptic} from 'services/haptics';
+
+interface News {
+  text: string;
+  tone: BannerTone;
+  icon?: IconName;
+}
+
+interface Ending {
+  /** Sent, or waiting to be. */
+  handedIn: boolean;
+  news: News | undefined;
+  /** The buttons have just taken the place of others, and a tap meant for those may still land. */
+  settling: boolean;
+  /** The server will take it only as a logged game of its own. */
+  asAnother: boolean;
+  send: () => void;
+  playAnother: () => void;
+  leave: () => void;
+}
+
+const doubleTapTime = 500;
+
+/** Its match can no longer take it. */
+const matchIsClosed: RefusalCode[] = [
+  'matchOver',
+  'notFound',
+  'forbidden',
+  'underDispute',
+];
+
+const looksLikeAnother: RefusalCode[] = [];
+
+function useSettling(stage: string): boolean {
+  const [settled, setSettled] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(stage), doubleTapTime);
+    return () => clearTimeout(timer);
+  }, [stage]);
+  return settled !== stage;
+}
+
+function useNews(game: KeptGame): News | undefined {
+  const t = useT();
+  const locale = useLocale();
+  const offline = useOffline();
+  const now = useNow();
+  const {delivery, match} = game;
+  if (!delivery) {
+    return undefined;
+  }
+  if (delivery.state === 'refused') {
+    return {tone: 'error', text: refusalMessage(delivery.refusal, locale)};
+  }
+  if (delivery.state === 'sent') {
+    return {
+      tone: delivery.result === 'disputed' ? 'warning' : 'success',
+      text: t(`scoreboard.delivery.${delivery.result}`),
+    };
+  }
+  if (match && isEarly(game, now)) {
+    const when = dayAndTime(Date.parse(match.startAt), now, locale);
+    return {
+      tone: 'warning',
+      icon: 'clock',
+      text: t('scoreboard.delivery.early', {when}),
+    };
+  }
+  return offline
+    ? {
+        tone: 'warning',
+        icon: 'wifi-off',
+        text: t('scoreboard.delivery.waiting'),
+      }
+    : {tone: 'info', icon: 'hourglass', text: t('scoreboard.delivery.sending')};
+}
+
+export function useEnding(game: KeptGame, phase: Board['phase']): Ending {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const open = useOpenScoreboard('replace');
+  const {id, delivery, house} = game;
+  const refusal = delivery?.state === 'refused' ? delivery.refusal : null;
+  const handedIn = delivery !== null && !refusal;
+  const asAnother =
+    refusal !== null &&
+    (game.match ? matchIsClosed : looksLikeAnother).includes(refusal.code);
+  return {
+    handedIn,
+    news: useNews(game),
+    settling: useSettling(`${phase} ${handedIn}`),
+    asAnother,
+    send() {
+      haptic('success');
+      dispatch(keptGames.actions.queued({id, asAnother, at: Date.now()}));
+    },
+    playAnother() {
+      const next = newGame(game, {
+        another: true,
+        house: {...house, opener: otherSide(house.opener)},
+      });
+      open(next);
+    },
+    leave: navigation.goBack,
+  };
+}
+
+export function useDiscard({id, taps}: KeptGame): () => void {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  return async () => {
+    const agreed =
+      taps.length === 0 ||
+      (await confirm({
+        title: t('scoreboard.options.discardTitle'),
+        text: t('scoreboard.options.discardText'),
+        confirmLabel: t('scoreboard.options.discard'),
+        danger: true,
+      }));
+    if (agreed) {
+      dispatch(keptGames.actions.discarded({id}));
+      navigation.goBack();
+    }
+  };
+}
