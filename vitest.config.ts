@@ -13,7 +13,8 @@ export default defineConfig({
       {
         test: {
           name: 'rules',
-          include: ['core/test/**/*.test.ts', 'app/test/rules/*.test.ts'],
+          include: ['{core,client}/test/**/*.test.ts', 'app/test/rules/*.test.ts'],
+          exclude: ['**/*.server.test.ts'],
         },
       },
       {
@@ -35,6 +36,7 @@ export default defineConfig({
         test: {
           ...apiTests,
           name: 'postgres',
+          include: [...apiTests.include, 'client/test/*.server.test.ts'],
           exclude: ['**/*.embedded.test.ts'],
           globalSetup: 'backend/test/support/setUpPostgres.ts',
         },

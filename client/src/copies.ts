@@ -18,14 +18,19 @@ export interface Copy {
   detailed: boolean;
 }
 
+/** A card is an open post, so until more is known it offers what it would to a stranger. */
+function detailOf(card: Match): MatchDetail | null {
+  const join = card.mode === 'pick' ? 'request' : 'claim';
+  const actions = card.asked ? [] : [join];
+  return understand(matchDetail, {...card, actions}) ?? null;
+}
+
 export function copyOf(match: Match, heardAt: Moment): Copy {
   const detailed = 'actions' in match;
   return {
     revision: match.revision,
     heardAt,
-    match: detailed
-      ? (match as MatchDetail)
-      : (understand(matchDetail, match) ?? null),
+    match: detailed ? (match as MatchDetail) : detailOf(match),
     detailed,
   };
 }

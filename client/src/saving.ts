@@ -17,6 +17,7 @@ const savedLimits: Partial<Record<ReadName, number>> = {
   hall: 10,
   feed: 8,
   match: 10,
+  matchRequests: 5,
   myMatches: 3,
   myRequests: 1,
   mySummary: 1,

@@ -3,7 +3,8 @@ import {expect, type Page} from '@playwright/test';
 /** The phone saves a moment after it draws. */
 export async function untilSaved(page: Page, ...words: string[]) {
   const missing = async () => {
-    const saved = await page.evaluate(() => localStorage['persist:steka']);
+    const stored = await page.evaluate(() => localStorage['persist:steka']);
+    const saved: string = JSON.parse(stored).cache ?? '';
     return words.filter(word => !saved.includes(word));
   };
   await expect.poll(missing).toEqual([]);

@@ -53,7 +53,7 @@ export function useNextStep({
     ['withdraw', may('withdrawRequest')],
     ['edit', may('edit')],
     ['postAgain', hosting && posted && match.ending && standingOf(match, myId)],
-    ['findAnother', !playing && match.state !== 'completed'],
+    ['findAnother', !playing && !match.asked && match.state !== 'completed'],
     [
       'underWay',
       keepScore?.game === 'this' && keepScore.atHand && may('report'),

@@ -1,0 +1,63 @@
+import {topics} from '@steka/core';
+import {expect, test} from 'vitest';
+import {gamesOn} from '../support/games.ts';
+import {useServer} from '../support/useServer.ts';
+
+const server = useServer();
+const games = gamesOn(server);
+
+test('a write is found to be done, or is called off for good', async () => {
+  const [host, stranger] = await games.pair();
+  const terms = await games.terms();
+  await host.call('postMatch', terms, {'Idempotency-Key': 'first'});
+  const close = (key: string) => host.call('closeWrite', {key});
+  expect(await close('first')).toEqual({done: true});
+  expect(await stranger.call('closeWrite', {key: 'first'})).toEqual({
+    done: false,
+  });
+
+  expect([await close('late'), await close('late')]).toEqual([
+    {done: false},
+    {done: false},
+  ]);
+  expect(
+    await host.refusal('postMatch', terms, {'Idempotency-Key': 'late'}),
+  ).toMatchObject({status: 409, code: 'keyClosed'});
+  expect((await host.call('myMatches')).items).toHaveLength(1);
+});
+
+test('a change just before a watch begins is told, unless a block came between', async () => {
+  const [host, reader] = await games.pair();
+  const socket = await reader.socket();
+  const {id} = await games.postOpen(host);
+  socket.send({type: 'watch', topics: [topics.match(id)]});
+  expect(await socket.next('match')).toMatchObject({
+    match: await reader.call('match', {id}),
+    concernsReader: false,
+  });
+
+  await reader.call('block', host);
+  await socket.next('refresh');
+  await socket.watch('athens');
+  await host.call('cancelMatch', {id});
+  await server.settle();
+  await socket.flush();
+  expect(socket.events).toEqual([]);
+  socket.close();
+});
+
+test('a new name reaches those who watch a post, and past opponents', async () => {
+  const [host, rival] = await games.pair();
+  await games.logWin(host, rival);
+  const {id} = await games.postOpen(host);
+  const [guests, rivals] = [await server.guest.socket(), await rival.socket()];
+  await guests.watch('athens');
+  await host.call('editProfile', {displayName: 'Anna T.'});
+  const renamed = await guests.next(
+    'match',
+    ({match}) => match.host.displayName === 'Anna T.',
+  );
+  expect(renamed.matchId).toBe(id);
+  expect(await rivals.next('refresh')).toEqual({type: 'refresh'});
+  [guests, rivals].forEach(socket => socket.close());
+});
