@@ -13,7 +13,10 @@ export default defineConfig({
       {
         test: {
           name: 'rules',
-          include: ['{core,client}/test/**/*.test.ts', 'app/test/rules/*.test.ts'],
+          include: [
+            '{core,client}/test/**/*.test.ts',
+            'app/test/rules/*.test.ts',
+          ],
           exclude: ['**/*.server.test.ts'],
         },
       },

@@ -1,6 +1,13 @@
 import type {Page} from '@playwright/test';
 import {days, hours} from '@steka/core';
-import {button, expect, radio, sampleHallId, tab, text} from './support/index.ts';
+import {
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  tab,
+  text,
+} from './support/index.ts';
 import {box, test} from './support/matches.ts';
 import {loseAnswerTo, reloadOffline, untilSaved} from './support/signal.ts';
 
@@ -27,7 +34,10 @@ for (const kind of ['post', 'challenge']) {
     await send.dblclick();
     await expect(text(page, 'Your match')).toBeVisible();
     expect((await anna.call('myMatches')).items).toMatchObject([
-      {note: 'Bring chalk and a cue', startAt: expect.stringMatching(/T1[89]:00/)},
+      {
+        note: 'Bring chalk and a cue',
+        startAt: expect.stringMatching(/T1[89]:00/),
+      },
     ]);
   });
 }
@@ -97,7 +107,11 @@ test('offline, the home feed, its cards and one’s own match open, and past gam
 }) => {
   await post(anna, {game: '8ball', live: true, startAt: null});
   await post(anna, {note: 'Bring chalk'});
-  const own = await post(anna, {game: '10ball', mode: 'open', startAt: at(3, '20:00')});
+  const own = await post(anna, {
+    game: '10ball',
+    mode: 'open',
+    startAt: at(3, '20:00'),
+  });
   await babis.call('claimMatch', {id: own.id});
   const page = await open(babis, `/hall/${sampleHallId}`);
   await expect(card(page, '9-Ball')).toBeVisible();
@@ -147,8 +161,16 @@ test('a hall and a match in another city update, as does the directory', async (
   post,
   server,
 }) => {
-  const hours24 = [0, 1, 2, 3, 4, 5, 6].map(day => ({day, open: '08:00', close: '23:00'}));
-  const hall = await server.hall({name: 'Far Rail', cityId: 'kos', hours: hours24});
+  const hours24 = [0, 1, 2, 3, 4, 5, 6].map(day => ({
+    day,
+    open: '08:00',
+    close: '23:00',
+  }));
+  const hall = await server.hall({
+    name: 'Far Rail',
+    cityId: 'kos',
+    hours: hours24,
+  });
   const page = await open(babis, `/hall/${hall.id}`);
   await expect(text(page, 'No open games here yet')).toBeVisible();
   const match = await post(anna, {hallId: hall.id});
@@ -199,8 +221,8 @@ test('a quick message costs its reader one request, to mark it read', async ({
   });
   page.on('requestfinished', () => underWay--);
   async function receive(code: 'onMyWay' | 'arrived' | 'running10') {
-    const read = page.waitForResponse(
-      response => response.url().endsWith('/notices/read'),
+    const read = page.waitForResponse(response =>
+      response.url().endsWith('/notices/read'),
     );
     await babis.call('sendMessage', {id, code});
     await read;

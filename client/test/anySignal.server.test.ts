@@ -74,7 +74,9 @@ async function setScene() {
     cancel: pick => tap('cancelMatch', {id: anyId(pick)}),
     withdraw(pick: number) {
       const match = phone.shown({name: 'match', input: {id: anyId(pick)}});
-      return match?.myRequest && tap('withdrawRequest', {id: match.myRequest.id});
+      return (
+        match?.myRequest && tap('withdrawRequest', {id: match.myRequest.id})
+      );
     },
     openMatch(pick: number) {
       screens.push({name: 'match', input: {id: anyId(pick)}});
@@ -86,7 +88,10 @@ async function setScene() {
       ids.push(...(body.id ? [body.id] : []));
     },
     otherEdits: async pick =>
-      other(pick).attempt('editMatch', {...(await terms(pick)), id: anyId(pick)}),
+      other(pick).attempt('editMatch', {
+        ...(await terms(pick)),
+        id: anyId(pick),
+      }),
     otherAsks: act('askToJoin'),
     otherClaims: act('claimMatch'),
     otherCancels: act('cancelMatch'),
@@ -104,7 +109,9 @@ async function setScene() {
     reload() {
       const stored = phone.stop();
       network.stragglers.push(
-        ...network.trips.splice(0).flatMap(trip => (trip.answer ? [] : trip.config)),
+        ...network.trips
+          .splice(0)
+          .flatMap(trip => (trip.answer ? [] : trip.config)),
       );
       forms.push(newForm());
       buttons = {};
@@ -113,7 +120,7 @@ async function setScene() {
     },
     /** The signal is good for a while. */
     async settle() {
-      for (let quiet = 0; quiet < 3; ) {
+      for (let quiet = 0; quiet < 3;) {
         await wait(2);
         await server.settle();
         const open = await network.socket.flush();
@@ -175,8 +182,14 @@ test('after any writes, losses, delays and reloads, each screen equals the serve
           expect(shown, call.name).toEqual(status === 200 ? body : undefined);
           continue;
         }
-        while (body.next && (!shown.next || body.items.length < shown.items.length)) {
-          const page = await me.call('feed', {...call.input, cursor: body.next});
+        while (
+          body.next &&
+          (!shown.next || body.items.length < shown.items.length)
+        ) {
+          const page = await me.call('feed', {
+            ...call.input,
+            cursor: body.next,
+          });
           Object.assign(body, page, {items: [...body.items, ...page.items]});
         }
         expect(shown.items.map(asCard)).toEqual(
@@ -185,7 +198,9 @@ test('after any writes, losses, delays and reloads, each screen equals the serve
       }
       const notes = (await me.call('myMatches')).items.map(({note}) => note);
       for (const [index, {sent}] of forms.entries()) {
-        const made = notes.filter(note => note?.startsWith(`Form ${index + 1},`));
+        const made = notes.filter(note =>
+          note?.startsWith(`Form ${index + 1},`),
+        );
         expect([[], [sent ?? made[0]]]).toContainEqual(made);
       }
     } finally {

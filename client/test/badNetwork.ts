@@ -105,7 +105,9 @@ class HeldSocket {
 
   /** The server reads each changed match by itself, so their events can overtake each other. */
   deliver(pick: number) {
-    const other = this.held.findIndex(text => JSON.parse(text).type !== 'match');
+    const other = this.held.findIndex(
+      text => JSON.parse(text).type !== 'match',
+    );
     const inReach = other < 0 ? this.held.length : other;
     const [data] = this.held.splice(inReach && pick % inReach, 1);
     if (data) {

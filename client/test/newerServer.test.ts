@@ -14,7 +14,10 @@ const card = {
 const notice = {id: 'n', kind: 'message', detail: 'onMyWay', actor: null};
 
 test('a game of an unknown kind leaves its list, and the rest stays', () => {
-  const items = [{...card, game: 'snooker'}, {...card, id: 'c'}];
+  const items = [
+    {...card, game: 'snooker'},
+    {...card, id: 'c'},
+  ];
   expect(understand(api.feed.answer, {items, next: 'x'})).toMatchObject({
     items: [{id: 'c'}],
     next: 'x',
@@ -23,7 +26,12 @@ test('a game of an unknown kind leaves its list, and the rest stays', () => {
 
 test('unknown actions, messages and tags are left out of a match and a card', () => {
   const messages = [{code: 'bringChalk'}, {code: 'arrived'}];
-  const match = {...card, actions: ['tip', 'cancel'], messages, ending: 'flood'};
+  const match = {
+    ...card,
+    actions: ['tip', 'cancel'],
+    messages,
+    ending: 'flood',
+  };
   expect(understand(api.match.answer, match)).toMatchObject({
     actions: ['cancel'],
     messages: [{code: 'arrived'}],
