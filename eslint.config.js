@@ -17,7 +17,7 @@ export default defineConfig(
     'app/ios/',
   ]),
   js.configs.recommended,
-  {files: ['{app,client,console}/**/*.{ts,tsx}'], extends: [reactNative]},
+  {files: ['{app,console,client/src}/**/*.{ts,tsx}'], extends: [reactNative]},
   {files: ['**/*.{ts,mts,tsx}'], extends: [typescript.configs.recommended]},
   {files: ['**/*.{js,mjs,cjs}'], languageOptions: {globals: globals.node}},
   {
