@@ -23,3 +23,7 @@ UPDATE "matches" m SET "host_booked" = true WHERE "state" = 'open' AND EXISTS (
 --> statement-breakpoint
 UPDATE "matches" SET "hall_retired" = true
   WHERE "state" IN ('open', 'confirmed') AND "hall_id" IN (SELECT "id" FROM "halls" WHERE "retired");
+--> statement-breakpoint
+-- A host's late cancel ended the match, which so still names the opponent; a joiner's opponent was its host.
+update late_cancels set opponent_id = case when host_id = player_id then matches.opponent_id else host_id end
+from matches where matches.id = match_id;

@@ -35,7 +35,11 @@ function myMatches(query: Input<'myMatches'>): MatchList {
       match.section === section &&
       (discipline ?? match.discipline) === match.discipline &&
       (!opponentId || [match.hostId, match.opponentId].includes(opponentId)),
-    placeOf: match => [Date.parse(match.startAt), match.id],
+    // In History, games with one start stand in the order of entry.
+    placeOf: ({startAt, createdAt, id}) => [
+      Date.parse(startAt),
+      section === 'history' ? createdAt + id : id,
+    ],
     compare:
       section === 'upcoming' ? rising : (one, other) => rising(other, one),
   };

@@ -9,6 +9,7 @@ import {
   type Feature,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
+import {keepPastCategory} from '../players/pastCategories.ts';
 import {confirmPassword} from './confirmPassword.ts';
 import {eraseAccount} from './erase.ts';
 import {screenName} from './names.ts';
@@ -44,6 +45,9 @@ export const profileRoutes: Route[] = [
       locale,
       ...body,
     });
+    if (account.category !== category) {
+      await keepPastCategory(tx, caller.id, category);
+    }
     if (account.displayName !== displayName) {
       screenName(account.displayName);
       await indexName(tx, caller.id, account.displayName);

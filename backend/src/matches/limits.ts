@@ -4,10 +4,11 @@ import {
   days,
   enforce,
   limits,
+  windows,
   type MatchEntry,
   type RefusalCode,
 } from '@steka/core';
-import {and, count, eq, ne, type SQL} from 'drizzle-orm';
+import {and, count, eq, gt, gte, isNull, ne, type SQL} from 'drizzle-orm';
 import {spend, type Allowance, type Transaction} from '../platform/index.ts';
 import {matches, matchSides, players} from '../tables/index.ts';
 
@@ -25,6 +26,7 @@ const challengeEdits = allowance(
   'tooManyChallengeEdits',
   limits.challengeEditsPerPairPerDay,
 );
+const logsSent = allowance('tooManyLogsSent', limits.logsSentPerPairPerDay);
 /** Longer than a post can stay open. */
 const tries = allowance('tooManyTries', limits.triesPerMatch, days(90));
 
@@ -61,6 +63,34 @@ export async function limitPost(
     .innerJoin(matches, eq(matches.id, matchSides.matchId))
     .where(otherPublicGames(match.hostId, match, 'open'));
   enforce(crowdingRefusal(match, before, others));
+}
+
+export async function limitLog(
+  tx: Transaction,
+  {hostId, opponentId}: MatchEntry,
+): Promise<void> {
+  const since = tx.now - days(1);
+  const [standing] = await tx.db
+    .select({logs: count()})
+    .from(matchSides)
+    .innerJoin(matches, eq(matches.id, matchSides.matchId))
+    .where(
+      and(
+        eq(matchSides.playerId, hostId),
+        eq(matchSides.opponentId, opponentId ?? hostId),
+        gte(matchSides.startAt, since - windows.logBack),
+        eq(matches.source, 'logged'),
+        gt(matches.createdAt, since),
+        isNull(matches.ending),
+      ),
+    );
+  const max = limits.loggedPerPairPerDay;
+  enforce(
+    standing && standing.logs >= max
+      ? {code: 'tooManyLogged', params: {max}}
+      : null,
+  );
+  await spend(tx, logsSent, `${hostId} ${opponentId}`);
 }
 
 /** For each request and each claim. */

@@ -24,7 +24,12 @@ import {
 import {countUnread} from '../notices/queries.ts';
 import {toPage, type Db} from '../platform/index.ts';
 import {timeKeyset} from '../platform/timeKeyset.ts';
-import {joinRequests, matches, matchSides} from '../tables/index.ts';
+import {
+  joinRequests,
+  matches,
+  matchSides,
+  orderOfEntry,
+} from '../tables/index.ts';
 import {loadVisibleMatches} from './load.ts';
 import {toRequestCards} from './requestCards.ts';
 import {toMatchDetail} from './views.ts';
@@ -54,6 +59,7 @@ export async function loadMyMatches(
     section === 'upcoming' ? 'oldest' : 'newest',
     [startAt, id],
     cursor,
+    section === 'history' ? orderOfEntry : undefined,
   );
   const rows = await reader.db
     .select({id, startAt})

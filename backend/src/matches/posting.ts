@@ -1,22 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {
-  days,
-  draftLog,
   draftPost,
   editPost,
   enforce,
   orRefuse,
   limits,
   applyCommand,
-  publishLog,
   publishPost,
-  windows,
-  type LoggedGame,
   type MatchSource,
   type Post,
   type MatchUpdate,
 } from '@steka/core';
-import {and, count, eq, gt, gte, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {prepared, setTimer, type Transaction} from '../platform/index.ts';
 import {
   activePlayer,
@@ -26,7 +21,6 @@ import {
 } from '../players/locks.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {screen} from '../screening/index.ts';
-import {matches, matchSides} from '../tables/index.ts';
 import {commit, openAs} from './commands.ts';
 import {limitPost} from './limits.ts';
 import {storeUpdate} from './store.ts';
@@ -52,7 +46,7 @@ const loadPostChecks = prepared<
     (select count(*) from match_sides where player_id = ${host} and section = 'upcoming' and opponent_id is null) as "openPosts"`,
 );
 
-async function postChecksOf(
+export async function postChecksOf(
   tx: Transaction,
   hostId: string,
   hallId: string,
@@ -64,13 +58,13 @@ async function postChecksOf(
   );
 }
 
-function listedCity({cityId}: PostChecks): string {
+export function listedCity({cityId}: PostChecks): string {
   enforce(cityId ? null : {code: 'unknownHall', field: 'hallId'});
   return orRefuse(cityId, 'unknownHall');
 }
 
 /** A blocked player is as absent as one who never was. */
-function reachableOpponent(
+export function reachableOpponent(
   locked: LockedPlayers,
   opponentId: string,
   {opponentVisible}: PostChecks,
@@ -138,54 +132,4 @@ export async function changePost(
   );
   await limitPost(tx, edited.match, whole.match);
   return commit(tx, locked, whole, edited);
-}
-
-export async function logGame(
-  tx: Transaction,
-  hostId: string,
-  game: LoggedGame,
-): Promise<MatchUpdate> {
-  const {db, now} = tx;
-  const {opponentId} = game;
-  screen({targetText: game.targetText});
-  const locked = await lockPlayers(tx, [hostId, opponentId]);
-  const hostCategory = activePlayer(locked, hostId).category;
-  const checks = await postChecksOf(tx, hostId, game.hallId, opponentId);
-  const opponentCategory = reachableOpponent(
-    locked,
-    opponentId,
-    checks,
-  ).category;
-
-  const since = now - days(1);
-  const max = limits.loggedPerPairPerDay;
-  const [logged] = await db
-    .select({count: count()})
-    .from(matchSides)
-    .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(
-      and(
-        eq(matchSides.playerId, hostId),
-        eq(matchSides.opponentId, opponentId),
-        gte(matchSides.startAt, since - windows.logBack),
-        eq(matches.source, 'logged'),
-        gt(matches.createdAt, since),
-      ),
-    );
-  enforce(
-    (logged?.count ?? 0) >= max ? {code: 'tooManyLogged', params: {max}} : null,
-  );
-
-  const origin = {
-    id: randomUUID(),
-    hostId,
-    cityId: listedCity(checks),
-    hostCategory,
-    opponentCategory,
-  };
-  const update = applyCommand(draftLog(origin, game, now), now, draft =>
-    publishLog(draft, game),
-  );
-  await storeUpdate(tx, null, update);
-  return update;
 }

@@ -20,7 +20,7 @@ import {write} from '../platform/index.ts';
 import {evenIfSuspended} from '../players/locks.ts';
 import {screen} from '../screening/index.ts';
 import {detailAfter, commandHandler} from './answers.ts';
-import {logGame} from './posting.ts';
+import {logGame} from './logging.ts';
 
 const resultAnd = (match: MatchDetail): Result & {match: MatchDetail} => ({
   ...orRefuse(match.result, 'noPendingResult'),

@@ -1,6 +1,7 @@
 import {
   countsInRecord,
   nextDeadline,
+  otherPlayer,
   pendingRequests,
   sidesOf,
   type Change,
@@ -65,7 +66,14 @@ async function storeParts(
     const {id: matchId, hallId, startAt} = before.match;
     await db
       .insert(lateCancels)
-      .values({playerId: update.lateCancelBy, matchId, hallId, startAt});
+      .values({
+        playerId: update.lateCancelBy,
+        matchId,
+        hallId,
+        startAt,
+        opponentId: otherPlayer(before.match, update.lateCancelBy),
+        cancelledAt: update.now,
+      });
   }
 }
 

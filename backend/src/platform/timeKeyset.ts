@@ -10,17 +10,23 @@ interface Keyset {
   limit: number;
 }
 
-/** The clauses for one page of rows in the order of a time and an id. */
+/** The clauses for one page of rows in the order of a time and an id. `rankOf` gives what orders ids within one time. */
 export function timeKeyset(
   first: 'oldest' | 'newest',
   [at, id]: [SQLWrapper, SQLWrapper],
   cursor: string | undefined,
+  rankOf?: (id: SQLWrapper | string) => SQL,
 ): Keyset {
   const last = decodeCursor(cursor, z.tuple([z.int(), z.guid()]));
   const past = first === 'oldest' ? sql`>` : sql`<`;
+  const keys = (time: SQLWrapper | number, row: SQLWrapper | string): SQL[] => [
+    sql`${time}`,
+    ...(rankOf ? [rankOf(row)] : []),
+    sql`${row}`,
+  ];
   return {
-    beyond: last && sql`(${at}, ${id}) ${past} (${last[0]}, ${last[1]})`,
-    order: [at, id].map(first === 'oldest' ? asc : desc),
+    beyond: last && sql`${keys(at, id)} ${past} ${keys(...last)}`,
+    order: keys(at, id).map(first === 'oldest' ? asc : desc),
     limit: limits.pageSize + 1,
   };
 }

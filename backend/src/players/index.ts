@@ -1,6 +1,7 @@
 import {api} from '@steka/core';
 import {read, type Feature} from '../platform/index.ts';
 import {indexName} from './nameIndex.ts';
+import {erasePastCategories} from './pastCategories.ts';
 import {searchPlayers} from './search.ts';
 
 export const playerSearch: Feature = {
@@ -9,5 +10,8 @@ export const playerSearch: Feature = {
       searchPlayers(db, caller.id, query),
     ),
   ],
-  erase: (tx, playerId) => indexName(tx, playerId, ''),
+  async erase(tx, playerId) {
+    await indexName(tx, playerId, '');
+    await erasePastCategories(tx, playerId);
+  },
 };

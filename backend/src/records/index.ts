@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import {read, type Feature, type Transaction} from '../platform/index.ts';
 import {records, rivalries} from '../tables/index.ts';
 import {loadCard} from './card.ts';
-import {loadEntries} from './entries.ts';
+import {loadEntries, loadEntry} from './entries.ts';
 import {planRecount, recountOutdated} from './outdated.ts';
 import {loadRivals} from './rivals.ts';
 
@@ -20,6 +20,9 @@ export const recordFeature: Feature = {
     ),
     read(api.myRecord, ({db, caller, query}) =>
       loadEntries(db, caller.id, query.cursor),
+    ),
+    read(api.myRecordEntry, ({db, caller, params}) =>
+      loadEntry(db, caller.id, params.id),
     ),
     read(api.myRivals, ({db, caller, query}) =>
       loadRivals(db, caller.id, query.cursor),

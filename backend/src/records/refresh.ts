@@ -29,7 +29,7 @@ const loadFacts = prepared<{playerIds: string[]}, Facts>(
     (select count(*) from late_cancels where player_id = p.id) as "lateCancels",
     (select coalesce(json_agg(counted), '[]') from (
       select s.match_id as "matchId", s.opponent_id as "opponentId", s.hall_id as "hallId",
-        s.start_at as "startAt", s.outcome, m.game, m.target_kind as "targetKind", r.innings,
+        s.start_at as "startAt", m.created_at as "createdAt", s.outcome, m.game, m.target_kind as "targetKind", r.innings,
         m.host_id = p.id as hosted,
         case when m.host_id = p.id then r.score_host else r.score_opp end as score,
         case when m.host_id = p.id then r.score_opp else r.score_host end as "opponentScore",

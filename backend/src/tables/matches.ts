@@ -7,7 +7,7 @@ import type {
   Tag,
 } from '@steka/core';
 import {liveHeadStart} from '@steka/core';
-import {sql} from 'drizzle-orm';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -250,6 +250,13 @@ export const lateCancels = pgTable(
     matchId: matchId(),
     hallId: hallId(),
     startAt: instant().notNull(),
+    /** Neither was kept by the first release. */
+    opponentId: uuid().references(() => players.id),
+    cancelledAt: instant(),
   },
   table => [index().on(table.playerId, table.startAt)],
 );
+
+/** Orders matches that have one start. What is no match comes first. */
+export const orderOfEntry = (id: SQLWrapper | string): SQL =>
+  sql`coalesce((select entered.created_at from ${matches} entered where entered.id = ${id}), 0)`;

@@ -4,6 +4,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -50,3 +51,14 @@ export const serverKeys = pgTable('server_keys', {
   name: text().primaryKey(),
   value: text().notNull(),
 });
+
+/** A player's category up to the moment when they changed it. */
+export const pastCategories = pgTable(
+  'past_categories',
+  {
+    playerId: playerId(),
+    until: instant().notNull(),
+    category: text().$type<Category>().notNull(),
+  },
+  table => [primaryKey({columns: [table.playerId, table.until]})],
+);

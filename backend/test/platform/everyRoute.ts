@@ -137,6 +137,7 @@ export function routeCases(
         hallId,
         opponentId: host.id,
         startAt: scene.yesterday,
+        another: true,
       },
     ],
     [
@@ -155,6 +156,7 @@ export function routeCases(
     ['searchPlayers', signedIn, {q: 'host'}],
     ['player', unlessBlocked, {id: host.id}],
     ['myRecord', signedIn],
+    ['myRecordEntry', '401 404 404 200 200 404 404', {id: scene.completed}],
     ['myRivals', signedIn],
     ['rankings', everyone],
     ['block', '401 200 200 422 200 403 200', {id: host.id}],

@@ -160,6 +160,7 @@ export function gamesOn(server: TestServer) {
         ...win(winner),
         hallId: atHall ?? (await hallId()),
         opponentId: loser.id,
+        another: true,
         startAt: server.in(-hours(1)),
       });
       return loser.call('confirmResult', {id, version: result!.version});

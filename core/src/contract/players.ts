@@ -114,6 +114,9 @@ const recordEntry = z.object({
   outcome: z.enum(['completed', 'noShow', 'lateCancel']),
   startAt: instant,
   hall: hallSummary,
+  opponent: playerSummary.nullable(),
+  /** Of a late cancel, where it is known. */
+  cancelledAt: instant.nullable(),
 });
 export type RecordEntry = z.output<typeof recordEntry>;
 
@@ -144,6 +147,13 @@ export const playerApi = {
     summary: 'Every entry behind the caller’s reliability record, newest first',
     query: pageQuery,
     answer: page(recordEntry),
+  },
+  myRecordEntry: {
+    method: 'GET',
+    path: '/me/record/:id',
+    access: 'player',
+    summary: 'One entry of the caller’s reliability record',
+    answer: recordEntry,
   },
   myRivals: {
     method: 'GET',

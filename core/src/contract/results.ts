@@ -12,7 +12,13 @@ const seenVersion = z.object({version: count});
 
 /** Whoever logs a game is its host. */
 const loggedGame = gameFields
-  .extend({...scoreInput.shape, opponentId: id, startAt: givenInstant})
+  .extend({
+    ...scoreInput.shape,
+    opponentId: id,
+    startAt: givenInstant,
+    /** The player's word that this is not the game that a `sameGame` or `postedGameWaits` refusal spoke of. */
+    another: z.boolean().optional(),
+  })
   .superRefine((game, context) => addRefusal(context, targetRefusal(game)));
 export type LoggedGame = z.output<typeof loggedGame>;
 
@@ -95,7 +101,8 @@ export const resultApi = {
     method: 'POST',
     path: '/logged-games',
     access: 'player',
-    summary: 'Log a game that had no post',
+    summary:
+      'Log a game that had no post. One that the opponent has logged too confirms theirs',
     body: loggedGame,
     answer: matchDetail,
   },

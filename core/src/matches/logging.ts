@@ -15,6 +15,8 @@ export interface LogOrigin {
   cityId: string;
   hostCategory: Category;
   opponentCategory: Category;
+  /** Of games with one start, the one entered later comes later. */
+  createdAt: Instant;
 }
 
 /** A logged game is completed from the first, but counts for nothing until its result is confirmed. */
@@ -23,7 +25,8 @@ export function draftLog(
   game: LoggedGame,
   now: Instant,
 ): WholeMatch {
-  const {id, hostId, cityId, hostCategory, opponentCategory} = origin;
+  const {id, hostId, cityId, hostCategory, opponentCategory, createdAt} =
+    origin;
   const startAt = Date.parse(game.startAt);
   enforce(
     game.opponentId === hostId
@@ -40,6 +43,7 @@ export function draftLog(
     ...whole,
     match: {
       ...whole.match,
+      createdAt,
       state: 'completed',
       opponentId: game.opponentId,
       hostCategory,

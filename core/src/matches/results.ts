@@ -80,7 +80,7 @@ export function settle(update: MatchUpdate, score: Score): void {
 const confirmedNotice = (score: Score) =>
   score.played ? 'resultConfirmed' : 'notPlayedConfirmed';
 
-function confirmByHand(
+export function confirmByHand(
   update: MatchUpdate,
   playerId: string,
   score: Score,

@@ -9,6 +9,7 @@ export interface CountedMatch {
   opponentId: string;
   hallId: string;
   startAt: Instant;
+  createdAt: Instant;
   game: Game;
   targetKind: TargetKind;
   hosted: boolean;

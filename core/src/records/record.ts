@@ -20,7 +20,10 @@ export const recordRulesVersion = 2;
 export function recordOf(facts: RecordFacts): PlayerRecord {
   // The order of History, so that the streak is the one that can be read there.
   const matches = [...facts.matches].sort(
-    (a, b) => a.startAt - b.startAt || (a.matchId < b.matchId ? -1 : 1),
+    (a, b) =>
+      a.startAt - b.startAt ||
+      a.createdAt - b.createdAt ||
+      (a.matchId < b.matchId ? -1 : 1),
   );
   const counted = new Set(matches.map(match => match.matchId));
   const ratings = facts.ratings.filter(rating => counted.has(rating.matchId));

@@ -12,11 +12,11 @@ export interface Statistics extends Omit<DisciplineStats, 'bestVenue'> {
   bestVenue: (Tally & {hallId: string}) | null;
 }
 
-/** Of two halls with the same win rate, the one with more matches is better. */
+/** A hall where the player has never won is not their best. Of two halls with the same win rate, the one with more matches is better. */
 function bestVenueOf(matches: CountedMatch[]): Statistics['bestVenue'] {
   const [best] = [...groupBy(matches, match => match.hallId)]
     .map(([hallId, there]) => ({hallId, ...tallyOf(there)}))
-    .filter(venue => venue.played >= matchesForBestVenue)
+    .filter(venue => venue.played >= matchesForBestVenue && venue.wins > 0)
     .sort(
       (a, b) => b.wins * a.played - a.wins * b.played || b.played - a.played,
     );

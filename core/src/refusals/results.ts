@@ -177,6 +177,21 @@ export const resultRefusals = {
     'Two players can log {max} games a day',
     'Δύο παίκτες καταχωρίζουν έως {max} παιχνίδια την ημέρα',
   ),
+  tooManyLogsSent: refusal(
+    429,
+    'You have sent this player too many logged games today. Try again tomorrow',
+    'Έστειλες πάρα πολλά καταχωρισμένα παιχνίδια σε αυτόν τον παίκτη σήμερα. Δοκίμασε ξανά αύριο',
+  ),
+  sameGame: refusal(
+    409,
+    'You two already have this game, with this score, at about that time',
+    'Έχετε ήδη αυτό το παιχνίδι, με το ίδιο σκορ, περίπου την ίδια ώρα',
+  ),
+  postedGameWaits: refusal(
+    409,
+    'You two have a match at about that time that waits for its result. Report it there, under Matches',
+    'Έχετε αγώνα περίπου εκείνη την ώρα που περιμένει αποτέλεσμα. Δήλωσέ το εκεί, από τους αγώνες σου',
+  ),
   noShowTooEarly: refusal(
     409,
     'Give them 15 minutes after the start before you report',

@@ -27,7 +27,9 @@ export const limits = {
   proposalsPerPlayer: 10,
   messagesPerPlayer: 30,
   resultVersions: 30,
-  loggedPerPairPerDay: 3,
+  /** Those that were withdrawn or rejected count only towards `logsSentPerPairPerDay`. */
+  loggedPerPairPerDay: 8,
+  logsSentPerPairPerDay: 30,
   savedSearches: 30,
   slots: 20,
   follows: 1000,

@@ -83,6 +83,7 @@ export class Table {
         cityId: 'athens',
         hostCategory: 'C',
         opponentCategory: 'B',
+        createdAt: posted,
       },
       game,
       posted,

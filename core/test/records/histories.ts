@@ -13,6 +13,7 @@ export const history = (...changes: Changes[]): CountedMatch[] =>
     opponentId: 'rival',
     hallId: 'hall',
     startAt: index * 1000,
+    createdAt: index,
     game: '9ball',
     targetKind: 'race',
     hosted: false,

@@ -60,11 +60,12 @@ describe('statistics', () => {
     ]);
   });
 
-  test('the best venue has three matches or more, and more matches break a tie', () => {
+  test('the best venue has three matches or more and a win, and more matches break a tie', () => {
     const venueAfter = (...changes: Changes[]) =>
       recordAfter(...changes).stats.pool.bestVenue?.hallId;
     const away = {hallId: 'away'};
     expect(venueAfter(win, win)).toBeUndefined();
+    expect(venueAfter(loss, loss, loss)).toBeUndefined();
     expect(venueAfter(win, loss, loss, away, away)).toBe('hall');
     expect(venueAfter(...times(5), loss, away, away, away)).toBe('away');
     expect(venueAfter(...times(3), ...times(4, away))).toBe('away');
