@@ -110,7 +110,9 @@ test('a no-show upheld through silence is found on the record and appealed', asy
   const page = await open(babis, '/record');
   await expect(text(page, /^50%$/)).toBeVisible();
   await expect(text(page, 'For you: 1 of 2.')).toBeVisible();
-  await button(page, /^No-show /).tap();
+  await button(page, /^No-show Against Anna/).tap();
+  await expect(text(page, 'It lowers your reliability')).toBeVisible();
+  await button(page, 'Open match').tap();
   await expect(text(page, /^You didn’t come$/)).toBeVisible();
   await button(page, 'Appeal').tap();
   await box(page, 'What happened?').fill('My phone was stolen');

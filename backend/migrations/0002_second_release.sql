@@ -31,6 +31,13 @@ CREATE TABLE "barred_emails" (
 	"until" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "past_categories" (
+	"player_id" uuid NOT NULL,
+	"until" bigint NOT NULL,
+	"category" text NOT NULL,
+	CONSTRAINT "past_categories_player_id_until_pk" PRIMARY KEY("player_id","until")
+);
+--> statement-breakpoint
 CREATE TABLE "server_keys" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -38,6 +45,8 @@ CREATE TABLE "server_keys" (
 --> statement-breakpoint
 ALTER TABLE "player_reports" ADD COLUMN "evidence" jsonb;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD COLUMN "start_at" bigint;--> statement-breakpoint
+ALTER TABLE "late_cancels" ADD COLUMN "opponent_id" uuid;--> statement-breakpoint
+ALTER TABLE "late_cancels" ADD COLUMN "cancelled_at" bigint;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_host" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_opp" integer;--> statement-breakpoint
@@ -59,12 +68,14 @@ ALTER TABLE "records" ADD COLUMN "rules_version" integer DEFAULT 1 NOT NULL;--> 
 ALTER TABLE "rivalries" ADD COLUMN "averages" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "mail_links" ADD CONSTRAINT "mail_links_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "new_game_mails" ADD CONSTRAINT "new_game_mails_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_categories" ADD CONSTRAINT "past_categories_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deliveries_kind_run_at_index" ON "deliveries" USING btree ("kind","run_at");--> statement-breakpoint
 CREATE INDEX "deliveries_player_id_index" ON "deliveries" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "mail_links_player_id_index" ON "mail_links" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "mail_links_expires_at_index" ON "mail_links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "new_game_mails_player_id_index" ON "new_game_mails" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "new_game_mails_sent_at_index" ON "new_game_mails" USING btree ("sent_at");--> statement-breakpoint
+ALTER TABLE "late_cancels" ADD CONSTRAINT "late_cancels_opponent_id_players_id_fk" FOREIGN KEY ("opponent_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "matches_posted_by_city" ON "matches" USING btree ("city_id","discipline","created_at") WHERE mode <> 'direct' and source <> 'logged';--> statement-breakpoint
 CREATE INDEX "matches_challenges" ON "matches" USING btree ("challenged_id") WHERE challenged_id is not null;--> statement-breakpoint
 CREATE INDEX "no_show_reports_reporter_id_index" ON "no_show_reports" USING btree ("reporter_id");--> statement-breakpoint

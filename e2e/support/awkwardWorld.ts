@@ -53,6 +53,7 @@ export async function awkwardWorld(server: TestServer) {
   }
 
   const upheld = await games.accuse(other, me);
+  const unanswered = await report(other, me);
   await server.advance(hours(72));
   const rated = await play(me, rival);
   for (const rater of [me, rival]) {
@@ -150,6 +151,7 @@ export async function awkwardWorld(server: TestServer) {
       decided,
       accused,
       upheld,
+      unanswered,
       completed,
       rated,
     },

@@ -58,6 +58,7 @@ export function playerViews({
       [match('decided'), 'Ο συντονιστής ακύρωσε'],
       [match('accused'), 'Ένσταση έως'],
       [match('upheld'), 'Έφεση έως'],
+      [match('unanswered'), 'δεν απάντησες εγκαίρως'],
       [match('rated'), 'Η αξιολόγησή σου'],
     ],
     PostGame: [
@@ -79,6 +80,7 @@ export function playerViews({
       ['/scoreboard/made-up', 'δεν είναι σε αυτό το κινητό'],
     ],
     ConfirmGames: [['/confirm-games', 'Προβολή ή αμφισβήτηση']],
+    AppealResult: [[`${match('unanswered')}/appeal`, 'Τι συνέβη;']],
     LogGame: [
       ['/log-game', 'Στόχος'],
       ['/log-game', rival.displayName, 'Αντίπαλος:'],
@@ -90,6 +92,7 @@ export function playerViews({
       [`/player/${rival.id}`, 'Αποκλεισμός', 'Επιλογές'],
     ],
     MyRecord: [['/record', 'Ολοκληρώθηκε']],
+    RecordEntry: [[`/record/${matches.upheld}`, 'Ρίχνει την αξιοπιστία']],
     Rivals: [['/rivals', rival.displayName]],
     Hall: [[`/hall/${hallId}`, 'Κλιματισμός']],
     SuggestCorrection: [[`/hall/${hallId}/correction`, 'Τι είναι λάθος;']],

@@ -1,5 +1,6 @@
 import {linkRoots} from '@steka/core';
 import type {ComponentType} from 'react';
+import {AppealResultScene} from './appealResult';
 import {BlockedScene} from './blocked';
 import {ChangePasswordScene} from './changePassword';
 import {ConfirmGamesScene} from './confirmGames';
@@ -24,6 +25,7 @@ import {PostGameScene} from './postGame';
 import {ProfileScene} from './profile';
 import {RankingsScene} from './rankings';
 import {RateScene} from './rate';
+import {RecordEntryScene} from './recordEntry';
 import {ReportPlayerScene} from './reportPlayer';
 import {ReportResultScene} from './reportResult';
 import {ResetPasswordScene} from './resetPassword';
@@ -106,6 +108,7 @@ export const screens = {
     `${match}/:id/dispute`,
     DisputeResultScene,
   ),
+  AppealResult: screen<{id: string}>(`${match}/:id/appeal`, AppealResultScene),
   ContestNoShow: screen<{id: string}>(
     `${match}/:id/contest`,
     ContestNoShowScene,
@@ -123,6 +126,7 @@ export const screens = {
     ReportPlayerScene,
   ),
   MyRecord: screen('record', MyRecordScene),
+  RecordEntry: screen<{id: string}>('record/:id', RecordEntryScene),
   Rivals: screen('rivals', RivalsScene),
   Rankings: screen('rankings', RankingsScene, 'anyone'),
   MyInvite: screen('my-invite', MyInviteScene),

@@ -19,9 +19,9 @@ import {activePlayer, lockPlayers} from '../players/locks.ts';
 import {categoryAt} from '../players/pastCategories.ts';
 import {screen} from '../screening/index.ts';
 import {matches, matchSides} from '../tables/index.ts';
-import {commit, lockMatches} from './commands.ts';
+import {commit} from './commands.ts';
 import {limitLog} from './limits.ts';
-import {loadMatches} from './load.ts';
+import {loadMatches, lockMatches} from './load.ts';
 import {listedCity, postChecksOf, reachableOpponent} from './posting.ts';
 import {storeUpdate} from './store.ts';
 

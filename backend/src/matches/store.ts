@@ -64,16 +64,14 @@ async function storeParts(
   }
   if (before && update.lateCancelBy) {
     const {id: matchId, hallId, startAt} = before.match;
-    await db
-      .insert(lateCancels)
-      .values({
-        playerId: update.lateCancelBy,
-        matchId,
-        hallId,
-        startAt,
-        opponentId: otherPlayer(before.match, update.lateCancelBy),
-        cancelledAt: update.now,
-      });
+    await db.insert(lateCancels).values({
+      playerId: update.lateCancelBy,
+      matchId,
+      hallId,
+      startAt,
+      opponentId: otherPlayer(before.match, update.lateCancelBy),
+      cancelledAt: update.now,
+    });
   }
 }
 

@@ -48,6 +48,7 @@ export const players = {
   },
   badges: 'Badges',
   badgeCount: '{{earned}} of {{total}}',
+  noBadges: 'None yet. Your first match earns the first.',
   allBadges: 'All badges',
   earned: 'Earned',
   links: {
@@ -80,6 +81,18 @@ export const players = {
     lateCancel: 'Late cancel',
     empty: 'Nothing on your record yet',
     emptyHint: 'Play a match and confirm its result to start it.',
+  },
+  entry: {
+    title: 'Record entry',
+    completed:
+      'The result was confirmed, so this match counts towards your reliability and the verified mark.',
+    noShow:
+      'Your opponent reported that you did not come, and the report was upheld. It lowers your reliability and rules out the verified mark. Open the match to see how it was decided, and whether you can still appeal.',
+    lateCancel:
+      'You cancelled under {{hours}} hours before the start. Others see it as a count beside your reliability. It changes neither the figure nor the verified mark.',
+    cancelledAt: 'You cancelled: {{when}}',
+    gone: 'Not on your record',
+    goneText: 'A moderator may have overturned it, or voided the match.',
   },
   rivals: {
     mine: 'Your {{game}} average',

@@ -105,11 +105,24 @@ export const results = {
     giveScoreHint: 'If {{name}} accepts it, no moderator is needed.',
     send: 'Send dispute',
     sent: 'Dispute sent',
+    correctTitle: 'Correct dispute',
+    corrected: 'Dispute corrected',
+    withdrawTitle: 'Withdraw your dispute?',
+    withdrawText:
+      'The reported result then waits for your answer again, as if you had not disputed it.',
     byThem: '{{name}} disputes your result.',
     differ: 'You reported different results.',
     byMe: 'You disputed this result.',
     accept: 'Accept their score',
     acceptHint: 'Accepting settles it now. Otherwise a moderator decides.',
+  },
+  appeal: {
+    title: 'Appeal result',
+    silent:
+      '{{name}} reported this, and it stands because you did not answer in time. If it is wrong, a moderator can look again.',
+    hint: 'It stands until a moderator keeps, corrects or voids it. You can appeal once.',
+    byMe: 'You appealed. The result stands until a moderator decides.',
+    byThem: '{{name}} appealed. The result stands until a moderator decides.',
   },
   moderators:
     'A moderator is looking at this match. You will both be told the decision.',
@@ -125,6 +138,12 @@ export const results = {
     agreed: 'We called it off',
     agreedHint:
       'Once {{name}} confirms, the match is cancelled with no mark on either of you.',
+    withdrawsReport:
+      'Agreeing that the game was called off withdraws your no-show report, and {{name}} gets no mark.',
+    reportStands:
+      'The no-show report stands until {{name}} agrees. If it is wrong, contest it as well.',
+    callOffStands:
+      'You have also said that the game was called off. If {{name}} confirms that, this report is withdrawn. To prevent it, withdraw that first.',
     absent: 'They didn’t come',
     absentHint:
       'Can be reported until: {{when}}. {{name}} has {{hours}} hours to contest. If upheld, the no-show goes on their record.',
@@ -133,6 +152,8 @@ export const results = {
   noShow: {
     title: 'No-show report',
     accused: {
+      referred:
+        '{{name}} says that you didn’t come. A moderator will decide, so give them your side.',
       open: '{{name}} says that you didn’t come. If you don’t contest it, it goes on your record.',
       contested: 'You contested the report. It does not count while it waits.',
       upheld: 'The no-show was upheld and counts on your record.',
@@ -142,6 +163,8 @@ export const results = {
         '{{name}} withdrew the report. There is no mark on your record.',
     },
     reporter: {
+      referred:
+        'You reported that {{name}} didn’t come. A moderator will decide.',
       open: 'You reported that {{name}} didn’t come.',
       contested: '{{name}} contested your report.',
       upheld: 'Your report was upheld. Nobody gets a win.',
@@ -203,6 +226,10 @@ export const results = {
   log: {
     title: 'Log a game',
     chooseOpponent: 'Choose your opponent',
+    anotherTitle: 'Is this another game?',
+    anotherYes: 'Yes, another game',
+    anotherNo: 'No, the same',
+    twin: 'Your opponent had logged it too, so it is confirmed.',
     chooseHall: 'Choose the hall',
     score: 'Score',
     when: 'When',

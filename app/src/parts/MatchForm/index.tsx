@@ -15,7 +15,8 @@ export interface FormProps {
 
 interface Props {
   id: string;
-  action: MatchAction;
+  /** Of several, one is enough. */
+  action: MatchAction | MatchAction[];
   title: string;
   form: ComponentType<FormProps>;
 }
@@ -28,7 +29,9 @@ export function MatchForm({id, action, title, form: Form}: Props): ReactNode {
   const {data, ...read} = useRead('match', {id});
   // Once open, the form stays whatever becomes of the match, so nothing typed is lost.
   const [opened, setOpened] = useState<MatchDetail>();
-  if (!opened && data?.actions.includes(action)) {
+  const offers = ({actions}: MatchDetail): boolean =>
+    [action].flat().some(each => actions.includes(each));
+  if (!opened && data && offers(data)) {
     setOpened(data);
   }
   if (opened) {
@@ -41,7 +44,7 @@ export function MatchForm({id, action, title, form: Form}: Props): ReactNode {
       .filter(Boolean)
       .join('. ');
     // A form that slides away after its own save has nothing to explain.
-    const open = match.actions.includes(action) || !focused;
+    const open = offers(match) || !focused;
     return <Form match={match} closed={open ? undefined : closed} />;
   }
   return (

@@ -11,19 +11,23 @@ import {ListRow} from 'components/ListRow';
 import {Pill} from 'components/Pill';
 import {Section} from 'components/Section';
 import {Sheet} from 'components/Sheet';
+import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 
 export function Badges({
   player: {badges: earned},
+  own,
 }: {
   player: PlayerCard;
+  /** The owner sees what there is to earn even before the first. */
+  own: boolean;
 }): ReactNode {
   const t = useT();
   const locale = useLocale();
   const [open, setOpen] = useState(false);
   return (
-    earned.length > 0 && (
+    (own || earned.length > 0) && (
       <Section
         title={t('players.badges')}
         aside={t('players.badgeCount', {
@@ -31,6 +35,11 @@ export function Badges({
           total: badges.length,
         })}>
         <Row wrap>
+          {earned.length === 0 && (
+            <Text variant="small" tone="muted">
+              {t('players.noBadges')}
+            </Text>
+          )}
           {earned.map(badge => (
             <Pill
               key={badge}

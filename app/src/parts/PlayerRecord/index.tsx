@@ -33,7 +33,7 @@ export function PlayerRecord({
       <Sportsmanship player={player} />
       {children}
       <Statistics player={player} />
-      <Badges player={player} />
+      <Badges player={player} own={own} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {isUndecided, type MatchDetail} from '@steka/core';
+import type {MatchDetail} from '@steka/core';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {NotPlayed} from './NotPlayed';
@@ -8,11 +8,12 @@ import {useMySide} from './useMySide';
 /** The way to say that no game took place, for a player who has not already said whether one did. */
 export function Denial({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const {myId} = useMySide(match);
-  const {id, source, actions, result, noShows} = match;
+  const {myId, accusing} = useMySide(match);
+  const {id, source, actions, result} = match;
   if (source === 'logged') {
     return (
-      actions.includes('confirm') && (
+      actions.includes('confirm') &&
+      actions.includes('cancel') && (
         <TakeBack
           id={id}
           write="cancelMatch"
@@ -29,9 +30,6 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
   }
   const myScore =
     result?.reporterId === myId ? result : result?.dispute?.counter;
-  const accusing = noShows.some(
-    noShow => noShow.reporterId === myId && isUndecided(noShow),
-  );
   return (
     !myScore?.played &&
     !accusing && (

@@ -1,13 +1,41 @@
 import {useWrite} from '@steka/client';
 import type {MatchDetail, Result} from '@steka/core';
 import {Banner} from 'components/Banner';
-import {Button} from 'components/Button';
+import {Button, ButtonRow} from 'components/Button';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import {TakeBack} from './TakeBack';
+import {useAgreement} from './useAgreement';
 import {useMySide} from './useMySide';
 import {useSettle} from './useSettle';
+
+function Amend({id}: {id: string}): ReactNode {
+  const t = useT();
+  const navigation = useAppNavigation();
+  return (
+    <ButtonRow>
+      <Button
+        variant="outline"
+        label={t('results.pending.correct')}
+        onPress={() => navigation.navigate('DisputeResult', {id})}
+      />
+      <TakeBack
+        id={id}
+        write="withdrawDispute"
+        variant="danger"
+        label={t('results.pending.withdraw')}
+        question={{
+          title: t('results.dispute.withdrawTitle'),
+          text: t('results.dispute.withdrawText'),
+          confirmLabel: t('results.pending.withdraw'),
+        }}
+      />
+    </ButtonRow>
+  );
+}
 
 export function DisputedResult({
   match,
@@ -22,6 +50,8 @@ export function DisputedResult({
   const accept = useWrite('acceptCounterScore');
   const reporter = result.reporterId === myId;
   const reason = result.dispute?.reason;
+  const counter = result.dispute?.counter;
+  const agrees = useAgreement(match);
   const caption = (own: boolean): ReactNode => (
     <Text variant="small" tone="muted">
       {own
@@ -43,24 +73,27 @@ export function DisputedResult({
       />
       {caption(reporter)}
       <ScoreTiles match={match} score={result} viewerId={myId} />
-      {result.dispute?.counter && (
+      {counter && (
         <>
           {caption(!reporter)}
-          <ScoreTiles
-            match={match}
-            score={result.dispute.counter}
-            viewerId={myId}
-          />
+          <ScoreTiles match={match} score={counter} viewerId={myId} />
         </>
       )}
       <Banner tone="error" text={accept.error} />
-      {match.actions.includes('acceptCounter') && (
+      {match.actions.includes('amendDispute') && <Amend id={match.id} />}
+      {counter && match.actions.includes('acceptCounter') && (
         <>
           <Button
             label={t('results.dispute.accept')}
             busy={accept.busy}
             disabled={accept.disabled}
-            onPress={() => accept.run({id: match.id}).then(settle)}
+            onPress={async () => {
+              if (await agrees(counter)) {
+                settle(
+                  await accept.run({id: match.id, version: result.version}),
+                );
+              }
+            }}
           />
           <Text variant="small" tone="muted" center>
             {t('results.dispute.acceptHint')}

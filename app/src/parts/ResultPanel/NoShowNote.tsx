@@ -17,6 +17,11 @@ export function NoShowNote({match, noShow}: Props): ReactNode {
   const {id, actions} = match;
   const accused = noShow.accusedId === myId;
   const {state, dueAt, appealUntil} = noShow;
+  const stage = noShow.appealed
+    ? 'appealed'
+    : state === 'open' && !dueAt
+      ? 'referred'
+      : state;
   return (
     <>
       <Banner
@@ -25,10 +30,9 @@ export function NoShowNote({match, noShow}: Props): ReactNode {
         }
         icon="user-x"
         title={t('results.noShow.title')}
-        text={t(
-          `results.noShow.${accused ? 'accused' : 'reporter'}.${noShow.appealed ? 'appealed' : state}`,
-          {name},
-        )}
+        text={t(`results.noShow.${accused ? 'accused' : 'reporter'}.${stage}`, {
+          name,
+        })}
       />
       <Banner
         icon="message-circle"

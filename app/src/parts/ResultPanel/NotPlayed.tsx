@@ -36,7 +36,8 @@ export function NotPlayed({
   const locale = useLocale();
   const now = useNow();
   const toast = useToast();
-  const {name, when} = useMySide(match);
+  const {myId, name, when, accusing, accusation} = useMySide(match);
+  const calledOff = match.result?.reporterId === myId && !match.result.played;
   const [open, setOpen] = useState(false);
   const agreed = useWrite('reportNotPlayed');
   const absent = useWrite('reportNoShow');
@@ -46,6 +47,11 @@ export function NotPlayed({
     {
       key: 'agreed',
       write: agreed,
+      warning: accusing
+        ? t('results.notPlayed.withdrawsReport', {name})
+        : accusation?.state === 'open'
+          ? t('results.notPlayed.reportStands', {name})
+          : null,
       offered:
         !absenceOnly &&
         match.actions.includes('report') &&
@@ -54,6 +60,7 @@ export function NotPlayed({
     {
       key: 'absent',
       write: absent,
+      warning: calledOff ? t('results.notPlayed.callOffStands', {name}) : null,
       offered: match.actions.includes('reportNoShow') && !tooLate,
     },
   ] as const;
@@ -91,6 +98,7 @@ export function NotPlayed({
                     hours: windows.answer / hours(1),
                   })}
                 </Text>
+                <Banner tone="warning" text={way.warning} />
                 <Banner tone="error" text={way.write.error} />
               </Stack>
             ))}

@@ -6,6 +6,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import type {Step} from './steps';
+import {useAgreement} from './useAgreement';
 import {useMySide} from './useMySide';
 import {useSettle} from './useSettle';
 
@@ -28,7 +29,9 @@ function Contest({match, variant}: Props): ReactNode {
   );
 }
 
-function Answer({match: {id, result}, variant}: Props): ReactNode {
+function Answer({match, variant}: Props): ReactNode {
+  const {id, result} = match;
+  const agrees = useAgreement(match);
   const t = useT();
   const navigation = useAppNavigation();
   const settle = useSettle();
@@ -48,9 +51,11 @@ function Answer({match: {id, result}, variant}: Props): ReactNode {
             label={t('results.pending.confirm')}
             busy={confirm.busy}
             disabled={confirm.disabled}
-            onPress={() =>
-              confirm.run({id, version: result.version}).then(settle)
-            }
+            onPress={async () => {
+              if (await agrees(result)) {
+                settle(await confirm.run({id, version: result.version}));
+              }
+            }}
           />
         </ButtonRow>
       </>

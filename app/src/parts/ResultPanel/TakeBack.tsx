@@ -5,7 +5,8 @@ import type {ReactNode} from 'react';
 
 interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
   id: string;
-  write: 'withdrawResult' | 'withdrawNoShow' | 'cancelMatch';
+  write:
+    'withdrawResult' | 'withdrawDispute' | 'withdrawNoShow' | 'cancelMatch';
   question: {title: string; text: string; confirmLabel: string};
 }
 

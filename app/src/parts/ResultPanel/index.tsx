@@ -4,6 +4,7 @@ import {Section} from 'components/Section';
 import {useLocale, useT} from 'i18n';
 import type {en} from 'i18n/en';
 import type {ReactNode} from 'react';
+import {AppealNote} from './AppealNote';
 import {Denial} from './Denial';
 import {NoShowNote} from './NoShowNote';
 import {OutcomeLabel} from './Outcome';
@@ -54,6 +55,7 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       ))}
       <Score match={match} />
       {ending && <Banner text={t(`results.ended.${ending}`)} />}
+      <AppealNote match={match} />
       {match.withModerators && (
         <Banner icon="gavel" text={t('results.moderators')} />
       )}

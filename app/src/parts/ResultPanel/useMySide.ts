@@ -1,6 +1,7 @@
 import {
   dayAndTime,
   hallName,
+  isUndecided,
   playerName,
   targetOf,
   type MatchDetail,
@@ -22,6 +23,8 @@ interface MySide {
   terms: DraftTerms;
   /** The no-show report against the player. */
   accusation: NoShow | undefined;
+  /** The player's own no-show report is not yet decided. */
+  accusing: boolean;
   steps: Steps;
   /** When and where it was played. */
   lines: string[];
@@ -44,6 +47,9 @@ export function useMySide(match: MatchDetail): MySide {
     name: rival ? playerName(rival, locale) : '',
     terms: {myId, hostId, opponentId, discipline, ...targetOf(match)},
     accusation: match.noShows.find(({accusedId}) => accusedId === myId),
+    accusing: match.noShows.some(
+      noShow => noShow.reporterId === myId && isUndecided(noShow),
+    ),
     steps: stepsOf(match, rival),
     lines: [when(match.startAt), hallName(match.hall, locale)],
     when,

@@ -9,6 +9,7 @@ import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
+import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import {ScoreEditor} from 'parts/ScoreEditor';
 import type {ReactNode} from 'react';
@@ -22,7 +23,9 @@ function Dispute({match, closed}: FormProps): ReactNode {
   const {withScore, score} = dispute.values;
   return (
     <Screen
-      title={t('results.dispute.title')}
+      title={t(
+        `results.dispute.${dispute.correcting ? 'correctTitle' : 'title'}`,
+      )}
       onBack={goBack}
       footer={
         <SubmitBar
@@ -36,6 +39,14 @@ function Dispute({match, closed}: FormProps): ReactNode {
         <Section title={t('results.dispute.reported', {name})}>
           <Banner tone="warning" text={dispute.changed} />
           <ScoreTiles match={match} score={match.result} viewerId={myId} />
+          {!match.result.played && (
+            <NotPlayed
+              absenceOnly
+              variant="outline"
+              match={match}
+              onSent={goBack}
+            />
+          )}
         </Section>
       )}
       <Field
@@ -69,7 +80,7 @@ export function DisputeResultScene(): ReactNode {
   return (
     <MatchForm
       id={id}
-      action="dispute"
+      action={['dispute', 'amendDispute']}
       title={t('results.dispute.title')}
       form={Dispute}
     />

@@ -16,6 +16,7 @@ interface Values {
 interface DisputeForm extends ApiForm<Values>, ScoreCheck {
   /** Says so if the reporter has corrected the score since the form opened. */
   changed: string | undefined;
+  correcting: boolean;
 }
 
 export function useDisputeResult(match: MatchDetail): DisputeForm {
@@ -23,12 +24,17 @@ export function useDisputeResult(match: MatchDetail): DisputeForm {
   const {terms} = useMySide(match);
   const locale = useLocale();
   const version = match.result?.version ?? 0;
-  const [firstSeen] = useState(version);
+  // The player's own dispute, if the form was opened to correct it.
+  const [{firstSeen, earlier}] = useState({
+    firstSeen: version,
+    earlier: match.result?.dispute,
+  });
+  const firstReason = earlier?.reason ?? '';
   const form = useApiForm<'disputeResult', Values>('disputeResult', {
     defaultValues: {
-      reason: '',
-      withScore: false,
-      score: toDraft(match.result, terms),
+      reason: firstReason,
+      withScore: Boolean(earlier?.counter?.played),
+      score: toDraft(earlier?.counter ?? match.result, terms),
     },
     toInput: ({reason, withScore, score}) => ({
       id: match.id,
@@ -36,15 +42,16 @@ export function useDisputeResult(match: MatchDetail): DisputeForm {
       reason,
       counter: withScore ? toScore(score, terms) : undefined,
     }),
-    guard: ({reason}) => reason !== '',
-    onDone: useSent(t('results.dispute.sent')),
+    guard: ({reason}) => reason !== firstReason,
+    onDone: useSent(t(`results.dispute.${earlier ? 'corrected' : 'sent'}`)),
   });
   const {withScore, score} = form.values;
   return {
     ...form,
     ...useScoreCheck(withScore ? score : null, terms, form.submit),
+    correcting: Boolean(earlier),
     changed:
-      version === firstSeen
+      earlier || version === firstSeen
         ? undefined
         : refusalMessage({code: 'resultChanged'}, locale),
   };

@@ -8,6 +8,7 @@ import {AwaitingCard} from 'parts/AwaitingCard';
 import {scoresToConfirm} from 'parts/AwaitingCard/scoresToConfirm';
 import {UnsentGames} from 'parts/KeepScore/UnsentGames';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
+import {EarlyYes} from 'parts/StillOnPrompt/EarlyYes';
 import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
 import type {ReactNode} from 'react';
 import {useUpcoming} from './useLists';
@@ -17,7 +18,11 @@ function MatchEntry({match}: {match: MatchDetail}): ReactNode {
     match.awaiting?.kind === 'proposal' ||
     (!match.awaiting && !match.result?.dueAt)
   ) {
-    return <OwnMatchCard match={match} />;
+    return (
+      <OwnMatchCard match={match}>
+        <EarlyYes match={match} />
+      </OwnMatchCard>
+    );
   }
   return match.awaiting?.kind === 'stillOn' ? (
     <StillOnCard match={match} />

@@ -18,16 +18,16 @@ const marks = {
 export function MyRecordScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {player, entries, whenAndWhere} = useMyRecord();
+  const {player, entries, detailOf} = useMyRecord();
 
   function renderEntry(entry: RecordEntry): ReactNode {
-    const {outcome, matchId} = entry;
+    const {outcome, id} = entry;
     return (
       <ListRow
         title={t(`players.record.${outcome}`)}
-        detail={whenAndWhere(entry)}
+        detail={detailOf(entry)}
         trailing={<Icon {...marks[outcome]} />}
-        onPress={() => navigation.navigate('Match', {id: matchId})}
+        onPress={() => navigation.navigate('RecordEntry', {id})}
       />
     );
   }

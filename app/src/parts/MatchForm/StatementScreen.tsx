@@ -1,0 +1,59 @@
+import {maxLength} from '@steka/core';
+import {Card} from 'components/Card';
+import {Field} from 'components/Field';
+import {MatchHeading} from 'components/MatchHeading';
+import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
+import type {ApiForm} from 'forms/useApiForm';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import {useMySide} from 'parts/ResultPanel/useMySide';
+import type {ReactNode} from 'react';
+import type {FormProps} from '.';
+
+interface Props extends FormProps {
+  title: string;
+  form: Pick<ApiForm<object>, 'busy' | 'error' | 'submit'>;
+  text: ReturnType<ApiForm<object>['field']>;
+  /** What the player answers. */
+  children: ReactNode;
+}
+
+/** A player's own account of a match, for the moderators. */
+export function StatementScreen({
+  match,
+  closed,
+  title,
+  form,
+  text,
+  children,
+}: Props): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {lines} = useMySide(match);
+  return (
+    <Screen
+      title={title}
+      onBack={goBack}
+      footer={
+        <SubmitBar
+          {...form}
+          blocked={closed}
+          label={t('results.noShow.send')}
+          onPress={form.submit}
+        />
+      }>
+      <Card accent>
+        <MatchHeading match={match} lines={lines} />
+        {children}
+      </Card>
+      <Field
+        label={t('results.noShow.statement')}
+        hint={t('results.noShow.statementHint')}
+        max={maxLength.statement}
+        multiline
+        {...text}
+      />
+    </Screen>
+  );
+}

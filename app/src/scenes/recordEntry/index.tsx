@@ -1,0 +1,101 @@
+import {useRead} from '@steka/client';
+import {
+  dayAndTime,
+  hallName,
+  hours,
+  windows,
+  type RecordEntry,
+} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Divider} from 'components/Layout';
+import {PlayerLine} from 'components/PlayerLine';
+import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
+import {Text} from 'components/Text';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {useAppNavigation, useParams} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+
+const looks = {
+  completed: {tone: 'success', icon: 'circle-check'},
+  noShow: {tone: 'warning', icon: 'user-x'},
+  lateCancel: {tone: 'warning', icon: 'clock'},
+} as const;
+
+function Explained({entry}: {entry: RecordEntry}): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const {outcome, matchId, opponent, hall, startAt, cancelledAt} = entry;
+  const when = (iso: string): string =>
+    dayAndTime(Date.parse(iso), now, locale);
+  return (
+    <>
+      <Card>
+        <Text variant="label">{when(startAt)}</Text>
+        <Text variant="small" tone="muted">
+          {hallName(hall, locale)}
+        </Text>
+        {opponent && (
+          <>
+            <Divider />
+            <PlayerLine
+              player={opponent}
+              onPress={() => navigation.navigate('Player', {id: opponent.id})}
+            />
+          </>
+        )}
+      </Card>
+      <Banner
+        {...looks[outcome]}
+        title={t(`players.record.${outcome}`)}
+        text={t(`players.entry.${outcome}`, {
+          hours: windows.lateCancel / hours(1),
+        })}
+      />
+      {cancelledAt && (
+        <Text variant="small" tone="muted">
+          {t('players.entry.cancelledAt', {when: when(cancelledAt)})}
+        </Text>
+      )}
+      {/* After a late cancel the match may have gone on with another player. */}
+      {outcome !== 'lateCancel' && (
+        <Button
+          variant="outline"
+          online={false}
+          label={t('results.openMatch')}
+          onPress={() => navigation.navigate('Match', {id: matchId})}
+        />
+      )}
+    </>
+  );
+}
+
+export function RecordEntryScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {id} = useParams('RecordEntry');
+  const {data, ...read} = useRead('myRecordEntry', {id});
+  const gone = read.refusal?.code === 'notFound';
+  return (
+    <Screen title={t('players.entry.title')} onBack={goBack}>
+      {gone ? (
+        <StateView
+          empty={{
+            icon: 'shield-check',
+            title: t('players.entry.gone'),
+            text: t('players.entry.goneText'),
+          }}
+        />
+      ) : data ? (
+        <Explained entry={data} />
+      ) : (
+        <StateView {...read} />
+      )}
+    </Screen>
+  );
+}
