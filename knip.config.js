@@ -16,8 +16,11 @@ export default {
       ignoreDependencies: [
         // For the installed package, whose bundle leaves them out.
         ...Object.keys(manifest.dependencies),
-        // The benchmarks use the server's own copies.
+        // The benchmarks and the demo use the server's own copies.
         'drizzle-orm',
+        'escape-html',
+        'mailparser',
+        'smtp-server',
         'pg',
         'ws',
       ],

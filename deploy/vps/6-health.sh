@@ -22,4 +22,12 @@ verify 'the last backup is under 26 hours old' \
   test -n "$(find "$backups" -name '*.jsonl.gz' -mmin -1560)"
 verify 'the disk is under 90% full' \
   test "$(df --output=pcent /var/lib/postgresql | tr -dc 0-9)" -lt 90
+# Steka works without mail, so this fails nothing.
+if [[ -n $(setting SMTP_URL) ]]; then
+  echo 'ok      SMTP_URL is set'
+else
+  echo "WARNING SMTP_URL is not set in $settings, so no email is sent."
+  echo '        A player whose app is closed can miss a request, a result to confirm, or "Still on?" and with it'
+  echo '        their seat. Nobody can verify their email, and a forgotten password needs a moderator.'
+fi
 exit "$failed"

@@ -12,6 +12,13 @@ export const guestViews = {
   SignUp: [['/sign-up', 'Όνομα παίκτη']],
   ForgotPassword: [['/forgot-password', 'Γράψε το email']],
   ResetPassword: [['/reset/made-up', 'Θα αποσυνδεθείς']],
+  VerifyEmail: [
+    ['/verify/made-up', 'Ένα πάτημα ακόμη'],
+    ['/verify/made-up', 'έληξε', 'Επιβεβαίωσε'],
+  ],
+  MailAnswer: [['/answer/made-up', 'Θα είσαι εκεί;']],
+  Unsubscribe: [['/unsubscribe/made-up', 'Να σταματήσουν']],
+  OwnMatch: [['/match/made-up/mine', 'Συνδέσου για να παίξεις']],
 } satisfies Record<string, View[]>;
 
 /** A route that is neither here nor among the guest's fails `app/test/projects/screens.test.ts`. */
@@ -99,6 +106,7 @@ export function playerViews({
     Scan: [['/scan', 'Σημάδεψε']],
     Settings: [['/settings', 'Θέμα']],
     EditProfile: [['/settings/profile', 'Αλεξανδρούπολη']],
+    ChangeEmail: [['/settings/email', 'Νέο email']],
     ChangePassword: [['/settings/password', 'Νέος κωδικός']],
     DeleteAccount: [['/settings/delete', 'Δεν αναιρείται']],
     Blocked: [['/blocked', 'Παναγιώτης']],

@@ -1,4 +1,5 @@
 import {cast, emailOf, password} from '../demo/cast.ts';
+import {openMailbox} from '../demo/mailbox.ts';
 import {buildWorld} from '../demo/world.ts';
 import {scratchFolder} from '../scratchFolder.ts';
 import {buildPages} from '../setup/builds.ts';
@@ -9,10 +10,13 @@ buildPages();
 
 // The demo touches no real data and sends nothing out.
 const dataDir = scratchFolder('demo');
+const smtpUrl = await openMailbox(pageUrl =>
+  console.log(`Its mail lands at ${pageUrl}`),
+);
 Object.assign(process.env, {
   DATA_DIR: dataDir,
   DATABASE_URL: '',
-  SMTP_URL: '',
+  SMTP_URL: smtpUrl,
   SENTRY_DSN: '',
 });
 
@@ -21,7 +25,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => process.exit());
 }
 console.error('Playing five weeks of made-up games...');
-const {server} = await buildWorld(dataDir, daysOfHistory);
+const {server} = await buildWorld(dataDir, daysOfHistory, smtpUrl);
 await server.close();
 
 console.log(`

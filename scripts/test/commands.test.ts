@@ -39,7 +39,12 @@ async function serve([program, ...args]: string[], env: object) {
     'the address',
     110_000,
   );
-  return {child, printed, url: /http:\S+/.exec(printed)![0]};
+  return {
+    child,
+    printed,
+    output: () => printed,
+    url: /http:\S+/.exec(printed)![0],
+  };
 }
 
 test('standard input and output belong to the command', () => {
@@ -60,11 +65,14 @@ test("file names are the caller's, and the exit code is the command's", () => {
 test('the demo is lively, leaves real data alone, and is gone once npm is killed', async () => {
   const [TMPDIR, DATA_DIR] = [join(folder, 'tmp'), join(folder, 'real')];
   fs.mkdirSync(TMPDIR);
-  const {child, printed, url} = await serve(['npm', 'run', '-s', 'demo'], {
-    TMPDIR,
-    DATA_DIR,
-    DATABASE_URL: 'postgres://127.0.0.1:1/real',
-  });
+  const {child, printed, output, url} = await serve(
+    ['npm', 'run', '-s', 'demo'],
+    {
+      TMPDIR,
+      DATA_DIR,
+      DATABASE_URL: 'postgres://127.0.0.1:1/real',
+    },
+  );
   const signIn = async (name: string) => {
     expect(printed).toContain(emailOf(name));
     const {token} = await new Client(url).call('signIn', {
@@ -87,6 +95,16 @@ test('the demo is lively, leaves real data alone, and is gone once npm is killed
     reports: 1,
     corrections: 1,
   });
+
+  const [, mailbox] = await until(() => /mail lands at (\S+)/.exec(output()));
+  const read = async (path: string) => (await fetch(mailbox + path)).text();
+  const [, link] = await until(async () =>
+    /href="([^"]+)"><small>[^<]+ to alex@[^<]+<.small><b>Verify/.exec(
+      await read('/'),
+    ),
+  );
+  const [, token] = /\/verify\/([\w-]+)/.exec(await read(link!))!;
+  await new Client(url).call('verifyEmail', {token: token!});
 
   child.kill('SIGKILL');
   await once(child.stdout, 'close');

@@ -2,6 +2,7 @@ import {linkRoots} from '@steka/core';
 import type {ComponentType} from 'react';
 import {AppealResultScene} from './appealResult';
 import {BlockedScene} from './blocked';
+import {ChangeEmailScene} from './changeEmail';
 import {ChangePasswordScene} from './changePassword';
 import {ConfirmGamesScene} from './confirmGames';
 import {ContestNoShowScene} from './contestNoShow';
@@ -14,11 +15,13 @@ import {HallScene} from './hall';
 import {InboxScene} from './inbox';
 import {InviteScene} from './invite';
 import {LogGameScene} from './logGame';
+import {MailAnswerScene} from './mailAnswer';
 import {MatchScene} from './match';
 import {MatchesScene} from './matches';
 import {MyInviteScene} from './myInvite';
 import {MyRecordScene} from './myRecord';
 import {NewSlotScene} from './newSlot';
+import {OwnMatchScene} from './ownMatch';
 import {PlayerScene} from './player';
 import {PlayerSearchScene} from './playerSearch';
 import {PostGameScene} from './postGame';
@@ -38,7 +41,9 @@ import {SignInScene} from './signIn';
 import {SignUpScene} from './signUp';
 import {SlotsScene} from './slots';
 import {SuggestCorrectionScene} from './suggestCorrection';
+import {UnsubscribeScene} from './unsubscribe';
 import {VenuesScene} from './venues';
+import {VerifyEmailScene} from './verifyEmail';
 import {WelcomeScene} from './welcome';
 
 interface Screen<Params> {
@@ -94,6 +99,24 @@ export const screens = {
     'anyone',
   ),
 
+  // Links in mails
+  VerifyEmail: screen<{token: string}>(
+    'verify/:token',
+    VerifyEmailScene,
+    'anyone',
+  ),
+  MailAnswer: screen<{token: string; choice?: 'yes' | 'no'}>(
+    'answer/:token',
+    MailAnswerScene,
+    'anyone',
+  ),
+  Unsubscribe: screen<{token: string}>(
+    'unsubscribe/:token',
+    UnsubscribeScene,
+    'anyone',
+  ),
+  OwnMatch: screen<{id: string}>(`${match}/:id/mine`, OwnMatchScene),
+
   // Finding a game
   Match: screen<{id: string}>(`${match}/:id`, MatchScene, 'anyone'),
   PostGame: screen<Prefilled | undefined>('post', PostGameScene),
@@ -143,6 +166,7 @@ export const screens = {
   // Settings
   Settings: screen('settings', SettingsScene, 'anyone'),
   EditProfile: screen('settings/profile', EditProfileScene),
+  ChangeEmail: screen('settings/email', ChangeEmailScene),
   ChangePassword: screen('settings/password', ChangePasswordScene),
   Blocked: screen('blocked', BlockedScene),
   DeleteAccount: screen('settings/delete', DeleteAccountScene),

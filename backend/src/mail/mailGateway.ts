@@ -1,10 +1,4 @@
-import {
-  linkTo,
-  mailRules,
-  noticeText,
-  toHallTime,
-  type Locale,
-} from '@steka/core';
+import {linkTo, noticeText, toHallTime, type Locale} from '@steka/core';
 import {byMail, type Transaction} from '../platform/index.ts';
 import {toMail, type Passage} from './letter.ts';
 import {issueMailLink} from './links.ts';
@@ -42,7 +36,7 @@ const mostPassages = 20;
 async function passageOf(
   tx: Transaction,
   {id: playerId, locale}: Recipient,
-  {notice, question}: Push,
+  {notice, group, question}: Push,
 ): Promise<Passage> {
   const say = words[locale];
   const {title, body} = noticeText(notice, tx.now, locale);
@@ -52,7 +46,12 @@ async function passageOf(
     return {title, lines};
   }
   if (!question) {
-    const url = linkTo(tx.publicUrl, 'match', matchId);
+    const isOwn = group !== 'newGames';
+    const url = linkTo(
+      tx.publicUrl,
+      'match',
+      isOwn ? `${matchId}/mine` : matchId,
+    );
     return {title, lines, link: {label: say.open, url}};
   }
   const url = await issueMailLink(tx, {
@@ -87,13 +86,10 @@ export const mailGateway: PushGateway = {
       const title = `… ${say.andMore(pushes.length - mostPassages)}`;
       passages.push({title, lines: []});
     }
-    const groups = pushes.flatMap(
-      ({notice: {kind}}) => (kind !== 'other' && mailRules[kind]?.group) || [],
-    );
     const unsubscribeUrl = await issueMailLink(tx, {
       purpose: 'unsubscribe',
       playerId,
-      groups: [...new Set(groups)],
+      groups: [...new Set(pushes.map(({group}) => group))],
     });
     const {title} = noticeText(pushes[0].notice, tx.now, locale);
     const mail = toMail(email, locale, {

@@ -32,12 +32,13 @@ async function pushesThatHold(
   const wholes = await loadMatches(db, matchIds, player.id);
   const pushes = rows.flatMap(row => {
     const whole = wholes.find(({match}) => match.id === row.matchId);
-    if (!isWorthMailing(row, whole, player.mutedGroups, now)) {
+    const rule = mailRules[row.kind];
+    if (!rule || !isWorthMailing(row, whole, player.mutedGroups, now)) {
       return [];
     }
-    const asks = mailRules[row.kind]?.pace === 'atOnce';
     const until = whole?.match.stillOn?.releaseAt ?? null;
-    return {notice: toNotice(row), question: asks ? {until} : null};
+    const question = rule.pace === 'atOnce' ? {until} : null;
+    return {notice: toNotice(row), group: rule.group, question};
   });
   return [...new Map(pushes.map(push => [topicOf(push), push])).values()];
 }

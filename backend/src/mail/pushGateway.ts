@@ -1,4 +1,4 @@
-import type {Instant, Locale, Notice} from '@steka/core';
+import type {Instant, Locale, Notice, NoticeGroup} from '@steka/core';
 import type {Parcel, Transaction} from '../platform/index.ts';
 
 export interface Recipient {
@@ -10,6 +10,7 @@ export interface Recipient {
 
 export interface Push {
   notice: Notice;
+  group: NoticeGroup;
   /** Set where the notice asks for a Yes or No. `until` is when silence costs the seat. */
   question: {until: Instant | null} | null;
 }

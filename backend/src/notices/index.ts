@@ -9,7 +9,6 @@ import {
   type Feature,
 } from '../platform/index.ts';
 import {notices} from '../tables/index.ts';
-import {socketGateway} from './pushGateway.ts';
 import {
   countUnread,
   markRead,
@@ -53,12 +52,16 @@ export const noticeFeature: Feature = {
     if (signal.kind !== 'notices') {
       return;
     }
-    const gateway = socketGateway(hub);
-    const playerIds = gateway.reachable(signal.playerIds);
+    // Every process hears the signal and tells its own sockets. A closed app is reached from stored rows, in mail/.
+    const playerIds =
+      signal.playerIds?.filter(id => hub.hasPlayer(id)) ?? hub.playerIds();
     if (playerIds.length > 0) {
       for (const row of await selectBatch(db, {...signal, playerIds})) {
-        const unread = await countUnread(db, row.playerId);
-        gateway.push(row.playerId, toNotice(row), unread);
+        hub.toPlayer(row.playerId, {
+          type: 'notice',
+          notice: toNotice(row),
+          unreadNotices: await countUnread(db, row.playerId),
+        });
       }
     }
   },

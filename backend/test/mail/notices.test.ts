@@ -33,7 +33,7 @@ test('two players whose apps are closed hear of each move, from the post to the 
   await server.advance(1);
   const [asking] = await mailFor(host);
   expect(asking!.subject).toBe('Βασίλης asks to join your game');
-  expect(asking!.text).toContain(`${server.url}/match/${id}`);
+  expect(asking!.text).toContain(`${server.url}/match/${id}/mine`);
   for (const wait of [hours(1), hours(5)]) {
     await server.advance(wait - minutes(2));
     expect(await subjectsAfter(minutes(2), host)).toEqual([

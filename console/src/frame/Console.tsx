@@ -15,6 +15,7 @@ import {LogPage} from '../pages/log/LogPage.tsx';
 import {PlayerPage} from '../pages/players/PlayerPage.tsx';
 import {PlayersPage} from '../pages/players/PlayersPage.tsx';
 import {ReportsPage} from '../pages/reports/ReportsPage.tsx';
+import {MailWarning} from './MailWarning.tsx';
 import {Entrance, SignIn} from './SignIn.tsx';
 import {Sidebar, SignOutButton} from './Sidebar.tsx';
 
@@ -27,6 +28,7 @@ function Desk({me}: {me: Me}): ReactElement {
       </a>
       <Sidebar me={me} />
       <main id="page" tabIndex={-1}>
+        {!me.canMail && <MailWarning />}
         <Routes>
           <Route index element={<Navigate to="/cases" replace />} />
           <Route path="cases" element={<CasesPage />} />

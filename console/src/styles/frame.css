@@ -61,6 +61,17 @@ a:hover {
   padding: 16px 0 32px;
 }
 
+.mail-warning {
+  margin-bottom: 16px;
+  padding: 10px 14px;
+  border: 1px solid var(--gold);
+  border-radius: 13px;
+}
+
+.mail-warning strong {
+  color: var(--gold);
+}
+
 .skip:not(:focus),
 .unseen {
   position: absolute;

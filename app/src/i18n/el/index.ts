@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {community} from './community';
 import {device} from './device';
+import {mail} from './mail';
 import {play} from './play';
 import {players} from './players';
 import {results} from './results';
@@ -14,6 +15,7 @@ export const el = {
   common,
   community,
   device,
+  mail,
   play,
   players,
   results,

@@ -10,6 +10,7 @@ import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import {joining} from 'parts/SeatActions/joining';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {VerifyEmail} from 'parts/VerifyEmail';
 import type {ReactNode} from 'react';
 import {useRequestEntries} from './useLists';
 
@@ -41,7 +42,12 @@ export function RequestList(): ReactNode {
     <PagedList
       {...entries}
       keyOf={({match}) => match.id}
-      header={<PushNotice />}
+      header={
+        <>
+          <VerifyEmail />
+          <PushNotice />
+        </>
+      }
       renderItem={({group, match, requests}, index) => (
         <>
           {group !== entries.items[index - 1]?.group && (

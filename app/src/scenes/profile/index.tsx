@@ -10,6 +10,7 @@ import {useAppNavigation} from 'navigation/hooks';
 import {PlayerRecord} from 'parts/PlayerRecord';
 import {SignInPrompt} from 'parts/SignInPrompt';
 import {SuspendedNotice} from 'parts/SuspendedNotice';
+import {VerifyEmail} from 'parts/VerifyEmail';
 import type {ReactNode} from 'react';
 import {useProfile} from './useProfile';
 
@@ -40,6 +41,7 @@ export function ProfileScene(): ReactNode {
       {signedIn ? (
         <>
           <SuspendedNotice />
+          <VerifyEmail />
           {card.data ? (
             <PlayerRecord player={card.data} />
           ) : (

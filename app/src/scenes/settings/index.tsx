@@ -9,6 +9,7 @@ import {languages} from 'i18n/languages';
 import {useAppNavigation} from 'navigation/hooks';
 import {OsmCredit} from 'parts/OsmCredit';
 import type {ReactNode} from 'react';
+import {MailSwitches} from './MailSwitches';
 import {useSettingsScene} from './useSettingsScene';
 
 const themes = ['system', 'dark', 'light'] as const;
@@ -48,6 +49,7 @@ export function SettingsScene(): ReactNode {
           onChange={setTheme}
         />
       </Section>
+      {me?.canMail && <MailSwitches me={me} />}
       <Section title={t('settings.account')} aside={me?.email}>
         {me ? (
           <>
@@ -55,6 +57,11 @@ export function SettingsScene(): ReactNode {
               icon="pencil"
               title={t('settings.editProfile')}
               onPress={() => navigate('EditProfile')}
+            />
+            <ListRow
+              icon="mail"
+              title={t('mail.change.title')}
+              onPress={() => navigate('ChangeEmail')}
             />
             <ListRow
               icon="key-round"

@@ -1,0 +1,72 @@
+export const mail = {
+  title: 'Email me about',
+  hint: 'An email goes only if you have not seen the notice within 2 minutes. “Still on?” goes at once.',
+  groups: {
+    requests: 'Requests and challenges',
+    plans: 'Changes to my matches',
+    results: 'Results and no-shows',
+    newGames: 'New games',
+  },
+  details: {
+    requests: 'Someone asks, challenges you, or answers you',
+    plans: '“Still on?”, a new time, a cancellation',
+    results: 'A result to confirm, a report, a decision',
+    newGames: 'From your halls, searches and players. At most 3 emails a day',
+  },
+  ask: {
+    title: 'Verify your email',
+    text: 'Open the link that we send to {{email}}. Until then, Steka cannot email you about requests and changes.',
+    pendingTitle: 'Verify your new email',
+    pendingText:
+      'Open the link that we sent to {{email}}. Until then, you sign in with the present one.',
+    send: 'Send the link',
+    again: 'Send it again',
+    sent: 'The link is on its way. Look in the spam folder too',
+    keep: 'Cancel the change',
+  },
+  change: {
+    title: 'Change email',
+    present: 'Your email is {{email}}.',
+    byLink: 'It changes once you open the link that we send to the new one.',
+    atOnce: 'From now on you sign in with the new one, so check its spelling.',
+    newEmail: 'New email',
+    changed: 'Email changed',
+  },
+  verify: {
+    title: 'Verify email',
+    ask: 'One more tap',
+    askText:
+      'Then Steka can email you about requests, changes and results while the app is closed.',
+    button: 'Verify my email',
+    done: 'Your email is verified',
+    doneText: 'Choose what we email you about under Settings.',
+    spentText:
+      'Settings shows whether your email is verified, and can send a new link.',
+  },
+  answer: {
+    title: 'Still on?',
+    ask: 'Will you be there?',
+    askText:
+      'This answers for the match in the email. With No you leave the match, and your opponent is told.',
+    yes: 'Yes, I’ll be there',
+    no: 'No, I can’t come',
+    saidYes: 'The match is on',
+    saidYesText: 'Your opponent is told that you are coming.',
+    saidNo: 'You have left the match',
+    saidNoText: 'Your opponent is told. Thank you for saying so.',
+    spentText: 'Your matches show where things stand.',
+    open: 'Open the match',
+    myMatches: 'Open my matches',
+  },
+  unsubscribe: {
+    title: 'Unsubscribe',
+    ask: 'Stop emails like this one?',
+    askText: 'You will still find every notice in the app.',
+    these: 'Stop these emails',
+    all: 'Stop all notice emails',
+    done: 'Unsubscribed',
+    doneText: 'No more emails about: {{groups}}.',
+    spentText: 'Settings has a switch for each kind of email.',
+  },
+  openSettings: 'Open Settings',
+} as const;

@@ -1,0 +1,53 @@
+import type {Write, WriteName} from '@steka/client';
+import {refusalStatus} from '@steka/core';
+import {Banner} from 'components/Banner';
+import type {ButtonProps} from 'components/Button';
+import {Screen} from 'components/Screen';
+import {StateView, type EmptyState} from 'components/StateView';
+import {useAppNavigation} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+
+interface Props {
+  title: string;
+  write: Pick<Write<WriteName>, 'error' | 'refusal'>;
+  question: Omit<EmptyState, 'action'>;
+  /** Takes the place of the question once it is answered. */
+  outcome: Omit<EmptyState, 'icon'> | undefined;
+  /** Where to turn when the link can no longer do its job. */
+  instead: {text: string; action: ButtonProps};
+  /** The buttons. */
+  children: ReactNode;
+}
+
+/** The page behind a link in a mail. Opening it does nothing, since mail scanners open every link. */
+export function MailedLink({
+  title,
+  write: {error, refusal},
+  question,
+  outcome,
+  instead,
+  children,
+}: Props): ReactNode {
+  const {goBack} = useAppNavigation();
+  const isFinal =
+    refusal && [403, 404, 409].includes(refusalStatus(refusal.code));
+  const ending: EmptyState | undefined =
+    error && isFinal
+      ? {icon: 'circle-alert', title: error, ...instead}
+      : outcome && {icon: 'circle-check', ...outcome};
+  return (
+    <Screen
+      title={title}
+      onBack={goBack}
+      footer={
+        !ending && (
+          <>
+            <Banner tone="error" text={error} />
+            {children}
+          </>
+        )
+      }>
+      <StateView empty={ending ?? question} />
+    </Screen>
+  );
+}
