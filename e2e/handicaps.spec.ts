@@ -36,7 +36,7 @@ test('a handicap stopped at the limit is typed in, and the form proposes the win
     .toMatchObject({scoreHost: 27, scoreOpp: 23, innings: 40});
 });
 
-test('the opponent reads the sheet, confirms, and asks for a rematch at their own distance', async ({
+test('the opponent reads the sheet, confirms, and asks for a rematch at fair distances', async ({
   open,
   anna,
   babis,
@@ -44,7 +44,10 @@ test('the opponent reads the sheet, confirms, and asks for a rematch at their ow
 }) => {
   const id = await started(handicap);
   await anna.call('reportResult', {id, ...win(babis, 28, 24), sheet});
-  const page = await open(babis, `/match/${id}`);
+  const page = await open(babis, '/matches');
+  await button(page, 'See the scoresheet').tap();
+  await expect(figure(page, 'Inning 4: You 4, Anna 0')).toBeVisible();
+  await page.goto(`/match/${id}`);
   await expect(text(page, 'Anna to 30 · Babis to 25')).toBeVisible();
   await expect(
     figure(page, 'You 24 of 25, Winner, Avg 0.600, Run 4'),
@@ -63,8 +66,10 @@ test('the opponent reads the sheet, confirms, and asks for a rematch at their ow
   await button(page, 'Send challenge').tap();
   await expect(text(page, 'Give each player a distance')).toBeVisible();
   await box(page, 'They play to').fill('30');
+  await expect(text(page, 'You average 0.600 and they average 0.700')).toBeVisible();
+  await button(page, 'Play 26 to 30').tap();
   await button(page, 'Send challenge').tap();
-  await expect(text(page, 'Babis to 25 · Anna to 30')).toBeVisible();
+  await expect(text(page, 'Babis to 26 · Anna to 30')).toBeVisible();
 
   await page.goto(`/player/${anna.id}`);
   await expect(figure(page, 'Your 3-Cushion average: 0.600')).toBeVisible();

@@ -181,7 +181,7 @@ describe('a custom target', () => {
   });
 
   test.each<[Game, Partial<TargetInput>, string]>([
-    ['3cushion', {}, 'Handicap 30 to 25, 40\u00a0innings'],
+    ['3cushion', {}, 'Handicap 30\u00a0to\u00a025, 40\u00a0innings'],
     ['3cushion', {distanceOpp: 30, inningsLimit: null}, '30 points'],
     ['9ball', {...noHandicap, distanceHost: 4, distanceOpp: 4}, 'Race to 4'],
     ['3cushion', {...noHandicap, targetText: '30 to 25'}, '30 to 25'],

@@ -55,8 +55,8 @@ export function targetName(
     host === opp
       ? sharedDistanceName(match.game, host, locale)
       : {
-          en: `Handicap ${host} to ${opp}`,
-          el: `Χάντικαπ ${host} προς ${opp}`,
+          en: `Handicap ${host}\u00a0to\u00a0${opp}`,
+          el: `Χάντικαπ ${host}\u00a0προς\u00a0${opp}`,
         }[locale];
   const limit = match.inningsLimit;
   if (!limit) {

@@ -3,13 +3,13 @@ import {Row} from 'components/Layout';
 import type {ScoreSide} from 'components/ScoreTiles/sides';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {Fragment, useState, type ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Line, Polyline} from 'react-native-svg';
 import {useTheme} from 'theme';
 import {useStyles} from './styles';
 
-const height = 132;
+const [width, height] = [330, 132];
 const ballRadius = 5;
 
 interface Props {
@@ -24,7 +24,6 @@ export function RaceChart({racers, innings, finish}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
   const {colors} = useTheme();
-  const [width, setWidth] = useState(0);
   const balls = [colors.white, colors.caromYellow];
   const x = (share: number): number =>
     ballRadius + share * (width - 2 * ballRadius);
@@ -46,10 +45,7 @@ export function RaceChart({racers, innings, finish}: Props): ReactNode {
           </Row>
         ))}
       </Row>
-      <View
-        style={{height}}
-        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-        <Svg width={width} height={height}>
+      <View style={{aspectRatio: width / height}}><Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           {(finish ? [0, 1] : [0]).map(share => (
             <Line
               key={share}

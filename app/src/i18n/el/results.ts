@@ -53,6 +53,7 @@ export const results: Translation<typeof english> = {
   },
   sheet: {
     title: 'Φύλλο αγώνα',
+    open: 'Δες το φύλλο αγώνα',
     mine: 'Το δικό σου φύλλο αγώνα',
     theirs: 'Το φύλλο αγώνα του αντιπάλου',
     race_one: 'Η πορεία του αγώνα σε {{count}} στεκιά',

@@ -49,6 +49,7 @@ export const results = {
   },
   sheet: {
     title: 'Scoresheet',
+    open: 'See the scoresheet',
     mine: 'Your scoresheet',
     theirs: 'Their scoresheet',
     race_one: 'The race over {{count}} inning',

@@ -19,6 +19,7 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {FairDistances} from './FairDistances';
 import {HandicapFields} from './HandicapFields';
 import {useStyles} from './styles';
 
@@ -85,10 +86,12 @@ interface Props {
   value: GameChoice;
   onChange: (value: Required<GameChoice>) => void;
   error?: string;
+  /** Once the opponent is known, fair distances are suggested. */
+  opponentId?: string | null;
 }
 
 /** Two sections: the game, then the targets that apply to it. */
-export function GamePicker({value, onChange, error}: Props): ReactNode {
+export function GamePicker({value, onChange, error, opponentId}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
@@ -148,7 +151,7 @@ export function GamePicker({value, onChange, error}: Props): ReactNode {
           label={t('play.pick.target')}
           options={[
             ...values.map(each => ({value: each, label: String(each)})),
-            {value: 'handicap', label: t(`play.pick.handicap.${discipline}`)},
+            {value: 'handicap', label: t('play.pick.handicap')},
             {value: 'words', label: t('play.pick.custom')},
           ]}
           value={option}
@@ -162,6 +165,9 @@ export function GamePicker({value, onChange, error}: Props): ReactNode {
             onChange={changes => onChange({...choice, ...changes})}
             error={error}
           />
+        )}
+        {option === 'handicap' && opponentId && (
+          <FairDistances value={choice} opponentId={opponentId} onChange={changes => onChange({...choice, ...changes})} />
         )}
         {option === 'words' && (
           <Field

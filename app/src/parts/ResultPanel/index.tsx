@@ -53,7 +53,7 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       {noShows.map(noShow => (
         <NoShowNote key={noShow.reporterId} match={match} noShow={noShow} />
       ))}
-      <Score match={match} />
+      <Score match={match} inlineSheets />
       {ending && <Banner text={t(`results.ended.${ending}`)} />}
       <AppealNote match={match} />
       {match.withModerators && (

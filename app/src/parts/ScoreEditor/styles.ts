@@ -12,7 +12,7 @@ export const useStyles = makeStyles(({colors, space, radius, touch}) => ({
     borderRadius: radius.md,
     textAlign: 'center',
   },
-  distance: {marginTop: -space.lg},
+  distance: {marginTop: -space.sm},
   longNumeral: {fontSize: 54},
   steppers: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   stepper: {

@@ -57,6 +57,7 @@ function PostForm({title, source}: Props): ReactNode {
         value={values}
         onChange={changeAll}
         error={targetError(errorAt)}
+        opponentId={values.mode === 'direct' ? values.challengedId : null}
       />
       <Section title={t('play.pick.hall')}>
         <HallPicker
