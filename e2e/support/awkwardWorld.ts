@@ -34,8 +34,20 @@ export async function awkwardWorld(server: TestServer) {
   const play = (host: Player, opponent: Player) =>
     games.play(host, opponent, {...score, ...runs}, carom);
   async function report(host: Player, opponent: Player) {
-    const id = await games.start(host, opponent, carom);
-    await host.call('reportResult', {id, winnerId: host.id, ...score, ...runs});
+    const id = await games.start(host, opponent, {
+      ...carom,
+      targetKind: 'custom',
+      distanceHost: 120,
+      distanceOpp: 100,
+      inningsLimit: 12,
+    });
+    await host.call('reportResult', {
+      id,
+      winnerId: host.id,
+      scoreHost: 108,
+      scoreOpp: 84,
+      sheet: {host: Array(4).fill([0, 24, 3]).flat(), opp: Array(12).fill(7)},
+    });
     return id;
   }
   async function post(host: Player, hoursAhead: number, terms = {}) {

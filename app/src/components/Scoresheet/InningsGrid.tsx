@@ -40,7 +40,7 @@ function GridColumn({head, label, cells, total}: Column): ReactNode {
             tone="ink"
             center
             maxScale={1.5}>
-            {value === 0 && !total ? '–' : value}
+            {value === 0 && !total ? '–' : (value ?? '\u00a0')}
           </Text>
         </View>
       ))}

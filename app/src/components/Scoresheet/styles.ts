@@ -15,14 +15,7 @@ export const useStyles = makeStyles(({colors, space, radius, scheme}) => ({
   block: {flexDirection: 'row', gap: 2},
   column: {flex: 1, gap: 2},
   totalColumn: {flex: 1.6, marginLeft: space.xs},
-  cell: {
-    flexGrow: 1,
-    flexBasis: 0,
-    minHeight: 24,
-    justifyContent: 'center',
-    borderRadius: 4,
-    borderWidth: 1,
-  },
+  cell: {paddingVertical: 1, borderRadius: 4, borderWidth: 1},
   white: {
     backgroundColor: colors.white,
     borderColor: scheme === 'light' ? colors.outline : colors.white,
