@@ -73,6 +73,7 @@ export function playerViews({
       ['/post', 'Έως κατηγορία', 'Ανοιχτή πρόκληση'],
       ['/post', 'Δοκιμαστική Λέσχη', 'Αίθουσα:'],
       [`/post?challengedId=${rival.id}`, rival.displayName],
+      [`/post?challengedId=${rival.id}`, 'το δίκαιο είναι', 'Τρίσποντο', 'Χάντικαπ'],
     ],
     Inbox: [['/inbox', 'σε προκαλεί']],
     PlayerSearch: [['/players', rival.displayName]],
@@ -127,6 +128,7 @@ export const consoleViews = ({
 }: AwkwardWorld): View[] => [
   ['/staff/cases', rival.displayName],
   [`/staff/cases/${matches.disputed}`, 'I won the last frame'],
+  [`/staff/cases/${matches.toConfirm}`, 'Σκορ'],
   ['/staff/reports', 'Το τραπέζι είναι κλεισμένο'],
   [`/staff/players?q=${rival.id}`, rival.displayName],
   [`/staff/players/${rival.id}`, 'Το τραπέζι είναι κλεισμένο'],

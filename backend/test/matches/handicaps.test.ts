@@ -36,6 +36,16 @@ test('a handicap is posted, and one that is half given is refused', async () => 
   }
 });
 
+test('nobody is held to a handicap that they have not seen', async () => {
+  const [anna, babis] = await pair();
+  const seen = await post(anna, handicap);
+  const {id, startAt} = seen;
+  await babis.call('askToJoin', {id, seen});
+  await anna.call('editMatch', {id, ...(await terms({...handicap, startAt, distanceOpp: 50}))});
+  expect((await babis.call('match', {id})).myRequest?.ending).toBe('postChanged');
+  expect(await babis.refusal('askToJoin', {id, seen})).toMatchObject({code: 'postChanged'});
+});
+
 test('a weekly slot posts its handicap', async () => {
   const host = await server.player();
   const {nextStartAt} = await host.call('createSlot', {

@@ -38,6 +38,8 @@ export const seenPost = z.object({
   hallId: id,
   game: z.enum(games),
   mode: z.enum(modes),
+  distanceHost: bound,
+  distanceOpp: bound,
 });
 export type SeenPost = z.output<typeof seenPost>;
 

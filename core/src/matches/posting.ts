@@ -116,19 +116,19 @@ export const mayEdit: Guard = ({match}, playerId) => {
 };
 
 /** Beside the start, these are what a player said yes to by asking. */
-const askedFor = ['hallId', 'game', 'mode'] as const;
-type AskedFor = Record<(typeof askedFor)[number], string | null>;
+const askedFor = ['hallId', 'game', 'mode', 'distanceHost', 'distanceOpp'] as const;
+type AskedFor = Partial<Record<(typeof askedFor)[number], string | number | null>>;
 
 export function isAnotherGame(post: AskedFor, match: AskedFor): boolean {
-  return askedFor.some(term => post[term] !== match[term]);
+  return askedFor.some(term => (post[term] ?? null) !== match[term]);
 }
 
-/** Nobody is signed up for a time, hall or game that they have not seen. */
+/** Nobody is signed up for a time, hall, game or handicap that they have not seen. */
 export function checkSeen({match}: WholeMatch, seen?: SeenPost): void {
   const changed =
     seen &&
     match.state === 'open' &&
-    (Date.parse(seen.startAt) !== match.startAt || isAnotherGame(seen, match));
+    (Date.parse(seen.startAt) !== match.startAt || isAnotherGame({...match, ...seen}, match));
   enforce(changed ? 'postChanged' : null);
 }
 

@@ -8,6 +8,8 @@ export function joining({
   hallId,
   game,
   mode,
+  distanceHost,
+  distanceOpp,
 }: Match): Input<'claimMatch'> {
-  return {id, seen: {startAt, hallId, game, mode}};
+  return {id, seen: {startAt, hallId, game, mode, distanceHost, distanceOpp}};
 }
