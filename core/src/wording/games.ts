@@ -56,7 +56,7 @@ export function targetName(
       ? sharedDistanceName(match.game, host, locale)
       : {
           en: `Handicap ${host}\u00a0to\u00a0${opp}`,
-          el: `Χάντικαπ ${host}\u00a0προς\u00a0${opp}`,
+          el: `Χάντικαπ ${host}\u00a0προς ${opp}`,
         }[locale];
   const limit = match.inningsLimit;
   if (!limit) {

@@ -39,7 +39,7 @@ export function RaceChart({racers, innings, finish}: Props): ReactNode {
         {racers.map(({seat, name}, index) => (
           <Row key={seat} gap="xs" style={styles.key}>
             <View style={[styles.ball, {backgroundColor: balls[index]}]} />
-            <Text variant="small" weight="bold" tone="white" numberOfLines={1}>
+            <Text variant="small" weight="bold" tone="white" maxScale={1.4}>
               {name}
             </Text>
           </Row>
