@@ -66,7 +66,9 @@ test('the opponent reads the sheet, confirms, and asks for a rematch at fair dis
   await button(page, 'Send challenge').tap();
   await expect(text(page, 'Give each player a distance')).toBeVisible();
   await box(page, 'They play to').fill('30');
-  await expect(text(page, 'You average 0.600 and they average 0.700')).toBeVisible();
+  await expect(
+    text(page, 'You average 0.600 and they average 0.700'),
+  ).toBeVisible();
   await button(page, 'Play 26 to 30').tap();
   await button(page, 'Send challenge').tap();
   await expect(text(page, 'Babis to 26 · Anna to 30')).toBeVisible();

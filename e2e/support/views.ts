@@ -73,7 +73,12 @@ export function playerViews({
       ['/post', 'Έως κατηγορία', 'Ανοιχτή πρόκληση'],
       ['/post', 'Δοκιμαστική Λέσχη', 'Αίθουσα:'],
       [`/post?challengedId=${rival.id}`, rival.displayName],
-      [`/post?challengedId=${rival.id}`, 'το δίκαιο είναι', 'Τρίσποντο', 'Χάντικαπ'],
+      [
+        `/post?challengedId=${rival.id}`,
+        'το δίκαιο είναι',
+        'Τρίσποντο',
+        'Χάντικαπ',
+      ],
     ],
     Inbox: [['/inbox', 'σε προκαλεί']],
     PlayerSearch: [['/players', rival.displayName]],

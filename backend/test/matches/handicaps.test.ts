@@ -41,9 +41,16 @@ test('nobody is held to a handicap that they have not seen', async () => {
   const seen = await post(anna, handicap);
   const {id, startAt} = seen;
   await babis.call('askToJoin', {id, seen});
-  await anna.call('editMatch', {id, ...(await terms({...handicap, startAt, distanceOpp: 50}))});
-  expect((await babis.call('match', {id})).myRequest?.ending).toBe('postChanged');
-  expect(await babis.refusal('askToJoin', {id, seen})).toMatchObject({code: 'postChanged'});
+  await anna.call('editMatch', {
+    id,
+    ...(await terms({...handicap, startAt, distanceOpp: 50})),
+  });
+  expect((await babis.call('match', {id})).myRequest?.ending).toBe(
+    'postChanged',
+  );
+  expect(await babis.refusal('askToJoin', {id, seen})).toMatchObject({
+    code: 'postChanged',
+  });
 });
 
 test('a weekly slot posts its handicap', async () => {

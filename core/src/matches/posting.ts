@@ -116,8 +116,16 @@ export const mayEdit: Guard = ({match}, playerId) => {
 };
 
 /** Beside the start, these are what a player said yes to by asking. */
-const askedFor = ['hallId', 'game', 'mode', 'distanceHost', 'distanceOpp'] as const;
-type AskedFor = Partial<Record<(typeof askedFor)[number], string | number | null>>;
+const askedFor = [
+  'hallId',
+  'game',
+  'mode',
+  'distanceHost',
+  'distanceOpp',
+] as const;
+type AskedFor = Partial<
+  Record<(typeof askedFor)[number], string | number | null>
+>;
 
 export function isAnotherGame(post: AskedFor, match: AskedFor): boolean {
   return askedFor.some(term => (post[term] ?? null) !== match[term]);
@@ -128,7 +136,8 @@ export function checkSeen({match}: WholeMatch, seen?: SeenPost): void {
   const changed =
     seen &&
     match.state === 'open' &&
-    (Date.parse(seen.startAt) !== match.startAt || isAnotherGame({...match, ...seen}, match));
+    (Date.parse(seen.startAt) !== match.startAt ||
+      isAnotherGame({...match, ...seen}, match));
   enforce(changed ? 'postChanged' : null);
 }
 

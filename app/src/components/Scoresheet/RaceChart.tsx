@@ -45,7 +45,8 @@ export function RaceChart({racers, innings, finish}: Props): ReactNode {
           </Row>
         ))}
       </Row>
-      <View style={{aspectRatio: width / height}}><Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+      <View style={{aspectRatio: width / height}}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           {(finish ? [0, 1] : [0]).map(share => (
             <Line
               key={share}

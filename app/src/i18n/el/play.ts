@@ -20,7 +20,11 @@ export const play: Translation<typeof english> = {
     customTarget: 'Δικός σου στόχος',
     customExample: {race: 'Στα 2 νικηφόρα σετ', points: '3 σετ των 15'},
     handicap: 'Χάντικαπ',
-    fair: {reason: 'Έχεις μέσο όρο {{mine}} και ο αντίπαλός σου {{theirs}}, άρα το δίκαιο είναι {{host}} προς {{opp}}.', use: 'Βάλε {{host}} προς {{opp}}'},
+    fair: {
+      reason:
+        'Έχεις μέσο όρο {{mine}} και ο αντίπαλός σου {{theirs}}, άρα το δίκαιο είναι {{host}} προς {{opp}}.',
+      use: 'Βάλε {{host}} προς {{opp}}',
+    },
     distanceHost: 'Ο στόχος σου',
     distanceOpp: 'Του αντιπάλου',
     inningsLimit: 'Όριο στεκιών',

@@ -17,7 +17,11 @@ export const play = {
     customTarget: 'Custom target',
     customExample: {race: 'Best of 3 sets', points: '3 sets of 15'},
     handicap: 'Handicap',
-    fair: {reason: 'You average {{mine}} and they average {{theirs}}, so {{host}} to {{opp}} is a fair game.', use: 'Play {{host}} to {{opp}}'},
+    fair: {
+      reason:
+        'You average {{mine}} and they average {{theirs}}, so {{host}} to {{opp}} is a fair game.',
+      use: 'Play {{host}} to {{opp}}',
+    },
     distanceHost: 'You play to',
     distanceOpp: 'They play to',
     inningsLimit: 'Innings limit',

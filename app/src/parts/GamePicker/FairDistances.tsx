@@ -25,13 +25,16 @@ export function FairDistances({value, opponentId, onChange}: Props): ReactNode {
   const locale = useLocale();
   const {game, distanceHost, distanceOpp} = value;
   const averageOf = (card: PlayerCard | undefined): string | null | undefined =>
-    card?.stats.carom.averages.find(figures => figures.game === game)?.generalAverage;
+    card?.stats.carom.averages.find(figures => figures.game === game)
+      ?.generalAverage;
   const mine = averageOf(useMyCard().data);
   const theirs = averageOf(useRead('player', {id: opponentId}).data);
   if (!mine || !theirs) {
     return null;
   }
-  const longest = Math.max(distanceHost ?? 0, distanceOpp ?? 0) || gameFacts[game].defaultTarget;
+  const longest =
+    Math.max(distanceHost ?? 0, distanceOpp ?? 0) ||
+    gameFacts[game].defaultTarget;
   const {host, opp} = fairDistances(Number(mine), Number(theirs), longest);
   const taken = host === distanceHost && opp === distanceOpp;
   return (

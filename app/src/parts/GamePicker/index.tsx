@@ -91,7 +91,12 @@ interface Props {
 }
 
 /** Two sections: the game, then the targets that apply to it. */
-export function GamePicker({value, onChange, error, opponentId}: Props): ReactNode {
+export function GamePicker({
+  value,
+  onChange,
+  error,
+  opponentId,
+}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
@@ -167,7 +172,11 @@ export function GamePicker({value, onChange, error, opponentId}: Props): ReactNo
           />
         )}
         {option === 'handicap' && opponentId && (
-          <FairDistances value={choice} opponentId={opponentId} onChange={changes => onChange({...choice, ...changes})} />
+          <FairDistances
+            value={choice}
+            opponentId={opponentId}
+            onChange={changes => onChange({...choice, ...changes})}
+          />
         )}
         {option === 'words' && (
           <Field

@@ -27,7 +27,13 @@ function Standing({match}: {match: MatchDetail}): ReactNode {
 }
 
 /** The score as it stands, or the call to report one. */
-export function Score({match, inlineSheets}: {match: MatchDetail; inlineSheets?: boolean}): ReactNode {
+export function Score({
+  match,
+  inlineSheets,
+}: {
+  match: MatchDetail;
+  inlineSheets?: boolean;
+}): ReactNode {
   return (
     <>
       <Standing match={match} />

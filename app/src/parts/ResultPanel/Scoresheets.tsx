@@ -30,15 +30,25 @@ export function Scoresheets({match, inline}: Props): ReactNode {
   const sheets = (
     <>
       <Scoresheet {...shown} score={result} title={titleOf(reporter)} />
-      {counter && <Scoresheet {...shown} score={counter} title={titleOf(!reporter)} />}
+      {counter && (
+        <Scoresheet {...shown} score={counter} title={titleOf(!reporter)} />
+      )}
     </>
   );
   return inline ? (
     sheets
   ) : (
     <>
-      <Button variant="outline" online={false} label={t('results.sheet.open')} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={matchTitle(match, locale)} onClose={() => setOpen(false)}>
+      <Button
+        variant="outline"
+        online={false}
+        label={t('results.sheet.open')}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title={matchTitle(match, locale)}
+        onClose={() => setOpen(false)}>
         {sheets}
       </Sheet>
     </>

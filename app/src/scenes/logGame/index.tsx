@@ -64,6 +64,7 @@ export function LogGameScene(): ReactNode {
         value={values}
         onChange={log.chooseGame}
         error={targetError(errorAt)}
+        opponentId={values.opponentId}
       />
       <Section title={t('results.log.score')}>
         <ScoreEditor
