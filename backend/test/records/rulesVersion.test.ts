@@ -3,11 +3,12 @@ import {recordRulesVersion} from '@steka/core';
 import {eq, lt, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {players, records} from '../../src/tables/index.ts';
+import {gamesOn} from '../support/games.ts';
+import {honoursOf} from '../support/reads.ts';
 import {useServer} from '../support/useServer.ts';
-import {club, honoursOf} from './club.ts';
 
 const server = useServer({frozen: true});
-const {card, pair, play} = club(server);
+const {card, pair, play} = gamesOn(server);
 const outdated = () =>
   server.db.$count(records, lt(records.rulesVersion, recordRulesVersion));
 
@@ -23,17 +24,15 @@ test('records of older rules read right at once, and are all recounted after a s
     .set({announced: []})
     .where(eq(records.playerId, loser.id));
   const severalBatches = Array.from({length: 60}, () => randomUUID());
-  await server.db
-    .insert(players)
-    .values(
-      severalBatches.map(id => ({
-        id,
-        displayName: 'Idle',
-        category: 'E' as const,
-        locale: 'en' as const,
-        createdAt: 0,
-      })),
-    );
+  await server.db.insert(players).values(
+    severalBatches.map(id => ({
+      id,
+      displayName: 'Idle',
+      category: 'E' as const,
+      locale: 'en' as const,
+      createdAt: 0,
+    })),
+  );
   await server.db
     .insert(records)
     .values(
