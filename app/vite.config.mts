@@ -25,9 +25,18 @@ const precompress: Plugin = {
   },
 };
 
+/** In the head, the style sheet would keep what the server has written from showing for a round trip. */
+const styleSheetLast: Plugin = {
+  name: 'style-sheet-last',
+  transformIndexHtml: {
+    order: 'post',
+    handler: page => page.replace(/(<link rel="stylesheet"[^>]*>)(.*)(?=<\/body>)/s, '$2$1'),
+  },
+};
+
 export default defineConfig(({mode}) => ({
   root: join(import.meta.dirname, 'web'),
-  plugins: [react(), precompress],
+  plugins: [react(), styleSheetLast, precompress],
   define: {__DEV__: mode === 'development', global: 'globalThis'},
   resolve: {
     alias: {'react-native': 'react-native-web'},

@@ -1,8 +1,9 @@
-// Draws the app's icon, a cue and three carom balls, for both phones and the browser.
+// Draws the app's icon, a cue and three carom balls, for both phones and the browser, and the pictures of shared links.
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {Resvg} from '@resvg/resvg-js';
 import {PNG} from 'pngjs';
+import {previewPictures} from './previewPictures.mts';
 
 const ground = `
   <radialGradient id="glow" cx=".6" cy=".4" r=".8">
@@ -44,6 +45,11 @@ const android = 'android/app/src/main/res';
 const ios = 'ios/Steka/Images.xcassets';
 
 const files = {
+  ...previewPictures,
+  'web/public/icon-192.png': png(rounded, 192),
+  'web/public/icon-512.png': png(rounded, 512),
+  'web/public/icon-maskable.png': png(ground + mark(0.7), 512),
+  'web/public/notification-badge.png': png(mark(1.05), 96),
   'web/public/favicon.svg': svg(rounded),
   'web/public/apple-touch-icon.png': opaque(png(square, 180)),
   [`${ios}/AppIcon.appiconset/AppIcon.png`]: opaque(png(square, 1024)),

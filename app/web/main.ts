@@ -3,7 +3,12 @@ import './reloadAfterRelease';
 import {App} from 'App';
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';
+import {attempt} from 'services/attempt';
+import {takeOver} from './takeOver';
 
-createRoot(document.getElementById('root') as HTMLElement).render(
-  createElement(App),
-);
+// Asked for only now, the fonts come while the app starts, and do not slow its script on the way.
+document.fonts.forEach(font => attempt(() => font.load()));
+
+const root = document.getElementById('root') as HTMLElement;
+takeOver(root);
+createRoot(root).render(createElement(App));

@@ -1,6 +1,7 @@
 import {accountFeature} from './accounts/index.ts';
 import {communityFeature} from './community/index.ts';
 import {hallFeature} from './halls/index.ts';
+import {linkFeature} from './links/index.ts';
 import {mailFeature} from './mail/index.ts';
 import {matchFeature} from './matches/index.ts';
 import {noticeFeature} from './notices/index.ts';
@@ -17,6 +18,7 @@ const others = [
   hallFeature,
   recordFeature,
   staffFeature,
+  linkFeature,
   noticeFeature,
   mailFeature,
 ];

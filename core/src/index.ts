@@ -28,6 +28,7 @@ export * from './time/slotDates.ts';
 export * from './time/windows.ts';
 export * from './wording/dates.ts';
 export * from './wording/games.ts';
+export * from './wording/links.ts';
 export * from './wording/notices.ts';
 export * from './wording/players.ts';
 export * from './wording/scoresheet.ts';

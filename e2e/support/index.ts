@@ -5,6 +5,7 @@ import {
   fromHallTime,
   toHallTime,
   toIso,
+  writtenPage,
   type MatchDetail,
 } from '@steka/core';
 import {
@@ -74,6 +75,7 @@ export const test = base.extend<Fixtures, {workerServer: TestServer}>({
       phones.push(page);
       collectErrors(page.context(), errors);
       await page.goto(path);
+      await page.locator(`#${writtenPage.id}`).waitFor({state: 'detached'});
       return page;
     });
     expect(errors, 'errors in the browser console').toEqual([]);

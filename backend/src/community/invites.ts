@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import {api, enforce, Refused, type Invite} from '@steka/core';
-import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {api, days, enforce, Refused, type Invite} from '@steka/core';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {sendNotices} from '../notices/send.ts';
-import {read, write, type Db} from '../platform/index.ts';
+import {read, spend, write, type Allowance, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {follows, invites, players} from '../tables/index.ts';
@@ -13,26 +13,27 @@ const newCode = (): string => randomBytes(12).toString('hex');
 const withCode = (code: string): SQL =>
   /^[0-9a-f]+$/.test(code) ? eq(invites.code, code) : sql`false`;
 
-async function loadInvite(
+const newInvites: Allowance = {name: 'invites', max: 200, per: days(1)};
+
+export async function loadInvite(
   db: Db,
   viewerId: string | null,
-  which: SQL | undefined,
+  code: string,
 ): Promise<{invite: Invite; usedBy: string | null}> {
   const [row] = await db
     .select({
-      code: invites.code,
       usedBy: invites.usedBy,
       inviter: summaryColumns(players),
     })
     .from(invites)
     .innerJoin(players, eq(players.id, invites.inviterId))
     .where(
-      and(which, eq(players.suspended, false), visibleTo(viewerId, players.id)),
+      and(withCode(code), eq(players.suspended, false), visibleTo(viewerId, players.id)),
     );
   if (!row) {
     throw new Refused('notFound');
   }
-  const {code, inviter, usedBy} = row;
+  const {inviter, usedBy} = row;
   return {
     invite: {code, inviter: toPlayerSummary(inviter), used: usedBy !== null},
     usedBy,
@@ -42,33 +43,27 @@ async function loadInvite(
 export const inviteRoutes = [
   write(api.createInvite, async ({tx, caller}) => {
     await lockMembers(tx, caller.id);
-    await tx.db
-      .insert(invites)
-      .values({code: newCode(), inviterId: caller.id})
-      .onConflictDoNothing();
-    const unused = and(
-      eq(invites.inviterId, caller.id),
-      isNull(invites.usedBy),
-    );
-    return (await loadInvite(tx.db, caller.id, unused)).invite;
+    await spend(tx, newInvites, caller.id);
+    const code = newCode();
+    await tx.db.insert(invites).values({code, inviterId: caller.id});
+    return (await loadInvite(tx.db, caller.id, code)).invite;
   }),
 
   read(
     api.invite,
     async ({db, caller, params}) =>
-      (await loadInvite(db, caller?.id ?? null, withCode(params.code))).invite,
+      (await loadInvite(db, caller?.id ?? null, params.code)).invite,
   ),
 
-  write(api.acceptInvite, async ({tx, caller, params}) => {
-    const which = withCode(params.code);
-    const inviterId = (await loadInvite(tx.db, caller.id, which)).invite.inviter
+  write(api.acceptInvite, async ({tx, caller, params: {code}}) => {
+    const inviterId = (await loadInvite(tx.db, caller.id, code)).invite.inviter
       .id;
     enforce(inviterId === caller.id ? 'ownInvite' : null);
     await lockMembers(tx, caller.id, inviterId);
-    const {invite, usedBy} = await loadInvite(tx.db, caller.id, which);
+    const {invite, usedBy} = await loadInvite(tx.db, caller.id, code);
     if (usedBy !== caller.id) {
       enforce(invite.used ? 'inviteSpent' : null);
-      await tx.db.update(invites).set({usedBy: caller.id}).where(which);
+      await tx.db.update(invites).set({usedBy: caller.id}).where(withCode(code));
       await tx.db
         .insert(follows)
         .values([

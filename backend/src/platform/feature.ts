@@ -1,6 +1,7 @@
 import type {Instant} from '@steka/core';
 import type {Db, EngineName} from './database/engine.ts';
 import type {Route} from './http/route.ts';
+import type {WrittenPage} from './http/writtenPages.ts';
 import type {Couriers} from './outbox/outbox.ts';
 import type {Signal} from './signals.ts';
 import type {Hub} from './sockets/hub.ts';
@@ -10,6 +11,7 @@ import type {TimerHandler} from './timers.ts';
 /** One part of the product, as the platform sees it. */
 export interface Feature {
   routes: Route[];
+  pages?: WrittenPage[];
   /** By the kind given to `setTimer`. */
   timers?: Record<string, TimerHandler>;
   /** Runs in every process, after the commit that published the signal. */

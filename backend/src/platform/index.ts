@@ -1,6 +1,7 @@
 export type {Db} from './database/engine.ts';
 export {prepared} from './database/prepared.ts';
 export {Encoded, read, slowWrite, write, type Route} from './http/route.ts';
+export type {PageInput, WrittenPage} from './http/writtenPages.ts';
 export {log, reportError} from './log.ts';
 export {decodeCursor, encodeCursor, toPage} from './paging.ts';
 export {refund, spend, trySpend, type Allowance} from './rateLimits.ts';

@@ -82,7 +82,7 @@ export async function serve(
       // Some HTTP clients offer an upgrade to HTTP/2 with every request.
       shouldUpgradeCallback: request => request.url === socketPath,
     },
-    createApp(store, callers, routes),
+    createApp(store, callers, routes, features.flatMap(({pages = []}) => pages)),
   );
   server.on('upgrade', (request, stream, head) =>
     sockets.upgrade(request, stream, head),

@@ -131,9 +131,6 @@ export const invites = pgTable(
     usedBy: uuid().references(() => players.id),
   },
   table => [
-    uniqueIndex('invites_one_unused')
-      .on(table.inviterId)
-      .where(sql`used_by is null`),
     index().on(table.inviterId),
     index().on(table.usedBy),
   ],

@@ -190,7 +190,7 @@ export const communityApi = {
     method: 'POST',
     path: '/invites',
     access: 'player',
-    summary: 'The caller’s unused invite, made if there is none',
+    summary: 'A new invite, which works once',
     answer: invite,
   },
   invite: {

@@ -38,3 +38,13 @@ export function readLink(
     [];
   return subject && key ? {subject: subject as LinkPage, key} : null;
 }
+
+/** What the page that the server writes for a link, and the app that takes over from it, agree on. */
+export const writtenPage = {
+  /** Of the element that the app removes. */
+  id: 'written-page',
+  /** The fragment that its button leaves in the address, so that a tap before the script has come is not lost. */
+  tapped: 'go',
+  /** The query parameter that its language switch sets. */
+  language: 'lang',
+} as const;

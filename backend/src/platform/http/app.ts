@@ -16,6 +16,7 @@ import {describeApi} from './openApi.ts';
 import {pages} from './pages.ts';
 import {Encoded, type Route} from './route.ts';
 import {runWrite} from './writes.ts';
+import type {WrittenPage} from './writtenPages.ts';
 
 /** A dead token is refused even where guests may read, so that the app learns it is signed out. */
 async function admit(
@@ -96,6 +97,7 @@ export function createApp(
   store: Store,
   callers: Callers,
   routes: Route[],
+  written: WrittenPage[],
 ): Express {
   const app = express().disable('x-powered-by').disable('etag');
   if (log.isLevelEnabled('debug')) {
@@ -118,7 +120,7 @@ export function createApp(
   });
   app.use('/api', notFound);
   app.use(oneClickUnsubscribe(store, routes));
-  app.use(pages(store.settings));
+  app.use(pages(store, written));
   app.use(notFound);
   app.use(answerError);
   return app;

@@ -1,15 +1,18 @@
+import {hash} from 'node:crypto';
 import {extname, join, sep} from 'node:path';
 import {Router, type RequestHandler} from 'express';
 import staticFiles from 'express-static-gzip';
-import helmet from 'helmet';
+import helmet, {crossOriginResourcePolicy} from 'helmet';
 import {paths} from '../../paths.ts';
 import type {Settings} from '../settings.ts';
+import type {Store} from '../store.ts';
 import {appLinks} from './appLinks.ts';
+import {serveWritten, type WrittenPage} from './writtenPages.ts';
 
 /** react-native-web adds an empty style element and fills it through the CSSOM. */
-const emptyStyle = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
+const emptyStyle = '';
 
-function securityHeaders({PUBLIC_URL, SENTRY_DSN}: Settings): RequestHandler {
+function securityHeaders({PUBLIC_URL, SENTRY_DSN}: Settings, styles: string[]): RequestHandler {
   // On a plain-http address of a home network, browsers complain of these two.
   const https = PUBLIC_URL?.startsWith('https:') ?? false;
   return helmet({
@@ -22,7 +25,7 @@ function securityHeaders({PUBLIC_URL, SENTRY_DSN}: Settings): RequestHandler {
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'"],
-        styleSrc: ["'self'", emptyStyle],
+        styleSrc: ["'self'", ...[...new Set([emptyStyle, ...styles])].map(style => `'sha256-${hash('sha256', style, 'base64')}'`)],
         imgSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'", 'data:'],
         connectSrc: [
@@ -68,10 +71,15 @@ function site(folder: string): RequestHandler {
   };
 }
 
-export function pages(settings: Settings): Router {
-  return Router()
-    .use(securityHeaders(settings))
-    .use('/.well-known', appLinks(settings))
+export function pages(store: Store, written: WrittenPage[]): Router {
+  const router = Router()
+    .use(securityHeaders(store.settings, written.map(page => page.style)))
+    .use('/.well-known', appLinks(store.settings))
     .use('/staff', site(paths.console))
-    .use(site(paths.app));
+    // A chat that runs in a browser shows these pictures inside its own page.
+    .use('/previews', crossOriginResourcePolicy({policy: 'cross-origin'}));
+  for (const page of written) {
+    router.get(page.path, serveWritten(page, store));
+  }
+  return router.use(site(paths.app));
 }

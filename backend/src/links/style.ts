@@ -1,0 +1,28 @@
+import {writtenPage} from '@steka/core';
+
+const page = `#${writtenPage.id}`;
+
+/** LOOK.md's values, in the device's own typeface: Steka's would take the line from the app's script. */
+export const style = `
+${page}{--screen:#000;--card:#0e0e10;--line:#26262a;--edge:#7a1519;--text:#fff;--muted:#9b9b9b;--red:#ff5b57;--glow:#ff141459;
+position:fixed;inset:0;z-index:1;display:flex;flex-direction:column;padding:12px max(12px,50% - 228px);gap:12px;
+background:var(--screen);color:var(--text);font:500 1rem/1.4 ui-rounded,system-ui,sans-serif;overflow-wrap:anywhere}
+@media (prefers-color-scheme:light){${page}{--screen:#f6f4f2;--card:#fff;--line:#dedad6;--edge:#e3a0a3;--text:#15161b;--muted:#5f6066;--red:#b8181f;--glow:#c91d242e}}
+${page} *{margin:0;box-sizing:border-box}
+${page} header{display:grid;place-items:center;min-height:52px;border:1px solid var(--edge);border-radius:24px;box-shadow:0 3px 14px var(--glow);background:var(--card);font-size:18px;font-weight:900}
+${page} main{flex:1;display:grid;align-content:start;gap:12px;overflow-y:auto}
+${page} h1{font-size:1.375rem;font-weight:900}
+${page} h2{padding-bottom:4px;border-bottom:1px solid #c91d24;font-size:1.125rem}
+${page} h3{font-size:1rem}
+${page} .card{display:grid;gap:4px;padding:12px;border:1px solid var(--line);border-radius:18px;background:var(--card);color:inherit;text-decoration:none}
+${page} .subject{border-color:#c91d24}
+${page} .muted{color:var(--muted)}
+${page} aside.card{display:flex;flex-wrap:wrap;align-items:center;gap:0 8px;font-size:.875rem}
+${page} aside p{flex:1 1 12em}
+${page} aside a{display:grid;place-items:center;min-height:44px;padding:0 8px;color:var(--red);font-weight:700}
+${page} footer{padding-bottom:env(safe-area-inset-bottom)}
+${page} .hero{display:flex;align-items:center;justify-content:center;gap:12px;min-height:56px;padding:8px;border:1px solid #ff4229;border-radius:24px;
+background:linear-gradient(90deg,#650606,#bb140d,#770707);color:#f1d48d;font-size:1.125rem;font-weight:900;text-align:center;text-decoration:none}
+${page} a:active{opacity:.7}
+${page} .hero:target::after{content:"";width:18px;height:18px;border:2px solid;border-top-color:transparent;border-radius:50%;animation:turn 1s linear infinite}
+@keyframes turn{to{rotate:1turn}}`;

@@ -1,0 +1,63 @@
+import type {Locale, MatchState} from '@steka/core';
+
+const en = {
+  language: 'English',
+  ogLocale: 'en_GB',
+  now: 'Now',
+  looking: (name: string) => `${name} is looking for an opponent`,
+  category: (name: string) => `Category ${name}`,
+  reliable: (percent: number, matches: number) =>
+    `Reliable ${percent}% of ${matches}`,
+  states: {
+    open: 'The seat is free',
+    confirmed: 'The seat is taken',
+    awaitingResult: 'Waiting for the result',
+    completed: 'Waiting for the result',
+    disputed: 'Waiting for the result',
+    cancelled: 'This game was cancelled',
+    expired: 'This game is over',
+  } satisfies Record<MatchState, string>,
+  ask: 'Ask to join',
+  claim: 'Claim the seat',
+  findGame: 'Find a game',
+  poolTables: (count: number) => `Pool tables: ${count}`,
+  caromTables: (count: number) => `Carom tables: ${count}`,
+  openGames: 'Open games',
+  noGames: 'Nobody has posted a game here yet',
+  retired: 'This hall is no longer listed',
+  invites: (name: string) => `${name} invites you to play`,
+  followEachOther: 'Accept, and you will follow each other.',
+  accept: 'Accept invite',
+};
+
+const el: typeof en = {
+  language: 'Ελληνικά',
+  ogLocale: 'el_GR',
+  now: 'Τώρα',
+  looking: name => `${name} ψάχνει αντίπαλο`,
+  category: name => `Κατηγορία ${name}`,
+  reliable: (percent, matches) =>
+    `Αξιοπιστία ${percent}% · ${matches} ${matches === 1 ? 'αγώνας' : 'αγώνες'}`,
+  states: {
+    open: 'Η θέση είναι ελεύθερη',
+    confirmed: 'Βρέθηκε αντίπαλος',
+    awaitingResult: 'Περιμένει αποτέλεσμα',
+    completed: 'Περιμένει αποτέλεσμα',
+    disputed: 'Περιμένει αποτέλεσμα',
+    cancelled: 'Το παιχνίδι ακυρώθηκε',
+    expired: 'Το παιχνίδι έληξε',
+  },
+  ask: 'Στείλε αίτημα',
+  claim: 'Πάρε τη θέση',
+  findGame: 'Βρες παιχνίδι',
+  poolTables: count => `Τραπέζια αμερικάνικου: ${count}`,
+  caromTables: count => `Τραπέζια γαλλικού: ${count}`,
+  openGames: 'Ανοιχτά παιχνίδια',
+  noGames: 'Κανένα ανοιχτό παιχνίδι εδώ ακόμη',
+  retired: 'Η αίθουσα δεν είναι πια στον κατάλογο',
+  invites: name => `${name} σε καλεί για παιχνίδι`,
+  followEachOther: 'Αν δεχτείς, θα ακολουθείτε ο ένας τον άλλον.',
+  accept: 'Δέχομαι',
+};
+
+export const words: Record<Locale, typeof en> = {en, el};
