@@ -3,6 +3,7 @@ import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {brotliCompressSync, gzipSync} from 'node:zlib';
 import {defineConfig, type Plugin} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 
 const outDir = join(import.meta.dirname, 'dist');
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -30,13 +31,48 @@ const styleSheetLast: Plugin = {
   name: 'style-sheet-last',
   transformIndexHtml: {
     order: 'post',
-    handler: page => page.replace(/(<link rel="stylesheet"[^>]*>)(.*)(?=<\/body>)/s, '$2$1'),
+    handler: page =>
+      page.replace(/(<link rel="stylesheet"[^>]*>)(.*)(?=<\/body>)/s, '$2$1'),
   },
 };
 
+const icon = (name: string, size: number, purpose = 'any') => ({
+  src: `/icon-${name}.png`,
+  sizes: `${size}x${size}`,
+  type: 'image/png',
+  purpose,
+});
+
+const installable = VitePWA({
+  strategies: 'injectManifest',
+  srcDir: '.',
+  filename: 'serviceWorker.ts',
+  injectRegister: false,
+  includeManifestIcons: false,
+  injectManifest: {
+    globPatterns: ['index.html', 'favicon.svg', 'assets/*.{js,css,woff2,png}'],
+    // A script over this size would be left out, and the app would not open offline.
+    maximumFileSizeToCacheInBytes: 4_000_000,
+    rollupFormat: 'iife',
+  },
+  manifest: {
+    id: '/',
+    name: 'Steka',
+    short_name: 'Steka',
+    description: 'Find a billiards game in Greece. Βρες παιχνίδι μπιλιάρδου.',
+    theme_color: '#000000',
+    background_color: '#000000',
+    icons: [
+      icon('192', 192),
+      icon('512', 512),
+      icon('maskable', 512, 'maskable'),
+    ],
+  },
+});
+
 export default defineConfig(({mode}) => ({
   root: join(import.meta.dirname, 'web'),
-  plugins: [react(), styleSheetLast, precompress],
+  plugins: [react(), styleSheetLast, precompress, installable],
   define: {__DEV__: mode === 'development', global: 'globalThis'},
   resolve: {
     alias: {'react-native': 'react-native-web'},

@@ -12,3 +12,6 @@ document.fonts.forEach(font => attempt(() => font.load()));
 const root = document.getElementById('root') as HTMLElement;
 takeOver(root);
 createRoot(root).render(createElement(App));
+
+// Over plain http, as on a home network, a browser has no service workers, and the app works without.
+attempt(() => navigator.serviceWorker.register('/serviceWorker.js'));

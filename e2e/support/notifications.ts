@@ -6,7 +6,8 @@ interface Shown {
   title: string;
   body?: string;
   tag?: string;
-  onclick?: () => void;
+  data?: unknown;
+  close: () => void;
 }
 
 declare global {
@@ -15,22 +16,39 @@ declare global {
   }
 }
 
-/** A headless browser has no notification tray, so the page gets one that a test can read and tap. */
+/** Stands in for the service worker and the browser's tray, so that a test can read and tap notifications. */
 export function addTray(context: BrowserContext, permission: Permission) {
   return context.addInitScript(first => {
-    window.notificationTray = new Set();
-    function Shown(this: Shown, title: string, options: object) {
-      const close = () => window.notificationTray.delete(this);
-      window.notificationTray.add(Object.assign(this, options, {title, close}));
-    }
-    const tray = Object.assign(Shown, {
+    const tray = (window.notificationTray = new Set<Shown>());
+    const withTag = (tag?: string) =>
+      [...tray].filter(shown => !tag || shown.tag === tag);
+    const worker = {
+      getNotifications: async ({tag}: {tag?: string}) => withTag(tag),
+      async showNotification(title: string, options: NotificationOptions) {
+        withTag(options.tag).forEach(replaced => replaced.close());
+        const shown: Shown = {
+          ...options,
+          title,
+          close: () => tray.delete(shown),
+        };
+        tray.add(shown);
+      },
+    };
+    Object.defineProperty(navigator, 'serviceWorker', {
+      value: Object.assign(new EventTarget(), {
+        ready: Promise.resolve(worker),
+        register: async () => worker,
+        getRegistration: async () => worker,
+      }),
+    });
+    const Notification = {
       permission: first,
       async requestPermission() {
-        tray.permission = first === 'denied' ? 'denied' : 'granted';
-        return tray.permission;
+        Notification.permission = first === 'denied' ? 'denied' : 'granted';
+        return Notification.permission;
       },
-    });
-    Object.assign(window, {Notification: tray});
+    };
+    Object.assign(window, {Notification});
   }, permission);
 }
 
@@ -44,5 +62,9 @@ export function notifications(page: Page) {
 /** Waits for a notification and taps the newest. */
 export async function tapNotification(page: Page) {
   await page.waitForFunction(() => window.notificationTray.size > 0);
-  await page.evaluate(() => [...window.notificationTray].at(-1)?.onclick?.());
+  await page.evaluate(() => {
+    const {data, close} = [...window.notificationTray].at(-1)!;
+    close();
+    navigator.serviceWorker.dispatchEvent(new MessageEvent('message', {data}));
+  });
 }

@@ -15,6 +15,8 @@ export interface PhoneOptions {
   position?: {lat: number; lng: number};
   /** Nothing is stored on the phone, so it opens on Welcome. */
   firstRun?: boolean;
+  /** With the real service worker and the browser's own notifications. Requests then pass by `page.route`. */
+  serviceWorker?: boolean;
 }
 
 /** What the app keeps on a device once this player has signed in there. */
@@ -74,7 +76,11 @@ export async function newPhone(
     },
   });
   await context.clock.install({time: server.now()});
-  await addTray(context, options.notifications ?? 'granted');
+  if (options.serviceWorker) {
+    await context.grantPermissions(['notifications']);
+  } else {
+    await addTray(context, options.notifications ?? 'granted');
+  }
   const page = await context.newPage();
   if (textScale) {
     const devtools = await context.newCDPSession(page);

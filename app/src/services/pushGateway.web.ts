@@ -12,8 +12,6 @@ import type {
 const longestTimer = 2 ** 31 - 1;
 
 const timers = new Map<string, number>();
-const shown = new Map<string, Notification>();
-let openTarget: ((target: PushTarget) => void) | null = null;
 
 function ask(
   read: () => NotificationPermission | Promise<NotificationPermission>,
@@ -27,30 +25,45 @@ function ask(
 const permission = (): Promise<PushPermission> =>
   ask(() => Notification.permission);
 
-async function ifGranted(action: () => void): Promise<GuardedOutcome> {
+async function ifGranted(action: () => unknown): Promise<GuardedOutcome> {
   return (await permission()) === 'granted' ? attempt(action) : 'denied';
 }
 
-function forget(id: string): void {
+function unschedule(id: string): void {
   window.clearTimeout(timers.get(id));
   timers.delete(id);
-  shown.get(id)?.close();
-  shown.delete(id);
 }
 
-function show({id, title, body, locale, matchId}: PushMessage): void {
-  forget(id);
-  const notification = new Notification(title, {body, tag: id, lang: locale});
-  notification.onclick = () => {
-    window.focus();
-    forget(id);
-    openTarget?.({matchId});
-  };
-  shown.set(id, notification);
+/** Closes the one with this id, or all. */
+async function close(tag?: string): Promise<void> {
+  const worker = await navigator.serviceWorker.getRegistration();
+  const shown = await worker?.getNotifications({tag});
+  shown?.forEach(notification => notification.close());
+}
+
+/** Through the service worker, since Android lets no page make a notification itself. */
+async function show({
+  id,
+  title,
+  body,
+  locale,
+  matchId,
+}: PushMessage): Promise<void> {
+  unschedule(id);
+  const worker = await navigator.serviceWorker.ready;
+  const data: PushTarget = {matchId};
+  await worker.showNotification(title, {
+    body,
+    data,
+    tag: id,
+    lang: locale,
+    icon: '/icon-192.png',
+    badge: '/notification-badge.png',
+  });
 }
 
 function showAt(message: PushMessage, at: number): void {
-  forget(message.id);
+  unschedule(message.id);
   const wait = at - Date.now();
   const next = (): unknown =>
     wait > longestTimer ? showAt(message, at) : attempt(() => show(message));
@@ -67,13 +80,21 @@ export const pushGateway: PushGateway = {
   isPunctual: async () => true,
   askForPunctuality: async () => 'done',
   scheduledIds: async () => [...timers.keys()],
-  cancel: id => attempt(() => forget(id)),
-  cancelAll: () =>
-    attempt(() => [...timers.keys(), ...shown.keys()].forEach(forget)),
+  cancel: id => {
+    unschedule(id);
+    return attempt(() => close(id));
+  },
+  cancelAll: () => {
+    [...timers.keys()].forEach(unschedule);
+    return attempt(() => close());
+  },
   onOpenTarget: listener => {
-    openTarget = listener;
+    const hear = ({data}: MessageEvent<PushTarget>): void => listener(data);
+    attempt(() => navigator.serviceWorker.addEventListener('message', hear));
     return () => {
-      openTarget = null;
+      attempt(() =>
+        navigator.serviceWorker.removeEventListener('message', hear),
+      );
     };
   },
 };

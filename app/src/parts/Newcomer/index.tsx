@@ -1,0 +1,60 @@
+import {aboutSteka} from '@steka/core';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Row} from 'components/Layout';
+import {Text} from 'components/Text';
+import {useMe} from 'data/account';
+import {useAppSelector} from 'data/hooks';
+import {useSettings} from 'data/settings';
+import {languages} from 'i18n/languages';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {takeEarlyTap} from 'services/earlyTap';
+import {makeStyles} from 'theme';
+
+interface Props {
+  /** The scene's main step. A guest may have tapped it already, on the page that the server wrote. */
+  onStep?: () => void;
+}
+
+/** Heads a scene that a link opens. Someone who came that way has not seen Welcome. */
+export function Newcomer({onStep}: Props): ReactNode {
+  const styles = useStyles();
+  const guest = !useMe();
+  const {locale, setLocale} = useSettings();
+  // Kept from the first look, since choosing a language ends the first run.
+  const [firstRun] = useState(
+    useAppSelector(state => state.settings.locale === null),
+  );
+
+  // Never for a player, whom an address with the same fragment could otherwise put in a seat.
+  const resume = useEffectEvent(() => takeEarlyTap() && guest && onStep?.());
+  useEffect(() => {
+    resume();
+  }, []);
+
+  return (
+    firstRun &&
+    guest && (
+      <Card>
+        <Row wrap>
+          <Text variant="small" style={styles.about}>
+            {aboutSteka[locale]}
+          </Text>
+          {languages
+            .filter(({value}) => value !== locale)
+            .map(({value, label}) => (
+              <Button
+                key="other"
+                variant="text"
+                online={false}
+                label={label}
+                onPress={() => setLocale(value)}
+              />
+            ))}
+        </Row>
+      </Card>
+    )
+  );
+}
+
+const useStyles = makeStyles(() => ({about: {flexGrow: 1, flexBasis: 170}}));
