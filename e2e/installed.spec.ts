@@ -77,7 +77,9 @@ const test = base.extend<{site: string}>({
     paths.app = built;
     rmSync(copy, {recursive: true});
   },
-  server: ({site: _}, use) => ownServer({}, use),
+  // The server finds its files as it starts, so the copy comes first.
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars
+  server: ({site}, use) => ownServer({}, use),
 });
 
 /** Gives the style sheet another name, as a release that changed it would. */

@@ -25,7 +25,10 @@ const caromBalls = [
 ] as const;
 
 const carom = caromBalls
-  .map(([x, y, fill]) => `<circle cx="${x}" cy="${y}" r="76" fill="${fill}"/>${shine(x, y, 76)}`)
+  .map(
+    ([x, y, fill]) =>
+      `<circle cx="${x}" cy="${y}" r="76" fill="${fill}"/>${shine(x, y, 76)}`,
+  )
   .join('');
 
 /** No words but the name, so that one picture serves both languages. Some chats crop it to its middle square. */

@@ -43,6 +43,7 @@ CREATE TABLE "server_keys" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "invites_one_unused";--> statement-breakpoint
 ALTER TABLE "player_reports" ADD COLUMN "evidence" jsonb;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD COLUMN "start_at" bigint;--> statement-breakpoint
 ALTER TABLE "late_cancels" ADD COLUMN "opponent_id" uuid;--> statement-breakpoint

@@ -116,7 +116,10 @@ describe('notifications', () => {
     await jest.advanceTimersByTimeAsync(60 * day - 1);
     expect(shown).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
-    expect(shown).toHaveBeenCalledWith('Still on?', expect.objectContaining({tag: 'n1', data: {matchId: 'm1'}}));
+    expect(shown).toHaveBeenCalledWith(
+      'Still on?',
+      expect.objectContaining({tag: 'n1', data: {matchId: 'm1'}}),
+    );
   });
 
   test('a cancelled one never shows', async () => {

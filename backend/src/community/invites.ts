@@ -2,7 +2,13 @@ import {randomBytes} from 'node:crypto';
 import {api, days, enforce, Refused, type Invite} from '@steka/core';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {sendNotices} from '../notices/send.ts';
-import {read, spend, write, type Allowance, type Db} from '../platform/index.ts';
+import {
+  read,
+  spend,
+  write,
+  type Allowance,
+  type Db,
+} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {follows, invites, players} from '../tables/index.ts';
@@ -28,7 +34,11 @@ export async function loadInvite(
     .from(invites)
     .innerJoin(players, eq(players.id, invites.inviterId))
     .where(
-      and(withCode(code), eq(players.suspended, false), visibleTo(viewerId, players.id)),
+      and(
+        withCode(code),
+        eq(players.suspended, false),
+        visibleTo(viewerId, players.id),
+      ),
     );
   if (!row) {
     throw new Refused('notFound');
@@ -63,7 +73,10 @@ export const inviteRoutes = [
     const {invite, usedBy} = await loadInvite(tx.db, caller.id, code);
     if (usedBy !== caller.id) {
       enforce(invite.used ? 'inviteSpent' : null);
-      await tx.db.update(invites).set({usedBy: caller.id}).where(withCode(code));
+      await tx.db
+        .update(invites)
+        .set({usedBy: caller.id})
+        .where(withCode(code));
       await tx.db
         .insert(follows)
         .values([

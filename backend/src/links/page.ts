@@ -54,7 +54,9 @@ export function bodyOf(preview: Preview): Html {
     .filter(other => other !== locale)
     .map(
       other =>
-        html`<a href="?${language}=${other}" lang="${other}">${words[other].language}</a>`,
+        html`<a href="?${language}=${other}" lang="${other}"
+          >${words[other].language}</a
+        >`,
     );
   const button = step
     ? html`<a class="hero" id="${tapped}" href="#${tapped}">${step}</a>`
@@ -71,11 +73,13 @@ export function bodyOf(preview: Preview): Html {
         ${facts.map(fact => html`<p class="muted">${fact}</p>`)}
         ${note && html`<p>${note}</p>`}
       </section>
-      ${player &&
-      html`<section class="card">
-        <h3>${player.name}</h3>
-        <p class="muted">${player.record}</p>
-      </section>`}
+      ${
+        player &&
+        html`<section class="card">
+          <h3>${player.name}</h3>
+          <p class="muted">${player.record}</p>
+        </section>`
+      }
       ${gamesOf(preview)} ${credit && html`<p class="muted">${credit}</p>`}
     </main>
     <footer>${button}</footer>

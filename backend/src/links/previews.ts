@@ -88,7 +88,10 @@ function introduce(player: PlayerSummary, locale: Locale): Preview['player'] {
 
 export async function previewMatch(input: PageInput): Promise<Preview> {
   const {db, now, params} = input;
-  const match = toMatch(await loadVisibleMatch(db, params.id ?? '', null), null);
+  const match = toMatch(
+    await loadVisibleMatch(db, params.id ?? '', null),
+    null,
+  );
   const locale = await localeFor(input, match.hostId);
   const say = words[locale];
   const game = matchTitle(match, locale);

@@ -82,7 +82,12 @@ export async function serve(
       // Some HTTP clients offer an upgrade to HTTP/2 with every request.
       shouldUpgradeCallback: request => request.url === socketPath,
     },
-    createApp(store, callers, routes, features.flatMap(({pages = []}) => pages)),
+    createApp(
+      store,
+      callers,
+      routes,
+      features.flatMap(({pages = []}) => pages),
+    ),
   );
   server.on('upgrade', (request, stream, head) =>
     sockets.upgrade(request, stream, head),

@@ -15,7 +15,6 @@ import {
   pgTable,
   primaryKey,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import {cities} from './cities.ts';
@@ -130,8 +129,5 @@ export const invites = pgTable(
     inviterId: playerId(),
     usedBy: uuid().references(() => players.id),
   },
-  table => [
-    index().on(table.inviterId),
-    index().on(table.usedBy),
-  ],
+  table => [index().on(table.inviterId), index().on(table.usedBy)],
 );

@@ -43,7 +43,9 @@ test('a match’s link carries the game, in its preview and in the page, in the 
     url: `https://steka.example${path}`,
   });
   expect(page.match(/<title>/g)).toHaveLength(1);
-  expect(body).toMatch(/Race to 5.+Test Hall, Athens.+Table 4.+Ask to join.+id="root"/s);
+  expect(body).toMatch(
+    /Race to 5.+Test Hall, Athens.+Table 4.+Ask to join.+id="root"/s,
+  );
   const style = /<style>(.*)<\/style>/s.exec(page)![1]!;
   expect(response.headers.get('Content-Security-Policy')).toContain(
     hash('sha256', style, 'base64'),
@@ -75,7 +77,9 @@ test('what users wrote stays text', async () => {
   const {code} = await host.call('createInvite');
   for (const path of [`/match/${id}`, `/hall/${hall.id}`, `/invite/${code}`]) {
     const {page, og} = await visit(path);
-    expect(og.title).toContain('&quot;&gt;&lt;b id=&#39;x&#39;&gt;$&#39;$&amp;');
+    expect(og.title).toContain(
+      '&quot;&gt;&lt;b id=&#39;x&#39;&gt;$&#39;$&amp;',
+    );
     expect(page).not.toMatch(/<b |<!--/);
     expect(page.match(/id="root"/g)).toHaveLength(1);
   }
@@ -135,5 +139,9 @@ test('a hall’s link lists its open games, and an invite’s names the inviter'
 test.each([...allGames, 'steka'])('the picture for %s is a PNG', async name => {
   const response = await fetch(`${server.url}/public/previews/${name}.png`);
   const bytes = Buffer.from(await response.arrayBuffer());
-  expect([bytes.toString('latin1', 1, 4), bytes.readUInt32BE(16), bytes.readUInt32BE(20)]).toEqual(['PNG', 1200, 630]);
+  expect([
+    bytes.toString('latin1', 1, 4),
+    bytes.readUInt32BE(16),
+    bytes.readUInt32BE(20),
+  ]).toEqual(['PNG', 1200, 630]);
 });

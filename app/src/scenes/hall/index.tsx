@@ -8,6 +8,7 @@ import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
+import {Newcomer} from 'parts/Newcomer';
 import {OsmCredit} from 'parts/OsmCredit';
 import type {ReactNode} from 'react';
 import {CheckIn} from './CheckIn';
@@ -41,6 +42,7 @@ export function HallScene(): ReactNode {
           />
         )
       }>
+      <Newcomer />
       <Card accent>
         <Text role="heading" aria-level={2} variant="title">
           {hallName(hall, locale)}

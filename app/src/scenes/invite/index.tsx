@@ -7,6 +7,7 @@ import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {Newcomer} from 'parts/Newcomer';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
 import {useInvite} from './useInvite';
@@ -33,6 +34,7 @@ export function InviteScene(): ReactNode {
       }>
       {inviter ? (
         <>
+          <Newcomer onStep={form.submit} />
           <Card accent>
             <Text variant="heading">
               {t('community.invite.from', {name: inviter.displayName})}

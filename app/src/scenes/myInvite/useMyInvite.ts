@@ -2,7 +2,7 @@ import {useRead, useWrite} from '@steka/client';
 import {linkTo} from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useT} from 'i18n';
-import {useState, useEffect} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {buildInfo} from 'services/buildInfo';
 import {copyText} from 'services/clipboard';
 import {shareLink} from 'services/share';
@@ -21,34 +21,44 @@ export function useMyInvite(): MyInvite {
   const create = useWrite('createInvite');
   const [code, setCode] = useState('');
   const used = useRead('invite', {code}, {skip: !code}).data?.used;
-  const needed = !code || used;
 
   async function load(): Promise<void> {
-    setCode((await create.run({}))?.code ?? code);
+    setCode('');
+    setCode((await create.run({}))?.code ?? '');
   }
 
+  const renew = useEffectEvent(load);
+  useEffect(() => {
+    renew();
+  }, []);
   // Once someone has scanned the code, a new one takes its place for the next player at the table.
   useEffect(() => {
-    if (needed) {
-      load();
+    if (used) {
+      renew();
     }
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [needed]);
+  }, [used]);
 
-  function tell(outcome: string): void {
+  /**
+   * An invite works once, so one that has left is replaced. It is made beforehand, since a browser copies and
+   * shares only straight after a tap. A share sheet that says it was closed may still have sent it.
+   */
+  function handedOver(outcome: string): void {
     if (outcome === 'failed') {
       toast(t('community.invite.failed'), 'error');
-    } else if (outcome === 'done' || outcome === 'copied') {
+      return;
+    }
+    if (outcome === 'done' || outcome === 'copied') {
       toast(t('community.invite.copied'));
     }
+    load();
   }
 
   return {
-    link: needed ? undefined : linkTo(buildInfo.serverUrl, 'invite', code),
+    link: code ? linkTo(buildInfo.serverUrl, 'invite', code) : undefined,
     error: create.error,
     load,
-    copy: link => copyText(link).then(tell),
+    copy: link => copyText(link).then(handedOver),
     share: url =>
-      shareLink({message: t('community.invite.message'), url}).then(tell),
+      shareLink({message: t('community.invite.message'), url}).then(handedOver),
   };
 }

@@ -12,7 +12,10 @@ import {serveWritten, type WrittenPage} from './writtenPages.ts';
 /** react-native-web adds an empty style element and fills it through the CSSOM. */
 const emptyStyle = '';
 
-function securityHeaders({PUBLIC_URL, SENTRY_DSN}: Settings, styles: string[]): RequestHandler {
+function securityHeaders(
+  {PUBLIC_URL, SENTRY_DSN}: Settings,
+  styles: string[],
+): RequestHandler {
   // On a plain-http address of a home network, browsers complain of these two.
   const https = PUBLIC_URL?.startsWith('https:') ?? false;
   return helmet({
@@ -25,7 +28,12 @@ function securityHeaders({PUBLIC_URL, SENTRY_DSN}: Settings, styles: string[]): 
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'"],
-        styleSrc: ["'self'", ...[...new Set([emptyStyle, ...styles])].map(style => `'sha256-${hash('sha256', style, 'base64')}'`)],
+        styleSrc: [
+          "'self'",
+          ...[...new Set([emptyStyle, ...styles])].map(
+            style => `'sha256-${hash('sha256', style, 'base64')}'`,
+          ),
+        ],
         imgSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'", 'data:'],
         connectSrc: [
@@ -73,7 +81,12 @@ function site(folder: string): RequestHandler {
 
 export function pages(store: Store, written: WrittenPage[]): Router {
   const router = Router()
-    .use(securityHeaders(store.settings, written.map(page => page.style)))
+    .use(
+      securityHeaders(
+        store.settings,
+        written.map(page => page.style),
+      ),
+    )
     .use('/.well-known', appLinks(store.settings))
     .use('/staff', site(paths.console))
     // A chat that runs in a browser shows these pictures inside its own page.

@@ -30,7 +30,9 @@ export interface WrittenPage {
   path: string;
   /** It goes into the page itself, which saves a round trip, and is allowed there by its hash. */
   style: string;
-  write(input: PageInput): Promise<{locale: Locale; head: string; body: string}>;
+  write(
+    input: PageInput,
+  ): Promise<{locale: Locale; head: string; body: string}>;
 }
 
 function localeOf(request: Request): Locale | undefined {
