@@ -52,7 +52,12 @@ export {claimSeat} from './claiming.ts';
 export {followHall} from './hallChanges.ts';
 export {acceptMove, declineMove, proposeMove} from './proposals.ts';
 export {clashesWith, startIfSeated, type Pairing} from './seat.ts';
-export {confirmTwin, repeatRefusal, twinOf} from './sameGame.ts';
+export {
+  confirmTwin,
+  repeatRefusal,
+  repeatRefusals,
+  twinOf,
+} from './sameGame.ts';
 export {askedPlayer} from './stillComing.ts';
 export * from './playerView.ts';
 export {

@@ -72,6 +72,9 @@ export function confirmTwin(update: MatchUpdate, log: WholeMatch): void {
   confirmByHand(update, hostId, agreed ?? standing(update));
 }
 
+/** The refusals that `another` overrules. */
+export const repeatRefusals: RefusalCode[] = ['sameGame', 'postedGameWaits'];
+
 /** Why the player must first say that this is another game. */
 export function repeatRefusal(
   log: WholeMatch,

@@ -1,4 +1,4 @@
-import {refusalMessage, type Refusal} from '@steka/core';
+import {refusalMessage, repeatRefusals, type Refusal} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import {useLocale, useT} from 'i18n';
 import {useEffect, useEffectEvent} from 'react';
@@ -23,7 +23,7 @@ export function useAnotherGame(
     }
   });
   useEffect(() => {
-    if (refusal?.code === 'sameGame' || refusal?.code === 'postedGameWaits') {
+    if (refusal && repeatRefusals.includes(refusal.code)) {
       ask(refusal);
     }
   }, [refusal]);

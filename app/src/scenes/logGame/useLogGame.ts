@@ -30,6 +30,7 @@ import {
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {haptic} from 'services/haptics';
+import {useAnotherGame} from './useAnotherGame';
 import {useRival, type Rival} from './useRival';
 
 interface Values extends Required<GameChoice> {
@@ -37,6 +38,7 @@ interface Values extends Required<GameChoice> {
   hallId: string;
   startAt: {date: string; time: string};
   score: ScoreDraft;
+  another: boolean;
 }
 
 interface LogForm extends ApiForm<Values>, ScoreCheck {
@@ -78,6 +80,7 @@ export function useLogGame(): LogForm {
       hallId: '',
       startAt: toHallTime(Date.now()),
       score: blankDraft,
+      another: false,
     },
     toInput(values) {
       const {score, startAt, ...game} = values;
@@ -90,12 +93,18 @@ export function useLogGame(): LogForm {
     rule: ({startAt}) => loggedStartRefusal(Date.parse(startAt), Date.now()),
     guard: values =>
       !onBoard && (hasScore(values) || (byHand.game && !!values.targetText)),
-    onDone({id}) {
+    onDone({id, result}) {
       dispatch(keptGames.actions.paired(pairing));
       haptic('success');
-      toast(t('results.log.sent'));
+      toast(
+        t(`results.log.${result?.state === 'confirmed' ? 'twin' : 'sent'}`),
+      );
       navigation.replace('Match', {id});
     },
+  });
+  useAnotherGame(form.refusal, () => {
+    form.change('another', true);
+    form.submit();
   });
   const {opponentId, score} = form.values;
   const terms = termsOf(form.values);

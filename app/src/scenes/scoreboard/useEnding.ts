@@ -3,6 +3,7 @@ import {
   otherSide,
   refusalMessage,
   type Board,
+  repeatRefusals,
   type RefusalCode,
 } from '@steka/core';
 import type {BannerTone} from 'components/Banner';
@@ -48,8 +49,6 @@ const matchIsClosed: RefusalCode[] = [
   'forbidden',
   'underDispute',
 ];
-
-const looksLikeAnother: RefusalCode[] = [];
 
 function useSettling(stage: string): boolean {
   const [settled, setSettled] = useState<string>();
@@ -104,7 +103,7 @@ export function useEnding(game: KeptGame, phase: Board['phase']): Ending {
   const handedIn = delivery !== null && !refusal;
   const asAnother =
     refusal !== null &&
-    (game.match ? matchIsClosed : looksLikeAnother).includes(refusal.code);
+    (game.match ? matchIsClosed : repeatRefusals).includes(refusal.code);
   return {
     handedIn,
     news: useNews(game),
