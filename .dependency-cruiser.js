@@ -8,7 +8,7 @@ export default {
     {
       ...forbid(
         'no-cycles-of-folders',
-        {path: '^(backend|core|client)/src/[^/]+$'},
+        {path: '^(app|backend|core|client)/src/[^/]+$'},
         {circular: true},
       ),
       scope: 'folder',

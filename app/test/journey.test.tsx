@@ -14,6 +14,7 @@ import {buildInfo} from 'services/buildInfo';
 import {tokenStore} from 'services/tokenStore';
 import {stackRoutes} from 'shell/linking';
 import {stored} from './support/phone';
+import {scheduler} from './support/scheduler';
 import {startServer} from './support/server';
 import {scratchFolder} from './support/tools';
 
@@ -94,6 +95,7 @@ test('on a phone, a new player signs up, posts a game, finds it in the feed, ope
   );
   await screen.findByText('No requests yet');
 
+  expect(scheduler.isScheduled()).toBe(true);
   const token = await tokenStore.read();
   expect(token).toEqual(expect.any(String));
   expect([...stored.values()].join()).toContain('Nikos P.');

@@ -1,9 +1,9 @@
 export {heard} from './cache.ts';
 export type * from './calls.ts';
-export type {Cache, Host} from './state.ts';
+export type {Cache, Host, Server} from './state.ts';
 export {goLive} from './live.ts';
 export {forgetUnshownAnswers} from './reads.ts';
-export {readAnswered, writeAnswered} from './request.ts';
+export {readAnswered, send, writeAnswered} from './request.ts';
 export {restoreCache, saveCache, type SavedAnswer} from './saving.ts';
 export {
   connection,

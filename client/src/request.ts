@@ -4,11 +4,12 @@ import {
   errorBody,
   toHttpRequest,
   type Endpoint,
+  type Locale,
   type Refusal,
 } from '@steka/core';
 import axios, {AxiosError, type AxiosResponse} from 'axios';
 import type {Call, EndpointName, Outcome} from './calls.ts';
-import type {ClientState, Host, Thunk} from './state.ts';
+import type {Server, Thunk} from './state.ts';
 import type {Moment} from './moments.ts';
 import {connection, signedOut} from './session.ts';
 import {understand} from './understand.ts';
@@ -26,7 +27,7 @@ export const writeAnswered = createAction<Answered>('writeAnswered');
 /** What a proxy answers while the server behind it is down. */
 const gatewayStatuses = [502, 503, 504];
 
-export const endpointOf = (host: Host, name: EndpointName): Endpoint =>
+export const endpointOf = (host: Server, name: EndpointName): Endpoint =>
   host.endpoints[name] as Endpoint;
 
 function refusalOf({status, data}: AxiosResponse): Refusal {
@@ -43,13 +44,13 @@ function refusalOf({status, data}: AxiosResponse): Refusal {
   };
 }
 
-async function send(
+/** Makes one call and tells no store of it. */
+export async function send(
   {name, input, idempotencyKey}: Call,
-  state: ClientState,
-  host: Host,
+  {token, locale}: {token: string | null; locale: Locale},
+  host: Server,
 ): Promise<Outcome> {
   const endpoint = endpointOf(host, name);
-  const {token} = state.session;
   try {
     const response = await axios.request({
       ...toHttpRequest(endpoint, input),
@@ -57,7 +58,7 @@ async function send(
       timeout: host.timeout,
       transitional: {clarifyTimeoutError: true},
       headers: {
-        'Accept-Language': host.localeOf(state),
+        'Accept-Language': locale,
         Authorization: token && `Bearer ${token}`,
         'Idempotency-Key': idempotencyKey,
       },
@@ -83,7 +84,11 @@ export const request =
   (call: Call): Thunk<Promise<Outcome>> =>
   async (dispatch, getState, host) => {
     const before = getState();
-    const outcome = await send(call, before, host);
+    const outcome = await send(
+      call,
+      {...before.session, locale: host.localeOf(before)},
+      host,
+    );
     const code = outcome.error?.code;
     if (code !== 'timedOut') {
       dispatch(

@@ -35,12 +35,15 @@ export interface Writes {
   justSent: boolean;
 }
 
-/** What the app or the console gives its client, as the extra argument of thunks. */
-export interface Host {
+export interface Server {
   serverUrl: string;
   /** The part of the API that it calls, so that the rest stays out of its bundle. */
   endpoints: Partial<Api>;
   timeout: number;
+}
+
+/** What the app or the console gives its client, as the extra argument of thunks. */
+export interface Host extends Server {
   localeOf(state: ClientState): Locale;
 }
 

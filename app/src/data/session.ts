@@ -1,7 +1,7 @@
 import {session, signedIn, signedOut} from '@steka/client';
-import {pushGateway} from 'services/pushGateway';
 import {tokenStore} from 'services/tokenStore';
 import {listen} from './listeners';
+import {endLookout} from './lookout';
 import type {AppThunk} from './store';
 
 /** Takes up the last run's session. The keychain outlives an uninstall, so it counts only beside the stored account. */
@@ -28,7 +28,7 @@ export function followSession(): void {
   listen({
     actionCreator: signedOut,
     async effect() {
-      await Promise.all([tokenStore.clear(), pushGateway.cancelAll()]);
+      await Promise.all([tokenStore.clear(), endLookout()]);
     },
   });
 }

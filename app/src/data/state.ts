@@ -82,11 +82,17 @@ interface Pushes {
   permission: PushPermission | null;
   /** The device shows a scheduled prompt on time. */
   punctual: boolean;
+  /** The device lets the closed app look for news. */
+  looksWhenClosed: boolean;
 }
 
 export const pushes = createSlice({
   name: 'pushes',
-  initialState: (): Pushes => ({permission: null, punctual: true}),
+  initialState: (): Pushes => ({
+    permission: null,
+    punctual: true,
+    looksWhenClosed: false,
+  }),
   reducers: {
     changed(state, {payload}: PayloadAction<Partial<Pushes>>) {
       Object.assign(state, payload);

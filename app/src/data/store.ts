@@ -22,11 +22,11 @@ import {
   persistStore,
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
-import {buildInfo} from 'services/buildInfo';
 import {storage} from 'services/storage';
 import {keptGames} from './keptGames/slice';
 import {listeners} from './listeners';
 import {migrations, storedVersion} from './migrations';
+import {server} from './server';
 import {followSession, restoreSession} from './session';
 import {localeOf} from './settings';
 import {account, pushes, settings} from './state';
@@ -48,9 +48,7 @@ export type AppThunk<Result> = ThunkAction<
 >;
 
 const host: Host = {
-  serverUrl: buildInfo.serverUrl,
-  endpoints: appApi,
-  timeout: 15_000,
+  ...server,
   localeOf,
 };
 

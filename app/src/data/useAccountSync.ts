@@ -1,4 +1,4 @@
-import {connection, sendWrite, usePages, useRead} from '@steka/client';
+import {connection, sendWrite, useRead} from '@steka/client';
 import {useEffect} from 'react';
 import {pushGateway} from 'services/pushGateway';
 import {useMe} from './account';
@@ -6,8 +6,8 @@ import {useAppDispatch, useAppSelector} from './hooks';
 import {useSendKeptGames} from './keptGames/sending';
 import {stayConnected} from './live';
 import {followPushPermission} from './pushPermission';
-import {scheduleStillOnPrompts} from './pushes';
 import {useSettings} from './settings';
+import {useClosedAppSync} from './useClosedAppSync';
 
 /** Keeps the device and the server in step for as long as the app is open. */
 export function useAccountSync(): void {
@@ -16,25 +16,12 @@ export function useAccountSync(): void {
   const offline = useAppSelector(connection.selectors.offline);
   const me = useMe();
   const playerId = me?.id;
-  const permitted = useAppSelector(
-    state => state.pushes.permission === 'granted',
-  );
-  const punctual = useAppSelector(state => state.pushes.punctual);
   useRead('me', {});
-  // Still-on prompts and clash warnings need every match, not the first page.
-  const upcoming = usePages('myMatches', {section: 'upcoming'}, {all: true});
-  const known = upcoming.complete && !upcoming.error;
+  useClosedAppSync();
 
   useSendKeptGames();
   useEffect(() => dispatch(stayConnected), [dispatch]);
   useEffect(() => dispatch(followPushPermission), [dispatch]);
-
-  // A prompt keeps the kind of alarm that it was set with, so a change of `punctual` sets it again.
-  useEffect(() => {
-    if (playerId && known && permitted) {
-      scheduleStillOnPrompts(upcoming.items, playerId, locale);
-    }
-  }, [playerId, known, permitted, punctual, upcoming.items, locale]);
 
   const writable = Boolean(me) && !me?.suspended && !offline;
   useEffect(() => {

@@ -1,5 +1,6 @@
 // Stand-ins for the native half of the device libraries. Their JavaScript half runs for real.
 import {jest} from '@jest/globals';
+import {scheduler} from './scheduler';
 
 const resolves = (value?: unknown) =>
   jest.fn(async (..._args: unknown[]) => value);
@@ -55,6 +56,7 @@ export const phone = {
     cancelAllNotifications: resolves(),
     getInitialNotification: resolves(null),
   },
+  RNBackgroundFetch: {...emitter, ...scheduler.native},
   RNCGeolocation: {
     ...emitter,
     setConfiguration: jest.fn(),

@@ -9,7 +9,8 @@ export const community: Translation<typeof english> = {
     open: 'Επιλογές: {{name}}',
     follow: 'Ακολούθησε',
     unfollow: 'Σταμάτα να ακολουθείς',
-    followHint: 'Όσους ακολουθείς τους βλέπεις πρώτους όταν διαλέγεις αντίπαλο',
+    followHint:
+      'Μαθαίνεις τα παιχνίδια όσων ακολουθείς και τους βλέπεις πρώτους όταν διαλέγεις αντίπαλο',
     followed: 'Ακολουθείς: {{name}}',
     unfollowed: 'Δεν ακολουθείς πια: {{name}}',
     report: 'Αναφορά',

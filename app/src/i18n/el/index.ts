@@ -3,6 +3,7 @@ import {common} from './common';
 import {community} from './community';
 import {device} from './device';
 import {mail} from './mail';
+import {hearing} from './hearing';
 import {play} from './play';
 import {players} from './players';
 import {results} from './results';
@@ -16,6 +17,7 @@ export const el = {
   community,
   device,
   mail,
+  hearing,
   play,
   players,
   results,

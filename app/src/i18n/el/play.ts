@@ -144,7 +144,7 @@ export const play: Translation<typeof english> = {
   standing: {
     waitingForRequests: {
       title: 'Κανένα αίτημα ακόμη',
-      text: 'Το παιχνίδι σου είναι στη λίστα. Θα ενημερωθείς μόλις κάποιος στείλει αίτημα.',
+      text: 'Το παιχνίδι σου είναι στη λίστα. Τα αιτήματα θα φανούν εδώ.',
     },
     waitingForClaim: {
       title: 'Περιμένει αντίπαλο',
@@ -160,7 +160,7 @@ export const play: Translation<typeof english> = {
     },
     asked: {
       title: 'Το αίτημα στάλθηκε',
-      text: 'Θα ενημερωθείς μόλις απαντήσει ο διοργανωτής.',
+      text: 'Περιμένεις την απάντηση του διοργανωτή.',
     },
     declined: {
       title: 'Το αίτημα απορρίφθηκε',
@@ -168,7 +168,7 @@ export const play: Translation<typeof english> = {
     },
     seatFilled: {
       title: 'Το αίτημα απορρίφθηκε',
-      text: 'Η θέση δόθηκε σε άλλον παίκτη. Θα ενημερωθείς αν ανοίξει ξανά.',
+      text: 'Η θέση δόθηκε σε άλλον παίκτη. Αν ανοίξει ξανά, μπορείς να ξαναστείλεις αίτημα.',
     },
     postChanged: {
       title: 'Το παιχνίδι άλλαξε',

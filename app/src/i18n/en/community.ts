@@ -6,7 +6,8 @@ export const community = {
     open: 'Options for {{name}}',
     follow: 'Follow',
     unfollow: 'Unfollow',
-    followHint: 'Players you follow come first when you choose an opponent',
+    followHint:
+      'You hear of their games, and they come first when you choose an opponent',
     followed: 'You follow {{name}}',
     unfollowed: 'You no longer follow {{name}}',
     report: 'Report',

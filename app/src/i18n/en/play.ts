@@ -140,7 +140,7 @@ export const play = {
   standing: {
     waitingForRequests: {
       title: 'No requests yet',
-      text: 'Your game is in the feed. You’ll be told when someone asks to join.',
+      text: 'Your game is in the feed. Requests to join appear here.',
     },
     waitingForClaim: {
       title: 'Waiting for an opponent',
@@ -156,7 +156,7 @@ export const play = {
     },
     asked: {
       title: 'Request sent',
-      text: 'You’ll be told when {{name}} answers.',
+      text: 'Waiting for {{name}} to answer.',
     },
     declined: {
       title: 'Request declined',
@@ -164,7 +164,7 @@ export const play = {
     },
     seatFilled: {
       title: 'Request declined',
-      text: 'The seat went to another player. You’ll be told if it opens again.',
+      text: 'The seat went to another player. If it opens again, you can ask again.',
     },
     postChanged: {
       title: 'The game has changed',

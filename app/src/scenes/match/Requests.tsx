@@ -1,3 +1,4 @@
+import {Banner} from 'components/Banner';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
@@ -7,34 +8,24 @@ import type {MatchView} from './useMatch';
 import {usePendingRequests} from './useMatchReads';
 
 /** The host chooses between those who asked. */
-export function Requests({view}: {view: MatchView}): ReactNode {
+export function Requests({view: {match}}: {view: MatchView}): ReactNode {
   const t = useT();
-  const {match, share} = view;
   const {pending, ...read} = usePendingRequests(match.id);
-  const title = t('play.matches.requests');
+  if (match.pendingRequests === 0) {
+    return (
+      <Banner
+        icon="hourglass"
+        title={t('play.standing.waitingForRequests.title')}
+        text={t('play.standing.waitingForRequests.text')}
+      />
+    );
+  }
   return (
-    <>
-      <Section title={pending.length ? `${title} (${pending.length})` : title}>
-        {pending.map(request => (
-          <AskerCard key={request.id} request={request} />
-        ))}
-      </Section>
-      {pending.length === 0 && (
-        <StateView
-          {...read}
-          empty={{
-            icon: 'hourglass',
-            title: t('play.standing.waitingForRequests.title'),
-            text: t('play.standing.waitingForRequests.text'),
-            action: share && {
-              label: t('play.match.shareWithFriends'),
-              icon: 'share-2',
-              online: false,
-              onPress: share,
-            },
-          }}
-        />
-      )}
-    </>
+    <Section title={`${t('play.matches.requests')} (${match.pendingRequests})`}>
+      {pending.map(request => (
+        <AskerCard key={request.id} request={request} />
+      ))}
+      {pending.length === 0 && <StateView {...read} />}
+    </Section>
   );
 }

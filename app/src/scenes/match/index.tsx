@@ -21,6 +21,7 @@ import {MatchSummary} from './MatchSummary';
 import {useMatch} from './useMatch';
 import {useMatchRead} from './useMatchReads';
 import {useNextStep} from './useNextStep';
+import {Waiting} from './Waiting';
 
 function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
@@ -64,6 +65,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
         <ResultPanel match={match} />
       )}
       {choosing && <Requests view={view} />}
+      <Waiting view={view} />
       <Players view={view} />
       {justStarted ? <Denial match={match} /> : messages}
       {match.state === 'confirmed' && step.mayCancel && (

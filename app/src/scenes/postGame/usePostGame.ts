@@ -63,7 +63,9 @@ function firstDraft(
   const soon = nextStart(source.live ? null : time, now);
   if (!editId) {
     const terms = {...source, ...targetHostedBy(source, myId)};
-    return draftOf(terms, soon, challengedId ?? null);
+    // A challenge made from a post that still waits is for the same evening.
+    const waiting = source.state === 'open' && !source.live;
+    return draftOf(terms, waiting ? {date, time} : soon, challengedId ?? null);
   }
   const when = source.live ? soon : {date, time};
   return {

@@ -3,6 +3,7 @@ import {emailKeys} from 'components/Field/emailKeys';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
+import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PasswordField} from 'parts/PasswordField';
@@ -39,6 +40,12 @@ export function SignUpScene(): ReactNode {
         />
       </Section>
       <ProfileFields {...form} />
+      <SwitchRow
+        label={t('hearing.offer')}
+        detail={t('hearing.offerHint')}
+        value={form.values.hearOfGames}
+        onChange={on => form.change('hearOfGames', on)}
+      />
     </Screen>
   );
 }

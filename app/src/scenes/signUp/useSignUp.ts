@@ -7,6 +7,7 @@ import type {ProfileValues} from 'parts/ProfileFields';
 interface Values extends ProfileValues {
   email: string;
   password: string;
+  hearOfGames: boolean;
 }
 
 export function useSignUp(): ApiForm<Values> {
@@ -18,6 +19,7 @@ export function useSignUp(): ApiForm<Values> {
       category: '',
       email: '',
       password: '',
+      hearOfGames: true,
     },
     toInput: values => ({...values, locale}) as Input<'signUp'>,
     guard: true,

@@ -1,0 +1,59 @@
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Row} from 'components/Layout';
+import {PlayerLine} from 'components/PlayerLine';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
+import type {ReactNode} from 'react';
+import type {MatchView} from './useMatch';
+import {useSuggestedPlayers} from './useSuggestedPlayers';
+
+/** What a host can do while nobody has answered the post. */
+export function FindSomebody({
+  view: {match, share},
+}: {
+  view: MatchView;
+}): ReactNode {
+  const t = useT();
+  const {navigate} = useAppNavigation();
+  const players = useSuggestedPlayers(match);
+  return (
+    <Section title={t('hearing.find.title')}>
+      {share && (
+        <Button
+          icon="share-2"
+          label={t('play.match.shareWithFriends')}
+          online={false}
+          onPress={share}
+        />
+      )}
+      {players.map(player => (
+        <Card key={player.id}>
+          <PlayerLine
+            player={player}
+            onPress={() => navigate('Player', {id: player.id})}
+          />
+          <Row wrap spread>
+            <Text variant="small" tone="muted">
+              {t(`hearing.find.${player.reason}`)}
+            </Text>
+            <Button
+              variant="outline"
+              icon="swords"
+              label={t('players.challenge')}
+              spokenLabel={`${t('players.challenge')}: ${player.displayName}`}
+              onPress={() =>
+                navigate('PostGame', {
+                  againId: match.id,
+                  challengedId: player.id,
+                })
+              }
+            />
+          </Row>
+        </Card>
+      ))}
+    </Section>
+  );
+}
