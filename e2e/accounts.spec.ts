@@ -32,7 +32,7 @@ test('the main job: two new players post, ask, accept, report and confirm', asyn
   await radio(host, '5').tap();
   await button(host, /^Hall:/).tap();
   await radio(host, /^Sample Hall 1 /).tap();
-  await host.getByLabel('Time', {exact: true}).fill('11:00');
+  await host.getByLabel('Other time').fill('11:00');
   await button(host, 'Post').tap();
 
   const joiner = await open(null, '/', {firstRun: true});

@@ -56,7 +56,7 @@ test('the form names each wrong field, and asks before typed text is lost', asyn
   const page = await open(await server.player(), '/post');
 
   await radio(page, 'Direct challenge').tap();
-  await page.getByLabel('Time', {exact: true}).fill('10:05');
+  await page.getByLabel('Other time').fill('10:05');
   await page.getByRole('textbox', {name: 'Note'}).fill('x'.repeat(141));
   await button(page, 'Send challenge').tap();
   await expect(text(page, 'Check: Hall, When, Opponent, Note')).toBeVisible();

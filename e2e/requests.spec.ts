@@ -180,6 +180,7 @@ test('quick messages arrive live, each in its reader’s language', async ({
   );
 
   await button(english, 'Can’t make it').tap();
+  await button(english.getByRole('dialog'), 'Cancel my seat').tap();
   await expect(
     text(english, 'goes on your record as a late cancel'),
   ).toBeVisible();

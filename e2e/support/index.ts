@@ -1,4 +1,4 @@
-import {test as base, expect, type Page} from '@playwright/test';
+import {test as base, expect, type Locator, type Page} from '@playwright/test';
 import {
   addDays,
   days,
@@ -115,7 +115,7 @@ export const test = base.extend<Fixtures, {workerServer: TestServer}>({
 export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).filter({visible: true});
 
-export const button = (page: Page, name: string | RegExp) =>
+export const button = (page: Page | Locator, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
 
 export const radio = (page: Page, name: string | RegExp) =>

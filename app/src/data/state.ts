@@ -2,8 +2,10 @@ import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {readAnswered, signedIn, signedOut, writeAnswered} from '@steka/client';
 import {
   appApi,
+  windows,
   type AppApi,
   type Discipline,
+  type Instant,
   type Locale,
   type Me,
   type PostTemplate,
@@ -49,9 +51,16 @@ interface Account {
   me: Me | null;
   lastPost: LastPost | null;
   recentHallIds: string[];
+  /** The start with which each match was last put in the calendar. */
+  calendarStarts: Record<string, string>;
 }
 
-const guest: Account = {me: null, lastPost: null, recentHallIds: []};
+const guest: Account = {
+  me: null,
+  lastPost: null,
+  recentHallIds: [],
+  calendarStarts: {},
+};
 const recentHalls = 5;
 
 export const account = createSlice({
@@ -63,6 +72,20 @@ export const account = createSlice({
       state.recentHallIds = [
         ...new Set([payload.template.hallId, ...state.recentHallIds]),
       ].slice(0, recentHalls);
+    },
+    putInCalendar(
+      state,
+      {payload}: PayloadAction<{id: string; startAt: string; now: Instant}>,
+    ) {
+      // A start that has long passed can no longer belong to a match that was moved.
+      const kept = Object.entries(state.calendarStarts).filter(
+        ([, startAt]) =>
+          Date.parse(startAt) > payload.now - windows.latestStart,
+      );
+      state.calendarStarts = {
+        ...Object.fromEntries(kept),
+        [payload.id]: payload.startAt,
+      };
     },
   },
   extraReducers: builder =>

@@ -1,4 +1,4 @@
-import {toIso} from '@steka/core';
+import {toIso, windows} from '@steka/core';
 import {Platform} from 'react-native';
 import Calendar from 'react-native-calendar-events';
 import {orElse} from './attempt';
@@ -16,12 +16,22 @@ async function androidCalendarId(): Promise<string> {
   return chosen.id;
 }
 
+async function earlierEventId(url: string): Promise<string | undefined> {
+  const events = await Calendar.fetchAllEvents(
+    toIso(Date.now() - windows.latestStart),
+    toIso(Date.now() + windows.latestStart),
+  );
+  return events.find(event => [event.url, event.description].includes(url))?.id;
+}
+
 export const addToCalendar: AddToCalendar = entry =>
   orElse<GuardedOutcome>('failed', async () => {
     if ((await Calendar.requestPermissions()) !== 'authorized') {
       return 'denied';
     }
+    const id = await earlierEventId(entry.url);
     await Calendar.saveEvent(entry.title, {
+      ...(id && {id}),
       startDate: toIso(entry.startAt),
       endDate: toIso(entry.endAt),
       location: entry.location,

@@ -10,6 +10,7 @@ export const addToCalendar: AddToCalendar = entry =>
       events: [
         {
           id: entry.url,
+          sequence: entry.revision,
           summary: entry.title,
           start: new Date(entry.startAt),
           end: new Date(entry.endAt),

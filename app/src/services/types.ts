@@ -92,7 +92,10 @@ export interface CalendarEntry {
   startAt: Instant;
   endAt: Instant;
   location: string;
+  /** An earlier entry with the same address is replaced. */
   url: string;
+  /** Tells a calendar that opens a file which of two such entries is the newer. */
+  revision: number;
 }
 
 export type AddToCalendar = (entry: CalendarEntry) => Promise<GuardedOutcome>;

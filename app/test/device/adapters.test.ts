@@ -87,7 +87,17 @@ describe('the calendar', () => {
     endAt: Date.parse('2027-03-11T20:00Z'),
     location: 'Sample Hall 1',
     url: 'https://steka.example/match/1',
+    revision: 3,
   };
+
+  test('moves the entry that it has for the match, and adds no second one', async () => {
+    calendar.findAllEvents.mockResolvedValueOnce([
+      {id: '8', description: 'Dentist'},
+      {id: '9', [android ? 'description' : 'url']: entry.url},
+    ]);
+    expect(await addToCalendar(entry)).toBe('done');
+    expect(calendar.saveEvent.mock.calls[0]?.[1]).toMatchObject({id: '9'});
+  });
 
   test('takes the match, on Android in the main calendar that can be written to', async () => {
     expect(await addToCalendar(entry)).toBe('done');

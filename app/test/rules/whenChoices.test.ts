@@ -25,3 +25,26 @@ test('choosing a day keeps the time, unless that time has passed', () => {
     time: '21:30',
   });
 });
+
+test('the times follow the hall’s hours, and where those are unknown a weekend begins at noon', () => {
+  const now = fromHallTime(today, '10:00');
+  const saturday = {date: '2027-03-20', time: '20:00'};
+  const hours = [{day: 6, open: '13:30', close: '17:00'}];
+  expect(choicesAhead(saturday, now, hours).times).toEqual([
+    '14:00',
+    '15:00',
+    '16:00',
+  ]);
+  expect(choicesAhead(saturday, now).times[0]).toBe('12:00');
+});
+
+test('another time is offered around the one that does not suit', () => {
+  const around = fromHallTime(today, '19:00');
+  const {times} = choicesAhead(
+    {date: today, time: ''},
+    fromHallTime(today, '18:00'),
+    [],
+    around,
+  );
+  expect(times).toEqual(['18:30', '19:30', '20:00', '20:30', '21:00', '22:00']);
+});

@@ -76,6 +76,7 @@ export const phone = {
       {id: '4', allowsModifications: true, isPrimary: false},
       {id: '7', allowsModifications: true, isPrimary: true},
     ]),
+    findAllEvents: resolves([] as object[]),
     saveEvent: resolves('event'),
   },
   RNCNetInfo: {

@@ -164,8 +164,10 @@ export async function loadMyRequests({
     challenges: details.filter(match => match.challenged?.id === playerId),
     outgoing: details.filter(match =>
       match.hostId === playerId
-        ? match.mode === 'direct'
-        : match.myRequest && match.opponentId !== playerId,
+        ? match.mode === 'direct' && match.pendingRequests === 0
+        : match.myRequest &&
+          match.mode !== 'direct' &&
+          match.opponentId !== playerId,
     ),
   };
 }

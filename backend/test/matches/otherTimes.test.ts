@@ -166,6 +166,12 @@ test('retiring a hall ends its posts and warns its matches, which the moderator 
   });
 
   const {hall} = await moderator.call('hallPoster', {id: hallId});
+  const file = Buffer.from(
+    `id,name,city,lat,lng,retired\n${hallId},${hall.name},${hall.cityId},${hall.lat},${hall.lng},true\n`,
+  ).toString('base64');
+  expect(
+    (await moderator.call('previewHallImport', {file})).gamesAhead,
+  ).toEqual({posts: 2, matches: 1});
   await moderator.call('editHall', {
     ...hall,
     retired: true,

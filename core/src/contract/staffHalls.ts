@@ -56,6 +56,9 @@ export type ImportIssue = z.output<typeof importIssue>;
 
 const importedHall = z.object({name: z.string(), cityId});
 
+/** The open posts that retiring would end, and the confirmed matches that would stay. */
+const gamesAhead = z.object({posts: count, matches: count});
+
 const importReport = z
   .object({
     added: z.array(importedHall),
@@ -68,6 +71,8 @@ const importReport = z
     ),
     unchanged: count,
     retiredSamples: count,
+    /** In a preview, where the halls that the file retires have any. */
+    gamesAhead: gamesAhead.optional(),
     /** The file holds OpenStreetMap's data, which must be credited. */
     osm: z.boolean(),
     /** Any of these stops the whole import. */
@@ -120,7 +125,7 @@ export const staffHallApi = {
     access: 'staff',
     summary:
       'How many open posts retiring a hall would end, and how many confirmed matches would stay',
-    answer: z.object({posts: count, matches: count}),
+    answer: gamesAhead,
   },
   hallPoster: {
     method: 'GET',

@@ -1,5 +1,5 @@
 import type {Locale} from '../terms/players.ts';
-import type {Instant} from '../time/durations.ts';
+import {days, type Instant} from '../time/durations.ts';
 import {addDays, toHallTime} from '../time/hallTime.ts';
 
 /** From Sunday. */
@@ -42,6 +42,17 @@ export function dayName(at: Instant, now: Instant, locale: Locale): string {
     toHallTime(at).date,
   );
   return nearDays[locale][near] ?? fullDayName(at, now, locale);
+}
+
+/** For a chip: "Today", "Tomorrow", "Thu 11" within a week, and "Thu 25 March" beyond. */
+export function shortDayName(
+  at: Instant,
+  now: Instant,
+  locale: Locale,
+): string {
+  const [day = '', date, ...month] = dayName(at, now, locale).split(' ');
+  const far = Math.abs(at - now) > days(7);
+  return date ? [day.slice(0, 3), date, ...(far ? month : [])].join(' ') : day;
 }
 
 /** "Tomorrow, 20:00", in hall time. */

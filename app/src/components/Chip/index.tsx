@@ -17,33 +17,41 @@ interface Props {
   disabled?: boolean;
 }
 
-export function Chip({
+export function ChipFace({
   label,
-  onPress,
-  selected = false,
-  role = 'button',
+  selected,
   icon,
   iconOnly,
-  disabled,
-}: Props): ReactNode {
+}: Pick<Props, 'label' | 'selected' | 'icon' | 'iconOnly'>): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'text';
   return (
+    <View style={[styles.chip, selected && styles.selected]}>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      {!iconOnly && (
+        <Text variant="small" weight="bold" tone={tone}>
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function Chip({
+  onPress,
+  role = 'button',
+  disabled,
+  ...face
+}: Props): ReactNode {
+  return (
     <Tappable
       role={role}
-      aria-label={label}
-      aria-checked={role === 'button' ? undefined : selected}
+      aria-label={face.label}
+      aria-checked={role === 'button' ? undefined : Boolean(face.selected)}
       disabled={disabled}
       onPress={onPress}
-      style={styles.area}>
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} tone={tone} />}
-        {!iconOnly && (
-          <Text variant="small" weight="bold" tone={tone}>
-            {label}
-          </Text>
-        )}
-      </View>
+      style={useStyles().area}>
+      <ChipFace {...face} />
     </Tappable>
   );
 }
@@ -114,13 +122,14 @@ export function ChipChoice<Value>({
 }
 
 const useStyles = makeStyles(({colors, space, radius}) => ({
-  area: {maxWidth: '100%', paddingVertical: 3},
+  area: {maxWidth: '100%'},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     minHeight: 38,
+    marginVertical: 3,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -11,7 +11,7 @@ import {useState, type ReactNode} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useTheme} from 'theme';
 import {Face, useWords} from './Face';
-import type {DateTimeProps} from './types';
+import type {DateTimeProps, PickerProps} from './types';
 
 /** A time alone is set on a day with no clock change. */
 const plainDay = '2027-01-15';
@@ -32,7 +32,8 @@ export function Picker({
   min,
   max,
   error,
-}: DateTimeProps): ReactNode {
+  face,
+}: PickerProps): ReactNode {
   const styles = useStyles();
   const {scheme, colors} = useTheme();
   const t = useT();
@@ -70,8 +71,8 @@ export function Picker({
         aria-label={`${label}, ${words}`}
         accessibilityHint={error}
         onPress={open}
-        style={[styles.box, !!error && styles.invalid]}>
-        <Face mode={mode} value={value} />
+        style={!face && [styles.box, !!error && styles.invalid]}>
+        {face ?? <Face mode={mode} value={value} />}
       </Tappable>
       {draft && (
         <Sheet

@@ -1,8 +1,9 @@
 import {useStyles} from 'components/Field/styles';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {useTheme} from 'theme';
 import {Face} from './Face';
-import type {DateTimeProps} from './types';
+import type {PickerProps} from './types';
 
 /** The browser's field writes in the browser's own format, so it lies unseen over the app's words. */
 export function Picker({
@@ -13,19 +14,24 @@ export function Picker({
   min,
   max,
   error,
-}: DateTimeProps): ReactNode {
+  face,
+}: PickerProps): ReactNode {
   const styles = useStyles();
+  const {colors, radius} = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <View>
       <View
         aria-hidden
         style={[
-          styles.box,
-          focused && styles.focused,
+          !face && styles.box,
+          focused &&
+            (face
+              ? [ring, {outlineColor: colors.text, borderRadius: radius.md}]
+              : styles.focused),
           !!error && styles.invalid,
         ]}>
-        <Face mode={mode} value={value} />
+        {face ?? <Face mode={mode} value={value} />}
       </View>
       <input
         type={mode}
@@ -43,6 +49,8 @@ export function Picker({
     </View>
   );
 }
+
+const ring = {outlineWidth: 2, outlineStyle: 'solid'} as const;
 
 const unseen = {
   position: 'absolute',

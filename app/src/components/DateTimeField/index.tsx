@@ -1,3 +1,4 @@
+import {ChipFace} from 'components/Chip';
 import {FieldError} from 'components/Field';
 import {Stack} from 'components/Layout';
 import {Text} from 'components/Text';
@@ -14,5 +15,13 @@ export function DateTimeField(props: DateTimeProps): ReactNode {
       <Picker {...props} />
       <FieldError text={props.error} />
     </Stack>
+  );
+}
+
+/** Opens the same picker from a row of chips, where another chip shows the value. */
+export function DateTimeChip(props: DateTimeProps): ReactNode {
+  const icon = props.mode === 'date' ? 'calendar' : 'clock';
+  return (
+    <Picker {...props} face={<ChipFace icon={icon} label={props.label} />} />
   );
 }

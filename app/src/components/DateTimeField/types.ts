@@ -1,3 +1,5 @@
+import type {ReactNode} from 'react';
+
 export interface DateTimeProps {
   mode: 'date' | 'time';
   label: string;
@@ -8,4 +10,9 @@ export interface DateTimeProps {
   min?: string;
   max?: string;
   error?: string;
+}
+
+export interface PickerProps extends DateTimeProps {
+  /** Drawn in place of the field's box and value. */
+  face?: ReactNode;
 }

@@ -9,6 +9,7 @@ import {players} from './players';
 import {results} from './results';
 import {scoreboard} from './scoreboard';
 import {settings} from './settings';
+import {times} from './times';
 import {venues} from './venues';
 
 export const en = {
@@ -23,5 +24,6 @@ export const en = {
   results,
   scoreboard,
   settings,
+  times,
   venues,
 };

@@ -1,3 +1,5 @@
+import {standing} from './standing';
+
 export const play = {
   live: 'LIVE',
   now: 'Now',
@@ -137,60 +139,7 @@ export const play = {
     missing: 'This game isn’t here',
     missingText: 'The link may be wrong, or the game is private.',
   },
-  standing: {
-    waitingForRequests: {
-      title: 'No requests yet',
-      text: 'Your game is in the feed. Requests to join appear here.',
-    },
-    waitingForClaim: {
-      title: 'Waiting for an opponent',
-      text: 'Your game is in the feed. The first player in range to claim it takes the seat.',
-    },
-    challengeSent: {
-      title: 'Challenge sent',
-      text: 'Waiting for {{name}} to answer. Only you two can see it.',
-    },
-    challenged: {
-      title: 'You are challenged',
-      text: '{{name}} wants to play you. Only you two can see it.',
-    },
-    asked: {
-      title: 'Request sent',
-      text: 'Waiting for {{name}} to answer.',
-    },
-    declined: {
-      title: 'Request declined',
-      text: 'The host passed this time. There are other tables.',
-    },
-    seatFilled: {
-      title: 'Request declined',
-      text: 'The seat went to another player. If it opens again, you can ask again.',
-    },
-    postChanged: {
-      title: 'The game has changed',
-      text: 'Your request has ended. Ask again if it still suits you.',
-    },
-    clashed: {
-      title: 'Request withdrawn',
-      text: 'You took a seat in another match at about this time.',
-    },
-    confirmed: {
-      title: 'Confirmed',
-      text: 'You play {{name}}. See you at the table.',
-    },
-    taken: {title: 'Seat taken', text: 'This game has its two players.'},
-    cancelled: {title: 'Cancelled', text: 'This game is off.'},
-    challengeDeclined: {
-      title: 'Challenge declined',
-      text: 'It leaves no mark on either player.',
-    },
-    released: {
-      title: 'Cancelled',
-      text: '“Still on?” went unanswered, so the match is off.',
-    },
-    noOpponent: {title: 'Expired', text: 'Nobody took the seat in time.'},
-    over: {title: 'Over', text: 'This game is no longer open.'},
-  },
+  standing,
   trust: {
     between: 'Between you {{wins}}–{{losses}}',
     firstMeeting: 'First meeting',

@@ -1,14 +1,27 @@
-import type {RequestCard} from '@steka/core';
+import type {Match, RequestCard} from '@steka/core';
 import {Button, ButtonRow} from 'components/Button';
+import {Pill} from 'components/Pill';
 import {useT} from 'i18n';
+import {useStartName} from 'parts/OtherTime/useStartName';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {TrustCard} from './TrustCard';
 
 /** One request, as the host sees it. */
-export function AskerCard({request}: {request: RequestCard}): ReactNode {
+export function AskerCard({
+  request,
+  match,
+}: {
+  request: RequestCard;
+  match: Match;
+}): ReactNode {
   const t = useT();
-  const {id} = request;
+  const nameOf = useStartName();
+  const {id, startAt} = request;
+  const when = startAt && nameOf(startAt, match.startAt);
+  const acceptLabel = when
+    ? t('times.acceptFor', {when})
+    : t('play.asker.accept');
   const name = request.player.displayName;
   const accept = useWriteWithToast(
     'acceptRequest',
@@ -17,6 +30,9 @@ export function AskerCard({request}: {request: RequestCard}): ReactNode {
   const decline = useWriteWithToast('declineRequest', t('play.asker.declined'));
   return (
     <TrustCard {...request}>
+      {!!when && (
+        <Pill tone="gold" icon="clock" label={t('times.asksFor', {when})} />
+      )}
       <ButtonRow>
         <Button
           variant="outline"
@@ -27,11 +43,11 @@ export function AskerCard({request}: {request: RequestCard}): ReactNode {
           onPress={() => decline.run({id})}
         />
         <Button
-          label={t('play.asker.accept')}
-          spokenLabel={`${t('play.asker.accept')} ${name}`}
+          label={acceptLabel}
+          spokenLabel={`${acceptLabel} ${name}`}
           busy={accept.busy}
           disabled={decline.disabled}
-          onPress={() => accept.run({id})}
+          onPress={() => accept.run({id, startAt})}
         />
       </ButtonRow>
     </TrustCard>

@@ -5,11 +5,17 @@ import {MatchHeading} from 'components/MatchHeading';
 import {Pill} from 'components/Pill';
 import {PlayerLine} from 'components/PlayerLine';
 import {Tappable} from 'components/Tappable';
+import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {standingOf, waitsAtTable} from 'parts/SeatActions/standing';
+import {useStartName} from 'parts/OtherTime/useStartName';
+import {
+  standingOf,
+  waitsAtTable,
+  type Standing,
+} from 'parts/SeatActions/standing';
 import type {ComponentProps, ReactNode} from 'react';
 
 interface Props {
@@ -19,8 +25,19 @@ interface Props {
   children?: ReactNode;
 }
 
+const golden: Standing[] = [
+  'asked',
+  'askedForTime',
+  'challenged',
+  'seatFree',
+  'seatFreeToClaim',
+  'hidden',
+  'challengeOnHold',
+];
+
 function useStatePill(match: MatchDetail): ComponentProps<typeof Pill> {
   const t = useT();
+  const nameOf = useStartName();
   const standing = standingOf(match, useMe()?.id);
   if (match.pendingRequests > 0) {
     return {
@@ -33,13 +50,15 @@ function useStatePill(match: MatchDetail): ComponentProps<typeof Pill> {
     const stage = match.withModerators ? 'withModerators' : 'settling';
     return {label: t(`play.matches.${stage}`), tone: 'plain'};
   }
-  const label = t(`play.standing.${standing}.title`);
+  const label = t(`play.standing.${standing}.title`, {
+    when: nameOf(match.myRequest?.startAt ?? match.startAt, match.startAt),
+  });
   if (standing === 'confirmed') {
     return {label, tone: 'win', icon: 'check'};
   }
   return {
     label,
-    tone: standing === 'asked' || standing === 'challenged' ? 'gold' : 'plain',
+    tone: golden.includes(standing) ? 'gold' : 'plain',
   };
 }
 
@@ -74,6 +93,9 @@ export function OwnMatchCard({match, accent, children}: Props): ReactNode {
             }
           />
           {!match.awaiting && <Pill {...pill} />}
+          {match.state === 'open' && !hosting && !!match.note && (
+            <Text variant="small">{match.note}</Text>
+          )}
           {other && (
             <>
               <Divider />

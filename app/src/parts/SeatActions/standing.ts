@@ -7,6 +7,15 @@ export type Standing =
   | 'challengeSent'
   | 'challenged'
   | 'asked'
+  | 'askedForTime'
+  | 'timeDeclined'
+  | 'timePassed'
+  | 'seatFree'
+  | 'seatFreeToClaim'
+  | 'hidden'
+  | 'challengeOnHold'
+  | 'hostBooked'
+  | 'hallRetired'
   | 'declined'
   | 'seatFilled'
   | 'postChanged'
@@ -23,23 +32,42 @@ const byEnding: Partial<Record<string, Standing>> = {
   cancelled: 'cancelled',
   declined: 'challengeDeclined',
   released: 'released',
+  hallRetired: 'hallRetired',
   noOpponent: 'noOpponent',
 };
 
-const byRequestEnding: Partial<Record<string, Standing>> = {
-  host: 'declined',
-  postChanged: 'postChanged',
-  clash: 'clashed',
-};
+function ofOwnPost({mode, hostBooked}: MatchDetail): Standing {
+  if (mode === 'direct') {
+    return hostBooked ? 'challengeOnHold' : 'challengeSent';
+  }
+  const waiting = mode === 'pick' ? 'waitingForRequests' : 'waitingForClaim';
+  return hostBooked ? 'hidden' : waiting;
+}
 
-function whileOpen(match: MatchDetail, hosting: boolean): Standing | undefined {
-  if (match.mode === 'direct') {
-    return hosting ? 'challengeSent' : 'challenged';
+function ofOthersPost({
+  mode,
+  hostBooked,
+  myRequest,
+}: MatchDetail): Standing | undefined {
+  const forTime = Boolean(myRequest?.startAt);
+  const pending = myRequest?.state === 'pending';
+  if (pending && forTime) {
+    return 'askedForTime';
   }
-  if (hosting) {
-    return match.mode === 'pick' ? 'waitingForRequests' : 'waitingForClaim';
+  if (hostBooked) {
+    return 'hostBooked';
   }
-  return match.asked ? 'asked' : byRequestEnding[match.myRequest?.ending ?? ''];
+  const byRequestEnding: Partial<Record<string, Standing>> = {
+    host: forTime ? 'timeDeclined' : 'declined',
+    timePassed: 'timePassed',
+    seatFilled: mode === 'pick' ? 'seatFree' : 'seatFreeToClaim',
+    postChanged: 'postChanged',
+    clash: 'clashed',
+  };
+  const ofRequest = pending
+    ? 'asked'
+    : byRequestEnding[myRequest?.ending ?? ''];
+  return ofRequest ?? (mode === 'direct' ? 'challenged' : undefined);
 }
 
 /** Undefined where there is nothing to say, or where the result says it. */
@@ -51,7 +79,7 @@ export function standingOf(
   const hosting = match.hostId === viewerId;
   const playing = hosting || match.opponentId === viewerId;
   if (state === 'open') {
-    return whileOpen(match, hosting);
+    return hosting ? ofOwnPost(match) : ofOthersPost(match);
   }
   if (state === 'cancelled' || state === 'expired') {
     const own = match.source === 'logged' ? undefined : byEnding[ending ?? ''];

@@ -3,9 +3,11 @@ import {
   fromHallTime,
   loggedStartRefusal,
   minutes,
+  openState,
   toHallTime,
   windows,
   type Instant,
+  type OpeningHours,
 } from '@steka/core';
 
 /** Hall time, as YYYY-MM-DD and HH:mm. Either is empty while a browser's field is cleared. */
@@ -21,32 +23,70 @@ export interface Choices {
   onDay: (date: string) => When;
 }
 
-const firstHour = '17:00';
-const evening = [
-  firstHour,
-  '18:00',
-  '19:00',
-  '20:00',
-  '21:00',
-  '22:00',
-  '23:00',
-];
+export function instantOf({date, time}: When): Instant | null {
+  const at = date && time ? fromHallTime(date, time) : NaN;
+  return Number.isNaN(at) ? null : at;
+}
+
+const hoursFrom = (first: number): string[] =>
+  Array.from({length: 24 - first}, (_, index) => `${first + index}:00`);
+const evening = hoursFrom(17);
 const halfHour = minutes(30);
 /** Time to fill in the form before a suggested start comes too near. */
 const fillingTime = minutes(5);
+/** In half hours from a start that does not suit. */
+const nearbySteps = [-2, -1, 1, 2, 3, 4, 6];
 
-/** Offers only starts that can be posted: late in the evening, the next half hour leads. */
-export function choicesAhead(value: When, now: Instant): Choices {
+/** The whole hours at which the hall is open that day, with an hour left to play. Where there are none, the usual ones. */
+function likelyTimes(date: string, hours: OpeningHours[]): string[] {
+  const open = hoursFrom(10).filter(time =>
+    [0, minutes(59)].every(
+      into => openState(hours, fromHallTime(date, time) + into) === 'open',
+    ),
+  );
+  const weekend = toHallTime(fromHallTime(date, '12:00')).weekday % 6 === 0;
+  return open.length > 0 ? open : weekend ? hoursFrom(12) : evening;
+}
+
+/** The half hours around a start on its own day, and its time of day on any other. */
+function timesAround(
+  around: Instant,
+  date: string,
+  likely: string[],
+): string[] {
+  const own = toHallTime(around);
+  if (own.date !== date) {
+    return [own.time, ...likely];
+  }
+  const base = Math.floor(around / halfHour) * halfHour;
+  return nearbySteps
+    .map(step => toHallTime(base + step * halfHour))
+    .filter(near => near.date === date)
+    .map(near => near.time);
+}
+
+/** Offers only starts that can be posted: once the day's play has begun, the next half hour leads. */
+export function choicesAhead(
+  value: When,
+  now: Instant,
+  hours: OpeningHours[] = [],
+  around?: Instant,
+): Choices {
   const earliest = now + windows.earliestStart + fillingTime;
   const soonest = toHallTime(Math.ceil(earliest / halfHour) * halfHour);
   const passed = (date: string, time: string): boolean =>
     fromHallTime(date, time) < now + windows.earliestStart;
-  const late = soonest.time > firstHour || soonest.date > toHallTime(now).date;
-  const leading = late && value.date === soonest.date ? [soonest.time] : [];
-  const hours = evening.filter(time => !passed(value.date, time));
+  const day = value.date || soonest.date;
+  const likely = likelyTimes(day, hours);
+  const late =
+    soonest.time > (likely[0] ?? '') || soonest.date > toHallTime(now).date;
+  const leading = late && day === soonest.date ? [soonest.time] : [];
+  const times = around
+    ? timesAround(around, day, likely)
+    : [...leading, ...likely];
   return {
     days: [0, 1, 2, 3, 4, 5, 6].map(offset => addDays(soonest.date, offset)),
-    times: [...new Set([...leading, ...hours])].sort(),
+    times: [...new Set(times)].filter(time => !passed(day, time)).sort(),
     onDay: date => ({
       date,
       time: passed(date, value.time) ? soonest.time : value.time,

@@ -1,21 +1,20 @@
 import {
   addDays,
-  dayName,
   days,
   fromHallTime,
+  shortDayName,
   toHallTime,
-  weekdayNames,
   windows,
+  type Instant,
 } from '@steka/core';
-import {Chip, ChipRow, type ChoiceProps} from 'components/Chip';
-import {DateTimeField} from 'components/DateTimeField';
+import {Chip, ChipRow} from 'components/Chip';
+import {DateTimeChip} from 'components/DateTimeField';
 import {FieldError} from 'components/Field';
-import {Stack} from 'components/Layout';
+import {Divider, Stack} from 'components/Layout';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {useHall} from 'parts/HallPicker/useHall';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {makeStyles, useTightSpace} from 'theme';
 import {choicesAhead, choicesPast, type When} from './choices';
 
 export type {When};
@@ -26,95 +25,100 @@ interface Props {
   error?: string;
   /** For a game that has been played. */
   past?: boolean;
+  /** The times on offer follow this hall's hours. */
+  hallId?: string;
+  /** A start that does not suit: the times on offer lie around it. */
+  around?: Instant;
 }
 
-function QuickChips({
+interface ChipsProps {
+  label: string;
+  options: string[];
+  value: string;
+  nameOf?: (option: string) => string;
+  onChange: (option: string) => void;
+  /** The chip for any other value. */
+  children: ReactNode;
+}
+
+/** A value that is not among the options joins them, so the choice always shows, and shows once. */
+function Chips({
   label,
   options,
   value,
+  nameOf = String,
   onChange,
-}: ChoiceProps<string>): ReactNode {
+  children,
+}: ChipsProps): ReactNode {
+  const unlisted = value && !options.includes(value);
   return (
-    <ChipRow scroll role="radiogroup" label={label}>
-      {options.map(option => (
+    <ChipRow role="radiogroup" label={label}>
+      {(unlisted ? [...options, value].sort() : options).map(option => (
         <Chip
-          key={option.value}
+          key={option}
           role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          label={nameOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
         />
       ))}
+      {children}
     </ChipRow>
   );
 }
 
 /** Chips for the likely days and times, and the phone's own pickers for any other. */
-export function WhenPicker({value, onChange, error, past}: Props): ReactNode {
-  const styles = useStyles();
-  const tight = useTightSpace();
+export function WhenPicker({
+  value,
+  onChange,
+  error,
+  past,
+  hallId,
+  around,
+}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
   const now = useNow();
+  const hours = useHall(hallId)?.hours;
   const today = toHallTime(now).date;
   const reach = past ? -windows.logBack : windows.latestStart;
   const limit = addDays(today, reach / days(1));
+  const choices = past
+    ? choicesPast(value, now)
+    : choicesAhead(value, now, hours, around);
 
-  const choices = (past ? choicesPast : choicesAhead)(value, now);
-  const dayOptions = choices.days.map(date => {
-    const noon = fromHallTime(date, '12:00');
-    const near = date >= addDays(today, -1) && date <= addDays(today, 1);
-    const weekday = weekdayNames[locale][toHallTime(noon).weekday] ?? '';
-    return {value: date, label: near ? dayName(noon, now, locale) : weekday};
-  });
-  const timeOptions = choices.times.map(time => ({value: time, label: time}));
-
-  const setDate = (date: string): void => onChange({...value, date});
   const setTime = (time: string): void => onChange({...value, time});
   return (
     <Stack gap="xs">
-      <QuickChips
+      <Chips
         label={t('play.pick.quickDays')}
-        options={dayOptions}
+        options={choices.days}
         value={value.date}
-        onChange={date => onChange(choices.onDay(date))}
-      />
-      {timeOptions.length > 0 && (
-        <QuickChips
-          label={t('play.pick.quickTimes')}
-          options={timeOptions}
+        nameOf={date => shortDayName(fromHallTime(date, '12:00'), now, locale)}
+        onChange={date => onChange(choices.onDay(date))}>
+        <DateTimeChip
+          mode="date"
+          label={t('times.otherDay')}
+          value={value.date}
+          min={past ? limit : today}
+          max={past ? today : limit}
+          onChange={date => onChange({...value, date})}
+        />
+      </Chips>
+      <Divider />
+      <Chips
+        label={t('play.pick.quickTimes')}
+        options={choices.times}
+        value={value.time}
+        onChange={setTime}>
+        <DateTimeChip
+          mode="time"
+          label={t('times.otherTime')}
           value={value.time}
           onChange={setTime}
         />
-      )}
-      <View style={[styles.fields, !tight && styles.sideBySide]}>
-        <View style={!tight && styles.date}>
-          <DateTimeField
-            mode="date"
-            label={t('play.pick.day')}
-            value={value.date}
-            min={past ? limit : today}
-            max={past ? today : limit}
-            onChange={setDate}
-          />
-        </View>
-        <View style={!tight && styles.time}>
-          <DateTimeField
-            mode="time"
-            label={t('play.pick.time')}
-            value={value.time}
-            onChange={setTime}
-          />
-        </View>
-      </View>
+      </Chips>
       <FieldError text={error} />
     </Stack>
   );
 }
-
-const useStyles = makeStyles(({space}) => ({
-  fields: {gap: space.sm},
-  sideBySide: {flexDirection: 'row'},
-  date: {flex: 1},
-  time: {minWidth: 108},
-}));

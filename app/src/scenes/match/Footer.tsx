@@ -3,6 +3,7 @@ import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {KeepScoreButton} from 'parts/KeepScore/KeepScoreButton';
+import {OtherTimeButton} from 'parts/OtherTime';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
@@ -36,6 +37,12 @@ export function Footer({view, step}: Props): ReactNode {
             onPress={step.join}
           />
         </ButtonRow>
+      )}
+      {kind === 'otherTime' && (
+        <>
+          <OtherTimeButton match={match} variant="hero" />
+          {cancel}
+        </>
       )}
       {kind === 'withdraw' && <WithdrawButton match={match} />}
       {kind === 'edit' && (

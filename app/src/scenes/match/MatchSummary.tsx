@@ -9,6 +9,7 @@ import {Pill} from 'components/Pill';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {OtherTimeChip} from 'parts/OtherTime';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
@@ -50,6 +51,7 @@ export function MatchSummary({
         )}
         {!!match.note && <Text>{match.note}</Text>}
         <ChipRow>
+          {!match.hostBooked && <OtherTimeChip match={match} />}
           <Chip
             icon="map-pin"
             label={t('play.match.hall')}
@@ -69,6 +71,21 @@ export function MatchSummary({
             step.kind !== 'underWay' && <Chip {...step.keepScore.button} />}
         </ChipRow>
       </Card>
+      {view.staleInCalendar && (
+        <Banner
+          tone="warning"
+          icon="calendar"
+          text={t('times.calendarOld', {
+            when: view.dayAndTimeOf(view.staleInCalendar),
+          })}>
+          <Button
+            variant="outline"
+            online={false}
+            label={t('times.calendarUpdate')}
+            onPress={view.addToCalendar}
+          />
+        </Banner>
+      )}
       {view.calendarDenied && (
         <Banner
           tone="warning"

@@ -4,11 +4,12 @@ import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useStyles} from './styles';
 import type {MatchView} from './useMatch';
 import {useMessages} from './useMessages';
+import {WaysOut} from './WaysOut';
 
 /** Each message is a code, so each player reads it in their own language. */
 export function Messages({view}: {view: MatchView}): ReactNode {
@@ -16,7 +17,8 @@ export function Messages({view}: {view: MatchView}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {match, myId, others} = view;
-  const {send, disabled} = useMessages(match);
+  const [leaving, setLeaving] = useState(false);
+  const {send, disabled} = useMessages(match, () => setLeaving(true));
   const theirName = others[0] && playerName(others[0], locale);
 
   return (
@@ -48,6 +50,11 @@ export function Messages({view}: {view: MatchView}): ReactNode {
           />
         ))}
       </ChipRow>
+      <WaysOut
+        match={match}
+        visible={leaving}
+        onClose={() => setLeaving(false)}
+      />
     </Section>
   );
 }

@@ -23,7 +23,7 @@ export function Requests({view: {match}}: {view: MatchView}): ReactNode {
   return (
     <Section title={`${t('play.matches.requests')} (${match.pendingRequests})`}>
       {pending.map(request => (
-        <AskerCard key={request.id} request={request} />
+        <AskerCard key={request.id} request={request} match={match} />
       ))}
       {pending.length === 0 && <StateView {...read} />}
     </Section>

@@ -1,6 +1,7 @@
 import {playerName} from '@steka/core';
 import {Banner, type BannerTone} from 'components/Banner';
 import {useLocale, useT} from 'i18n';
+import {useStartName} from 'parts/OtherTime/useStartName';
 import {standingOf, type Standing} from 'parts/SeatActions/standing';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
 import {EarlyYes} from 'parts/StillOnPrompt/EarlyYes';
@@ -14,6 +15,12 @@ const tones: Partial<Record<Standing, BannerTone>> = {
   asked: 'success',
   challenged: 'warning',
   postChanged: 'warning',
+  askedForTime: 'success',
+  seatFree: 'success',
+  seatFreeToClaim: 'success',
+  hidden: 'warning',
+  challengeOnHold: 'warning',
+  hostBooked: 'warning',
 };
 
 /** Says where the match stands for the viewer, and what happens next. */
@@ -25,12 +32,16 @@ export function Status({view}: {view: MatchView}): ReactNode {
   const stillOnText = useStillOnText(match);
   const standing = standingOf(match, myId);
   const reopened = useMatchNews(match);
+  const when = useStartName()(
+    match.myRequest?.startAt ?? match.startAt,
+    match.startAt,
+  );
   const name = others[0] ? playerName(others[0], locale) : '';
 
   if (match.actions.includes('answerStillOn')) {
     return <StillOnPrompt match={match} />;
   }
-  if (reopened && !match.asked) {
+  if (reopened && !match.asked && !match.hostBooked) {
     return <Banner tone="warning" text={reopened} />;
   }
   return (
@@ -39,7 +50,7 @@ export function Status({view}: {view: MatchView}): ReactNode {
       <Banner
         tone={tones[standing]}
         icon={standing === 'challenged' ? 'swords' : undefined}
-        title={t(`play.standing.${standing}.title`)}
+        title={t(`play.standing.${standing}.title`, {when})}
         text={
           (standing === 'confirmed' && stillOnText) ||
           t(`play.standing.${standing}.text`, {name})

@@ -8,6 +8,7 @@ import {useAppNavigation} from 'navigation/hooks';
 import {JustStarted} from 'parts/KeepScore/JustStarted';
 import {useJustStarted} from 'parts/KeepScore/useKeepScore';
 import {MatchStory} from 'parts/MatchStory';
+import {ProposalPrompt} from 'parts/OtherTime/ProposalPrompt';
 import {ResultPanel} from 'parts/ResultPanel';
 import {Denial} from 'parts/ResultPanel/Denial';
 import {CancelButton} from 'parts/SeatActions';
@@ -33,7 +34,9 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
     <Messages view={view} />
   );
   const choosing =
-    view.hosting && match.state === 'open' && match.mode === 'pick';
+    view.hosting &&
+    match.state === 'open' &&
+    ((match.mode === 'pick' && !match.hostBooked) || match.pendingRequests > 0);
   return (
     <Screen
       title={t(view.playing ? 'play.match.yours' : 'play.match.title')}
@@ -49,7 +52,11 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
       }
       footer={step.kind && <Footer view={view} step={step} />}>
       <MatchSummary view={view} step={step} />
+      <ProposalPrompt match={match} />
       <Status view={view} />
+      {match.hallRetired && match.state === 'confirmed' && view.playing && (
+        <Banner tone="warning" text={t('times.hallRetired')} />
+      )}
       {step.kind === 'join' && step.clashAt && (
         <Banner
           tone="warning"

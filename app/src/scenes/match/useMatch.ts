@@ -14,6 +14,8 @@ import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useNow} from 'data/clock';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {account} from 'data/state';
 import {useLocale, useT} from 'i18n';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {useState} from 'react';
@@ -37,6 +39,8 @@ export interface MatchView {
   /** Absent where the link would show others nothing. */
   share: (() => void) | undefined;
   addToCalendar: () => void;
+  /** The start that was put in the calendar, where the match has moved since. */
+  staleInCalendar: string | undefined;
   calendarDenied: boolean;
   openSettings: typeof openAppSettings;
 }
@@ -48,6 +52,10 @@ export function useMatch(match: MatchDetail): MatchView {
   const myId = useMe()?.id;
   const {cityName} = useCities();
   const now = useNow();
+  const dispatch = useAppDispatch();
+  const inCalendar = useAppSelector(
+    state => state.account.calendarStarts[match.id],
+  );
   const [calendarDenied, setCalendarDenied] = useState(false);
 
   const startAt = Date.parse(match.startAt);
@@ -82,10 +90,18 @@ export function useMatch(match: MatchDetail): MatchView {
       startAt,
       endAt: startAt + windows.clash,
       location: place,
+      revision: match.revision,
       url,
     });
     setCalendarDenied(outcome === 'denied');
     if (outcome === 'done') {
+      dispatch(
+        account.actions.putInCalendar({
+          id: match.id,
+          startAt: match.startAt,
+          now,
+        }),
+      );
       toast(t('play.match.calendarDone'));
     } else if (outcome === 'failed') {
       toast(t('play.match.calendarFailed'), 'error');
@@ -103,6 +119,10 @@ export function useMatch(match: MatchDetail): MatchView {
     dayAndTimeOf: iso => dayAndTime(Date.parse(iso), now, locale),
     share: match.mode === 'direct' ? undefined : share,
     addToCalendar: putInCalendar,
+    staleInCalendar:
+      match.state === 'confirmed' && inCalendar !== match.startAt
+        ? inCalendar
+        : undefined,
     calendarDenied,
     openSettings: openAppSettings,
   };

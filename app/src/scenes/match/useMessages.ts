@@ -1,5 +1,4 @@
 import type {MatchDetail, MessageCode} from '@steka/core';
-import {useCancel} from 'parts/SeatActions';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import {haptic} from 'services/haptics';
 
@@ -8,16 +7,18 @@ interface Messenger {
   disabled: boolean;
 }
 
-export function useMessages(match: MatchDetail): Messenger {
+/** "Can't make it" neither moves nor cancels the match: `onCantMake` offers both. */
+export function useMessages(
+  match: MatchDetail,
+  onCantMake: () => void,
+): Messenger {
   const message = useWriteWithToast('sendMessage');
-  const cancel = useCancel(match);
   return {
     async send(code) {
       haptic('tick');
       const sent = await message.run({id: match.id, code});
-      // "Can't make it" offers to cancel, and does not cancel by itself.
       if (code === 'cantMake' && sent?.actions.includes('cancel')) {
-        cancel.onPress();
+        onCantMake();
       }
     },
     disabled: message.disabled,

@@ -1,7 +1,8 @@
-import {usePages, useWrite} from '@steka/client';
-import {startsClash, type MatchAction} from '@steka/core';
+import {useWrite} from '@steka/client';
+import type {MatchAction} from '@steka/core';
 import {useSignedIn} from 'navigation/hooks';
 import {useKeepScore, type KeepScore} from 'parts/KeepScore/useKeepScore';
+import {useOwnClash} from 'parts/PlanWarnings/useOwnClash';
 import {usePinnedStep} from 'parts/ResultPanel/usePinnedStep';
 import {joining} from 'parts/SeatActions/joining';
 import {standingOf} from 'parts/SeatActions/standing';
@@ -12,6 +13,7 @@ export interface NextStep {
   /** Undefined where the viewer has no step to take. */
   kind:
     | 'join'
+    | 'otherTime'
     | 'withdraw'
     | 'edit'
     | 'postAgain'
@@ -39,18 +41,21 @@ export function useNextStep({
 }: MatchView): NextStep {
   const signedIn = useSignedIn();
   const join = useWrite(match.mode === 'pick' ? 'askToJoin' : 'claimMatch');
-  const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
   const may = (action: MatchAction): boolean => match.actions.includes(action);
   const resultStep = usePinnedStep(match);
   const keepScore = useKeepScore(match);
   const posted = match.source !== 'logged';
   // While "Still on?" waits, its No is the way out. A logged game is declined beside its score.
   const mayCancel = may('cancel') && !may('answerStillOn') && posted;
-  const startAt = Math.max(Date.parse(match.startAt), Date.now());
+  const clashAt = useOwnClash(
+    Math.max(Date.parse(match.startAt), Date.now()),
+    match.id,
+  );
 
   const steps: [NextStep['kind'], unknown][] = [
-    ['join', may('request') || may('claim')],
     ['withdraw', may('withdrawRequest')],
+    ['otherTime', match.hostBooked && may('askForTime')],
+    ['join', !match.hostBooked && (may('request') || may('claim'))],
     ['edit', may('edit')],
     ['postAgain', hosting && posted && match.ending && standingOf(match, myId)],
     ['findAnother', !playing && !match.asked && match.state !== 'completed'],
@@ -66,13 +71,7 @@ export function useNextStep({
     kind: steps.find(([, applies]) => applies)?.[0],
     mayCancel,
     keepScore,
-    clashAt: upcoming.find(
-      other =>
-        other.id !== match.id &&
-        other.opponent &&
-        !other.result &&
-        startsClash(Date.parse(other.startAt), startAt),
-    )?.startAt,
+    clashAt,
     join: () =>
       signedIn(async () => {
         haptic((await join.run(joining(match))) ? 'success' : 'error');

@@ -5,6 +5,7 @@ import {Section} from 'components/Section';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AskerCard} from 'parts/AskerCard';
+import {OtherTimeButton} from 'parts/OtherTime';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
@@ -22,15 +23,23 @@ function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
     t('play.asker.accepted', {name}),
   );
   return (
-    <ButtonRow>
-      <CancelButton match={match} />
-      <Button
-        label={t('play.match.join.direct')}
-        busy={accept.busy}
-        disabled={accept.disabled}
-        onPress={() => accept.run(joining(match))}
+    <>
+      <ButtonRow>
+        <CancelButton match={match} />
+        {!match.hostBooked && (
+          <Button
+            label={t('play.match.join.direct')}
+            busy={accept.busy}
+            disabled={accept.disabled}
+            onPress={() => accept.run(joining(match))}
+          />
+        )}
+      </ButtonRow>
+      <OtherTimeButton
+        match={match}
+        variant={match.hostBooked ? 'primary' : 'text'}
       />
-    </ButtonRow>
+    </>
   );
 }
 
@@ -54,13 +63,15 @@ export function RequestList(): ReactNode {
             <Section title={t(`play.matches.${group}`)} />
           )}
           <OwnMatchCard match={match} accent={group !== 'outgoing'}>
-            {group === 'challenges' && <ChallengeButtons match={match} />}
+            {group === 'challenges' && !match.asked && (
+              <ChallengeButtons match={match} />
+            )}
             {match.actions.includes('withdrawRequest') && (
               <WithdrawButton match={match} />
             )}
           </OwnMatchCard>
           {requests?.map(request => (
-            <AskerCard key={request.id} request={request} />
+            <AskerCard key={request.id} request={request} match={match} />
           ))}
         </>
       )}

@@ -7,6 +7,7 @@ import {useAppNavigation} from 'navigation/hooks';
 import {AwaitingCard} from 'parts/AwaitingCard';
 import {scoresToConfirm} from 'parts/AwaitingCard/scoresToConfirm';
 import {UnsentGames} from 'parts/KeepScore/UnsentGames';
+import {ProposalPrompt} from 'parts/OtherTime/ProposalPrompt';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {EarlyYes} from 'parts/StillOnPrompt/EarlyYes';
 import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
@@ -19,7 +20,8 @@ function MatchEntry({match}: {match: MatchDetail}): ReactNode {
     (!match.awaiting && !match.result?.dueAt)
   ) {
     return (
-      <OwnMatchCard match={match}>
+      <OwnMatchCard match={match} accent={match.awaiting !== null}>
+        <ProposalPrompt match={match} />
         <EarlyYes match={match} />
       </OwnMatchCard>
     );

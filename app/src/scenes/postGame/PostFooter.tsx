@@ -11,7 +11,9 @@ import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import {useTightSpace} from 'theme';
 import {toPost} from './draft';
+import {PostWarnings} from './PostWarnings';
 import type {PostGame} from './usePostGame';
 
 const fieldNames = {
@@ -29,6 +31,7 @@ const fieldNames = {
 export function PostFooter({post}: {post: PostGame}): ReactNode {
   const t = useT();
   const locale = useLocale();
+  const tight = useTightSpace();
   const navigation = useAppNavigation();
 
   const {values, errorAt, edited, now} = post;
@@ -66,6 +69,7 @@ export function PostFooter({post}: {post: PostGame}): ReactNode {
   return (
     <>
       <Banner tone="error" text={post.error} />
+      {!tight && <PostWarnings post={post} />}
       {post.endsRequests && (
         <Banner tone="warning" text={t('play.post.endsRequests')} />
       )}

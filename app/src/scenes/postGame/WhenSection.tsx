@@ -5,13 +5,16 @@ import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
 import {WhenPicker} from 'parts/WhenPicker';
 import type {ReactNode} from 'react';
+import {useTightSpace} from 'theme';
 import {liveStartIn} from './draft';
+import {PostWarnings} from './PostWarnings';
 import type {PostGame} from './usePostGame';
 
 const liveLeads = [0, 15, 30, 45];
 
 export function WhenSection({post}: {post: PostGame}): ReactNode {
   const t = useT();
+  const tight = useTightSpace();
   const {values, change, errorAt, edited} = post;
   return (
     <Section title={t('play.post.when')}>
@@ -27,6 +30,7 @@ export function WhenSection({post}: {post: PostGame}): ReactNode {
       />
       {!values.live && (
         <WhenPicker
+          hallId={values.hallId}
           value={values.startAt}
           onChange={startAt => change('startAt', startAt)}
         />
@@ -43,6 +47,7 @@ export function WhenSection({post}: {post: PostGame}): ReactNode {
         />
       )}
       <FieldError text={errorAt('startAt')} />
+      {tight && <PostWarnings post={post} />}
     </Section>
   );
 }

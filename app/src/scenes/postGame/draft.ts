@@ -18,7 +18,7 @@ import {
 } from '@steka/core';
 import type {GameChoice} from 'parts/GamePicker';
 import type {ModeChoice} from 'parts/ModePicker';
-import type {When} from 'parts/WhenPicker';
+import {instantOf, type When} from 'parts/WhenPicker/choices';
 
 export type Draft = Required<GameChoice> &
   ModeChoice & {
@@ -71,13 +71,8 @@ export function liveStartIn(lead: number, now: Instant): Draft['liveStart'] {
   return lead ? {lead, at: now + minutes(lead)} : null;
 }
 
-function startOf({live, liveStart, startAt}: Draft): Instant | null {
-  if (live) {
-    return liveStart?.at ?? null;
-  }
-  const {date, time} = startAt;
-  const at = date && time ? fromHallTime(date, time) : NaN;
-  return Number.isNaN(at) ? null : at;
+export function startOf({live, liveStart, startAt}: Draft): Instant | null {
+  return live ? (liveStart?.at ?? null) : instantOf(startAt);
 }
 
 /** The form knows minutes only, so an edit that leaves them alone sends the post's exact start. */

@@ -1,4 +1,5 @@
 import type {ImportReport} from '@steka/core';
+import {countGamesAhead} from '../../matches/hallChanges.ts';
 import type {Db, Transaction} from '../../platform/index.ts';
 import {logStaffAction, type NewEntry} from '../../audit/log.ts';
 import {allHalls, lockDirectory, saveHalls} from '../store.ts';
@@ -9,7 +10,12 @@ export async function previewImport(
   db: Db,
   bytes: Uint8Array,
 ): Promise<ImportReport> {
-  return planImport(readHallFile(bytes), await allHalls(db)).report;
+  const {report, writes} = planImport(readHallFile(bytes), await allHalls(db));
+  const retiring = writes.filter(hall => hall.retired).map(({id}) => id);
+  const gamesAhead = await countGamesAhead(db, retiring);
+  return gamesAhead.posts + gamesAhead.matches > 0
+    ? {...report, gamesAhead}
+    : report;
 }
 
 /** Stores and logs the whole file, or nothing where the report has problems. */

@@ -19,8 +19,10 @@ export const halls = {
     lng: 'For example 23.7275',
     hours: 'For example Mo-Fr 17:00-01:00; Sa-Su 12:00-03:00',
     retired:
-      'Players can no longer find it or post there. Matches already set there keep it.',
+      'Players can no longer find it or post there, and its open posts end.',
   },
+  gamesAhead:
+    'Open posts that will end: {{posts}}. Confirmed matches that stay: {{matches}}. All their players are told.',
   import: {
     title: 'Import halls',
     intro: 'You see what will change before anything does.',

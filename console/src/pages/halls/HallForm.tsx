@@ -15,6 +15,7 @@ import {Loaded} from '../../components/Loaded.tsx';
 import {useHeld} from '../../components/useHeld.ts';
 import {useCityName} from '../../data/cities.ts';
 import {usePreferences} from '../../data/store.ts';
+import {GamesAhead} from './GamesAhead.tsx';
 import {useHallForm, type HallTask, type TextColumn} from './useHallForm.ts';
 
 interface Props extends HallTask {
@@ -101,6 +102,9 @@ function Fields({
           hint={t('halls.hints.retired')}
           {...form.register('retired')}
         />
+      )}
+      {task.hall && !task.hall.retired && form.watch('retired') && (
+        <GamesAhead hallId={task.hall.id} />
       )}
       <TextArea
         label={t('common.reason')}

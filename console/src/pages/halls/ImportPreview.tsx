@@ -44,6 +44,9 @@ export function ImportPreview({report}: {report: ImportReport}): ReactElement {
       {report.problems.length === 0 && (
         <p role="status">{importSummary(report, locale)}</p>
       )}
+      {report.gamesAhead && (
+        <p className="card">{t('halls.gamesAhead', report.gamesAhead)}</p>
+      )}
       <Lines
         title={t('halls.import.problems')}
         lines={report.problems.map(issue => importIssueText(issue, locale))}

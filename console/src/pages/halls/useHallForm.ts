@@ -26,7 +26,7 @@ export interface HallTask {
   /** Of the hall or the correction. */
   id?: string;
   /** What the fields start from. The server keeps what colleagues have changed since. */
-  hall?: HallEntry;
+  hall?: HallEntry & {id: string};
   /** Starts with the hall marked as retired. */
   retire?: boolean;
   onDone: (hall: Hall) => void;

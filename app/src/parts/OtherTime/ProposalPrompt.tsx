@@ -1,0 +1,55 @@
+import type {MatchDetail} from '@steka/core';
+import {Banner} from 'components/Banner';
+import {Button, ButtonRow} from 'components/Button';
+import {useT} from 'i18n';
+import {PlanWarnings} from 'parts/PlanWarnings';
+import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import type {ReactNode} from 'react';
+import {useStartName} from './useStartName';
+
+/** A proposed new start, for as long as it waits: one player answers it, and the other may withdraw it. */
+export function ProposalPrompt({match}: {match: MatchDetail}): ReactNode {
+  const t = useT();
+  const nameOf = useStartName();
+  const accept = useWriteWithToast('acceptMove', t('times.proposal.moved'));
+  const decline = useWriteWithToast('declineMove', t('times.proposal.kept'));
+  if (!match.proposal) {
+    return null;
+  }
+  const {id} = match;
+  const {startAt} = match.proposal;
+  const theirs = match.actions.includes('acceptMove');
+  const side = theirs ? 'theirs' : 'mine';
+  return (
+    <Banner
+      tone={theirs ? 'warning' : 'info'}
+      icon="clock"
+      title={t(`times.proposal.${side}`, {when: nameOf(startAt)})}
+      text={t(`times.proposal.${side}Text`)}>
+      {theirs && (
+        <PlanWarnings
+          hallId={match.hallId}
+          startAt={Date.parse(startAt)}
+          matchId={id}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t(theirs ? 'times.proposal.keep' : 'times.proposal.withdraw')}
+          busy={decline.busy}
+          disabled={accept.disabled}
+          onPress={() => decline.run({id})}
+        />
+        {theirs && (
+          <Button
+            label={t('times.acceptFor', {when: nameOf(startAt, match.startAt)})}
+            busy={accept.busy}
+            disabled={decline.disabled}
+            onPress={() => accept.run({id, startAt})}
+          />
+        )}
+      </ButtonRow>
+    </Banner>
+  );
+}

@@ -1,0 +1,93 @@
+import {useWrite} from '@steka/client';
+import {
+  otherStartRefusal,
+  refusalMessage,
+  startIfSeated,
+  toHallTime,
+  toIso,
+  type MatchDetail,
+} from '@steka/core';
+import {Sheet} from 'components/Sheet';
+import {SubmitBar} from 'components/SubmitBar';
+import {Text} from 'components/Text';
+import {useToast} from 'components/Toast';
+import {useNow} from 'data/clock';
+import {useLocale, useT} from 'i18n';
+import {PlanWarnings} from 'parts/PlanWarnings';
+import {joining} from 'parts/SeatActions/joining';
+import {WhenPicker, type When} from 'parts/WhenPicker';
+import {instantOf} from 'parts/WhenPicker/choices';
+import {useState, type ReactNode} from 'react';
+import {haptic} from 'services/haptics';
+import {useStartName} from './useStartName';
+
+interface Props {
+  match: MatchDetail;
+  purpose: 'ask' | 'move';
+  onClose: () => void;
+}
+
+export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
+  const t = useT();
+  const locale = useLocale();
+  const now = useNow();
+  const toast = useToast();
+  const nameOf = useStartName();
+  const write = useWrite(purpose === 'ask' ? 'askToJoin' : 'proposeMove');
+  const current = Date.parse(match.startAt);
+  const around = startIfSeated(current, now);
+  const [when, setWhen] = useState<When>({
+    date: toHallTime(around).date,
+    time: '',
+  });
+  const [sent, setSent] = useState<When>();
+
+  const at = instantOf(when);
+  const refusal = at === null ? null : otherStartRefusal(at, current, now);
+  const startAt = at === null || refusal ? undefined : toIso(at);
+
+  async function send(): Promise<void> {
+    setSent(when);
+    const about = purpose === 'ask' ? joining(match) : {id: match.id};
+    const answer = startAt && (await write.run({...about, startAt}));
+    haptic(answer ? 'success' : 'error');
+    if (answer) {
+      toast(t(`times.${purpose}.done`));
+      onClose();
+    }
+  }
+
+  const missing = at === null ? t('times.choose') : undefined;
+  return (
+    <Sheet
+      visible
+      title={t(`times.${purpose}.title`)}
+      onClose={onClose}
+      footer={
+        <SubmitBar
+          label={
+            startAt
+              ? t(`times.${purpose}.send`, {
+                  when: nameOf(startAt, match.startAt),
+                })
+              : t(`times.${purpose}.open`)
+          }
+          busy={write.busy}
+          blocked={refusal ? refusalMessage(refusal, locale) : undefined}
+          error={sent === when ? (missing ?? write.error) : undefined}
+          onPress={send}
+        />
+      }>
+      <Text variant="small" tone="muted">
+        {t(`times.${purpose}.hint`, {when: nameOf(match.startAt)})}
+      </Text>
+      <WhenPicker
+        value={when}
+        onChange={setWhen}
+        hallId={match.hallId}
+        around={around}
+      />
+      <PlanWarnings hallId={match.hallId} startAt={at} matchId={match.id} />
+    </Sheet>
+  );
+}
