@@ -39,6 +39,7 @@ test('a dispute is corrected in the console, and both the reason and the score r
   ).toBeVisible();
 
   await desk.reload();
+  await expect(text(desk, 'This server sends no email')).toBeVisible();
   await row(desk, 'Orestis')
     .getByRole('link', {name: /9-Ball/})
     .click();

@@ -125,7 +125,6 @@ test('a player is asked to verify, changes their email, and chooses their mail',
   await button(browser, 'Stop these emails').tap();
   await expect(text(browser, 'about: Requests and challenges.')).toBeVisible();
 
-  await page.reload();
   const switchOf = (name: string) => page.getByRole('switch', {name});
   await expect(switchOf('Requests and challenges')).not.toBeChecked();
   await switchOf('Requests and challenges').tap();

@@ -31,6 +31,7 @@ export const mailFeature: Feature = {
       const link = await requireMailLink(tx, 'unsubscribe', body.token);
       const stopped = (!body.all && link.groups) || [...noticeGroups];
       await switchGroups(tx, link.playerId, stopped, false);
+      tx.publish({kind: 'refresh', playerIds: [link.playerId]});
       return {stopped};
     }),
   ],

@@ -6,6 +6,16 @@ import {useServer} from '../support/useServer.ts';
 
 const server = useServer();
 
+test('without a mail server, no link is promised and a new email holds at once, unverified', async () => {
+  const ana = await server.player();
+  const {password} = ana;
+  const email = 'moved@example.com';
+  expect(await ana.call('sendVerification')).toEqual({byMail: false});
+  await ana.call('changeEmail', {email, password});
+  const {player} = await server.guest.call('signIn', {email, password});
+  expect(player).toMatchObject({canMail: false, emailVerified: false});
+});
+
 describe('editing the profile', () => {
   test('changes what is given and keeps the rest', async () => {
     const ana = await server.player();

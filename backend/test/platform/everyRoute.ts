@@ -69,7 +69,7 @@ export function routeCases(
     ['verifyEmail', everyone, {token: scene.verifyToken}],
     ['changeEmail', inGoodStanding, {email: 'moved@example.com', password}],
     ['cancelEmailChange', inGoodStanding],
-    ['switchMail', inGoodStanding, {group: 'plans', on: false}],
+    ['switchMail', signedIn, {group: 'plans', on: false}],
     ['answerByMail', everyone, {token: scene.answerToken, on: true}],
     ['unsubscribe', everyone, {token: scene.unsubscribeToken, all: true}],
     ['myNotices', signedIn],

@@ -46,8 +46,7 @@ export const mail = {
   answer: {
     title: 'Still on?',
     ask: 'Will you be there?',
-    askText:
-      'This answers for the match in the email. With No you leave the match, and your opponent is told.',
+    askText: 'With No you leave the match. Your opponent is told either way.',
     yes: 'Yes, I’ll be there',
     no: 'No, I can’t come',
     saidYes: 'The match is on',

@@ -21,6 +21,7 @@ const openToSuspended: Endpoint[] = [
   api.closeWrite,
   api.deleteAccount,
   api.readNotices,
+  api.switchMail,
   api.registerPushToken,
 ];
 

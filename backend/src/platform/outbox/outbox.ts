@@ -1,4 +1,7 @@
-import {setTimeout as wait} from 'node:timers/promises';
+import {
+  setImmediate as letOthersRun,
+  setTimeout as wait,
+} from 'node:timers/promises';
 import {deliveryKinds, type DeliveryKind} from '../../tables/index.ts';
 import {isDatabaseAway} from '../database/errors.ts';
 import {reportError, reportUnlessAway} from '../log.ts';
@@ -82,6 +85,8 @@ export class Outbox {
       if (this.#sending.size >= sendsAtOnce) {
         await Promise.race(this.#sending.values());
       }
+      // The embedded engine never waits, so a backlog with nothing left to send would shut requests out.
+      await letOthersRun();
     }
   }
 
