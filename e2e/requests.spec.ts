@@ -196,16 +196,19 @@ test('a clashing game warns before the request, which can be withdrawn', async (
   at,
 }) => {
   const joiner = await server.player();
-  const held = await post(await server.player(), {mode: 'open'});
+  const held = await post(await server.player(), {
+    mode: 'open',
+    startAt: at(5, '20:00'),
+  });
   await joiner.call('claimMatch', {id: held.id});
   // The match that is held lies beyond the first page of the player's own.
   for (let count = 0; count < limits.pageSize; count++) {
-    await post(joiner, {startAt: at(0, '12:00')});
+    await post(joiner, {startAt: at(count % 5, '12:00')});
   }
-  const {id} = await post(await server.player(), {startAt: at(0, '21:59')});
+  const {id} = await post(await server.player(), {startAt: at(5, '21:59')});
   const page = await open(joiner, `/match/${id}`);
   await expect(
-    text(page, 'less than 2 hours from this one (Today, 20:00)'),
+    text(page, /less than 2 hours from this one \(Sat.*, 20:00\)/),
   ).toBeVisible();
   await button(page, 'Ask to join').tap();
   await button(page, 'Withdraw request').tap();

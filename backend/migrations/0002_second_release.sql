@@ -57,6 +57,7 @@ ALTER TABLE "matches" ADD COLUMN "proposal" jsonb;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "host_booked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "hall_retired" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "no_show_reports" ADD COLUMN "reporter_gone" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "ratings" ADD COLUMN "comment_withheld" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "results" ADD COLUMN "sheet" jsonb;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "start_at" bigint;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "hall_id" uuid;--> statement-breakpoint

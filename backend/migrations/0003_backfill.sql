@@ -27,3 +27,11 @@ UPDATE "matches" SET "hall_retired" = true
 -- A host's late cancel ended the match, which so still names the opponent; a joiner's opponent was its host.
 update late_cancels set opponent_id = case when host_id = player_id then matches.opponent_id else host_id end
 from matches where matches.id = match_id;
+--> statement-breakpoint
+-- A comment shows only if its subject reported or confirmed the result by hand, and never comes to show across a block.
+update ratings set comment_withheld = true from matches m left join results r on r.match_id = m.id
+where m.id = ratings.match_id and (
+  not (m.story @> '[{"kind": "confirmed"}]'
+    or (r.reporter_id is not distinct from ratee_id and m.decision ->> 'outcome' is distinct from 'correct'))
+  or (not revealed and exists (
+    select from blocks where (blocker_id, blocked_id) in ((rater_id, ratee_id), (ratee_id, rater_id)))));

@@ -77,6 +77,7 @@ export const reportRoutes = [
           and(
             eq(ratings.rateeId, caller.id),
             eq(ratings.revealed, true),
+            eq(ratings.commentWithheld, false),
             eq(ratings.comment, comment),
           ),
         )

@@ -2,10 +2,12 @@ import {
   acceptCounterScore,
   api,
   appealResult,
+  applyCommand,
   confirmResult,
   contestNoShow,
   disputeResult,
   orRefuse,
+  enforce,
   rateOpponent,
   reportNoShow,
   reportNotPlayed,
@@ -20,7 +22,9 @@ import {write} from '../platform/index.ts';
 import {evenIfSuspended} from '../players/locks.ts';
 import {screen} from '../screening/index.ts';
 import {detailAfter, commandHandler} from './answers.ts';
+import {commit, openAs} from './commands.ts';
 import {logGame} from './logging.ts';
+import {hasNobodyToRate} from './views.ts';
 
 const resultAnd = (match: MatchDetail): Result & {match: MatchDetail} => ({
   ...orRefuse(match.result, 'noPendingResult'),
@@ -52,13 +56,15 @@ export const resultRoutes = [
   write(api.logGame, async ({tx, caller, body}) =>
     detailAfter(tx, caller.id, await logGame(tx, caller.id, body)),
   ),
-  write(
-    api.rateOpponent,
-    commandHandler((update, playerId, rating) => {
-      screen({comment: rating.comment});
-      rateOpponent(update, playerId, rating);
-    }),
-  ),
+  write(api.rateOpponent, async ({tx, caller, params, body}) => {
+    const [locked, whole] = await openAs(tx, caller.id, params.id);
+    const rated = applyCommand(whole, tx.now, update =>
+      rateOpponent(update, caller.id, body),
+    );
+    enforce(hasNobodyToRate(whole) ? 'nobodyToRate' : null);
+    screen({comment: body.comment});
+    return detailAfter(tx, caller.id, await commit(tx, locked, whole, rated));
+  }),
   write(api.reportNoShow, commandHandler(reportNoShow)),
   write(api.withdrawNoShow, commandHandler(withdrawNoShow)),
   write(

@@ -6,6 +6,7 @@ import {
   noShowStates,
   partPlayers,
   removeComment,
+  withholdWaitingComments,
   type DecisionInput,
   type MatchUpdate,
 } from '@steka/core';
@@ -17,6 +18,7 @@ import {
   matches,
   matchSides,
   noShowReports,
+  ratings,
 } from '../tables/index.ts';
 import {runCommandOnAll, runStaffCommand} from './commands.ts';
 
@@ -98,7 +100,7 @@ function loadUndecidedReports(
     );
 }
 
-/** Ends the two players' requests to each other, their upcoming matches and their waiting logs. It takes both players' locks. */
+/** Ends the two players' requests to each other, their upcoming matches, and their waiting logs and comments. It takes both players' locks. */
 export async function endMatchesBetween(
   tx: Transaction,
   blockerId: string,
@@ -110,11 +112,24 @@ export async function endMatchesBetween(
     ({otherId}) => otherId && playerIds.includes(otherId),
   );
   const logs = await loadWaitingLogs(tx.db, blockerId, blockedId);
+  const rated = await tx.db
+    .select({id: ratings.matchId})
+    .from(ratings)
+    .where(
+      and(
+        inArray(ratings.raterId, playerIds),
+        inArray(ratings.rateeId, playerIds),
+        eq(ratings.revealed, false),
+      ),
+    );
   await runCommandOnAll(
     tx,
     locked,
-    [...new Set([...shared, ...logs].map(({id}) => id))],
-    update => partPlayers(update, blockerId, blockedId),
+    [...new Set([...shared, ...logs, ...rated].map(({id}) => id))],
+    update => {
+      partPlayers(update, blockerId, blockedId);
+      withholdWaitingComments(update);
+    },
   );
 }
 

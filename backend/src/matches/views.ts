@@ -14,6 +14,7 @@ import {
   requestOf,
   resultAppealOf,
   sectionOf,
+  seesOpponent,
   stillOnDueAt,
   targetOf,
   toIso,
@@ -52,7 +53,7 @@ export function toJoinRequest(request: RequestEntry): JoinRequest {
   };
 }
 
-function toScore({
+export function toScore({
   played,
   winnerId,
   scoreHost,
@@ -82,7 +83,7 @@ function toScore({
 /** Whether the viewer may read what this player wrote for the moderators, which is not screened. */
 type ReadsWordsOf = (authorId: string | null) => boolean;
 
-export function toResult(
+function toResult(
   {match, result}: WholeMatch,
   readsWordsOf: ReadsWordsOf = () => false,
 ): Result | null {
@@ -160,7 +161,6 @@ export function toCard({match, host, hall}: CardRows): Omit<Match, 'asked'> {
       'id',
       'revision',
       'hostId',
-      'opponentId',
       'discipline',
       'game',
       'hallId',
@@ -179,6 +179,7 @@ export function toCard({match, host, hall}: CardRows): Omit<Match, 'asked'> {
     liveUntil: toIsoOrNull(match.liveUntil),
     hall: toHallSummary(hall),
     host: toPlayerSummary(host),
+    opponentId: null,
     opponent: null,
     result: null,
   };
@@ -189,17 +190,30 @@ export function cardRowsOf(loaded: LoadedMatch): CardRows {
   return {match, hall, host: rowOf(loaded, match.hostId)};
 }
 
-export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
-  const {hostId, opponentId} = loaded.match;
+function seatOf(
+  loaded: LoadedMatch,
+): Pick<Match, 'opponentId' | 'opponent' | 'result'> {
+  const {opponentId} = loaded.match;
   return {
-    ...toCard(cardRowsOf(loaded)),
-    host: personOf(loaded, hostId),
+    opponentId,
     opponent: opponentId ? personOf(loaded, opponentId) : null,
     // Others see a result only once it is confirmed.
     result: loaded.result?.state === 'confirmed' ? toResult(loaded) : null,
+  };
+}
+
+export function toMatch(loaded: LoadedMatch, viewerId: string | null): Match {
+  return {
+    ...toCard(cardRowsOf(loaded)),
+    ...(seesOpponent(loaded.match, viewerId) && seatOf(loaded)),
+    host: personOf(loaded, loaded.match.hostId),
     asked: requestOf(loaded, viewerId)?.state === 'pending',
   };
 }
+
+/** A block reads the same as a deleted account here too. */
+export const hasNobodyToRate = ({hiddenIds, people}: LoadedMatch): boolean =>
+  hiddenIds.length > 0 || people.some(({deleted}) => deleted);
 
 const outsiders = {
   stillOnAt: null,
@@ -285,9 +299,11 @@ export function toMatchDetail(
       ? personOf(loaded, match.challengedId)
       : null,
     // A guest is offered what a stranger could do, and signs in to do it.
-    actions: actionsFor(loaded, viewerId ?? 'guest', now).filter(
-      action => !loaded.viewerSuspended || answeringActions.includes(action),
-    ),
+    actions: actionsFor(loaded, viewerId ?? 'guest', now)
+      .filter(
+        action => !loaded.viewerSuspended || answeringActions.includes(action),
+      )
+      .filter(action => action !== 'rate' || !hasNobodyToRate(loaded)),
     awaiting: awaiting && {
       kind: awaiting.kind,
       until: toIsoOrNull(awaiting.until),
@@ -310,6 +326,7 @@ export function toStaffMatchDetail(
 ): MatchDetail {
   return {
     ...toMatchDetail(loaded, null, now),
+    ...seatOf(loaded),
     ...insiders(loaded, () => true),
     actions: [],
   };

@@ -41,7 +41,8 @@ const loadFacts = prepared<{playerIds: string[]}, Facts>(
       join results r on r.match_id = s.match_id
       where s.player_id = p.id and s.outcome is not null) counted) as matches,
     (select coalesce(json_agg(received), '[]') from (
-      select match_id as "matchId", rater_id as "raterId", stars, tags, comment, rated_at as "ratedAt", revealed
+      select match_id as "matchId", rater_id as "raterId", stars, tags, rated_at as "ratedAt", revealed,
+        case when not comment_withheld then comment end as comment
       from ratings where ratee_id = p.id) received) as ratings
   from players p
   where p.id = any(${sql.placeholder('playerIds')}::uuid[]) and not p.deleted`,

@@ -1,6 +1,7 @@
 import {
   api,
   caseVersion,
+  claimsOf,
   enforce,
   orRefuse,
   hours,
@@ -14,7 +15,7 @@ import {and, between, eq, inArray, isNotNull} from 'drizzle-orm';
 import {logStaffAction} from '../audit/log.ts';
 import {loadMatches, type LoadedMatch} from '../matches/load.ts';
 import {decideCase, deleteComment} from '../matches/service.ts';
-import {toStaffMatchDetail} from '../matches/views.ts';
+import {toScore, toStaffMatchDetail} from '../matches/views.ts';
 import {read, write, type Db, type Route} from '../platform/index.ts';
 import {timeKeyset} from '../platform/timeKeyset.ts';
 import {checkIns, matches, staffActions} from '../tables/index.ts';
@@ -70,6 +71,7 @@ export const caseRoutes: Route[] = [
     const loaded = await loadOthersMatch(db, params.id, caller.id);
     const {story, messages, stillOn, noShows, resultAppeal} =
       toStaffMatchDetail(loaded, now);
+    const claims = claimsOf(loaded);
     return {
       ...toStaffMatch(loaded, caller.id, now),
       story,
@@ -77,6 +79,12 @@ export const caseRoutes: Route[] = [
       stillOn,
       noShows,
       resultAppeal,
+      claims: claims && {
+        reporterId: claims.reporterId,
+        score: toScore(claims),
+        counter: claims.counter && toScore(claims.counter),
+        reason: claims.disputeReason,
+      },
       version: caseVersion(loaded),
       outcomes: outcomesFor(loaded),
       checkIns: await loadCheckIns(db, loaded.match),

@@ -77,18 +77,19 @@ export const reportRoutes: Route[] = [
     ),
   ),
 
-  read(api.staffPlayerReports, async ({db, caller, params, query}) =>
-    toTimePage(
-      await loadReports(
-        db,
-        caller.id,
-        eq(playerReports.targetId, params.id),
-        'newest',
-        query.cursor,
-      ),
-      report => report.createdAt,
-    ),
-  ),
+  read(api.staffPlayerReports, async ({db, caller, params, query}) => {
+    enforce(
+      (await db.$count(players, eq(players.id, params.id))) ? null : 'notFound',
+    );
+    const reports = await loadReports(
+      db,
+      caller.id,
+      eq(playerReports.targetId, params.id),
+      'newest',
+      query.cursor,
+    );
+    return toTimePage(reports, report => report.createdAt);
+  }),
 
   write(api.closeReport, async ({tx, caller, params, body}) => {
     const thisOne = and(eq(playerReports.id, params.id), readableBy(caller.id));

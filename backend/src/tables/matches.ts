@@ -233,6 +233,7 @@ export const ratings = pgTable(
     comment: text(),
     ratedAt: instant().notNull(),
     revealed: boolean().notNull(),
+    commentWithheld: boolean().notNull().default(false),
   },
   table => [
     primaryKey({columns: [table.matchId, table.raterId]}),

@@ -1,14 +1,25 @@
 import {days, hours, limits} from '@steka/core';
 import {expect, test} from 'vitest';
-import {gamesOn} from '../support/games.ts';
+import {gamesOn, win} from '../support/games.ts';
 import {newProfile, type Player} from '../support/index.ts';
 import {allPages, noticesOf} from '../support/reads.ts';
 import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
 
 const server = useServer({frozen: true});
-const {accuse, card, dispute, logWin, pair, play, players, post, seat, terms} =
-  gamesOn(server);
+const {
+  accuse,
+  card,
+  decide,
+  dispute,
+  logWin,
+  pair,
+  play,
+  players,
+  post,
+  seat,
+  terms,
+} = gamesOn(server);
 
 const reason = 'Insults in three notes';
 const complaint = {reason: 'abuse', context: 'card', appVersion: '1'} as const;
@@ -74,6 +85,37 @@ test('a report keeps the name and the note as they stood, and a player’s page 
     note: 'No beginners, ever',
   });
 });
+
+test.each(['keep', 'correct', 'void'] as const)(
+  'a case decided with "%s" keeps both scores and the statement, through a later decision too',
+  async outcome => {
+    const [host, opponent] = await pair();
+    const moderator = await server.moderator();
+    const id = await dispute(host, opponent);
+    const claimsNow = async () =>
+      (await moderator.call('staffCase', {id})).claims;
+    const claims = await claimsNow();
+    expect(claims).toMatchObject({
+      reporterId: host.id,
+      score: win(host),
+      counter: win(opponent, 4, 5),
+      reason: 'I won the last frame',
+    });
+
+    await decide(moderator, id, {
+      outcome,
+      score: outcome === 'correct' ? win(host, 5, 4) : undefined,
+    });
+    expect(await claimsNow()).toEqual(claims);
+    if (outcome !== 'void') {
+      await decide(moderator, id, {outcome: 'void'});
+    }
+    await leave(host);
+    expect(await claimsNow()).toEqual(claims);
+    await leave(opponent);
+    expect(await claimsNow()).toEqual({...claims, reason: null});
+  },
+);
 
 test('a comment on one’s own card can be reported, and its author is not given away', async () => {
   const [author, stranger] = await pair();

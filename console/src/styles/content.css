@@ -235,3 +235,12 @@ blockquote {
 .figures dd {
   font-weight: 900;
 }
+
+.evidence {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 24px;
+  padding: 8px 12px;
+  border-radius: 13px;
+  background: var(--chip);
+}

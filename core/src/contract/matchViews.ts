@@ -25,6 +25,7 @@ export const match = z
     /** Of two copies of a match, the one with the higher revision is the newer. */
     revision: count,
     hostId: id,
+    /** Like `opponent`, null for an onlooker until the result counts. */
     opponentId: id.nullable(),
     discipline: z.enum(disciplines),
     game: z.enum(games),

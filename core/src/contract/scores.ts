@@ -27,7 +27,7 @@ export const scoreInput = z.object({
 }) satisfies z.ZodType<ScoreInput>;
 
 /** `played` is false for "We didn't play"; the rest is then empty. */
-const score = z.object({
+export const score = z.object({
   played: z.boolean(),
   winnerId: id.nullable(),
   scoreHost: count,

@@ -5,6 +5,7 @@ import {cityId, count, id, instant} from './fields.ts';
 import {hallSummary} from './halls.ts';
 import {matchDetail} from './matchViews.ts';
 import {playerSummary} from './players.ts';
+import {score} from './scores.ts';
 
 export const staffActionKinds = [
   ...decisionOutcomes,
@@ -77,6 +78,15 @@ export const caseFile = staffMatch
       noShows: true,
       resultAppeal: true,
     }).shape,
+    /** The reported score, and the other player's answer to it. They stay after a decision. */
+    claims: z
+      .object({
+        reporterId: id,
+        score,
+        counter: score.nullable(),
+        reason: z.string().nullable(),
+      })
+      .nullable(),
     /** A decision names it. */
     version: count,
     /** The decisions that fit the match as it stands. */

@@ -2,6 +2,7 @@ import type {DecisionInput} from '../contract/scores.ts';
 import {enforce} from '../refusals/index.ts';
 import type {CaseKind, DecisionOutcome} from '../terms/matches.ts';
 import {windows} from '../time/windows.ts';
+import {claimsOf} from './claims.ts';
 import type {AnswerClock, WholeMatch, NoShowEntry} from './wholeMatch.ts';
 import {isResultAppealed} from './appeals.ts';
 import {endAsNoShow, leaveTimeToReport, liveNoShows} from './noShows.ts';
@@ -151,7 +152,7 @@ export function decide(
     noShow.appealed = false;
     noShow.appealUntil = null;
   }
-  match.decision = {outcome, reason, at: update.now};
+  match.decision = {outcome, reason, at: update.now, claims: claimsOf(update)};
   addToStory(update, 'decided');
   tellBoth(update, 'caseDecided');
 

@@ -19,11 +19,13 @@ export function forgetPlayer(
   if (match.decision) {
     match.decision.reason = withoutPerson(match.decision.reason, person);
   }
-  if (result) {
-    result.disputeReason = leftOf(
-      result.disputeReason,
-      otherPlayer(match, result.reporterId),
-    );
+  for (const said of [result, match.decision?.claims]) {
+    if (said) {
+      said.disputeReason = leftOf(
+        said.disputeReason,
+        otherPlayer(match, said.reporterId),
+      );
+    }
   }
   for (const noShow of noShows) {
     noShow.contestText = leftOf(noShow.contestText, noShow.accusedId);

@@ -8,6 +8,7 @@ export {
 } from './cancelling.ts';
 export {disputeResult, withdrawDispute} from './disputes.ts';
 export {caseKindOf, caseVersion, decide, outcomesFor} from './cases.ts';
+export {claimsOf} from './claims.ts';
 export {nextDeadline} from './deadlines.ts';
 export {forgetPlayer, removeComment} from './erasing.ts';
 export {voidAsFake} from './fakes.ts';
@@ -29,7 +30,12 @@ export {
   keepsStart,
   publishPost,
 } from './posting.ts';
-export {countsInRecord, rateOpponent} from './ratings.ts';
+export {
+  countsInRecord,
+  rateOpponent,
+  takesComment,
+  withholdWaitingComments,
+} from './ratings.ts';
 export {
   acceptRequest,
   askForTime,

@@ -135,6 +135,14 @@ export function inFeed({
   return state === 'open' && mode !== 'direct' && !hostBooked;
 }
 
+/** Until its result counts, an onlooker sees only that the seat is taken. */
+export function seesOpponent(
+  match: MatchEntry,
+  viewerId: string | null,
+): boolean {
+  return plays(match, viewerId) || match.state === 'completed';
+}
+
 /** `hiddenIds` are those of the match's players whom a block hides from the viewer. */
 export function maySee(
   match: MatchEntry,
@@ -153,7 +161,11 @@ export function maySee(
   const keepsSight =
     plays(match, viewerId) &&
     (hasStarted(match) || (viewerId === match.hostId && !direct));
-  return hiddenIds.length === 0 || keepsSight;
+  // Or a block would tell an onlooker who took the seat.
+  const shown = hiddenIds.filter(
+    id => id !== match.opponentId || seesOpponent(match, viewerId),
+  );
+  return shown.length === 0 || keepsSight;
 }
 
 export function sectionOf({

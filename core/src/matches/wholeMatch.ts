@@ -50,6 +50,8 @@ export interface QuickMessage {
 
 export interface Decision {
   outcome: DecisionOutcome;
+  /** What the players had said of the score. The first release kept none. */
+  claims?: ResultEntry | null;
   reason: string;
   at: Instant;
 }
@@ -164,6 +166,8 @@ export interface RatingEntry {
   ratedAt: Instant;
   /** Whether the stars and the comment may show. */
   revealed: boolean;
+  /** The comment never shows on the card. */
+  commentWithheld: boolean;
 }
 
 /** Everything that the rules need to know about one match. It is read, changed and stored as a whole. */

@@ -217,6 +217,11 @@ export const resultRefusals = {
     'There is no no-show report that you can answer or withdraw',
     'Δεν υπάρχει δήλωση απουσίας για απάντηση ή απόσυρση',
   ),
+  nobodyToRate: refusal(
+    409,
+    'This player can no longer be rated',
+    'Αυτός ο παίκτης δεν μπορεί πια να αξιολογηθεί',
+  ),
   notRateable: refusal(
     409,
     'You can rate for 14 days after a result is confirmed',

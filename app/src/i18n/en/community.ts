@@ -1,7 +1,8 @@
 export const community = {
   delete: 'Delete',
   suspended:
-    'Your posts and upcoming matches were cancelled. You can only browse until it is restored.',
+    'Your posts and upcoming matches were cancelled. Until it is restored you can only browse, and answer results and no-show reports.',
+  suspensionReason: 'The moderator’s reason: {{reason}}',
   menu: {
     open: 'Options for {{name}}',
     follow: 'Follow',
@@ -26,6 +27,10 @@ export const community = {
     emptyText: 'To block a player, open the menu beside their name.',
   },
   report: {
+    comment: 'Report the comment “{{comment}}”',
+    commentTitle: 'Report this comment?',
+    commentText:
+      '“{{comment}}”\n\nA moderator will read it and can remove it. Its author is not told.',
     title: 'Report a player',
     intro: 'Only moderators see your report. The player is not told.',
     reason: 'What happened?',

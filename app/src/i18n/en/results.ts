@@ -218,6 +218,8 @@ export const results = {
     chooseStars: 'Choose from 1 to 5 stars',
     tags: 'What stood out?',
     comment: 'Comment (optional)',
+    noComment:
+      'Tags show at once. Stars appear, without your name, once you have both rated or after {{hours}} hours. You cannot leave a comment, since your opponent did not confirm this result.',
     privacy:
       'Tags show at once. Stars and your comment appear, without your name, once you have both rated or after {{hours}} hours.',
     later: 'Not now',

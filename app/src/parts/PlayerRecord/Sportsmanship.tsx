@@ -6,11 +6,14 @@ import {TagPills} from 'components/TagPills';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
+import {CardComment} from './CardComment';
 
 export function Sportsmanship({
   player: {tags, stars, comments},
+  own,
 }: {
   player: PlayerCard;
+  own: boolean;
 }): ReactNode {
   const t = useT();
   const locale = useLocale();
@@ -40,10 +43,8 @@ export function Sportsmanship({
         )
       }>
       <TagPills counts={tags} />
-      {comments.map((comment, index) => (
-        <Text key={index} variant="small" tone="muted">
-          {t('players.comment', {comment})}
-        </Text>
+      {comments.map(comment => (
+        <CardComment key={comment} comment={comment} own={own} />
       ))}
     </Section>
   );

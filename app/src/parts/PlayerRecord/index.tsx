@@ -30,7 +30,7 @@ export function PlayerRecord({
           onPress={own ? () => navigation.navigate('MyRecord') : undefined}
         />
       </Section>
-      <Sportsmanship player={player} />
+      <Sportsmanship player={player} own={own} />
       {children}
       <Statistics player={player} />
       <Badges player={player} own={own} />

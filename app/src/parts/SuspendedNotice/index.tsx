@@ -1,5 +1,6 @@
 import {refusalMessage} from '@steka/core';
 import {Banner} from 'components/Banner';
+import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -8,13 +9,19 @@ import type {ReactNode} from 'react';
 export function SuspendedNotice(): ReactNode {
   const t = useT();
   const locale = useLocale();
+  const me = useMe();
   return (
-    useMe()?.suspended && (
+    me?.suspended && (
       <Banner
         tone="warning"
         title={refusalMessage({code: 'suspended'}, locale)}
-        text={t('community.suspended')}
-      />
+        text={t('community.suspended')}>
+        {me.suspensionReason && (
+          <Text variant="small" weight="bold">
+            {t('community.suspensionReason', {reason: me.suspensionReason})}
+          </Text>
+        )}
+      </Banner>
     )
   );
 }

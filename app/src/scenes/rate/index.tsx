@@ -1,4 +1,11 @@
-import {hours, maxLength, tagNames, tags, windows} from '@steka/core';
+import {
+  hours,
+  maxLength,
+  tagNames,
+  tags,
+  takesComment,
+  windows,
+} from '@steka/core';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Chip, ChipRow} from 'components/Chip';
@@ -31,6 +38,8 @@ function Rating({match, closed}: FormProps): ReactNode {
   const {myId, name} = useMySide(match);
   const rate = useRate(match.id);
   const {stars} = rate.values;
+  const rateeId = myId === match.hostId ? match.opponentId : match.hostId;
+  const reveal = {hours: windows.ratingReveal / hours(1)};
   return (
     <Screen
       title={t('results.rate.title')}
@@ -93,15 +102,19 @@ function Rating({match, closed}: FormProps): ReactNode {
           ))}
         </ChipRow>
       </Section>
-      <Field
-        label={t('results.rate.comment')}
-        hint={t('results.rate.privacy', {
-          hours: windows.ratingReveal / hours(1),
-        })}
-        max={maxLength.comment}
-        multiline
-        {...rate.field('comment')}
-      />
+      {rateeId && takesComment(match, rateeId) ? (
+        <Field
+          label={t('results.rate.comment')}
+          hint={t('results.rate.privacy', reveal)}
+          max={maxLength.comment}
+          multiline
+          {...rate.field('comment')}
+        />
+      ) : (
+        <Text variant="small" tone="muted">
+          {t('results.rate.noComment', reveal)}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -31,19 +31,21 @@ function Statement({
 function Statements({file, player}: Props): ReactNode {
   const {t} = useTranslation();
   const {locale} = usePreferences();
-  const {result, noShows, host, opponent, state} = file;
+  const {claims, story, noShows, host, opponent, state} = file;
   const other = (player.id === host.id && opponent) || host;
-  const reporter = result?.reporterId === player.id;
-  // Once a match is completed its score may be a moderator's, and stands above both sides.
-  const reported = reporter && state !== 'completed' ? result : null;
-  const dispute = reporter ? null : result?.dispute;
-  const appeal = reporter ? null : file.resultAppeal?.reason;
+  const reporter = claims?.reporterId === player.id;
+  // A result that nobody questioned stands above both sides, and is no claim of either.
+  const questioned =
+    state !== 'completed' || story.some(({kind}) => kind === 'decided');
+  const reported = reporter && questioned ? claims.score : null;
+  const {counter, reason} = (!reporter && claims) || {};
+  const appealed = story.some(({kind}) => kind === 'resultAppealed');
   const accusation = noShows.find(entry => entry.reporterId === player.id);
   const defence = noShows.find(entry => entry.accusedId === player.id);
   if (
     !reported &&
-    !dispute &&
-    !appeal &&
+    !counter &&
+    !reason &&
     !accusation &&
     !defence?.contestText
   ) {
@@ -60,19 +62,14 @@ function Statements({file, player}: Props): ReactNode {
           <ScoreCard file={file} score={reported} />
         </Statement>
       )}
-      {dispute?.counter && (
+      {counter && (
         <Statement title={t('sides.counter')}>
-          <ScoreCard file={file} score={dispute.counter} />
+          <ScoreCard file={file} score={counter} />
         </Statement>
       )}
-      {dispute?.reason && (
-        <Statement title={t('sides.disputes')}>
-          <blockquote>{dispute.reason}</blockquote>
-        </Statement>
-      )}
-      {appeal && (
-        <Statement title={t('sides.appeals')}>
-          <blockquote>{appeal}</blockquote>
+      {reason && (
+        <Statement title={t(appealed ? 'sides.appeals' : 'sides.disputes')}>
+          <blockquote>{reason}</blockquote>
         </Statement>
       )}
       {accusation && (

@@ -1,6 +1,7 @@
 import type {StaffPlayer} from '@steka/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {Dialog} from '../../components/Dialog.tsx';
 import {TextField} from '../../components/fields.tsx';
@@ -8,6 +9,7 @@ import {ReasonButton} from '../../components/ReasonButton.tsx';
 
 export function AccountActions({player}: {player: StaffPlayer}): ReactElement {
   const {t} = useTranslation();
+  const navigate = useNavigate();
   const [link, setLink] = useState('');
   const {id, displayName: name, email, suspended} = player;
   const step = suspended ? 'restore' : 'suspend';
@@ -27,6 +29,15 @@ export function AccountActions({player}: {player: StaffPlayer}): ReactElement {
         label={t(`players.${step}`)}
         title={t(`players.${step}Title`, {name})}
         hint={t(`players.${step}Hint`)}
+      />
+      <ReasonButton
+        write="removeFakes"
+        input={{playerIds: [id]}}
+        tone="danger"
+        label={t('origin.removeThis')}
+        title={t('origin.removeTitle', {name})}
+        hint={t('origin.removeHint')}
+        onDone={() => navigate('/log')}
       />
       {link && (
         <Dialog title={name} onClose={() => setLink('')}>

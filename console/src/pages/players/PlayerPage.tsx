@@ -22,6 +22,7 @@ import {ReportCard} from '../reports/ReportCard.tsx';
 import {AccountActions} from './AccountActions.tsx';
 import {AccountBadges} from './AccountBadges.tsx';
 import {RecordFigures} from './RecordFigures.tsx';
+import {RecordOriginCard} from './RecordOriginCard.tsx';
 
 function CommentCard({entry}: {entry: StaffComment}): ReactElement {
   const {t} = useTranslation();
@@ -63,7 +64,8 @@ function History({id}: {id: string}): ReactElement {
 
 function Dossier({player}: {player: PlayerFile}): ReactElement {
   const {t} = useTranslation();
-  const {reports, comments, log} = player;
+  const {origin, comments, log} = player;
+  const reports = usePages('staffPlayerReports', {id: player.id});
   return (
     <>
       <div className="card row spread">
@@ -72,11 +74,17 @@ function Dossier({player}: {player: PlayerFile}): ReactElement {
           <AccountBadges player={player} />
         </div>
       </div>
+      {origin.opponents > 0 && (
+        <Section title={t('origin.title')}>
+          <RecordOriginCard origin={origin} />
+        </Section>
+      )}
       <Section title={t('players.reports')}>
-        {reports.length === 0 && <Empty>{t('players.noReports')}</Empty>}
-        {reports.map(report => (
-          <ReportCard key={report.id} report={report} />
-        ))}
+        <Paged pages={reports} empty={t('players.noReports')}>
+          {items =>
+            items.map(report => <ReportCard key={report.id} report={report} />)
+          }
+        </Paged>
       </Section>
       <Section title={t('players.comments')}>
         {comments.length === 0 && <Empty>{t('players.noComments')}</Empty>}

@@ -1,4 +1,4 @@
-import type {StaffReport} from '@steka/core';
+import type {Evidence, StaffReport} from '@steka/core';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
@@ -7,7 +7,25 @@ import {ReasonButton} from '../../components/ReasonButton.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {When} from '../../components/When.tsx';
 
-const places = ['card', 'rankings', 'invite', 'blocked'] as const;
+const places = ['card', 'rankings', 'invite', 'blocked', 'comment'] as const;
+const reportedWords = ['displayName', 'note', 'targetText', 'comment'] as const;
+
+function AsItStood({evidence}: {evidence: Evidence}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <dl className="evidence">
+      {reportedWords.map(
+        field =>
+          evidence[field] && (
+            <div key={field}>
+              <dt className="muted small">{t(`reports.evidence.${field}`)}</dt>
+              <dd className="typed">{evidence[field]}</dd>
+            </div>
+          ),
+      )}
+    </dl>
+  );
+}
 
 export function ReportCard({
   report,
@@ -39,6 +57,7 @@ export function ReportCard({
           <When at={report.createdAt} />
         </span>
       </div>
+      {report.evidence && <AsItStood evidence={report.evidence} />}
       {report.text && <blockquote>{report.text}</blockquote>}
       <div className="row spread">
         <div className="row muted small">
@@ -63,7 +82,11 @@ export function ReportCard({
               write="closeReport"
               input={{id: report.id}}
               label={t('reports.close')}
-              hint={t('reports.closeHint')}
+              hint={t(
+                report.target.former
+                  ? 'reports.closeFormerHint'
+                  : 'reports.closeHint',
+              )}
             />
             {children}
           </div>
