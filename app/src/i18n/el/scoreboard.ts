@@ -87,7 +87,7 @@ export const scoreboard: Translation<typeof english> = {
     either: 'Κράτα σκορ όσο παίζετε ή γράψε το τελικό',
   },
   confirm: {
-    title: 'Επιβεβαίωση παιχνιδιών',
+    title: 'Επιβεβαίωση σκορ',
     open: 'Δες και τα {{count}} σκορ μαζί',
     all_one: 'Επιβεβαίωσε {{count}} παιχνίδι',
     all_other: 'Επιβεβαίωσε {{count}} παιχνίδια',

@@ -7,6 +7,7 @@ import {OtherTimeButton} from 'parts/OtherTime';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
+import {useTightSpace} from 'theme';
 import type {MatchView} from './useMatch';
 import type {NextStep} from './useNextStep';
 
@@ -19,6 +20,7 @@ export function Footer({view, step}: Props): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
 
+  const tight = useTightSpace();
   const {match} = view;
   const {id} = match;
   const {kind, error} = step;
@@ -79,7 +81,7 @@ export function Footer({view, step}: Props): ReactNode {
       {kind === 'result' && <StepButtons match={match} variant="hero" />}
       {kind === 'underWay' && (
         <>
-          <StepButtons match={match} variant="outline" />
+          {!tight && <StepButtons match={match} variant="outline" />}
           <KeepScoreButton match={match} variant="hero" />
         </>
       )}

@@ -11,8 +11,10 @@ import {MatchStory} from 'parts/MatchStory';
 import {ProposalPrompt} from 'parts/OtherTime/ProposalPrompt';
 import {ResultPanel} from 'parts/ResultPanel';
 import {Denial} from 'parts/ResultPanel/Denial';
+import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {CancelButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
+import {useTightSpace} from 'theme';
 import {Footer} from './Footer';
 import {Messages} from './Messages';
 import {Players} from './Players';
@@ -29,6 +31,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   const {goBack} = useAppNavigation();
   const view = useMatch(match);
   const step = useNextStep(view);
+  const tight = useTightSpace();
   const justStarted = useJustStarted(match);
   const messages = match.actions.includes('message') && (
     <Messages view={view} />
@@ -74,6 +77,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
       {choosing && <Requests view={view} />}
       <Waiting view={view} />
       <Players view={view} />
+      {justStarted && tight && <StepButtons match={match} variant="outline" />}
       {justStarted ? <Denial match={match} /> : messages}
       {match.state === 'confirmed' && step.mayCancel && (
         <CancelButton match={match} />

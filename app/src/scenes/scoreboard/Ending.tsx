@@ -1,83 +1,99 @@
 import type {Tap} from '@steka/core';
-import {Banner} from 'components/Banner';
-import {Button, ButtonRow} from 'components/Button';
+import {Button} from 'components/Button';
+import {Icon} from 'components/Icon';
+import {Row} from 'components/Layout';
+import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
+import {Key} from './Key';
 import {useStyles} from './styles';
 import {useEnding} from './useEnding';
 import type {Table} from './useTable';
+
+/** What the score leaves to the two players: a draw or a shoot-out, or the winner of a game with no distance. */
+function Choices({
+  table,
+  disabled,
+}: {
+  table: Table;
+  disabled: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const t = useT();
+  const choices: [string, Tap][] = [
+    [table.names.host, {kind: 'decide', outcome: 'host'}],
+    [table.names.opp, {kind: 'decide', outcome: 'opp'}],
+    [t('scoreboard.phase.draw'), {kind: 'decide', outcome: 'draw'}],
+    [t('scoreboard.phase.shootOut'), {kind: 'shootOut'}],
+  ];
+  return (
+    <Row wrap>
+      {choices
+        .filter(([, tap]) => table.allows(tap))
+        .map(([label, tap]) => (
+          <Row key={JSON.stringify(tap)} style={styles.choice}>
+            <Key
+              size="small"
+              label={label}
+              disabled={disabled}
+              onPress={() => table.tap(tap)}
+            />
+          </Row>
+        ))}
+    </Row>
+  );
+}
 
 /** Takes the keys' place after the last shot: how it ended, sending it, and the next game. */
 export function Ending({table}: {table: Table}): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const {board, names, sideways} = table;
-  const ending = useEnding(table.game, board.phase);
-  const shared = {online: false, disabled: ending.settling};
-  const choices: [string, Tap][] = [
-    [names.host, {kind: 'decide', outcome: 'host'}],
-    [names.opp, {kind: 'decide', outcome: 'opp'}],
-    [t('scoreboard.phase.draw'), {kind: 'decide', outcome: 'draw'}],
-    [t('scoreboard.phase.shootOut'), {kind: 'shootOut'}],
-  ];
+  const {game, board, sideways} = table;
+  const ending = useEnding(game, board.phase);
+  const {news, handedIn, settling} = ending;
+  const sendLabel = ending.asAnother
+    ? 'scoreboard.delivery.logInstead'
+    : 'results.send';
   return (
     <ScrollView
       tabIndex={0}
       style={sideways ? styles.endingBeside : styles.ending}
       contentContainerStyle={styles.endingContent}>
-      {ending.news && <Banner {...ending.news} />}
-      {ending.handedIn ? (
-        <>
-          <Button
-            {...shared}
-            variant="outline"
+      {news && (
+        <Row role="status" aria-live="polite" style={styles.news}>
+          <Icon name={news.icon} tone={news.tone} />
+          <Text variant="small" weight="bold" tone={news.tone} maxScale={1.15}>
+            {news.text}
+          </Text>
+        </Row>
+      )}
+      <Row style={styles.smallKeys}>
+        {handedIn ? (
+          <Key
+            size="small"
             label={t('scoreboard.done')}
             onPress={ending.leave}
           />
-          <Button
-            {...shared}
-            variant="hero"
-            icon="repeat"
-            label={t('scoreboard.another')}
-            onPress={ending.playAnother}
-          />
-        </>
-      ) : (
-        <>
-          <Button
-            online={false}
-            variant="outline"
+        ) : (
+          <Key
+            size="small"
             icon="undo-2"
             label={t('scoreboard.undo')}
             onPress={table.undo}
           />
-          {board.phase === 'over' ? (
-            <Button
-              {...shared}
-              variant="hero"
-              label={t(
-                ending.asAnother
-                  ? 'scoreboard.delivery.logInstead'
-                  : 'results.send',
-              )}
-              onPress={ending.send}
-            />
-          ) : (
-            <ButtonRow>
-              {choices
-                .filter(([, tap]) => table.allows(tap))
-                .map(([label, tap]) => (
-                  <Button
-                    {...shared}
-                    key={JSON.stringify(tap)}
-                    label={label}
-                    onPress={() => table.tap(tap)}
-                  />
-                ))}
-            </ButtonRow>
-          )}
-        </>
+        )}
+      </Row>
+      {board.phase === 'over' ? (
+        <Button
+          variant="hero"
+          online={false}
+          disabled={settling}
+          label={t(handedIn ? 'scoreboard.another' : sendLabel)}
+          onPress={handedIn ? ending.playAnother : ending.send}
+        />
+      ) : (
+        <Choices table={table} disabled={settling} />
       )}
     </ScrollView>
   );

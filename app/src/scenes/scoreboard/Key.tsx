@@ -37,7 +37,7 @@ export function Key({
         <Text
           variant={variants[size]}
           tone={size === 'main' ? 'onAccent' : 'text'}
-          maxScale={1.2}
+          maxScale={size === 'main' ? 1 : 1.15}
           center>
           {face}
         </Text>

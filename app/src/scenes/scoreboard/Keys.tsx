@@ -21,7 +21,7 @@ export function Keys({
   const face = sideways && carom ? '' : undefined;
   return (
     <>
-      <Row style={styles.smallKeys}>
+      <Row style={[styles.smallKeys, !carom && styles.atFoot]}>
         <Key
           size="small"
           face={face}

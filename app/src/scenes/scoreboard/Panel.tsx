@@ -1,12 +1,13 @@
 import {decimal, type SideFigures} from '@steka/core';
 import {Icon} from 'components/Icon';
-import {Tappable} from 'components/Tappable';
 import {Text, type Tone} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {makeStyles, useTheme} from 'theme';
+import {Pressable, View} from 'react-native';
+import {useTheme} from 'theme';
 import {Numerals} from './Numerals';
+import {maxScale, Race, RunBall, SmallPrint, type Figure} from './PanelParts';
+import {usePanelStyles} from './panelStyles';
 
 export interface PanelProps extends SideFigures {
   name: string;
@@ -19,11 +20,9 @@ export interface PanelProps extends SideFigures {
   /** What a tap does, while the game is in play. */
   action: 'addPoint' | 'passTurn' | 'addFrame' | null;
   sideways: boolean;
+  small: boolean;
   onPress: () => void;
 }
-
-/** The numerals need the room, so the small print grows only so far. */
-const maxScale = 1.3;
 
 function lookOf({
   ball,
@@ -41,14 +40,14 @@ function lookOf({
 
 /** One player's half of the board. In carom it is lit in the colour of the ball that is in play. */
 export function Panel(props: PanelProps): ReactNode {
-  const {name, score, distance, mark, run, action, sideways} = props;
-  const styles = useStyles();
+  const {name, score, distance, mark, run, action, sideways, small} = props;
+  const styles = usePanelStyles();
   const {colors} = useTheme();
   const t = useT();
   const locale = useLocale();
   const {fill, edge, ink} = lookOf(props);
 
-  const figures: [string, string | number][] = [];
+  const figures: Figure[] = [];
   if (props.ball) {
     figures.push(
       [t('scoreboard.panel.average'), decimal(props.average ?? '–', locale)],
@@ -72,144 +71,61 @@ export function Panel(props: PanelProps): ReactNode {
     .filter(Boolean)
     .join('. ');
 
-  const runBall = props.ball && (
-    <View style={[styles.run, sideways && styles.smallRun]}>
-      {run !== null && (
-        <View style={styles.runBall}>
-          <Numerals value={run} tone="onAccent" />
-        </View>
-      )}
-    </View>
-  );
-  const face = (
-    <>
-      <View style={styles.head}>
-        <Text
-          variant="title"
-          tone={ink}
-          numberOfLines={1}
-          maxScale={maxScale}
-          style={styles.name}>
-          {name}
-        </Text>
-        {markName && run === null && (
-          <View style={styles.mark}>
-            {mark === 'winner' && (
-              <Icon name="trophy" size={16} tone="onAccent" />
-            )}
-            <Text variant="label" tone="onAccent" maxScale={maxScale}>
-              {markName}
-            </Text>
-          </View>
-        )}
-        {sideways && runBall}
-      </View>
-      <View style={styles.middle}>
-        <Numerals value={score} tone={ink} />
-        {!sideways && runBall}
-      </View>
-      <View style={styles.figures}>
-        {figures.map(([title, value]) => (
-          <View key={title} style={styles.figure}>
-            <Text
-              variant="caption"
-              weight="bold"
-              tone={ink}
-              maxScale={1.15}
-              numberOfLines={1}>
-              {title}
-            </Text>
-            <Text variant="title" tone={ink} maxScale={1.15} numberOfLines={1}>
-              {value}
-            </Text>
-          </View>
-        ))}
-      </View>
-      {distance && (
-        <View style={styles.race}>
-          <View style={styles.lane}>
-            <View style={[styles.track, {backgroundColor: colors[ink]}]} />
-            <View
-              style={[
-                styles.covered,
-                {
-                  width: `${(100 * score) / distance}%`,
-                  backgroundColor: colors[ink],
-                },
-              ]}
-            />
-          </View>
-          <Text variant="small" weight="black" tone={ink} maxScale={1.15}>
-            {distance}
+  const ballSize = small ? 44 : sideways ? 60 : 88;
+  const runBall = props.ball && <RunBall run={run} size={ballSize} />;
+  const smallPrint = <SmallPrint figures={figures} ink={ink} listed={small} />;
+  const printBeside = small && !sideways;
+  return (
+    <View
+      {...(!action && {accessible: true, role: 'group', 'aria-label': label})}
+      style={[
+        styles.panel,
+        {backgroundColor: colors[fill], borderColor: colors[edge]},
+      ]}>
+      <View aria-hidden style={styles.face}>
+        <View style={styles.head}>
+          <Text
+            variant={small ? 'label' : 'title'}
+            weight="black"
+            tone={ink}
+            numberOfLines={1}
+            maxScale={maxScale}
+            style={styles.name}>
+            {name}
           </Text>
+          {markName && run === null && (
+            <View style={styles.mark}>
+              {mark === 'winner' && (
+                <Icon name="trophy" size={16} tone="onAccent" />
+              )}
+              <Text
+                variant={small ? 'small' : 'label'}
+                weight="bold"
+                tone="onAccent"
+                maxScale={1}>
+                {markName}
+              </Text>
+            </View>
+          )}
+          {sideways && (action || run !== null) && runBall}
         </View>
+        <View style={styles.middle}>
+          <Numerals value={score} tone={ink} />
+          {!sideways && (action || run !== null) && runBall}
+          {printBeside && smallPrint}
+        </View>
+        {!printBeside && smallPrint}
+        {distance && <Race score={score} distance={distance} ink={ink} />}
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={label}
+          accessibilityHint={t(`scoreboard.panel.${action}`)}
+          onPress={props.onPress}
+          style={({pressed}) => [styles.target, pressed && styles.pressed]}
+        />
       )}
-    </>
-  );
-  const style = [
-    styles.panel,
-    {backgroundColor: colors[fill], borderColor: colors[edge]},
-  ];
-  return action ? (
-    <Tappable
-      aria-label={label}
-      accessibilityHint={t(`scoreboard.panel.${action}`)}
-      onPress={props.onPress}
-      style={style}>
-      {face}
-    </Tappable>
-  ) : (
-    <View accessible role="group" aria-label={label} style={style}>
-      {face}
     </View>
   );
 }
-
-const useStyles = makeStyles(({colors, space, radius}) => ({
-  panel: {
-    flex: 1,
-    gap: 2,
-    overflow: 'hidden',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.xl,
-    borderWidth: 4,
-    userSelect: 'none',
-  },
-  head: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  name: {flex: 1, paddingVertical: 2},
-  mark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: 2,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-  },
-  middle: {
-    flex: 1,
-    paddingVertical: space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  run: {height: '100%', maxHeight: 88, aspectRatio: 1},
-  smallRun: {height: 60},
-  runBall: {
-    flex: 1,
-    padding: '10%',
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-  },
-  figures: {
-    flexDirection: 'row',
-    justifyContent: 'space-around',
-    columnGap: space.xs,
-  },
-  figure: {flexShrink: 1, alignItems: 'center'},
-  race: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  lane: {flex: 1, height: 8, overflow: 'hidden', borderRadius: radius.round},
-  track: {position: 'absolute', inset: 0, opacity: 0.2},
-  covered: {height: '100%', borderRadius: radius.round},
-}));

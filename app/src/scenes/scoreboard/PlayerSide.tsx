@@ -11,7 +11,7 @@ export function PlayerSide({
   table: Table;
   side: Side;
 }): ReactNode {
-  const {rules, board, names, sideways} = table;
+  const {rules, board, names, sideways, small} = table;
   const inPlay = isInPlay(board);
   const up = inPlay && board.turn === side;
   const carom = rules.discipline === 'carom';
@@ -31,6 +31,7 @@ export function PlayerSide({
       run={up && carom ? board.run : (board.shootOut?.[side].at(-1) ?? null)}
       action={inPlay ? action : null}
       sideways={sideways}
+      small={small}
       onPress={() => table.tap(tap)}
     />
   );

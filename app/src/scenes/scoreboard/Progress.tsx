@@ -10,7 +10,7 @@ import type {Table} from './useTable';
 export function Progress({table}: {table: Table}): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const {rules, board, names, fresh, sideways} = table;
+  const {rules, board, names, fresh, sideways, small} = table;
   const {phase, outcome} = board;
   const {discipline, inningsLimit} = rules;
   const inning = inningOf(rules, board);
@@ -55,11 +55,11 @@ export function Progress({table}: {table: Table}): ReactNode {
       )}
       {headline && (
         <Text
-          variant="heading"
+          variant={small && sideways ? 'small' : 'heading'}
+          weight="black"
           tone="gold"
           center
-          maxScale={1.2}
-          numberOfLines={2}>
+          maxScale={1}>
           {headline}
         </Text>
       )}
@@ -67,7 +67,7 @@ export function Progress({table}: {table: Table}): ReactNode {
         <Text
           variant="caption"
           tone="muted"
-          maxScale={1.3}
+          maxScale={1.15}
           style={styles.title}>
           {t(`scoreboard.phase.${discipline}`)}
         </Text>

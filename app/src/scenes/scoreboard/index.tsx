@@ -1,4 +1,5 @@
-import {gameNames, isInPlay, matchTitle, otherSide} from '@steka/core';
+import {isInPlay, matchTitle, otherSide} from '@steka/core';
+import {BallMark} from 'components/BallMark';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Layout';
 import {Screen} from 'components/Screen';
@@ -31,24 +32,25 @@ function Scoreboard({game}: {game: KeptGame}): ReactNode {
   const inPlay = isInPlay(board);
 
   const bar = (
-    <Row gap="none">
+    <Row gap="none" spread>
       <IconButton
         icon="chevron-left"
         label={t('common.back')}
         onPress={goBack}
       />
-      <Text
-        role="heading"
-        variant="small"
-        weight="bold"
-        center
-        numberOfLines={2}
-        maxScale={1.15}
-        style={styles.title}>
-        {sideways
-          ? gameNames[locale][game.terms.game]
-          : matchTitle(game.terms, locale)}
-      </Text>
+      {sideways ? (
+        <BallMark game={game.terms.game} size={28} />
+      ) : (
+        <Text
+          role="heading"
+          variant="small"
+          weight="bold"
+          center
+          maxScale={1}
+          style={styles.title}>
+          {matchTitle(game.terms, locale)}
+        </Text>
+      )}
       <IconButton
         icon="sliders-horizontal"
         label={t('scoreboard.options.title')}

@@ -6,9 +6,9 @@ import {
   repeatRefusals,
   type RefusalCode,
 } from '@steka/core';
-import type {BannerTone} from 'components/Banner';
 import {useConfirm} from 'components/Confirm';
 import type {IconName} from 'components/Icon';
+import type {Tone} from 'components/Text';
 import {useOffline} from 'components/Offline';
 import {useNow} from 'data/clock';
 import {useAppDispatch} from 'data/hooks';
@@ -23,8 +23,8 @@ import {haptic} from 'services/haptics';
 
 interface News {
   text: string;
-  tone: BannerTone;
-  icon?: IconName;
+  tone: Tone;
+  icon: IconName;
 }
 
 interface Ending {
@@ -69,29 +69,38 @@ function useNews(game: KeptGame): News | undefined {
     return undefined;
   }
   if (delivery.state === 'refused') {
-    return {tone: 'error', text: refusalMessage(delivery.refusal, locale)};
+    return {
+      tone: 'accentText',
+      icon: 'circle-alert',
+      text: refusalMessage(delivery.refusal, locale),
+    };
   }
   if (delivery.state === 'sent') {
     return {
-      tone: delivery.result === 'disputed' ? 'warning' : 'success',
+      tone: delivery.result === 'disputed' ? 'gold' : 'win',
+      icon: 'circle-check',
       text: t(`scoreboard.delivery.${delivery.result}`),
     };
   }
   if (match && isEarly(game, now)) {
     const when = dayAndTime(Date.parse(match.startAt), now, locale);
     return {
-      tone: 'warning',
+      tone: 'gold',
       icon: 'clock',
       text: t('scoreboard.delivery.early', {when}),
     };
   }
   return offline
     ? {
-        tone: 'warning',
+        tone: 'gold',
         icon: 'wifi-off',
         text: t('scoreboard.delivery.waiting'),
       }
-    : {tone: 'info', icon: 'hourglass', text: t('scoreboard.delivery.sending')};
+    : {
+        tone: 'muted',
+        icon: 'hourglass',
+        text: t('scoreboard.delivery.sending'),
+      };
 }
 
 export function useEnding(game: KeptGame, phase: Board['phase']): Ending {

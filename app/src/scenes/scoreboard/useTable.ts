@@ -30,11 +30,27 @@ export interface Table {
   /** The target is in words, so the players say when it is over. */
   openEnded: boolean;
   sideways: boolean;
+  /** The window is short for its way up, so the small print gives way to the numerals. */
+  small: boolean;
   allows: (tap: Tap) => boolean;
   tap: (tap: Tap) => void;
   undo: () => void;
   setHouse: (house: Partial<HouseRules>) => void;
   swapOpener: () => void;
+}
+
+const roomyLength = 740;
+
+const firstName = (name: string): string => name.split(' ')[0] ?? name;
+
+/** Two people at one table know each other by first name, and that can be set large. */
+function namesAtTable(
+  mine: string,
+  theirs: string,
+  you: string,
+): Record<Side, string> {
+  const [host, opp] = [firstName(mine), firstName(theirs)];
+  return {host: host === opp ? you : host, opp};
 }
 
 /** A point, a change of turn and the end each feel different, so nobody has to look. */
@@ -79,10 +95,11 @@ export function useTable(game: KeptGame): Table {
     game,
     rules,
     board,
-    names: {host: myName, opp: game.rival.name},
+    names: namesAtTable(myName, game.rival.name, t('common.you')),
     fresh: game.taps.length === 0,
     openEnded: !distancesOf(rules),
     sideways: width > height,
+    small: Math.max(width, height) < roomyLength,
     allows: tap => afterTap(rules, board, tap) !== null,
     tap(tap) {
       const after = afterTap(rules, board, tap);

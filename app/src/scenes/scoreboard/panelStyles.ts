@@ -1,0 +1,56 @@
+import {makeStyles} from 'theme';
+
+export const usePanelStyles = makeStyles(({colors, space, radius}) => ({
+  panel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    borderWidth: 4,
+    userSelect: 'none',
+  },
+  face: {
+    flex: 1,
+    gap: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  target: {position: 'absolute', inset: 0},
+  pressed: {backgroundColor: colors.glow},
+  head: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  name: {flex: 1, paddingVertical: 2},
+  mark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  ball: {padding: 6, borderRadius: radius.round},
+  redBall: {backgroundColor: colors.accent},
+  figures: {
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    columnGap: space.xs,
+  },
+  figure: {alignItems: 'center'},
+  listedFigure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  race: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  lane: {flex: 1, flexDirection: 'row', height: 8},
+  frames: {gap: space.xs},
+  stretch: {borderRadius: radius.round},
+  ahead: {opacity: 0.2},
+}));
