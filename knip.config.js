@@ -35,6 +35,8 @@ export default {
         '@react-native/community-cli-plugin',
       ],
     },
-    backend: {entry: ['src/cli.ts']},
+    backend: {
+      entry: ['src/cli.ts', 'src/platform/database/embedded/worker.ts'],
+    },
   },
 };

@@ -4,9 +4,14 @@ import {fileURLToPath} from 'node:url';
 const fromRoot = (path: string): string =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-/** Every folder that the server reads from its own installation. */
+/** Everything that the server reads from its own installation. */
 export const paths = {
   migrations: fromRoot('backend/migrations'),
+  databaseWorker: fromRoot(
+    import.meta.url.endsWith('.ts')
+      ? 'backend/src/platform/database/embedded/worker.ts'
+      : 'backend/dist/worker.js',
+  ),
   app: fromRoot('app/dist'),
   console: fromRoot('console/dist'),
 };

@@ -1,3 +1,4 @@
+import {startNightlyBackups} from './backup/nightly.ts';
 import {startReporting} from './platform/log.ts';
 import {serve, type RunningServer} from './platform/serve.ts';
 import type {Settings} from './platform/settings.ts';
@@ -14,5 +15,15 @@ export async function startServer({
 }): Promise<RunningServer> {
   await startReporting(settings);
   addOperatorWords(settings.DATA_DIR);
-  return serve(await openStore({...settings}, features, clock), features);
+  const store = await openStore({...settings}, features, {clock});
+  const server = await serve(store, features);
+  const stopBackups =
+    store.engine.name === 'embedded' ? startNightlyBackups(store) : undefined;
+  return {
+    ...server,
+    async close() {
+      await stopBackups?.();
+      await server.close();
+    },
+  };
 }

@@ -6,11 +6,14 @@ import {root} from '../runtime.js';
  * Bundles the server with its libraries, at their locked versions. Only those that
  * bring native code or WebAssembly stay out, as the package's dependencies.
  */
-export async function bundleServer(outfile: string): Promise<void> {
+export async function bundleServer(outdir: string): Promise<void> {
   await build({
     absWorkingDir: root,
-    entryPoints: ['backend/src/cli.ts'],
-    outfile,
+    entryPoints: {
+      cli: 'backend/src/cli.ts',
+      worker: 'backend/src/platform/database/embedded/worker.ts',
+    },
+    outdir,
     bundle: true,
     platform: 'node',
     format: 'esm',

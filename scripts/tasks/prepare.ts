@@ -4,5 +4,5 @@ import {mendGlobalInstall} from '../setup/globalInstall.ts';
 
 buildPages();
 // As deep as src/, so the paths to the migrations and the pages hold in both.
-await bundleServer('backend/dist/cli.js');
+await bundleServer('backend/dist');
 mendGlobalInstall();

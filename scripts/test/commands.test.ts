@@ -121,7 +121,7 @@ test('the packed files serve the API and both pages with only the listed depende
   )) {
     fs.cpSync(join(root, path), join(installed, path), {recursive: true});
   }
-  await bundleServer(join(installed, 'backend/dist/cli.js'));
+  await bundleServer(join(installed, 'backend/dist'));
   for (const name of Object.keys(manifest.dependencies)) {
     fs.mkdirSync(join(modules, name, '..'), {recursive: true});
     fs.symlinkSync(join(root, 'node_modules', name), join(modules, name));

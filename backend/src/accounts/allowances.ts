@@ -12,6 +12,9 @@ export const allowances = {
   /** A stranger's guesses use this one up first, which locks out nobody at another address. */
   guessesAtAccountByAddress: allowance('guessesHere', 10, minutes(15)),
   guessesAtAccount: allowance('guessesAtAccount', 100, minutes(15)),
+  signUpsByAddress: allowance('signUps', 1000, hours(1)),
+  /** Marks where an account's owner has signed in. Strangers' guesses lock nobody out there. */
+  signInsFrom: allowance('signInsFrom', Infinity, days(90)),
   guessesByAddress: allowance('guessesByAddress', 200, minutes(15)),
   /** Where a signed-in player is asked for the password again. */
   guessesBySession: allowance('guessesBySession', 10, minutes(15)),
@@ -30,8 +33,9 @@ export const mailboxOf = (email: string): string =>
 export const guessesOf = (
   email: string,
   address: string,
+  familiar = false,
 ): [Allowance, string][] => [
   [allowances.guessesByAddress, address],
   [allowances.guessesAtAccountByAddress, `${email} ${address}`],
-  [allowances.guessesAtAccount, email],
+  [allowances.guessesAtAccount, familiar ? `${email} ${address}` : email],
 ];

@@ -2,6 +2,7 @@ import {api, enforce, Refused} from '@steka/core';
 import {eq} from 'drizzle-orm';
 import {saveCitySearches} from '../community/searches.ts';
 import {
+  hasSpent,
   refund,
   slowWrite,
   spend,
@@ -10,7 +11,7 @@ import {
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
 import {players, sessions} from '../tables/index.ts';
-import {guessesOf} from './allowances.ts';
+import {allowances, guessesOf} from './allowances.ts';
 import {refuseBarredEmail} from './barredEmails.ts';
 import {screenName} from './names.ts';
 import {hashPassword, isPassword} from './passwords.ts';
@@ -18,12 +19,13 @@ import {findByEmail, lockAccount, requireCity} from './queries.ts';
 import {endSession, endSurplusSessions, startSession} from './sessions.ts';
 import {mailVerifyLink} from './verification.ts';
 
-const signUp = slowWrite(api.signUp, async ({body}) => {
+const signUp = slowWrite(api.signUp, async ({body, address}) => {
   const {password, hearOfGames, ...profile} = body;
   screenName(profile.displayName);
 
   const passwordHash = await hashPassword(password);
   return async tx => {
+    await spend(tx, allowances.signUpsByAddress, address);
     await requireCity(tx.db, profile.cityId);
     const [account] = await tx.db
       .insert(players)
@@ -42,19 +44,22 @@ const signUp = slowWrite(api.signUp, async ({body}) => {
     if (tx.canMail) {
       await mailVerifyLink(tx, account.id, profile.email);
     }
+    await spend(tx, allowances.signInsFrom, `${account.id} ${address}`);
     return startSession(tx, account);
   };
 });
 
 const signIn = slowWrite(api.signIn, async ({store, body, address}) => {
-  const guesses = guessesOf(body.email, address);
   // Counted before the check, so that guesses sent all at once are limited too, and given back if it is right.
-  const account = await store.transaction(async tx => {
-    for (const guess of guesses) {
+  const {account, guesses} = await store.transaction(async tx => {
+    const known = await findByEmail(tx.db, body.email);
+    const here = `${known?.id} ${address}`;
+    const familiar = await hasSpent(tx, allowances.signInsFrom, here);
+    const counts = guessesOf(body.email, address, familiar);
+    for (const guess of counts) {
       await spend(tx, ...guess);
     }
-
-    return findByEmail(tx.db, body.email);
+    return {account: known, guesses: counts};
   });
   if (!(await isPassword(account?.passwordHash, body.password)) || !account) {
     throw new Refused('wrongSignIn');
@@ -69,6 +74,7 @@ const signIn = slowWrite(api.signIn, async ({store, body, address}) => {
       current.passwordHash === account.passwordHash ? null : 'wrongSignIn',
     );
     await endSurplusSessions(tx, account.id);
+    await spend(tx, allowances.signInsFrom, `${account.id} ${address}`);
     return startSession(tx, current);
   };
 });

@@ -10,9 +10,10 @@ import {openEngine} from '../platform/store.ts';
 
 /** Opens the database as it is: a backup made before an upgrade must not migrate it. */
 async function withEngine<Value>(
+  options: {shared: boolean},
   run: (engine: Engine) => Promise<Value>,
 ): Promise<Value> {
-  const engine = await openEngine(readSettings());
+  const engine = await openEngine(readSettings(), options);
   try {
     return await run(engine);
   } finally {
@@ -30,7 +31,9 @@ async function backup(name: string | undefined): Promise<void> {
   const now = Date.now();
   const file =
     name ?? `steka-${toIso(now).replace(/[-:]|\.\d+/g, '')}.jsonl.gz`;
-  const rows = await withEngine(engine => writeBackup(engine, file, now));
+  const rows = await withEngine({shared: true}, engine =>
+    writeBackup(engine, file, now),
+  );
   console.log(`Wrote ${rows} rows to ${file}.`);
 }
 
@@ -41,7 +44,7 @@ async function restore(
   if (!existsSync(file)) {
     throw new OperatorError(`There is no file named ${file}.`);
   }
-  const {rows, createdAt} = await withEngine(engine =>
+  const {rows, createdAt} = await withEngine({shared: false}, engine =>
     restoreBackup(engine, file, {replace}),
   );
   console.log(`Restored ${rows} rows, as they were at ${createdAt}.`);

@@ -6,7 +6,7 @@ import {features} from '../features.ts';
 export async function withStore<Value>(
   run: (store: Store) => Promise<Value>,
 ): Promise<Value> {
-  const store = await openStore(readSettings(), features);
+  const store = await openStore(readSettings(), features, {shared: true});
   try {
     return await run(store);
   } finally {

@@ -120,7 +120,7 @@ export async function previewHall({
   locale = 'en',
 }: PageInput): Promise<Preview> {
   const hall = toHall(await hallById(db, params.id ?? ''));
-  const feed = await loadFeed(db, null, {hallId: hall.id});
+  const feed = await loadFeed(db, now, null, {hallId: hall.id});
   const {items} = JSON.parse(feed.json.toString()) as Page<Match>;
   const say = words[locale];
   const facts = [

@@ -24,6 +24,7 @@ type FeedRow = Listing & {rank: Instant};
 
 interface Terms extends FeedFilter {
   viewerId?: string | null;
+  now?: Instant;
   afterRank?: Instant;
   afterId?: string;
 }
@@ -73,6 +74,8 @@ export function feedQuery(terms: Terms): SQL {
   const viewer = sql.placeholder('viewerId');
   const filters = [
     visibleTo(viewer, sql`m.host_id`),
+    // After an outage, the timers that expire posts may be behind.
+    sql`coalesce(m.live_until, m.start_at) > ${term('now', 'bigint')}`,
     ...conditionsOf(terms).map(name => conditions[name]),
   ];
   return sql`select m.id, m.feed_rank as rank, concat_ws(' ', m.xmin, p.xmin, h.xmin) as version,
@@ -100,11 +103,18 @@ const keyset = z.tuple([z.int(), fields.id]);
 
 export async function loadFeed(
   db: Db,
+  now: Instant,
   viewerId: string | null,
   {cursor, ...filter}: FeedFilter & {cursor?: string},
 ): Promise<Encoded<Page<Match>>> {
   const [afterRank, afterId] = cursor ? decodeCursor(cursor, keyset) : [];
-  const rows = await readRows(db, {...filter, viewerId, afterRank, afterId});
+  const rows = await readRows(db, {
+    ...filter,
+    now,
+    viewerId,
+    afterRank,
+    afterId,
+  });
   return encodeFeedPage(
     db,
     toPage(rows, limits.pageSize, row => [row.rank, row.id]),

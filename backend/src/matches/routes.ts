@@ -19,8 +19,8 @@ import {seat} from './seating.ts';
 import {toMatchDetail} from './views.ts';
 
 export const matchRoutes = [
-  read(api.feed, ({db, caller, query}) =>
-    loadFeed(db, caller?.id ?? null, query),
+  read(api.feed, ({db, now, caller, query}) =>
+    loadFeed(db, now, caller?.id ?? null, query),
   ),
   read(api.match, async ({db, now, caller, params}) => {
     const viewerId = caller?.id ?? null;

@@ -4,7 +4,13 @@ export {Encoded, read, slowWrite, write, type Route} from './http/route.ts';
 export type {PageInput, WrittenPage} from './http/writtenPages.ts';
 export {log, reportError} from './log.ts';
 export {decodeCursor, encodeCursor, toPage} from './paging.ts';
-export {refund, spend, trySpend, type Allowance} from './rateLimits.ts';
+export {
+  hasSpent,
+  refund,
+  spend,
+  trySpend,
+  type Allowance,
+} from './rateLimits.ts';
 export {digest, newToken} from './secrets.ts';
 export {dropCachedSessions, type Caller} from './sessions.ts';
 export type {Signal} from './signals.ts';

@@ -75,6 +75,15 @@ export const trySpend = async (
   key: string,
 ): Promise<boolean> => (await count(tx, allowance, key)) === null;
 
+export async function hasSpent(
+  tx: Transaction,
+  allowance: Allowance,
+  key: string,
+): Promise<boolean> {
+  const mine = eq(rateCounts.key, keyOf(allowance, key));
+  return (await tx.db.$count(rateCounts, mine)) > 0;
+}
+
 /** Takes back uses, where only failures should count. */
 export async function refund(
   tx: Transaction,

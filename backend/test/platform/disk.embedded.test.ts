@@ -3,7 +3,8 @@ import {join} from 'node:path';
 import {minutes} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
-import {openEmbedded} from '../../src/platform/database/embedded.ts';
+import {openEmbedded} from '../../src/platform/database/embedded/open.ts';
+import {startPglite} from '../../src/platform/database/embedded/pglite.ts';
 import {newDatabase, runSteka, until} from '../support/index.ts';
 
 afterEach(() => {
@@ -22,8 +23,12 @@ async function open() {
 }
 
 test('a commit ends only once its log is on the disk', async () => {
-  const {db, folder} = await open();
-  const logFolder = join(folder, 'database', 'pg_wal');
+  const {environment, remove} = await newDatabase();
+  const folder = join(environment.DATA_DIR!, 'database');
+  const pglite = await startPglite(folder);
+  onTestFinished(() => pglite.close().finally(remove));
+  await pglite.exec('create table scratch (n int)');
+  const logFolder = join(folder, 'pg_wal');
   const logFiles = fs
     .readdirSync(logFolder)
     .map(name => fs.statSync(join(logFolder, name)).ino);
@@ -32,8 +37,8 @@ test('a commit ends only once its log is on the disk', async () => {
     file => void synced.push(fs.fstatSync(file).ino),
   );
 
-  await db.transaction(async transaction => {
-    await transaction.execute(sql`insert into scratch values (0)`);
+  await pglite.transaction(async transaction => {
+    await transaction.exec('insert into scratch values (0)');
     expect(synced).toEqual([]);
   });
   expect(synced).toHaveLength(1);

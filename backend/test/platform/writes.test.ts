@@ -1,5 +1,5 @@
 import {days, minutes} from '@steka/core';
-import {sql} from 'drizzle-orm';
+import {lte, sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import {Retry, spend} from '../../src/platform/index.ts';
 import {rateCounts} from '../../src/tables/index.ts';
@@ -93,19 +93,34 @@ describe('rate limits', () => {
     expect(await passed('a')).toBe(3);
   });
 
-  test('stop a player’s writes and an address’s sign-ups at 1,200 a minute, but no reads', async () => {
+  test('stop a player’s writes and an address’s sign-ins at 1,200 a minute, but no reads', async () => {
     const ana = await server.player();
+    const {email, password} = ana;
     await ana.call('editProfile', {});
-    await server.db.update(rateCounts).set({used: 1199});
+    await server.db
+      .update(rateCounts)
+      .set({used: 1199})
+      .where(lte(rateCounts.resetsAt, server.now() + minutes(1)));
     const statuses = async () => [
       (await ana.attempt('editProfile')).status,
-      (await server.guest.attempt('signUp', newProfile())).status,
+      (await server.guest.attempt('signIn', {email, password})).status,
       (await ana.attempt('me')).status,
     ];
     expect(await statuses()).toEqual([200, 200, 200]);
     expect(await statuses()).toEqual([429, 429, 200]);
     server.jump(minutes(1));
     expect(await statuses()).toEqual([200, 200, 200]);
+  });
+
+  test('stop an address’s sign-ups at 1,000 an hour', async () => {
+    server.jump(minutes(60));
+    await server.player();
+    await server.db.update(rateCounts).set({used: 999});
+    const signUp = async () =>
+      (await server.guest.attempt('signUp', newProfile())).status;
+    expect([await signUp(), await signUp()]).toEqual([200, 429]);
+    server.jump(minutes(60));
+    expect(await signUp()).toBe(200);
   });
 });
 

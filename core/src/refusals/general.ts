@@ -76,6 +76,11 @@ export const generalRefusals = {
     'Something went wrong on our side. Try again',
     'Κάτι πήγε στραβά από τη μεριά μας. Δοκίμασε ξανά',
   ),
+  diskFull: refusal(
+    503,
+    'The server’s disk is full, so nothing can be saved just now',
+    'Ο δίσκος του διακομιστή γέμισε και προς το παρόν δεν αποθηκεύεται τίποτα',
+  ),
   unavailable: refusal(
     503,
     'The service is briefly unavailable. Try again',

@@ -5,7 +5,6 @@ interface Result<Row> {
   rows: Row[];
 }
 
-/** What the results of both drivers have in common. */
 interface Rows extends PgQueryResultHKT {
   type: Result<this['row']>;
 }
@@ -37,8 +36,11 @@ export interface Engine {
   processName: string;
   db: Db;
   transaction<Value>(run: (db: Db) => Promise<Value>): Promise<Value>;
+  /** Throws where the disk is too full to write to. */
+  requireRoom?(): void;
   /** Sends an ASCII message to the other processes, if and when the transaction commits. */
   broadcast(transaction: Db, message: string): Promise<void>;
+  /** For a process that serves, and so hears the others and waits for no statement without end. */
   listen(listener: Listener): Promise<void>;
   close(): Promise<void>;
 }

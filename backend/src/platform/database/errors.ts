@@ -23,8 +23,8 @@ export const isUnstorableValue = (error: unknown): boolean =>
 export const isDatabaseAway = (error: unknown): boolean =>
   hasCode(
     error,
-    /^(08...|53300|57P0.|25P03|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)$/,
+    /^(08...|53[13]00|57P0.|25P03|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)$/,
   ) ||
-  /^Connection terminated|timeout exceeded when trying to connect|is not queryable$|^Query read timeout|^connect ENOENT/.test(
+  /^Connection terminated|timeout exceeded when trying to connect|is not queryable$|^Query read timeout|^connect ENOENT|^diskFull$/.test(
     rootCause(error).message,
   );

@@ -1,4 +1,4 @@
-import {apiBase, enforce, Refused, type Endpoint} from '@steka/core';
+import {api, apiBase, enforce, Refused, type Endpoint} from '@steka/core';
 import express, {
   type Express,
   type Request,
@@ -14,6 +14,7 @@ import {bodyOf, paramsOf, queryOf} from './input.ts';
 import {oneClickUnsubscribe} from './oneClick.ts';
 import {describeApi} from './openApi.ts';
 import {pages} from './pages.ts';
+import {ReadLimit} from './readLimit.ts';
 import {Encoded, type Route} from './route.ts';
 import {runWrite} from './writes.ts';
 import type {WrittenPage} from './writtenPages.ts';
@@ -43,15 +44,24 @@ function handlerOf(
   route: Route,
   store: Store,
   callers: Callers,
+  readLimit: ReadLimit,
 ): RequestHandler {
   const {endpoint} = route;
   return async (request, response) => {
     const caller = await admit(callers, endpoint, request);
     const params = paramsOf(request);
+    const address = (): string =>
+      addressOf(request, store.settings.TRUST_PROXY);
     if (route.kind === 'read') {
+      const now = store.clock();
+      const kind = caller ? 'player' : 'guest';
+      await readLimit.spend(endpoint, kind, caller?.id ?? address(), now);
+      if (endpoint === api.health) {
+        store.engine.requireRoom?.();
+      }
       const answer = await route.answer({
         db: store.db,
-        now: store.clock(),
+        now,
         caller,
         params,
         query: queryOf(request, endpoint) as never,
@@ -64,9 +74,8 @@ function handlerOf(
         answer instanceof Encoded ? answer.json : JSON.stringify(answer),
       );
     } else {
-      const address = addressOf(request, store.settings.TRUST_PROXY);
       const body = (await bodyOf(request, response, endpoint)) as never;
-      const input = {caller, params, body, address};
+      const input = {caller, params, body, address: address()};
       const key = request.get('Idempotency-Key');
       sendJson(response, 200, await runWrite(store, route, input, key));
     }
@@ -103,6 +112,7 @@ export function createApp(
   if (log.isLevelEnabled('debug')) {
     app.use(logRequest);
   }
+  const readLimit = new ReadLimit();
   // Fixed paths come first, so that `/halls/:id` never takes `/halls/export`.
   for (const route of routes.toSorted(
     (a, b) => paramCount(a) - paramCount(b),
@@ -110,7 +120,7 @@ export function createApp(
     const {method, path} = route.endpoint;
     app[method.toLowerCase() as Lowercase<typeof method>](
       apiBase + path,
-      handlerOf(route, store, callers),
+      handlerOf(route, store, callers, readLimit),
     );
   }
   let openApi: string | undefined;

@@ -1,0 +1,102 @@
+import {once} from 'node:events';
+import {Duplex} from 'node:stream';
+import {Worker} from 'node:worker_threads';
+import {paths} from '../../../paths.ts';
+import {reportError} from '../../log.ts';
+
+const closeWithin = 5000;
+
+/**
+ * To the driver, the database's thread looks like a socket. Ending it closes the database. Destroying it stops the
+ * thread wherever it is, and the next connection starts another, which recovers as after a crash.
+ */
+class Connection extends Duplex {
+  readonly #threads: DatabaseThreads;
+  #worker?: Worker;
+
+  constructor(threads: DatabaseThreads) {
+    super();
+    this.#threads = threads;
+  }
+
+  setNoDelay(): void {}
+  ref(): void {}
+  unref(): void {}
+
+  async connect(): Promise<void> {
+    try {
+      const worker = await this.#threads.start();
+      // If whoever wanted it has given up waiting, it stays for the next.
+      if (!this.destroyed) {
+        this.#threads.taken();
+        this.#worker = worker
+          .on('message', (bytes: Uint8Array) => this.push(bytes))
+          .once('exit', () => this.destroy());
+        this.emit('connect');
+      }
+    } catch (error) {
+      reportError(error, 'database');
+      this.destroy();
+    }
+  }
+
+  override _read(): void {}
+
+  /** The driver corks each statement's messages, so a batch never ends inside one. */
+  override _writev(chunks: {chunk: Buffer}[], done: () => void): void {
+    const batch = Buffer.concat(chunks.map(({chunk}) => chunk));
+    this.#worker?.postMessage(new Uint8Array(batch));
+    done();
+  }
+
+  override _final(done: () => void): void {
+    this.#worker?.postMessage(null);
+    // On a full disk it cannot close, and never says so.
+    setTimeout(() => this.destroy(), closeWithin).unref();
+    done();
+  }
+
+  override _destroy(error: Error | null, done: (error: Error | null) => void) {
+    this.#worker?.terminate();
+    done(error);
+  }
+}
+
+/** Starts the threads of one folder, each only once the one before has ended. */
+export class DatabaseThreads {
+  readonly #folder: string;
+  #ended: Promise<unknown> = Promise.resolve();
+  #started?: Promise<Worker>;
+
+  constructor(folder: string) {
+    this.#folder = folder;
+  }
+
+  readonly newConnection = (): Duplex => new Connection(this);
+
+  /** Ends once a thread is ready, however long that takes. */
+  start(): Promise<Worker> {
+    return (this.#started ??= this.#spawn().catch(error => {
+      this.#started = undefined;
+      throw error;
+    }));
+  }
+
+  async #spawn(): Promise<Worker> {
+    await this.#ended;
+    const options = {workerData: this.#folder, execArgv: []};
+    const worker = new Worker(paths.databaseWorker, options);
+    this.#ended = new Promise(ended => worker.once('exit', ended));
+    await once(worker, 'message');
+    return worker.on('error', error => reportError(error, 'database'));
+  }
+
+  taken(): void {
+    this.#started = undefined;
+  }
+
+  async stop(): Promise<void> {
+    (await this.#started?.catch(() => {}))?.postMessage(null);
+    await this.#ended;
+  }
+}

@@ -1,0 +1,35 @@
+import {setTimeout as wait} from 'node:timers/promises';
+import {api, minutes, Refused, type Endpoint, type Instant} from '@steka/core';
+
+/** A minute's reads. Guests are counted by address, which a mobile network shares among many. */
+const mostReads = {player: 6000, guest: 12_000};
+/** It sends the whole directory. */
+const hallsCount = 20;
+/** Without it, a loop would keep the process as busy with refusals as it was with answers. */
+const pauseBeforeRefusal = 250;
+
+/** Counted in each process's memory, since a count in the database would cost more than most reads. */
+export class ReadLimit {
+  readonly #used = new Map<string, number>();
+  #since = 0;
+
+  async spend(
+    endpoint: Endpoint,
+    kind: keyof typeof mostReads,
+    key: string,
+    now: Instant,
+  ): Promise<void> {
+    if (Math.abs(now - this.#since) >= minutes(1)) {
+      this.#used.clear();
+      this.#since = now;
+    }
+    const cost = endpoint === api.halls ? hallsCount : 1;
+    const used = (this.#used.get(key) ?? 0) + cost;
+    this.#used.set(key, used);
+    if (used > mostReads[kind]) {
+      await wait(pauseBeforeRefusal);
+      const seconds = Math.ceil((this.#since + minutes(1) - now) / 1000);
+      throw new Refused({code: 'tooFast', params: {seconds}});
+    }
+  }
+}
