@@ -68,6 +68,7 @@ test('acceptance check 10: guest limits', async ({server, open, post}) => {
   await expect(button(page, 'Edit')).toBeHidden();
 
   await button(page, 'Ask to join').tap();
+  await button(page, 'I already have an account').tap();
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
   expect(await host.call('match', {id})).toMatchObject({pendingRequests: 0});
 

@@ -163,14 +163,22 @@ test('a guest accepts an invite by signing up, and the two follow each other', a
   await expect(
     inviters.getByRole('img', {name: 'QR code of your invite'}),
   ).toBeVisible();
-  await button(inviters, 'Copy link').tap();
+  const shownLink = text(inviters, /\/invite\//);
+  async function copy() {
+    const shown = await shownLink.innerText();
+    await button(inviters, 'Copy link').tap();
+    await expect(shownLink).not.toHaveText(shown);
+    expect(await inviters.evaluate(() => navigator.clipboard.readText())).toBe(
+      shown,
+    );
+    return shown;
+  }
+  const [link, secondLink] = [await copy(), await copy()];
   await expect(text(inviters, 'Link copied')).toBeVisible();
-  const link = await inviters.evaluate(() => navigator.clipboard.readText());
 
   const page = await open(null, link, {firstRun: true});
   await expect(text(page, 'Iris Inviter invites you to play')).toBeVisible();
   await button(page, 'Accept invite').tap();
-  await button(page, 'Create account').tap();
   await page.getByRole('textbox', {name: 'Email'}).fill('invited@example.com');
   await page
     .getByRole('textbox', {name: 'Password'})
@@ -187,7 +195,22 @@ test('a guest accepts an invite by signing up, and the two follow each other', a
   expect((await inviter.call('searchPlayers')).items).toMatchObject([
     {displayName: 'Ivan Invited', following: true},
   ]);
-  await expect(text(inviters, /\/invite\//)).not.toHaveText(link);
+
+  // The second friend's link still works, and is then taken from under them.
+  const friend = await open(await server.player(), secondLink);
+  await expect(button(friend, 'Accept invite')).toBeVisible();
+  const quicker = await server.player();
+  await quicker.call('acceptInvite', {code: secondLink.split('/').at(-1)!});
+  await button(friend, 'Accept invite').tap();
+  await expect(button(friend, 'Follow')).toBeVisible();
+  await friend.goto(link);
+  await button(friend, 'Follow').tap();
+  await expect(button(friend, 'Unfollow')).toBeVisible();
+  await expect(friend).toHaveURL(`/player/${inviter.id}`);
+
+  const scanned = await shownLink.innerText();
+  await quicker.call('acceptInvite', {code: scanned.split('/').at(-1)!});
+  await expect(shownLink).not.toHaveText(scanned);
 });
 
 test('a guest sees the rankings of players and halls', async ({

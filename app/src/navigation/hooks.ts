@@ -1,7 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {useMe} from 'data/account';
-import {openSignIn} from './root';
+import {askForAccount} from './root';
 import type {RouteParams, StackParams} from './routes';
 
 export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
@@ -16,7 +16,7 @@ export function useParams<Name extends keyof RouteParams>(
 }
 
 /** Gives a gate that runs an action at once for a player, and after sign-in for a guest. */
-export function useSignedIn(): (action: () => void) => void {
+export function useSignedIn(cityId?: string): (action: () => void) => void {
   const me = useMe();
-  return action => (me ? action() : openSignIn(action));
+  return action => (me ? action() : askForAccount(action, cityId));
 }

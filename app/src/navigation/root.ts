@@ -7,20 +7,42 @@ import type {StackParams} from './routes';
 export const root = createNavigationContainerRef<StackParams>();
 
 const signInRoutes = ['Welcome', 'SignIn', 'SignUp', 'ForgotPassword'];
-let resume: {routeKey: string | undefined; action?: () => void} | undefined;
+let resume:
+  | {routeKey: string | undefined; action?: () => void; cityId?: string}
+  | undefined;
+let newcomer = false;
+
+/** The app has never been used on this device, so whoever holds it is unlikely to have an account. */
+export function expectNewcomer(): void {
+  newcomer = true;
+}
 
 /** Opens sign-in over the present scene; `then` runs once the player is back on it, signed in. */
 export function openSignIn(
   then?: () => void,
   route: 'SignIn' | 'SignUp' = 'SignIn',
+  cityId?: string,
 ): void {
   if (root.isReady()) {
-    resume = {routeKey: root.getRootState()?.routes.at(-1)?.key, action: then};
+    resume = {
+      routeKey: root.getRootState()?.routes.at(-1)?.key,
+      action: then,
+      cityId,
+    };
     root.navigate(route);
   }
 }
 
+/** For a guest who wants what only a player can do, perhaps in some city. */
+export function askForAccount(then: () => void, cityId?: string): void {
+  openSignIn(then, newcomer ? 'SignUp' : 'SignIn', cityId);
+}
+
+/** The city of the game or hall that led to sign-up. */
+export const cityOfVisit = (): string | undefined => resume?.cityId;
+
 export function leaveSignIn(): void {
+  newcomer = false;
   const routes = root.getRootState()?.routes ?? [];
   const beneath = routes.findLastIndex(
     ({name}) => !signInRoutes.includes(name),

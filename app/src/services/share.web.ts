@@ -1,9 +1,10 @@
 import {copyText} from './clipboard';
 import type {ShareLink} from './types';
 
-export const shareLink: ShareLink = async ({message, url}) => {
+export const shareLink: ShareLink = async ({message, url, copyMessage}) => {
   if (!navigator.share) {
-    return (await copyText(url)) === 'done' ? 'copied' : 'failed';
+    const text = copyMessage ? `${message} ${url}` : url;
+    return (await copyText(text)) === 'done' ? 'copied' : 'failed';
   }
   try {
     await navigator.share({text: message, url});

@@ -106,6 +106,8 @@ export type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
 export type ShareLink = (link: {
   message: string;
   url: string;
+  /** Where there is no share sheet the link is copied, and with this the message too. */
+  copyMessage?: boolean;
 }) => Promise<ShareOutcome>;
 
 export type CopyText = (text: string) => Promise<Outcome>;

@@ -12,6 +12,7 @@ import {
   openNotice,
   openSignIn,
   root,
+  expectNewcomer,
 } from 'navigation/root';
 import type {StackParams, StackRoute} from 'navigation/routes';
 import {
@@ -81,6 +82,9 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
     setWide(root.getCurrentRoute()?.name === 'Scoreboard');
 
   function start(): void {
+    if (firstRun) {
+      expectNewcomer();
+    }
     // A link goes straight to what it names, even on the first run.
     if (firstRun && root.getCurrentRoute()?.name === 'Discover') {
       root.navigate('Welcome');

@@ -30,6 +30,7 @@ export const account: Translation<typeof english> = {
   signInText: 'Δημοσίευσε παιχνίδια, στείλε αιτήματα και κράτα τα σκορ σου.',
   welcomeBack: 'Καλώς ήρθες ξανά',
   createAccount: 'Φτιάξε λογαριασμό',
+  haveAccount: 'Έχω ήδη λογαριασμό',
   newHere: 'Πρώτη φορά εδώ;',
   forgot: 'Ξέχασες τον κωδικό σου;',
   email: 'Email',

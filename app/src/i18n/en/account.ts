@@ -27,6 +27,7 @@ export const account = {
   signInText: 'Post games, ask to join and keep your results.',
   welcomeBack: 'Welcome back',
   createAccount: 'Create account',
+  haveAccount: 'I already have an account',
   newHere: 'New here?',
   forgot: 'Forgot your password?',
   email: 'Email',

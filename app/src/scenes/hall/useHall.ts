@@ -34,11 +34,11 @@ export function useHall(): HallModel {
   const toast = useToast();
   const navigation = useAppNavigation();
   const {cityName} = useCities();
-  const signedIn = useSignedIn();
   const {data: detail, ...loading} = useRead('hall', {id});
   // The directory's copy opens the page at once, and offline.
   const listed = useRead('halls', {}).data?.items.find(hall => hall.id === id);
   const hall = detail ?? listed;
+  const signedIn = useSignedIn(hall?.cityId);
   const star = useWrite('starHall');
   const unstar = useWrite('unstarHall');
   // Shown from the tap until the hall has been fetched again.

@@ -9,6 +9,7 @@ import {JustStarted} from 'parts/KeepScore/JustStarted';
 import {useJustStarted} from 'parts/KeepScore/useKeepScore';
 import {MatchStory} from 'parts/MatchStory';
 import {ProposalPrompt} from 'parts/OtherTime/ProposalPrompt';
+import {Newcomer} from 'parts/Newcomer';
 import {ResultPanel} from 'parts/ResultPanel';
 import {Denial} from 'parts/ResultPanel/Denial';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
@@ -54,6 +55,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
         )
       }
       footer={step.kind && <Footer view={view} step={step} />}>
+      <Newcomer onStep={step.kind === 'join' ? step.join : undefined} />
       <MatchSummary view={view} step={step} />
       <ProposalPrompt match={match} />
       <Status view={view} />

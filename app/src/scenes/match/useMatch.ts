@@ -6,6 +6,7 @@ import {
   linkTo,
   matchTitle,
   playerName,
+  scoreLine,
   windows,
   type MatchDetail,
   type PlayerSummary,
@@ -36,7 +37,7 @@ export interface MatchView {
   /** "Sample Hall 1, Athens" */
   place: string;
   dayAndTimeOf: (iso: string) => string;
-  /** Absent where the link would show others nothing. */
+  /** Absent for a direct challenge, whose link shows others nothing, until there is a score to share. */
   share: (() => void) | undefined;
   addToCalendar: () => void;
   /** The start that was put in the calendar, where the match has moved since. */
@@ -71,10 +72,14 @@ export function useMatch(match: MatchDetail): MatchView {
     (player): player is PlayerSummary => player !== null && player.id !== myId,
   );
 
+  const score = scoreLine(match, locale);
+  const linkable = match.mode !== 'direct';
+
   async function share(): Promise<void> {
     const outcome = await shareLink({
-      message: `${title} · ${start} · ${place}`,
-      url,
+      message: [score, title, start, place].filter(Boolean).join(' · '),
+      url: linkable ? url : buildInfo.serverUrl,
+      copyMessage: score !== null,
     });
     if (outcome === 'copied') {
       toast(t('play.match.linkCopied'));
@@ -117,7 +122,7 @@ export function useMatch(match: MatchDetail): MatchView {
     when,
     place,
     dayAndTimeOf: iso => dayAndTime(Date.parse(iso), now, locale),
-    share: match.mode === 'direct' ? undefined : share,
+    share: linkable || score ? share : undefined,
     addToCalendar: putInCalendar,
     staleInCalendar:
       match.state === 'confirmed' && inCalendar !== match.startAt

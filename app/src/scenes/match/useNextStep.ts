@@ -39,7 +39,7 @@ export function useNextStep({
   hosting,
   playing,
 }: MatchView): NextStep {
-  const signedIn = useSignedIn();
+  const signedIn = useSignedIn(match.hall.cityId);
   const join = useWrite(match.mode === 'pick' ? 'askToJoin' : 'claimMatch');
   const may = (action: MatchAction): boolean => match.actions.includes(action);
   const resultStep = usePinnedStep(match);

@@ -1,3 +1,4 @@
+import {Button} from 'components/Button';
 import {Field} from 'components/Field';
 import {emailKeys} from 'components/Field/emailKeys';
 import {Screen} from 'components/Screen';
@@ -13,7 +14,7 @@ import {useSignUp} from './useSignUp';
 
 export function SignUpScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
+  const {goBack, navigate} = useAppNavigation();
   const form = useSignUp();
   return (
     <Screen
@@ -26,6 +27,12 @@ export function SignUpScene(): ReactNode {
           label={t('account.createAccount')}
         />
       }>
+      <Button
+        variant="text"
+        online={false}
+        label={t('account.haveAccount')}
+        onPress={() => navigate('SignIn', undefined, {pop: true})}
+      />
       <Section title={t('account.signInDetails')}>
         <Field
           label={t('account.email')}

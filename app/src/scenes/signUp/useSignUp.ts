@@ -1,7 +1,7 @@
 import type {Input} from '@steka/client';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale} from 'i18n';
-import {leaveSignIn} from 'navigation/root';
+import {cityOfVisit, leaveSignIn} from 'navigation/root';
 import type {ProfileValues} from 'parts/ProfileFields';
 
 interface Values extends ProfileValues {
@@ -15,7 +15,7 @@ export function useSignUp(): ApiForm<Values> {
   return useApiForm<'signUp', Values>('signUp', {
     defaultValues: {
       displayName: '',
-      cityId: '',
+      cityId: cityOfVisit() ?? '',
       category: '',
       email: '',
       password: '',
