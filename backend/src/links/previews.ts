@@ -101,7 +101,7 @@ export async function previewMatch(input: PageInput): Promise<Preview> {
   if (score) {
     return {...common, title: score, facts: [game, ...facts]};
   }
-  const open = match.state === 'open';
+  const open = match.state === 'open' && !match.hostBooked;
   const host = playerName(match.host, locale);
   return {
     ...common,

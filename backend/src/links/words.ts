@@ -9,7 +9,8 @@ const en = {
   reliable: (percent: number, matches: number) =>
     `Reliable ${percent}% of ${matches}`,
   states: {
-    open: 'The seat is free',
+    /** Said only of a post whose host has since been booked for that time. */
+    open: 'The host can now play only at another time',
     confirmed: 'The seat is taken',
     awaitingResult: 'Waiting for the result',
     completed: 'Waiting for the result',
@@ -39,7 +40,7 @@ const el: typeof en = {
   reliable: (percent, matches) =>
     `Αξιοπιστία ${percent}% · ${matches} ${matches === 1 ? 'αγώνας' : 'αγώνες'}`,
   states: {
-    open: 'Η θέση είναι ελεύθερη',
+    open: 'Γίνεται πια μόνο σε άλλη ώρα',
     confirmed: 'Βρέθηκε αντίπαλος',
     awaitingResult: 'Περιμένει αποτέλεσμα',
     completed: 'Περιμένει αποτέλεσμα',

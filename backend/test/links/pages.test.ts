@@ -101,6 +101,15 @@ test('who took the seat and the score show only once the result counts', async (
   expect((await visit(`/match/${id}`)).og.title).toBe('Anna 5–3 Babis');
 });
 
+test('a post whose host has been booked for that time offers no seat', async () => {
+  const [host, rival] = await games.pair();
+  const {id} = await games.post(host);
+  await games.seat(host, rival);
+  const {og, body} = await visit(`/match/${id}`);
+  expect(og.description).toContain('only at another time');
+  expect(body).not.toContain('Ask to join');
+});
+
 test('a link that a guest may not see is the same plain page as one that names nothing', async () => {
   const [host, rival] = await games.pair();
   const {id} = await games.post(host, {mode: 'direct', challengedId: rival.id});

@@ -45,7 +45,7 @@ export function Newcomer({onStep}: Props): ReactNode {
             .map(({value, label}) => (
               <Button
                 key="other"
-                variant="text"
+                variant="outline"
                 online={false}
                 label={label}
                 onPress={() => setLocale(value)}

@@ -28,7 +28,7 @@ export function SignUpScene(): ReactNode {
         />
       }>
       <Button
-        variant="text"
+        variant="outline"
         online={false}
         label={t('account.haveAccount')}
         onPress={() => navigate('SignIn', undefined, {pop: true})}
