@@ -76,6 +76,13 @@ describe.each([
     ).toBeNull();
   });
 
+  test('starts its background handlers, and leaves the app until a screen is wanted', () => {
+    const entry = read(bundle).split('\n__d(').find(code => code.includes("registerComponent('Steka'"));
+    expect(entry).toMatch(/\.hearTaps\)?\(\)/);
+    expect(entry).toContain('.backgroundTask.define(');
+    expect(entry).toMatch(/'Steka', .*\(_dependencyMap\[\d+\]\)\.App\b/);
+  });
+
   test('holds nothing meant for the browser or the other phone', () => {
     expect(
       sources.filter(file =>

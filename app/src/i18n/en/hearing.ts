@@ -16,7 +16,6 @@ export const hearing = {
     muted: 'You have turned off emails about requests.',
   },
   sendLink: 'Send the verification link',
-  linkSent: 'The link is on its way. Look in your spam folder too.',
   unreachable:
     'While Steka is closed nothing will reach you. Look here again before the game.',
   lookReminder: 'Did you get the seat? Check your request',

@@ -76,7 +76,7 @@ function ByMail({
 }): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const resend = useWriteWithToast('sendVerification', t('hearing.linkSent'));
+  const resend = useWriteWithToast('sendVerification', t('mail.ask.sent'));
   const steps: Partial<Record<typeof way, ButtonProps>> = {
     unverified: {
       label: t('hearing.sendLink'),
