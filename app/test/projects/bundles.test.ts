@@ -77,7 +77,9 @@ describe.each([
   });
 
   test('starts its background handlers, and leaves the app until a screen is wanted', () => {
-    const entry = read(bundle).split('\n__d(').find(code => code.includes("registerComponent('Steka'"));
+    const entry = read(bundle)
+      .split('\n__d(')
+      .find(code => code.includes("registerComponent('Steka'"));
     expect(entry).toMatch(/\.hearTaps\)?\(\)/);
     expect(entry).toContain('.backgroundTask.define(');
     expect(entry).toMatch(/'Steka', .*\(_dependencyMap\[\d+\]\)\.App\b/);

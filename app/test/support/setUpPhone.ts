@@ -3,6 +3,11 @@ import {NativeModules} from 'react-native';
 import {phone} from './phone';
 
 Object.assign(NativeModules, phone);
+// React Native sets this as it starts. Without it, React Navigation behaves as on a server and updates its callbacks late.
+Object.defineProperty(globalThis, 'navigator', {
+  value: {product: 'ReactNative'},
+  configurable: true,
+});
 
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
