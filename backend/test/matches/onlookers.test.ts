@@ -1,5 +1,8 @@
 import {hours, minutes} from '@steka/core';
+import {sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
+import {knownMigrations} from '../../src/platform/database/migrate.ts';
+import {ratings} from '../../src/tables/index.ts';
 import {gamesOn, win} from '../support/games.ts';
 import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
@@ -103,6 +106,41 @@ describe('a comment', () => {
     }
     expect(await commentsOn(silent)).toEqual([]);
     expect(await commentsOn(reporter)).toEqual([rating.comment]);
+  });
+
+  test('from the first release is withheld by the same rules', async () => {
+    const [subject, author, blocked] = await players(3);
+    const silent = await start(author, subject);
+    await author.call('reportResult', {id: silent, ...win(author)});
+    await server.advance(hours(73));
+    await author.call('rateOpponent', {id: silent, ...rating});
+    await subject.call('rateOpponent', {id: silent, ...rating});
+    for (const rater of [author, blocked]) {
+      await rater.call('rateOpponent', {
+        id: await play(subject, rater),
+        ...rating,
+      });
+    }
+    await subject.call('block', {id: blocked.id});
+    const stored = () =>
+      server.db
+        .select()
+        .from(ratings)
+        .orderBy(ratings.matchId, ratings.raterId);
+    const byToday = await stored();
+    expect(
+      byToday.filter(
+        ({rateeId, commentWithheld}) =>
+          rateeId === subject.id && commentWithheld,
+      ),
+    ).toHaveLength(2);
+
+    await server.db.update(ratings).set({commentWithheld: false});
+    const backfill = knownMigrations()
+      .flatMap(migration => migration.sql)
+      .find(statement => statement.includes('set comment_withheld'));
+    await server.db.execute(sql.raw(backfill!));
+    expect(await stored()).toEqual(byToday);
   });
 
   test('cannot be sent across a block, in either direction', async () => {
