@@ -154,3 +154,17 @@ test('a hall’s poster opens that hall in the app’s scanner, and another serv
   await scanPoster();
   await expect(text(phone, 'That is not a Steka code')).toBeVisible();
 });
+
+test('retiring a hall first says how many games it touches', async ({
+  server,
+  desk,
+  post,
+}) => {
+  const {id} = await server.hall();
+  await post(await server.player(), {hallId: id});
+  await desk.goto(`/staff/halls/${id}`);
+  await desk.getByLabel('Retired').check();
+  await expect(
+    text(desk, 'Open posts that will end: 1. Confirmed matches that stay: 0.'),
+  ).toBeVisible();
+});

@@ -19,7 +19,7 @@ test('acceptance check 1: posting a carom game', async ({server, open, at}) => {
   await radio(page, /^Sample Hall 1 /).tap();
   await radio(page, 'Tomorrow').tap();
   await radio(page, '20:00').tap();
-  await expect(text(page, /^Tue \d+ \w+$/)).toBeVisible();
+  await expect(text(page, /· Tomorrow, 20:00$/)).toBeVisible();
   await button(page, 'Post').tap();
   await expect(text(page, 'No requests yet')).toBeVisible();
 

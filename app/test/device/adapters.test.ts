@@ -91,7 +91,9 @@ describe('the calendar', () => {
   };
 
   test('moves the entry that it has for the match, and adds no second one', async () => {
-    calendar.findAllEvents.mockResolvedValueOnce([
+    calendar[
+      android ? 'findAllEvents' : 'fetchAllEvents'
+    ].mockResolvedValueOnce([
       {id: '8', description: 'Dentist'},
       {id: '9', [android ? 'description' : 'url']: entry.url},
     ]);

@@ -77,6 +77,7 @@ export const phone = {
       {id: '7', allowsModifications: true, isPrimary: true},
     ]),
     findAllEvents: resolves([] as object[]),
+    fetchAllEvents: resolves([] as object[]),
     saveEvent: resolves('event'),
   },
   RNCNetInfo: {
