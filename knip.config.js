@@ -27,7 +27,10 @@ export default {
     },
     app: {
       // A platform's twin is imported under its sibling's name.
-      entry: ['web/main.ts', 'src/**/*.{web,android,ios}.{ts,tsx}'],
+      entry: [
+        'web/{main,serviceWorker}.ts',
+        'src/**/*.{web,android,ios}.{ts,tsx}',
+      ],
       // Loaded by Babel, by the code that it writes, or by React Native's command.
       ignoreDependencies: [
         '@babel/runtime',

@@ -3,7 +3,7 @@ import {button, expect, radio, test, text} from './support/index.ts';
 
 const scriptBudget = 450_000;
 
-test('a shared link shows its match with at most 450 KB of script', async ({
+test('a shared link shows its match with at most 450 KB of script, and loads the feed only on going back', async ({
   server,
   open,
   post,
@@ -19,6 +19,11 @@ test('a shared link shows its match with at most 450 KB of script', async ({
   const total = sizes.reduce((sum, size) => sum + size.responseBodySize, 0);
   expect(total).toBeGreaterThan(0);
   expect(total).toBeLessThanOrEqual(scriptBudget);
+
+  const asked = (await page.requests()).map(request => request.url());
+  expect(asked.filter(url => /\/(feed|halls)\b/.test(url))).toEqual([]);
+  await button(page, 'Back').tap();
+  await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
 });
 
 test('a newcomer reads the game and taps its button before any script has come, and signs up into it', async ({

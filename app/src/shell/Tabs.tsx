@@ -2,8 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
+import {useMe} from 'data/account';
 import type {TabParams} from 'navigation/routes';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {tabs} from 'scenes/screens';
 import {TabBar, tabNames} from './TabBar';
 
@@ -14,11 +16,20 @@ const drawTabBar = (props: BottomTabBarProps): ReactNode => (
 );
 
 export function Tabs(): ReactNode {
+  // Beneath a guest's link they wait, or the feeds and the halls would hold up what the link names.
+  const me = useMe();
+  const wanted = useIsFocused() || me !== null;
+  const [drawn, setDrawn] = useState(wanted);
+  if (wanted && !drawn) {
+    setDrawn(true);
+  }
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
-      {tabNames.map(name => (
-        <Tab.Screen key={name} name={name} component={tabs[name].Scene} />
-      ))}
-    </Tab.Navigator>
+    drawn && (
+      <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
+        {tabNames.map(name => (
+          <Tab.Screen key={name} name={name} component={tabs[name].Scene} />
+        ))}
+      </Tab.Navigator>
+    )
   );
 }

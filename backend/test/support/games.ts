@@ -34,8 +34,6 @@ export const win = (winner: {id: string}, scoreHost = 5, scoreOpp = 3) => ({
   scoreOpp,
 });
 
-export type Games = ReturnType<typeof gamesOn>;
-
 /** Takes matches through the API as far as a test needs them, in a hall of their own unless the terms name one. */
 export function gamesOn(server: TestServer) {
   let home: Promise<{id: string}> | undefined;
