@@ -3,6 +3,7 @@ import {hours, minutes} from '@steka/core';
 import {startTestServer, type Player} from '../backend/test/support/index.ts';
 import {
   startMailServer,
+  tokenIn,
   type MailServer,
 } from '../backend/test/support/mailServer.ts';
 import {button, expect, test as base, text} from './support/index.ts';
@@ -132,4 +133,23 @@ test('a player is asked to verify, changes their email, and chooses their mail',
   await expect
     .poll(async () => (await player.call('me')).mutedGroups)
     .toEqual(['newGames']);
+});
+
+test('a waiting post promises mail only once the email is verified', async ({
+  server,
+  mails,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  await mails.next(host.email);
+  const page = await open(host, `/match/${(await post(host)).id}`);
+  const warning = text(page, 'While Steka is closed nothing will reach you');
+  await expect(warning).toBeVisible();
+
+  await button(page, 'Send the verification link').tap();
+  const token = tokenIn(await mails.next(host.email), 'verify');
+  await server.guest.call('verifyEmail', {token});
+  await expect(text(page, `By email to ${host.email}`)).toBeVisible();
+  await expect(warning).toBeHidden();
 });
