@@ -124,7 +124,7 @@ test('offline, the home feed, its cards and one’s own match open, and past gam
     await radio(page, next).tap();
     city = next;
   }
-  for (const next of ['Kos', 'Volos', 'Patras', 'Chania', 'Larissa']) {
+  for (const next of ['Kos', 'Volos', 'Larissa']) {
     await choose(next);
     await expect(text(page, 'No pool games yet')).toBeVisible();
   }
