@@ -4,7 +4,7 @@ import {deskWidth, signInToConsole} from './support/console.ts';
 import {button, expect, radio, sampleHallId, text} from './support/index.ts';
 import {box, figure, test} from './support/matches.ts';
 
-test('a joiner says "I’ll be there", and a host at short notice is asked "Still coming?"', async ({
+test('an early Yes keeps the seat, a No to either question costs nothing, and a late cancel is explained', async ({
   open,
   post,
   advance,
@@ -32,7 +32,16 @@ test('a joiner says "I’ll be there", and a host at short notice is asked "Stil
   await button(his, 'Yes, cancel').tap();
   await expect(text(his, 'Match cancelled')).toBeVisible();
 
-  await advance(hours(11));
+  const asked = await post(anna, {mode: 'open', startAt: at(0, '16:00')});
+  await babis.call('claimMatch', asked);
+  await advance(hours(3));
+  await button(his, 'No').tap();
+  await expect(button(his, 'Give it back')).toBeVisible();
+  await expect(text(his, 'late cancel')).toHaveCount(0);
+  await button(his, 'Give it back').tap();
+  await expect(button(his, 'No')).toBeHidden();
+
+  await advance(hours(8));
   await babis.call('cancelMatch', {id});
   await his.goto('/record');
   await button(his, /^Late cancel Against Anna/).tap();
@@ -58,7 +67,7 @@ test('a dispute is corrected and withdrawn, and what silence then confirms is ap
     counter: win(babis, 1, 5),
   });
   const his = await open(babis, `/match/${id}`);
-  await button(his, 'Correct').tap();
+  await button(his, 'Change').tap();
   await expect(box(his, 'What is wrong?')).toHaveValue('I won 5-1');
   await box(his, 'Their score').fill('4');
   await button(his, 'Send dispute').tap();

@@ -287,7 +287,8 @@ export function toMatchDetail(
   const {match} = loaded;
   const request = requestOf(loaded, viewerId);
   const rating = loaded.ratings.find(({raterId}) => raterId === viewerId);
-  const awaiting = viewerId ? awaitingFrom(loaded, viewerId, now) : null;
+  const wanted = viewerId ? awaitingFrom(loaded, viewerId, now) : null;
+  const awaiting = loaded.viewerSuspended && wanted?.kind === 'report' ? null : wanted;
   return {
     ...toMatch(loaded, viewerId),
     ...(plays(match, viewerId)

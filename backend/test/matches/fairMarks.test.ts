@@ -86,6 +86,7 @@ test('a suspended player is offered, and can give, every answer and nothing else
   await server.advance(hours(72));
   const id = await report();
   const accused = await games.accuse(rival, player);
+  const unreported = await games.start(rival, player);
   await (
     await server.moderator()
   ).call('suspendPlayer', {id: player.id, reason});
@@ -93,6 +94,7 @@ test('a suspended player is offered, and can give, every answer and nothing else
   expect((await player.call('match', {id: accused})).actions).toEqual([
     'contestNoShow',
   ]);
+  expect(await player.call('match', {id: unreported})).toMatchObject({actions: [], awaiting: null});
   expect((await player.refusal('reportNoShow', {id: accused})).code).toBe(
     'suspended',
   );

@@ -110,6 +110,7 @@ export const results: Translation<typeof english> = {
     giveScoreHint: 'Αν το δεχτεί ο αντίπαλός σου, δεν χρειάζεται συντονιστής.',
     send: 'Στείλε την αμφισβήτηση',
     sent: 'Η αμφισβήτηση στάλθηκε',
+    change: 'Διόρθωση',
     correctTitle: 'Διόρθωση αμφισβήτησης',
     corrected: 'Η αμφισβήτηση διορθώθηκε',
     withdrawTitle: 'Να αποσυρθεί η αμφισβήτηση;',

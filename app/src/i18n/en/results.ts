@@ -106,7 +106,8 @@ export const results = {
     giveScoreHint: 'If {{name}} accepts it, no moderator is needed.',
     send: 'Send dispute',
     sent: 'Dispute sent',
-    correctTitle: 'Correct dispute',
+    change: 'Change',
+    correctTitle: 'Change dispute',
     corrected: 'Dispute corrected',
     withdrawTitle: 'Withdraw your dispute?',
     withdrawText:

@@ -19,7 +19,7 @@ function Amend({id}: {id: string}): ReactNode {
     <ButtonRow>
       <Button
         variant="outline"
-        label={t('results.pending.correct')}
+        label={t('results.dispute.change')}
         onPress={() => navigation.navigate('DisputeResult', {id})}
       />
       <TakeBack
