@@ -64,7 +64,7 @@ export function playerViews({
       [match('disputed'), 'αμφισβητεί'],
       [match('decided'), 'Ο συντονιστής ακύρωσε'],
       [match('accused'), 'Ένσταση έως'],
-      [match('upheld'), 'Έφεση έως'],
+      [match('upheld'), 'Επανεξέταση έως'],
       [match('unanswered'), 'δεν απάντησες εγκαίρως'],
       [match('rated'), 'Η αξιολόγησή σου'],
     ],

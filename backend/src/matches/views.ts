@@ -288,7 +288,8 @@ export function toMatchDetail(
   const request = requestOf(loaded, viewerId);
   const rating = loaded.ratings.find(({raterId}) => raterId === viewerId);
   const wanted = viewerId ? awaitingFrom(loaded, viewerId, now) : null;
-  const awaiting = loaded.viewerSuspended && wanted?.kind === 'report' ? null : wanted;
+  const awaiting =
+    loaded.viewerSuspended && wanted?.kind === 'report' ? null : wanted;
   return {
     ...toMatch(loaded, viewerId),
     ...(plays(match, viewerId)

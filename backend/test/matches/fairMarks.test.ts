@@ -1,5 +1,8 @@
+import {readFileSync} from 'node:fs';
 import {days, hours, minutes} from '@steka/core';
+import {eq, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
+import {matches, players} from '../../src/tables/index.ts';
 import {gamesOn, win} from '../support/games.ts';
 import {testPassword} from '../support/index.ts';
 import {told} from '../support/reads.ts';
@@ -30,6 +33,13 @@ test('a forgotten Play Now brings no no-show, and a false result can be appealed
 
   await stranger.call('reportResult', {id, ...win(stranger, 0, 5)});
   await server.advance(hours(73));
+  await stranger.attempt('rateOpponent', {
+    id,
+    stars: 1,
+    comment: 'Cannot play',
+  });
+  await server.advance(hours(73));
+  expect((await stranger.call('player', host)).comments).toEqual([]);
   expect(await host.call('appealResult', {id, reason})).toMatchObject({
     withModerators: true,
     resultAppeal: {until: null, reason},
@@ -94,7 +104,10 @@ test('a suspended player is offered, and can give, every answer and nothing else
   expect((await player.call('match', {id: accused})).actions).toEqual([
     'contestNoShow',
   ]);
-  expect(await player.call('match', {id: unreported})).toMatchObject({actions: [], awaiting: null});
+  expect(await player.call('match', {id: unreported})).toMatchObject({
+    actions: [],
+    awaiting: null,
+  });
   expect((await player.refusal('reportNoShow', {id: accused})).code).toBe(
     'suspended',
   );
@@ -118,4 +131,33 @@ test('a no-show that both then call off leaves no mark', async () => {
   await server.advance(days(4));
   expect((await games.card(accused)).reliability.noShows).toBe(0);
   expect((await accused.call('mySummary')).awaiting).toEqual([]);
+});
+
+test('the upgrade brings reports that the first release left running under these rules', async () => {
+  const [reporter, suspended, accused] = await games.players(3);
+  const calledOff = await games.accuse(reporter, accused);
+  const orphan = await games.accuse(suspended, accused);
+  await server.db
+    .update(matches)
+    .set({state: 'cancelled', ending: 'notPlayed'})
+    .where(eq(matches.id, calledOff));
+  await server.db
+    .update(players)
+    .set({suspended: true})
+    .where(eq(players.id, suspended.id));
+  const upgrade = readFileSync(
+    new URL('../../migrations/0003_backfill.sql', import.meta.url),
+    'utf8',
+  );
+  for (const statement of upgrade.split('--> statement-breakpoint')) {
+    if (statement.includes('update no_show_reports')) {
+      await server.db.execute(sql.raw(statement));
+    }
+  }
+  await server.advance(days(4));
+  expect((await games.card(accused)).reliability.noShows).toBe(0);
+  expect((await accused.call('match', {id: calledOff})).noShows).toMatchObject([
+    {state: 'withdrawn'},
+  ]);
+  expect((await accused.call('match', {id: orphan})).withModerators).toBe(true);
 });

@@ -1,11 +1,4 @@
-import {useRead} from '@steka/client';
-import {
-  dayAndTime,
-  hallName,
-  hours,
-  windows,
-  type RecordEntry,
-} from '@steka/core';
+import {hallName, hours, windows, type RecordEntry} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -14,10 +7,10 @@ import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import {useRecordEntry} from './useRecordEntry';
 
 const looks = {
   completed: {tone: 'success', icon: 'circle-check'},
@@ -25,14 +18,17 @@ const looks = {
   lateCancel: {tone: 'warning', icon: 'clock'},
 } as const;
 
-function Explained({entry}: {entry: RecordEntry}): ReactNode {
+function Explained({
+  entry,
+  when,
+}: {
+  entry: RecordEntry;
+  when: (iso: string) => string;
+}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
   const navigation = useAppNavigation();
   const {outcome, matchId, opponent, hall, startAt, cancelledAt} = entry;
-  const when = (iso: string): string =>
-    dayAndTime(Date.parse(iso), now, locale);
   return (
     <>
       <Card>
@@ -78,9 +74,7 @@ function Explained({entry}: {entry: RecordEntry}): ReactNode {
 export function RecordEntryScene(): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {id} = useParams('RecordEntry');
-  const {data, ...read} = useRead('myRecordEntry', {id});
-  const gone = read.refusal?.code === 'notFound';
+  const {entry, read, gone, when} = useRecordEntry();
   return (
     <Screen title={t('players.entry.title')} onBack={goBack}>
       {gone ? (
@@ -91,8 +85,8 @@ export function RecordEntryScene(): ReactNode {
             text: t('players.entry.goneText'),
           }}
         />
-      ) : data ? (
-        <Explained entry={data} />
+      ) : entry ? (
+        <Explained entry={entry} when={when} />
       ) : (
         <StateView {...read} />
       )}

@@ -14,7 +14,7 @@ export const cases: typeof english = {
     kinds: {
       dispute: 'Αμφισβήτηση αποτελέσματος',
       noShow: 'Ένσταση για απουσία',
-      appeal: 'Έφεση για απουσία',
+      appeal: 'Επανεξέταση απουσίας',
       resultAppeal: 'Επανεξέταση αποτελέσματος',
       reporterGone: 'Απουσία, χωρίς τον δηλώσαντα',
       conflict: 'Αντίθετες δηλώσεις',
@@ -94,7 +94,7 @@ export const cases: typeof english = {
       noShowReported: 'Δήλωσε απουσία',
       noShowWithdrawn: 'Απέσυρε τη δήλωση απουσίας',
       noShowContested: 'Έκανε ένσταση για την απουσία',
-      noShowAppealed: 'Έκανε έφεση για την απουσία',
+      noShowAppealed: 'Ζήτησε επανεξέταση της απουσίας',
       noShowUpheld: 'Η απουσία επικυρώθηκε',
       decided: 'Απόφαση συντονιστή',
       ended: 'Ο αγώνας έληξε χωρίς να παιχτεί',
