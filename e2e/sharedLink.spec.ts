@@ -36,11 +36,21 @@ test('a newcomer reads the game and taps its button before any script has come, 
   const {id} = await post(host, {hallId: hall.id});
   const page = await open(null, '/favicon.svg', {firstRun: true});
   const scripts = Promise.withResolvers<void>();
-  await page.route('**/*.js', route =>
+  await page.route('**/assets/*', route =>
     scripts.promise.then(() => route.continue()),
   );
   await page.goto(`/match/${id}`, {waitUntil: 'commit'});
   await expect(text(page, 'Red Ball, Patras')).toBeVisible();
+  // Being in the page is not enough: a style sheet that is still on its way could keep it from being painted.
+  await page.evaluate(
+    () =>
+      new Promise(painted =>
+        new PerformanceObserver(() => painted(true)).observe({
+          type: 'paint',
+          buffered: true,
+        }),
+      ),
+  );
   await expect(text(page, 'Steka finds you a game')).toBeVisible();
   await page.getByRole('link', {name: 'Ελληνικά'}).tap();
   await page.getByRole('link', {name: 'Στείλε αίτημα'}).tap();
