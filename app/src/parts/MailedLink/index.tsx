@@ -1,4 +1,3 @@
-import type {Write, WriteName} from '@steka/client';
 import {refusalStatus} from '@steka/core';
 import {Banner} from 'components/Banner';
 import type {ButtonProps} from 'components/Button';
@@ -6,10 +5,11 @@ import {Screen} from 'components/Screen';
 import {StateView, type EmptyState} from 'components/StateView';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import type {MailedLinkState} from './useMailedLink';
 
 interface Props {
   title: string;
-  write: Pick<Write<WriteName>, 'error' | 'refusal'>;
+  link: Pick<MailedLinkState, 'error' | 'refusal'>;
   question: Omit<EmptyState, 'action'>;
   /** Takes the place of the question once it is answered. */
   outcome: Omit<EmptyState, 'icon'> | undefined;
@@ -22,7 +22,7 @@ interface Props {
 /** The page behind a link in a mail. Opening it does nothing, since mail scanners open every link. */
 export function MailedLink({
   title,
-  write: {error, refusal},
+  link: {error, refusal},
   question,
   outcome,
   instead,

@@ -1,28 +1,22 @@
-import {useWrite} from '@steka/client';
 import {Button} from 'components/Button';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MailedLink} from 'parts/MailedLink';
-import {useState, type ReactNode} from 'react';
+import {useMailedLink} from 'parts/MailedLink/useMailedLink';
+import type {ReactNode} from 'react';
 
 export function MailAnswerScene(): ReactNode {
   const t = useT();
   const {popTo, replace} = useAppNavigation();
   const {token, choice} = useParams('MailAnswer');
-  const answer = useWrite('answerByMail');
-  const [on, setOn] = useState(true);
-  const [matchId, setMatchId] = useState<string>();
-
-  async function say(yes: boolean): Promise<void> {
-    setOn(yes);
-    setMatchId((await answer.run({token, on: yes}))?.matchId);
-  }
-
+  const link = useMailedLink('answerByMail');
+  const on = link.sent?.on;
+  const matchId = link.answer?.matchId;
   const said = on ? 'saidYes' : 'saidNo';
   return (
     <MailedLink
       title={t('mail.answer.title')}
-      write={answer}
+      link={link}
       question={{
         icon: 'calendar-check',
         title: t('mail.answer.ask'),
@@ -55,9 +49,9 @@ export function MailAnswerScene(): ReactNode {
           // The button that was tapped in the mail stands out here.
           variant={yes === (choice !== 'no') ? 'hero' : 'outline'}
           label={t(yes ? 'mail.answer.yes' : 'mail.answer.no')}
-          busy={answer.busy && on === yes}
-          disabled={answer.busy}
-          onPress={() => say(yes)}
+          busy={link.busy && on === yes}
+          disabled={link.busy}
+          onPress={() => link.send({token, on: yes})}
         />
       ))}
     </MailedLink>

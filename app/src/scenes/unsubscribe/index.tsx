@@ -1,28 +1,19 @@
-import {useWrite} from '@steka/client';
-import type {NoticeGroup} from '@steka/core';
 import {Button} from 'components/Button';
 import {useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useParams} from 'navigation/hooks';
 import {MailedLink} from 'parts/MailedLink';
-import {useState, type ReactNode} from 'react';
+import {useMailedLink} from 'parts/MailedLink/useMailedLink';
+import type {ReactNode} from 'react';
 
 export function UnsubscribeScene(): ReactNode {
   const t = useT();
-  const {replace} = useAppNavigation();
   const {token} = useParams('Unsubscribe');
-  const unsubscribe = useWrite('unsubscribe');
-  const [stopped, setStopped] = useState<NoticeGroup[]>();
-  const stop = async (all: boolean): Promise<void> =>
-    setStopped((await unsubscribe.run({token, all}))?.stopped);
-  const action = {
-    label: t('mail.openSettings'),
-    online: false,
-    onPress: () => replace('Settings'),
-  };
+  const link = useMailedLink('unsubscribe');
+  const stopped = link.answer?.stopped;
   return (
     <MailedLink
       title={t('mail.unsubscribe.title')}
-      write={unsubscribe}
+      link={link}
       question={{
         icon: 'bell-off',
         title: t('mail.unsubscribe.ask'),
@@ -34,21 +25,24 @@ export function UnsubscribeScene(): ReactNode {
           text: t('mail.unsubscribe.doneText', {
             groups: stopped.map(group => t(`mail.groups.${group}`)).join(', '),
           }),
-          action,
+          action: link.toSettings,
         }
       }
-      instead={{text: t('mail.unsubscribe.spentText'), action}}>
+      instead={{
+        text: t('mail.unsubscribe.spentText'),
+        action: link.toSettings,
+      }}>
       <Button
         variant="outline"
         label={t('mail.unsubscribe.all')}
-        disabled={unsubscribe.busy}
-        onPress={() => stop(true)}
+        disabled={link.busy}
+        onPress={() => link.send({token, all: true})}
       />
       <Button
         variant="hero"
         label={t('mail.unsubscribe.these')}
-        busy={unsubscribe.busy}
-        onPress={() => stop(false)}
+        busy={link.busy}
+        onPress={() => link.send({token})}
       />
     </MailedLink>
   );

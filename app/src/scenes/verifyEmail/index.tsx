@@ -1,45 +1,36 @@
-import {useWrite} from '@steka/client';
 import {Button} from 'components/Button';
 import {useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useParams} from 'navigation/hooks';
 import {MailedLink} from 'parts/MailedLink';
-import {useState, type ReactNode} from 'react';
+import {useMailedLink} from 'parts/MailedLink/useMailedLink';
+import type {ReactNode} from 'react';
 
 export function VerifyEmailScene(): ReactNode {
   const t = useT();
-  const {replace} = useAppNavigation();
   const {token} = useParams('VerifyEmail');
-  const verify = useWrite('verifyEmail');
-  const [done, setDone] = useState(false);
-  const action = {
-    label: t('mail.openSettings'),
-    online: false,
-    onPress: () => replace('Settings'),
-  };
+  const link = useMailedLink('verifyEmail');
   return (
     <MailedLink
       title={t('mail.verify.title')}
-      write={verify}
+      link={link}
       question={{
         icon: 'mail',
         title: t('mail.verify.ask'),
         text: t('mail.verify.askText'),
       }}
       outcome={
-        done
-          ? {
-              title: t('mail.verify.done'),
-              text: t('mail.verify.doneText'),
-              action,
-            }
-          : undefined
+        link.answer && {
+          title: t('mail.verify.done'),
+          text: t('mail.verify.doneText'),
+          action: link.toSettings,
+        }
       }
-      instead={{text: t('mail.verify.spentText'), action}}>
+      instead={{text: t('mail.verify.spentText'), action: link.toSettings}}>
       <Button
         variant="hero"
         label={t('mail.verify.button')}
-        busy={verify.busy}
-        onPress={async () => setDone(!!(await verify.run({token})))}
+        busy={link.busy}
+        onPress={() => link.send({token})}
       />
     </MailedLink>
   );
