@@ -1,4 +1,4 @@
-import {amenities, hours, minutes, tags} from '@steka/core';
+import {amenities, days, hours, minutes, tags} from '@steka/core';
 import {caromTo30, gamesOn} from '../../backend/test/support/games.ts';
 import type {Player, TestServer} from '../../backend/test/support/index.ts';
 
@@ -98,11 +98,18 @@ export async function awkwardWorld(server: TestServer) {
     startAt: server.in(hours(30)),
   });
   await rival.call('sendMessage', {id: confirmed, code: 'running10'});
+  await rival.call('proposeMove', {
+    id: confirmed,
+    startAt: server.in(days(11)),
+  });
 
   await me.call('starHall', {id: hallId});
   const withRequests = await post(me, 50);
   await rival.call('askToJoin', {id: withRequests});
-  await other.call('askToJoin', {id: withRequests});
+  await other.call('askToJoin', {
+    id: withRequests,
+    startAt: server.in(days(12)),
+  });
   const asked = await post(other, 54);
   await me.call('askToJoin', {id: asked});
   const cancelled = await post(me, 58);

@@ -52,6 +52,7 @@ export function playerViews({
       [match('withRequests'), 'Μεταξύ σας'],
       [match('asked'), 'Το αίτημα στάλθηκε'],
       [match('clashing'), 'Έχεις ήδη αγώνα'],
+      [match('clashing'), 'Ώρα παιχνιδιού', 'Ζήτα άλλη ώρα'],
       [match('challenge'), 'Σε προκαλούν'],
       [match('cancelled'), 'Ακυρώθηκε'],
       [match('confirmed'), 'Θα αργήσω'],
