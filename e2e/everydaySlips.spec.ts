@@ -74,7 +74,7 @@ test('a double tap turns a switch on, and not off again', async ({
     [`/hall/${sampleHallId}`, 'Star', 'Remove star'],
     [`/player/${rival.id}`, 'Follow', 'Unfollow'],
     ['/slots', 'Pause', 'Resume'],
-    ['/', 'Save search', 'Remove saved search'],
+    ['/', 'Save search', 'Saved'],
   ] as const) {
     await page.goto(path);
     const writes = await doubleTap(

@@ -160,7 +160,7 @@ test('a form left open still posts "In 15 min", and an edit gives way when the s
   await radio(page, 'Open challenge').tap();
   await advance(hours(1));
   await button(page, 'Post').tap();
-  await expect(text(page, /Monday .*, 11:1[56]/)).toBeVisible();
+  await expect(text(page, /Today, 11:1[56]/)).toBeVisible();
 
   await button(page, 'Edit').tap();
   const {items} = await host.call('myMatches');
@@ -187,7 +187,7 @@ test('the host edits, cancels and posts again', async ({
     text(page, 'This change ends the waiting requests'),
   ).toBeVisible();
   await button(page, 'Save').tap();
-  await expect(text(page, /Monday .*, 21:00/)).toBeVisible();
+  await expect(text(page, 'Today, 21:00').first()).toBeVisible();
   await expect(text(watching, 'The game has changed')).toBeVisible();
   await expect(button(watching, 'Ask to join')).toBeVisible();
 
@@ -218,11 +218,12 @@ test('filters narrow the feed, and the bookmark saves them', async ({
   await radio(page, '8-Ball').tap();
   await expect(cards).toHaveText([/8-Ball/]);
   await button(page, 'Category').tap();
-  await radio(page, 'Category A').tap();
+  await page.getByRole('checkbox', {name: 'A', exact: true}).tap();
+  await button(page, 'Show games').tap();
   await expect(text(page, 'No games fit these filters')).toBeVisible();
 
   await button(page, 'Save search').tap();
-  await expect(button(page, 'Remove saved search')).toBeVisible();
+  await expect(button(page, 'Saved')).toBeVisible();
   expect((await player.call('mySearches')).items).toMatchObject([
     {
       discipline: 'pool',

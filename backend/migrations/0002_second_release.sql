@@ -45,6 +45,8 @@ CREATE TABLE "server_keys" (
 --> statement-breakpoint
 DROP INDEX "invites_one_unused";--> statement-breakpoint
 ALTER TABLE "player_reports" ADD COLUMN "evidence" jsonb;--> statement-breakpoint
+ALTER TABLE "slots" ADD COLUMN "last_match_id" uuid;--> statement-breakpoint
+ALTER TABLE "slots" ADD COLUMN "last_start_at" bigint;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD COLUMN "start_at" bigint;--> statement-breakpoint
 ALTER TABLE "late_cancels" ADD COLUMN "opponent_id" uuid;--> statement-breakpoint
 ALTER TABLE "late_cancels" ADD COLUMN "cancelled_at" bigint;--> statement-breakpoint
@@ -52,6 +54,8 @@ ALTER TABLE "matches" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> state
 ALTER TABLE "matches" ADD COLUMN "distance_host" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "distance_opp" integer;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "innings_limit" integer;--> statement-breakpoint
+ALTER TABLE "matches" ADD COLUMN "table_payer" text;--> statement-breakpoint
+ALTER TABLE "matches" ADD COLUMN "beginners_welcome" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "edited_at" bigint;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "proposal" jsonb;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "host_booked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -81,4 +85,5 @@ ALTER TABLE "late_cancels" ADD CONSTRAINT "late_cancels_opponent_id_players_id_f
 CREATE INDEX "matches_posted_by_city" ON "matches" USING btree ("city_id","discipline","created_at") WHERE mode <> 'direct' and source <> 'logged';--> statement-breakpoint
 CREATE INDEX "matches_challenges" ON "matches" USING btree ("challenged_id") WHERE challenged_id is not null;--> statement-breakpoint
 CREATE INDEX "no_show_reports_reporter_id_index" ON "no_show_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "notices_announced" ON "notices" USING btree ("match_id") WHERE kind in ('postAtStarredHall', 'postByFollowed', 'postForSavedSearch');--> statement-breakpoint
 CREATE INDEX "records_rules_version_index" ON "records" USING btree ("rules_version");

@@ -18,6 +18,7 @@ const ownGames: ReadName[] = [
   'myRecord',
   'myRivals',
   'rankings',
+  'mySlots',
 ];
 const follows: ReadName[] = ['player', 'searchPlayers'];
 

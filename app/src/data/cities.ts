@@ -1,8 +1,9 @@
 import {useRead, type Loading} from '@steka/client';
 import type {City, Locale} from '@steka/core';
 import {useMemo} from 'react';
-import {useAppSelector} from './hooks';
+import {useAppDispatch, useAppSelector} from './hooks';
 import {localeOf} from './settings';
+import {account, cityOnShow} from './state';
 
 interface Cities extends Loading {
   /** In the reader's alphabetical order. */
@@ -31,4 +32,16 @@ export function useCities(): Cities {
     };
   }, [data, locale]);
   return {...loading, ...named};
+}
+
+/** The city that Discover and Venues show, and a way to choose another. Null is all cities. */
+export function useCityOnShow(): [
+  string | null,
+  (cityId: string | null) => void,
+] {
+  const dispatch = useAppDispatch();
+  return [
+    useAppSelector(state => cityOnShow(state.account)),
+    cityId => dispatch(account.actions.cityChosen(cityId)),
+  ];
 }

@@ -51,6 +51,8 @@ interface Account {
   me: Me | null;
   lastPost: LastPost | null;
   recentHallIds: string[];
+  /** For Discover and Venues. Null until one is chosen; a null id is all cities. */
+  chosenCity: {id: string | null} | null;
   /** The start with which each match was last put in the calendar. */
   calendarStarts: Record<string, string>;
 }
@@ -59,6 +61,7 @@ const guest: Account = {
   me: null,
   lastPost: null,
   recentHallIds: [],
+  chosenCity: null,
   calendarStarts: {},
 };
 const recentHalls = 5;
@@ -67,6 +70,9 @@ export const account = createSlice({
   name: 'account',
   initialState: guest,
   reducers: {
+    cityChosen(state, {payload}: PayloadAction<string | null>) {
+      state.chosenCity = {id: payload};
+    },
     posted(state, {payload}: PayloadAction<LastPost>) {
       state.lastPost = payload;
       state.recentHallIds = [
@@ -90,15 +96,27 @@ export const account = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedIn, (_, {payload}) => ({...guest, me: payload.player}))
+      .addCase(signedIn, ({chosenCity}, {payload}) => ({
+        ...guest,
+        chosenCity,
+        me: payload.player,
+      }))
       .addCase(signedOut, () => guest)
       .addMatcher(isAnyOf(readAnswered, writeAnswered), (state, {payload}) => {
         const {answer} = appApi[payload.call.name as keyof AppApi];
         if (answer === appApi.me.answer) {
-          state.me = payload.answer as Me;
+          const me = payload.answer as Me;
+          // A player who moves house expects to see the new city.
+          if (state.me && state.me.cityId !== me.cityId) {
+            state.chosenCity = null;
+          }
+          state.me = me;
         }
       }),
 });
+
+export const cityOnShow = ({chosenCity, me}: Account): string | null =>
+  chosenCity ? chosenCity.id : (me?.cityId ?? null);
 
 interface Pushes {
   /** Null until the device has said. */

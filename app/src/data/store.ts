@@ -23,21 +23,29 @@ import {
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {storage} from 'services/storage';
+import {feedChoices} from './feedChoices';
 import {keptGames} from './keptGames/slice';
 import {listeners} from './listeners';
 import {migrations, storedVersion} from './migrations';
 import {server} from './server';
 import {followSession, restoreSession} from './session';
 import {localeOf} from './settings';
-import {account, pushes, settings} from './state';
+import {account, cityOnShow, pushes, settings} from './state';
 
-const reducer = combineSlices(clientReducers, settings, account, pushes, {
-  // Under a key of its own, so that saving a tap does not mean writing out the offline copy.
-  keptGames: persistReducer(
-    {key: 'steka.games', storage, timeout: 0},
-    keptGames.reducer,
-  ),
-});
+const reducer = combineSlices(
+  clientReducers,
+  settings,
+  account,
+  pushes,
+  feedChoices,
+  {
+    // Under a key of its own, so that saving a tap does not mean writing out the offline copy.
+    keptGames: persistReducer(
+      {key: 'steka.games', storage, timeout: 0},
+      keptGames.reducer,
+    ),
+  },
+);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppThunk<Result> = ThunkAction<
@@ -52,12 +60,16 @@ const host: Host = {
   localeOf,
 };
 
-/** What the app opens on: the home city's feeds and the player's upcoming matches. */
-function isOpenedOn({name, input}: Call, {account: {me}}: AppState): boolean {
+/** What the app opens on: the feeds of the home city and of the chosen one, and the player's upcoming matches. */
+function isOpenedOn({name, input}: Call, state: AppState): boolean {
+  const cities = [
+    state.account.me?.cityId,
+    cityOnShow(state.account) ?? undefined,
+  ];
   const {cityId, discipline, section, ...narrowing} = input;
   const whole = Object.values(narrowing).every(term => term === undefined);
   return name === 'feed'
-    ? whole && Boolean(discipline) && cityId === me?.cityId
+    ? whole && Boolean(discipline) && cities.some(id => id === cityId)
     : section === 'upcoming';
 }
 

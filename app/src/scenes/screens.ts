@@ -123,7 +123,7 @@ export const screens = {
   Inbox: screen('inbox', InboxScene),
   SavedSearches: screen('searches', SavedSearchesScene),
   Slots: screen('slots', SlotsScene),
-  NewSlot: screen('slots/new', NewSlotScene),
+  NewSlot: screen<{editId?: string} | undefined>('slots/new', NewSlotScene),
 
   // Results
   ReportResult: screen<{id: string}>(`${match}/:id/result`, ReportResultScene),

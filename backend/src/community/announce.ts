@@ -2,22 +2,26 @@ import {categories, categoriesAbove, days, inRange, limits} from '@steka/core';
 import {and, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
 import {sendNoticeToAll} from '../notices/send.ts';
 import {trySpend, type Transaction} from '../platform/index.ts';
+import {visibleTo} from '../players/visibility.ts';
 import {
   follows,
   hallStars,
+  isAnnouncement,
+  joinRequests,
   matches,
+  notices,
   players,
   savedSearches,
 } from '../tables/index.ts';
 
-/** A host's further posts stand in the feed, but nobody is told of them. */
+/** A host's further posts stand in the feed, but nobody is told of them. An edit that reaches new players counts as a post. */
 const announcements = {
   name: 'announce',
   max: limits.announcedPerDay,
   per: days(1),
 };
 
-/** Tells those who starred the hall, follow the host or saved a search that fits. */
+/** Tells those who starred the hall, follow the host or saved a search that fits, unless they know of the post already. */
 export async function announce(
   tx: Transaction,
   matchId: string,
@@ -46,7 +50,7 @@ export async function announce(
         eq(matches.hostBooked, false),
       ),
     );
-  if (!post || !(await trySpend(tx, announcements, post.hostId))) {
+  if (!post) {
     return;
   }
   const search = savedSearches;
@@ -79,10 +83,16 @@ export async function announce(
   const welcome = categories.filter(
     category => post.mode !== 'open' || inRange(category, post),
   );
-  await sendNoticeToAll(
-    tx,
-    sql`select player_id, kind from (${interested}) as interested
-      join ${players} on ${players.id} = player_id where ${inArray(players.category, welcome)}`,
-    {matchId, actorId: post.hostId},
+  const aware = sql`select player_id from ${notices} where ${notices.matchId} = ${matchId} and ${isAnnouncement}
+    union all select player_id from ${joinRequests} where ${joinRequests.matchId} = ${matchId}
+    union all select ${post.hostId}::uuid`;
+  const recipients = sql`select player_id, kind from (${interested}) as interested
+    join ${players} on ${players.id} = player_id
+    where ${inArray(players.category, welcome)} and player_id not in (${aware})`;
+  const {rows: someone} = await tx.db.execute(
+    sql`${recipients} and ${visibleTo(post.hostId, sql`player_id`)} limit 1`,
   );
+  if (someone.length > 0 && (await trySpend(tx, announcements, post.hostId))) {
+    await sendNoticeToAll(tx, recipients, {matchId, actorId: post.hostId});
+  }
 }

@@ -14,7 +14,8 @@ import {inviteRoutes} from './invites.ts';
 import {rankingsRoute} from './rankings.ts';
 import {eraseReports, reportRoutes} from './reports.ts';
 import {searchRoutes} from './searches.ts';
-import {deleteSlots, postFromSlot, slotRoutes} from './slots.ts';
+import {postFromSlot} from './slotPosting.ts';
+import {deleteSlots, slotRoutes} from './slots.ts';
 import {suggestionsRoute} from './suggestions.ts';
 
 async function erase(tx: Transaction, playerId: string): Promise<void> {

@@ -1,8 +1,16 @@
-import {api, limits, minutes, windows, type Instant} from '@steka/core';
+import {
+  api,
+  limits,
+  minutes,
+  windows,
+  type Instant,
+  type Rankings,
+} from '@steka/core';
 import {
   and,
   count,
   desc,
+  eq,
   gte,
   inArray,
   isNotNull,
@@ -10,6 +18,7 @@ import {
   not,
   type SQL,
 } from 'drizzle-orm';
+import {sumBy} from 'es-toolkit';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {read, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
@@ -23,10 +32,34 @@ const keptFor = minutes(5);
 const leaders = limits.rankingRows * 5;
 
 type Count = {id: string; matches: number};
-type Tally = {halls: Count[]; players: Count[]; total: number};
+interface Tally {
+  halls: Count[];
+  players: Count[];
+  /** How many players have each number of matches. */
+  spread: {matches: number; players: number}[];
+  total: number;
+}
+
+const countedSince = (since: Instant): SQL | undefined =>
+  and(isNotNull(matchSides.outcome), gte(matchSides.startAt, since));
+const isRanked = and(not(players.deleted), not(players.suspended));
+
+function loadSpread(db: Db, since: Instant): Promise<Tally['spread']> {
+  const played = db
+    .select({id: matchSides.playerId, matches: count().as('matches')})
+    .from(matchSides)
+    .where(countedSince(since))
+    .groupBy(matchSides.playerId)
+    .as('played');
+  return db
+    .select({matches: played.matches, players: count()})
+    .from(played)
+    .innerJoin(players, and(eq(players.id, played.id), isRanked))
+    .groupBy(played.matches);
+}
 
 async function countMatches(db: Db, since: Instant): Promise<Tally> {
-  const {playerId, opponentId, hallId, outcome, startAt} = matchSides;
+  const {playerId, opponentId, hallId} = matchSides;
   const leadersBy = (
     id: typeof hallId | typeof playerId,
     only?: SQL,
@@ -34,16 +67,17 @@ async function countMatches(db: Db, since: Instant): Promise<Tally> {
     db
       .select({id, matches: count()})
       .from(matchSides)
-      .where(and(isNotNull(outcome), gte(startAt, since), only))
+      .where(and(countedSince(since), only))
       .groupBy(id)
       .orderBy(desc(count()), id)
       .limit(leaders);
-  const [byHall, byPlayer] = await Promise.all([
+  const [byHall, byPlayer, spread] = await Promise.all([
     leadersBy(hallId, lt(playerId, opponentId)),
     leadersBy(playerId),
+    loadSpread(db, since),
   ]);
   const total = byHall.reduce((sum, {matches}) => sum + matches, 0);
-  return {halls: byHall, players: byPlayer, total};
+  return {halls: byHall, players: byPlayer, spread, total};
 }
 
 const idsOf = (counts: Count[]): string[] => counts.map(({id}) => id);
@@ -76,6 +110,39 @@ async function tallyAt(db: Db, now: Instant): Promise<Tally> {
   return tally;
 }
 
+/** Equal counts share a place. Whoever is on the list has the place that it shows. */
+async function placeOf(
+  db: Db,
+  now: Instant,
+  playerId: string,
+  listed: Count[],
+  {spread}: Tally,
+): Promise<Rankings['mine']> {
+  const own = listed.find(({id}) => id === playerId);
+  if (own) {
+    const {matches} = own;
+    return {
+      matches,
+      place: 1 + listed.findIndex(one => one.matches === matches),
+    };
+  }
+  const [{matches} = {matches: 0}] = await db
+    .select({matches: count()})
+    .from(matchSides)
+    .innerJoin(players, and(eq(players.id, matchSides.playerId), isRanked))
+    .where(
+      and(
+        eq(matchSides.playerId, playerId),
+        eq(matchSides.section, 'history'),
+        countedSince(now - windows.rankings),
+      ),
+    );
+  const ahead = sumBy(spread, step =>
+    step.matches > matches ? step.players : 0,
+  );
+  return matches > 0 ? {matches, place: 1 + ahead} : null;
+}
+
 export const rankingsRoute = read(api.rankings, async ({db, now, caller}) => {
   const tally = await tallyAt(db, now);
   const [listedHalls, listedPlayers] = await Promise.all([
@@ -89,18 +156,19 @@ export const rankingsRoute = read(api.rankings, async ({db, now, caller}) => {
       .where(
         and(
           inArray(players.id, idsOf(tally.players)),
-          not(players.deleted),
-          not(players.suspended),
+          isRanked,
           visibleTo(caller?.id ?? null, players.id),
         ),
       ),
   ]);
+  const leading = ranked(tally.players, listedPlayers);
   return {
+    mine: caller ? await placeOf(db, now, caller.id, leading, tally) : null,
     halls: ranked(tally.halls, listedHalls).map(row => ({
       hall: toHallSummary(row),
       matches: row.matches,
     })),
-    players: ranked(tally.players, listedPlayers).map(row => ({
+    players: leading.map(row => ({
       player: toPlayerSummary(row),
       matches: row.matches,
     })),

@@ -17,7 +17,7 @@ import {cities, halls, savedSearches} from '../tables/index.ts';
 import {listedHall} from './listedHall.ts';
 import {lockMembers} from './members.ts';
 
-type Terms = Required<Omit<SavedSearch, 'id' | 'hall'>>;
+type Terms = Required<Omit<SavedSearch, 'id' | 'hall' | 'hallRetired'>>;
 
 /** One form for each search, so that saving it twice keeps one. A hall makes the city needless. */
 function termsOf(body: BodyOf<typeof api.saveSearch>): Terms {
@@ -50,12 +50,17 @@ async function searchesOf(db: Db, playerId: string): Promise<SavedSearch[]> {
       catMin,
       catMax,
       hall: hallSummaryColumns,
+      hallRetired: halls.retired,
     })
     .from(savedSearches)
     .leftJoin(halls, eq(halls.id, hallId))
     .where(eq(savedSearches.playerId, playerId))
     .orderBy(asc(savedSearches.createdAt), asc(id));
-  return rows.map(row => ({...row, hall: row.hall && toHallSummary(row.hall)}));
+  return rows.map(row => ({
+    ...row,
+    hall: row.hall && toHallSummary(row.hall),
+    hallRetired: row.hallRetired ?? false,
+  }));
 }
 
 /** For a new player, who has no searches yet. */
@@ -104,7 +109,7 @@ export const searchRoutes = [
     await tx.db
       .insert(savedSearches)
       .values({...terms, id, playerId: caller.id, createdAt: tx.now});
-    return {...terms, id, hall};
+    return {...terms, id, hall, hallRetired: false};
   }),
 
   write(api.deleteSearch, async ({tx, caller, params}) => {

@@ -4,17 +4,16 @@ import {
   enforce,
   firstSlotStart,
   limits,
-  Refused,
-  slotAction,
+  liesAhead,
+  orRefuse,
   targetOf,
   toIso,
-  windows,
   type Instant,
   type RecurringSlot,
+  type SlotTerms,
 } from '@steka/core';
 import {and, asc, eq, type SQL} from 'drizzle-orm';
-import {toHallSummary} from '../tables/hallSummary.ts';
-import {createPost} from '../matches/service.ts';
+import {loadDetails} from '../matches/service.ts';
 import {
   read,
   setTimer,
@@ -22,27 +21,27 @@ import {
   type Db,
   type Transaction,
 } from '../platform/index.ts';
-import {lockPlayers} from '../players/locks.ts';
 import {screen} from '../screening/index.ts';
+import {toHallSummary} from '../tables/hallSummary.ts';
 import {halls, slots} from '../tables/index.ts';
 import {listedHall} from './listedHall.ts';
 import {lockMembers} from './members.ts';
-
-type Slot = typeof slots.$inferSelect;
-
-const ownSlot = (playerId: string, id: string): SQL | undefined =>
-  and(eq(slots.id, id), eq(slots.playerId, playerId));
+import {storeSlot, type Slot} from './slotPosting.ts';
 
 async function listSlots(
-  db: Db,
-  which: SQL | undefined,
+  {db, now}: {db: Db; now: Instant},
+  playerId: string,
 ): Promise<RecurringSlot[]> {
   const rows = await db
     .select()
     .from(slots)
     .innerJoin(halls, eq(halls.id, slots.hallId))
-    .where(which)
+    .where(eq(slots.playerId, playerId))
     .orderBy(asc(slots.weekday), asc(slots.time), asc(slots.id));
+  const postIds = rows.flatMap(row => row.slots.lastMatchId ?? []);
+  const posts = (await loadDetails(db, postIds, playerId, now)).filter(
+    liesAhead,
+  );
   return rows.map(({slots: slot, halls: hall}) => ({
     id: slot.id,
     weekday: slot.weekday,
@@ -51,70 +50,51 @@ async function listSlots(
     paused: slot.paused,
     hall: toHallSummary(hall),
     nextStartAt: slot.paused || hall.retired ? null : toIso(slot.nextStartAt),
+    posted: posts.find(({id}) => id === slot.lastMatchId) ?? null,
   }));
 }
 
-async function loadSlot(
-  db: Db,
-  playerId: string,
-  id: string,
-): Promise<RecurringSlot> {
-  const [slot] = await listSlots(db, ownSlot(playerId, id));
-  if (!slot) {
-    throw new Refused('notFound');
-  }
-  return slot;
+async function lockSlots(tx: Transaction, playerId: string): Promise<Slot[]> {
+  await lockMembers(tx, playerId);
+  return tx.db.select().from(slots).where(eq(slots.playerId, playerId));
 }
 
-async function schedule(
-  tx: Transaction,
-  {id, paused, nextStartAt}: Pick<Slot, 'id' | 'paused' | 'nextStartAt'>,
-): Promise<void> {
-  await tx.db.update(slots).set({paused, nextStartAt}).where(eq(slots.id, id));
-  await setTimer(
-    tx,
-    'slot',
-    id,
-    paused ? null : nextStartAt - windows.slotLead,
+const withId = <Item extends {id: string}>(items: Item[], id: string): Item =>
+  orRefuse(
+    items.find(item => item.id === id),
+    'notFound',
   );
+
+async function saveSlot(tx: Transaction, slot: Slot): Promise<RecurringSlot> {
+  await storeSlot(tx, slot);
+  return withId(await listSlots(tx, slot.playerId), slot.id);
 }
 
-/** A post that is refused, as at a retired hall or for a suspended player, costs this week only. */
-async function tryToPost(
-  tx: Transaction,
-  slot: Slot,
-  startAt: Instant,
-): Promise<void> {
-  const post = {...slot.template, hallId: slot.hallId, startAt: toIso(startAt)};
-  try {
-    await createPost(tx, slot.playerId, post, 'recurring');
-  } catch (error) {
-    if (!(error instanceof Refused)) {
-      throw error;
-    }
-  }
-}
-
-export async function postFromSlot(tx: Transaction, id: string): Promise<void> {
-  const owners = await tx.db
-    .select({id: slots.playerId})
-    .from(slots)
-    .where(eq(slots.id, id));
-  await lockPlayers(
-    tx,
-    owners.map(owner => owner.id),
+async function checkedTerms(
+  {db}: Transaction,
+  {weekday, time, template: {hallId, ...typed}}: SlotTerms,
+  others: Slot[],
+): Promise<Pick<Slot, 'weekday' | 'time' | 'hallId' | 'template'>> {
+  const template = {...typed, ...targetOf(typed)};
+  enforce(
+    template.mode === 'direct'
+      ? {code: 'slotNotPublic', field: 'template.mode'}
+      : null,
   );
-  const [slot] = await tx.db
-    .select()
-    .from(slots)
-    .where(and(eq(slots.id, id), eq(slots.paused, false)));
-  if (slot) {
-    const {post, nextStartAt} = slotAction(slot, tx.now);
-    if (post !== null) {
-      await tryToPost(tx, slot, post);
-    }
-    await schedule(tx, {...slot, nextStartAt});
-  }
+  screen({
+    'template.note': template.note,
+    'template.targetText': template.targetText,
+  });
+  await listedHall(db, hallId, 'template.hallId');
+  const repeats = others.some(
+    other =>
+      other.weekday === weekday &&
+      other.time === time &&
+      other.hallId === hallId &&
+      other.template.game === template.game,
+  );
+  enforce(repeats ? 'slotExists' : null);
+  return {weekday, time, hallId, template};
 }
 
 /** Gives the number deleted. */
@@ -133,66 +113,52 @@ export async function deleteSlots(
 }
 
 export const slotRoutes = [
-  read(api.mySlots, async ({db, caller}) => ({
-    items: await listSlots(db, eq(slots.playerId, caller.id)),
+  read(api.mySlots, async ({db, now, caller}) => ({
+    items: await listSlots({db, now}, caller.id),
     next: null,
   })),
 
   write(api.createSlot, async ({tx, caller, body}) => {
-    const {hallId, ...typed} = body.template;
-    const template = {...typed, ...targetOf(typed)};
-    enforce(
-      template.mode === 'direct'
-        ? {code: 'slotNotPublic', field: 'template.mode'}
-        : null,
-    );
-    screen({
-      'template.note': template.note,
-      'template.targetText': template.targetText,
-    });
-    await listedHall(tx.db, hallId, 'template.hallId');
-    await lockMembers(tx, caller.id);
-    const held = await tx.db.$count(slots, eq(slots.playerId, caller.id));
-    enforce(
-      held < limits.slots
-        ? null
-        : {code: 'tooManySlots', params: {max: limits.slots}},
-    );
-
-    const slot = {
-      ...body,
+    const held = await lockSlots(tx, caller.id);
+    const terms = await checkedTerms(tx, body, held);
+    const max = limits.slots;
+    enforce(held.length < max ? null : {code: 'tooManySlots', params: {max}});
+    return saveSlot(tx, {
+      ...terms,
       id: randomUUID(),
       playerId: caller.id,
-      hallId,
-      template,
       paused: false,
-      nextStartAt: firstSlotStart(body, tx.now),
-    };
-    await tx.db.insert(slots).values(slot);
-    await schedule(tx, slot);
-    return loadSlot(tx.db, caller.id, slot.id);
+      nextStartAt: firstSlotStart(terms, tx.now),
+      lastMatchId: null,
+      lastStartAt: null,
+    });
+  }),
+
+  write(api.editSlot, async ({tx, caller, params, body}) => {
+    const held = await lockSlots(tx, caller.id);
+    const before = withId(held, params.id);
+    const others = held.filter(slot => slot !== before);
+    const slot = {...before, ...(await checkedTerms(tx, body, others))};
+    if (slot.weekday !== before.weekday || slot.time !== before.time) {
+      slot.nextStartAt = firstSlotStart(slot, tx.now);
+    }
+    return saveSlot(tx, slot);
   }),
 
   write(api.pauseSlot, async ({tx, caller, params, body: {paused}}) => {
-    await lockMembers(tx, caller.id);
-    const slot = await loadSlot(tx.db, caller.id, params.id);
-    if (slot.paused !== paused) {
-      await schedule(tx, {
-        id: slot.id,
-        paused,
-        nextStartAt: firstSlotStart(slot, tx.now),
-      });
-    }
-    return loadSlot(tx.db, caller.id, slot.id);
+    const slot = withId(await lockSlots(tx, caller.id), params.id);
+    return saveSlot(
+      tx,
+      slot.paused === paused
+        ? slot
+        : {...slot, paused, nextStartAt: firstSlotStart(slot, tx.now)},
+    );
   }),
 
   write(api.deleteSlot, async ({tx, caller, params}) => {
     await lockMembers(tx, caller.id);
-    enforce(
-      (await deleteSlots(tx, ownSlot(caller.id, params.id)))
-        ? null
-        : 'notFound',
-    );
+    const own = and(eq(slots.id, params.id), eq(slots.playerId, caller.id));
+    enforce((await deleteSlots(tx, own)) ? null : 'notFound');
     return {};
   }),
 ];

@@ -1,14 +1,26 @@
 import {
   orRefuse,
+  type Instant,
   type MatchDetail,
   type Command,
   type MatchUpdate,
 } from '@steka/core';
-import type {Transaction} from '../platform/index.ts';
+import type {Db, Transaction} from '../platform/index.ts';
 import type {Admit} from '../players/locks.ts';
 import {loadMatches} from './load.ts';
 import {runCommandAs} from './commands.ts';
 import {toMatchDetail} from './views.ts';
+
+/** For matches that the caller knows to be this player's own. */
+export async function loadDetails(
+  db: Db,
+  ids: string[],
+  playerId: string,
+  now: Instant,
+): Promise<MatchDetail[]> {
+  const loaded = await loadMatches(db, ids, playerId);
+  return loaded.map(one => toMatchDetail(one, playerId, now));
+}
 
 /** The match as it stands after the player's command, read anew since the command may have changed its players' records. */
 export async function detailAfter(
@@ -16,8 +28,8 @@ export async function detailAfter(
   playerId: string,
   {match}: MatchUpdate,
 ): Promise<MatchDetail> {
-  const [loaded] = await loadMatches(tx.db, [match.id], playerId);
-  return toMatchDetail(orRefuse(loaded, 'notFound'), playerId, tx.now);
+  const [detail] = await loadDetails(tx.db, [match.id], playerId, tx.now);
+  return orRefuse(detail, 'notFound');
 }
 
 interface MatchCall<Body> {

@@ -2,7 +2,13 @@
 import {
   disciplineOf,
   fields,
+  fromHallTime,
+  hostCategoriesOf,
   limits,
+  liveHeadStart,
+  minutes,
+  windows,
+  type Category,
   type FeedFilter,
   type Instant,
   type Match,
@@ -25,6 +31,10 @@ type FeedRow = Listing & {rank: Instant};
 interface Terms extends FeedFilter {
   viewerId?: string | null;
   now?: Instant;
+  categories?: Category[];
+  dayStart?: Instant;
+  dayEnd?: Instant;
+  lowestRank?: Instant;
   afterRank?: Instant;
   afterId?: string;
 }
@@ -45,6 +55,9 @@ const conditions = {
   hall: sql`m.hall_id = ${term('hallId', 'uuid')}`,
   hallCity: sql`h.city_id = ${term('cityId')}`,
   category: sql`p.category = ${term('category')}`,
+  range: sql`${term('categories', 'text[]')} @> array[p.category]`,
+  day: sql`m.feed_rank >= ${term('lowestRank', 'bigint')} and m.feed_rank < ${term('dayEnd', 'bigint')}
+    and m.start_at >= ${term('dayStart', 'bigint')} and m.start_at < ${term('dayEnd', 'bigint')}`,
   after: sql`(m.feed_rank, m.id) > (${term('afterRank', 'bigint')}, ${term('afterId', 'uuid')})`,
 };
 type Condition = keyof typeof conditions;
@@ -56,6 +69,8 @@ function conditionsOf({
   cityId,
   hallId,
   category,
+  categories,
+  date,
   afterId,
 }: Terms): Condition[] {
   const used: Record<Condition, unknown> = {
@@ -65,6 +80,8 @@ function conditionsOf({
     hall: hallId,
     hallCity: cityId && hallId,
     category,
+    range: categories,
+    day: date,
     after: afterId,
   };
   return (Object.keys(used) as Condition[]).filter(name => used[name]);
@@ -98,6 +115,17 @@ function readRows(db: Db, terms: Terms): Promise<FeedRow[]> {
   return statement(db, terms);
 }
 
+/** A day is one stretch of each feed index. Live tables lie before it, so only a day that can have any begins there. */
+function dayTerms(date: string, now: Instant): Terms {
+  const dayStart = fromHallTime(date, '00:00');
+  const mayBeLive = dayStart <= now + windows.latestLiveStart;
+  return {
+    dayStart,
+    dayEnd: fromHallTime(date, '23:59') + minutes(1),
+    lowestRank: dayStart - (mayBeLive ? liveHeadStart : 0),
+  };
+}
+
 /** A sort value and the id that breaks its ties. */
 const keyset = z.tuple([z.int(), fields.id]);
 
@@ -110,6 +138,8 @@ export async function loadFeed(
   const [afterRank, afterId] = cursor ? decodeCursor(cursor, keyset) : [];
   const rows = await readRows(db, {
     ...filter,
+    ...(filter.date && dayTerms(filter.date, now)),
+    categories: hostCategoriesOf(filter),
     now,
     viewerId,
     afterRank,

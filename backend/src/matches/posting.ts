@@ -12,7 +12,7 @@ import {
   type MatchUpdate,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, setTimer, type Transaction} from '../platform/index.ts';
+import {prepared, type Transaction} from '../platform/index.ts';
 import {
   activePlayer,
   lockPlayers,
@@ -108,10 +108,6 @@ export async function createPost(
   const update = applyCommand(draft, now, publishPost);
   await limitPost(tx, update.match, null);
   await storeUpdate(tx, null, update);
-  if (!challengedId) {
-    // Telling those who starred the hall is left to a timer, so that posting is as quick in a popular hall.
-    await setTimer(tx, 'announce', update.match.id, now);
-  }
   return update;
 }
 

@@ -22,6 +22,7 @@ import {
 } from '../tables/index.ts';
 import {runCommandOnAll, runStaffCommand} from './commands.ts';
 
+export {loadDetails} from './answers.ts';
 export {createPost} from './posting.ts';
 
 /** The games ahead that these players host, hold a seat in, are challenged to or have asked to join. */

@@ -1,5 +1,6 @@
 import {
   countsInRecord,
+  mayReachMore,
   nextDeadline,
   otherPlayer,
   pendingRequests,
@@ -181,6 +182,10 @@ export async function storeChanges(
     await storeSides(tx, before, update);
     if (!before || dueAtOf(update) !== dueAtOf(before)) {
       await setTimer(tx, 'match', update.match.id, dueAtOf(update));
+    }
+    if (mayReachMore(before?.match, update.match)) {
+      // Telling those who starred the hall is left to a timer, so that posting is as quick in a popular hall.
+      await setTimer(tx, 'announce', update.match.id, tx.now);
     }
   }
   await sendNotices(tx, notices);

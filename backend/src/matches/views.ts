@@ -168,6 +168,8 @@ export function toCard({match, host, hall}: CardRows): Omit<Match, 'asked'> {
       'mode',
       'catMin',
       'catMax',
+      'tablePayer',
+      'beginnersWelcome',
       'state',
       'hostBooked',
       'source',

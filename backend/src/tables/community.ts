@@ -118,6 +118,9 @@ export const slots = pgTable(
     paused: boolean().notNull(),
     /** The start of the next game to post. */
     nextStartAt: instant().notNull(),
+    /** The last game that it posted, and that game's start as posted. */
+    lastMatchId: uuid(),
+    lastStartAt: instant(),
   },
   table => [index().on(table.playerId)],
 );

@@ -52,6 +52,8 @@ export const matches = pgTable(
     mode: text().$type<MatchEntry['mode']>().notNull(),
     catMin: text().$type<MatchEntry['catMin']>().notNull(),
     catMax: text().$type<MatchEntry['catMax']>().notNull(),
+    tablePayer: text().$type<MatchEntry['tablePayer']>(),
+    beginnersWelcome: boolean().notNull().default(false),
     liveUntil: instant(),
     state: text().$type<MatchEntry['state']>().notNull(),
     ending: text().$type<MatchEntry['ending']>(),

@@ -1,4 +1,4 @@
-import type {Game, NoticeKind} from '@steka/core';
+import {announcementKinds, type Game, type NoticeKind} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {
   bigserial,
@@ -33,6 +33,11 @@ export const resetLinks = pgTable('reset_links', {
   expiresAt: instant().notNull(),
 });
 
+/** Written out, since the planner must see that a query's condition is the index's. */
+export const isAnnouncement = sql.raw(
+  `kind in ('${announcementKinds.join("', '")}')`,
+);
+
 /** Without foreign keys or an index on `id`, which would make a notice to 10,000 players several times slower. */
 export const notices = pgTable(
   'notices',
@@ -60,6 +65,7 @@ export const notices = pgTable(
       .on(table.playerId)
       .where(sql`not read`),
     index().on(table.createdAt),
+    index('notices_announced').on(table.matchId).where(isAnnouncement),
   ],
 );
 

@@ -3,13 +3,13 @@ import {limits} from '@steka/core';
 import {eq, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {announce} from '../../src/community/announce.ts';
-import {notices} from '../../src/tables/index.ts';
+import {halls, notices} from '../../src/tables/index.ts';
 import {useServer} from '../support/useServer.ts';
 import {gamesOn} from '../support/games.ts';
 import {noticesOf} from '../support/reads.ts';
 
 const server = useServer();
-const {pair, postOpen} = gamesOn(server);
+const {pair, postOpen, seat, terms: postTerms} = gamesOn(server);
 
 test('one post sends one notice, and none to its host or across a block', async () => {
   const {id: hallId} = await server.hall();
@@ -125,4 +125,67 @@ test('everyone is told in a hall with 2,000 stars', async () => {
   const {id} = await postOpen(await server.player(), {hallId});
   const told = sql`${eq(notices.matchId, id)} and kind = 'postAtStarredHall'`;
   expect(await server.db.$count(notices, told)).toBe(2000);
+});
+
+test('an edit tells those whom the post now fits, once, and a range keeps out those who could not claim', async () => {
+  const [hall, otherHall] = [await server.hall(), await server.hall()];
+  const [host, fan] = await pair();
+  const [otherFan, searcher] = await pair();
+  const outsider = await server.player({category: 'C'});
+  await fan.call('starHall', {id: hall.id});
+  await otherFan.call('starHall', {id: otherHall.id});
+  const search = {discipline: 'pool', hallId: hall.id} as const;
+  await searcher.call('saveSearch', {...search, games: ['10ball']});
+  await outsider.call('saveSearch', search);
+  const first = await postTerms({
+    hallId: hall.id,
+    mode: 'open',
+    catMin: 'Pro',
+    catMax: 'A',
+  });
+  const {id} = await postOpen(host, first);
+  expect(await noticesOf(outsider)).toEqual([]);
+
+  for (const change of [
+    {catMax: 'E'},
+    {catMax: 'E', game: '10ball'},
+    {mode: 'pick', hallId: otherHall.id},
+    {mode: 'pick', game: '10ball'},
+  ] as const) {
+    await host.call('editMatch', {...first, ...change, id});
+    await server.settle();
+  }
+  expect(
+    await Promise.all([fan, otherFan, searcher, outsider].map(noticesOf)),
+  ).toEqual([
+    [['postAtStarredHall', id]],
+    [['postAtStarredHall', id]],
+    [['postForSavedSearch', id]],
+    [['postForSavedSearch', id]],
+  ]);
+});
+
+test('a post that was on hold from the start is announced when its host is freed', async () => {
+  const {id: hallId} = await server.hall();
+  const [host, fan] = await pair();
+  await fan.call('starHall', {id: hallId});
+  const booking = await seat(await server.player(), host);
+  const {id} = await postOpen(host, {hallId});
+  expect(await noticesOf(fan)).toEqual([]);
+  await host.call('cancelMatch', {id: booking.id});
+  await server.settle();
+  expect(await noticesOf(fan)).toEqual([['postAtStarredHall', id]]);
+});
+
+test('a search on a retired hall says so', async () => {
+  const [me, {id: hallId}] = [await server.player(), await server.hall()];
+  const saved = await me.call('saveSearch', {discipline: 'pool', hallId});
+  await server.db
+    .update(halls)
+    .set({retired: true})
+    .where(eq(halls.id, hallId));
+  expect(saved.hallRetired).toBe(false);
+  expect((await me.call('mySearches')).items).toEqual([
+    {...saved, hallRetired: true},
+  ]);
 });

@@ -1,4 +1,4 @@
-import {days, minutes} from '@steka/core';
+import {days, limits, minutes} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import type {Client} from '../support/index.ts';
@@ -6,7 +6,7 @@ import {useServer} from '../support/useServer.ts';
 import {gamesOn} from '../support/games.ts';
 
 const server = useServer();
-const {logWin, pair, postOpen} = gamesOn(server);
+const {logWin, pair, players: newPlayers, postOpen} = gamesOn(server);
 
 async function rankingsOf(viewer: Client) {
   const {halls, players} = await viewer.call('rankings');
@@ -65,4 +65,22 @@ test('large counts are kept for five minutes, but a block applies at once', asyn
   expect((await rankingsOf(anna)).players).toEqual([[anna.id, 500]]);
   await server.advance(minutes(5));
   expect((await rankingsOf(anna)).players).toEqual([[anna.id, 501]]);
+});
+
+test('a player has their own place, also beyond the list', async () => {
+  await server.advance(days(31));
+  const [leader, late] = await pair();
+  const regulars = await newPlayers(limits.rankingRows);
+  for (const [index, regular] of regulars.entries()) {
+    await logWin(regular, regulars.at(index - 1)!);
+  }
+  const mine = async (viewer: Client) => (await viewer.call('rankings')).mine;
+  expect([await mine(late), await mine(server.guest)]).toEqual([null, null]);
+
+  await logWin(leader, late);
+  await logWin(leader, regulars[0]!);
+  await logWin(leader, regulars[1]!);
+  expect(await mine(leader)).toEqual({place: 1, matches: 3});
+  expect(await mine(regulars[2]!)).toEqual({place: 4, matches: 2});
+  expect(await mine(late)).toEqual({place: limits.rankingRows + 2, matches: 1});
 });

@@ -4,10 +4,11 @@ import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {halls} from '../../src/tables/index.ts';
 import {useServer} from '../support/useServer.ts';
-import {raceToFive} from '../support/games.ts';
+import {gamesOn, raceToFive} from '../support/games.ts';
 import {noticesOf} from '../support/reads.ts';
 
 const server = useServer({now: '2027-03-22T10:00:00Z', frozen: true});
+const {post, seat} = gamesOn(server);
 const friday = {weekday: 5, time: '21:00'};
 
 /** A slot for Friday 21:00, made on a Monday. */
@@ -94,6 +95,9 @@ test('a retired hall or a suspension skips the week and no more', async () => {
   ]);
   await server.advanceTo(start - hours(24));
   expect(await starts()).toEqual([]);
+  expect((await host.call('myNotices')).items).toMatchObject([
+    {kind: 'slotHallRetired', detail: toIso(start)},
+  ]);
   await retire(false);
 
   const moderator = await server.moderator();
@@ -133,9 +137,68 @@ test('a bad template, or one slot too many, is refused and saves nothing', async
     ).toMatchObject({code, field: `template.${field}`});
   }
   for (let held = 1; held < limits.slots; held++) {
-    await host.call('createSlot', {...friday, template});
+    await host.call('createSlot', {
+      weekday: 2,
+      time: `20:${10 + held}`,
+      template,
+    });
   }
-  expect(await host.refusal('createSlot', {...friday, template})).toMatchObject(
-    {code: 'tooManySlots'},
-  );
+  expect(
+    await host.refusal('createSlot', {...friday, weekday: 3, template}),
+  ).toMatchObject({code: 'tooManySlots'});
+});
+
+test('a slot shows the game that it has posted until that is over, paused or not', async () => {
+  const {host, id, posts, start} = await newSlot();
+  await server.advanceTo(start - hours(5));
+  const [tonight] = await posts();
+  expect(await host.call('pauseSlot', {id, paused: true})).toMatchObject({
+    posted: {id: tonight!.id, startAt: toIso(start), state: 'open'},
+  });
+  await host.call('cancelMatch', {id: tonight!.id});
+  expect((await host.call('mySlots')).items).toMatchObject([{posted: null}]);
+});
+
+test('the owner is told of a week that a limit skips, and of a post that a clash puts on hold', async () => {
+  const {host, posts, start} = await newSlot();
+  for (let hour = 1; hour <= limits.openPostsPerDay; hour++) {
+    await post(host, {startAt: toIso(start - hours(hour))});
+  }
+  await server.advanceTo(start - hours(24));
+  expect(await noticesOf(host)).toEqual([['slotOverLimit', null]]);
+
+  await server.advanceTo(start + days(1));
+  const startAt = toIso(start + days(7) - hours(1));
+  await seat(await server.player(), host, {startAt});
+  await server.advanceTo(start + days(6));
+  const onHold = (await posts()).find(({hostBooked}) => hostBooked);
+  expect((await noticesOf(host))[0]).toEqual(['slotClashes', onHold!.id]);
+});
+
+test('the same slot is refused, as a new one and as an edit', async () => {
+  const {host, template} = await newSlot();
+  const same = {...friday, template: {...template, note: 'Other words'}};
+  const {id} = await host.call('createSlot', {...same, weekday: 2});
+  const refused = {status: 409, code: 'slotExists'};
+  expect(await host.refusal('createSlot', same)).toMatchObject(refused);
+  expect(await host.refusal('editSlot', {...same, id})).toMatchObject(refused);
+});
+
+test('an edit counts from the next post, and no date is posted twice', async () => {
+  const {host, id, template, posts, start} = await newSlot();
+  await server.advanceTo(start - hours(24));
+  await host.call('editSlot', {
+    id,
+    weekday: 5,
+    time: '23:00',
+    template: {...template, tablePayer: 'loser'},
+  });
+  await server.advance(hours(3));
+  expect(await posts()).toMatchObject([
+    {startAt: toIso(start), tablePayer: null},
+  ]);
+  await server.advance(days(7));
+  expect(await posts()).toMatchObject([
+    {startAt: toIso(start + days(7) + hours(2)), tablePayer: 'loser'},
+  ]);
 });

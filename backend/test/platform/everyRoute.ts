@@ -192,6 +192,11 @@ export function routeCases(
     ['deleteSearch', hostsOwn, {id: scene.searchId}],
     ['mySlots', signedIn],
     ['createSlot', inGoodStanding, {weekday: 2, time: '20:00', template: post}],
+    [
+      'editSlot',
+      hostsOwn,
+      {id: scene.slotId, weekday: 3, time: '20:00', template: post},
+    ],
     ['pauseSlot', hostsOwn, {id: scene.slotId, paused: true}],
     ['deleteSlot', hostsOwn, {id: scene.slotId}],
     ['createInvite', inGoodStanding],

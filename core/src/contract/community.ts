@@ -17,6 +17,7 @@ import {
   weekday,
 } from './fields.ts';
 import {hallSummary} from './halls.ts';
+import {matchDetail} from './matchViews.ts';
 import {playerSummary} from './players.ts';
 import {postTemplate} from './posts.ts';
 
@@ -38,17 +39,26 @@ const searchTerms = z.object({
   catMax: category.nullish(),
 });
 const savedSearch = searchTerms
-  .extend({id, hall: hallSummary.nullable()})
+  .extend({
+    id,
+    hall: hallSummary.nullable(),
+    /** Its hall has left the directory, so no game can fit it. */
+    hallRetired: z.boolean(),
+  })
   .meta({id: 'SavedSearch'});
 export type SavedSearch = z.output<typeof savedSearch>;
 
 const slotTerms = z.object({weekday, time: clockTime, template: postTemplate});
+export type SlotTerms = z.output<typeof slotTerms>;
 const slot = slotTerms
   .extend({
     id,
     paused: z.boolean(),
     hall: hallSummary,
+    /** The start of the next game that it will post. */
     nextStartAt: instant.nullable(),
+    /** The game that it has posted last, while that lies ahead. */
+    posted: matchDetail.nullable(),
   })
   .meta({id: 'RecurringSlot'});
 export type RecurringSlot = z.output<typeof slot>;
@@ -61,6 +71,8 @@ export type Invite = z.output<typeof invite>;
 const rankings = z.object({
   halls: z.array(z.object({hall: hallSummary, matches: count})),
   players: z.array(z.object({player: playerSummary, matches: count})),
+  /** The caller's own place, also beyond the list. Null for a guest, and with no match to count. */
+  mine: z.object({place: count, matches: count}).nullable(),
 });
 export type Rankings = z.output<typeof rankings>;
 
@@ -168,6 +180,14 @@ export const communityApi = {
     path: '/slots',
     access: 'player',
     summary: 'Post this game every week, 24 hours ahead',
+    body: slotTerms,
+    answer: slot,
+  },
+  editSlot: {
+    method: 'PUT',
+    path: '/slots/:id',
+    access: 'player',
+    summary: 'Change a slot; a game that it has posted stays as it is',
     body: slotTerms,
     answer: slot,
   },

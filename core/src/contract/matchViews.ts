@@ -11,6 +11,7 @@ import {
   requestEndings,
   requestStates,
   storyKinds,
+  tablePayers,
 } from '../terms/matches.ts';
 import {tags} from '../terms/players.ts';
 import {category, count, id, instant} from './fields.ts';
@@ -41,6 +42,8 @@ export const match = z
     mode: z.enum(modes),
     catMin: category,
     catMax: category,
+    tablePayer: z.enum(tablePayers).nullable(),
+    beginnersWelcome: z.boolean(),
     live: z.boolean(),
     liveUntil: instant.nullable(),
     state: z.enum(matchStates),

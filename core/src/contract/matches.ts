@@ -27,6 +27,11 @@ const feedFilter = z.object({
   hallId: id.optional(),
   /** The host's category. */
   category: category.optional(),
+  catMin: category
+    .optional()
+    .describe('With catMax, a range for the host’s category'),
+  catMax: category.optional(),
+  date: z.iso.date().optional().describe('The day of the start, in hall time'),
 });
 export type FeedFilter = z.output<typeof feedFilter>;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {postTermsRefusal} from '../rules/post.ts';
 import {games, targetKinds} from '../terms/games.ts';
 import {limits, maxLength} from '../terms/limits.ts';
-import {modes} from '../terms/matches.ts';
+import {modes, tablePayers} from '../terms/matches.ts';
 import {addRefusal, category, givenInstant, id, userText} from './fields.ts';
 
 const bound = z.int().min(1).max(limits.score).nullish();
@@ -28,6 +28,8 @@ export const postTemplate = gameFields
     catMin: category.nullish(),
     catMax: category.nullish(),
     challengedId: id.nullish(),
+    tablePayer: z.enum(tablePayers).nullish(),
+    beginnersWelcome: z.boolean().nullish(),
   })
   .superRefine((post, context) => addRefusal(context, postTermsRefusal(post)));
 export type PostTemplate = z.output<typeof postTemplate>;

@@ -1,6 +1,6 @@
 import {enforce, type RefusalCode} from '../refusals/index.ts';
 import {limits} from '../terms/limits.ts';
-import type {MessageCode} from '../terms/matches.ts';
+import {lateCodes, messageCodes, type MessageCode} from '../terms/matches.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import {cancelMatch, freeSeat} from './cancelling.ts';
@@ -143,4 +143,16 @@ export function sendMessage(
     confirmStillOn(update, senderId);
   }
   tellOther(update, senderId, 'message', code);
+}
+
+/** "OK, I'll wait" answers a delay, so it leads once the other player has said that they are late. */
+export function messagesOnOffer(
+  sent: {senderId: string; code: MessageCode}[],
+  playerId: string | undefined,
+): MessageCode[] {
+  const usual = messageCodes.filter(code => code !== 'willWait');
+  const otherIsLate = sent.some(
+    ({senderId, code}) => senderId !== playerId && lateCodes.includes(code),
+  );
+  return otherIsLate ? ['willWait', ...usual] : usual;
 }

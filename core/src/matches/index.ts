@@ -1,4 +1,9 @@
-export {answerStillOn, sendMessage, stillOnDueAt} from './beforeTheGame.ts';
+export {
+  answerStillOn,
+  messagesOnOffer,
+  sendMessage,
+  stillOnDueAt,
+} from './beforeTheGame.ts';
 export {appealResult, resultAppealOf} from './appeals.ts';
 export {
   cancelMatch,

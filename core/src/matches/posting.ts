@@ -33,6 +33,8 @@ function termsOf(post: PlacedPost) {
     cityId,
     mode,
     note: post.note || null,
+    tablePayer: post.tablePayer ?? null,
+    beginnersWelcome: mode !== 'direct' && Boolean(post.beginnersWelcome),
     ...targetOf(post),
     ...range,
   };
@@ -174,6 +176,9 @@ export function editPost(
     JSON.stringify(targetOf(post)) !== JSON.stringify(targetOf(match))
   ) {
     tellAskers(update, 'targetChanged');
+  }
+  if ((post.tablePayer ?? null) !== match.tablePayer) {
+    tellAskers(update, 'payerChanged');
   }
   Object.assign(match, termsOf(post), {
     startAt,

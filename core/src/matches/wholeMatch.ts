@@ -13,6 +13,7 @@ import type {
   RequestState,
   ResultState,
   StoryKind,
+  TablePayer,
 } from '../terms/matches.ts';
 import type {Tag} from '../terms/players.ts';
 import type {Instant} from '../time/durations.ts';
@@ -70,6 +71,8 @@ export interface MatchEntry extends Target, CategoryRange {
   startAt: Instant;
   note: string | null;
   mode: Mode;
+  tablePayer: TablePayer | null;
+  beginnersWelcome: boolean;
   /** Set while the table is live. */
   liveUntil: Instant | null;
   state: MatchState;

@@ -7,6 +7,7 @@ import {mayAnswerResult} from '../matches/results.ts';
 import {closesAt} from '../matches/seat.ts';
 import {plays} from '../matches/update.ts';
 import type {MatchEntry, WholeMatch} from '../matches/wholeMatch.ts';
+import {lateCodes} from '../terms/matches.ts';
 import type {NewNotice} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
 
@@ -82,7 +83,7 @@ export const questionWaits: Holds = (whole, notice, now) =>
 /** Only the sender's last word counts, and only one that changes the other's plan. */
 export const warningStands: Holds = (whole, notice, now) =>
   matchIsOn(whole, notice, now) &&
-  (notice.detail === 'cantMake' || notice.detail === 'running10') &&
+  [...lateCodes, 'cantMake'].includes(notice.detail ?? '') &&
   whole.match.messages.filter(({senderId}) => senderId === notice.actorId).pop()
     ?.code === notice.detail;
 

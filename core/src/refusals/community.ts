@@ -12,6 +12,11 @@ export const communityRefusals = {
     'You can keep {max} weekly slots. Delete one first',
     'Μπορείς να έχεις έως {max} εβδομαδιαία παιχνίδια. Διάγραψε πρώτα ένα',
   ),
+  slotExists: refusal(
+    409,
+    'You already have this weekly slot',
+    'Έχεις ήδη αυτό το σταθερό ραντεβού',
+  ),
   tooManyFollows: refusal(
     409,
     'You can follow {max} players. Unfollow one first',

@@ -1,6 +1,10 @@
 export const modes = ['pick', 'open', 'direct'] as const;
 export type Mode = (typeof modes)[number];
 
+/** Who pays for the table. */
+export const tablePayers = ['split', 'loser', 'host'] as const;
+export type TablePayer = (typeof tablePayers)[number];
+
 export const matchStates = [
   'open',
   'confirmed',
@@ -53,10 +57,15 @@ export type RequestEnding = (typeof requestEndings)[number];
 export const messageCodes = [
   'onMyWay',
   'running10',
+  'running20',
+  'running30',
+  'willWait',
   'arrived',
   'cantMake',
 ] as const;
 export type MessageCode = (typeof messageCodes)[number];
+
+export const lateCodes: MessageCode[] = ['running10', 'running20', 'running30'];
 
 export const resultStates = ['pending', 'confirmed', 'disputed'] as const;
 export type ResultState = (typeof resultStates)[number];

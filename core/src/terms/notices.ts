@@ -1,7 +1,22 @@
-const findingKinds = [
+/** A player gets one of these for a post, at most. */
+export const announcementKinds = [
   'postAtStarredHall',
   'postByFollowed',
   'postForSavedSearch',
+] as const;
+
+/** A weekly slot posted nothing. Their `detail` is the start that was skipped. */
+export const skippedSlotKinds = [
+  'slotOverLimit',
+  'slotHallRetired',
+  'slotRefused',
+] as const;
+
+const findingKinds = [
+  ...announcementKinds,
+  ...skippedSlotKinds,
+  'slotClashes',
+  'payerChanged',
   'requestReceived',
   'timeRequested',
   'requestReminder',

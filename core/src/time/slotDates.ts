@@ -19,9 +19,16 @@ export function slotStartAfter(
   return start > after ? start : fromHallTime(addDays(date, 7), time);
 }
 
-/** For a slot made or unpaused now: a date whose moment of posting has passed is left out. */
-export function firstSlotStart(slot: WeeklyTime, now: Instant): Instant {
-  return slotStartAfter(slot, now + windows.slotLead);
+/** For a slot made, changed or unpaused now: a date whose moment of posting has passed is left out, and so is the date that it served last. */
+export function firstSlotStart(
+  slot: WeeklyTime & {lastStartAt?: Instant | null},
+  now: Instant,
+): Instant {
+  const start = slotStartAfter(slot, now + windows.slotLead);
+  const served =
+    slot.lastStartAt &&
+    toHallTime(slot.lastStartAt).date === toHallTime(start).date;
+  return served ? slotStartAfter(slot, start) : start;
 }
 
 /** What a slot posts now, if anything, and its next start. After an outage it posts late, but only while players can still join. */

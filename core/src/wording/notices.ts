@@ -20,6 +20,26 @@ const headlines: Record<Notice['kind'], [string, string]> = {
     'New game for your saved search',
     'Νέο παιχνίδι για την αναζήτησή σου',
   ],
+  slotOverLimit: [
+    'Your weekly game was not posted ({start}): you have too many open posts',
+    'Το σταθερό σου ραντεβού δεν δημοσιεύτηκε ({start}): έχεις πολλά ανοιχτά παιχνίδια',
+  ],
+  slotHallRetired: [
+    'Your weekly game was not posted ({start}): its hall is no longer listed',
+    'Το σταθερό σου ραντεβού δεν δημοσιεύτηκε ({start}): η αίθουσα βγήκε από τον κατάλογο',
+  ],
+  slotRefused: [
+    'Your weekly game was not posted ({start}). Open the slot and save it again',
+    'Το σταθερό σου ραντεβού δεν δημοσιεύτηκε ({start}). Άνοιξέ το και αποθήκευσέ το ξανά',
+  ],
+  slotClashes: [
+    'Your weekly game is on hold: you have another match within 2 hours of it',
+    'Το σταθερό σου ραντεβού δεν φαίνεται στους άλλους: έχεις άλλον αγώνα σε λιγότερο από 2 ώρες από αυτό',
+  ],
+  payerChanged: [
+    'The host changed who pays for the table. Your request still stands',
+    'Ο διοργανωτής άλλαξε το ποιος πληρώνει το τραπέζι. Το αίτημά σου ισχύει ακόμη',
+  ],
   requestReceived: [
     '{name} asks to join your game',
     '{name}: αίτημα για το παιχνίδι σου',

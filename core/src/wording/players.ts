@@ -28,12 +28,18 @@ export const messageNames: Record<Locale, Record<MessageCode, string>> = {
   en: {
     onMyWay: 'On my way',
     running10: 'Running 10 minutes late',
+    running20: 'Running 20 minutes late',
+    running30: 'Running 30 minutes late',
+    willWait: 'OK, I’ll wait',
     arrived: 'I’m here',
     cantMake: 'Can’t make it',
   },
   el: {
     onMyWay: 'Έρχομαι',
     running10: 'Θα αργήσω 10 λεπτά',
+    running20: 'Θα αργήσω 20 λεπτά',
+    running30: 'Θα αργήσω 30 λεπτά',
+    willWait: 'Εντάξει, περιμένω',
     arrived: 'Έφτασα',
     cantMake: 'Δεν θα τα καταφέρω',
   },

@@ -2,7 +2,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {makeStyles} from 'theme';
 
 interface Props {
@@ -12,8 +12,6 @@ interface Props {
   /** One of several, any of several, or a chip that does something. */
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
-  /** Shows the icon alone; the label is then for screen readers. */
-  iconOnly?: boolean;
   disabled?: boolean;
 }
 
@@ -21,18 +19,15 @@ export function ChipFace({
   label,
   selected,
   icon,
-  iconOnly,
-}: Pick<Props, 'label' | 'selected' | 'icon' | 'iconOnly'>): ReactNode {
+}: Pick<Props, 'label' | 'selected' | 'icon'>): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'text';
   return (
     <View style={[styles.chip, selected && styles.selected]}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      {!iconOnly && (
-        <Text variant="small" weight="bold" tone={tone}>
-          {label}
-        </Text>
-      )}
+      <Text variant="small" weight="bold" tone={tone}>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -60,35 +55,18 @@ interface RowProps {
   children: ReactNode;
   label?: string;
   role?: 'radiogroup' | 'group';
-  /** One line that scrolls sideways, in place of wrapping. */
-  scroll?: boolean;
 }
 
 export function ChipRow({
   children,
   label,
   role = 'group',
-  scroll,
 }: RowProps): ReactNode {
   const styles = useStyles();
-  const chips = (
-    <View
-      role={role}
-      aria-label={label}
-      style={[styles.row, !scroll && styles.wrap]}>
+  return (
+    <View role={role} aria-label={label} style={styles.row}>
       {children}
     </View>
-  );
-  return scroll ? (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}>
-      {chips}
-    </ScrollView>
-  ) : (
-    chips
   );
 }
 
@@ -138,7 +116,11 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     backgroundColor: colors.chip,
   },
   selected: {borderColor: colors.chosen, backgroundColor: colors.chosen},
-  row: {flexDirection: 'row', columnGap: space.sm, rowGap: 2},
-  wrap: {flexWrap: 'wrap', maxWidth: '100%'},
-  scroller: {flexGrow: 0, flexShrink: 0},
+  row: {
+    flexDirection: 'row',
+    columnGap: space.sm,
+    rowGap: 2,
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+  },
 }));

@@ -16,6 +16,7 @@ interface Props {
   trailing?: ReactNode;
 }
 
+/** Reliability stands under the name, whatever their lengths, so the eye finds it in one place on every card. */
 export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
@@ -69,13 +70,15 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
   ) : (
     <Row gap="xs">
       {opening(
-        <Row wrap spread style={styles.line}>
-          <Row style={styles.who}>
-            {badge}
-            {name}
-            {mark}
-          </Row>
-          {reliability}
+        <Row grow>
+          {badge}
+          <Stack grow gap="none">
+            <Row gap="xs">
+              {name}
+              {mark}
+            </Row>
+            {reliability}
+          </Stack>
         </Row>,
       )}
       {trailing}
@@ -84,7 +87,5 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
 }
 
 const useStyles = makeStyles(() => ({
-  line: {flex: 1, rowGap: 2},
-  who: {maxWidth: '100%'},
   target: {flex: 1, flexDirection: 'row', alignItems: 'center'},
 }));

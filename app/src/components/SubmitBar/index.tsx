@@ -27,8 +27,8 @@ export function SubmitBar({
   beside,
 }: Props): ReactNode {
   const problem = busy ? undefined : (blocked ?? error);
-  // Beside another way on, an unfinished form is no fault.
-  const alarming = problem && !(beside && blocked);
+  // An unfinished form is no fault, so only a failed try is red.
+  const failed = problem && !blocked;
   const line = problem ?? hint;
   return (
     <>
@@ -37,8 +37,8 @@ export function SubmitBar({
           role="status"
           aria-live="polite"
           variant="small"
-          weight={alarming ? 'bold' : 'medium'}
-          tone={alarming ? 'accentText' : 'muted'}
+          weight={problem ? 'bold' : 'medium'}
+          tone={failed ? 'accentText' : problem ? 'text' : 'muted'}
           center
           maxScale={1.5}>
           {line}

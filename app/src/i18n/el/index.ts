@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {community} from './community';
 import {device} from './device';
+import {finding} from './finding';
 import {mail} from './mail';
 import {hearing} from './hearing';
 import {play} from './play';
@@ -17,6 +18,7 @@ export const el = {
   common,
   community,
   device,
+  finding,
   mail,
   hearing,
   play,

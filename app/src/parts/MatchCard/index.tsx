@@ -15,6 +15,7 @@ import {useMe} from 'data/account';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {waitsAtTable} from 'parts/SeatActions/standing';
+import {TablePills} from 'parts/TableTerms/TableLine';
 import {memo, type ReactNode} from 'react';
 
 interface Props {
@@ -67,12 +68,17 @@ export const MatchCard = memo(function MatchCardView({
         ]}
         aside={<StartMark match={match} />}
       />
-      {(challenge || mine || match.asked) && (
+      {(challenge ||
+        mine ||
+        match.asked ||
+        match.tablePayer ||
+        match.beginnersWelcome) && (
         <Row wrap>
           {challenge && (
             <Pill label={`${t('play.mode.open')} · ${rangeName(match)}`} />
           )}
           {outside && <Pill tone="plain" label={t('play.outsideRange')} />}
+          <TablePills {...match} />
           {mine && <Pill tone="gold" label={t('play.yourPost')} />}
           {match.asked && (
             <Pill tone="gold" icon="hourglass" label={t('play.youAsked')} />

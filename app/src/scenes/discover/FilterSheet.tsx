@@ -1,13 +1,25 @@
-import {categories, gameNames, gamesOf, type FeedFilter} from '@steka/core';
+import {
+  addDays,
+  dayName,
+  days,
+  fromHallTime,
+  gameNames,
+  gamesOf,
+  toHallTime,
+  windows,
+} from '@steka/core';
 import type {ChoiceProps} from 'components/Chip';
+import {DateTimeField} from 'components/DateTimeField';
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
+import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
 import {HallSheet} from 'parts/HallPicker';
 import type {ReactNode} from 'react';
+import {CategorySheet} from './CategorySheet';
 import type {ChipName} from './useChipLabels';
-import type {Filter} from './useDiscover';
+import type {Filter, Narrow} from './useDiscover';
 
 function OptionSheet<Value>({
   label,
@@ -15,7 +27,11 @@ function OptionSheet<Value>({
   value,
   onChange,
   onClose,
-}: ChoiceProps<Value> & {onClose: () => void}): ReactNode {
+  children,
+}: ChoiceProps<Value> & {
+  onClose: () => void;
+  children?: ReactNode;
+}): ReactNode {
   return (
     <Sheet visible title={label} onClose={onClose}>
       {options.map(option => (
@@ -29,6 +45,7 @@ function OptionSheet<Value>({
           }}
         />
       ))}
+      {children}
     </Sheet>
   );
 }
@@ -36,22 +53,59 @@ function OptionSheet<Value>({
 interface Props {
   open: ChipName | undefined;
   filter: Filter;
-  narrow: (chips: Pick<FeedFilter, ChipName>) => void;
+  narrow: Narrow;
   onClose: () => void;
+}
+
+function DaySheet({
+  filter: {date},
+  narrow,
+  onClose,
+}: Omit<Props, 'open'>): ReactNode {
+  const t = useT();
+  const now = useNow();
+  const locale = useLocale();
+  const today = toHallTime(now).date;
+  const week = [0, 1, 2, 3, 4, 5, 6].map(offset => addDays(today, offset));
+  const choose = (day: string | undefined): void =>
+    narrow({date: day || undefined});
+  return (
+    <OptionSheet
+      label={t('finding.chips.date')}
+      options={[
+        {value: undefined, label: t('finding.anyDay')},
+        ...week.map(value => ({
+          value,
+          label: dayName(fromHallTime(value, '12:00'), now, locale),
+        })),
+      ]}
+      value={date}
+      onChange={choose}
+      onClose={onClose}>
+      <DateTimeField
+        mode="date"
+        label={t('times.otherDay')}
+        value={date && !week.includes(date) ? date : ''}
+        min={today}
+        max={addDays(today, windows.latestStart / days(1))}
+        onChange={choose}
+      />
+    </OptionSheet>
+  );
 }
 
 /** The choices behind a chip. It must stand outside the feed: a list inside another list does not scroll. */
 export function FilterSheet({open, filter, narrow, onClose}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {discipline, cityId, game, hallId, category} = filter;
+  const {discipline, cityId, game, hallId} = filter;
   return (
     <>
       {open === 'cityId' && (
         <CitySheet
           value={cityId}
-          onChange={id => narrow({cityId: id, hallId: undefined})}
-          onClear={() => narrow({cityId: undefined, hallId: undefined})}
+          onChange={id => narrow({cityId: id})}
+          onClear={() => narrow({cityId: undefined})}
           onClose={onClose}
         />
       )}
@@ -79,21 +133,8 @@ export function FilterSheet({open, filter, narrow, onClose}: Props): ReactNode {
           onClose={onClose}
         />
       )}
-      {open === 'category' && (
-        <OptionSheet
-          label={t('play.discover.hostCategory')}
-          options={[
-            {value: undefined, label: t('play.discover.allCategories')},
-            ...categories.map(value => ({
-              value,
-              label: t('common.category', {category: value}),
-            })),
-          ]}
-          value={category}
-          onChange={value => narrow({category: value})}
-          onClose={onClose}
-        />
-      )}
+      {open === 'date' && <DaySheet {...{filter, narrow, onClose}} />}
+      {open === 'category' && <CategorySheet {...{filter, narrow, onClose}} />}
     </>
   );
 }

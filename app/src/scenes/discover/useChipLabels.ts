@@ -1,28 +1,47 @@
-import {useRead} from '@steka/client';
-import {gameNames, hallName} from '@steka/core';
+import {
+  fromHallTime,
+  gameNames,
+  hallName,
+  orderedRange,
+  rangeName,
+  shortDayName,
+} from '@steka/core';
 import {useCities} from 'data/cities';
+import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {useHall} from 'parts/HallPicker/useHall';
 import type {Filter} from './useDiscover';
 
-export const chipNames = ['cityId', 'game', 'hallId', 'category'] as const;
+export const chipNames = [
+  'cityId',
+  'date',
+  'game',
+  'hallId',
+  'category',
+] as const;
 export type ChipName = (typeof chipNames)[number];
 
 /** A chip says what is chosen, or else what it chooses. */
-export function useChipLabels({
-  cityId,
-  game,
-  hallId,
-  category,
-}: Filter): (name: ChipName) => string {
+export function useChipLabels(
+  filter: Filter,
+): (name: ChipName) => {label: string; selected: boolean} {
   const t = useT();
+  const now = useNow();
   const locale = useLocale();
   const {cityName} = useCities();
-  const hall = useRead('halls', {}).data?.items.find(({id}) => id === hallId);
+  const {cityId, date, game, hallId, catMin, catMax} = filter;
+  const hall = useHall(hallId);
   const chosen: Record<ChipName, string | undefined> = {
     cityId: cityName(cityId),
+    date: date && shortDayName(fromHallTime(date, '12:00'), now, locale),
     game: game && gameNames[locale][game],
     hallId: hall && hallName(hall, locale),
-    category: category && t('common.category', {category}),
+    category:
+      catMin &&
+      t('common.category', {category: rangeName(orderedRange(catMin, catMax))}),
   };
-  return name => chosen[name] || t(`play.discover.chips.${name}`);
+  return name => ({
+    label: chosen[name] || t(`finding.chips.${name}`),
+    selected: Boolean(filter[name === 'category' ? 'catMin' : name]),
+  });
 }

@@ -1,21 +1,22 @@
 import {usePages, useRead, type Pages} from '@steka/client';
 import {
   dayName,
+  toHallTime,
   type Discipline,
   type FeedFilter,
   type Match,
   type MatchDetail,
 } from '@steka/core';
-import {useMe} from 'data/account';
-import {useCities} from 'data/cities';
+import {useCities, useCityOnShow} from 'data/cities';
 import {useNow} from 'data/clock';
+import {feedChoices} from 'data/feedChoices';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {settings} from 'data/state';
 import {useLocale} from 'i18n';
-import {useState} from 'react';
 
-export type Filter = FeedFilter & {discipline: Discipline};
-type Chips = Omit<FeedFilter, 'discipline'>;
+type Chips = Omit<FeedFilter, 'discipline' | 'category'>;
+export type Filter = Chips & {discipline: Discipline};
+export type Narrow = (chips: Chips) => void;
 
 interface Discover {
   filter: Filter;
@@ -26,7 +27,7 @@ interface Discover {
   /** Whether a chip other than the city narrows the feed. */
   narrowed: boolean;
   setDiscipline: (discipline: Discipline) => void;
-  narrow: (chips: Chips) => void;
+  narrow: Narrow;
   widen: () => void;
   /** The heading that a game stands under. Live tables have none. */
   dayOf: (match?: Match) => string | undefined;
@@ -39,18 +40,17 @@ export function useDiscover(): Discover {
   const now = useNow();
   const locale = useLocale();
   const {cityName} = useCities();
-  const homeCityId = useMe()?.cityId;
+  const [cityId, chooseCity] = useCityOnShow();
   const summary = useRead('mySummary', {}).data;
   const discipline = useAppSelector(state => state.settings.discipline);
-  const [chips, setChips] = useState<Chips>({});
-  const [games, setGames] = useState<
-    Partial<Record<Discipline, Chips['game']>>
-  >({});
+  const {games, date, ...chips} = useAppSelector(state => state.feedChoices);
   const filter = {
-    cityId: homeCityId,
     ...chips,
+    cityId: cityId ?? undefined,
     discipline,
     game: games[discipline],
+    // An app that was left open overnight does not go on asking for yesterday.
+    date: date && date >= toHallTime(now).date ? date : undefined,
   };
   const feed = usePages('feed', filter);
   // The other half of the toggle is fetched too, so that it opens at once, even offline.
@@ -64,7 +64,9 @@ export function useDiscover(): Discover {
     stillOn:
       summary?.awaiting.filter(({awaiting}) => awaiting?.kind === 'stillOn') ??
       [],
-    narrowed: Boolean(filter.game ?? filter.hallId ?? filter.category),
+    narrowed: Boolean(
+      filter.date ?? filter.game ?? filter.hallId ?? filter.catMin,
+    ),
     dayOf: match =>
       match && !match.live
         ? dayName(Date.parse(match.startAt), now, locale)
@@ -73,15 +75,18 @@ export function useDiscover(): Discover {
     setDiscipline: chosen =>
       dispatch(settings.actions.changed({discipline: chosen})),
     narrow(change) {
-      if ('game' in change) {
-        setGames({...games, [discipline]: change.game});
+      if ('cityId' in change) {
+        chooseCity(change.cityId ?? null);
       } else {
-        setChips({...chips, ...change});
+        dispatch(
+          feedChoices.actions.changed(
+            'game' in change
+              ? {games: {...games, [discipline]: change.game}}
+              : change,
+          ),
+        );
       }
     },
-    widen() {
-      setGames({});
-      setChips({...chips, hallId: undefined, category: undefined});
-    },
+    widen: () => dispatch(feedChoices.actions.cleared()),
   };
 }

@@ -1,22 +1,17 @@
 import {useRead} from '@steka/client';
 import type {SavedSearch} from '@steka/core';
+import {useMe} from 'data/account';
 import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useEffect, useState} from 'react';
 import type {Filter} from './useDiscover';
 
-type Terms = Omit<SavedSearch, 'id' | 'hall'>;
+type Terms = Omit<SavedSearch, 'id' | 'hall' | 'hallRetired'>;
 
-function termsOf({discipline, game, cityId, hallId, category}: Filter): Terms {
-  const games = game ? [game] : [];
-  return {
-    discipline,
-    games,
-    cityId,
-    hallId,
-    catMin: category,
-    catMax: category,
-  };
+/** A search outlives any one day, so it keeps none. */
+function termsOf({game, date, ...terms}: Filter): Terms {
+  return {...terms, games: game ? [game] : []};
 }
 
 function keyOf(terms: Terms): string {
@@ -40,7 +35,12 @@ interface Bookmark {
 export function useSavedSearch(filter: Filter): Bookmark {
   const t = useT();
   const signedIn = useSignedIn();
-  const save = useWriteWithToast('saveSearch', t('play.discover.searchSaved'));
+  const me = useMe();
+  const [wanted, setWanted] = useState(false);
+  const save = useWriteWithToast(
+    'saveSearch',
+    t(filter.date ? 'finding.savedForAnyDay' : 'play.discover.searchSaved'),
+  );
   const remove = useWriteWithToast(
     'deleteSearch',
     t('play.discover.searchRemoved'),
@@ -49,10 +49,17 @@ export function useSavedSearch(filter: Filter): Bookmark {
   const saved = useRead('mySearches', {}).data?.items.find(
     search => keyOf(search) === keyOf(terms),
   );
+  // Signing in may bring the home city, so the terms are read once the feed has followed.
+  useEffect(() => {
+    if (wanted && me) {
+      setWanted(false);
+      save.run(terms);
+    }
+  }, [wanted, me, save, terms]);
   return {
     saved: Boolean(saved),
     disabled: save.disabled || remove.disabled,
     toggle: () =>
-      saved ? remove.run({id: saved.id}) : signedIn(() => save.run(terms)),
+      saved ? remove.run({id: saved.id}) : signedIn(() => setWanted(true)),
   };
 }

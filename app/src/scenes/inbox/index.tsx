@@ -1,4 +1,10 @@
-import {dayName, noticeText, toHallTime, type Notice} from '@steka/core';
+import {
+  dayName,
+  noticeText,
+  skippedSlotKinds,
+  toHallTime,
+  type Notice,
+} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
@@ -26,10 +32,16 @@ export function InboxScene(): ReactNode {
 
   const dayOf = (notice?: Notice): string =>
     notice ? dayName(Date.parse(notice.createdAt), now, locale) : '';
-  const open = ({kind, matchId, actor}: Notice): void =>
-    kind === 'inviteUsed' && actor
-      ? navigation.navigate('Player', {id: actor.id})
-      : openNotice(matchId);
+
+  function open({kind, matchId, actor}: Notice): void {
+    if (kind === 'inviteUsed' && actor) {
+      navigation.navigate('Player', {id: actor.id});
+    } else if (skippedSlotKinds.some(skipped => skipped === kind)) {
+      navigation.navigate('Slots');
+    } else {
+      openNotice(matchId);
+    }
+  }
 
   function renderNotice(notice: Notice, index: number): ReactNode {
     const {title, body} = noticeText(notice, now, locale);

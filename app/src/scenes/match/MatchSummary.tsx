@@ -1,4 +1,4 @@
-import {rangeName} from '@steka/core';
+import {liesAhead, rangeName} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -11,6 +11,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {OtherTimeChip} from 'parts/OtherTime';
 import {waitsAtTable} from 'parts/SeatActions/standing';
+import {TableLine} from 'parts/TableTerms/TableLine';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
 import type {NextStep} from './useNextStep';
@@ -49,6 +50,7 @@ export function MatchSummary({
             )}
           </Row>
         )}
+        {liesAhead(match) && <TableLine post={match} />}
         {!!match.note && <Text>{match.note}</Text>}
         <ChipRow>
           {!match.hostBooked && <OtherTimeChip match={match} />}

@@ -1,4 +1,9 @@
-import {messageCodes, messageNames, playerName, toHallTime} from '@steka/core';
+import {
+  messageNames,
+  messagesOnOffer,
+  playerName,
+  toHallTime,
+} from '@steka/core';
 import {Chip, ChipRow} from 'components/Chip';
 import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
@@ -41,7 +46,7 @@ export function Messages({view}: {view: MatchView}): ReactNode {
         })}
       </Stack>
       <ChipRow label={t('play.match.messages')}>
-        {messageCodes.map(code => (
+        {messagesOnOffer(match.messages, myId).map(code => (
           <Chip
             key={code}
             label={messageNames[locale][code]}

@@ -62,7 +62,9 @@ export function useMatch(match: MatchDetail): MatchView {
   const startAt = Date.parse(match.startAt);
   // The day is spelled out, since a shared message may be read tomorrow.
   const start = `${fullDayName(startAt, now, locale)}, ${toHallTime(startAt).time}`;
-  const when = waitsAtTable(match, Date.now()) ? t('play.now') : start;
+  const when = waitsAtTable(match, Date.now())
+    ? t('play.now')
+    : dayAndTime(startAt, now, locale);
   const title = matchTitle(match, locale);
   const url = linkTo(buildInfo.serverUrl, 'match', match.id);
   const place = [hallName(match.hall, locale), cityName(match.hall.cityId)]

@@ -1,30 +1,36 @@
-import {maxLength, weekdayNames} from '@steka/core';
+import {useRead} from '@steka/client';
+import {
+  maxLength,
+  weekdayNames,
+  weekFromMonday,
+  type RecurringSlot,
+} from '@steka/core';
 import {ChipChoice} from 'components/Chip';
 import {DateTimeField} from 'components/DateTimeField';
 import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT, useLocale} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import {useAppNavigation, useParams} from 'navigation/hooks';
 import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
+import {TableTermsPicker} from 'parts/TableTerms';
 import type {ReactNode} from 'react';
 import {useNewSlot} from './useNewSlot';
 
-const fromMonday = [1, 2, 3, 4, 5, 6, 0];
-
-export function NewSlotScene(): ReactNode {
+function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {goBack} = useAppNavigation();
-  const form = useNewSlot();
+  const form = useNewSlot(edited);
   const {values, change, changeTemplate, errorAt} = form;
   return (
     <Screen
-      title={t('community.slots.add')}
+      title={t(edited ? 'finding.slots.editTitle' : 'community.slots.add')}
       onBack={goBack}
       footer={
         <SubmitBar
@@ -32,12 +38,13 @@ export function NewSlotScene(): ReactNode {
           onPress={form.submit}
           busy={form.busy}
           error={form.problem}
+          hint={edited?.posted ? t('finding.slots.postedStays') : undefined}
         />
       }>
       <Section title={t('community.slots.when')}>
         <ChipChoice
           label={t('community.slots.weekday')}
-          options={fromMonday.map(value => ({
+          options={weekFromMonday.map(value => ({
             value,
             label: weekdayNames[locale][value] ?? '',
           }))}
@@ -53,6 +60,7 @@ export function NewSlotScene(): ReactNode {
         />
         <Text variant="small" tone="muted">
           {form.firstStart &&
+            !edited?.paused &&
             t('community.slots.next', {
               when: form.firstStart,
             })}
@@ -71,6 +79,7 @@ export function NewSlotScene(): ReactNode {
         error={targetError(field => errorAt(`template.${field}`))}
       />
       <ModePicker value={values.template} onChange={changeTemplate} />
+      <TableTermsPicker value={values.template} onChange={changeTemplate} />
       <Field
         multiline
         label={t('community.slots.note')}
@@ -78,5 +87,23 @@ export function NewSlotScene(): ReactNode {
         {...form.field('template.note')}
       />
     </Screen>
+  );
+}
+
+export function NewSlotScene(): ReactNode {
+  const t = useT();
+  const {goBack} = useAppNavigation();
+  const {editId} = useParams('NewSlot');
+  const {data, ...loading} = useRead('mySlots', {}, {skip: !editId});
+  const edited = data?.items.find(({id}) => id === editId);
+  return editId && !edited ? (
+    <Screen title={t('finding.slots.editTitle')} onBack={goBack}>
+      <StateView
+        {...loading}
+        empty={{icon: 'repeat', title: t('finding.slots.gone')}}
+      />
+    </Screen>
+  ) : (
+    <SlotForm edited={edited} />
   );
 }

@@ -1,5 +1,5 @@
 import type {Input} from '@steka/client';
-import {dayAndTime, firstSlotStart} from '@steka/core';
+import {dayAndTime, firstSlotStart, type RecurringSlot} from '@steka/core';
 import {useNow} from 'data/clock';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
@@ -25,30 +25,42 @@ const fields = [
   ['note', 'community.slots.note'],
 ] as const;
 
-export function useNewSlot(): NewSlot {
+export function useNewSlot(edited: RecurringSlot | undefined): NewSlot {
   const t = useT();
   const {goBack} = useAppNavigation();
   const locale = useLocale();
   const now = useNow();
-  const form = useApiForm<'createSlot', Values>('createSlot', {
-    defaultValues: {
-      weekday: friday,
-      time: '21:00',
-      template: {...usualChoice('8ball'), hallId: '', mode: 'pick', note: ''},
-    },
-    guard: ({template}) => Boolean(template.note || template.targetText),
+  const first: Values = edited
+    ? {weekday: edited.weekday, time: edited.time, template: edited.template}
+    : {
+        weekday: friday,
+        time: '21:00',
+        template: {...usualChoice('8ball'), hallId: '', mode: 'pick', note: ''},
+      };
+  const form = useApiForm(edited ? 'editSlot' : 'createSlot', {
+    defaultValues: first,
+    toInput: values => ({...values, id: edited?.id}) as Input<'editSlot'>,
+    guard: ({template}) =>
+      (['note', 'targetText'] as const).some(
+        text => (template[text] ?? '') !== (first.template[text] ?? ''),
+      ),
     onDone: () => goBack(),
   });
   const [fault] = fields.flatMap(([field, label]) => {
     const error = form.errorAt(`template.${field}`);
     return error ? `${t(label)}: ${error}` : [];
   });
+  const lastStartAt = edited?.posted && Date.parse(edited.posted.startAt);
   return {
     ...form,
     problem: form.error ?? fault,
     firstStart:
       form.values.time &&
-      dayAndTime(firstSlotStart(form.values, now), now, locale),
+      dayAndTime(
+        firstSlotStart({...form.values, lastStartAt}, now),
+        now,
+        locale,
+      ),
     changeTemplate: changes =>
       form.change('template', {...form.values.template, ...changes}),
   };

@@ -61,8 +61,12 @@ export function PostFooter({post}: {post: PostGame}): ReactNode {
         ? t('play.post.inMinutes', {lead})
         : t('play.now')
       : startAt && dayAndTime(Date.parse(startAt), now, locale),
-    // It is remembered from the last post, and its chips lie out of sight.
+    // These are remembered from the last post, and their chips lie out of sight.
     values.mode === 'open' && `${t('play.mode.open')} ${rangeName(values)}`,
+    values.tablePayer && t(`finding.table.pays.${values.tablePayer}`),
+    values.beginnersWelcome &&
+      values.mode !== 'direct' &&
+      t('finding.table.beginners'),
   ];
   const send =
     values.mode === 'direct' ? 'play.post.sendChallenge' : 'play.post.send';

@@ -18,10 +18,12 @@ import {
 } from '@steka/core';
 import type {GameChoice} from 'parts/GamePicker';
 import type {ModeChoice} from 'parts/ModePicker';
+import type {TableTerms} from 'parts/TableTerms';
 import {instantOf, type When} from 'parts/WhenPicker/choices';
 
 export type Draft = Required<GameChoice> &
-  ModeChoice & {
+  ModeChoice &
+  TableTerms & {
     hallId: string;
     startAt: When;
     live: boolean;
@@ -32,6 +34,7 @@ export type Draft = Required<GameChoice> &
   };
 
 export type Terms = GameChoice &
+  TableTerms &
   Pick<PostTemplate, 'hallId' | 'mode' | 'catMin' | 'catMax'>;
 
 const usualTime = '20:00';
@@ -59,6 +62,8 @@ export function draftOf(
     hallId: terms.hallId,
     mode: challengedId ? 'direct' : publicMode,
     ...orderedRange(terms.catMin ?? undefined, terms.catMax ?? undefined),
+    tablePayer: terms.tablePayer ?? null,
+    beginnersWelcome: terms.beginnersWelcome ?? false,
     challengedId,
     startAt,
     live: false,

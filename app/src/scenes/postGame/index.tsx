@@ -9,6 +9,7 @@ import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
 import {OpponentPicker} from 'parts/OpponentPicker';
+import {TableTermsPicker} from 'parts/TableTerms';
 import type {ReactNode} from 'react';
 import {PostFooter} from './PostFooter';
 import {usePostGame, usePostSource, type PostGame} from './usePostGame';
@@ -73,6 +74,7 @@ function PostForm({title, source}: Props): ReactNode {
       <WhenSection post={post} />
       {!challenge && <OpponentSection post={post} />}
       <Section title={t('play.post.more')} aside={t('common.optional')}>
+        <TableTermsPicker value={values} onChange={changeAll} />
         <Field
           multiline
           label={t('play.post.note')}

@@ -62,7 +62,13 @@ function firstDraft(
   const {date, time} = toHallTime(Date.parse(source.startAt));
   const soon = nextStart(source.live ? null : time, now);
   if (!editId) {
-    const terms = {...source, ...targetHostedBy(source, myId)};
+    // The other player's offer to pay does not become this one's.
+    const theirTreat = source.tablePayer === 'host' && source.hostId !== myId;
+    const terms = {
+      ...source,
+      ...targetHostedBy(source, myId),
+      ...(theirTreat && {tablePayer: null}),
+    };
     // A challenge made from a post that still waits is for the same evening.
     const waiting = source.state === 'open' && !source.live;
     return draftOf(terms, waiting ? {date, time} : soon, challengedId ?? null);

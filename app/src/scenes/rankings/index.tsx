@@ -1,30 +1,76 @@
 import {hallName} from '@steka/core';
-import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
-import {ListRow} from 'components/ListRow';
+import {RowWords} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
+import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
+import {useMe} from 'data/account';
+import {useCities} from 'data/cities';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
-import {useRankings, type Board} from './useRankings';
-
-const boards: Board[] = ['players', 'halls'];
+import {RankRow} from './RankRow';
+import {boards, useRankings, type Entry} from './useRankings';
 
 export function RankingsScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {goBack, navigate} = useAppNavigation();
-  const {board, setBoard, list, placeOf, cityName} = useRankings();
+  const myId = useMe()?.id;
+  const {cityName} = useCities();
+  const {board, setBoard, list, mine} = useRankings();
+
+  function renderEntry(entry: Entry): ReactNode {
+    if ('hall' in entry) {
+      const {hall} = entry;
+      return (
+        <RankRow {...entry}>
+          <Tappable onPress={() => navigate('Hall', {id: hall.id})}>
+            <Row>
+              <RowWords
+                title={hallName(hall, locale)}
+                detail={cityName(hall.cityId)}
+              />
+            </Row>
+          </Tappable>
+        </RankRow>
+      );
+    }
+    const {player} = entry;
+    return (
+      <RankRow
+        {...entry}
+        own={player.id === myId}
+        menu={<PlayerMenu player={player} context="rankings" />}>
+        <PlayerLine
+          player={player}
+          onPress={() => navigate('Player', {id: player.id})}
+        />
+      </RankRow>
+    );
+  }
+
+  const ownPlace = mine ? (
+    <RankRow {...mine} own>
+      <Text variant="label" weight="bold">
+        {t('finding.rankings.yours')}
+      </Text>
+    </RankRow>
+  ) : (
+    <Text variant="small" tone="muted" center>
+      {t('finding.rankings.unranked')}
+    </Text>
+  );
   return (
     <Screen
       fixed
       title={t('community.rankings.title')}
       onBack={goBack}
+      footer={myId && board === 'players' && list.items.length > 0 && ownPlace}
       top={
         <Segmented
           label={t('community.rankings.title')}
@@ -38,6 +84,7 @@ export function RankingsScene(): ReactNode {
       }>
       <PagedList
         {...list}
+        dense
         keyOf={entry => ('hall' in entry ? entry.hall : entry.player).id}
         header={
           <Text variant="small" tone="muted">
@@ -49,33 +96,7 @@ export function RankingsScene(): ReactNode {
           title: t('community.rankings.empty'),
           text: t('community.rankings.emptyText'),
         }}
-        renderItem={entry => (
-          <Card>
-            <Row spread>
-              <Text variant="heading" tone="gold">
-                #{placeOf(entry)}
-              </Text>
-              <Text variant="label">
-                {t('community.rankings.matches', {count: entry.matches})}
-              </Text>
-            </Row>
-            {'hall' in entry ? (
-              <ListRow
-                title={hallName(entry.hall, locale)}
-                detail={cityName(entry.hall.cityId)}
-                onPress={() => navigate('Hall', {id: entry.hall.id})}
-              />
-            ) : (
-              <PlayerLine
-                player={entry.player}
-                onPress={() => navigate('Player', {id: entry.player.id})}
-                trailing={
-                  <PlayerMenu player={entry.player} context="rankings" />
-                }
-              />
-            )}
-          </Card>
-        )}
+        renderItem={renderEntry}
       />
     </Screen>
   );

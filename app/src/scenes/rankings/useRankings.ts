@@ -1,30 +1,27 @@
 import {useRead, type Loading} from '@steka/client';
 import type {Rankings} from '@steka/core';
-import {useCities} from 'data/cities';
 import {useState} from 'react';
 
-export type Board = keyof Rankings;
-type Entry = Rankings[Board][number];
+export const boards = ['players', 'halls'] as const;
+type Board = (typeof boards)[number];
+export type Entry = Rankings[Board][number] & {place: number};
 
 interface RankingsState {
-  cityName: (id: string) => string;
   board: Board;
   setBoard: (board: Board) => void;
   list: Loading & {items: Entry[]};
-  /** Equal counts share a place. */
-  placeOf: (entry: Entry) => number;
+  /** Undefined until it is known. */
+  mine: Rankings['mine'] | undefined;
 }
 
 export function useRankings(): RankingsState {
   const [board, setBoard] = useState<Board>('players');
   const {data, ...loading} = useRead('rankings', {});
-  const items: Entry[] = data?.[board] ?? [];
-  return {
-    cityName: useCities().cityName,
-    board,
-    setBoard,
-    list: {...loading, items},
-    placeOf: ({matches}) =>
-      items.findIndex(entry => entry.matches === matches) + 1,
-  };
+  const entries: Rankings[Board][number][] = data?.[board] ?? [];
+  const items = entries.map(entry => ({
+    ...entry,
+    // Equal counts share a place.
+    place: entries.findIndex(({matches}) => matches === entry.matches) + 1,
+  }));
+  return {board, setBoard, list: {...loading, items}, mine: data?.mine};
 }

@@ -1,14 +1,14 @@
 import type {Rival} from '@steka/core';
 import {Card} from 'components/Card';
-import {Meter} from 'components/Meter';
+import {Divider} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
 import {RivalAverages} from 'components/RivalAverages';
 import {Screen} from 'components/Screen';
-import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import {Tally} from './Tally';
 import {useRivals} from './useRivals';
 
 export function RivalsScene(): ReactNode {
@@ -31,11 +31,8 @@ export function RivalsScene(): ReactNode {
             : () => navigation.navigate('Player', {id: player.id})
         }>
         <PlayerLine player={player} />
-        <Meter tone="win" share={wins / (wins + draws + losses)} />
-        <Text variant="small" weight="bold">
-          {t('players.rivals.tally', {wins, losses})}
-          {draws > 0 && ` · ${t('players.stats.drawCount', {count: draws})}`}
-        </Text>
+        <Divider />
+        <Tally wins={wins} draws={draws} losses={losses} />
         <RivalAverages averages={averages} />
       </Card>
     );

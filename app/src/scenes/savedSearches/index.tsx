@@ -1,5 +1,6 @@
 import {Banner} from 'components/Banner';
 import {IconButton} from 'components/IconButton';
+import {Row, Stack} from 'components/Layout';
 import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
@@ -7,11 +8,14 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
+import {makeStyles, useTightSpace} from 'theme';
 import {useSavedSearches} from './useSavedSearches';
 
 export function SavedSearchesScene(): ReactNode {
   const t = useT();
   const {goBack, popTo} = useAppNavigation();
+  const styles = useStyles();
+  const tight = useTightSpace();
   const {list, remove} = useSavedSearches();
   return (
     <Screen
@@ -38,24 +42,35 @@ export function SavedSearchesScene(): ReactNode {
             onPress: () => popTo('Tabs', {screen: 'Discover'}),
           },
         }}
-        renderItem={({id, title, detail}) => (
-          <ListRow
-            icon="bookmark-check"
-            title={title}
-            detail={detail}
-            trailing={
-              <IconButton
-                icon="trash-2"
-                label={t('community.searches.deleteName', {
-                  name: `${title}, ${detail}`,
-                })}
-                disabled={remove.disabled}
-                onPress={() => remove.run({id})}
+        renderItem={({id, title, detail, showGames}) => (
+          <Row wrap={tight}>
+            <Stack grow gap="none" style={tight && styles.wide}>
+              <ListRow
+                icon={showGames ? 'bookmark-check' : 'bookmark'}
+                title={title}
+                detail={detail}
+                onPress={showGames}
               />
-            }
-          />
+              {!showGames && (
+                <Text variant="small" tone="gold">
+                  {t('finding.deadSearch')}
+                </Text>
+              )}
+            </Stack>
+            <IconButton
+              icon="trash-2"
+              label={t('community.searches.deleteName', {
+                name: `${title}, ${detail}`,
+              })}
+              disabled={remove.disabled}
+              onPress={() => remove.run({id})}
+            />
+          </Row>
         )}
       />
     </Screen>
   );
 }
+
+// With large text a long name needs the whole width, and the bin goes below.
+const useStyles = makeStyles(() => ({wide: {minWidth: '100%'}}));

@@ -1,11 +1,9 @@
 import {useRead, useWrite, type Loading} from '@steka/client';
-import type {Instant, RecurringSlot} from '@steka/core';
+import type {RecurringSlot} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
-import {useNow} from 'data/clock';
 import {useT} from 'i18n';
 
-interface Slots {
-  now: Instant;
+export interface Slots {
   list: Loading & {items: RecurringSlot[]};
   disabled: boolean;
   error: string | undefined;
@@ -20,7 +18,6 @@ export function useSlots(): Slots {
   const pause = useWrite('pauseSlot');
   const remove = useWrite('deleteSlot');
   return {
-    now: useNow(),
     list: {...loading, items: data?.items ?? []},
     disabled: pause.disabled || remove.disabled,
     error: pause.error ?? remove.error,

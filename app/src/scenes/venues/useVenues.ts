@@ -7,7 +7,7 @@ import {
   type Position,
 } from '@steka/core';
 import {useMe} from 'data/account';
-import {useCities} from 'data/cities';
+import {useCities, useCityOnShow} from 'data/cities';
 import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
 import {mapAvailable} from 'components/HallMap';
@@ -50,16 +50,14 @@ export function useVenues(): Venues {
   const view =
     useParams('Venues').view === 'map' && mapAvailable ? 'map' : 'list';
   const [query, setQuery] = useState('');
-  const [cityId, setCityId] = useState<string | null>(null);
+  const [cityId, setCityId] = useCityOnShow();
 
-  const found = useMemo(
-    () =>
-      choices.filter(
-        ({hall, words}) =>
-          (!cityId || hall.cityId === cityId) && hasWords(words, query),
-      ),
-    [choices, cityId, query],
-  );
+  const found = useMemo(() => {
+    const named = choices.filter(({words}) => hasWords(words, query));
+    const local = named.filter(({hall}) => !cityId || hall.cityId === cityId);
+    // A hall that is asked for by name is found in another city too.
+    return local.length === 0 && query.trim() ? named : local;
+  }, [choices, cityId, query]);
 
   function centre(): Position | null {
     if (query.trim() && found[0]) {
@@ -68,7 +66,7 @@ export function useVenues(): Venues {
         ? hall
         : null;
     }
-    const here = outcome?.status === 'granted' && !cityId && outcome.position;
+    const here = outcome?.status === 'granted' && outcome.position;
     return here &&
       found.some(({hall}) => metresBetween(hall, here) < nearHallsMetres)
       ? here
@@ -92,10 +90,7 @@ export function useVenues(): Venues {
     cityId,
     cityName: cityName(cityId),
     setCityId,
-    clearFilters() {
-      setQuery('');
-      setCityId(null);
-    },
+    clearFilters: () => (query.trim() ? setQuery('') : setCityId(null)),
     centre: centre(),
     openHall: id => navigation.navigate('Hall', {id}),
     openScanner: () => navigation.navigate('Scan'),

@@ -1,0 +1,46 @@
+import {Row} from 'components/Layout';
+import {Pill} from 'components/Pill';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {useHall} from 'parts/HallPicker/useHall';
+import type {ReactNode} from 'react';
+import type {TableTerms} from '.';
+
+export function TablePills({
+  tablePayer,
+  beginnersWelcome,
+}: TableTerms): ReactNode {
+  const t = useT();
+  return (
+    <>
+      {tablePayer && (
+        <Pill tone="plain" label={t(`finding.table.pays.${tablePayer}`)} />
+      )}
+      {beginnersWelcome && (
+        <Pill tone="win" label={t('finding.table.beginners')} />
+      )}
+    </>
+  );
+}
+
+/** The hall's price, and beside it who pays. */
+export function TableLine({
+  post,
+}: {
+  post: TableTerms & {hallId: string};
+}): ReactNode {
+  const t = useT();
+  const price = useHall(post.hallId)?.priceText;
+  return (
+    Boolean(price || post.tablePayer || post.beginnersWelcome) && (
+      <Row wrap>
+        {!!price && (
+          <Text variant="small" tone="muted">
+            {t('finding.table.price', {price})}
+          </Text>
+        )}
+        <TablePills {...post} />
+      </Row>
+    )
+  );
+}
