@@ -11,6 +11,7 @@ export default defineConfig({
   test: {
     projects: [
       {
+        resolve: {alias: {parts: `${import.meta.dirname}/app/src/parts`}},
         test: {
           name: 'rules',
           include: [

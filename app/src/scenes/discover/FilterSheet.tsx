@@ -12,7 +12,6 @@ import type {ChoiceProps} from 'components/Chip';
 import {DateTimeField} from 'components/DateTimeField';
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
 import {HallSheet} from 'parts/HallPicker';
@@ -63,7 +62,7 @@ function DaySheet({
   onClose,
 }: Omit<Props, 'open'>): ReactNode {
   const t = useT();
-  const now = useNow();
+  const now = Date.now();
   const locale = useLocale();
   const today = toHallTime(now).date;
   const week = [0, 1, 2, 3, 4, 5, 6].map(offset => addDays(today, offset));

@@ -1,4 +1,3 @@
-import {useRead} from '@steka/client';
 import {
   maxLength,
   weekdayNames,
@@ -14,13 +13,13 @@ import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT, useLocale} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useAppNavigation} from 'navigation/hooks';
 import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
 import {TableTermsPicker} from 'parts/TableTerms';
 import type {ReactNode} from 'react';
-import {useNewSlot} from './useNewSlot';
+import {useEditedSlot, useNewSlot} from './useNewSlot';
 
 function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
   const t = useT();
@@ -93,13 +92,11 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
 export function NewSlotScene(): ReactNode {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const {editId} = useParams('NewSlot');
-  const {data, ...loading} = useRead('mySlots', {}, {skip: !editId});
-  const edited = data?.items.find(({id}) => id === editId);
-  return editId && !edited ? (
+  const {edited, awaited} = useEditedSlot();
+  return awaited ? (
     <Screen title={t('finding.slots.editTitle')} onBack={goBack}>
       <StateView
-        {...loading}
+        {...awaited}
         empty={{icon: 'repeat', title: t('finding.slots.gone')}}
       />
     </Screen>

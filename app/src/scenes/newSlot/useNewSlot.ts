@@ -1,9 +1,9 @@
-import type {Input} from '@steka/client';
+import {useRead, type Input, type Loading} from '@steka/client';
 import {dayAndTime, firstSlotStart, type RecurringSlot} from '@steka/core';
 import {useNow} from 'data/clock';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import {useAppNavigation, useParams} from 'navigation/hooks';
 import {usualChoice} from 'parts/GamePicker';
 
 type Values = Input<'createSlot'>;
@@ -24,6 +24,14 @@ const fields = [
   ['distanceOpp', 'play.pick.target'],
   ['note', 'community.slots.note'],
 ] as const;
+
+/** `awaited` is set while the slot to be edited is not at hand. */
+export function useEditedSlot(): {edited?: RecurringSlot; awaited?: Loading} {
+  const {editId} = useParams('NewSlot');
+  const {data, ...loading} = useRead('mySlots', {}, {skip: !editId});
+  const edited = data?.items.find(({id}) => id === editId);
+  return editId && !edited ? {awaited: loading} : {edited};
+}
 
 export function useNewSlot(edited: RecurringSlot | undefined): NewSlot {
   const t = useT();

@@ -7,8 +7,6 @@ import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
-import {useMe} from 'data/account';
-import {useCities} from 'data/cities';
 import {useT, useLocale} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerMenu} from 'parts/PlayerMenu';
@@ -20,9 +18,7 @@ export function RankingsScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
   const {goBack, navigate} = useAppNavigation();
-  const myId = useMe()?.id;
-  const {cityName} = useCities();
-  const {board, setBoard, list, mine} = useRankings();
+  const {board, setBoard, list, mine, myId, cityName} = useRankings();
 
   function renderEntry(entry: Entry): ReactNode {
     if ('hall' in entry) {

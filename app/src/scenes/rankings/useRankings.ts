@@ -1,5 +1,7 @@
 import {useRead, type Loading} from '@steka/client';
 import type {Rankings} from '@steka/core';
+import {useMe} from 'data/account';
+import {useCities} from 'data/cities';
 import {useState} from 'react';
 
 export const boards = ['players', 'halls'] as const;
@@ -7,6 +9,8 @@ type Board = (typeof boards)[number];
 export type Entry = Rankings[Board][number] & {place: number};
 
 interface RankingsState {
+  myId: string | undefined;
+  cityName: (id: string) => string;
   board: Board;
   setBoard: (board: Board) => void;
   list: Loading & {items: Entry[]};
@@ -23,5 +27,5 @@ export function useRankings(): RankingsState {
     // Equal counts share a place.
     place: entries.findIndex(({matches}) => matches === entry.matches) + 1,
   }));
-  return {board, setBoard, list: {...loading, items}, mine: data?.mine};
+  return {myId: useMe()?.id, cityName: useCities().cityName, board, setBoard, list: {...loading, items}, mine: data?.mine};
 }
