@@ -35,6 +35,7 @@ where m.id = ratings.match_id and (
     or (r.reporter_id is not distinct from ratee_id and m.decision ->> 'outcome' is distinct from 'correct'))
   or (not revealed and exists (
     select from blocks where (blocker_id, blocked_id) in ((rater_id, ratee_id), (ratee_id, rater_id)))));
+--> statement-breakpoint
 -- A slot's last game lies a week before its next, give or take a clock change.
 update slots set last_match_id = m.id, last_start_at = m.start_at from matches m
 where m.source = 'recurring' and m.state in ('open', 'confirmed') and m.host_id = player_id and m.hall_id = slots.hall_id

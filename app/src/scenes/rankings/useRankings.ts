@@ -27,5 +27,12 @@ export function useRankings(): RankingsState {
     // Equal counts share a place.
     place: entries.findIndex(({matches}) => matches === entry.matches) + 1,
   }));
-  return {myId: useMe()?.id, cityName: useCities().cityName, board, setBoard, list: {...loading, items}, mine: data?.mine};
+  return {
+    myId: useMe()?.id,
+    cityName: useCities().cityName,
+    board,
+    setBoard,
+    list: {...loading, items},
+    mine: data?.mine,
+  };
 }
