@@ -212,24 +212,26 @@ test('a quick message costs its reader one request, to mark it read', async ({
   babis,
   open,
   post,
+  at,
 }) => {
-  const {id} = await post(anna, {mode: 'open'});
+  // Within 12 hours of the start, a joiner's first message would also be an early Yes.
+  const {id} = await post(anna, {mode: 'open', startAt: at(2, '20:00')});
   await babis.call('claimMatch', {id});
   const page = await open(anna);
   const requests: string[] = [];
-  let underWay = 0;
+  const underWay = new Set<unknown>();
   page.on('request', request => {
-    underWay++;
+    underWay.add(request);
     requests.push(new URL(request.url()).pathname);
   });
-  page.on('requestfinished', () => underWay--);
+  page.on('requestfinished', request => underWay.delete(request));
   async function receive(code: 'onMyWay' | 'arrived' | 'running10') {
     const read = page.waitForResponse(response =>
       response.url().endsWith('/notices/read'),
     );
     await babis.call('sendMessage', {id, code});
     await read;
-    await expect.poll(() => underWay).toBeLessThanOrEqual(0);
+    await expect.poll(() => underWay.size).toBe(0);
   }
   await tab(page, 'Matches').tap();
   const opened = page.waitForResponse('**/notices/read');
