@@ -219,7 +219,7 @@ test('a pool race is kept from a player’s card, and waits for its own player t
   ]);
 });
 
-test('a game finished before its start waits for it, and can be logged if the match is called off meanwhile', async ({
+test('a game finished before its start waits for it, and can be logged if the seat goes to another player meanwhile', async ({
   server,
   open,
   post,
@@ -236,19 +236,22 @@ test('a game finished before its start waits for it, and can be logged if the ma
   const page = await open(nikos, `/match/${id}`);
   await expect(button(page, 'Στο ημερολόγιο')).toBeInViewport();
   await button(page, keepScore).tap();
-  await tapTimes(panel(page, 'Ελένη'), 3);
+  await tapTimes(panel(page, 'Νίκος'), 3);
   await button(page, send).tap();
   await expect(
     text(page, 'όταν αρχίσει ο αγώνας: Σήμερα, 13:00'),
   ).toBeVisible();
 
   await page.goto('/matches');
-  await button(page, /Περιμένει να σταλεί.*0–3/).tap();
-  await nikos.call('cancelMatch', {id});
-  await advance(hours(3));
+  await button(page, /Περιμένει να σταλεί.*3–0/).tap();
+  await eleni.call('cancelMatch', {id});
+  await advance(hours(2));
+  await (await server.player()).call('claimMatch', {id});
+  await advance(hours(1));
   await button(page, 'Πέρασέ το ως άλλο παιχνίδι').tap();
   await expect(text(page, 'Στάλθηκε.')).toBeVisible();
   expect(await historyOf(eleni)).toMatchObject([
-    {source: 'logged', result: {winnerId: eleni.id}},
+    {source: 'logged', result: {winnerId: nikos.id}},
   ]);
+  expect((await nikos.call('match', {id})).result).toBeNull();
 });

@@ -3,7 +3,7 @@ export type * from './calls.ts';
 export type {Cache, Host, Server} from './state.ts';
 export {goLive} from './live.ts';
 export {forgetUnshownAnswers} from './reads.ts';
-export {readAnswered, send, writeAnswered} from './request.ts';
+export {readAnswered, request, send, writeAnswered} from './request.ts';
 export {restoreCache, saveCache, type SavedAnswer} from './saving.ts';
 export {
   connection,

@@ -1,4 +1,10 @@
-import {connection, sendWrite, type Call} from '@steka/client';
+import {
+  connection,
+  request,
+  sendWrite,
+  type Call,
+  type Outcome,
+} from '@steka/client';
 import {
   refusalStatus,
   scoreOfBoard,
@@ -16,6 +22,7 @@ import type {AppState, AppThunk} from '../store';
 import {
   boardOfGame,
   isEarly,
+  pairingOf,
   rulesOf,
   type Delivery,
   type KeptGame,
@@ -79,6 +86,20 @@ function sentAs(answer: Result | MatchDetail): Delivery {
       };
 }
 
+/** While a game waits for its start, the seat may go to someone else, who must not get its score. */
+const rivalRefusal =
+  ({match, ownerId, rival}: KeptGame): AppThunk<Promise<Refusal | undefined>> =>
+  async dispatch => {
+    if (!match) {
+      return undefined;
+    }
+    const {data, error} = await dispatch(
+      request({name: 'match', input: {id: match.id}}),
+    );
+    const seated = data && pairingOf(data as MatchDetail, ownerId)?.rival.id;
+    return error ?? (seated === rival.id ? undefined : {code: 'matchOver'});
+  };
+
 const onTheirWay = new Set<string>();
 
 const send =
@@ -88,11 +109,14 @@ const send =
     const game = waitingGames(getState()).find(waiting => waiting.id === id);
     const write =
       game && !isEarly(game, Date.now()) && writeOf(game, Date.now());
-    if (!write || onTheirWay.has(id)) {
+    if (!game || !write || onTheirWay.has(id)) {
       return;
     }
     onTheirWay.add(id);
-    const {data, error} = await dispatch(sendWrite(write));
+    const refusal = await dispatch(rivalRefusal(game));
+    const {data, error}: Outcome = refusal
+      ? {error: refusal}
+      : await dispatch(sendWrite(write));
     onTheirWay.delete(id);
     if (!error || !willPass(error)) {
       const delivery: Delivery = error

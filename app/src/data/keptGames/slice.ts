@@ -69,7 +69,7 @@ export const keptGames = createSlice({
         Object.assign(game.house, house);
       }
     },
-    /** `asAnother` logs it as a game of its own. */
+    /** `asAnother` logs a game that its match cannot take, or insists on a log that looks like a repeat. */
     queued(
       state,
       {payload: {id, asAnother, at}}: About<{asAnother: boolean; at: Instant}>,
@@ -78,7 +78,9 @@ export const keptGames = createSlice({
       if (game) {
         game.delivery = {state: 'waiting'};
         game.queuedAt = at;
-        Object.assign(game, asAnother && {match: null, another: true});
+        if (asAnother) {
+          Object.assign(game, game.match ? {match: null} : {another: true});
+        }
       }
     },
     answered(state, {payload: {id, delivery}}: About<{delivery: Delivery}>) {

@@ -68,7 +68,7 @@ export function RunPad({table, onClose}: Props): ReactNode {
         </Row>
       </Row>
       {rows[sideways ? 'sideways' : 'upright'].map(row => (
-        <Row key={row} style={styles.digits}>
+        <Row key={row} style={!sideways && styles.digits}>
           {[...row].map(digit => (
             <Key
               key={digit}

@@ -15,7 +15,7 @@ import {boardOfGame, rulesOf, type KeptGame} from 'data/keptGames/game';
 import {keptGames} from 'data/keptGames/slice';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
-import {useWindowDimensions} from 'react-native';
+import {AccessibilityInfo, useWindowDimensions} from 'react-native';
 import {haptic} from 'services/haptics';
 import {keepAwake} from 'services/keepAwake';
 import type {Feedback} from 'services/types';
@@ -88,6 +88,7 @@ export function useTable(game: KeptGame): Table {
   const {id} = game;
   const rules = rulesOf(game);
   const board = boardOfGame(game);
+  const names = namesAtTable(myName, game.rival.name, t('common.you'));
   const setHouse = (house: Partial<HouseRules>): void => {
     dispatch(keptGames.actions.ruled({id, house}));
   };
@@ -95,7 +96,7 @@ export function useTable(game: KeptGame): Table {
     game,
     rules,
     board,
-    names: namesAtTable(myName, game.rival.name, t('common.you')),
+    names,
     fresh: game.taps.length === 0,
     openEnded: !distancesOf(rules),
     sideways: width > height,
@@ -106,6 +107,9 @@ export function useTable(game: KeptGame): Table {
       haptic(feelOf(board, after));
       if (after) {
         dispatch(keptGames.actions.tapped({id, tap, at: Date.now()}));
+        AccessibilityInfo.announceForAccessibility(
+          `${names.host} ${after.score.host}, ${names.opp} ${after.score.opp}`,
+        );
       }
     },
     undo() {
