@@ -8,12 +8,16 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {newGame} from 'data/keptGames/opening';
+import {keptGames} from 'data/keptGames/slice';
+import {store} from 'data/store';
 import {root} from 'navigation/root';
+import {usualChoice} from 'parts/GamePicker';
 import {AppRegistry, DeviceEventEmitter} from 'react-native';
 import {buildInfo} from 'services/buildInfo';
 import {tokenStore} from 'services/tokenStore';
 import {stackRoutes} from 'shell/linking';
-import {stored} from './support/phone';
+import {phone, stored} from './support/phone';
 import {scheduler} from './support/scheduler';
 import {startServer} from './support/server';
 import {scratchFolder} from './support/tools';
@@ -123,6 +127,26 @@ test('on a phone, a new player signs up, posts a game, finds it in the feed, ope
     await act(() => root.reset({routes: [{name: route, params}]}));
     await drawn();
   }
+
+  const game = newGame({
+    ownerId: hostId,
+    rival: {id, name: 'Eleni'},
+    hallId,
+    terms: usualChoice('3cushion'),
+  });
+  await act(() => {
+    store.dispatch(keptGames.actions.opened(game));
+    root.reset({routes: [{name: 'Scoreboard', params: {id: game.id}}]});
+  });
+  await press('button', /^Nikos: 0 of 30/);
+  await press('button', 'Type run');
+  await press('button', '7');
+  await press('button', 'Enter run');
+  await screen.findByRole('button', {name: /^Nikos: 7 of 30/});
+  expect(phone.ReactNativeKCKeepAwake.activate).toHaveBeenCalledTimes(1);
+  await waitFor(() =>
+    expect(stored.get('persist:steka.games')).toMatch(/points\W+7/),
+  );
 
   // A real server answers when it likes, which React's test mode remarks on.
   expect(

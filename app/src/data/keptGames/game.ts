@@ -27,7 +27,6 @@ export type Delivery =
   | {state: 'refused'; refusal: Refusal}
   | {
       state: 'sent';
-      matchId: string;
       result: 'pending' | 'confirmed' | 'disputed';
     };
 

@@ -77,13 +77,8 @@ function willPass({code}: Refusal): boolean {
 }
 
 function sentAs(answer: Result | MatchDetail): Delivery {
-  return 'matchId' in answer
-    ? {state: 'sent', matchId: answer.matchId, result: answer.state}
-    : {
-        state: 'sent',
-        matchId: answer.id,
-        result: answer.result?.state ?? 'pending',
-      };
+  const result = 'matchId' in answer ? answer : answer.result;
+  return {state: 'sent', result: result?.state ?? 'pending'};
 }
 
 /** While a game waits for its start, the seat may go to someone else, who must not get its score. */
