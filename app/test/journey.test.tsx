@@ -10,7 +10,6 @@ import {
 } from '@testing-library/react-native';
 import {newGame} from 'data/keptGames/opening';
 import {keptGames} from 'data/keptGames/slice';
-import {store} from 'data/store';
 import {root} from 'navigation/root';
 import {usualChoice} from 'parts/GamePicker';
 import {AppRegistry, DeviceEventEmitter} from 'react-native';
@@ -128,6 +127,8 @@ test('on a phone, a new player signs up, posts a game, finds it in the feed, ope
     await drawn();
   }
 
+  // The store takes the server's address as it loads, so it cannot be imported above.
+  const {store} = jest.requireActual<typeof import('data/store')>('data/store');
   const game = newGame({
     ownerId: hostId,
     rival: {id, name: 'Eleni'},
