@@ -19,6 +19,7 @@ import {
   type Admit,
   type LockedPlayers,
 } from '../players/locks.ts';
+import {limitNudges} from './limits.ts';
 import {
   loadMatches,
   loadVisibleMatch,
@@ -41,6 +42,7 @@ export async function commit(
   update: MatchUpdate,
 ): Promise<MatchUpdate> {
   requireLocked(locked, before);
+  await limitNudges(tx, update.notices);
   await storeUpdate(tx, before, update);
   return update;
 }

@@ -6,6 +6,8 @@ import {
   limits,
   windows,
   type MatchEntry,
+  type NewNotice,
+  type NoticeKind,
   type RefusalCode,
 } from '@steka/core';
 import {and, count, eq, gt, gte, isNull, ne, type SQL} from 'drizzle-orm';
@@ -22,10 +24,7 @@ const challenges = allowance(
   'tooManyChallenges',
   limits.challengesPerPairPerDay,
 );
-const challengeEdits = allowance(
-  'tooManyChallengeEdits',
-  limits.challengeEditsPerPairPerDay,
-);
+const nudges = allowance('tooManyNudges', limits.nudgesPerPairPerDay);
 const logsSent = allowance('tooManyLogsSent', limits.logsSentPerPairPerDay);
 /** Longer than a post can stay open. */
 const tries = allowance('tooManyTries', limits.triesPerMatch, days(90));
@@ -50,11 +49,9 @@ export async function limitPost(
   before: MatchEntry | null,
 ): Promise<void> {
   if (match.mode === 'direct') {
-    await spend(
-      tx,
-      before ? challengeEdits : challenges,
-      `${match.hostId} ${match.challengedId}`,
-    );
+    if (!before) {
+      await spend(tx, challenges, `${match.hostId} ${match.challengedId}`);
+    }
     return;
   }
   const others = await tx.db
@@ -91,6 +88,28 @@ export async function limitLog(
       : null,
   );
   await spend(tx, logsSent, `${hostId} ${opponentId}`);
+}
+
+/** What one player can send again and again, with no step by the other in between. */
+const nudgeKinds: NoticeKind[] = [
+  'message',
+  'moveProposed',
+  'postChanged',
+  'targetChanged',
+  'resultCorrected',
+  'disputeCorrected',
+];
+
+/** For the notices of every command. Each match has limits of its own, but a pest can have many matches. */
+export async function limitNudges(
+  tx: Transaction,
+  notices: NewNotice[],
+): Promise<void> {
+  for (const {kind, actorId, playerId} of notices) {
+    if (nudgeKinds.includes(kind)) {
+      await spend(tx, nudges, `${actorId} ${playerId}`);
+    }
+  }
 }
 
 /** For each request and each claim. */

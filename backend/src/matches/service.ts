@@ -24,6 +24,7 @@ import {runCommandOnAll, runStaffCommand} from './commands.ts';
 
 export {loadDetails} from './answers.ts';
 export {createPost} from './posting.ts';
+export {forgiveLateCancels} from './store.ts';
 
 /** The games ahead that these players host, hold a seat in, are challenged to or have asked to join. */
 function loadGamesAhead(

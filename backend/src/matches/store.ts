@@ -11,7 +11,7 @@ import {
   type NewNotice,
   type MatchUpdate,
 } from '@steka/core';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {isEqual, xorWith} from 'es-toolkit';
 import {sendNotices} from '../notices/send.ts';
 import {setTimer, type Transaction} from '../platform/index.ts';
@@ -220,6 +220,18 @@ export async function followBookings(
       changes.flatMap(({update}) => update.notices),
     );
   }
+}
+
+/** Takes back the late cancels of games against these players. The caller holds the locks of those who cancelled. */
+export async function forgiveLateCancels(
+  tx: Transaction,
+  opponentIds: string[],
+): Promise<void> {
+  const forgiven = await tx.db
+    .delete(lateCancels)
+    .where(inArray(lateCancels.opponentId, opponentIds))
+    .returning({playerId: lateCancels.playerId});
+  await refreshRecords(tx, distinct(forgiven.map(({playerId}) => playerId)));
 }
 
 export function storeUpdate(

@@ -2,6 +2,7 @@ import {api, enforce, orRefuse, type StaffAction} from '@steka/core';
 import {and, eq, isNotNull, isNull, or, type SQL} from 'drizzle-orm';
 import type {Account} from '../accounts/queries.ts';
 import {issueResetLink} from '../accounts/resetLinks.ts';
+import {cancelEmailChange} from '../accounts/verification.ts';
 import {leaveMatches} from '../matches/service.ts';
 import {
   dropCachedSessions,
@@ -90,6 +91,8 @@ async function setSuspended(order: Order, suspended: boolean): Promise<void> {
     .update(players)
     .set({suspended, suspensionReason: suspended ? order.body.reason : null})
     .where(eq(players.id, player.id));
+  // Its link works without signing in, and would free the email that a suspension bars.
+  await cancelEmailChange(tx, player);
   dropCachedSessions(tx, player.id);
   tx.publish({kind: 'refresh', playerIds: [player.id]});
 }

@@ -99,6 +99,17 @@ test('a change ends when it is cancelled or the password changes', async () => {
   expect(await verify(second)).toBe('mailLinkSpent');
 });
 
+test('a link kept for the day of a suspension does not free the old email', async () => {
+  const [ana, moderator] = [await verified(), await server.moderator()];
+  const kept = await askToMove(ana, 'spare@example.com');
+  await moderator.call('suspendPlayer', {id: ana.id, reason: 'Insults'});
+  expect(await verify(kept)).toBe('mailLinkSpent');
+  await ana.call('deleteAccount', {password: ana.password});
+  expect(
+    await server.guest.refusal('signUp', newProfile({email: ana.email})),
+  ).toMatchObject({code: 'emailBarred'});
+});
+
 test('sign-ups, resends and changes together bring a stranger’s mailbox five links a day, however it is spelt', async () => {
   const pest = await server.player({email: 'stranger@example.com'});
   const {password} = pest;

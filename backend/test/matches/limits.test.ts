@@ -2,7 +2,7 @@ import {days, hours, limits, minutes} from '@steka/core';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {notices} from '../../src/tables/index.ts';
-import {gamesOn, win} from '../support/games.ts';
+import {gamesOn, raceToFive, win} from '../support/games.ts';
 import type {Player} from '../support/index.ts';
 import {told} from '../support/reads.ts';
 import {useServer} from '../support/useServer.ts';
@@ -76,8 +76,52 @@ test('editing a challenge again and again stops too', async () => {
       id,
       ...(await terms({...challengeOf(victim), note: `Take ${turn}`})),
     });
-  await repeat(limits.challengeEditsPerPairPerDay, edit);
-  await refused(edit(-1), 'tooManyChallengeEdits');
+  await repeat(limits.nudgesPerPairPerDay, edit);
+  await refused(edit(-1), 'tooManyNudges');
+});
+
+test('messages, proposals, new targets and corrections to one player share a limit, whatever the match', async () => {
+  const [pest, victim, other] = await players(3);
+  const asked = await post(pest, {startAt: server.in(days(3))});
+  await victim.call('askToJoin', {id: asked.id});
+  const {id} = await seat(victim, pest);
+  const log = await pest.call('logGame', {
+    ...raceToFive,
+    ...win(pest),
+    hallId: asked.hallId,
+    startAt: server.in(-hours(1)),
+    opponentId: victim.id,
+  });
+  const nudges = [
+    async (turn: number) =>
+      pest.call('editMatch', {
+        id: asked.id,
+        ...(await terms({
+          startAt: asked.startAt,
+          targetValue: turn % 2 ? 5 : 7,
+        })),
+      }),
+    (turn: number) =>
+      pest.call('proposeMove', {id, startAt: server.in(days(5 + turn))}),
+    (turn: number) =>
+      pest.call('reportResult', {id: log.id, ...win(pest, 5, turn % 2)}),
+    () => pest.call('sendMessage', {id, code: 'cantMake'}),
+  ];
+  for (const nudge of nudges) {
+    await repeat(4, nudge);
+  }
+  await repeat(limits.nudgesPerPairPerDay - 16, nudges[0]!);
+  for (const nudge of nudges) {
+    await refused(nudge(4), 'tooManyNudges');
+  }
+
+  // The way out, the other direction and other players stay open.
+  await victim.call('sendMessage', {id, code: 'cantMake'});
+  await pest.call('cancelMatch', {id});
+  await pest.call('sendMessage', {
+    id: (await seat(other, pest)).id,
+    code: 'cantMake',
+  });
 });
 
 test('a player asks for or claims one match three times', async () => {

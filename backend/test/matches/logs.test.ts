@@ -62,6 +62,12 @@ test('a log that repeats a standing match is stored only as another game', async
   await log(ana, ben, {game: '8ball'});
 });
 
+test('a posted game that was played early is not logged beside its post unasked', async () => {
+  const [ana, ben] = await games.pair();
+  await games.arrange(ana, ben);
+  expect(await refused(ben, ana)).toBe('postedGameWaits');
+});
+
 test('games logged with one time stand in the order of entry, across pages and in the streak', async () => {
   const [ana, ...rivals] = await games.players(4);
   const logged = [];

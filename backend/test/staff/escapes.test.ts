@@ -225,6 +225,20 @@ test('a moderator sees a record made with fake accounts, and undoes it in one st
   ]);
 });
 
+test('a late cancel on a fake account goes with it, and one on a real player stays', async () => {
+  const [victim, fake, real] = await players(3);
+  const moderator = await server.moderator();
+  for (const host of [fake, real]) {
+    const {id} = await seat(host, victim, {startAt: server.in(hours(3))});
+    await victim.call('answerStillOn', {id, on: true});
+    await server.advance(hours(2));
+    await victim.call('cancelMatch', {id});
+  }
+  expect((await card(victim)).reliability.lateCancels).toBe(2);
+  await moderator.call('removeFakes', {playerIds: [fake.id], reason});
+  expect((await card(victim)).reliability.lateCancels).toBe(1);
+});
+
 test('a moderator cannot undo their own loss as fake, nor remove a colleague', async () => {
   const [winner, other] = await pair();
   const [moderator, colleague] = [

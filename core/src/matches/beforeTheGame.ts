@@ -66,7 +66,7 @@ export function isOn({match, result}: WholeMatch): boolean {
   );
 }
 
-export const mayAnswerStillOn: Guard = (whole, playerId) => {
+export const mayAnswerStillOn: Guard = (whole, playerId, now) => {
   const {match} = whole;
   if (!plays(match, playerId)) {
     // Most likely a joiner whose answer comes after their seat was released.
@@ -76,8 +76,10 @@ export const mayAnswerStillOn: Guard = (whole, playerId) => {
     return 'forbidden';
   }
   const kind = unansweredBy(match, playerId);
+  // Later than that, a Yes could only hand the other player a no-show to report.
+  const couldCome = isOn(whole) && now <= match.startAt + windows.lateYes;
   const waits =
-    kind && (kind === 'check' ? match.state === 'confirmed' : isOn(whole));
+    kind && (kind === 'check' ? match.state === 'confirmed' : couldCome);
   return waits ? null : 'nothingAsked';
 };
 

@@ -1,7 +1,7 @@
 import {enforce} from '../refusals/index.ts';
 import type {ScoreInput} from '../terms/scores.ts';
 import {windows} from '../time/windows.ts';
-import {limitVersions, openDispute, resultAsSeen, standing} from './results.ts';
+import {limitChanges, openDispute, resultAsSeen, standing} from './results.ts';
 import {checkedScore, isSameScore} from './scores.ts';
 import {
   addToStory,
@@ -33,6 +33,7 @@ function correctDispute(
     tellOther(update, playerId, 'disputeCorrected');
   }
   if (newScore || reason !== result.disputeReason) {
+    limitChanges(update, playerId);
     result.disputeReason = reason;
     addToStory(update, 'disputeCorrected', playerId);
   }
@@ -57,7 +58,6 @@ export function disputeResult(
       field: 'counter',
     });
   }
-  limitVersions(update, playerId, ['disputed', 'disputeCorrected']);
   (corrects ? correctDispute : openDispute)(
     update,
     playerId,
@@ -70,6 +70,7 @@ export function disputeResult(
 export function withdrawDispute(update: MatchUpdate, playerId: string): void {
   const {match, now} = update;
   enforce(mayAmendDispute(update, playerId, now));
+  limitChanges(update, playerId);
   const result = standing(update);
   const logged = match.source === 'logged';
   const earlier = match.story.find(

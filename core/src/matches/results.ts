@@ -140,16 +140,23 @@ export const mayReport = forPlayers(({match, result}) => {
     : 'matchOver';
 });
 
-/** Each version sends a notice, so one player has only so many. */
-export function limitVersions(
-  {match}: WholeMatch,
-  playerId: string,
-  kinds: StoryKind[],
-): void {
-  const earlier = match.story.filter(
-    ({kind, actorId}) => actorId === playerId && kinds.includes(kind),
+const changes: StoryKind[] = [
+  'corrected',
+  'withdrawn',
+  'disputeCorrected',
+  'disputeWithdrawn',
+];
+
+/**
+ * Each change of one's word sends a notice that no block hides, so a player has only so many.
+ * A report or a dispute itself is never refused: another can only follow a change.
+ */
+export function limitChanges({match}: WholeMatch, playerId: string): void {
+  const max = limits.resultChanges;
+  const made = match.story.filter(
+    ({kind, actorId}) => actorId === playerId && changes.includes(kind),
   );
-  enforce(earlier.length >= limits.resultVersions ? 'tooManyVersions' : null);
+  enforce(made.length >= max ? {code: 'tooManyVersions', params: {max}} : null);
 }
 
 function report(update: MatchUpdate, playerId: string, score: Score): void {
@@ -166,7 +173,9 @@ function report(update: MatchUpdate, playerId: string, score: Score): void {
   if (isSameScore(result, score)) {
     return;
   }
-  limitVersions(update, playerId, ['reported', 'corrected']);
+  if (result) {
+    limitChanges(update, playerId);
+  }
   enterScore(update, playerId, score);
   addToStory(update, result ? 'corrected' : 'reported', playerId);
   tellOther(
@@ -225,6 +234,7 @@ export function withdrawResult(update: MatchUpdate, playerId: string): void {
     cancelMatch(update, playerId);
     return;
   }
+  limitChanges(update, playerId);
   update.result = null;
   leaveTimeToReport(update);
   addToStory(update, 'withdrawn', playerId);

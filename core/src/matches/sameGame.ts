@@ -1,6 +1,7 @@
 // A game counts once, however many times its two players enter it.
 import {enforce, type RefusalCode} from '../refusals/index.ts';
 import {windows} from '../time/windows.ts';
+import {isOn} from './beforeTheGame.ts';
 import {isWaitingLog} from './cancelling.ts';
 import {confirmByHand, mayAnswerResult, standing} from './results.ts';
 import {agreedScore, scoreOf} from './scores.ts';
@@ -83,11 +84,6 @@ export function repeatRefusal(
   if (others.some(other => repeats(log, other))) {
     return 'sameGame';
   }
-  const unreported = others.some(
-    other =>
-      isNear(log, other) &&
-      other.match.state === 'awaitingResult' &&
-      !other.result,
-  );
+  const unreported = others.some(other => isNear(log, other) && isOn(other));
   return unreported ? 'postedGameWaits' : null;
 }

@@ -16,10 +16,10 @@ export const limitRefusals = {
     'You have challenged this player {max} times in a day. Try again tomorrow',
     'Έστειλες {max} προκλήσεις σε αυτόν τον παίκτη μέσα σε μία μέρα. Δοκίμασε ξανά αύριο',
   ),
-  tooManyChallengeEdits: refusal(
+  tooManyNudges: refusal(
     429,
-    'You have changed your challenges to this player {max} times in a day. Wait for their answer',
-    'Άλλαξες {max} φορές τις προκλήσεις σου σε αυτόν τον παίκτη μέσα σε μία μέρα. Περίμενε την απάντησή του',
+    'You have sent one player {max} messages and changes in a day. Try again tomorrow',
+    'Έστειλες {max} μηνύματα και αλλαγές στον ίδιο παίκτη μέσα σε μία μέρα. Δοκίμασε ξανά αύριο',
   ),
   tooManyTries: refusal(
     429,

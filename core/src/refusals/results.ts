@@ -159,8 +159,8 @@ export const resultRefusals = {
   ),
   tooManyVersions: refusal(
     429,
-    'This result has been changed too often',
-    'Το αποτέλεσμα έχει αλλάξει πάρα πολλές φορές',
+    'You have changed your word on this match {max} times, so it now stays as it is',
+    'Άλλαξες {max} φορές τη δήλωσή σου για αυτόν τον αγώνα, οπότε μένει όπως είναι',
   ),
   logOutOfRange: refusal(
     422,
@@ -189,8 +189,8 @@ export const resultRefusals = {
   ),
   postedGameWaits: refusal(
     409,
-    'You two have a match at about that time that waits for its result. Report it there, under Matches',
-    'Έχετε αγώνα περίπου εκείνη την ώρα που περιμένει αποτέλεσμα. Δήλωσέ το εκεί, από τους αγώνες σου',
+    'You two have a match at about that time with no result yet. Report it there, under Matches, once it has started',
+    'Έχετε αγώνα περίπου εκείνη την ώρα χωρίς αποτέλεσμα ακόμη. Δήλωσέ το εκεί, από τους αγώνες σου, αφού ξεκινήσει',
   ),
   noShowTooEarly: refusal(
     409,
@@ -209,8 +209,8 @@ export const resultRefusals = {
   ),
   neverSaidYes: refusal(
     409,
-    'They never confirmed that they were coming, so this is no no-show. Choose “We didn’t play”',
-    'Δεν επιβεβαίωσε ποτέ ότι έρχεται, οπότε δεν μετρά ως απουσία. Διάλεξε «Δεν παίξαμε»',
+    'They never confirmed that they were coming, so this is no no-show. Choose “We called it off”',
+    'Δεν επιβεβαίωσε ποτέ ότι έρχεται, οπότε δεν μετρά ως απουσία. Διάλεξε «Το ακυρώσαμε»',
   ),
   noOpenNoShow: refusal(
     409,

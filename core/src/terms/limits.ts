@@ -19,14 +19,16 @@ export const limits = {
   openPostsPerDay: 5,
   announcedPerDay: 10,
   challengesPerPairPerDay: 10,
-  challengeEditsPerPairPerDay: 20,
+  /** Quick messages, proposals, corrections and edits that one player is told of by another. */
+  nudgesPerPairPerDay: 30,
   triesPerMatch: 3,
   newcomerSeats: 5,
   pendingRequests: 100,
   requestsPerMatch: 300,
   proposalsPerPlayer: 10,
   messagesPerPlayer: 30,
-  resultVersions: 30,
+  /** Corrections and withdrawals by one player in one match. */
+  resultChanges: 5,
   /** Those that were withdrawn or rejected count only towards `logsSentPerPairPerDay`. */
   loggedPerPairPerDay: 8,
   logsSentPerPairPerDay: 30,

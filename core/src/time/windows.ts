@@ -15,6 +15,8 @@ export const windows = {
   stillOnLead: hours(2),
   stillOnAnswer: minutes(60),
   earlyYes: hours(12),
+  /** For so long after the start, "Still coming?" takes a Yes. */
+  lateYes: hours(1),
   staleOffer: minutes(30),
   /** Until then a match is taken to be under way, and nobody is asked how it went. */
   justStarted: minutes(45),

@@ -7,13 +7,15 @@ import {
   days,
   disputeResult,
   hours,
+  limits,
   outcomesFor,
   partPlayers,
   reportNotPlayed,
   reportResult,
   withdrawDispute,
+  withdrawResult,
 } from '../../src/index.ts';
-import {posted, score, Table} from './table.ts';
+import {posted, refusalOf, score, Table} from './table.ts';
 
 const reported = () => Table.started().do(reportResult, 'ana', score(5, 0));
 const dispute = (table: Table, counter = score(3, 5), reason = 'I won') =>
@@ -163,4 +165,49 @@ test('a block ends a waiting log, but not one that counts', () => {
   expect(confirmed.do(partPlayers, 'ben', 'ana').side('ben').outcome).toBe(
     'loss',
   );
+});
+
+describe('changing one’s word, which no block silences, stops after a few times', () => {
+  const loops: [string, string, (table: Table, turn: number) => unknown][] = [
+    [
+      'correcting',
+      'ben',
+      (table, turn) => table.do(reportResult, 'ana', score(5, 1 + (turn % 2))),
+    ],
+    [
+      'withdrawing and reporting',
+      'ben',
+      table =>
+        table.do(withdrawResult, 'ana').do(reportResult, 'ana', score(5, 0)),
+    ],
+    [
+      'disputing and withdrawing',
+      'ana',
+      table => dispute(table).do(withdrawDispute, 'ben'),
+    ],
+    [
+      'reporting another score and withdrawing',
+      'ana',
+      table =>
+        table.do(reportResult, 'ben', score(3, 5)).do(withdrawDispute, 'ben'),
+    ],
+  ];
+  test.each(loops)('%s', (_, victimId, loop) => {
+    const table = reported();
+    const before = table.told(victimId).length;
+    const refusals = Array.from({length: 40}, (__, turn) =>
+      refusalOf(() => loop(table, turn)),
+    );
+    expect(refusals.indexOf('tooManyVersions')).toBe(limits.resultChanges);
+    expect(table.told(victimId).length - before).toBeLessThanOrEqual(11);
+  });
+
+  test('but a player can always dispute', () => {
+    const table = reported();
+    for (let turn = 0; turn < limits.resultChanges; turn++) {
+      dispute(table).do(withdrawDispute, 'ben');
+    }
+    dispute(table.do(reportResult, 'ana', score(5, 1)));
+    expect(caseKindOf(table.whole)).toBe('dispute');
+  });
 });

@@ -123,6 +123,16 @@ describe('a host whose post is taken at short notice', () => {
     expect(table.told('ana')).toEqual(['seatClaimed']);
   });
 
+  test('cannot lose the shield by a tap on the question when the game is long past', () => {
+    const after = (period: number) =>
+      claimedAt({mode: 'open'}, start - hours(1)).until(start + period);
+    expect(after(hours(1)).refuses(answerStillOn, 'ana', true)).toBeNull();
+    const late = after(hours(1) + 1);
+    expect(late.refuses(answerStillOn, 'ana', true)).toBe('nothingAsked');
+    late.do(sendMessage, 'ana', 'running10');
+    expect(late.refuses(reportNoShow, 'ben')).toBe('neverSaidYes');
+  });
+
   test('alone can answer: Yes lifts the shield, and No ends the match with no mark', () => {
     const asked = () => claimedAt({mode: 'open'}, start - hours(1));
     const absent = (table: Table, reporterId: string) =>

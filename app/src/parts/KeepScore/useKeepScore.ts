@@ -58,7 +58,7 @@ export function useKeepScore(match: MatchDetail): KeepScore | undefined {
     return result.played && sinceStart < windows.evening
       ? {
           game: 'another',
-          atHand: true,
+          atHand: !match.withModerators,
           button: {
             label: t('scoreboard.another'),
             icon: 'repeat',

@@ -43,6 +43,14 @@ export function NotPlayed({
   const absent = useWrite('reportNoShow');
   const absentUntil = Date.parse(match.startAt) + windows.noShowUntil;
   const tooLate = now > absentUntil;
+  const {stillOn} = match;
+  const neverSaidYes =
+    stillOn?.kind === 'stillComing' &&
+    stillOn.playerId !== myId &&
+    !stillOn.confirmedAt;
+  const whyNoAbsence = neverSaidYes
+    ? 'neverSaidYes'
+    : tooLate && 'noShowTooLate';
   const ways = [
     {
       key: 'agreed',
@@ -102,9 +110,9 @@ export function NotPlayed({
                 <Banner tone="error" text={way.write.error} />
               </Stack>
             ))}
-            {tooLate && (
+            {whyNoAbsence && (
               <Text variant="small" tone="muted" center>
-                {refusalMessage({code: 'noShowTooLate'}, locale)}
+                {refusalMessage({code: whyNoAbsence}, locale)}
               </Text>
             )}
           </Stack>
