@@ -67,6 +67,10 @@ test('a dispute is corrected and withdrawn, and what silence then confirms is ap
     counter: win(babis, 1, 5),
   });
   const his = await open(babis, `/match/${id}`);
+  await expect(button(his, 'Change')).toBeVisible();
+  // Once, among the match's small buttons, and not pinned as the next step.
+  const another = await button(his, 'Another one').boundingBox();
+  expect(another?.y).toBeLessThan(400);
   await button(his, 'Change').tap();
   await expect(box(his, 'What is wrong?')).toHaveValue('I won 5-1');
   await box(his, 'Their score').fill('4');
@@ -96,6 +100,31 @@ test('a dispute is corrected and withdrawn, and what silence then confirms is ap
   await button(desk, 'Send decision').click();
   await expect(text(his, 'A moderator voided the match')).toBeVisible();
   expect((await gamesOn(server).card(anna)).reliability.completed).toBe(0);
+});
+
+test('a player whose opponent never said Yes reads that, and why no absence can be reported', async ({
+  server,
+  open,
+  post,
+  advance,
+  anna,
+  babis,
+}) => {
+  const {id} = await post(anna, {mode: 'open', live: true, startAt: undefined});
+  await advance(hours(1));
+  await babis.call('claimMatch', {id});
+  await advance(minutes(35));
+  const his = await open(babis, `/match/${id}`);
+  await expect(text(his, 'No answer yet')).toBeVisible();
+  await button(his, 'We didn’t play').tap();
+  await expect(text(his, 'They never confirmed')).toBeVisible();
+
+  // The server would refuse a suspended player's score.
+  const moderator = await server.moderator();
+  await his.reload();
+  await expect(button(his, 'Keep score')).toBeVisible();
+  await moderator.call('suspendPlayer', {id: babis.id, reason: 'Insults'});
+  await expect(button(his, 'Keep score')).toHaveCount(0);
 });
 
 test('an accuser is told that calling it off withdraws the report', async ({

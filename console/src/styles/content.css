@@ -224,7 +224,7 @@ blockquote {
 .figures {
   display: flex;
   flex-wrap: wrap;
-  gap: 4px 12px;
+  gap: 4px 28px;
 }
 
 .figures dt {

@@ -2,9 +2,18 @@
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 import * as core from '../../src/index.ts';
-import {pairing, posted, refusalOf, score, start, Table} from './table.ts';
+import {
+  pairing,
+  player,
+  posted,
+  refusalOf,
+  score,
+  start,
+  Table,
+} from './table.ts';
 
 const {days, hours, minutes} = core;
+const earlier = start - hours(1);
 
 interface Plot {
   table: Table;
@@ -27,7 +36,22 @@ function accepting(offeredAt: number): Plot {
   return {table, villain: 'ana', sleeper: 'ben', offeredAt, seat};
 }
 
+/** The sleeper's offer is an earlier start: for a match that is on, or in a request. */
+function moving(): Plot {
+  const table = Table.seated().do(core.proposeMove, 'ana', earlier);
+  const seat = () => table.do(core.acceptMove, 'ben', pairing(), earlier);
+  return {table, villain: 'ben', sleeper: 'ana', offeredAt: posted, seat};
+}
+
+function acceptingTime(): Plot {
+  const table = new Table().do(core.askForTime, player('ben'), 'id', earlier);
+  const seat = () => table.accept('ben');
+  return {table, villain: 'ana', sleeper: 'ben', offeredAt: posted, seat};
+}
+
 const plots = [
+  moving,
+  acceptingTime,
   () => claiming({mode: 'open'}),
   () => claiming({mode: 'open', live: true, startAt: null}),
   () => claiming({mode: 'direct', challengedId: 'ben'}),
@@ -53,6 +77,15 @@ const tricks: ((plot: Plot) => unknown)[] = [
     table.do(core.confirmResult, villain, table.match.resultVersion),
   ({table, villain}) => table.do(core.answerStillOn, villain, true),
   ({table, villain}) => table.do(core.sendMessage, villain, 'arrived'),
+  ({table, villain}) =>
+    table.do(core.proposeMove, villain, table.now + minutes(15)),
+  ({table, villain}) =>
+    table.do(
+      core.acceptMove,
+      villain,
+      pairing(),
+      table.match.proposal?.startAt,
+    ),
   ({table, villain, seat}) => [table.do(core.cancelMatch, villain), seat()],
   ({table, villain, sleeper}) => table.do(core.partPlayers, villain, sleeper),
   ...waits.map(

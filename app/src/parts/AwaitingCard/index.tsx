@@ -35,7 +35,7 @@ export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
       {awaiting?.kind === 'noShow' && accusation ? (
         <NoShowNote match={match} noShow={accusation} />
       ) : justStarted ? (
-        <JustStarted />
+        <JustStarted match={match} />
       ) : (
         <Score match={match} />
       )}

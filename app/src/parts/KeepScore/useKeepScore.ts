@@ -47,11 +47,12 @@ export function useKeepScore(match: MatchDetail): KeepScore | undefined {
   const open = useOpenScoreboard('push');
   const now = useNow();
   const justStarted = useJustStarted(match);
-  const pairing = pairingOf(match, useMe()?.id ?? '');
+  const me = useMe();
+  const pairing = pairingOf(match, me?.id ?? '');
   const keptId = useGameIdFor(match.id, pairing?.rival.id);
   const {id, state, result, startAt} = match;
   const sinceStart = now - Date.parse(startAt);
-  if (!pairing || match.ending) {
+  if (!pairing || match.ending || me?.suspended) {
     return undefined;
   }
   if (result) {

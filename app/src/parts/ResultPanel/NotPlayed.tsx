@@ -36,19 +36,15 @@ export function NotPlayed({
   const locale = useLocale();
   const now = useNow();
   const toast = useToast();
-  const {myId, name, when, accusing, accusation} = useMySide(match);
+  const {myId, name, when, accusing, accusation, rivalSilent} =
+    useMySide(match);
   const calledOff = match.result?.reporterId === myId && !match.result.played;
   const [open, setOpen] = useState(false);
   const agreed = useWrite('reportNotPlayed');
   const absent = useWrite('reportNoShow');
   const absentUntil = Date.parse(match.startAt) + windows.noShowUntil;
   const tooLate = now > absentUntil;
-  const {stillOn} = match;
-  const neverSaidYes =
-    stillOn?.kind === 'stillComing' &&
-    stillOn.playerId !== myId &&
-    !stillOn.confirmedAt;
-  const whyNoAbsence = neverSaidYes
+  const whyNoAbsence = rivalSilent
     ? 'neverSaidYes'
     : tooLate && 'noShowTooLate';
   const ways = [

@@ -25,6 +25,8 @@ interface MySide {
   accusation: NoShow | undefined;
   /** The player's own no-show report is not yet decided. */
   accusing: boolean;
+  /** The rival was asked "Still coming?", and never said Yes. */
+  rivalSilent: boolean;
   steps: Steps;
   /** When and where it was played. */
   lines: string[];
@@ -36,7 +38,7 @@ export function useMySide(match: MatchDetail): MySide {
   const myId = useMe()?.id ?? '';
   const locale = useLocale();
   const now = useNow();
-  const {hostId, opponentId, discipline} = match;
+  const {hostId, opponentId, discipline, stillOn} = match;
   const rival =
     myId === hostId ? match.opponent : myId === opponentId ? match.host : null;
   const when = (iso: string): string =>
@@ -50,6 +52,10 @@ export function useMySide(match: MatchDetail): MySide {
     accusing: match.noShows.some(
       noShow => noShow.reporterId === myId && isUndecided(noShow),
     ),
+    rivalSilent:
+      stillOn?.kind === 'stillComing' &&
+      stillOn.playerId !== myId &&
+      !stillOn.confirmedAt,
     steps: stepsOf(match, rival),
     lines: [when(match.startAt), hallName(match.hall, locale)],
     when,

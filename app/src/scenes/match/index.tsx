@@ -70,7 +70,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
       )}
       {justStarted ? (
         <>
-          <JustStarted />
+          <JustStarted match={match} />
           {messages}
         </>
       ) : (

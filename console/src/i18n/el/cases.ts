@@ -97,7 +97,7 @@ export const cases: typeof english = {
       noShowAppealed: 'Ζήτησε επανεξέταση της απουσίας',
       noShowUpheld: 'Η απουσία επικυρώθηκε',
       decided: 'Απόφαση συντονιστή',
-      ended: 'Ο αγώνας έληξε χωρίς να παιχτεί',
+      ended: 'Ο αγώνας έκλεισε χωρίς αποτέλεσμα',
     },
   },
   decision: {

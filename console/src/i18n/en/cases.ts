@@ -93,7 +93,7 @@ export const cases = {
       noShowAppealed: 'Appealed the no-show',
       noShowUpheld: 'The no-show was upheld',
       decided: 'A moderator decided',
-      ended: 'The match ended unplayed',
+      ended: 'The match ended with no result',
     },
   },
   decision: {
