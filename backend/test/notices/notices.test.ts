@@ -57,7 +57,7 @@ test('a notice is stored, and pushed to each of the player’s signed-in phones'
   });
   await server.settle();
   await Promise.all(sockets.toSpliced(2, 1).map(socket => socket.flush()));
-  const pushed = [{type: 'notice', notice}];
+  const pushed = [{type: 'notice', notice, unreadNotices: 1}];
   expect(sockets.map(({events}) => events)).toEqual([
     pushed,
     pushed,

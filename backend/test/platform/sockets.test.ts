@@ -36,7 +36,7 @@ test('a client may send hello and watch without waiting between them', async () 
 test.each([
   [
     'a watch before hello',
-    ['{"type":"watch","cityId":null}'],
+    ['{"type":"watch","topics":[]}'],
     socketClose.badMessage,
   ],
   [
@@ -47,8 +47,11 @@ test.each([
   ['text that is no JSON', ['hello'], socketClose.badMessage],
   ['deep nesting', ['['.repeat(500) + ']'.repeat(500)], socketClose.badMessage],
   [
-    'a NUL in the city',
-    ['{"type":"hello"}', '{"type":"watch","cityId":"\\u0000"}'],
+    'over 40 topics',
+    [
+      '{"type":"hello"}',
+      JSON.stringify({type: 'watch', topics: Array(41).fill('posts')}),
+    ],
     socketClose.badMessage,
   ],
   [
@@ -56,7 +59,7 @@ test.each([
     ['{"type":"hello","token":"\\u0000\\ud800"}'],
     socketClose.signedOut,
   ],
-  ['a message over 1 KB', [' '.repeat(2000)], 1009],
+  ['a message over 4 KB', [' '.repeat(5000)], 1009],
   [
     'a flood',
     ['{"type":"hello"}', ...Array(150).fill('{"type":"watch","cityId":null}')],
