@@ -89,5 +89,7 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: 1600,
     rolldownOptions: {moduleTypes},
   },
-  server: {proxy: {'/api': {target: 'http://127.0.0.1:3000', ws: true}}},
+  server: {
+    proxy: {'^/(api|about)/': {target: 'http://127.0.0.1:3000', ws: true}},
+  },
 }));

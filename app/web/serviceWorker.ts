@@ -1,5 +1,5 @@
 /// <reference lib="webworker" />
-import {linkRoots} from '@steka/core';
+import {aboutRoot, linkRoots} from '@steka/core';
 import {
   addRoute,
   cleanupOutdatedCaches,
@@ -11,7 +11,10 @@ import {NetworkOnly} from 'workbox-strategies';
 
 declare const self: ServiceWorkerGlobalScope;
 
-const notTheApp = [/^\/(api|staff)([/?]|$)/, /^[^?]*\./];
+const notTheApp = [
+  new RegExp(`^/(api|staff|${aboutRoot})([/?]|$)`),
+  /^[^?]*\./,
+];
 
 // Only the build's own files are kept. What the app shows offline is its own store, which knows whose it is.
 precache(self.__WB_MANIFEST);

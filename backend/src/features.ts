@@ -7,6 +7,7 @@ import {matchFeature} from './matches/index.ts';
 import {noticeFeature} from './notices/index.ts';
 import type {Feature} from './platform/index.ts';
 import {playerSearch} from './players/index.ts';
+import {privacyFeature} from './privacy/index.ts';
 import {recordFeature} from './records/index.ts';
 import {fakesRoute} from './staff/fakes.ts';
 import {staffFeature} from './staff/index.ts';
@@ -21,6 +22,7 @@ const others = [
   linkFeature,
   noticeFeature,
   mailFeature,
+  privacyFeature,
 ];
 
 export const features: Feature[] = [

@@ -26,6 +26,20 @@ describe('distance', () => {
     expect(checkInRefusal(hall, north(200.1))?.code).toBe('tooFarToCheckIn');
   });
 
+  test.each([
+    [150, 3000, undefined],
+    [1500, 3000, 'positionTooRough'],
+    [3300, 3000, 'tooFarToCheckIn'],
+    [220, 40, 'tooFarToCheckIn'],
+  ])(
+    'a position %i m away, give or take %i m, is %s',
+    (metres, accuracy, code) => {
+      expect(checkInRefusal(hall, {...north(metres), accuracy})?.code).toBe(
+        code,
+      );
+    },
+  );
+
   test('the other side of the Earth is too far', () => {
     const opposite = {lat: -hall.lat, lng: hall.lng - 180};
     expect(checkInRefusal(hall, opposite)?.code).toBe('tooFarToCheckIn');

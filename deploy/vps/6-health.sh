@@ -30,4 +30,7 @@ else
   echo '        A player whose app is closed can miss a request, a result to confirm, or "Still on?" and with it'
   echo '        their seat. Nobody can verify their email, and a forgotten password needs a moderator.'
 fi
+if [[ -z $(setting OPERATOR_NAME) || -z $(setting CONTACT_EMAIL) ]]; then
+  echo "WARNING Set OPERATOR_NAME and CONTACT_EMAIL in $settings, or players cannot write to you."
+fi
 exit "$failed"

@@ -35,6 +35,8 @@ export function addTray(context: BrowserContext, permission: Permission) {
       },
     };
     Object.defineProperty(navigator, 'serviceWorker', {
+      // A new tab runs this twice.
+      configurable: true,
       value: Object.assign(new EventTarget(), {
         ready: Promise.resolve(worker),
         register: async () => worker,

@@ -1,9 +1,10 @@
-import {attempt} from './attempt';
+import {orElse} from './attempt';
+import {saveFile} from './saveFile.web';
 import type {AddToCalendar} from './types';
 
 /** A browser has no calendar of its own, so it saves a file that any calendar opens. */
 export const addToCalendar: AddToCalendar = entry =>
-  attempt(async () => {
+  orElse('failed', async () => {
     const {default: ical} = await import('ical-generator');
     const calendar = ical({
       prodId: {company: 'Steka', product: 'Steka'},
@@ -19,8 +20,9 @@ export const addToCalendar: AddToCalendar = entry =>
         },
       ],
     });
-    const link = document.createElement('a');
-    link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(calendar.toString())}`;
-    link.download = 'steka-match.ics';
-    link.click();
+    return saveFile({
+      name: 'steka-match.ics',
+      type: 'text/calendar',
+      text: calendar.toString(),
+    });
   });

@@ -10,8 +10,8 @@ Geolocation.setRNConfiguration({
   locationProvider: 'playServices',
 });
 
-/** Play services ignores the timeout and may never answer. This leaves time for the permission question too. */
-const deadline = 30_000;
+/** The library's own timeout starts once there is permission. This one ends a question that is never answered. */
+const deadline = 120_000;
 
 export const currentPosition: CurrentPosition = () =>
   new Promise(resolve => {

@@ -82,8 +82,13 @@ export interface Position {
   lng: number;
 }
 
+export interface Fix extends Position {
+  /** How far off it may be, in metres. */
+  accuracy: number;
+}
+
 export type PositionOutcome =
-  {status: 'granted'; position: Position} | {status: 'denied' | 'failed'};
+  {status: 'granted'; position: Fix} | {status: 'denied' | 'failed'};
 
 export type CurrentPosition = () => Promise<PositionOutcome>;
 
@@ -109,6 +114,13 @@ export type ShareLink = (link: {
   /** Where there is no share sheet the link is copied, and with this the message too. */
   copyMessage?: boolean;
 }) => Promise<ShareOutcome>;
+
+/** A phone offers the file in its share sheet, and a browser downloads it. */
+export type SaveFile = (file: {
+  name: string;
+  type: string;
+  text: string;
+}) => Promise<Outcome>;
 
 export type CopyText = (text: string) => Promise<Outcome>;
 

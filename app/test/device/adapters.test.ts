@@ -14,6 +14,7 @@ import {keepAwake} from 'services/keepAwake';
 import {currentPosition} from 'services/location';
 import {watchNetwork} from 'services/network';
 import {randomId} from 'services/randomId';
+import {saveFile} from 'services/saveFile';
 import {shareLink} from 'services/share';
 import {storage} from 'services/storage';
 import {tokenStore} from 'services/tokenStore';
@@ -51,14 +52,39 @@ describe('the token', () => {
 describe('location', () => {
   const locate = phone.RNCGeolocation.getCurrentPosition;
 
-  test('gives the position when granted', async () => {
-    locate.mockImplementationOnce((_, found) =>
-      found({coords: {latitude: 37.98, longitude: 23.73}}),
-    );
-    expect(await currentPosition()).toEqual({
-      status: 'granted',
-      position: {lat: 37.98, lng: 23.73},
+  const granted = {
+    status: 'granted',
+    position: {lat: 37.98, lng: 23.73, accuracy: 35},
+  };
+  const fix = (latitude: number, age = 0) => ({
+    coords: {latitude, longitude: 23.73, accuracy: 35},
+    timestamp: Date.now() - age,
+  });
+
+  test('gives the position and its accuracy, and not one from the street outside', async () => {
+    locate
+      .mockImplementationOnce((_, found) => found(fix(37.99, 45_000)))
+      .mockImplementationOnce((_, found) => found(fix(37.98)));
+    expect(await currentPosition()).toEqual(granted);
+    expect(locate.mock.calls[0]?.[0]).toMatchObject({maximumAge: 0});
+  });
+
+  test('still answers on a phone whose clock is ahead', async () => {
+    for (let tries = 0; tries < 3; tries++) {
+      locate.mockImplementationOnce((_, found) => found(fix(37.98, 600_000)));
+    }
+    expect(await currentPosition()).toEqual(granted);
+  });
+
+  test('waits for a player who reads the question for a minute', async () => {
+    jest.useFakeTimers();
+    locate.mockImplementationOnce((_, found) => {
+      setTimeout(() => found(fix(37.98)), 60_000);
     });
+    const outcome = currentPosition();
+    await jest.advanceTimersByTimeAsync(60_000);
+    jest.useRealTimers();
+    expect(await outcome).toEqual(granted);
   });
 
   test.each([
@@ -148,6 +174,27 @@ test('sharing tells a sent link from a closed sheet and from a failure', async (
   expect(await shareLink(link)).toBe('dismissed');
   phone.RNShare.open.mockRejectedValueOnce(broken);
   expect(await shareLink(link)).toBe('failed');
+});
+
+test('a file goes to the share sheet whole, under its name', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
+  const file = {
+    name: 'steka.json',
+    type: 'application/json',
+    text: '"Χρήστος 🎱"',
+  };
+  expect(await saveFile(file)).toBe('done');
+  expect(phone.RNShare.open).toHaveBeenCalledWith(
+    expect.objectContaining({
+      urls: [
+        `data:application/json;base64,${Buffer.from(file.text).toString('base64')}`,
+      ],
+      filenames: ['steka.json'],
+      useInternalStorage: true,
+    }),
+  );
+  phone.RNShare.open.mockRejectedValueOnce(broken);
+  expect(await saveFile(file)).toBe('failed');
 });
 
 test('copying reports success and failure', async () => {

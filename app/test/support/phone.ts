@@ -93,9 +93,10 @@ export const phone = {
   RNDeviceInfo: {...emitter, appVersion: '1.2.3', buildNumber: '45'},
   RNShare: {
     getConstants: () => ({}),
-    isBase64File: resolves(false),
+    isBase64File: async (url: string) => url.startsWith('data:'),
     open: resolves({success: true}),
   },
+  PermissionsAndroid: {checkPermission: resolves(false)},
   RNCClipboard: {...emitter, setString: jest.fn()},
   RNHapticFeedback: {trigger: jest.fn()},
   ReactNativeKCKeepAwake: {activate: jest.fn(), deactivate: jest.fn()},

@@ -1,5 +1,5 @@
 import {days, hours, minutes} from '@steka/core';
-import type {Allowance} from '../platform/index.ts';
+import {daysKept, type Allowance} from '../platform/index.ts';
 
 const allowance = (name: string, max: number, per: number): Allowance => ({
   name,
@@ -14,7 +14,7 @@ export const allowances = {
   guessesAtAccount: allowance('guessesAtAccount', 100, minutes(15)),
   signUpsByAddress: allowance('signUps', 1000, hours(1)),
   /** Marks where an account's owner has signed in. Strangers' guesses lock nobody out there. */
-  signInsFrom: allowance('signInsFrom', Infinity, days(90)),
+  signInsFrom: allowance('signInsFrom', Infinity, days(daysKept.rateCounts)),
   guessesByAddress: allowance('guessesByAddress', 200, minutes(15)),
   /** Where a signed-in player is asked for the password again. */
   guessesBySession: allowance('guessesBySession', 10, minutes(15)),

@@ -2,10 +2,15 @@
 import {createHmac} from 'node:crypto';
 import {days, enforce, orRefuse} from '@steka/core';
 import {and, eq, gt, lte} from 'drizzle-orm';
-import {newToken, type Db, type Transaction} from '../platform/index.ts';
+import {
+  daysKept,
+  newToken,
+  type Db,
+  type Transaction,
+} from '../platform/index.ts';
 import {barredEmails, serverKeys} from '../tables/index.ts';
 
-const barredFor = days(365);
+const barredFor = days(daysKept.barredEmail);
 const name = 'barredEmails';
 
 /** Undefined until the first email is barred, which makes the key. */

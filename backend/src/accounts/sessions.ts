@@ -1,6 +1,7 @@
 import {days, type Session} from '@steka/core';
 import {and, desc, eq, inArray, lt, ne, type SQL} from 'drizzle-orm';
 import {
+  daysKept,
   digest,
   dropCachedSessions,
   newToken,
@@ -9,7 +10,7 @@ import {
 import {sessions} from '../tables/index.ts';
 import {toMe, type Account} from './queries.ts';
 
-const longestIdle = days(730);
+const longestIdle = days(daysKept.idleSession);
 const maxPerPlayer = 100;
 
 async function end(

@@ -4,8 +4,9 @@ import {hours, minutes, toHallTime} from '@steka/core';
 import {reportUnlessAway} from '../platform/log.ts';
 import type {Store} from '../platform/store.ts';
 import {writeBackup} from './write.ts';
+import {daysKept} from '../platform/retention.ts';
 
-const kept = 7;
+const kept = daysKept.nightlyBackups;
 /** Hall time. The last tables have closed by then. */
 const dayBeginsAt = hours(5);
 

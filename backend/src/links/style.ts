@@ -2,12 +2,15 @@ import {writtenPage} from '@steka/core';
 
 const page = `#${writtenPage.id}`;
 
-/** LOOK.md's values, in the device's own typeface: Steka's would take the line from the app's script. */
-export const style = `
-${page}{--screen:#000;--card:#0e0e10;--line:#26262a;--edge:#7a1519;--text:#fff;--muted:#9b9b9b;--red:#ff5b57;--glow:#ff141459;
-position:fixed;inset:0;z-index:1;display:flex;flex-direction:column;padding:12px max(12px,50% - 228px);gap:12px;
+/** LOOK.md's colours, as variables on this element. */
+export const palette = (element: string): string => `
+${element}{--screen:#000;--card:#0e0e10;--line:#26262a;--edge:#7a1519;--text:#fff;--muted:#9b9b9b;--red:#ff5b57;--glow:#ff141459}
+@media (prefers-color-scheme:light){${element}{--screen:#f6f4f2;--card:#fff;--line:#dedad6;--edge:#e3a0a3;--text:#15161b;--muted:#5f6066;--red:#b8181f;--glow:#c91d242e}}`;
+
+/** In the device's own typeface: Steka's would take the line from the app's script. */
+export const style = `${palette(page)}
+${page}{position:fixed;inset:0;z-index:1;display:flex;flex-direction:column;padding:12px max(12px,50% - 228px);gap:12px;
 background:var(--screen);color:var(--text);font:500 1rem/1.4 ui-rounded,system-ui,sans-serif;overflow-wrap:anywhere}
-@media (prefers-color-scheme:light){${page}{--screen:#f6f4f2;--card:#fff;--line:#dedad6;--edge:#e3a0a3;--text:#15161b;--muted:#5f6066;--red:#b8181f;--glow:#c91d242e}}
 ${page} *{margin:0;box-sizing:border-box}
 ${page} header{display:grid;place-items:center;min-height:52px;border:1px solid var(--edge);border-radius:24px;box-shadow:0 3px 14px var(--glow);background:var(--card);font-size:18px;font-weight:900}
 ${page} main{flex:1;display:grid;align-content:start;gap:12px;overflow-y:auto}

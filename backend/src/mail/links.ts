@@ -1,6 +1,11 @@
 import {days, mailLinkTo, orRefuse} from '@steka/core';
 import {and, eq, gt, lt} from 'drizzle-orm';
-import {digest, newToken, type Transaction} from '../platform/index.ts';
+import {
+  daysKept,
+  digest,
+  newToken,
+  type Transaction,
+} from '../platform/index.ts';
 import {mailLinks} from '../tables/index.ts';
 
 type MailLink = typeof mailLinks.$inferSelect;
@@ -9,7 +14,7 @@ type Purpose = MailLink['purpose'];
 export const linkDays: Record<Purpose, number> = {
   verify: 7,
   answer: 2,
-  unsubscribe: 365,
+  unsubscribe: daysKept.unsubscribeLink,
 };
 
 /** Gives the whole link. Only its token's hash is kept. */

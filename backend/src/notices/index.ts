@@ -2,6 +2,7 @@ import {api, days, enforce, limits} from '@steka/core';
 import {eq, lt, sql} from 'drizzle-orm';
 import * as z from 'zod';
 import {
+  daysKept,
   decodeCursor,
   read,
   toPage,
@@ -17,7 +18,7 @@ import {
   toNotice,
 } from './queries.ts';
 
-const keptFor = days(180);
+const keptFor = days(daysKept.notices);
 const sweptAtOnce = 50_000;
 
 const inboxCursor = z.tuple([z.int()]);

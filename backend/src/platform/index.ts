@@ -11,6 +11,7 @@ export {
   trySpend,
   type Allowance,
 } from './rateLimits.ts';
+export {daysKept} from './retention.ts';
 export {digest, newToken} from './secrets.ts';
 export {dropCachedSessions, type Caller} from './sessions.ts';
 export type {Signal} from './signals.ts';

@@ -45,6 +45,17 @@ const variables = z.object({
     .email()
     .optional()
     .describe('an email address, such as steka@steka.example'),
+  OPERATOR_NAME: z
+    .string()
+    .trim()
+    .min(1)
+    .max(200)
+    .optional()
+    .describe('a name of up to 200 characters, such as Steka Club, Athens'),
+  CONTACT_EMAIL: z
+    .email()
+    .optional()
+    .describe('an email address, such as hello@steka.example'),
   SENTRY_DSN: url(/^https?:\/\/\w+(:\w*)?@[^/]+\/(.+\/)?\d+$/)
     .optional()
     .describe('a DSN such as https://key@sentry.example/1'),

@@ -64,6 +64,7 @@ export function routeCases(
       {displayName: 'Renamed', cityId: 'athens', category: 'B', locale: 'el'},
     ],
     ['changePassword', inGoodStanding, {password, newPassword: password}],
+    ['myData', signedIn],
     ['deleteAccount', signedIn, {password}],
     ['sendVerification', inGoodStanding],
     ['verifyEmail', everyone, {token: scene.verifyToken}],

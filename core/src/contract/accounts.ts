@@ -176,6 +176,13 @@ export const accountApi = {
     body: z.object({group: z.enum(noticeGroups), on: z.boolean()}),
     answer: me,
   },
+  myData: {
+    method: 'GET',
+    path: '/me/data',
+    access: 'player',
+    summary: 'All that is stored of the player, to keep as one file',
+    answer: z.object({fileName: z.string(), contents: z.unknown()}),
+  },
   deleteAccount: {
     method: 'DELETE',
     path: '/me',

@@ -130,7 +130,10 @@ export const hallApi = {
     path: '/halls/:id/check-ins',
     access: 'player',
     summary: 'Check in within 200 m; the position is not stored',
-    body: position,
+    body: position.extend({
+      /** In metres: how far off the position may be. It changes only what a refusal says. */
+      accuracy: z.number().min(0).optional(),
+    }),
     answer: z.object({at: instant}),
   },
   suggestCorrection: {

@@ -1,3 +1,5 @@
+import type {Locale} from '../terms/players.ts';
+
 export const appScheme = 'steka://';
 
 /** The first part of each link's path. It follows both `steka://` and the server's address. */
@@ -23,6 +25,23 @@ export const mailLinkTo = (
   page: 'verify' | 'answer' | 'unsubscribe',
   token: string,
 ): string => `${publicUrl}/${page}/${token}`;
+
+/** The pages that the server writes whole. They open in the browser, with no account and no script. */
+export const aboutRoot = 'about';
+export const aboutPages = [
+  'privacy',
+  'rules',
+  'contact',
+  'delete-account',
+] as const;
+export type AboutPage = (typeof aboutPages)[number];
+
+export const aboutLinkTo = (
+  publicUrl: string,
+  page: AboutPage,
+  locale: Locale,
+): string =>
+  `${publicUrl}/${aboutRoot}/${page}?${writtenPage.language}=${locale}`;
 
 /** What a scanned text leads to, or null unless it is this server's link to a match, hall or invite. */
 export function readLink(

@@ -3,6 +3,8 @@ import type {Refusal} from '../refusals/index.ts';
 
 const earthRadiusMetres = 6_371_008.8;
 const checkInRadiusMetres = 200;
+/** What a phone manages indoors, by Wi-Fi. */
+const preciseWithinMetres = 100;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
@@ -18,12 +20,17 @@ export function metresBetween(from: Position, to: Position): number {
 
 export function checkInRefusal(
   hall: Position & {retired: boolean},
-  player: Position,
+  player: Position & {accuracy?: number},
 ): Refusal | null {
   if (hall.retired) {
     return {code: 'hallRetired'};
   }
-  return metresBetween(hall, player) > checkInRadiusMetres
-    ? {code: 'tooFarToCheckIn'}
-    : null;
+  const beyond = metresBetween(hall, player) - checkInRadiusMetres;
+  if (beyond <= 0) {
+    return null;
+  }
+  // An approximate location is kilometres off, and its owner may well be at the table.
+  const {accuracy = 0} = player;
+  const mayBeThere = accuracy > preciseWithinMetres && beyond <= accuracy;
+  return {code: mayBeThere ? 'positionTooRough' : 'tooFarToCheckIn'};
 }

@@ -6,6 +6,11 @@ export const hallRefusals = {
     'Check in when you are within 200 m of the hall',
     'Κάνε check-in όταν είσαι έως 200 μ. από την αίθουσα',
   ),
+  positionTooRough: refusal(
+    409,
+    'Your phone gives only a rough position. Allow precise location for Steka, turn on Wi-Fi, and try again',
+    'Το κινητό σου δίνει θέση μόνο κατά προσέγγιση. Επίτρεψε την ακριβή τοποθεσία για το Steka, άνοιξε το Wi-Fi και δοκίμασε ξανά',
+  ),
   hallRetired: refusal(
     409,
     'This hall is no longer listed. Choose another',

@@ -13,6 +13,20 @@ export const settings = {
   signOut: 'Sign out',
   about: 'About',
   version: 'Steka {{version}}. No adverts and no advertising ID.',
+  pages: {
+    rules: 'Community rules',
+    privacy: 'Privacy notice',
+    contact: 'Write to us',
+  },
+  pageFailed: 'The page didn’t open. It is at {{url}}',
+  agreement:
+    'By creating an account you accept the community rules. The privacy notice says what is stored and who sees it.',
+  download: {
+    title: 'Download my data',
+    detail: 'One file with your account, matches and notices',
+    busy: 'Preparing your file…',
+    failed: 'The file wasn’t saved. Try again.',
+  },
   forgot: {
     title: 'Forgotten password',
     intro:

@@ -1,8 +1,10 @@
 import {refusalMessage} from '@steka/core';
 import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useLocale, useT} from 'i18n';
+import {useAboutPage} from 'parts/AboutLinks/useAboutPage';
 import type {ReactNode} from 'react';
 
 /** Tells a suspended player why their games are gone, before they fill in a form in vain. */
@@ -10,6 +12,7 @@ export function SuspendedNotice(): ReactNode {
   const t = useT();
   const locale = useLocale();
   const me = useMe();
+  const open = useAboutPage();
   return (
     me?.suspended && (
       <Banner
@@ -21,6 +24,11 @@ export function SuspendedNotice(): ReactNode {
             {t('community.suspensionReason', {reason: me.suspensionReason})}
           </Text>
         )}
+        <Button
+          variant="outline"
+          label={t('settings.pages.contact')}
+          onPress={() => open('contact')}
+        />
       </Banner>
     )
   );

@@ -7,8 +7,10 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {languages} from 'i18n/languages';
 import {useAppNavigation} from 'navigation/hooks';
+import {AboutLinks} from 'parts/AboutLinks';
 import {OsmCredit} from 'parts/OsmCredit';
 import type {ReactNode} from 'react';
+import {DataDownload} from './DataDownload';
 import {MailSwitches} from './MailSwitches';
 import {useSettingsScene} from './useSettingsScene';
 
@@ -68,6 +70,7 @@ export function SettingsScene(): ReactNode {
               title={t('settings.changePassword')}
               onPress={() => navigate('ChangePassword')}
             />
+            <DataDownload />
             <ListRow
               icon="log-out"
               title={t('settings.signOut')}
@@ -86,6 +89,7 @@ export function SettingsScene(): ReactNode {
         )}
       </Section>
       <Section title={t('settings.about')}>
+        <AboutLinks pages={['rules', 'privacy', 'contact']} />
         {[t('settings.version', {version}), dataCredits[locale].geoNames].map(
           line => (
             <Text key={line} variant="small" tone="muted">

@@ -5,8 +5,10 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {SwitchRow} from 'components/SwitchRow';
+import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {AboutLinks} from 'parts/AboutLinks';
 import {PasswordField} from 'parts/PasswordField';
 import {ProfileFields} from 'parts/ProfileFields';
 import type {ReactNode} from 'react';
@@ -53,6 +55,10 @@ export function SignUpScene(): ReactNode {
         value={form.values.hearOfGames}
         onChange={on => form.change('hearOfGames', on)}
       />
+      <Text variant="small" tone="muted">
+        {t('settings.agreement')}
+      </Text>
+      <AboutLinks pages={['rules', 'privacy']} />
     </Screen>
   );
 }

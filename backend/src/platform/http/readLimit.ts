@@ -3,8 +3,11 @@ import {api, minutes, Refused, type Endpoint, type Instant} from '@steka/core';
 
 /** A minute's reads. Guests are counted by address, which a mobile network shares among many. */
 const mostReads = {player: 6000, guest: 12_000};
-/** It sends the whole directory. */
-const hallsCount = 20;
+/** These send the whole directory, and all of a player's data. */
+const countsAs = new Map<Endpoint, number>([
+  [api.halls, 20],
+  [api.myData, 200],
+]);
 /** Without it, a loop would keep the process as busy with refusals as it was with answers. */
 const pauseBeforeRefusal = 250;
 
@@ -23,7 +26,7 @@ export class ReadLimit {
       this.#used.clear();
       this.#since = now;
     }
-    const cost = endpoint === api.halls ? hallsCount : 1;
+    const cost = countsAs.get(endpoint) ?? 1;
     const used = (this.#used.get(key) ?? 0) + cost;
     this.#used.set(key, used);
     if (used > mostReads[kind]) {

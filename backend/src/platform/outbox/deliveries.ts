@@ -19,6 +19,7 @@ import {
 import type {Db} from '../database/engine.ts';
 import type {Settings} from '../settings.ts';
 import type {Transaction} from '../store.ts';
+import {daysKept} from '../retention.ts';
 
 export type Delivery = typeof deliveries.$inferSelect;
 
@@ -37,7 +38,7 @@ export type Courier = (
 
 const firstRetry = 30_000;
 const longestBackOff = hours(1);
-const giveUpAfter = days(3);
+const giveUpAfter = days(daysKept.unsentMail);
 
 export async function queueMail(
   {db, now}: Transaction,

@@ -1,0 +1,110 @@
+import {otherPlayer, toIso, type Instant} from '@steka/core';
+import {eq, getTableColumns, inArray, is} from 'drizzle-orm';
+import {PgBigInt53} from 'drizzle-orm/pg-core';
+import {mapValues, omitBy} from 'es-toolkit';
+import {loadVisibleMatches, type LoadedMatch} from '../matches/load.ts';
+import {toMatchDetail} from '../matches/views.ts';
+import {selectInbox, toNotice} from '../notices/queries.ts';
+import type {Db} from '../platform/index.ts';
+import {loadCard} from '../records/card.ts';
+import {halls, matches, matchSides} from '../tables/index.ts';
+import {copiedRows, type OwnRows} from './ownTables.ts';
+
+type Row = Record<string, unknown>;
+
+const noLimit = Number.MAX_SAFE_INTEGER;
+
+async function rowsOf(
+  db: Db,
+  playerId: string,
+  {owner, without = []}: OwnRows,
+): Promise<Row[]> {
+  const columns = getTableColumns(owner.table);
+  const rows: Row[] = await db
+    .select()
+    .from(owner.table)
+    .where(eq(owner, playerId));
+  const isTime = (name: string): boolean =>
+    is(columns[name], PgBigInt53) && !name.endsWith('Serial');
+  return rows.map(row =>
+    mapValues(
+      omitBy(row, (_, name) =>
+        without.some(column => column === columns[name]),
+      ),
+      (value, name) =>
+        typeof value === 'number' && isTime(name) ? toIso(value) : value,
+    ),
+  );
+}
+
+/** A match's page shows it only while the dispute is open, but it stays stored. */
+function ownDisputeReason(
+  {match, result}: LoadedMatch,
+  playerId: string,
+): string | null {
+  const disputed = [result, match.decision?.claims].find(
+    said =>
+      said?.disputeReason && otherPlayer(match, said.reporterId) === playerId,
+  );
+  return disputed?.disputeReason ?? null;
+}
+
+async function matchesOf(
+  db: Db,
+  playerId: string,
+  now: Instant,
+): Promise<Row[]> {
+  const own = await db
+    .select({id: matchSides.matchId})
+    .from(matchSides)
+    .where(eq(matchSides.playerId, playerId))
+    .union(
+      db
+        .select({id: matches.id})
+        .from(matches)
+        .where(eq(matches.challengedId, playerId)),
+    );
+  const loaded = await loadVisibleMatches(
+    db,
+    own.map(({id}) => id),
+    playerId,
+  );
+  return loaded
+    .sort((one, other) => one.match.startAt - other.match.startAt)
+    .map(whole => ({
+      ...toMatchDetail(whole, playerId, now),
+      myDisputeReason: ownDisputeReason(whole, playerId),
+    }));
+}
+
+/** One query at a time, so that a download never takes the whole pool. */
+export async function loadOwnData(
+  db: Db,
+  playerId: string,
+  now: Instant,
+): Promise<Row> {
+  const copied: Record<string, Row[]> = {};
+  for (const [name, own] of Object.entries(copiedRows)) {
+    copied[name] = await rowsOf(db, playerId, own);
+  }
+  const hallIds = Object.values(copied)
+    .flat()
+    .flatMap(({hallId}) => (typeof hallId === 'string' ? [hallId] : []));
+  const inbox = await selectInbox(db, {
+    playerId,
+    before: noLimit,
+    limit: noLimit,
+  });
+  return {
+    exportedAt: toIso(now),
+    ...copied,
+    account: copied.account?.[0],
+    card: await loadCard(db, playerId, playerId, now),
+    matches: await matchesOf(db, playerId, now),
+    notices: inbox.map(toNotice),
+    halls: await db
+      .select({id: halls.id, name: halls.name})
+      .from(halls)
+      .where(inArray(halls.id, [...new Set(hallIds)])),
+  };
+}
