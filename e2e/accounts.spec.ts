@@ -153,9 +153,9 @@ test('signing out ends the session on the server, and a late answer brings nothi
   await radio(page, 'Ελληνικά').tap();
   const answer = await held.promise;
   await button(page, 'Αποσύνδεση').tap();
-  await expect(tab(page, 'Αγώνες')).toBeVisible();
+  await expect(tab(page, 'Οι αγώνες μου')).toBeVisible();
   expect(await player.refusal('me')).toMatchObject({status: 401});
   await answer();
-  await tab(page, 'Αγώνες').tap();
+  await tab(page, 'Οι αγώνες μου').tap();
   await expect(button(page, 'Σύνδεση')).toBeVisible();
 });

@@ -22,7 +22,7 @@ for (const file of readdirSync(folder)) {
     await page.goto('/');
     await expect(page.locator('html')).toHaveCSS('color-scheme', 'light');
     await expect(button(page, /Τρίσποντο · 40.*21:00.*Ελένη/)).toBeVisible();
-    await tab(page, 'Αγώνες').tap();
+    await tab(page, 'Οι αγώνες μου').tap();
     await expect(button(page, /9-Ball.*20:00.*Νίκος/)).toBeVisible();
     await tab(page, 'Αίθουσες').tap();
     await button(page, /αίθουσας 2/).tap();

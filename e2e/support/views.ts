@@ -47,7 +47,7 @@ export function playerViews({
     ],
     Profile: [
       ['/profile', 'Στατιστικά'],
-      ['/profile', 'Φονιάς γιγάντων', 'Όλα τα παράσημα'],
+      ['/profile', 'Δαβίδ και Γολιάθ', 'Όλα τα παράσημα'],
     ],
     Match: [
       [match('withRequests'), 'Μεταξύ σας'],

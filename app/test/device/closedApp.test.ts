@@ -153,8 +153,8 @@ test('a host hears of each request once and in their language, with the app in t
   expect(await wakeAfterRestart()).toBe('finished');
   expect(await wakeAfterRestart()).toBe('finished');
   expect(shown()).toEqual([
-    'Maria: αίτημα για το παιχνίδι σου',
-    'Nikos: αίτημα για το παιχνίδι σου',
+    'Maria θέλει να παίξει μαζί σου',
+    'Nikos θέλει να παίξει μαζί σου',
   ]);
 });
 

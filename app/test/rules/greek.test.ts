@@ -12,3 +12,11 @@ test('no Greek word in capitals keeps its accent', () => {
     ),
   ).toEqual([]);
 });
+
+test('no full stop follows a name, which may end in one', () => {
+  const texts = JSON.stringify(
+    ['en', 'el'].map(code => i18n.getDataByLanguage(code)),
+  );
+  expect(texts).toContain('{{name}}');
+  expect(texts.match(/[^"]*\{\{name\}\}\./g)).toBeNull();
+});

@@ -40,7 +40,7 @@ const el: typeof en = {
   reliable: (percent, matches) =>
     `Αξιοπιστία ${percent}% · ${matches} ${matches === 1 ? 'αγώνας' : 'αγώνες'}`,
   states: {
-    open: 'Γίνεται πια μόνο σε άλλη ώρα',
+    open: 'Η ώρα δεν είναι πια διαθέσιμη. Ζήτα άλλη',
     confirmed: 'Βρέθηκε αντίπαλος',
     awaitingResult: 'Περιμένει αποτέλεσμα',
     completed: 'Περιμένει αποτέλεσμα',

@@ -35,7 +35,7 @@ export const accountRefusals = {
   resetLinkSpent: refusal(
     409,
     'This link is used or too old. Ask for a new one',
-    'Ο σύνδεσμος έχει χρησιμοποιηθεί ή έληξε. Ζήτησε νέο',
+    'Ο σύνδεσμος έχει χρησιμοποιηθεί ή έληξε. Ζήτα νέο',
   ),
   unknownCity: refusal(
     422,

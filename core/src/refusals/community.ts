@@ -10,7 +10,7 @@ export const communityRefusals = {
   tooManySlots: refusal(
     409,
     'You can keep {max} weekly slots. Delete one first',
-    'Μπορείς να έχεις έως {max} εβδομαδιαία παιχνίδια. Διάγραψε πρώτα ένα',
+    'Μπορείς να έχεις έως {max} σταθερά ραντεβού. Διάγραψε πρώτα ένα',
   ),
   slotExists: refusal(
     409,
@@ -25,7 +25,7 @@ export const communityRefusals = {
   slotNotPublic: refusal(
     422,
     'A weekly slot posts to everyone, so it cannot be a direct challenge',
-    'Το εβδομαδιαίο παιχνίδι δημοσιεύεται σε όλους, άρα δεν γίνεται να είναι προσωπική πρόκληση',
+    'Το σταθερό ραντεβού δημοσιεύεται σε όλους, άρα δεν γίνεται να είναι προσωπική πρόκληση',
   ),
   ownInvite: refusal(
     422,
@@ -35,6 +35,6 @@ export const communityRefusals = {
   inviteSpent: refusal(
     409,
     'This invite has been used. If it was not by you, ask for a new one',
-    'Η πρόσκληση έχει χρησιμοποιηθεί. Αν δεν τη δέχτηκες εσύ, ζήτησε νέα',
+    'Η πρόσκληση έχει χρησιμοποιηθεί. Αν δεν τη δέχτηκες εσύ, ζήτα νέα',
   ),
 };

@@ -34,6 +34,6 @@ export const limitRefusals = {
   askerHasEnoughSeats: refusal(
     409,
     'This player is new, and cannot take another seat yet. Choose someone else',
-    'Ο παίκτης είναι νέος και δεν μπορεί ακόμη να πάρει άλλη θέση. Διάλεξε κάποιον άλλον',
+    'Είναι νέο μέλος και δεν μπορεί ακόμη να πάρει άλλη θέση. Διάλεξε άλλον παίκτη',
   ),
 };

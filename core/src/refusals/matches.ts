@@ -99,7 +99,7 @@ export const matchRefusals = {
   clash: refusal(
     409,
     'You have another match within 2 hours of this one. Cancel it or report how it ended, or pick another time',
-    'Έχεις άλλον αγώνα σε λιγότερο από 2 ώρες από αυτόν. Ακύρωσέ τον, δήλωσε πώς τελείωσε ή διάλεξε άλλη ώρα',
+    'Έχεις άλλον αγώνα που απέχει λιγότερο από 2 ώρες. Ακύρωσέ τον, δήλωσε πώς τελείωσε ή διάλεξε άλλη ώρα',
   ),
   opponentClash: refusal(
     409,

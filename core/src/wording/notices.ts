@@ -15,7 +15,7 @@ const headlines: Record<Notice['kind'], [string, string]> = {
     'New game at a hall you starred',
     'Νέο παιχνίδι σε αγαπημένη σου αίθουσα',
   ],
-  postByFollowed: ['{name} posted a game', '{name}: ψάχνει αντίπαλο'],
+  postByFollowed: ['{name} posted a game', '{name} ψάχνει αντίπαλο'],
   postForSavedSearch: [
     'New game for your saved search',
     'Νέο παιχνίδι για την αναζήτησή σου',
@@ -34,19 +34,19 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   slotClashes: [
     'Your weekly game is on hold: you have another match within 2 hours of it',
-    'Το σταθερό σου ραντεβού δεν φαίνεται στους άλλους: έχεις άλλον αγώνα σε λιγότερο από 2 ώρες από αυτό',
+    'Το σταθερό σου ραντεβού δεν φαίνεται στους άλλους: έχεις άλλον αγώνα κοντά σε εκείνη την ώρα',
   ],
   payerChanged: [
     'The host changed who pays for the table. Your request still stands',
-    'Ο διοργανωτής άλλαξε το ποιος πληρώνει το τραπέζι. Το αίτημά σου ισχύει ακόμη',
+    'Ο διοργανωτής άλλαξε ποιος πληρώνει το τραπέζι. Το αίτημά σου ισχύει ακόμη',
   ],
   requestReceived: [
     '{name} asks to join your game',
-    '{name}: αίτημα για το παιχνίδι σου',
+    '{name} θέλει να παίξει μαζί σου',
   ],
   timeRequested: [
     '{name} asks for another time: {start}',
-    '{name}: ζητά άλλη ώρα ({start})',
+    '{name} ζητά άλλη ώρα ({start})',
   ],
   requestLapsed: [
     'The time that you asked for has passed with no answer',
@@ -62,13 +62,13 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   moveProposed: [
     '{name} proposes a new time: {start}',
-    '{name}: προτείνει νέα ώρα ({start})',
+    '{name} προτείνει νέα ώρα ({start})',
   ],
   moveDropped: [
     'The new time is off. The match stays as it was',
     'Η νέα ώρα δεν ισχύει. Ο αγώνας μένει όπως ήταν',
   ],
-  matchMoved: ['{name} agreed to the new time', '{name}: δέχτηκε τη νέα ώρα'],
+  matchMoved: ['{name} agreed to the new time', '{name} δέχτηκε τη νέα ώρα'],
   postHallRetired: [
     'The hall is no longer listed, so the game has ended',
     'Η αίθουσα βγήκε από τον κατάλογο και το παιχνίδι ακυρώθηκε',
@@ -79,11 +79,11 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   requestReminder: [
     '{name} is still waiting for your answer',
-    '{name}: περιμένει ακόμη την απάντησή σου',
+    '{name} περιμένει ακόμη την απάντησή σου',
   ],
   requestAccepted: [
     '{name} accepted you. The match is on',
-    '{name}: δέχτηκε το αίτημά σου. Ο αγώνας κλείστηκε',
+    '{name} δέχτηκε το αίτημά σου. Ο αγώνας κλείστηκε',
   ],
   requestDeclined: ['Your request was declined', 'Το αίτημά σου απορρίφθηκε'],
   seatFilled: [
@@ -96,7 +96,7 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   seatClaimed: [
     '{name} claimed your challenge',
-    '{name}: πήρε τη θέση στην πρόκλησή σου',
+    '{name} πήρε τη θέση στην πρόκλησή σου',
   ],
   postChanged: [
     'The game was changed. Check that it still suits you',
@@ -106,10 +106,10 @@ const headlines: Record<Notice['kind'], [string, string]> = {
     'The game expired with no opponent',
     'Το παιχνίδι έληξε χωρίς αντίπαλο',
   ],
-  challengeReceived: ['{name} challenges you', '{name}: σε προκαλεί σε αγώνα'],
+  challengeReceived: ['{name} challenges you', '{name} σε προκαλεί σε αγώνα'],
   challengeAccepted: [
     '{name} accepted your challenge',
-    '{name}: δέχτηκε την πρόκλησή σου',
+    '{name} δέχτηκε την πρόκλησή σου',
   ],
   challengeDeclined: [
     'Your challenge was declined',
@@ -121,15 +121,15 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   stillComing: [
     'Your match with {name} is on. Still coming?',
-    '{name}: το ματς σας κλείστηκε. Θα έρθεις;',
+    '{name} σε περιμένει: ο αγώνας κλείστηκε. Θα έρθεις;',
   ],
   stillOnConfirmed: [
     '{name} confirmed: the match is still on',
-    '{name}: επιβεβαίωσε ότι ο αγώνας ισχύει',
+    '{name} επιβεβαίωσε ότι ο αγώνας ισχύει',
   ],
   inviteUsed: [
     '{name} used your invite. You now follow each other',
-    '{name}: δέχτηκε την πρόσκλησή σου. Ακολουθείτε πλέον ο ένας τον άλλον',
+    '{name} δέχτηκε την πρόσκλησή σου. Ακολουθείτε πλέον ο ένας τον άλλον',
   ],
   matchCancelled: ['The match was cancelled', 'Ο αγώνας ακυρώθηκε'],
   seatGivenBack: [
@@ -146,15 +146,15 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   resultReported: [
     '{name} reported the result. Confirm or dispute it',
-    '{name}: δήλωσε αποτέλεσμα. Επιβεβαίωσε ή αμφισβήτησέ το',
+    '{name} δήλωσε αποτέλεσμα. Επιβεβαίωσε ή αμφισβήτησέ το',
   ],
   resultCorrected: [
     '{name} corrected the result. Check it again',
-    '{name}: διόρθωσε το αποτέλεσμα. Έλεγξέ το ξανά',
+    '{name} διόρθωσε το αποτέλεσμα. Έλεγξέ το ξανά',
   ],
   resultWithdrawn: [
     '{name} withdrew the result',
-    '{name}: απέσυρε το αποτέλεσμα',
+    '{name} απέσυρε το αποτέλεσμα',
   ],
   resultReminder: [
     'A result has less than 24 hours left for your answer',
@@ -166,23 +166,23 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   resultDisputed: [
     '{name} disputes the result',
-    '{name}: αμφισβητεί το αποτέλεσμα',
+    '{name} αμφισβητεί το αποτέλεσμα',
   ],
   disputeCorrected: [
     '{name} corrected their dispute. Check the score again',
-    '{name}: διόρθωσε την αμφισβήτηση. Δες ξανά το σκορ',
+    '{name} διόρθωσε την αμφισβήτηση. Δες ξανά το σκορ',
   ],
   disputeWithdrawn: [
     '{name} withdrew their dispute',
-    '{name}: απέσυρε την αμφισβήτηση',
+    '{name} απέσυρε την αμφισβήτηση',
   ],
   resultAppealed: [
     '{name} appeals against the result. A moderator will decide',
-    '{name}: ζήτησε επανεξέταση του αποτελέσματος. Θα αποφασίσει συντονιστής',
+    '{name} ζήτησε επανεξέταση του αποτελέσματος. Θα αποφασίσει συντονιστής',
   ],
   notPlayedReported: [
     '{name} says you did not play. Confirm or dispute it',
-    '{name}: δήλωσε ότι δεν παίξατε. Επιβεβαίωσε ή αμφισβήτησέ το',
+    '{name} δήλωσε ότι δεν παίξατε. Επιβεβαίωσε ή αμφισβήτησέ το',
   ],
   notPlayedConfirmed: [
     'The match is closed as not played',
@@ -190,7 +190,7 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   noShowReported: [
     '{name} reported that you did not come. You can contest it',
-    '{name}: δήλωσε ότι δεν ήρθες. Μπορείς να κάνεις ένσταση',
+    '{name} δήλωσε ότι δεν ήρθες. Μπορείς να κάνεις ένσταση',
   ],
   noShowReminder: [
     'Less than 24 hours left to contest a no-show',
@@ -202,7 +202,7 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   ],
   noShowContested: [
     '{name} contests the no-show. A moderator will decide',
-    '{name}: έκανε ένσταση για την απουσία. Θα αποφασίσει συντονιστής',
+    '{name} έκανε ένσταση για την απουσία. Θα αποφασίσει συντονιστής',
   ],
   noShowUpheld: ['The no-show was upheld', 'Η απουσία επικυρώθηκε'],
   caseDecided: [
@@ -212,7 +212,7 @@ const headlines: Record<Notice['kind'], [string, string]> = {
   message: ['{name}: {detail}', '{name}: {detail}'],
   gameLogged: [
     '{name} logged a game with you. Confirm it to make it count',
-    '{name}: καταχώρισε παιχνίδι μαζί σου. Επιβεβαίωσέ το για να μετρήσει',
+    '{name} καταχώρισε παιχνίδι μαζί σου. Επιβεβαίωσέ το για να μετρήσει',
   ],
   logLapsed: [
     'A logged game was not confirmed and does not count',
@@ -230,15 +230,15 @@ const headlines: Record<Notice['kind'], [string, string]> = {
 const variants: Partial<typeof headlines> = {
   stillOn: [
     'Your match starts soon. You said you’ll be there',
-    'Το ματς σου ξεκινά σύντομα. Είπες ότι θα έρθεις',
+    'Ο αγώνας σου ξεκινά σύντομα. Είπες ότι θα έρθεις',
   ],
   resultConfirmed: [
     'A result that you did not answer now counts. If it is wrong, appeal',
-    'Ένα αποτέλεσμα που δεν απάντησες μετρά πλέον. Αν είναι λάθος, ζήτα επανεξέταση',
+    'Ένα αποτέλεσμα που άφησες αναπάντητο μετρά πλέον. Αν είναι λάθος, ζήτα επανεξέταση',
   ],
   notPlayedConfirmed: [
     'You did not answer, so the match is closed as not played. If you played, appeal',
-    'Δεν απάντησες και ο αγώνας έκλεισε ως άπαιχτος. Αν παίξατε, ζήτα επανεξέταση',
+    'Δεν απάντησες και ο αγώνας έληξε χωρίς να παιχτεί. Αν παίξατε, ζήτα επανεξέταση',
   ],
 };
 

@@ -56,7 +56,7 @@ export const tagNames: Record<Locale, Record<Tag, string>> = {
   },
   el: {
     punctual: 'Συνεπής',
-    greatRival: 'Δυνατός αντίπαλος',
+    greatRival: 'Δυνατή στέκα',
     fairPlay: 'Τίμιο παιχνίδι',
     friendly: 'Φιλικό κλίμα',
     helpful: 'Βοηθάει',
@@ -74,11 +74,11 @@ export const titleNames: Record<Locale, Record<Title, string>> = {
     legend: 'Legend',
   },
   el: {
-    rookie: 'Πρωτάρης',
+    rookie: 'Ντεμπούτο',
     amateur: 'Ερασιτέχνης',
     regular: 'Θαμώνας',
     veteran: 'Βετεράνος',
-    master: 'Μάστορας',
+    master: 'Μετρ',
     legend: 'Θρύλος',
   },
 };
@@ -109,11 +109,11 @@ export const badgeNames: Record<Locale, Record<Badge, string>> = {
     decider: 'Στην τελευταία',
     allRounder: 'Σε όλα τα τραπέζια',
     oneAnInning: 'Πόντος ανά στεκιά',
-    explorer: 'Εξερευνητής',
+    explorer: 'Από στέκι σε στέκι',
     homeTable: 'Το στέκι μου',
-    goodHost: 'Καλός διοργανωτής',
+    goodHost: 'Ψυχή της παρέας',
     rivalry: 'Αιώνιοι αντίπαλοι',
     goodSport: 'Ευ αγωνίζεσθαι',
-    giantKiller: 'Φονιάς γιγάντων',
+    giantKiller: 'Δαβίδ και Γολιάθ',
   },
 };

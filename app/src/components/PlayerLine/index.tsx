@@ -44,7 +44,7 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
     <Text variant="small" tone="muted">
       {percent === null
         ? t('common.newPlayer')
-        : t('common.reliable', {percent, total: completed + noShows})}
+        : t('common.reliable', {percent, count: completed + noShows})}
     </Text>
   );
   const opening = (content: ReactNode): ReactNode =>

@@ -5,8 +5,8 @@ export const account: Translation<typeof english> = {
   appName: 'Steka',
   crashed: 'Κάτι πήγε στραβά σε αυτή την οθόνη.',
   tabs: {
-    Discover: 'Παιχνίδια',
-    Matches: 'Αγώνες',
+    Discover: 'Βρες παιχνίδι',
+    Matches: 'Οι αγώνες μου',
     Venues: 'Αίθουσες',
     Profile: 'Προφίλ',
   },

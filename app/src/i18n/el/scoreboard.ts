@@ -19,7 +19,7 @@ export const scoreboard: Translation<typeof english> = {
     breaks: 'Σπάει',
     winner: 'Νίκη',
     addPoint: 'Προσθέτει έναν πόντο',
-    passTurn: 'Του δίνει τη σειρά',
+    passTurn: 'Παίρνει σειρά',
     addFrame: 'Προσθέτει μία νίκη',
   },
   inning: 'Στεκιά',

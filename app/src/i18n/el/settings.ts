@@ -49,7 +49,7 @@ export const settings: Translation<typeof english> = {
     intro:
       'Θα αποσυνδεθείς από παντού και μετά θα συνδεθείς με τον νέο κωδικό.',
     save: 'Όρισε τον κωδικό',
-    again: 'Ζήτησε νέο σύνδεσμο',
+    again: 'Ζήτα νέο σύνδεσμο',
   },
   delete: {
     title: 'Διαγραφή λογαριασμού',

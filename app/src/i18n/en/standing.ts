@@ -73,7 +73,7 @@ export const standing = {
   },
   confirmed: {
     title: 'Confirmed',
-    text: 'You play {{name}}. See you at the table.',
+    text: 'You play {{name}}: see you at the table.',
   },
   taken: {title: 'Seat taken', text: 'This game has its two players.'},
   cancelled: {title: 'Cancelled', text: 'This game is off.'},
