@@ -62,7 +62,7 @@ test.each([
   ['a message over 4 KB', [' '.repeat(5000)], 1009],
   [
     'a flood',
-    ['{"type":"hello"}', ...Array(150).fill('{"type":"watch","cityId":null}')],
+    ['{"type":"hello"}', ...Array(150).fill('{"type":"watch","topics":[]}')],
     socketClose.overLimit,
   ],
 ])('%s closes the socket', async (_, messages, code) => {
