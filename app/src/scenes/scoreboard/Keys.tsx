@@ -1,23 +1,25 @@
 import {Row} from 'components/Layout';
 import {useT} from 'i18n';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Key} from './Key';
 import {useStyles} from './styles';
-import type {Table} from './useTable';
+import type {Table, TableActions} from './useTable';
+
+interface Props
+  extends
+    Pick<Table, 'fresh' | 'sideways' | 'openEnded'>,
+    Omit<TableActions, 'setHouse'> {
+  carom: boolean;
+  mayStop: boolean;
+  onOpen: (sheet: 'run') => void;
+}
 
 /** The controls of a game in play. Those used most lie lowest, under the thumb. */
-export function Keys({
-  table,
-  onTypeRun,
-}: {
-  table: Table;
-  onTypeRun: () => void;
-}): ReactNode {
+export const Keys = memo((props: Props): ReactNode => {
   const styles = useStyles();
   const t = useT();
-  const {rules, fresh, sideways, tap} = table;
-  const carom = rules.discipline === 'carom';
+  const {carom, fresh, sideways, tap} = props;
   const face = sideways && carom ? '' : undefined;
   return (
     <>
@@ -27,7 +29,7 @@ export function Keys({
           face={face}
           icon={fresh ? 'arrow-left-right' : 'undo-2'}
           label={t(fresh ? 'scoreboard.swap' : 'scoreboard.undo')}
-          onPress={fresh ? table.swapOpener : table.undo}
+          onPress={fresh ? props.swapOpener : props.undo}
         />
         {carom && (
           <Key
@@ -35,16 +37,16 @@ export function Keys({
             face={face}
             icon="calculator"
             label={t('scoreboard.run.open')}
-            onPress={onTypeRun}
+            onPress={() => props.onOpen('run')}
           />
         )}
       </Row>
-      {table.openEnded && (
+      {props.openEnded && (
         <Row>
           <Key
             size="small"
             label={t('scoreboard.stop')}
-            disabled={!table.allows({kind: 'stop'})}
+            disabled={!props.mayStop}
             onPress={() => tap({kind: 'stop'})}
           />
         </Row>
@@ -68,4 +70,4 @@ export function Keys({
       )}
     </>
   );
-}
+});

@@ -1,15 +1,15 @@
-import {decimal, type SideFigures} from '@steka/core';
+import {decimal, type Side, type SideFigures, type Tap} from '@steka/core';
 import {Icon} from 'components/Icon';
 import {Text, type Tone} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {useTheme} from 'theme';
 import {Numerals} from './Numerals';
 import {maxScale, Race, RunBall, SmallPrint, type Figure} from './PanelParts';
 import {usePanelStyles} from './panelStyles';
 
-export interface PanelProps extends SideFigures {
+interface PanelProps extends SideFigures {
   name: string;
   /** The player's cue ball. Pool has none. */
   ball: 'white' | 'caromYellow' | null;
@@ -21,7 +21,14 @@ export interface PanelProps extends SideFigures {
   action: 'addPoint' | 'passTurn' | 'addFrame' | null;
   sideways: boolean;
   small: boolean;
-  onPress: () => void;
+  side: Side;
+  onTap: (tap: Tap) => void;
+}
+
+function tapOf(action: PanelProps['action'], side: Side): Tap {
+  return action === 'addFrame'
+    ? {kind: 'frame', side}
+    : {kind: action === 'addPoint' ? 'point' : 'endTurn'};
 }
 
 function lookOf({
@@ -39,7 +46,7 @@ function lookOf({
 }
 
 /** One player's half of the board. In carom it is lit in the colour of the ball that is in play. */
-export function Panel(props: PanelProps): ReactNode {
+export const Panel = memo((props: PanelProps): ReactNode => {
   const {name, score, distance, mark, run, action, sideways, small} = props;
   const styles = usePanelStyles();
   const {colors} = useTheme();
@@ -122,10 +129,10 @@ export function Panel(props: PanelProps): ReactNode {
           role="button"
           aria-label={label}
           accessibilityHint={t(`scoreboard.panel.${action}`)}
-          onPress={props.onPress}
+          onPress={() => props.onTap(tapOf(action, props.side))}
           style={({pressed}) => [styles.target, pressed && styles.pressed]}
         />
       )}
     </View>
   );
-}
+});

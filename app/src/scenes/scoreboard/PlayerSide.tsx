@@ -1,6 +1,6 @@
-import {figuresOf, isInPlay, type Side, type Tap} from '@steka/core';
+import {figuresOf, isInPlay, type Side} from '@steka/core';
 import type {ReactNode} from 'react';
-import {Panel, type PanelProps} from './Panel';
+import {Panel} from './Panel';
 import type {Table} from './useTable';
 
 /** What the board means for one player's panel. */
@@ -15,11 +15,8 @@ export function PlayerSide({
   const inPlay = isInPlay(board);
   const up = inPlay && board.turn === side;
   const carom = rules.discipline === 'carom';
-  const [action, tap]: [PanelProps['action'], Tap] = !carom
-    ? ['addFrame', {kind: 'frame', side}]
-    : up
-      ? ['addPoint', {kind: 'point'}]
-      : ['passTurn', {kind: 'endTurn'}];
+  const caromAction = up ? 'addPoint' : 'passTurn';
+  const action = carom ? caromAction : 'addFrame';
   const turnMark = carom ? 'atTable' : 'breaks';
   const ball = side === rules.opener ? 'white' : 'caromYellow';
   return (
@@ -32,7 +29,8 @@ export function PlayerSide({
       action={inPlay ? action : null}
       sideways={sideways}
       small={small}
-      onPress={() => table.tap(tap)}
+      side={side}
+      onTap={table.tap}
     />
   );
 }

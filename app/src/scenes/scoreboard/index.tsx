@@ -1,16 +1,13 @@
-import {isInPlay, matchTitle, otherSide} from '@steka/core';
-import {BallMark} from 'components/BallMark';
-import {IconButton} from 'components/IconButton';
-import {Row} from 'components/Layout';
+import {isInPlay, otherSide} from '@steka/core';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
-import {Text} from 'components/Text';
 import type {KeptGame} from 'data/keptGames/game';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {Bar} from './Bar';
 import {Ending} from './Ending';
 import {Keys} from './Keys';
 import {Options} from './Options';
@@ -22,9 +19,6 @@ import {useShownGame, useTable} from './useTable';
 
 function Scoreboard({game}: {game: KeptGame}): ReactNode {
   const styles = useStyles();
-  const t = useT();
-  const locale = useLocale();
-  const {goBack} = useAppNavigation();
   const table = useTable(game);
   const [sheet, setSheet] = useState<'options' | 'run'>();
   const closeSheet = (): void => setSheet(undefined);
@@ -32,38 +26,28 @@ function Scoreboard({game}: {game: KeptGame}): ReactNode {
   const inPlay = isInPlay(board);
 
   const bar = (
-    <Row gap="none" spread>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={goBack}
-      />
-      {sideways ? (
-        <BallMark game={game.terms.game} size={28} />
-      ) : (
-        <Text
-          role="heading"
-          variant="small"
-          weight="bold"
-          center
-          maxScale={1}
-          style={styles.title}>
-          {matchTitle(game.terms, locale)}
-        </Text>
-      )}
-      <IconButton
-        icon="sliders-horizontal"
-        label={t('scoreboard.options.title')}
-        disabled={game.delivery?.state === 'sent'}
-        onPress={() => setSheet('options')}
-      />
-    </Row>
+    <Bar
+      terms={game.terms}
+      sideways={sideways}
+      sent={game.delivery?.state === 'sent'}
+      onOpen={setSheet}
+    />
   );
   const first = <PlayerSide table={table} side={rules.opener} />;
   const second = <PlayerSide table={table} side={otherSide(rules.opener)} />;
   const progress = <Progress table={table} />;
   const controls = inPlay ? (
-    <Keys table={table} onTypeRun={() => setSheet('run')} />
+    <Keys
+      carom={rules.discipline === 'carom'}
+      fresh={table.fresh}
+      sideways={sideways}
+      openEnded={table.openEnded}
+      mayStop={table.allows({kind: 'stop'})}
+      tap={table.tap}
+      undo={table.undo}
+      swapOpener={table.swapOpener}
+      onOpen={setSheet}
+    />
   ) : (
     <Ending table={table} />
   );

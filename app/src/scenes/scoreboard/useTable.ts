@@ -13,14 +13,24 @@ import {useMe} from 'data/account';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {boardOfGame, rulesOf, type KeptGame} from 'data/keptGames/game';
 import {keptGames} from 'data/keptGames/slice';
+import type {AppThunk} from 'data/store';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
+import {useMemo} from 'react';
 import {AccessibilityInfo, useWindowDimensions} from 'react-native';
 import {haptic} from 'services/haptics';
 import {keepAwake} from 'services/keepAwake';
 import type {Feedback} from 'services/types';
 
-export interface Table {
+/** They stay the same from tap to tap, so a tap redraws only what it changes. */
+export interface TableActions {
+  tap: (tap: Tap) => void;
+  undo: () => void;
+  setHouse: (house: Partial<HouseRules>) => void;
+  swapOpener: () => void;
+}
+
+export interface Table extends TableActions {
   game: KeptGame;
   rules: BoardRules;
   board: Board;
@@ -33,10 +43,6 @@ export interface Table {
   /** The window is short for its way up, so the small print gives way to the numerals. */
   small: boolean;
   allows: (tap: Tap) => boolean;
-  tap: (tap: Tap) => void;
-  undo: () => void;
-  setHouse: (house: Partial<HouseRules>) => void;
-  swapOpener: () => void;
 }
 
 const roomyLength = 740;
@@ -78,6 +84,23 @@ export function useShownGame(): KeptGame | undefined {
   );
 }
 
+/** Reads the game at the moment of the tap, so the handler need not change with it. */
+const play =
+  (id: string, tap: Tap): AppThunk<Board | null> =>
+  (dispatch, getState) => {
+    const game = getState().keptGames.games.find(kept => kept.id === id);
+    if (!game) {
+      return null;
+    }
+    const before = boardOfGame(game);
+    const after = afterTap(rulesOf(game), before, tap);
+    haptic(feelOf(before, after));
+    if (after) {
+      dispatch(keptGames.actions.tapped({id, tap, at: Date.now()}));
+    }
+    return after;
+  };
+
 export function useTable(game: KeptGame): Table {
   const t = useT();
   const dispatch = useAppDispatch();
@@ -88,35 +111,39 @@ export function useTable(game: KeptGame): Table {
   const {id} = game;
   const rules = rulesOf(game);
   const board = boardOfGame(game);
-  const names = namesAtTable(myName, game.rival.name, t('common.you'));
-  const setHouse = (house: Partial<HouseRules>): void => {
-    dispatch(keptGames.actions.ruled({id, house}));
-  };
+  const {host, opp} = namesAtTable(myName, game.rival.name, t('common.you'));
+  const {opener} = rules;
+  const actions = useMemo<TableActions>(() => {
+    const setHouse = (house: Partial<HouseRules>): void => {
+      dispatch(keptGames.actions.ruled({id, house}));
+    };
+    return {
+      tap(tap) {
+        const score = dispatch(play(id, tap))?.score;
+        if (score) {
+          AccessibilityInfo.announceForAccessibility(
+            `${host} ${score.host}, ${opp} ${score.opp}`,
+          );
+        }
+      },
+      undo() {
+        haptic('thud');
+        dispatch(keptGames.actions.undone({id}));
+      },
+      setHouse,
+      swapOpener: () => setHouse({opener: otherSide(opener)}),
+    };
+  }, [dispatch, id, host, opp, opener]);
   return {
+    ...actions,
     game,
     rules,
     board,
-    names,
+    names: {host, opp},
     fresh: game.taps.length === 0,
     openEnded: !distancesOf(rules),
     sideways: width > height,
     small: Math.max(width, height) < roomyLength,
     allows: tap => afterTap(rules, board, tap) !== null,
-    tap(tap) {
-      const after = afterTap(rules, board, tap);
-      haptic(feelOf(board, after));
-      if (after) {
-        dispatch(keptGames.actions.tapped({id, tap, at: Date.now()}));
-        AccessibilityInfo.announceForAccessibility(
-          `${names.host} ${after.score.host}, ${names.opp} ${after.score.opp}`,
-        );
-      }
-    },
-    undo() {
-      haptic('thud');
-      dispatch(keptGames.actions.undone({id}));
-    },
-    setHouse,
-    swapOpener: () => setHouse({opener: otherSide(rules.opener)}),
   };
 }
