@@ -236,7 +236,7 @@ blockquote {
   font-weight: 900;
 }
 
-.evidence {
+.reported {
   display: flex;
   flex-wrap: wrap;
   gap: 8px 24px;

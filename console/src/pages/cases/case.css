@@ -149,6 +149,10 @@
   color: var(--muted);
 }
 
+.timeline span {
+  flex: 1 1 12rem;
+}
+
 .timeline .evidence::before {
   background: var(--gold);
 }

@@ -13,7 +13,7 @@ const reportedWords = ['displayName', 'note', 'targetText', 'comment'] as const;
 function AsItStood({evidence}: {evidence: Evidence}): ReactElement {
   const {t} = useTranslation();
   return (
-    <dl className="evidence">
+    <dl className="reported">
       {reportedWords.map(
         field =>
           evidence[field] && (
