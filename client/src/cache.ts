@@ -62,7 +62,7 @@ export function withRead(
   answered: Answered,
   earlier?: KeptAnswer,
 ): Cache {
-  const {call, askedAt} = answered;
+  const {call, askedAt, pages = 1} = answered;
   const {cache, pointing, matches} = takeMatches(before, answered);
   const page = pointing as Page<unknown>;
   const answer = earlier
@@ -76,6 +76,7 @@ export function withRead(
     call,
     answer: keepSame(cache.answers[keyOf(call)]?.answer, answer),
     askedAt: earlier?.askedAt ?? askedAt,
+    pages: (earlier?.pages ?? 0) + pages,
     matchIds: [...(earlier?.matchIds ?? []), ...matches.map(({id}) => id)],
     end: (page.next && last && matchListOf(call)?.placeOf(last)) || null,
   });
@@ -167,10 +168,7 @@ export function cacheReducer(
   action: UnknownAction,
 ): Cache {
   if (readAnswered.match(action)) {
-    const {call, askedAt} = action.payload;
-    return askedAt < (cache.answers[keyOf(call)]?.askedAt ?? 0)
-      ? cache
-      : withRead(cache, action.payload);
+    return withRead(cache, action.payload);
   }
   if (moreAnswered.match(action)) {
     const {cursor, ...input} = action.payload.call.input;

@@ -27,6 +27,23 @@ const undoWith: Partial<Record<WriteName, WriteName>> = {
   createSlot: 'deleteSlot',
 };
 
+/** How to bring what a form made to other values, and the values that no edit can change. */
+const editWith: Partial<Record<WriteName, [WriteName, ...fixed: string[]]>> = {
+  postMatch: ['editMatch', 'challengedId'],
+  createHall: ['editHall'],
+  signUp: ['editProfile', 'email', 'password', 'hearOfGames'],
+};
+
+export const canBeRedone = (name: WriteName): boolean =>
+  name in undoWith || name in editWith;
+
+function editFor(made: Call['input'], call: Write): WriteName | undefined {
+  const [edit, ...fixed] = editWith[call.name] ?? [];
+  return fixed.every(key => (made[key] ?? null) === (call.input[key] ?? null))
+    ? edit
+    : undefined;
+}
+
 const isSame = (one: Write, other: Write | undefined): boolean =>
   one.name === other?.name && equal(one.input, other.input);
 
@@ -53,20 +70,17 @@ const remainder =
   (intent: Intent, call: Write): Thunk<Promise<Outcome<Write>>> =>
   async dispatch => {
     const {made} = intent;
+    const edit = made && !intent.undoing && editFor(made.input, call);
+    if (edit) {
+      return {data: {name: edit, input: {...call.input, id: made.id}}};
+    }
     const undo = undoWith[call.name];
     if (!made || !undo) {
       return {data: call};
     }
-    const {id, input} = made;
-    const editable =
-      call.name === 'postMatch' &&
-      (input.challengedId ?? null) === (call.input.challengedId ?? null);
-    if (editable && !intent.undoing) {
-      return {data: {name: 'editMatch', input: {...call.input, id}}};
-    }
     intent.undoing ??= {form: true};
     const {error} = await dispatch(
-      sendFor(intent.undoing, {name: undo, input: {id}}),
+      sendFor(intent.undoing, {name: undo, input: {id: made.id}}),
     );
     if (error) {
       return {error};
@@ -89,13 +103,17 @@ export const sendFor =
       if (failure) {
         return {error: failure};
       }
-      if (intent.form && fate() && lost.name in undoWith) {
+      // A guest cannot find out, so their first try is repeated if it can then be edited.
+      const stands = fate() ?? editFor(lost.input, call);
+      if (intent.form && stands && canBeRedone(lost.name)) {
         // Repeating a write that was done gives its answer.
         const {data, error} = await dispatch(sendWrite(lost));
-        if (error) {
+        if (error && (fate() || isLost(error))) {
           return {error};
         }
-        intent.made = {id: (data as {id: string}).id, input: lost.input};
+        intent.made = error
+          ? undefined
+          : {id: (data as {id: string}).id, input: lost.input};
       }
       intent.lost = undefined;
     }

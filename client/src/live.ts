@@ -5,14 +5,14 @@ import {heard} from './cache.ts';
 import type {Call, Input} from './calls.ts';
 import type {ClientState, Thunk} from './state.ts';
 import {thisMoment} from './moments.ts';
-import {reads, refetch} from './reads.ts';
+import {reads, refetch, refetchEverything} from './reads.ts';
 import {request} from './request.ts';
 import {connection} from './session.ts';
 import {openSocket, type LiveSocket} from './socket.ts';
-import {refetchEverything} from './staleness.ts';
 import {findOut} from './writes.ts';
 
 const {offline} = connection.selectors;
+const socketOpensWithin = 2000;
 
 function topicOf({name, input}: Call): string | [] {
   if (name === 'feed') {
@@ -50,7 +50,8 @@ export interface Live {
 /** Keeps the socket open for whoever is signed in, and comes back from offline by itself. */
 export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
   let socket: LiveSocket | undefined;
-  let heardBefore = false;
+  // At the start, the directory has only just been asked for.
+  let catchUp = refetch('all');
 
   const set = (change: Partial<ClientState['connection']>): unknown =>
     dispatch(connection.actions.changed({...change, now: Date.now()}));
@@ -58,10 +59,8 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
   function onEvent(event: ServerEvent): void {
     if (event.type === 'ready') {
       set({hearingSince: thisMoment()});
-      dispatch(
-        heardBefore ? refetchEverything : () => dispatch(refetch('all')),
-      );
-      heardBefore = true;
+      dispatch(catchUp);
+      catchUp = refetchEverything;
     }
     dispatch(heard({event, at: thisMoment()}));
   }
@@ -111,11 +110,14 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
 
   const stops = [
     onChange(state => state.session.token, reconnect),
-    onChange(offline, () => {
-      if (!offline(getState())) {
-        dispatch(refetchEverything);
-      }
+    onChange(offline, async pause => {
+      catchUp = refetchEverything;
       reconnect();
+      // The socket fetches everything as it opens, but some networks let no socket through.
+      await pause(socketOpensWithin);
+      if (!offline(getState()) && !getState().connection.hearingSince) {
+        dispatch(catchUp);
+      }
     }),
     onChange(
       state => topicsShown(state).join(),

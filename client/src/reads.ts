@@ -2,57 +2,56 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import type {Page, Refusal} from '@steka/core';
 import {forgotten, moreAnswered, notFound} from './cache.ts';
-import {keyOf, type Call, type Outcome, type ReadName} from './calls.ts';
-import type {Dispatch, Thunk} from './state.ts';
+import {keyOf, type Call, type ReadName} from './calls.ts';
+import type {Dispatch, KeptAnswer, Thunk} from './state.ts';
 import {thisMoment} from './moments.ts';
-import {readAnswered, request} from './request.ts';
+import {readAnswered, request, type Answered} from './request.ts';
 import {isSaved} from './saving.ts';
 
-type MaybePage = Partial<Page<unknown>> | undefined;
-
-const keptPage =
-  (call: Call): Thunk<MaybePage> =>
+const keptFor =
+  (call: Call): Thunk<KeptAnswer | undefined> =>
   (_, getState) =>
-    getState().cache.answers[keyOf(call)]?.answer as MaybePage;
+    getState().cache.answers[keyOf(call)];
+
+const nextOf = (answer: unknown): string | null | undefined =>
+  (answer as Partial<Page<unknown>> | undefined)?.next;
 
 const pageAt = (call: Call, cursor: string): Call => ({
   ...call,
   input: {...call.input, cursor},
 });
 
-/** A list is fetched as far as it had been scrolled, and shown only then, so that it does not jump. */
-const fetchAsFar =
-  (call: Call): Thunk<Promise<Outcome>> =>
-  async dispatch => {
-    const outcome = await dispatch(request(call));
-    let page = outcome.data as MaybePage;
-    while (
-      page?.next &&
-      page.items &&
-      page.items.length < (dispatch(keptPage(call))?.items?.length ?? 0)
-    ) {
-      const more = await dispatch(request(pageAt(call, page.next)));
-      if (more.error) {
-        return more;
-      }
-      const {items, next} = more.data as Page<unknown>;
-      page = {...page, items: [...page.items, ...items], next};
+/** An answer never overwrites one that was asked for after it. */
+export const takeRead =
+  (answered: Answered): Thunk<void> =>
+  dispatch => {
+    if (answered.askedAt > (dispatch(keptFor(answered.call))?.askedAt ?? 0)) {
+      dispatch(readAnswered(answered));
     }
-    return page ? {data: page} : outcome;
   };
 
+/** A list is fetched as far as it had been scrolled, and shown only then, so that it does not jump. */
 const fetchRead =
   (call: Call): Thunk<Promise<Refusal | undefined>> =>
   async (dispatch, getState) => {
     const {token} = getState().session;
     const askedAt = thisMoment();
-    const {data: answer, error} = await dispatch(fetchAsFar(call));
+    let {data: answer, error} = await dispatch(request(call));
+    let pages = 1;
+    while (nextOf(answer) && pages < (dispatch(keptFor(call))?.pages ?? 0)) {
+      const {items, next} = answer as Page<unknown>;
+      const more = await dispatch(request(pageAt(call, next ?? '')));
+      const page = more.data as Page<unknown> | undefined;
+      answer = page && {...page, items: [...items, ...page.items]};
+      error = more.error;
+      pages++;
+    }
     if (getState().session.token !== token) {
       // One player's answer must not land in another's cache.
       return dispatch(fetchRead(call));
     }
     if (!error) {
-      dispatch(readAnswered({call, answer, askedAt}));
+      dispatch(takeRead({call, answer, askedAt, pages}));
     } else if (error.code === 'notFound') {
       dispatch(notFound({call, askedAt}));
     }
@@ -62,7 +61,7 @@ const fetchRead =
 export const fetchMore =
   (call: Call): Thunk<Promise<Refusal | undefined>> =>
   async (dispatch, getState) => {
-    const cursor = dispatch(keptPage(call))?.next;
+    const cursor = nextOf(dispatch(keptFor(call))?.answer);
     if (!cursor) {
       return undefined;
     }
@@ -120,3 +119,8 @@ export function refetch(
       : names.map(id => ({type: isDirectory(id) ? 'directory' : 'read', id})),
   );
 }
+
+export const refetchEverything = reads.util.invalidateTags([
+  'read',
+  'directory',
+]);

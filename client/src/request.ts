@@ -19,6 +19,8 @@ export interface Answered {
   answer: unknown;
   /** When the request left. The answer holds all that happened before then. */
   askedAt: Moment;
+  /** Where the answer is several pages of a list. */
+  pages?: number;
 }
 
 export const readAnswered = createAction<Answered>('readAnswered');

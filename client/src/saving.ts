@@ -21,8 +21,11 @@ const savedLimits: Partial<Record<ReadName, number>> = {
   myMatches: 3,
   myRequests: 1,
   mySummary: 1,
+  myNotices: 1,
+  player: 0,
 };
-const mostSavedMatches = 60;
+const longLists = ['feed', 'myMatches', 'myNotices'];
+const mostSavedItems = 60;
 
 export const isSaved = ({name}: Call): boolean => name in savedLimits;
 
@@ -42,10 +45,10 @@ export function saveCache(
     });
   return calls.reverse().flatMap(call => {
     const answer = shownFor(call, cache, {hearingSince: null, now: 0});
-    if (call.name !== 'feed' && call.name !== 'myMatches') {
+    if (!longLists.includes(call.name)) {
       return answer ? {...call, answer} : [];
     }
-    const items = (answer as Page<unknown>).items.slice(0, mostSavedMatches);
+    const items = (answer as Page<unknown>).items.slice(0, mostSavedItems);
     return {...call, answer: {items, next: null}};
   });
 }

@@ -25,6 +25,7 @@ export interface LiveSocket {
 
 /** The longest step of the backoff, for a server that has asked for a pause. */
 const manyFailures = 10;
+const knockEvery = 30_000;
 
 /** Keeps a socket open for one session, until it is closed or the session ends. */
 export function openSocket(user: SocketUser): LiveSocket {
@@ -69,10 +70,13 @@ export function openSocket(user: SocketUser): LiveSocket {
   }
 
   connect();
+  // A line that died while there was no signal closes only once something is sent on it.
+  const knocking = setInterval(watch, knockEvery);
   return {
     watch,
     close() {
       clearTimeout(retry);
+      clearInterval(knocking);
       socket.onclose = null;
       socket.onmessage = null;
       if (socket.readyState === WebSocket.CONNECTING) {

@@ -5,7 +5,7 @@ import {heard, inbox, summary} from './cache.ts';
 import type {ReadName, WriteName} from './calls.ts';
 import {withPointers} from './copies.ts';
 import type {ClientState, Dispatch, Thunk} from './state.ts';
-import {reads, refetch} from './reads.ts';
+import {reads, refetch, refetchEverything} from './reads.ts';
 import {writeAnswered, type Answered} from './request.ts';
 import {signedIn, signedOut} from './session.ts';
 
@@ -16,6 +16,7 @@ const ownGames: ReadName[] = [
   'matchRequests',
   'player',
   'myRecord',
+  'myRecordEntry',
   'myRivals',
   'rankings',
   'mySlots',
@@ -52,10 +53,15 @@ const refetchNoticesInFlight: Thunk<void> = (dispatch, getState) => {
   dispatch(refetch(names));
 };
 
-export const refetchEverything: Thunk<void> = dispatch => {
-  dispatch(refetch('all'));
-  dispatch(refetch(['halls']));
-};
+/** A player's own write is told twice, by its answer and by an event. Only the first to come fetches. */
+let lastTold = '';
+const refetchOwnGames =
+  (matchId: string, revision: number): Thunk<void> =>
+  dispatch => {
+    const change = `${matchId} ${revision}`;
+    dispatch(refetch(change === lastTold ? [] : ownGames));
+    lastTold = change === lastTold ? '' : change;
+  };
 
 const afterWrite =
   ({call, answer}: Answered): Thunk<void> =>
@@ -64,8 +70,12 @@ const afterWrite =
     withPointers(answer, matches);
     // Only the socket tells of the other matches that a write has changed.
     const hearing = getState().connection.hearingSince !== null;
-    const usual = matches.length > 0 && hearing ? ownGames : 'all';
-    dispatch(refetch(staleAfter[call.name as WriteName] ?? usual));
+    const named = staleAfter[call.name as WriteName];
+    if (!named && matches[0] && hearing) {
+      dispatch(refetchOwnGames(matches[0].id, matches[0].revision));
+    } else {
+      dispatch(refetch(named ?? 'all'));
+    }
     if (call.name === 'readNotices') {
       dispatch(refetchNoticesInFlight);
     }
@@ -75,7 +85,7 @@ const afterEvent =
   (event: ServerEvent): Thunk<void> =>
   dispatch => {
     if (event.type === 'match' && event.concernsReader) {
-      dispatch(refetch(ownGames));
+      dispatch(refetchOwnGames(event.matchId, event.revision));
     } else if (event.type === 'notice') {
       dispatch(refetchNoticesInFlight);
     } else if (event.type === 'refresh') {

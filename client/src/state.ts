@@ -17,6 +17,8 @@ export interface KeptAnswer {
   call: Call;
   answer: unknown;
   askedAt: Moment;
+  /** How many pages of a list it holds. */
+  pages: number;
   matchIds: string[];
   /** Where a list of matches stops, if the server has more. */
   end: Place | null;

@@ -127,11 +127,12 @@ export function usePages<Name extends PagedName>(
   const call = {name, input};
   const {data, ...loading} = useRead(name, input, options);
   const page = data as Page<Item<Name>> | undefined;
-  const fetched = useClientSelector(state =>
-    Boolean(state.cache.answers[keyOf(call)]?.askedAt),
+  const askedAt = useClientSelector(
+    state => state.cache.answers[keyOf(call)]?.askedAt,
   );
   const [more, setMore] = useState<{at: string; failure?: Refusal}>();
-  const at = keyOf(call) + page?.next;
+  // A page that failed is tried again once the list has been fetched afresh.
+  const at = [keyOf(call), page?.next, askedAt].join();
   const tried = more?.at === at ? more : undefined;
   const loadingMore = tried !== undefined && !tried.failure;
 
@@ -142,7 +143,7 @@ export function usePages<Name extends PagedName>(
       setMore(failure && {at, failure});
     }
   }
-  const wantsMore = options.all && page?.next && !tried;
+  const wantsMore = (options.all || more?.failure) && page?.next && !tried;
   useEffect(() => {
     if (wantsMore) {
       onMore();
@@ -161,6 +162,6 @@ export function usePages<Name extends PagedName>(
     items: page?.items ?? noItems,
     loadingMore,
     onMore: page?.next ? onMore : undefined,
-    complete: fetched && page?.next === null,
+    complete: Boolean(askedAt) && page?.next === null,
   };
 }

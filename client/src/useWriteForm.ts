@@ -1,6 +1,6 @@
 import {check, toHttpRequest, type Refusal} from '@steka/core';
 import equal from 'fast-deep-equal';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {
   get,
   set,
@@ -14,6 +14,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type {Answer, Input, WriteName} from './calls.ts';
+import {canBeRedone} from './intent.ts';
 import {endpointOf} from './request.ts';
 import {useHost, useRefusalText} from './useClient.ts';
 import {useWrite} from './useWrite.ts';
@@ -111,6 +112,27 @@ export function useWriteForm<
     // eslint-disable-next-line react-hooks/exhaustive-deps
   }, [done]);
 
+  const lastTry = useRef<{input: Input<Name>; typed: string}>(undefined);
+  async function send(input: Input<Name>): Promise<void> {
+    lastTry.current = {input, typed: JSON.stringify(form.getValues())};
+    const answer = await write.run(input);
+    if (answer) {
+      setDone([answer, input, form.getValues()]);
+    }
+  }
+
+  // It is too late to change such a write, and its arrival may have closed the form. Repeating it gives its answer.
+  const finishes =
+    write.refusal?.code === 'arrivedAfterAll' &&
+    !canBeRedone(name) &&
+    lastTry.current?.typed === JSON.stringify(values);
+  useEffect(() => {
+    if (finishes && lastTry.current) {
+      send(lastTry.current.input);
+    }
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [finishes]);
+
   function errorAt(field: string): string | undefined {
     const refused = write.refusal && placeOf(write.refusal) === field;
     const invalid = get(errors, field) as FieldError | undefined;
@@ -130,13 +152,7 @@ export function useWriteForm<
     errorAt,
     error: errorAt(wholeForm),
     refusal: write.refusal,
-    submit: form.handleSubmit(async checked => {
-      const input = toInput(checked);
-      const answer = await write.run(input);
-      if (answer) {
-        setDone([answer, input, form.getValues()]);
-      }
-    }),
+    submit: form.handleSubmit(checked => send(toInput(checked))),
     busy: write.busy,
     disabled: write.disabled,
     saved: done !== undefined && equal(done[2], values),

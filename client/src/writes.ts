@@ -4,7 +4,7 @@ import {refusalStatus, type Refusal, type Session} from '@steka/core';
 import type {Answer, Call, Outcome, WriteName} from './calls.ts';
 import type {Thunk, Writes} from './state.ts';
 import {thisMoment} from './moments.ts';
-import {refetch} from './reads.ts';
+import {refetch, takeRead} from './reads.ts';
 import {endpointOf, request, writeAnswered} from './request.ts';
 import {signedIn, signedOut} from './session.ts';
 
@@ -59,8 +59,11 @@ export const findOut =
 const takeAnswer =
   (call: Call, answer: unknown, askedAt: number): Thunk<void> =>
   (dispatch, _, host) => {
-    if (endpointOf(host, call.name).answer === host.endpoints.signIn?.answer) {
+    const schema = endpointOf(host, call.name).answer;
+    if (schema === host.endpoints.signIn?.answer) {
       dispatch(signedIn(answer as Session));
+    } else if (schema === host.endpoints.me?.answer) {
+      dispatch(takeRead({call: {name: 'me', input: {}}, answer, askedAt}));
     } else if (call.name === 'signOut' || call.name === 'deleteAccount') {
       dispatch(signedOut({expired: false}));
     }

@@ -13,7 +13,11 @@ import {reads} from '../src/reads.ts';
 import {shownFor} from '../src/shown.ts';
 
 /** A client as the app sets it up, without screens. `stored` is what `stop` gave. */
-export function startPhone(serverUrl: string, token: string, stored = '[]') {
+export function startPhone(
+  serverUrl: string,
+  token: string | null,
+  stored = '[]',
+) {
   const host = {serverUrl, endpoints: api, timeout: 0, localeOf: () => 'en'};
   const store = configureStore({
     reducer: clientReducers,

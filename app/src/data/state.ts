@@ -1,9 +1,7 @@
-import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
-import {readAnswered, signedIn, signedOut, writeAnswered} from '@steka/client';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {readAnswered, signedIn, signedOut} from '@steka/client';
 import {
-  appApi,
   windows,
-  type AppApi,
   type Discipline,
   type Instant,
   type Locale,
@@ -102,9 +100,8 @@ export const account = createSlice({
         me: payload.player,
       }))
       .addCase(signedOut, () => guest)
-      .addMatcher(isAnyOf(readAnswered, writeAnswered), (state, {payload}) => {
-        const {answer} = appApi[payload.call.name as keyof AppApi];
-        if (answer === appApi.me.answer) {
+      .addCase(readAnswered, (state, {payload}) => {
+        if (payload.call.name === 'me') {
           const me = payload.answer as Me;
           // A player who moves house expects to see the new city.
           if (state.me && state.me.cityId !== me.cityId) {

@@ -60,8 +60,11 @@ const host: Host = {
   localeOf,
 };
 
-/** What the app opens on: the feeds of the home city and of the chosen one, and the player's upcoming matches. */
+/** What the app opens on: the feeds of the home city and of the chosen one, and the player's own card and upcoming matches. */
 function isOpenedOn({name, input}: Call, state: AppState): boolean {
+  if (name === 'player') {
+    return input.id === state.account.me?.id;
+  }
   const cities = [
     state.account.me?.cityId,
     cityOnShow(state.account) ?? undefined,
