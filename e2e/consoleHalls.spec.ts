@@ -46,6 +46,7 @@ aloneTest(
 
     await chooser.setInputFiles(greekExcel);
     await expect(text(desk, 'Sample halls retired: 137')).toBeVisible();
+    await expect(text(desk, 'Opening hours: Mo-Th 17:00-01:00')).toBeVisible();
     await desk.getByLabel('Reason').fill('The federation’s list');
     await button(desk, 'Import').click();
     await expect(text(desk, 'Imported. New: 2.')).toBeVisible();
@@ -69,7 +70,10 @@ test('a moderator adds a hall, and applies the correction that a player suggests
   await desk.getByLabel('Name').fill('Red Ball');
   await desk.getByLabel('City').selectOption('Volos');
   await desk.getByLabel('Latitude').fill('39,36');
+  await desk.getByLabel('Longitude').fill('25,94');
+  await expect(text(desk, 'km from this city')).toBeVisible();
   await desk.getByLabel('Longitude').fill('22,94');
+  await expect(text(desk, 'km from this city')).toHaveCount(0);
   await desk.getByLabel('Opening hours').fill('evenings');
   await desk.getByLabel('Wi-Fi').check();
   await desk.getByLabel('Reason').fill('Visited');
@@ -104,6 +108,43 @@ test('a moderator adds a hall, and applies the correction that a player suggests
     amenities: ['wifi'],
     hours: expect.arrayContaining([{day: 0, open: '18:00', close: '02:00'}]),
   });
+});
+
+test('a player whose hall is missing tells of it, and hears when a moderator has listed it', async ({
+  server,
+  open,
+  desk,
+}) => {
+  const phone = await open(await server.player(), '/post', {
+    position: {lat: 35.34, lng: 25.13},
+  });
+  await button(phone, /Choose a hall/).click();
+  await phone.getByLabel('Search by hall, street or city').fill('Φάλτσο');
+  await button(phone, 'My hall is missing').click();
+  await expect(phone.getByLabel('Name of the hall')).toHaveValue('Φάλτσο');
+  await button(phone, 'Send').click();
+  await expect(text(phone, 'Write its address')).toBeVisible();
+  await button(phone, /use my position/).click();
+  await expect(button(phone, 'City: Heraklion')).toBeVisible();
+  await button(phone, 'Send').click();
+  await expect(button(phone, /Choose a hall/)).toBeVisible();
+
+  await desk.getByRole('link', {name: /^Corrections/}).click();
+  const card = desk.getByRole('article').filter({hasText: 'Φάλτσο'});
+  await card.getByRole('button', {name: 'Make it a hall'}).click();
+  await card.getByLabel('Opening hours').fill('Mo-Th 17:00-01:00');
+  await button(desk, 'List it and tell the player').click();
+  await expect(card).toHaveCount(0);
+
+  await phone.goto('/inbox');
+  await text(phone, 'The hall that you told us of is listed').click();
+  await expect(phone.getByRole('heading', {name: 'Φάλτσο'})).toBeVisible();
+
+  await desk.getByRole('link', {name: /^Halls/}).click();
+  await desk.getByRole('searchbox').fill('faltso iraklio');
+  await button(desk, 'Ελληνικά').click();
+  await link(desk, 'Φάλτσο').click();
+  await expect(desk.getByLabel('Ωράριο')).toHaveValue('Δε-Πε 17:00-01:00');
 });
 
 /** Gives the phone a camera that looks at this picture. */

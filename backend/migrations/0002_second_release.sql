@@ -1,3 +1,14 @@
+CREATE TABLE "hall_suggestions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"city_id" text NOT NULL,
+	"address" text,
+	"position" jsonb,
+	"state" text DEFAULT 'open' NOT NULL,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deliveries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"player_id" uuid NOT NULL,
@@ -47,6 +58,8 @@ DROP INDEX "invites_one_unused";--> statement-breakpoint
 ALTER TABLE "player_reports" ADD COLUMN "evidence" jsonb;--> statement-breakpoint
 ALTER TABLE "slots" ADD COLUMN "last_match_id" uuid;--> statement-breakpoint
 ALTER TABLE "slots" ADD COLUMN "last_start_at" bigint;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD COLUMN "ended" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "halls" ADD COLUMN "phone" text;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD COLUMN "start_at" bigint;--> statement-breakpoint
 ALTER TABLE "late_cancels" ADD COLUMN "opponent_id" uuid;--> statement-breakpoint
 ALTER TABLE "late_cancels" ADD COLUMN "cancelled_at" bigint;--> statement-breakpoint
@@ -72,9 +85,13 @@ ALTER TABLE "players" ADD COLUMN "muted_groups" jsonb DEFAULT '[]'::jsonb NOT NU
 ALTER TABLE "players" ADD COLUMN "suspension_reason" text;--> statement-breakpoint
 ALTER TABLE "records" ADD COLUMN "rules_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "rivalries" ADD COLUMN "averages" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "hall_suggestions" ADD CONSTRAINT "hall_suggestions_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hall_suggestions" ADD CONSTRAINT "hall_suggestions_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_links" ADD CONSTRAINT "mail_links_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "new_game_mails" ADD CONSTRAINT "new_game_mails_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_categories" ADD CONSTRAINT "past_categories_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "hall_suggestions_state_created_at_index" ON "hall_suggestions" USING btree ("state","created_at");--> statement-breakpoint
+CREATE INDEX "hall_suggestions_player_id_index" ON "hall_suggestions" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "deliveries_kind_run_at_index" ON "deliveries" USING btree ("kind","run_at");--> statement-breakpoint
 CREATE INDEX "deliveries_player_id_index" ON "deliveries" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "mail_links_player_id_index" ON "mail_links" USING btree ("player_id");--> statement-breakpoint

@@ -37,6 +37,8 @@ const staleAfter: Partial<Record<WriteName, ReadName[]>> = {
   starHall: ['hall', 'halls'],
   unstarHall: ['hall', 'halls'],
   checkIn: ['hall'],
+  undoCheckIn: ['hall'],
+  suggestHall: [],
   follow: follows,
   unfollow: follows,
   saveSearch: ['mySearches'],

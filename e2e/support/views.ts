@@ -110,6 +110,7 @@ export function playerViews({
     RecordEntry: [[`/record/${matches.upheld}`, 'Ρίχνει την αξιοπιστία']],
     Rivals: [['/rivals', rival.displayName]],
     Hall: [[`/hall/${hallId}`, 'Κλιματισμός']],
+    SuggestHall: [['/missing-hall', 'Πού είναι;']],
     SuggestCorrection: [[`/hall/${hallId}/correction`, 'Τι είναι λάθος;']],
     Scan: [['/scan', 'Σημάδεψε']],
     Settings: [['/settings', 'Θέμα']],

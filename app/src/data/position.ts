@@ -1,9 +1,7 @@
 import {useCallback, useState} from 'react';
 import {currentPosition} from 'services/location';
+import {locationGrant} from 'services/locationGrant';
 import type {PositionOutcome} from 'services/types';
-
-/** Phones only tell of a denial when asked for a position, so one scene's answer serves the next. */
-let lastDenial: PositionOutcome | undefined;
 
 interface Locator {
   /** The latest answer; undefined until there is one. */
@@ -13,12 +11,14 @@ interface Locator {
 }
 
 export function usePosition(): Locator {
-  const [outcome, setOutcome] = useState(lastDenial);
+  const [outcome, setOutcome] = useState<PositionOutcome>();
   const [locating, setLocating] = useState(false);
   const locate = useCallback(async () => {
     setLocating(true);
     const answer = await currentPosition();
-    lastDenial = answer.status === 'denied' ? answer : undefined;
+    if (answer.status !== 'failed') {
+      locationGrant.remember(answer.status === 'granted');
+    }
     setOutcome(answer);
     setLocating(false);
     return answer;

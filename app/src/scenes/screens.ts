@@ -41,6 +41,7 @@ import {SignInScene} from './signIn';
 import {SignUpScene} from './signUp';
 import {SlotsScene} from './slots';
 import {SuggestCorrectionScene} from './suggestCorrection';
+import {SuggestHallScene} from './suggestHall';
 import {UnsubscribeScene} from './unsubscribe';
 import {VenuesScene} from './venues';
 import {VerifyEmailScene} from './verifyEmail';
@@ -161,6 +162,7 @@ export const screens = {
     `${hall}/:id/correction`,
     SuggestCorrectionScene,
   ),
+  SuggestHall: screen<{name?: string}>('missing-hall', SuggestHallScene),
   Scan: screen('scan', ScanScene, 'anyone'),
 
   // Settings

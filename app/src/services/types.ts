@@ -141,3 +141,9 @@ export interface CrashReports {
   start(): void;
   report(error: unknown): void;
 }
+
+export interface LocationGrant {
+  /** Whether a position can be had without a question. */
+  isGiven: () => Promise<boolean>;
+  remember: (given: boolean) => Promise<void>;
+}

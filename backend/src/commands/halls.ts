@@ -1,7 +1,9 @@
 import {readFile, writeFile} from 'node:fs/promises';
 import {basename} from 'node:path';
 import {
+  cellText,
   dataCredits,
+  factLines,
   hallColumnNames,
   importIssueText,
   importSummary,
@@ -11,6 +13,7 @@ import {
 } from '@steka/core';
 import {Option, type Command} from 'commander';
 import {importHalls, previewImport} from '../halls/files/importHalls.ts';
+import {readHallFile} from '../halls/files/readHallFile.ts';
 import {writeCsv} from '../halls/files/writeCsv.ts';
 import {addSampleHalls} from '../halls/seed.ts';
 import {allHalls} from '../halls/store.ts';
@@ -36,12 +39,15 @@ function fileFailed(error: Error): never {
 
 function previewLines(report: ImportReport, locale: Locale): string[] {
   return [
-    ...report.added.map(({name, cityId}) => `+ ${name} (${cityId})`),
+    ...report.added.flatMap(hall => [
+      `+ ${hall.name} (${hall.cityId})`,
+      ...factLines(hall, locale).map(line => `    ${line}`),
+    ]),
     ...report.changed.flatMap(({name, cityId, changes}) => [
       `~ ${name} (${cityId})`,
       ...changes.map(
         ({column, before, after}) =>
-          `    ${hallColumnNames[locale][column]}: "${before}" → "${after}"`,
+          `    ${hallColumnNames[locale][column]}: "${cellText(column, before, locale)}" → "${cellText(column, after, locale)}"`,
       ),
     ]),
     ...report.notes.map(note => `! ${importIssueText(note, locale)}`),
@@ -58,12 +64,12 @@ async function importFile(
     reason = basename(path),
   }: {dryRun?: boolean; language: Locale; reason?: string},
 ): Promise<void> {
-  const bytes = await readFile(path).catch(fileFailed);
+  const file = await readHallFile(await readFile(path).catch(fileFailed));
   const report = await withStore(store =>
     dryRun
-      ? previewImport(store.db, bytes)
+      ? previewImport(store.db, file)
       : store.transaction(tx =>
-          importHalls(tx, bytes, {moderatorId: null, reason}),
+          importHalls(tx, file, {moderatorId: null, reason}),
         ),
   );
   const {refused, previewed, imported} = endings[language];
@@ -106,7 +112,10 @@ export function addHallsCommand(program: Command): void {
     .description('manage the hall directory');
   halls
     .command('import')
-    .argument('<file>', 'a UTF-8 CSV, or an Overpass JSON export')
+    .argument(
+      '<file>',
+      'an Excel workbook, a UTF-8 CSV, or an Overpass JSON export',
+    )
     .option('--dry-run', 'only show what would change')
     .option('--reason <text>', 'for the audit log; the file’s name if left out')
     .addOption(

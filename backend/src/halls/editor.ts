@@ -7,6 +7,7 @@ import {
   type HallEntry,
   type StaffAction,
 } from '@steka/core';
+import {isEqual} from 'es-toolkit';
 import type {Transaction} from '../platform/index.ts';
 import {findCity} from './cityList.ts';
 import {isSameHall} from './sameHall.ts';
@@ -18,10 +19,19 @@ import {
   type StoredHall,
 } from './store.ts';
 
-function requireCity({cityId}: HallEntry): void {
+export function requireCity({cityId}: {cityId: string}): void {
   if (findCity(cityId) !== cityId) {
     throw new Refused({code: 'unknownHallCity', field: 'cityId'});
   }
+}
+
+/** The stored hall that a new entry would repeat. It locks the directory, so the answer stays true. */
+export async function findSameHall(
+  tx: Transaction,
+  entry: HallEntry,
+): Promise<StoredHall | undefined> {
+  await lockDirectory(tx.db);
+  return (await allHalls(tx.db)).find(other => isSameHall(other, entry));
 }
 
 export async function createHall(
@@ -29,8 +39,7 @@ export async function createHall(
   entry: HallEntry,
 ): Promise<StoredHall> {
   requireCity(entry);
-  await lockDirectory(tx.db);
-  if ((await allHalls(tx.db)).some(other => isSameHall(other, entry))) {
+  if (await findSameHall(tx, entry)) {
     throw new Refused({code: 'hallExists', field: 'name'});
   }
   const hall: StoredHall = {...entry, id: randomUUID(), source: 'staff'};
@@ -77,7 +86,8 @@ export async function editHall(
   const hall = {...before, ...entry};
   await saveHalls(tx, [hall], [before]);
   if (hall.retired === before.retired) {
-    return {hall, action: 'hallEdited'};
+    const same = isEqual(toCells(hall), toCells(before));
+    return {hall, action: same ? 'hallUnchanged' : 'hallEdited'};
   }
   return {hall, action: hall.retired ? 'hallRetired' : 'hallReopened'};
 }

@@ -1,12 +1,18 @@
 import {eq} from 'drizzle-orm';
 import type {Feature} from '../platform/index.ts';
-import {checkIns, hallCorrections, hallStars} from '../tables/index.ts';
+import {
+  checkIns,
+  hallCorrections,
+  hallStars,
+  hallSuggestions,
+} from '../tables/index.ts';
 import {routes} from './routes.ts';
 import {addCities, addSampleHalls} from './seed.ts';
 import {staffRoutes} from './staffRoutes.ts';
+import {suggestionRoutes} from './suggestions.ts';
 
 export const hallFeature: Feature = {
-  routes: [...routes, ...staffRoutes],
+  routes: [...routes, ...staffRoutes, ...suggestionRoutes],
 
   async onStart({db}, engine) {
     await addCities(db);
@@ -17,7 +23,12 @@ export const hallFeature: Feature = {
   },
 
   async erase({db}, playerId) {
-    for (const table of [hallStars, checkIns, hallCorrections]) {
+    for (const table of [
+      hallStars,
+      checkIns,
+      hallCorrections,
+      hallSuggestions,
+    ]) {
       await db.delete(table).where(eq(table.playerId, playerId));
     }
   },

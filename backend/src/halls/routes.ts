@@ -1,5 +1,6 @@
 import {
   api,
+  checkInLasts,
   checkInRefusal,
   days,
   enforce,
@@ -8,7 +9,7 @@ import {
   toIsoOrNull,
   type Instant,
 } from '@steka/core';
-import {and, desc, eq} from 'drizzle-orm';
+import {and, desc, eq, gt, ne, not} from 'drizzle-orm';
 import {
   read,
   spend,
@@ -46,12 +47,12 @@ async function latestCheckIn(
   hallId: string,
 ): Promise<Instant | null> {
   const [latest] = await db
-    .select({at: checkIns.at})
+    .select({at: checkIns.at, ended: checkIns.ended})
     .from(checkIns)
     .where(and(eq(checkIns.playerId, playerId), eq(checkIns.hallId, hallId)))
     .orderBy(desc(checkIns.at))
     .limit(1);
-  return latest?.at ?? null;
+  return latest && !latest.ended ? latest.at : null;
 }
 
 export const routes: Route[] = [
@@ -117,9 +118,33 @@ export const routes: Route[] = [
     enforce(checkInRefusal(hall, body));
     await spend(tx, checkInAllowance, caller.id);
     await tx.db
+      .update(checkIns)
+      .set({ended: true})
+      .where(
+        and(
+          eq(checkIns.playerId, caller.id),
+          ne(checkIns.hallId, hall.id),
+          not(checkIns.ended),
+        ),
+      );
+    await tx.db
       .insert(checkIns)
       .values({playerId: caller.id, hallId: hall.id, at: tx.now});
     return {at: toIso(tx.now)};
+  }),
+
+  write(api.undoCheckIn, async ({tx, caller, params}) => {
+    const hall = await hallById(tx.db, params.id);
+    await tx.db
+      .delete(checkIns)
+      .where(
+        and(
+          eq(checkIns.playerId, caller.id),
+          eq(checkIns.hallId, hall.id),
+          gt(checkIns.at, tx.now - checkInLasts),
+        ),
+      );
+    return {};
   }),
 
   write(api.suggestCorrection, async ({tx, caller, params, body}) => {

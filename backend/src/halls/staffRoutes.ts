@@ -1,13 +1,30 @@
-import {api, linkTo, Refused} from '@steka/core';
+import {
+  api,
+  linkTo,
+  maxHallFileBytes,
+  Refused,
+  type StaffAction,
+} from '@steka/core';
 import {countGamesAhead} from '../matches/hallChanges.ts';
 import {read, write, type Route} from '../platform/index.ts';
 import {logStaffAction} from '../audit/log.ts';
 import {closeCorrection, openCorrections} from './corrections.ts';
 import {createHall, editHall} from './editor.ts';
+import type {HallFile} from './files/hallFile.ts';
 import {importHalls, previewImport} from './files/importHalls.ts';
+import {readHallFile} from './files/readHallFile.ts';
 import {writeCsv} from './files/writeCsv.ts';
 import {allHalls, hallById} from './store.ts';
 import {toHall} from './views.ts';
+
+/** Retiring a hall, or listing it again, is logged as that however it came about. */
+const throughCorrection: Partial<Record<StaffAction, StaffAction>> = {
+  hallEdited: 'correctionApplied',
+  hallUnchanged: 'correctionUnchanged',
+};
+
+const readUpload = (file: string): Promise<HallFile> =>
+  readHallFile(Buffer.from(file, 'base64'), maxHallFileBytes);
 
 export const staffRoutes: Route[] = [
   read(api.staffHalls, async ({db}) => ({
@@ -47,12 +64,12 @@ export const staffRoutes: Route[] = [
     return {hall, url: linkTo(publicUrl, 'hall', hall.id)};
   }),
 
-  write(api.previewHallImport, ({tx, body}) =>
-    previewImport(tx.db, Buffer.from(body.file, 'base64')),
+  write(api.previewHallImport, async ({tx, body}) =>
+    previewImport(tx.db, await readUpload(body.file)),
   ),
 
   write(api.importHalls, async ({tx, caller, body: {file, reason}}) => {
-    const report = await importHalls(tx, Buffer.from(file, 'base64'), {
+    const report = await importHalls(tx, await readUpload(file), {
       moderatorId: caller.id,
       reason,
     });
@@ -69,10 +86,10 @@ export const staffRoutes: Route[] = [
   write(api.applyCorrection, async ({tx, caller, params, body}) => {
     const {reason, seen, ...entry} = body;
     const hallId = await closeCorrection(tx, params.id, 'applied');
-    const {hall} = await editHall(tx, hallId, entry, seen);
+    const {hall, action} = await editHall(tx, hallId, entry, seen);
     await logStaffAction(tx, {
       moderatorId: caller.id,
-      action: 'correctionApplied',
+      action: throughCorrection[action] ?? action,
       hallId,
       reason,
     });

@@ -9,6 +9,7 @@ export function toHall(row: StoredHall, starred = false): Hall {
     lat: row.lat,
     lng: row.lng,
     address: row.address,
+    phone: row.phone ?? null,
     tablesPool: row.tablesPool,
     tablesCarom: row.tablesCarom,
     priceText: row.priceText,

@@ -26,6 +26,7 @@ export const copiedRows: Record<string, OwnRows> = {
     without: [ratings.revealed, ratings.commentWithheld],
   },
   lateCancels: {owner: lateCancels.playerId, without: [lateCancels.opponentId]},
+  hallSuggestions: {owner: tables.hallSuggestions.playerId},
   checkIns: {owner: tables.checkIns.playerId},
   starredHalls: {owner: tables.hallStars.playerId},
   hallCorrections: {owner: tables.hallCorrections.playerId},

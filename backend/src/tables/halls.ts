@@ -4,6 +4,7 @@ import type {
   CorrectionState,
   HallFacts,
   HallSource,
+  Position,
 } from '@steka/core';
 import {
   boolean,
@@ -31,6 +32,7 @@ export const halls = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     address: text(),
+    phone: text(),
     tablesPool: integer(),
     tablesCarom: integer(),
     priceText: text(),
@@ -65,6 +67,8 @@ export const checkIns = pgTable(
     playerId: playerId(),
     hallId: hallId(),
     at: instant().notNull(),
+    /** The player has since checked in at another hall. It still shows in a case that they were here. */
+    ended: boolean().notNull().default(false),
   },
   table => [index().on(table.playerId, table.hallId, table.at)],
 );
@@ -77,6 +81,27 @@ export const hallCorrections = pgTable(
     playerId: playerId(),
     field: text().$type<CorrectionField>().notNull(),
     proposed: text().notNull(),
+    state: text().$type<CorrectionState>().notNull().default('open'),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index().on(table.state, table.createdAt),
+    index().on(table.playerId),
+  ],
+);
+
+export const hallSuggestions = pgTable(
+  'hall_suggestions',
+  {
+    id: randomId(),
+    playerId: playerId(),
+    name: text().notNull(),
+    cityId: text()
+      .notNull()
+      .references(() => cities.id),
+    address: text(),
+    /** Where the player stood. It is erased once a moderator has answered. */
+    position: jsonb().$type<Position>(),
     state: text().$type<CorrectionState>().notNull().default('open'),
     createdAt: instant().notNull(),
   },

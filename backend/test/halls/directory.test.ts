@@ -1,9 +1,16 @@
 import {days, toIso} from '@steka/core';
 import {eq} from 'drizzle-orm';
-import {expect, test} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {addSampleHalls} from '../../src/halls/seed.ts';
-import {checkIns, hallCorrections, hallStars} from '../../src/tables/index.ts';
+import {
+  checkIns,
+  hallCorrections,
+  hallStars,
+  hallSuggestions,
+} from '../../src/tables/index.ts';
+import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
+import {facts, reason} from './entries.ts';
 
 const server = useServer({frozen: true});
 const nowhere = '00000000-0000-4000-8000-000000000000';
@@ -106,10 +113,42 @@ test('check-in is judged on the server and stores only the hall and the time', a
       .from(checkIns)
       .where(eq(checkIns.playerId, ana.id)),
   ).toEqual([
-    {id: expect.any(String), playerId: ana.id, hallId: id, at: server.now()},
+    {
+      id: expect.any(String),
+      playerId: ana.id,
+      hallId: id,
+      at: server.now(),
+      ended: false,
+    },
   ]);
   expect((await ana.call('hall', {id})).checkedInAt).toBe(toIso(server.now()));
   expect((await ben.call('hall', {id})).checkedInAt).toBeNull();
+});
+
+test('a check-in holds at one hall at a time, and undoing it erases it', async () => {
+  const [first, second, ana] = await Promise.all([
+    server.hall(),
+    server.hall(),
+    server.player(),
+  ]);
+  const holds = () =>
+    Promise.all(
+      [first, second].map(
+        async ({id}) => !!(await ana.call('hall', {id})).checkedInAt,
+      ),
+    );
+  await ana.call('checkIn', first);
+  await ana.call('checkIn', second);
+  expect(await holds()).toEqual([false, true]);
+
+  await ana.call('undoCheckIn', second);
+  expect(await holds()).toEqual([false, false]);
+  expect(
+    await server.db
+      .select()
+      .from(checkIns)
+      .where(eq(checkIns.playerId, ana.id)),
+  ).toMatchObject([{hallId: first.id}]);
 });
 
 test.each(['starHall', 'unstarHall', 'checkIn', 'suggestCorrection'] as const)(
@@ -167,4 +206,74 @@ test('deleting an account removes its stars, check-ins and corrections, and nobo
       .where(eq(table.hallId, hall.id));
     expect(left).toEqual([{playerId: ben.id}]);
   }
+});
+
+describe('a missing hall', () => {
+  let staff: Player;
+  let player: Player;
+  beforeAll(async () => {
+    [staff, player] = await Promise.all([server.moderator(), server.player()]);
+  });
+  const listed = async () => (await server.guest.call('halls')).items;
+  const missing = {name: 'Unlisted', cityId: 'volos'};
+  const position = {lat: 39.36, lng: 22.94};
+  const queue = async () => (await staff.call('hallSuggestions')).items;
+  const latestNotice = async (reader: Player) =>
+    (await reader.call('myNotices')).items[0];
+
+  test.each([
+    [{address: ' '}, 'hallNeedsPlace'],
+    [{position: {lat: 52, lng: 13}}, 'outsideGreece'],
+    [{position, cityId: 'atlantis'}, 'unknownHallCity'],
+  ])('with %j is refused', async (given, code) => {
+    expect(
+      await player.refusal('suggestHall', {...missing, ...given}),
+    ).toMatchObject({code});
+  });
+
+  test('waits once for each player, becomes one hall, and each of them is told', async () => {
+    const other = await server.player();
+    const before = (await staff.call('staffQueues')).corrections;
+    await player.call('suggestHall', {...missing, address: 'Made-up Street 1'});
+    server.jump(1000);
+    await other.call('suggestHall', {...missing, address: 'Made-up Street 1'});
+    await player.call('suggestHall', {...missing, position});
+    const waiting = await queue();
+    expect(waiting).toMatchObject([{position}, {position: null}]);
+    expect((await staff.call('staffQueues')).corrections).toBe(before + 2);
+
+    for (const {id} of waiting) {
+      await staff.call('acceptHallSuggestion', {...facts('Unlisted'), id});
+    }
+    const halls = (await listed()).filter(({name}) => name === 'Unlisted');
+    expect(halls).toHaveLength(1);
+    for (const reader of [player, other]) {
+      expect(await latestNotice(reader)).toMatchObject({
+        kind: 'hallListed',
+        detail: halls[0]!.id,
+      });
+    }
+    expect(
+      await server.db
+        .select({position: hallSuggestions.position})
+        .from(hallSuggestions),
+    ).toEqual([{position: null}, {position: null}]);
+  });
+
+  test('that is rejected adds no hall, and leaves with its player’s account', async () => {
+    const leaver = await server.player();
+    await leaver.call('suggestHall', {...missing, position});
+    const {id} = (await queue())[0]!;
+    await staff.call('rejectHallSuggestion', {id, reason});
+    expect(await latestNotice(leaver)).toMatchObject({kind: 'hallNotListed'});
+    expect(
+      await staff.refusal('acceptHallSuggestion', {...facts('Too late'), id}),
+    ).toMatchObject({code: 'correctionClosed'});
+    expect((await listed()).map(({name}) => name)).not.toContain('Too late');
+
+    await leaver.call('deleteAccount', {password: leaver.password});
+    expect(
+      await server.db.$count(hallSuggestions, eq(hallSuggestions.id, id)),
+    ).toBe(0);
+  });
 });

@@ -1,29 +1,12 @@
-import {readFileSync} from 'node:fs';
-import {
-  importIssueText,
-  toCells,
-  writeHours,
-  type ImportIssue,
-} from '@steka/core';
+import {importIssueText, toCells, writeHours} from '@steka/core';
 import {parse} from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {planImport} from '../../src/halls/files/planImport.ts';
-import {readHallFile} from '../../src/halls/files/readHallFile.ts';
 import {writeCsv} from '../../src/halls/files/writeCsv.ts';
 import {sampleHalls} from '../../src/halls/sampleHalls.ts';
 import type {StoredHall} from '../../src/halls/store.ts';
+import {brief, csv, fixture, plan} from './plans.ts';
 
-const fixture = (name: string) =>
-  readFileSync(new URL(`files/${name}`, import.meta.url));
-const plan = (file: string | Buffer, stored: StoredHall[] = []) =>
-  planImport(readHallFile(Buffer.from(file)), stored);
-const csv = (...rows: string[]) =>
-  ['name;city;lat;lng;address', ...rows].join('\n');
-const brief = (issues: ImportIssue[]) =>
-  issues.map(({row, column, code}) =>
-    [row, column, code].filter(Boolean).join(' '),
-  );
 const samples = sampleHalls().map(hall => ({
   ...hall,
   source: 'sample' as const,
@@ -31,8 +14,8 @@ const samples = sampleHalls().map(hall => ({
 }));
 
 describe('a CSV', () => {
-  test('is read as Greek Excel saves it', () => {
-    const {report, writes} = plan(fixture('greek-excel.csv'));
+  test('is read as Greek Excel saves it', async () => {
+    const {report, writes} = await plan(fixture('greek-excel.csv'));
     expect([report.problems, report.notes]).toEqual([[], []]);
     expect(writes).toMatchObject([
       {
@@ -65,14 +48,14 @@ describe('a CSV', () => {
     'Name,City,Latitude,Longitude\nA,Volos,39.36,22.94',
     'sep=,\r\n"lng","lat","city","name"\r\n"22,94","39,36","βολος","A",,',
     'name\tcity\tlat\tlon\rA \t volos\t39.36°\t22.94\r',
-  ])('%j is read too', text => {
-    expect(plan(text).writes).toMatchObject([
+  ])('%j is read too', async text => {
+    expect((await plan(text)).writes).toMatchObject([
       {name: 'A', cityId: 'volos', lat: 39.36, lng: 22.94},
     ]);
   });
 
-  test('has every bad row named with its cause, by the row number that Excel shows', () => {
-    const {report} = plan(
+  test('has every bad row named with its cause, by the row number that Excel shows', async () => {
+    const {report} = await plan(
       [
         'Title',
         '',
@@ -93,14 +76,10 @@ describe('a CSV', () => {
       '6 lng outsideGreece',
       '7 lat badDegrees',
       '7 lng required',
-      '8 tablesPool badTableCount',
-      '8 hours badHours',
       '8 name required',
-      '8 website badLink',
       '9 name rowRepeats',
       '10 rowTooWide',
       '11 name badCharacter',
-      '11 tablesPool tooLarge',
     ]);
     expect(importIssueText(report.problems[0]!, 'en')).toMatch(
       /^Row 5, City "Atlantis": This is not one of/,
@@ -127,13 +106,13 @@ describe('a CSV', () => {
       '{"elements": [], "remark": "runtime error: Query timed out"}',
       'fileNotOverpass',
     ],
-  ])('file %# is refused as a whole', (file, problem) => {
-    expect(brief(plan(file).report.problems)).toEqual([problem]);
+  ])('file %# is refused as a whole', async (file, problem) => {
+    expect(brief((await plan(file)).report.problems)).toEqual([problem]);
   });
 
-  test('says what it leaves out or doubts', () => {
-    const {report} = plan(
-      'name;city;lat;lng;phone\nNorth\nA;Athens;40,64;22,94;210\nname;city;lat;lng;phone',
+  test('says what it leaves out or doubts', async () => {
+    const {report} = await plan(
+      'name;city;lat;lng;owner\nNorth\nA;Athens;40,64;22,94;210\nname;city;lat;lng;owner',
     );
     expect(report.added).toHaveLength(1);
     expect(brief(report.notes)).toEqual([
@@ -145,19 +124,22 @@ describe('a CSV', () => {
   });
 });
 
-describe('importing again', () => {
-  const stored = plan(fixture('greek-excel.csv')).writes;
+describe('importing again', async () => {
+  const stored = (await plan(fixture('greek-excel.csv'))).writes;
 
   test.each(['greek-excel.csv', 'overpass.json'])(
     '%s changes nothing',
-    name => {
-      const again = plan(fixture(name), plan(fixture(name)).writes);
+    async name => {
+      const again = await plan(
+        fixture(name),
+        (await plan(fixture(name))).writes,
+      );
       expect([again.report.unchanged, again.writes]).toEqual([2, []]);
     },
   );
 
-  test('keeps the facts of missing columns and clears those of empty cells', () => {
-    const {report, writes} = plan(
+  test('keeps the facts of missing columns and clears those of empty cells', async () => {
+    const {report, writes} = await plan(
       csv('Δοκιμαστική Στέκα;Athens;37,99;23,7302;'),
       stored,
     );
@@ -168,8 +150,8 @@ describe('importing again', () => {
     expect(writes).toEqual([{...stored[0], address: null, lat: 37.99}]);
   });
 
-  test('tells two branches of one name apart', () => {
-    const branch = plan(
+  test('tells two branches of one name apart', async () => {
+    const branch = await plan(
       csv('Δοκιμαστική Στέκα;Athens;38,05;23,8;Άλλη Οδός 2'),
       stored,
     );
@@ -180,20 +162,23 @@ describe('importing again', () => {
 
     const [north, south] = ['Twin;Athens;38,05;23,8', 'Twin;Athens;37,9;23,7'];
     expect(
-      plan(csv(south, north), plan(csv(north, south)).writes).report.unchanged,
+      (await plan(csv(south, north), (await plan(csv(north, south))).writes))
+        .report.unchanged,
     ).toBe(2);
   });
 
-  test('does not list a retired hall again', () => {
+  test('does not list a retired hall again', async () => {
     const retired = stored.map(hall => ({...hall, retired: true}));
-    expect(plan(fixture('greek-excel.csv'), retired).writes).toEqual([]);
+    expect((await plan(fixture('greek-excel.csv'), retired)).writes).toEqual(
+      [],
+    );
   });
 });
 
-describe('an Overpass export', () => {
-  const {report, writes} = plan(fixture('overpass.json'));
+describe('an Overpass export', async () => {
+  const {report, writes} = await plan(fixture('overpass.json'));
 
-  test('gives each hall its nearest city and its tags', () => {
+  test('gives each hall its nearest city and its tags', async () => {
     expect(report).toMatchObject({osm: true, problems: []});
     expect(writes.map(toCells)).toMatchObject([
       {
@@ -218,18 +203,18 @@ describe('an Overpass export', () => {
     ]);
   });
 
-  test('names what it cannot use', () => {
+  test('names what it cannot use', async () => {
     expect(brief(report.notes).sort()).toEqual([
       'node/3 osmNoName',
       'node/4 name osmNoCity',
       'relation/5 name osmNoPosition',
       'way/1 name osmRepeats',
-      'way/2 hours osmTagIgnored',
-      'way/2 website osmTagIgnored',
+      'way/2 hours cellIgnored',
+      'way/2 website cellIgnored',
     ]);
   });
 
-  test('follows a hall renamed on the map, and keeps what staff added', () => {
+  test('follows a hall renamed on the map, and keeps what staff added', async () => {
     const edited: StoredHall = {
       ...writes[0]!,
       name: 'Old name',
@@ -237,34 +222,34 @@ describe('an Overpass export', () => {
       priceText: '7 €',
       amenities: ['bar', 'wifi'],
     };
-    expect(plan(fixture('overpass.json'), [edited, writes[1]!]).writes).toEqual(
-      [{...edited, name: 'Test Cue'}],
-    );
+    expect(
+      (await plan(fixture('overpass.json'), [edited, writes[1]!])).writes,
+    ).toEqual([{...edited, name: 'Test Cue'}]);
   });
 
-  test('keeps its credit through an export into another installation', () => {
+  test('keeps its credit through an export into another installation', async () => {
     expect(writeCsv(writes)).toContain('OpenStreetMap contributors, ODbL');
-    expect(plan(writeCsv(writes)).writes).toEqual(writes);
+    expect((await plan(writeCsv(writes))).writes).toEqual(writes);
   });
 });
 
 describe('sample halls', () => {
-  test('are retired by a real import, but not by their own export', () => {
-    const real = plan(fixture('greek-excel.csv'), samples);
+  test('are retired by a real import, but not by their own export', async () => {
+    const real = await plan(fixture('greek-excel.csv'), samples);
     expect(real.report.retiredSamples).toBe(137);
     expect(real.writes.filter(hall => !hall.retired)).toHaveLength(2);
-    expect(plan(writeCsv(samples), samples)).toMatchObject({
+    expect(await plan(writeCsv(samples), samples)).toMatchObject({
       report: {unchanged: 137},
       writes: [],
     });
   });
 
-  test('never become real', () => {
+  test('never become real', async () => {
     const renamed = writeCsv([{...samples[0]!, name: 'Real'}]);
-    expect(brief(plan(renamed, samples).report.problems)).toEqual([
+    expect(brief((await plan(renamed, samples)).report.problems)).toEqual([
       '2 name sampleKeepsName',
     ]);
-    expect(plan(writeCsv(samples)).writes).toEqual([]);
+    expect((await plan(writeCsv(samples))).writes).toEqual([]);
   });
 });
 
@@ -278,16 +263,17 @@ test('an export imports back unchanged, and none of its cells is a formula', asy
     priceText: text.map(value => value || null),
   });
   await fc.assert(
-    fc.property(texts, fc.boolean(), (facts, retired) => {
+    fc.asyncProperty(texts, fc.boolean(), async (facts, retired) => {
       const hall: StoredHall = {
         ...samples[0]!,
         ...facts,
+        phone: '2101234567',
         retired,
         id: crypto.randomUUID(),
         source: 'staff',
       };
       const file = writeCsv([hall]);
-      expect(plan(file).writes).toEqual([hall]);
+      expect((await plan(file)).writes).toEqual([hall]);
       const cells: string[][] = parse(file, {delimiter: ';', bom: true});
       expect(cells.flat().filter(cell => /^\s*[=+\-@]/.test(cell))).toEqual([]);
     }),

@@ -1,11 +1,12 @@
 import {readFileSync} from 'node:fs';
-import {days, maxHallFileBytes, type HallFacts} from '@steka/core';
-import {eq} from 'drizzle-orm';
+import {days, maxHallFileBytes} from '@steka/core';
+import {and, eq} from 'drizzle-orm';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {addSampleHalls} from '../../src/halls/seed.ts';
-import {staffActions} from '../../src/tables/index.ts';
+import {hallCorrections, staffActions} from '../../src/tables/index.ts';
 import type {Player} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
+import {facts, reason} from './entries.ts';
 
 const server = useServer();
 let staff: Player;
@@ -15,7 +16,6 @@ beforeAll(async () => {
   [staff, player] = await Promise.all([server.moderator(), server.player()]);
 });
 
-const reason = 'The owner rang';
 const upload = (file: string | Buffer) => ({
   file: Buffer.from(file).toString('base64'),
   reason,
@@ -39,20 +39,6 @@ const postAt = (hallId: string) =>
     startAt: server.in(days(1)),
     mode: 'pick',
   });
-const facts = (name: string): HallFacts & {reason: string} => ({
-  name,
-  cityId: 'volos',
-  lat: 39.36,
-  lng: 22.94,
-  address: null,
-  tablesPool: 4,
-  tablesCarom: null,
-  priceText: null,
-  hours: [],
-  amenities: [],
-  links: [],
-  reason,
-});
 
 describe('import', () => {
   test('a preview changes nothing, and neither does a file with one bad row', async () => {
@@ -261,6 +247,51 @@ test('corrections wait in pages, oldest first, and each is applied or rejected o
     'correctionApplied',
     'correctionRejected',
   ]);
+});
+
+test('the log says what a correction came to', async () => {
+  const hall = await staff.call('createHall', facts('Logged'));
+  for (const retired of [false, true]) {
+    server.jump(1000);
+    await player.call('suggestCorrection', {
+      id: hall.id,
+      field: 'closed',
+      proposed: 'Shut',
+    });
+    const [open] = await server.db
+      .select()
+      .from(hallCorrections)
+      .where(
+        and(
+          eq(hallCorrections.hallId, hall.id),
+          eq(hallCorrections.state, 'open'),
+        ),
+      );
+    await staff.call('applyCorrection', {
+      ...hall,
+      id: open!.id,
+      retired,
+      seen: hall,
+      reason,
+    });
+  }
+  expect((await logOf(hall.id)).map(entry => entry.action)).toEqual([
+    'hallCreated',
+    'correctionUnchanged',
+    'hallRetired',
+  ]);
+});
+
+test('a phone number is stored as its digits, and stays through an edit that leaves it out', async () => {
+  const {id} = await staff.call('createHall', {
+    ...facts('Rung'),
+    phone: '+30 24210 12345',
+  });
+  await staff.call('editHall', {...facts('Rung'), id, tablesPool: 5});
+  expect((await server.guest.call('hall', {id})).phone).toBe('2421012345');
+  expect(
+    await staff.refusal('editHall', {...facts('Rung'), id, phone: '123'}),
+  ).toMatchObject({code: 'badPhone', field: 'phone'});
 });
 
 test('a player may neither import nor export', async () => {

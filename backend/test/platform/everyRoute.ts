@@ -210,6 +210,12 @@ export function routeCases(
     ['starHall', inGoodStanding, {id: hallId}],
     ['unstarHall', inGoodStanding, {id: hallId}],
     ['checkIn', inGoodStanding, {id: hallId, lat: 37.98, lng: 23.73}],
+    ['undoCheckIn', inGoodStanding, {id: hallId}],
+    [
+      'suggestHall',
+      inGoodStanding,
+      {name: 'Unlisted', cityId: 'athens', address: 'Made-up Street 2'},
+    ],
     [
       'suggestCorrection',
       inGoodStanding,
@@ -250,6 +256,9 @@ export function routeCases(
     ['previewHallImport', staffOnly, {file}],
     ['importHalls', staffOnly, {file, reason}],
     ['exportHalls', staffOnly],
+    ['hallSuggestions', staffOnly],
+    ['acceptHallSuggestion', staffOnly, {id: scene.suggestionId, ...hallEntry}],
+    ['rejectHallSuggestion', staffOnly, {id: scene.suggestionId, reason}],
     ['hallCorrections', staffOnly],
     ['applyCorrection', staffOnly, {id: scene.correctionId, ...hallEntry}],
     ['rejectCorrection', staffOnly, {id: scene.correctionId, reason}],

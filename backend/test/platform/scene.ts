@@ -68,6 +68,11 @@ export async function setScene(server: TestServer) {
     links: [{kind: 'website', url: 'https://hall.example'}],
     reason,
   };
+  await host.call('suggestHall', {
+    name: 'Missing Hall',
+    cityId: 'athens',
+    address: 'Made-up Street 3',
+  });
   const complaint = {
     reason: 'spam',
     context: 'card',
@@ -129,6 +134,7 @@ export async function setScene(server: TestServer) {
     ).id,
     code: (await host.call('createInvite')).code,
     reportId: (await moderator.call('staffReports')).items[0].id,
+    suggestionId: (await moderator.call('hallSuggestions')).items[0].id,
     correctionId: (await moderator.call('hallCorrections')).items[0].id,
     caseVersion: (await moderator.call('staffCase', {id: disputed})).version,
     resetToken: (

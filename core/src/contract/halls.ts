@@ -50,6 +50,24 @@ const tableCount = z.int().min(0).max(200).nullable();
 const oneLine = (text: z.ZodString): z.ZodString =>
   text.overwrite(value => value.replace(/\s+/g, ' '));
 
+/** The ten digits of a Greek number, however they were grouped, without the country's code. */
+export const phone = z
+  .string()
+  .overwrite(text =>
+    text.replace(/[\s().\p{Pd}]/gu, '').replace(/^(\+|00)?30(?=\d{10}$)/, ''),
+  )
+  .regex(/^[2-8]\d{9}$/, 'badPhone')
+  .nullable();
+
+const degreesWithin = (min: number, max: number): z.ZodNumber =>
+  z.number().min(min, 'outsideGreece').max(max, 'outsideGreece');
+
+/** The box around Greece catches swapped coordinates and lost decimal points. */
+export const positionInGreece = z.object({
+  lat: degreesWithin(34.5, 42),
+  lng: degreesWithin(19, 30),
+});
+
 /** What staff and imports may set. Null and an empty list mean unknown. */
 export const hallFacts = position.extend({
   name: oneLine(requiredText(maxLength.hallName)),
@@ -77,6 +95,7 @@ export type HallFacts = z.output<typeof hallFacts>;
 export const hall = hallFacts
   .extend({
     id,
+    phone,
     source: z.enum(hallSources),
     sample: z.boolean(),
     retired: z.boolean(),
@@ -87,6 +106,14 @@ export type Hall = z.output<typeof hall>;
 
 const hallDetail = hall.extend({checkedInAt: instant.nullable()});
 export type HallDetail = z.output<typeof hallDetail>;
+
+/** What a player knows of a hall that is not listed. */
+export const missingHall = z.object({
+  name: hallFacts.shape.name,
+  cityId,
+  address: hallFacts.shape.address.default(null),
+  position: positionInGreece.nullable().default(null),
+});
 
 export const hallApi = {
   cities: {
@@ -108,7 +135,8 @@ export const hallApi = {
     method: 'GET',
     path: '/halls/:id',
     access: 'anyone',
-    summary: 'A hall, with the caller’s latest check-in',
+    summary:
+      'A hall, with the caller’s latest check-in, unless they have checked in elsewhere since',
     answer: hallDetail,
   },
   starHall: {
@@ -135,6 +163,25 @@ export const hallApi = {
       accuracy: z.number().min(0).optional(),
     }),
     answer: z.object({at: instant}),
+  },
+  undoCheckIn: {
+    method: 'DELETE',
+    path: '/halls/:id/check-ins',
+    access: 'player',
+    summary: 'Erase this visit’s check-in',
+    answer: nothing,
+  },
+  suggestHall: {
+    method: 'POST',
+    path: '/hall-suggestions',
+    access: 'player',
+    summary:
+      'Tell the moderators of a missing hall, with its position or its address',
+    body: missingHall.refine(({address, position: at}) => address || at, {
+      message: 'hallNeedsPlace',
+      path: ['address'],
+    }),
+    answer: nothing,
   },
   suggestCorrection: {
     method: 'POST',

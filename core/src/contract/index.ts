@@ -21,7 +21,7 @@ export {
   type Page,
 } from './fields.ts';
 export type * from './halls.ts';
-export {hallFacts} from './halls.ts';
+export {hallFacts, positionInGreece} from './halls.ts';
 export * from './links.ts';
 export type * from './matches.ts';
 export type * from './matchViews.ts';

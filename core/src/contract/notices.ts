@@ -13,7 +13,7 @@ export const notice = z
     matchId: id.nullable(),
     createdAt: instant,
     read: z.boolean(),
-    /** The message code, badge, title or other start that the kind speaks of. */
+    /** The message code, badge, title, hall’s id or other start that the kind speaks of. */
     detail: z.string().nullable(),
     /** Null where the clock caused it, or the player is deleted or hidden. */
     actor: z.object({id, displayName: z.string()}).nullable(),

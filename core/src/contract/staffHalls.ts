@@ -13,20 +13,23 @@ import {
   pageQuery,
   requiredText,
 } from './fields.ts';
-import {hall, hallFacts} from './halls.ts';
+import {
+  hall,
+  hallFacts,
+  missingHall,
+  phone,
+  positionInGreece,
+} from './halls.ts';
 
-/** The largest file that the console may upload. The operator's command takes any size. */
+/** The largest file that the console may upload, also once unpacked. The operator's command takes any size. */
 export const maxHallFileBytes = 6_000_000;
 /** Base64 is a third longer than the file; the rest is room for the reason. */
 const maxBodyBytes = maxHallFileBytes * 1.4;
 
-const degreesWithin = (min: number, max: number): z.ZodNumber =>
-  z.number().min(min, 'outsideGreece').max(max, 'outsideGreece');
-
-/** A hall as staff enter it. The box around Greece catches swapped coordinates and lost decimal points. */
+/** A hall as staff enter it. */
 export const hallEntry = hallFacts.extend({
-  lat: degreesWithin(34.5, 42),
-  lng: degreesWithin(19, 30),
+  ...positionInGreece.shape,
+  phone: phone.optional().describe('Left out, the stored number stays'),
   retired: z.boolean().default(false),
 });
 export type HallEntry = z.output<typeof hallEntry>;
@@ -45,7 +48,7 @@ const upload = z.object({file: z.base64().describe('The file, in base64')});
 const hallColumn = z.enum(hallColumns);
 
 const importIssue = z.object({
-  /** A row's number as a spreadsheet shows it, or an element such as `node/42`. Absent for the whole file. */
+  /** A row's number as a spreadsheet shows it, with its sheet as in `Crete!7`, or an element such as `node/42`. Absent for the whole file. */
   row: z.union([z.int(), z.string()]).optional(),
   column: hallColumn.optional(),
   value: z.string().optional(),
@@ -61,7 +64,11 @@ const gamesAhead = z.object({posts: count, matches: count});
 
 const importReport = z
   .object({
-    added: z.array(importedHall),
+    added: z.array(
+      importedHall.extend({
+        facts: z.array(z.object({column: hallColumn, value: z.string()})),
+      }),
+    ),
     changed: z.array(
       importedHall.extend({
         changes: z.array(
@@ -94,6 +101,11 @@ const correction = z
   })
   .meta({id: 'HallCorrection'});
 export type HallCorrection = z.output<typeof correction>;
+
+const suggestion = missingHall
+  .extend({id, playerName: z.string(), createdAt: instant})
+  .meta({id: 'HallSuggestion'});
+export type HallSuggestion = z.output<typeof suggestion>;
 
 export const staffHallApi = {
   staffHalls: {
@@ -138,7 +150,8 @@ export const staffHallApi = {
     method: 'POST',
     path: '/staff/hall-imports/preview',
     access: 'staff',
-    summary: 'What a CSV or Overpass JSON file of up to 6 MB would change',
+    summary:
+      'What a workbook, CSV or Overpass JSON file of up to 6 MB would change',
     body: upload,
     maxBodyBytes,
     answer: importReport,
@@ -180,6 +193,30 @@ export const staffHallApi = {
     path: '/staff/corrections/:id/reject',
     access: 'staff',
     summary: 'Close a correction without a change',
+    body: z.object({reason}),
+    answer: nothing,
+  },
+  hallSuggestions: {
+    method: 'GET',
+    path: '/staff/hall-suggestions',
+    access: 'staff',
+    summary: 'The missing halls that players have told of, oldest first',
+    query: pageQuery,
+    answer: page(suggestion),
+  },
+  acceptHallSuggestion: {
+    method: 'POST',
+    path: '/staff/hall-suggestions/:id/accept',
+    access: 'staff',
+    summary: 'Add the hall, unless it is listed by now, and tell the player',
+    body: newHall,
+    answer: hall,
+  },
+  rejectHallSuggestion: {
+    method: 'POST',
+    path: '/staff/hall-suggestions/:id/reject',
+    access: 'staff',
+    summary: 'Add no hall, and tell the player',
     body: z.object({reason}),
     answer: nothing,
   },

@@ -17,11 +17,15 @@ export const staffActionKinds = [
   'resetLinkIssued',
   'hallCreated',
   'hallEdited',
+  'hallUnchanged',
   'hallRetired',
   'hallReopened',
   'hallsImported',
   'correctionApplied',
+  'correctionUnchanged',
   'correctionRejected',
+  'suggestionAccepted',
+  'suggestionRejected',
 ] as const;
 export type StaffAction = (typeof staffActionKinds)[number];
 

@@ -124,6 +124,8 @@ export const mailRules: Record<NoticeKind, MailRule | null> = {
   caseDecided: ifUnread('results', always),
 
   inviteUsed: inboxOnly,
+  hallListed: inboxOnly,
+  hallNotListed: inboxOnly,
   badgeEarned: inboxOnly,
   titleEarned: inboxOnly,
   verifiedEarned: inboxOnly,

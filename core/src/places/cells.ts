@@ -1,6 +1,5 @@
 // A hall as the texts that a person types, in a spreadsheet or in the editor, and back.
 import {check} from '../contract/fields.ts';
-import type {City} from '../contract/halls.ts';
 import {hallEntry, type HallEntry} from '../contract/staffHalls.ts';
 import type {Refusal, RefusalCode} from '../refusals/index.ts';
 import {
@@ -11,9 +10,10 @@ import {
   type HallColumn,
 } from '../terms/halls.ts';
 import {locales} from '../terms/players.ts';
-import {nameKeysOf} from '../text/index.ts';
+import type {CityFinder} from './cityFinder.ts';
 import {nameKey} from './columns.ts';
 import {readHours, writeHours} from './hoursText.ts';
+import {readLinks} from './linkCells.ts';
 import {amenityNames} from './names.ts';
 
 export type HallCells = Record<HallColumn, string>;
@@ -27,35 +27,23 @@ const unknown = /^(|[-–—?]|n\/a)$/i;
 const yes = ['yes', 'true', '1', 'ναι', 'αληθεσ'];
 const no = ['', 'no', 'false', '0', 'οχι', 'ψευδεσ'];
 
+const otherAmenityNames: Partial<Record<Amenity, string[]>> = {
+  bar: ['cafe bar', 'καφέ μπαρ'],
+  wifi: ['free Wi-Fi', 'δωρεάν Wi-Fi'],
+  parking: ['στάθμευση', 'χώρος στάθμευσης'],
+  airConditioning: ['A/C', 'air condition', 'κλιματιστικό'],
+  wheelchair: ['ΑμεΑ'],
+};
+
 const amenityByKey = new Map<string, Amenity>(
   amenities.flatMap(amenity =>
-    [amenity, ...locales.map(locale => amenityNames[locale][amenity])].map(
-      name => [nameKey(name), amenity] as const,
-    ),
+    [
+      amenity,
+      ...locales.map(locale => amenityNames[locale][amenity]),
+      ...(otherAmenityNames[amenity] ?? []),
+    ].map(name => [nameKey(name), amenity] as const),
   ),
 );
-
-/** Finds a city's id by that id or by its name in either language, or in Greeklish. */
-export type CityFinder = (name: string) => string | undefined;
-
-export function cityFinder(cities: City[]): CityFinder {
-  const idByKey = new Map(
-    cities.flatMap(({id, nameEn, nameEl}) =>
-      [id, nameEn, nameEl].map(name => [nameKey(name), id] as const),
-    ),
-  );
-  const keysOf = (name: string): string[] => nameKeysOf(nameKey(name)).flat();
-  const idBySound = new Map(
-    cities.flatMap(({id, nameEl}) =>
-      keysOf(nameEl).map(key => [key, id] as const),
-    ),
-  );
-  return name =>
-    idByKey.get(nameKey(name)) ??
-    keysOf(name)
-      .map(key => idBySound.get(key))
-      .find(Boolean);
-}
 
 export function toCells(hall: HallEntry): HallCells {
   const urls = (kind: string): string =>
@@ -67,6 +55,7 @@ export function toCells(hall: HallEntry): HallCells {
     name: hall.name,
     city: hall.cityId,
     address: hall.address ?? '',
+    phone: hall.phone ?? '',
     lat: String(hall.lat),
     lng: String(hall.lng),
     tablesPool: String(hall.tablesPool ?? ''),
@@ -93,27 +82,30 @@ function readCount(text: string): number | undefined {
   return /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : undefined;
 }
 
+/** The amenities that a cell names, and its words that name none. */
+export function sortAmenities(text: string): {
+  known: Amenity[];
+  others: string[];
+} {
+  const names = text
+    .split(/[,;|&\n]| (?:και|and|\/|-) /)
+    .map(name => name.trim())
+    .filter(nameKey);
+  const named = names.map(name => amenityByKey.get(nameKey(name)));
+  return {
+    known: amenities.filter(amenity => named.includes(amenity)),
+    others: names.filter((_, at) => !named[at]),
+  };
+}
+
 function readAmenities(text: string): Amenity[] | undefined {
-  const named = text
-    .split(/[,;|\n]/)
-    .map(nameKey)
-    .filter(Boolean)
-    .map(key => amenityByKey.get(key));
-  return named.includes(undefined)
-    ? undefined
-    : amenities.filter(amenity => named.includes(amenity));
+  const {known, others} = sortAmenities(text);
+  return others.length === 0 ? known : undefined;
 }
 
 function readYesOrNo(text: string): boolean | undefined {
   const word = nameKey(text);
   return [...yes, ...no].includes(word) ? yes.includes(word) : undefined;
-}
-
-/** People leave out the "https://". */
-function withScheme(url: string): string {
-  return /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?]|$)/u.test(url)
-    ? `https://${url}`
-    : url;
 }
 
 /** The column behind a refusal of the hall's schema. */
@@ -153,15 +145,16 @@ export function fromCells(
   }
 
   const links = linkKinds.flatMap(kind =>
-    (read(kind, text => text.split(/[,;]?\s+/), 'badLink') ?? []).map(url => ({
+    (read(kind, text => readLinks(kind, text), 'badLink') ?? []).map(url => ({
       kind,
-      url: withScheme(url),
+      url,
     })),
   );
   const checked = check(hallEntry, {
     name: cells.name,
     cityId: read('city', findCity, 'unknownHallCity') ?? undefined,
     address: cells.address.trim() || null,
+    phone: read('phone', text => text, 'badPhone'),
     lat: read('lat', readDegrees, 'badDegrees') ?? undefined,
     lng: read('lng', readDegrees, 'badDegrees') ?? undefined,
     tablesPool: read('tablesPool', readCount, 'badTableCount'),

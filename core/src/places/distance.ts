@@ -1,10 +1,17 @@
-import type {Position} from '../contract/halls.ts';
+import type {City, Position} from '../contract/halls.ts';
 import type {Refusal} from '../refusals/index.ts';
+import {hours} from '../time/durations.ts';
 
 const earthRadiusMetres = 6_371_008.8;
 const checkInRadiusMetres = 200;
 /** What a phone manages indoors, by Wi-Fi. */
 const preciseWithinMetres = 100;
+
+/** Farther than any Greek island lies from its nearest listed city. */
+const farFromCityKm = 150;
+
+/** After this, a check-in belongs to an earlier visit. */
+export const checkInLasts = hours(6);
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
@@ -16,6 +23,25 @@ export function metresBetween(from: Position, to: Position): number {
       Math.cos(radians(to.lat)) *
       Math.sin(radians(to.lng - from.lng) / 2) ** 2;
   return 2 * earthRadiusMetres * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function nearestCity(
+  position: Position,
+  cities: City[],
+): City | undefined {
+  return [...cities].sort(
+    (a, b) => metresBetween(a, position) - metresBetween(b, position),
+  )[0];
+}
+
+/** A doubt and not a refusal: the import notes it, and the editor warns of it. */
+export function farFromCity(
+  hall: Position & {cityId: string},
+  cities: City[],
+): Refusal | null {
+  const city = cities.find(({id}) => id === hall.cityId);
+  const km = Math.round(metresBetween(city ?? hall, hall) / 1000);
+  return km > farFromCityKm ? {code: 'rowFarFromCity', params: {km}} : null;
 }
 
 export function checkInRefusal(

@@ -1,4 +1,5 @@
 export * from './cells.ts';
+export * from './cityFinder.ts';
 export * from './columns.ts';
 export * from './distance.ts';
 export * from './hours.ts';

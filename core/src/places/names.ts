@@ -36,6 +36,7 @@ export const correctionFieldNames: Record<
   en: {
     name: 'Name',
     location: 'Location',
+    phone: 'Phone',
     tablesPool: 'Pool tables',
     tablesCarom: 'Carom tables',
     priceText: 'Price',
@@ -47,6 +48,7 @@ export const correctionFieldNames: Record<
   el: {
     name: 'Όνομα',
     location: 'Τοποθεσία',
+    phone: 'Τηλέφωνο',
     tablesPool: 'Τραπέζια αμερικάνικου',
     tablesCarom: 'Τραπέζια γαλλικού',
     priceText: 'Τιμή',

@@ -76,6 +76,16 @@ export const hallRefusals = {
     'Write a web address that starts with https:// or http://',
     'Γράψε διεύθυνση που αρχίζει με https:// ή http://',
   ),
+  badPhone: refusal(
+    422,
+    'Write one Greek number of ten digits',
+    'Γράψε έναν ελληνικό αριθμό με δέκα ψηφία',
+  ),
+  hallNeedsPlace: refusal(
+    422,
+    'Write its address, or use your position if you are there',
+    'Γράψε τη διεύθυνση ή, αν είσαι εκεί, βάλε τη θέση σου',
+  ),
   badYesOrNo: refusal(422, 'Write yes or no', 'Γράψε ναι ή όχι'),
   fileNotUtf8: refusal(
     422,
@@ -86,6 +96,21 @@ export const hallRefusals = {
     422,
     'This is not a complete Overpass JSON export. Run the query with [out:json] and “out center”, and save the raw data',
     'Δεν είναι πλήρης εξαγωγή Overpass JSON. Τρέξε το ερώτημα με [out:json] και «out center» και αποθήκευσε τα ακατέργαστα δεδομένα',
+  ),
+  fileNotWorkbook: refusal(
+    422,
+    'This is not an Excel workbook that can be read. Save it again as .xlsx, with no password',
+    'Το αρχείο δεν διαβάζεται ως βιβλίο του Excel. Αποθήκευσέ το ξανά ως .xlsx, χωρίς κωδικό',
+  ),
+  workbookTooLarge: refusal(
+    422,
+    'The workbook is too large once unpacked. Copy only the halls into a new one, or save it as “CSV UTF-8”',
+    'Το βιβλίο είναι πολύ μεγάλο όταν αποσυμπιεστεί. Αντίγραψε μόνο τις αίθουσες σε νέο βιβλίο ή αποθήκευσέ το ως «CSV UTF-8»',
+  ),
+  sheetIgnored: refusal(
+    422,
+    'This sheet has no header row and is left out',
+    'Το φύλλο δεν έχει γραμμή επικεφαλίδων και παραλείπεται',
   ),
   fileNoHeader: refusal(
     422,
@@ -148,6 +173,26 @@ export const hallRefusals = {
     'The position is {km} km from this city. Check both',
     'Το σημείο απέχει {km} χλμ. από αυτή την πόλη. Έλεγξέ τα και τα δύο',
   ),
+  rowMovesHall: refusal(
+    422,
+    'This moves the hall by {km} km. If it is another branch, give both their addresses',
+    'Η αίθουσα μετακινείται κατά {km} χλμ. Αν είναι άλλο κατάστημα, γράψε τη διεύθυνση και των δύο',
+  ),
+  rowListsAgain: refusal(
+    422,
+    'This hall was retired, and will be listed again',
+    'Η αίθουσα είχε αποσυρθεί και θα ξαναμπεί στον κατάλογο',
+  ),
+  cellIgnored: refusal(
+    422,
+    'This cannot be read for certain, so that fact stays as it was',
+    'Δεν διαβάζεται με βεβαιότητα, οπότε το στοιχείο μένει όπως ήταν',
+  ),
+  amenityIgnored: refusal(
+    422,
+    'This is not one of the directory’s amenities. The others are added, and none is removed',
+    'Δεν είναι από τις παροχές του καταλόγου. Οι υπόλοιπες προστίθενται και καμία δεν αφαιρείται',
+  ),
   osmNoName: refusal(
     422,
     'Left out: it has no name',
@@ -167,10 +212,5 @@ export const hallRefusals = {
     422,
     'Left out: it is the same hall as {row}',
     'Παραλείπεται: είναι η ίδια αίθουσα με το {row}',
-  ),
-  osmTagIgnored: refusal(
-    422,
-    'This value cannot be read, so the hall is imported without it',
-    'Η τιμή δεν διαβάζεται, οπότε η αίθουσα εισάγεται χωρίς αυτήν',
   ),
 };

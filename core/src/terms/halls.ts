@@ -19,6 +19,7 @@ export type HallSource = (typeof hallSources)[number];
 export const correctionFields = [
   'name',
   'location',
+  'phone',
   'tablesPool',
   'tablesCarom',
   'priceText',
@@ -37,6 +38,7 @@ export const hallColumns = [
   'name',
   'city',
   'address',
+  'phone',
   'lat',
   'lng',
   'tablesPool',

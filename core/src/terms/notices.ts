@@ -78,6 +78,8 @@ export const noticeKinds = [
   'matchHallRetired',
   'gameLogged',
   'logLapsed',
+  'hallListed',
+  'hallNotListed',
   'badgeEarned',
   'titleEarned',
   'verifiedEarned',

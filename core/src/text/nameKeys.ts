@@ -13,6 +13,7 @@ type Rewrite = [RegExp, string];
 /** Greeklish letters that stand for two Greek ones: x for χ or ξ, h for χ or η, b for μπ or β. */
 const ambiguous: [RegExp, ...string[]][] = [
   [/th(?![aeiouwy])/g, 'θ', 'ti'],
+  [/kh(?![aeiouwy])/g, 'χ', 'ki'],
   [/[ck]h/g, 'χ'],
   [/c$/g, 'c', 'χ'],
   [/ph/g, 'f'],

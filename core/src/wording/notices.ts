@@ -218,6 +218,14 @@ const headlines: Record<Notice['kind'], [string, string]> = {
     'A logged game was not confirmed and does not count',
     'Ένα καταχωρισμένο παιχνίδι δεν επιβεβαιώθηκε και δεν μετρά',
   ],
+  hallListed: [
+    'The hall that you told us of is listed. You can post a game there',
+    'Η αίθουσα που πρότεινες μπήκε στον κατάλογο. Μπορείς να δημοσιεύσεις παιχνίδι εκεί',
+  ],
+  hallNotListed: [
+    'The moderators did not add the hall that you told us of',
+    'Οι συντονιστές δεν πρόσθεσαν την αίθουσα που πρότεινες',
+  ],
   badgeEarned: ['New badge: {detail}', 'Νέο παράσημο: {detail}'],
   titleEarned: ['New title: {detail}', 'Νέος τίτλος: {detail}'],
   verifiedEarned: [

@@ -10,10 +10,16 @@ import {StyleSheet, View} from 'react-native';
 import {makeStyles, useTheme} from 'theme';
 import {type Cluster, gatherPins} from './clusters';
 import greece from './greece.json';
+import {PlaceNames} from './PlaceNames';
 import type {HallMapProps, HallPin} from './types';
 import {onOutline, useOutlineView} from './useOutlineView';
 
-export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
+export function Surface({
+  pins,
+  places = [],
+  centre,
+  onOpen,
+}: HallMapProps): ReactNode {
   const styles = useStyles();
   const {colors, touch} = useTheme();
   const t = useT();
@@ -24,11 +30,11 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
     Math.min(width, height),
   );
 
-  const inView = gatherPins(
-    pins,
-    pin => transform.apply(onOutline(pin)),
-    touch,
-  ).filter(({x, y}) => x > 0 && x < width && y > 0 && y < height);
+  const locate = (pin: HallPin): [number, number] =>
+    transform.apply(onOutline(pin));
+  const inView = gatherPins(pins, locate, touch).filter(
+    ({x, y}) => x > 0 && x < width && y > 0 && y < height,
+  );
 
   const press = (cluster: Cluster): void => {
     if (cluster.pins.length === 1) {
@@ -63,6 +69,7 @@ export function Surface({pins, centre, onOpen}: HallMapProps): ReactNode {
           strokeLinejoin="round"
           vectorEffect="non-scaling-stroke"
         />
+        <PlaceNames places={places} clusters={inView} locate={locate} />
       </svg>
       {inView.map(cluster => {
         const total = cluster.pins.length;

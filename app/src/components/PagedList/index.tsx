@@ -23,6 +23,7 @@ interface Props<Item> extends Paged<Item> {
   empty: EmptyState;
   /** Scrolls with the items. */
   header?: ReactNode;
+  footer?: ReactNode;
   /** Leaves room at the end for a floating button. */
   underFloating?: boolean;
   /** For rows, which need less room between them than cards. */
@@ -38,6 +39,7 @@ export function PagedList<Item>({
   keyOf,
   empty,
   header,
+  footer,
   underFloating,
   dense,
   onRefresh,
@@ -91,7 +93,11 @@ export function PagedList<Item>({
         />
       }
       ListFooterComponent={
-        loadingMore ? <StateView loading /> : failure || undefined
+        loadingMore ? (
+          <StateView loading />
+        ) : (
+          failure || (footer ? <>{footer}</> : undefined)
+        )
       }
       onEndReached={loadingMore || error ? undefined : () => onMore?.()}
       onEndReachedThreshold={1}

@@ -43,7 +43,7 @@ export const play: Translation<typeof english> = {
     allCities: 'Όλες οι πόλεις',
     hall: 'Αίθουσα',
     chooseHall: 'Διάλεξε αίθουσα',
-    searchHalls: 'Αναζήτηση αίθουσας ή πόλης',
+    searchHalls: 'Αναζήτηση αίθουσας, οδού ή πόλης',
     allHalls: 'Όλες οι αίθουσες',
     poolTables_one: '1 αμερικάνικο',
     poolTables_other: '{{count}} αμερικάνικα',

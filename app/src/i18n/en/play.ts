@@ -41,7 +41,7 @@ export const play = {
     allCities: 'All cities',
     hall: 'Hall',
     chooseHall: 'Choose a hall',
-    searchHalls: 'Search by hall or city',
+    searchHalls: 'Search by hall, street or city',
     allHalls: 'All halls',
     poolTables_one: '1 pool table',
     poolTables_other: '{{count}} pool tables',

@@ -5,13 +5,31 @@ export const venues = {
   map: 'Map',
   filters: 'Filters',
   noHalls: 'No hall found',
-  noHallsHint: 'Try another name, or look in every city.',
+  noHallsHint: 'Try another name or fewer filters, or look in every city.',
   showAll: 'Show all halls',
   noDirectory: 'No halls are listed yet',
   noDirectoryHint: 'The moderators are still adding them. Come back soon.',
   starred: 'Starred',
   open: 'Open now',
   closed: 'Closed now',
+  nearest: 'Nearest first',
+  metres: '{{distance}} m',
+  kilometres: '{{distance}} km',
+  locationDenied: 'Steka cannot see your location. Allow it in your settings.',
+  missing: {
+    title: 'My hall is missing',
+    intro:
+      'Tell the moderators of it. Their answer comes to your inbox, and once it is listed you can post games there.',
+    name: 'Name of the hall',
+    where: 'Where is it?',
+    here: 'I’m there now: use my position',
+    hereSet: 'Your position will be sent as the hall’s.',
+    hereRemove: 'Remove position',
+    abroad: 'You are not in Greece. Write the hall’s address.',
+    address: 'Address',
+    addressHint: 'Street and number. Not needed if you use your position.',
+    sent: 'Thank you. The answer will come to your inbox',
+  },
   hall: {
     title: 'Hall',
     sampleTitle: 'Sample',
@@ -25,6 +43,10 @@ export const venues = {
     openFailed: 'That didn’t open. Try again',
     checkIn: 'Check in',
     checkedIn: 'Checked in: {{when}}',
+    undoCheckIn: 'Undo check-in',
+    checkInHint:
+      'If a match here becomes a case, a moderator may see your check-in. Other players never do.',
+    call: 'Call {{number}}',
     locationDenied:
       'Check-in is off because Steka cannot see your location. Allow it in your settings.',
     locationFailed:

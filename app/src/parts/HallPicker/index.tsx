@@ -1,14 +1,32 @@
+import {Button} from 'components/Button';
 import {useT} from 'i18n';
 import {OsmCredit} from 'parts/OsmCredit';
 import {PickerField, type PickerProps} from 'parts/PickerField';
 import {SearchSheet, type ChoiceSheetProps} from 'parts/SearchSheet';
 import type {ReactNode} from 'react';
 import {useHallChoices} from './useHallChoices';
+import {useSuggestHallLink} from './useSuggestHallLink';
+
+export function MissingHallButton({onPress}: {onPress: () => void}): ReactNode {
+  const t = useT();
+  return (
+    <Button
+      variant="outline"
+      icon="plus"
+      label={t('venues.missing.title')}
+      onPress={onPress}
+    />
+  );
+}
 
 export function HallSheet({
   cityId,
+  onMissing,
   ...props
-}: ChoiceSheetProps & {cityId?: string}): ReactNode {
+}: ChoiceSheetProps & {
+  cityId?: string;
+  onMissing?: (query: string) => void;
+}): ReactNode {
   const t = useT();
   const {choices, loading, error, onRetry} = useHallChoices();
   const offered = choices.filter(({hall}) => !cityId || hall.cityId === cityId);
@@ -20,7 +38,12 @@ export function HallSheet({
       title={t('play.pick.chooseHall')}
       searchLabel={t('play.pick.searchHalls')}
       clearLabel={t('play.pick.allHalls')}
-      footer={offered.some(({hall}) => hall.source === 'osm') && <OsmCredit />}
+      renderFooter={query => (
+        <>
+          {onMissing && <MissingHallButton onPress={() => onMissing(query)} />}
+          {offered.some(({hall}) => hall.source === 'osm') && <OsmCredit />}
+        </>
+      )}
     />
   );
 }
@@ -31,6 +54,7 @@ export function HallPicker({
   ...field
 }: PickerProps): ReactNode {
   const t = useT();
+  const suggestHall = useSuggestHallLink();
   const chosen = useHallChoices().choices.find(({id}) => id === value);
   return (
     <PickerField
@@ -41,7 +65,15 @@ export function HallPicker({
       detail={chosen?.detail}
       placeholder={t('play.pick.chooseHall')}
       renderSheet={close => (
-        <HallSheet value={value} onChange={onChange} onClose={close} />
+        <HallSheet
+          value={value}
+          onChange={onChange}
+          onClose={close}
+          onMissing={name => {
+            close();
+            suggestHall(name);
+          }}
+        />
       )}
     />
   );

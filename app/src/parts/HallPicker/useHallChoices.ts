@@ -1,5 +1,5 @@
 import {useRead, type Loading} from '@steka/client';
-import {hallName, type Hall} from '@steka/core';
+import {hallName, hallWords, type Hall} from '@steka/core';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
 import {useAppSelector} from 'data/hooks';
@@ -36,7 +36,7 @@ export function useHallChoices(): Loading & {choices: HallChoice[]} {
         const city = cities.find(({id}) => id === hall.cityId);
         const title = hallName(hall, locale);
         const detail = [
-          cityName(hall.cityId),
+          [hall.address, cityName(hall.cityId)].filter(Boolean).join(', '),
           hall.tablesPool &&
             t('play.pick.poolTables', {count: hall.tablesPool}),
           hall.tablesCarom &&
@@ -44,7 +44,7 @@ export function useHallChoices(): Loading & {choices: HallChoice[]} {
         ]
           .filter(Boolean)
           .join(' · ');
-        const words = [title, hall.name, city?.nameEn, city?.nameEl].join(' ');
+        const words = hallWords(hall, city, locale);
         return {id: hall.id, hall, title, detail, words};
       });
   }, [data, cities, cityName, recent, homeCityId, locale, t]);

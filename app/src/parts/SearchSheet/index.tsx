@@ -29,7 +29,7 @@ interface Props extends ChoiceSheetProps, LoadState {
   searchLabel: string;
   clearLabel: string;
   choices: Choice[];
-  footer?: ReactNode;
+  renderFooter?: (query: string) => ReactNode;
 }
 
 /** A sheet for choosing one of a list that is already on the device. */
@@ -38,7 +38,7 @@ export function SearchSheet({
   searchLabel,
   clearLabel,
   choices,
-  footer,
+  renderFooter,
   value,
   onChange,
   onClear,
@@ -56,7 +56,7 @@ export function SearchSheet({
       fixed
       title={title}
       onClose={onClose}
-      footer={footer}
+      footer={renderFooter?.(query)}
       top={
         <Field
           label={searchLabel}

@@ -1,5 +1,6 @@
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
+import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {useCheckIn} from './useCheckIn';
@@ -11,20 +12,32 @@ interface Props {
 
 export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
   const t = useT();
-  const {denied, busy, error, when, checkIn, openSettings} = useCheckIn(
+  const {denied, busy, error, when, checkIn, undo, openSettings} = useCheckIn(
     hallId,
     checkedInAt,
   );
   return (
     <>
-      <Button
-        variant="outline"
-        icon="locate-fixed"
-        label={t('venues.hall.checkIn')}
-        busy={busy}
-        disabled={denied}
-        onPress={checkIn}
-      />
+      {when ? (
+        <Banner tone="success" text={t('venues.hall.checkedIn', {when})}>
+          <Button
+            variant="outline"
+            icon="undo-2"
+            label={t('venues.hall.undoCheckIn')}
+            busy={busy}
+            onPress={undo}
+          />
+        </Banner>
+      ) : (
+        <Button
+          variant="outline"
+          icon="locate-fixed"
+          label={t('venues.hall.checkIn')}
+          busy={busy}
+          disabled={denied}
+          onPress={checkIn}
+        />
+      )}
       {denied && (
         <Banner tone="warning" text={t('venues.hall.locationDenied')}>
           <ButtonRow>
@@ -45,10 +58,9 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
         </Banner>
       )}
       <Banner tone="error" text={error} />
-      <Banner
-        tone="success"
-        text={when && t('venues.hall.checkedIn', {when})}
-      />
+      <Text variant="caption" tone="muted">
+        {t('venues.hall.checkInHint')}
+      </Text>
     </>
   );
 }

@@ -21,6 +21,7 @@ export function HallScene(): ReactNode {
   const locale = useLocale();
   const model = useHall();
   const {hall, starred, now} = model;
+  const phone = hall?.phone;
   const header = {title: t('venues.hall.title'), onBack: model.goBack};
 
   if (!hall) {
@@ -78,6 +79,17 @@ export function HallScene(): ReactNode {
         />
       </ButtonRow>
       <Banner tone="error" text={model.starError} />
+      {!!phone && !hall.retired && (
+        <Button
+          variant="outline"
+          icon="phone"
+          label={t('venues.hall.call', {
+            number: phone.replace(/(...)(...)/, '$1 $2 '),
+          })}
+          online={false}
+          onPress={() => model.call(phone)}
+        />
+      )}
       {!hall.retired && (
         <CheckIn hallId={hall.id} checkedInAt={model.checkedInAt} />
       )}

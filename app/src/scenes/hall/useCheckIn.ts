@@ -1,14 +1,11 @@
 import {useWrite} from '@steka/client';
-import {dayAndTime, hours} from '@steka/core';
+import {checkInLasts, dayAndTime} from '@steka/core';
 import {useNow} from 'data/clock';
 import {usePosition} from 'data/position';
 import {useLocale, useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
 import {openAppSettings} from 'services/appSettings';
 import {haptic} from 'services/haptics';
-
-/** After this, a check-in belongs to an earlier visit. */
-const visitLength = hours(12);
 
 interface CheckInModel {
   denied: boolean;
@@ -17,6 +14,7 @@ interface CheckInModel {
   /** When the player checked in on this visit. */
   when: string | undefined;
   checkIn: () => void;
+  undo: () => void;
   openSettings: (() => void) | null;
 }
 
@@ -31,9 +29,11 @@ export function useCheckIn(
   const signedIn = useSignedIn();
   const {outcome, locating, locate} = usePosition();
   const write = useWrite('checkIn');
+  const undo = useWrite('undoCheckIn');
 
   async function checkIn(): Promise<void> {
     write.reset();
+    undo.reset();
     const found = await locate();
     if (found.status === 'granted') {
       haptic((await write.run({id, ...found.position})) ? 'success' : 'error');
@@ -42,13 +42,14 @@ export function useCheckIn(
 
   return {
     denied: outcome?.status === 'denied',
-    busy: locating || write.busy,
+    busy: locating || write.busy || undo.busy,
     error:
       outcome?.status === 'failed'
         ? t('venues.hall.locationFailed')
-        : write.error,
-    when: now - at < visitLength ? dayAndTime(at, now, locale) : undefined,
+        : (write.error ?? undo.error),
+    when: now - at < checkInLasts ? dayAndTime(at, now, locale) : undefined,
     checkIn: () => signedIn(checkIn),
+    undo: () => undo.run({id}),
     openSettings: openAppSettings,
   };
 }

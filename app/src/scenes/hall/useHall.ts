@@ -6,6 +6,7 @@ import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams, useSignedIn} from 'navigation/hooks';
 import {useState} from 'react';
+import {startCall} from 'services/calls';
 import {openDirections} from 'services/directions';
 import type {Outcome} from 'services/types';
 import {openWebLink} from 'services/webLinks';
@@ -21,6 +22,7 @@ interface HallModel {
   starError: string | undefined;
   toggleStar: () => void;
   showDirections: () => void;
+  call: (phone: string) => void;
   openLink: (url: string) => void;
   postGame: () => void;
   suggestCorrection: () => void;
@@ -77,6 +79,7 @@ export function useHall(): HallModel {
       openDirections({...hall, name: hallName(hall, locale)}).then(
         reportFailure,
       ),
+    call: phone => startCall(phone).then(reportFailure),
     openLink: url => openWebLink(url).then(reportFailure),
     postGame: () =>
       signedIn(() => navigation.navigate('PostGame', {hallId: id})),

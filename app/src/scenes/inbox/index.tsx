@@ -33,11 +33,13 @@ export function InboxScene(): ReactNode {
   const dayOf = (notice?: Notice): string =>
     notice ? dayName(Date.parse(notice.createdAt), now, locale) : '';
 
-  function open({kind, matchId, actor}: Notice): void {
+  function open({kind, matchId, actor, detail}: Notice): void {
     if (kind === 'inviteUsed' && actor) {
       navigation.navigate('Player', {id: actor.id});
     } else if (skippedSlotKinds.some(skipped => skipped === kind)) {
       navigation.navigate('Slots');
+    } else if (kind === 'hallListed' && detail) {
+      navigation.navigate('Hall', {id: detail});
     } else {
       openNotice(matchId);
     }
@@ -56,7 +58,11 @@ export function InboxScene(): ReactNode {
               <BallMark game={notice.match.game} size={32} />
             ) : (
               <Icon
-                name={notice.matchId ? 'bell' : 'award'}
+                name={
+                  notice.matchId || notice.kind.startsWith('hall')
+                    ? 'bell'
+                    : 'award'
+                }
                 size={32}
                 tone="gold"
               />

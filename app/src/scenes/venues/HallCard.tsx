@@ -1,25 +1,35 @@
-import type {Instant} from '@steka/core';
+import {decimal, type Instant} from '@steka/core';
 import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
 import {OpenPill} from 'components/OpenPill';
 import {Pill} from 'components/Pill';
 import {Text} from 'components/Text';
-import {useT} from 'i18n';
-import type {HallChoice} from 'parts/HallPicker/useHallChoices';
+import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
+import type {FoundHall} from './useVenues';
 
 interface Props {
-  choice: HallChoice;
+  choice: FoundHall;
   now: Instant;
   onPress: () => void;
 }
 
 export function HallCard({
-  choice: {hall, title, detail},
+  choice: {hall, title, detail, metres},
   now,
   onPress,
 }: Props): ReactNode {
   const t = useT();
+  const locale = useLocale();
+  const far = (length: number): string =>
+    length < 950
+      ? t('venues.metres', {distance: Math.round(length / 50) * 50 || 50})
+      : t('venues.kilometres', {
+          distance: decimal(
+            (length / 1000).toFixed(length < 9950 ? 1 : 0),
+            locale,
+          ),
+        });
   return (
     <Card onPress={onPress}>
       <Row wrap spread>
@@ -34,7 +44,7 @@ export function HallCard({
         </Row>
       </Row>
       <Text variant="small" tone="muted">
-        {detail}
+        {metres === undefined ? detail : `${far(metres)} · ${detail}`}
       </Text>
     </Card>
   );

@@ -1,4 +1,4 @@
-import {dataCredits} from '@steka/core';
+import {dataCredits, disciplineNames} from '@steka/core';
 import {Chip, ChipRow} from 'components/Chip';
 import {Field} from 'components/Field';
 import {HallMap, mapAvailable} from 'components/HallMap';
@@ -10,6 +10,7 @@ import type {EmptyState} from 'components/StateView';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
+import {MissingHallButton} from 'parts/HallPicker';
 import {OsmCredit} from 'parts/OsmCredit';
 import {useState, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
@@ -21,7 +22,8 @@ const views = ['list', 'map'] as const;
 
 export function VenuesScene(): ReactNode {
   const t = useT();
-  const credits = dataCredits[useLocale()];
+  const locale = useLocale();
+  const credits = dataCredits[locale];
   const styles = useStyles();
   const venues = useVenues();
   const {found, cityId, query, now} = venues;
@@ -38,6 +40,26 @@ export function VenuesScene(): ReactNode {
         selected={!!cityId}
         onPress={() => setChoosingCity(true)}
       />
+      <Chip
+        role="checkbox"
+        label={disciplineNames[locale].carom}
+        selected={venues.caromOnly}
+        onPress={() => venues.setCaromOnly(!venues.caromOnly)}
+      />
+      <Chip
+        role="checkbox"
+        label={t('venues.open')}
+        selected={venues.openOnly}
+        onPress={() => venues.setOpenOnly(!venues.openOnly)}
+      />
+      {venues.view === 'list' && venues.askForNearest && (
+        <Chip
+          icon="locate-fixed"
+          label={t('venues.nearest')}
+          disabled={venues.locating}
+          onPress={venues.askForNearest}
+        />
+      )}
       {venues.view === 'map' && !!query && (
         <Chip
           selected
@@ -97,6 +119,7 @@ export function VenuesScene(): ReactNode {
               lng,
               name: title,
             }))}
+            places={venues.places}
             centre={venues.centre}
             onOpen={venues.openHall}
           />
@@ -128,6 +151,7 @@ export function VenuesScene(): ReactNode {
               {osmCredit}
             </>
           }
+          footer={<MissingHallButton onPress={venues.suggestHall} />}
           renderItem={choice => (
             <HallCard
               choice={choice}

@@ -6,18 +6,20 @@ export interface FileRow {
   osm: boolean;
   /** A column that the file lacks leaves the stored fact alone; an empty cell makes it unknown. */
   cells: Partial<HallCells>;
+  /** Its amenities may not be all, so they remove none. */
+  someAmenities?: boolean;
 }
 
 /** What a reader makes of a file, before any of it is compared with the directory. */
 export interface HallFile {
-  format: 'csv' | 'overpass';
+  format: 'table' | 'overpass';
   rows: FileRow[];
   problems: ImportIssue[];
   notes: ImportIssue[];
 }
 
 export function unreadable(...problems: ImportIssue[]): HallFile {
-  return {format: 'csv', rows: [], problems, notes: []};
+  return {format: 'table', rows: [], problems, notes: []};
 }
 
 const longestQuote = 60;

@@ -1,12 +1,29 @@
-import {hallColumnNames, hallColumns, locales, nameKey} from '@steka/core';
+import {
+  hallColumnNames,
+  hallColumns,
+  locales,
+  nameKey,
+  type HallColumn,
+} from '@steka/core';
 
 export const fileColumns = ['id', ...hallColumns, 'source'] as const;
 export type FileColumn = (typeof fileColumns)[number];
+
+export const requiredColumns: HallColumn[] = ['name', 'city', 'lat', 'lng'];
 
 /** What people call the columns, besides their own names and their labels in the console. */
 const otherNames: Partial<Record<FileColumn, string[]>> = {
   name: ['hall', 'hall name', 'venue', 'ονομασία', 'επωνυμία', 'αίθουσα'],
   city: ['cityId', 'town'],
+  address: ['street', 'οδός'],
+  phone: [
+    'tel',
+    'telephone',
+    'phone number',
+    'τηλ',
+    'τηλέφωνα',
+    'τηλέφωνο επικοινωνίας',
+  ],
   lat: ['πλάτος', 'γεωγρ. πλάτος'],
   lng: ['lon', 'long', 'μήκος', 'γεωγρ. μήκος'],
   tablesPool: ['pool', 'αμερικάνικο', 'αμερικάνικα', 'τραπέζια pool'],

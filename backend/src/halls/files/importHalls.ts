@@ -3,14 +3,14 @@ import {countGamesAhead} from '../../matches/hallChanges.ts';
 import type {Db, Transaction} from '../../platform/index.ts';
 import {logStaffAction, type NewEntry} from '../../audit/log.ts';
 import {allHalls, lockDirectory, saveHalls} from '../store.ts';
+import type {HallFile} from './hallFile.ts';
 import {planImport} from './planImport.ts';
-import {readHallFile} from './readHallFile.ts';
 
 export async function previewImport(
   db: Db,
-  bytes: Uint8Array,
+  file: HallFile,
 ): Promise<ImportReport> {
-  const {report, writes} = planImport(readHallFile(bytes), await allHalls(db));
+  const {report, writes} = planImport(file, await allHalls(db));
   const retiring = writes.filter(hall => hall.retired).map(({id}) => id);
   const gamesAhead = await countGamesAhead(db, retiring);
   return gamesAhead.posts + gamesAhead.matches > 0
@@ -21,10 +21,9 @@ export async function previewImport(
 /** Stores and logs the whole file, or nothing where the report has problems. */
 export async function importHalls(
   tx: Transaction,
-  bytes: Uint8Array,
+  file: HallFile,
   author: Pick<NewEntry, 'moderatorId' | 'reason'>,
 ): Promise<ImportReport> {
-  const file = readHallFile(bytes);
   await lockDirectory(tx.db);
   const stored = await allHalls(tx.db);
   const {report, writes} = planImport(file, stored);

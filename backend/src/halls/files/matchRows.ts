@@ -17,12 +17,12 @@ export function findRepeats(
   for (const row of rows) {
     const key = nameKey(row.hall.name);
     const namesakes = byName.get(key) ?? [];
-    // In a CSV two ids are two halls. The map often has one hall twice: as a point and as its building.
+    // In a table two ids are two halls. The map often has one hall twice: as a point and as its building.
     const earlier =
       (row.id ? byId.get(row.id) : undefined) ??
       namesakes.find(
         other =>
-          !(format === 'csv' && row.id && other.id) &&
+          !(format === 'table' && row.id && other.id) &&
           onSameSpot(row.hall, other.hall),
       );
     if (earlier) {

@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {
   emptyCells,
+  farFromCity,
   fromCells,
   hallColumns,
   metresBetween,
+  sortAmenities,
   toCells,
   type HallCells,
   type HallEntry,
@@ -13,11 +15,12 @@ import {
 import {cityList, findCity} from '../cityList.ts';
 import {isSampleId} from '../sampleHalls.ts';
 import type {StoredHall} from '../store.ts';
-import {cellOf, type FileRow, type HallFile} from './hallFile.ts';
+import {cellOf, quote, type FileRow, type HallFile} from './hallFile.ts';
+import {requiredColumns} from './headers.ts';
 import {findRepeats, matchRows, type ReadRow} from './matchRows.ts';
 
-/** Farther than any Greek island lies from its nearest listed city. */
-const farFromCityKm = 150;
+/** More than a corrected position would move. */
+const farMoveMetres = 1000;
 
 export interface ImportPlan {
   report: ImportReport;
@@ -40,15 +43,38 @@ function readRow(
   return undefined;
 }
 
+/** A cell that cannot be read is treated as if the file lacked its column, unless a hall cannot do without it. */
+function withoutUnreadable(report: ImportReport, given: FileRow): FileRow {
+  const row = {...given, cells: {...given.cells}};
+  const {refusals = []} = fromCells({...emptyCells, ...row.cells}, findCity);
+  for (const {field} of refusals) {
+    if (field === 'amenities') {
+      const {known, others} = sortAmenities(row.cells.amenities ?? '');
+      report.notes.push({
+        ...cellOf(row, field),
+        value: quote(others.join(', ')),
+        code: 'amenityIgnored',
+      });
+      row.cells.amenities = known.join();
+      row.someAmenities = true;
+    } else if (!requiredColumns.includes(field)) {
+      report.notes.push({...cellOf(row, field), code: 'cellIgnored'});
+      delete row.cells[field];
+    }
+  }
+  return row;
+}
+
 function distinctRows(report: ImportReport, file: HallFile): ReadRow[] {
-  const rows = file.rows.flatMap(row => {
+  const rows = file.rows.flatMap(given => {
+    const row = withoutUnreadable(report, given);
     const hall = readRow(report, row, {...emptyCells, ...row.cells});
     return hall ? [{...row, hall}] : [];
   });
   const repeats = findRepeats(rows, file.format);
   for (const [row, earlier] of repeats) {
     const issue = {...cellOf(row, 'name'), params: {row: earlier.row}};
-    if (file.format === 'csv') {
+    if (file.format === 'table') {
       report.problems.push({...issue, code: 'rowRepeats'});
     } else {
       report.notes.push({...issue, code: 'osmRepeats'});
@@ -57,16 +83,44 @@ function distinctRows(report: ImportReport, file: HallFile): ReadRow[] {
   return rows.filter(row => !repeats.has(row));
 }
 
-function noteDistance(report: ImportReport, row: ReadRow): void {
-  const city = cityList.find(({id}) => id === row.hall.cityId);
-  const km = Math.round(metresBetween(city ?? row.hall, row.hall) / 1000);
-  if (km > farFromCityKm) {
+function noteDistance(
+  report: ImportReport,
+  row: FileRow,
+  hall: HallEntry,
+): void {
+  const doubt = farFromCity(hall, cityList);
+  if (doubt) {
+    report.notes.push({...cellOf(row, 'city'), ...doubt});
+  }
+}
+
+function noteSurprises(
+  report: ImportReport,
+  row: FileRow,
+  before: HallEntry,
+  after: HallEntry,
+): void {
+  const metres = metresBetween(before, after);
+  if (metres > farMoveMetres) {
+    const km = Math.round(metres / 1000);
     report.notes.push({
-      ...cellOf(row, 'city'),
-      code: 'rowFarFromCity',
+      ...cellOf(row, 'name'),
+      code: 'rowMovesHall',
       params: {km},
     });
   }
+  if (before.retired && !after.retired) {
+    report.notes.push({...cellOf(row, 'name'), code: 'rowListsAgain'});
+  }
+  noteDistance(report, row, after);
+}
+
+/** All that is known of a hall besides its name and its city. */
+function factsOf(hall: HallEntry): ImportReport['added'][number]['facts'] {
+  const cells = {...toCells(hall), name: '', city: ''};
+  return hallColumns
+    .filter(column => (column === 'retired' ? hall.retired : cells[column]))
+    .map(column => ({column, value: cells[column]}));
 }
 
 function planAddition({report, writes}: ImportPlan, row: ReadRow): void {
@@ -75,8 +129,12 @@ function planAddition({report, writes}: ImportPlan, row: ReadRow): void {
     report.notes.push({...cellOf(row, 'name'), code: 'rowIsSample'});
     return;
   }
-  noteDistance(report, row);
-  report.added.push({name: hall.name, cityId: hall.cityId});
+  noteDistance(report, row, hall);
+  report.added.push({
+    name: hall.name,
+    cityId: hall.cityId,
+    facts: factsOf(hall),
+  });
   writes.push({...hall, id, source: osm ? 'osm' : 'staff'});
 }
 
@@ -94,8 +152,10 @@ function planChange(
   const before = toCells(stored);
   const cells = {...before, ...row.cells};
   if (format === 'overpass') {
-    // The nearest city is a guess and the map knows few amenities: what staff set stands.
+    // The nearest city is a guess: what staff set stands.
     cells.city = before.city;
+  }
+  if (row.someAmenities) {
     cells.amenities = `${before.amenities},${cells.amenities}`;
   }
   if (isSample) {
@@ -113,7 +173,7 @@ function planChange(
     report.unchanged++;
     return;
   }
-  noteDistance(report, row);
+  noteSurprises(report, row, stored, hall);
   report.changed.push({name: hall.name, cityId: hall.cityId, changes});
   const source = row.osm && !isSample ? 'osm' : stored.source;
   writes.push({...hall, id: stored.id, source});

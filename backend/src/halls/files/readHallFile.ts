@@ -1,9 +1,18 @@
 import {unreadable, type HallFile} from './hallFile.ts';
 import {readCsv} from './readCsv.ts';
 import {readOverpass} from './readOverpass.ts';
+import {readWorkbook} from './readWorkbook.ts';
+
+const zipMark = 'PK\x03\x04';
 
 /** The one reader behind the console and the operator's command. */
-export function readHallFile(bytes: Uint8Array): HallFile {
+export async function readHallFile(
+  bytes: Buffer,
+  maxUnpackedBytes = Infinity,
+): Promise<HallFile> {
+  if (bytes.toString('latin1', 0, zipMark.length) === zipMark) {
+    return readWorkbook(bytes, maxUnpackedBytes);
+  }
   let text: string;
   try {
     text = new TextDecoder('utf-8', {fatal: true}).decode(bytes);

@@ -3,6 +3,7 @@ import {
   emptyCells,
   fromCells,
   metresBetween,
+  nearestCity,
   type Amenity,
   type City,
   type HallCells,
@@ -11,6 +12,7 @@ import {
 import * as z from 'zod';
 import {cityList, findCity} from '../cityList.ts';
 import {cellOf, unreadable, type FileRow, type HallFile} from './hallFile.ts';
+import {requiredColumns} from './headers.ts';
 
 const cityReachKm = 60;
 
@@ -60,11 +62,11 @@ function positionOf(
   return lat === undefined || lon === undefined ? undefined : {lat, lng: lon};
 }
 
-function nearestCity(position: Position): City | undefined {
-  return cityList
-    .map(city => ({city, metres: metresBetween(city, position)}))
-    .filter(({metres}) => metres <= cityReachKm * 1000)
-    .sort((a, b) => a.metres - b.metres)[0]?.city;
+function cityInReach(position: Position): City | undefined {
+  const city = nearestCity(position, cityList);
+  return city && metresBetween(city, position) <= cityReachKm * 1000
+    ? city
+    : undefined;
 }
 
 /** The same element always gets the same id, so a hall renamed on the map is still the same hall here. */
@@ -78,14 +80,6 @@ function idOf(row: string): string {
 /** "yes" says that there are tables but not how many. */
 function tableCount(tag?: string): string | undefined {
   return tag === 'yes' ? undefined : tag === 'no' ? '0' : tag;
-}
-
-/** A social page may be tagged by its user name alone. */
-function socialPage(tags: Tags, site: string): string | undefined {
-  const page = tags[`contact:${site}`] ?? tags[site];
-  return page && /^@?[\w.]+$/.test(page)
-    ? `https://www.${site}.com/${page.replace('@', '')}`
-    : page;
 }
 
 function amenitiesOf(tags: Tags): string {
@@ -106,37 +100,34 @@ function cellsOf(tags: Tags): Partial<HallCells> {
   const cells: Partial<HallCells> = {
     name: tags.name ?? tags['name:el'] ?? tags['name:en'],
     address: street && `${street} ${tags['addr:housenumber'] ?? ''}`,
+    phone: (tags.phone ?? tags['contact:phone'])?.split(';')[0],
     tablesPool: tableCount(tags['billiards:pool']),
     tablesCarom: tableCount(tags['billiards:carom']),
     priceText: tags.charge,
     hours: tags.opening_hours,
     amenities: amenitiesOf(tags),
     website: (tags.website ?? tags['contact:website'])?.replaceAll(';', ' '),
-    facebook: socialPage(tags, 'facebook'),
-    instagram: socialPage(tags, 'instagram'),
+    facebook: tags['contact:facebook'] ?? tags.facebook,
+    instagram: tags['contact:instagram'] ?? tags.instagram,
   };
   return Object.fromEntries(
     Object.entries(cells).filter(([, text]) => text?.trim()),
   );
 }
 
-/** Staff cannot mend the map's data in the file, so what is unusable is noted and left out. */
+/** Staff cannot mend the map's data in the file, so an unusable hall is noted and left out. */
 function addRow(file: HallFile, fileRow: FileRow): void {
   const {refusals = []} = fromCells(
     {...emptyCells, ...fileRow.cells},
     findCity,
   );
-  const fatal = refusals.find(({field}) => /^(name|lat|lng)$/.test(field));
+  const fatal = refusals.find(({field}) => requiredColumns.includes(field));
   if (fatal) {
     const {code, params, field} = fatal;
     file.notes.push({...cellOf(fileRow, field), code, params});
-    return;
+  } else {
+    file.rows.push(fileRow);
   }
-  for (const {field} of refusals) {
-    file.notes.push({...cellOf(fileRow, field), code: 'osmTagIgnored'});
-    delete fileRow.cells[field];
-  }
-  file.rows.push(fileRow);
 }
 
 function readElements(text: string): Element[] | undefined {
@@ -168,9 +159,9 @@ export function readOverpass(text: string): HallFile {
     }
     const row = `${place.type}/${place.id}`;
     const cells = cellsOf(place.tags);
-    const fileRow = {row, id: idOf(row), osm: true, cells};
+    const fileRow = {row, id: idOf(row), osm: true, cells, someAmenities: true};
     const position = positionOf(place, nodes);
-    const city = position && nearestCity(position);
+    const city = position && cityInReach(position);
     if (!cells.name) {
       file.notes.push({row, code: 'osmNoName'});
     } else if (!position) {

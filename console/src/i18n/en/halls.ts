@@ -1,5 +1,5 @@
 export const halls = {
-  search: 'Search by name or city',
+  search: 'Search by name, street or city',
   show: 'Show',
   listed: 'Listed',
   retired: 'Retired',
@@ -26,9 +26,9 @@ export const halls = {
   import: {
     title: 'Import halls',
     intro: 'You see what will change before anything does.',
-    file: 'CSV or Overpass JSON file',
+    file: 'Excel, CSV or Overpass JSON file',
     fileHint:
-      'In Excel, save as “CSV UTF-8”, with the columns name, city, lat and lng at least. An export shows all the columns.',
+      'A workbook (.xlsx) or a “CSV UTF-8”, with the columns name, city, lat and lng at least. An export shows all the columns.',
     tooLarge:
       'The file is over {{max}} MB. Split it, or ask the operator to import it.',
     unreadable: 'The file could not be opened. Choose it again.',
@@ -48,6 +48,15 @@ export const halls = {
     apply: 'Save and close',
     reject: 'Reject',
     rejectHint: 'The hall stays as it is and the correction is closed.',
+  },
+  suggestions: {
+    badge: 'Missing hall',
+    stoodAt: 'The player stood at {{lat}}, {{lng}}',
+    noPosition: 'No position was sent: find it on a map',
+    reason: 'A player told us of it',
+    correct: 'Make it a hall',
+    apply: 'List it and tell the player',
+    rejectHint: 'No hall is added. The player is told, without your reason.',
   },
   poster: {
     title: 'QR poster',

@@ -34,7 +34,10 @@ function Fields({
   const {t} = useTranslation();
   const {locale} = usePreferences();
   const cityName = useCityName();
-  const {form, submit, busy, error, field, unsaved} = useHallForm(task, cities);
+  const {form, submit, busy, error, field, unsaved, placeWarning} = useHallForm(
+    task,
+    cities,
+  );
   const names = hallColumnNames[locale];
   const cityIds = cities
     .map(city => city.id)
@@ -68,8 +71,16 @@ function Fields({
         {text('lat', {inputMode: 'decimal', hint: t('halls.hints.lat')})}
         {text('lng', {inputMode: 'decimal', hint: t('halls.hints.lng')})}
       </div>
+      {placeWarning && (
+        <p className="card" role="status">
+          {placeWarning}
+        </p>
+      )}
       <p className="muted">{t('halls.emptyIsUnknown')}</p>
-      {text('address')}
+      <div className="columns">
+        {text('address')}
+        {text('phone', {inputMode: 'tel'})}
+      </div>
       <div className="columns">
         {text('tablesPool', {inputMode: 'numeric'})}
         {text('tablesCarom', {inputMode: 'numeric'})}

@@ -1,5 +1,11 @@
 import {useRead} from '@steka/client';
-import {hallColumnNames, hallName, hasWords, type Hall} from '@steka/core';
+import {
+  hallColumnNames,
+  hallName,
+  hallWords,
+  hasWords,
+  type Hall,
+} from '@steka/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, useLocation} from 'react-router';
@@ -20,6 +26,7 @@ function Directory({halls}: {halls: Hall[]}): ReactElement {
   const {t} = useTranslation();
   const {locale} = usePreferences();
   const cityName = useCityName();
+  const cities = useRead('cities', {}).data?.items;
   const [query, setQuery] = useState('');
   const [retired, setRetired] = useState(false);
   const [rows, setRows] = useState(rowsAtOnce);
@@ -27,7 +34,11 @@ function Directory({halls}: {halls: Hall[]}): ReactElement {
     hall =>
       hall.retired === retired &&
       hasWords(
-        `${hallName(hall, locale)} ${cityName(hall.cityId)} ${hall.cityId}`,
+        hallWords(
+          hall,
+          cities?.find(({id}) => id === hall.cityId),
+          locale,
+        ),
         query,
       ),
   );

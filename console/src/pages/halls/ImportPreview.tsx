@@ -1,4 +1,6 @@
 import {
+  cellText,
+  factLines,
   hallColumnNames,
   importIssueText,
   importSummary,
@@ -31,12 +33,12 @@ export function ImportPreview({report}: {report: ImportReport}): ReactElement {
   const {t} = useTranslation();
   const {locale} = usePreferences();
   const cityName = useCityName();
-  const named = (hall: ImportReport['added'][number]): string =>
+  const named = (hall: {name: string; cityId: string}): string =>
     `${hall.name}, ${cityName(hall.cityId)}`;
   const changes = report.changed.flatMap(hall =>
     hall.changes.map(
       ({column, before, after}) =>
-        `${named(hall)} · ${hallColumnNames[locale][column]}: ${before || t('halls.unknown')} → ${after || t('halls.unknown')}`,
+        `${named(hall)} · ${hallColumnNames[locale][column]}: ${cellText(column, before, locale) || t('halls.unknown')} → ${cellText(column, after, locale) || t('halls.unknown')}`,
     ),
   );
   return (
@@ -55,7 +57,12 @@ export function ImportPreview({report}: {report: ImportReport}): ReactElement {
         title={t('halls.import.notes')}
         lines={report.notes.map(issue => importIssueText(issue, locale))}
       />
-      <Lines title={t('halls.import.added')} lines={report.added.map(named)} />
+      <Lines
+        title={t('halls.import.added')}
+        lines={report.added.map(hall =>
+          [named(hall), ...factLines(hall, locale)].join(' · '),
+        )}
+      />
       <Lines title={t('halls.import.changed')} lines={changes} />
       <OsmCredit shown={report.osm} />
     </>

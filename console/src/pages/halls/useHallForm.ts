@@ -1,9 +1,12 @@
 import {
   cityFinder,
   emptyCells,
+  farFromCity,
   fromCells,
   hallEntry,
+  refusalMessage,
   toCells,
+  writeHours,
   type Amenity,
   type City,
   type Hall,
@@ -12,6 +15,7 @@ import {
   type HallEntry,
 } from '@steka/core';
 import {useApiForm, type ApiForm} from '../../data/forms.ts';
+import {usePreferences} from '../../data/store.ts';
 
 export type TextColumn = Exclude<HallColumn, 'amenities' | 'retired'>;
 
@@ -22,21 +26,22 @@ type Values = Pick<HallCells, TextColumn> & {
 };
 
 export interface HallTask {
-  write: 'createHall' | 'editHall' | 'applyCorrection';
-  /** Of the hall or the correction. */
+  write: 'createHall' | 'editHall' | 'applyCorrection' | 'acceptHallSuggestion';
+  /** Of the hall, the correction or the suggestion. */
   id?: string;
   /** What the fields start from. The server keeps what colleagues have changed since. */
   hall?: HallEntry & {id: string};
-  /** Starts with the hall marked as retired. */
-  retire?: boolean;
+  /** What a player has told, which is filled in already. */
+  told?: Partial<Values>;
   onDone: (hall: Hall) => void;
 }
 
 /** The editor's fields are a file's cells, so both accept the same texts and refuse them in the same words. */
 export function useHallForm(
-  {write, id = '', hall, retire = false, onDone}: HallTask,
+  {write, id = '', hall, told, onDone}: HallTask,
   cities: City[],
-): ApiForm<Values> {
+): ApiForm<Values> & {placeWarning: string | undefined} {
+  const {locale} = usePreferences();
   const findCity = cityFinder(cities);
   const read = (values: Values): ReturnType<typeof fromCells> =>
     fromCells(
@@ -48,12 +53,14 @@ export function useHallForm(
       findCity,
     );
 
-  return useApiForm<HallTask['write'], Values>(write, {
+  const form = useApiForm<HallTask['write'], Values>(write, {
     defaultValues: {
       ...(hall ? toCells(hall) : emptyCells),
+      hours: writeHours(hall?.hours ?? [], locale),
       amenities: hall?.amenities ?? [],
-      retired: retire || !!hall?.retired,
+      retired: !!hall?.retired,
       reason: '',
+      ...told,
     },
     readable: values => read(values).refusals,
     toInput: values => ({
@@ -64,4 +71,15 @@ export function useHallForm(
     }),
     onDone,
   });
+
+  const {city, lat, lng} = form.form.watch();
+  const place = fromCells(
+    {...emptyCells, name: city, city, lat, lng},
+    findCity,
+  ).hall;
+  const doubt = place && farFromCity(place, cities);
+  return {
+    ...form,
+    placeWarning: doubt ? refusalMessage(doubt, locale) : undefined,
+  };
 }

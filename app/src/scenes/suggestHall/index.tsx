@@ -1,0 +1,70 @@
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Field, FieldError} from 'components/Field';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {SubmitBar} from 'components/SubmitBar';
+import {Text} from 'components/Text';
+import {useT} from 'i18n';
+import {CityPicker} from 'parts/CityPicker';
+import type {ReactNode} from 'react';
+import {useSuggestHall} from './useSuggestHall';
+
+export function SuggestHallScene(): ReactNode {
+  const t = useT();
+  const {form, locating, positionError, takePosition, goBack} =
+    useSuggestHall();
+  return (
+    <Screen
+      title={t('venues.missing.title')}
+      onBack={goBack}
+      footer={
+        <SubmitBar
+          label={t('common.send')}
+          busy={form.busy}
+          error={form.error}
+          onPress={form.submit}
+        />
+      }>
+      <Text tone="muted">{t('venues.missing.intro')}</Text>
+      <Field
+        label={t('venues.missing.name')}
+        autoCorrect={false}
+        {...form.field('name')}
+      />
+      <Section title={t('venues.missing.where')}>
+        {form.values.position ? (
+          <Banner tone="success" text={t('venues.missing.hereSet')}>
+            <Button
+              variant="outline"
+              online={false}
+              label={t('venues.missing.hereRemove')}
+              onPress={() => form.change('position', null)}
+            />
+          </Banner>
+        ) : (
+          <Button
+            variant="outline"
+            icon="locate-fixed"
+            online={false}
+            label={t('venues.missing.here')}
+            busy={locating}
+            onPress={takePosition}
+          />
+        )}
+        <FieldError text={positionError} />
+        <Field
+          label={t('venues.missing.address')}
+          hint={t('venues.missing.addressHint')}
+          {...form.field('address')}
+        />
+        <CityPicker
+          label={t('play.pick.city')}
+          value={form.values.cityId}
+          error={form.errorAt('cityId')}
+          onChange={id => form.change('cityId', id)}
+        />
+      </Section>
+    </Screen>
+  );
+}
