@@ -5,6 +5,7 @@ import {queueMail} from '../../src/platform/index.ts';
 import {readSettings} from '../../src/platform/settings.ts';
 import {openStore} from '../../src/platform/store.ts';
 import {features} from '../../src/features.ts';
+import {startServer} from '../../src/server.ts';
 import {deliveries, players} from '../../src/tables/index.ts';
 import {newDatabase} from '../support/databases.ts';
 import {startProcess, until} from '../support/index.ts';
@@ -30,12 +31,21 @@ async function start() {
   return {...running, sender};
 }
 
-const allSent = () =>
-  until(
+/** The next start after a fault. Nothing kills this one, so it is spared the seconds that a process takes to load. */
+async function sendTheRest() {
+  const server = await startServer({
+    settings: readSettings({
+      ...database.environment,
+      PORT: '0',
+      SMTP_URL: mails.url,
+    }),
+  });
+  await until(
     async () => (await store.db.$count(deliveries)) === 0,
     'all mail to be sent',
     90_000,
-  );
+  ).finally(() => server.close());
+}
 
 /** Stores a new player and their first mail together, as sign-up does. */
 const signUpDirectly = (email: string) =>
@@ -57,14 +67,13 @@ test('two processes that are killed at random lose no mail, and repeat only what
   const cluster = await Promise.all([start(), start()]);
   const killed = new Set<string>();
   mails.beforeReply = () => wait(randomInt(60));
-  async function killOverAndOver(at: number) {
+  async function killOverAndOver(first: (typeof cluster)[0]) {
     for (let kill = 0; kill < kills; kill++) {
-      const {sender, stop} = cluster[at]!;
+      const {sender, stop} = kill === 0 ? first : await start();
       await until(() => mails.received.some(mail => isFrom(mail, sender)));
       await wait(randomInt(800));
       await stop();
       killed.add(sender);
-      cluster[at] = await start();
     }
   }
   const isFrom = (mail: (typeof mails.received)[0], sender: string) =>
@@ -72,7 +81,7 @@ test('two processes that are killed at random lose no mail, and repeat only what
 
   const emails: string[] = [];
   let killing = true;
-  const faults = Promise.all([0, 1].map(killOverAndOver)).finally(
+  const faults = Promise.all(cluster.map(killOverAndOver)).finally(
     () => (killing = false),
   );
   while (killing) {
@@ -81,7 +90,7 @@ test('two processes that are killed at random lose no mail, and repeat only what
     await wait(50);
   }
   await faults;
-  await allSent();
+  await sendTheRest();
 
   const copies = Map.groupBy(mails.received, mail => mail.recipient);
   expect([...copies.keys()].sort()).toEqual(emails.sort());
@@ -114,8 +123,7 @@ test('a mail server that hangs holds up no request and no stop, and the mail goe
   mails.mood = 'working';
   // In place of waiting for the first retry.
   await store.db.update(deliveries).set({runAt: 0});
-  await start();
-  await allSent();
+  await sendTheRest();
   expect(waiting.map(({email}) => mails.take(email).length)).toEqual([
     2, 1, 1, 1, 1, 1,
   ]);

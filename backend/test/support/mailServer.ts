@@ -18,6 +18,7 @@ export async function startMailServer() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    greetingDelay: 0,
     onRcptTo(_, __, done) {
       mailServer.tries++;
       if (mailServer.mood !== 'hanging') {
