@@ -12,8 +12,6 @@ import {server} from './server';
 import {withShownPushes} from './shownPushes';
 
 const readerKey = 'steka.reader';
-/** The rest wait in the inbox. */
-const mostShownAtOnce = 5;
 
 export async function startLookout(reader: Reader): Promise<Outcome> {
   await attempt(() => storage.setItem(readerKey, JSON.stringify(reader)));
@@ -49,7 +47,7 @@ async function look(stored: string, token: string): Promise<void> {
     return data as Answer<Name>;
   }
 
-  const news = (await ask('myNews', {})).items.slice(0, mostShownAtOnce);
+  const {items: news} = await ask('myNews', {});
   await Promise.all(
     news.reverse().map(notice => showNotice(notice, reader.locale)),
   );

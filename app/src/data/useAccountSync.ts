@@ -1,6 +1,5 @@
 import {connection, sendWrite, useRead} from '@steka/client';
 import {useEffect} from 'react';
-import {pushGateway} from 'services/pushGateway';
 import {useMe} from './account';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {useSendKeptGames} from './keptGames/sending';
@@ -24,15 +23,6 @@ export function useAccountSync(): void {
   useEffect(() => dispatch(followPushPermission), [dispatch]);
 
   const writable = Boolean(me) && !me?.suspended && !offline;
-  useEffect(() => {
-    if (writable) {
-      pushGateway.registerToken().then(pushToken => {
-        const input = {pushToken};
-        dispatch(sendWrite({name: 'registerPushToken', input}));
-      });
-    }
-  }, [dispatch, playerId, writable]);
-
   // Only a change on this device is sent, so two phones in different languages do not undo each other.
   const stale = writable && me?.locale !== locale;
   useEffect(() => {

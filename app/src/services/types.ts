@@ -49,7 +49,7 @@ export type PushTarget = Pick<PushMessage, 'matchId'>;
 export interface PushGateway {
   permission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
-  /** The address of this device, to give to the server. */
+  /** The address of this device. With no push vendor to use it, it is never sent to the server. */
   registerToken(): Promise<string>;
   /** Shows a message now. */
   receiveMessage(message: PushMessage): Promise<GuardedOutcome>;

@@ -158,6 +158,18 @@ test('a host hears of each request once and in their language, with the app in t
   ]);
 });
 
+test('however many requests came between two looks, each is shown', async () => {
+  const host = await signUp('Host');
+  const match = await post(host);
+  await openAs(host);
+  const names = ['Anna', 'Babis', 'Cleo', 'Dora', 'Eleni', 'Fotis'];
+  for (const name of names) {
+    await ask(await signUp(name), match);
+  }
+  await wakeAfterRestart();
+  expect(shown()).toEqual(names.map(name => `${name} asks to join your game`));
+});
+
 test('the reminder to look gives way to “Still on?”, which goes with the match', async () => {
   const [host, joiner] = [await signUp('Host'), await signUp('Joiner')];
   const match = await post(host);

@@ -1,5 +1,4 @@
 import {api, enforce, Refused} from '@steka/core';
-import {eq} from 'drizzle-orm';
 import {saveCitySearches} from '../community/searches.ts';
 import {
   hasSpent,
@@ -10,7 +9,7 @@ import {
   type Route,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
-import {players, sessions} from '../tables/index.ts';
+import {players} from '../tables/index.ts';
 import {allowances, guessesOf} from './allowances.ts';
 import {refuseBarredEmail} from './barredEmails.ts';
 import {screenName} from './names.ts';
@@ -86,11 +85,5 @@ export const signInRoutes: Route[] = [
     await endSession(tx, caller.id, caller.sessionId);
     return {};
   }),
-  write(api.registerPushToken, async ({tx, caller, body}) => {
-    await tx.db
-      .update(sessions)
-      .set(body)
-      .where(eq(sessions.id, caller.sessionId));
-    return {};
-  }),
+  write(api.registerPushToken, async () => ({})),
 ];

@@ -88,7 +88,7 @@ export async function announce(
     union all select ${post.hostId}::uuid`;
   const recipients = sql`select player_id, kind from (${interested}) as interested
     join ${players} on ${players.id} = player_id
-    where ${inArray(players.category, welcome)} and player_id not in (${aware})`;
+    where ${inArray(players.category, welcome)} and not ${players.suspended} and player_id not in (${aware})`;
   const {rows: someone} = await tx.db.execute(
     sql`${recipients} and ${visibleTo(post.hostId, sql`player_id`)} limit 1`,
   );

@@ -1,11 +1,10 @@
 import {
   dataCredits,
-  fullDayName,
+  fullDayAndTime,
   hallName,
   matchTitle,
   playerName,
   scoreLine,
-  toHallTime,
   type Game,
   type HallSummary,
   type Instant,
@@ -68,7 +67,7 @@ function placeOf(hall: HallSummary, locale: Locale): string {
 /** The day is spelled out, since a chat keeps the preview for days. */
 function whenOf(match: Match, now: Instant, locale: Locale): string {
   const startAt = Date.parse(match.startAt);
-  const start = `${fullDayName(startAt, now, locale)}, ${toHallTime(startAt).time}`;
+  const start = fullDayAndTime(startAt, now, locale);
   return match.live && match.state === 'open' && startAt <= now
     ? `${words[locale].now} (${start})`
     : start;

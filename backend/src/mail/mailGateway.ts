@@ -1,4 +1,11 @@
-import {linkTo, noticeText, toHallTime, type Locale} from '@steka/core';
+import {
+  fullDayAndTime,
+  linkTo,
+  noticeText,
+  toHallTime,
+  type Locale,
+  type Notice,
+} from '@steka/core';
 import {byMail, type Transaction} from '../platform/index.ts';
 import {toMail, type Passage} from './letter.ts';
 import {issueMailLink} from './links.ts';
@@ -33,13 +40,17 @@ const words: Record<Locale, typeof en> = {
 /** The rest are in the inbox. */
 const mostPassages = 20;
 
+/** A mail may be read days later, when "Tomorrow" would mislead. */
+const textOf = ({now}: Transaction, notice: Notice, locale: Locale) =>
+  noticeText(notice, now, locale, fullDayAndTime);
+
 async function passageOf(
   tx: Transaction,
   {id: playerId, locale}: Recipient,
   {notice, group, question}: Push,
 ): Promise<Passage> {
   const say = words[locale];
-  const {title, body} = noticeText(notice, tx.now, locale);
+  const {title, body} = textOf(tx, notice, locale);
   const lines = body ? [body] : [];
   const {matchId} = notice;
   if (!matchId || !notice.match) {
@@ -91,7 +102,7 @@ export const mailGateway: PushGateway = {
       playerId,
       groups: [...new Set(pushes.map(({group}) => group))],
     });
-    const {title} = noticeText(pushes[0].notice, tx.now, locale);
+    const {title} = textOf(tx, pushes[0].notice, locale);
     const mail = toMail(email, locale, {
       subject:
         pushes.length > 1

@@ -3,12 +3,20 @@ import {
   isWorthMailing,
   limits,
   mailRules,
+  mailWaits,
   type MailPace,
 } from '@steka/core';
 import {and, eq, gt, lte} from 'drizzle-orm';
-import {loadMatches} from '../matches/load.ts';
-import {selectNoticesBySerial, toNotice} from '../notices/queries.ts';
-import type {Courier, Transaction} from '../platform/index.ts';
+import {withMatches} from '../matches/news.ts';
+import {selectNoticesBySerial, type NoticeRow} from '../notices/queries.ts';
+import {
+  hasLeft,
+  trySpend,
+  type Allowance,
+  type Courier,
+  type Parcel,
+  type Transaction,
+} from '../platform/index.ts';
 import {newGameMails, players} from '../tables/index.ts';
 import type {Push, PushGateway} from './pushGateway.ts';
 
@@ -22,25 +30,62 @@ const topicOf = ({notice: {kind, matchId, actor}}: Push): string =>
     actor?.id,
   ].join();
 
+const andOnceSent = (
+  parcel: Parcel,
+  record: (tx: Transaction) => Promise<unknown>,
+): Parcel => ({
+  ...parcel,
+  async onSent(tx) {
+    await parcel.onSent?.(tx);
+    await record(tx);
+  },
+});
+
+/** Editing a challenge or correcting a result can be done without end, and no block stops the latter. */
+const repeats: Allowance = {
+  name: 'repeatedMails',
+  max: limits.repeatedMailsPerDay,
+  per: days(1),
+};
+
+/** Null for what no other player can repeat at will. */
+const repeatKeyOf = ({playerId, kind, actorId}: NoticeRow): string | null =>
+  actorId && mailRules[kind]?.pace === 'ifUnread'
+    ? [playerId, kind, actorId].join()
+    : null;
+
+interface Candidate extends Push {
+  isDue: boolean;
+  repeatKey: string | null;
+}
+
 async function pushesThatHold(
-  {db, now}: Transaction,
+  tx: Transaction,
   player: Player,
   serials: number[],
-): Promise<Push[]> {
+): Promise<Candidate[]> {
+  const {db, now} = tx;
   const rows = await selectNoticesBySerial(db, player.id, serials);
-  const matchIds = [...new Set(rows.flatMap(({matchId}) => matchId ?? []))];
-  const wholes = await loadMatches(db, matchIds, player.id);
-  const pushes = rows.flatMap(row => {
-    const whole = wholes.find(({match}) => match.id === row.matchId);
+  const pushes: Candidate[] = [];
+  for (const {row, whole, notice} of await withMatches(db, player.id, rows)) {
     const rule = mailRules[row.kind];
-    if (!rule || !isWorthMailing(row, whole, player.mutedGroups, now)) {
-      return [];
+    const repeatKey = repeatKeyOf(row);
+    if (
+      rule &&
+      isWorthMailing(row, whole, player.mutedGroups, now) &&
+      (!repeatKey || (await hasLeft(tx, repeats, repeatKey)))
+    ) {
+      const until = whole?.match.stillOn?.releaseAt ?? null;
+      pushes.push({
+        notice,
+        group: rule.group,
+        question: rule.pace === 'atOnce' ? {until} : null,
+        isDue: row.createdAt + mailWaits[rule.pace] <= now,
+        repeatKey,
+      });
     }
-    const until = whole?.match.stillOn?.releaseAt ?? null;
-    const question = rule.pace === 'atOnce' ? {until} : null;
-    return {notice: toNotice(row), group: rule.group, question};
-  });
-  return [...new Map(pushes.map(push => [topicOf(push), push])).values()];
+  }
+  return pushes;
 }
 
 const courierOf =
@@ -55,10 +100,23 @@ const courierOf =
     }
     const {id, locale, email} = player;
     const serials = batch.flatMap(({noticeSerial}) => noticeSerial ?? []);
-    const [first, ...rest] = await pushesThatHold(tx, player, serials);
-    return first
-      ? gateway.prepare(tx, {id, locale, email}, [first, ...rest])
-      : null;
+    const pushes = await pushesThatHold(tx, player, serials);
+    const [first, ...rest] = new Map(
+      pushes.map(push => [topicOf(push), push]),
+    ).values();
+    // Those whose wait is not over may join a mail, but cause none.
+    if (!first || !pushes.some(({isDue}) => isDue)) {
+      return null;
+    }
+    const repeatKeys = new Set(pushes.flatMap(push => push.repeatKey ?? []));
+    return andOnceSent(
+      await gateway.prepare(tx, {id, locale, email}, [first, ...rest]),
+      async later => {
+        for (const key of repeatKeys) {
+          await trySpend(later, repeats, key);
+        }
+      },
+    );
   };
 
 /** What comes after the day's last mail stays in the inbox. */
@@ -76,12 +134,10 @@ const rationed =
     const parcel =
       sent < limits.newGameMailsPerDay ? await courier(tx, batch) : null;
     return (
-      parcel && {
-        ...parcel,
-        async onSent({db, now}) {
-          await db.insert(newGameMails).values({playerId, sentAt: now});
-        },
-      }
+      parcel &&
+      andOnceSent(parcel, ({db, now}) =>
+        db.insert(newGameMails).values({playerId, sentAt: now}),
+      )
     );
   };
 

@@ -12,6 +12,7 @@ import {
 import {notices} from '../tables/index.ts';
 import {
   countUnread,
+  countUnreadOfEach,
   markRead,
   selectBatch,
   selectInbox,
@@ -56,14 +57,21 @@ export const noticeFeature: Feature = {
     // Every process hears the signal and tells its own sockets. A closed app is reached from stored rows, in mail/.
     const playerIds =
       signal.playerIds?.filter(id => hub.hasPlayer(id)) ?? hub.playerIds();
-    if (playerIds.length > 0) {
-      for (const row of await selectBatch(db, {...signal, playerIds})) {
-        hub.toPlayer(row.playerId, {
-          type: 'notice',
-          notice: toNotice(row),
-          unreadNotices: await countUnread(db, row.playerId),
-        });
-      }
+    const rows =
+      playerIds.length > 0 ? await selectBatch(db, {...signal, playerIds}) : [];
+    if (rows.length === 0) {
+      return;
+    }
+    const unread = await countUnreadOfEach(
+      db,
+      rows.map(({playerId}) => playerId),
+    );
+    for (const row of rows) {
+      hub.toPlayer(row.playerId, {
+        type: 'notice',
+        notice: toNotice(row),
+        unreadNotices: unread.get(row.playerId) ?? 0,
+      });
     }
   },
 

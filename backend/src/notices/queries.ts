@@ -1,4 +1,10 @@
-import {toIso, unblockableKinds, type Notice} from '@steka/core';
+import {
+  announcementKinds,
+  toIso,
+  unblockableKinds,
+  type Instant,
+  type Notice,
+} from '@steka/core';
 import {
   and,
   count,
@@ -73,6 +79,23 @@ export const selectInbox = (
     .prepare('selectInbox')
     .execute();
 
+/** The newest first, but new games after all else, so that they never crowd out the player's own matters. */
+export const selectUnread = (
+  db: Db,
+  {playerId, since, limit}: {playerId: string; since: Instant; limit: number},
+): Promise<NoticeRow[]> =>
+  selectNotices(
+    db,
+    eq(notices.playerId, playerId),
+    not(notices.read),
+    gte(notices.createdAt, since),
+  )
+    .orderBy(
+      inArray(notices.kind, [...announcementKinds]),
+      desc(notices.serial),
+    )
+    .limit(limit);
+
 export const selectBatch = (
   db: Db,
   batch: {playerIds: string[]; batchId: string; firstSerial: number},
@@ -134,30 +157,33 @@ export async function markRead(
 /** The badge shows "99+" long before this. */
 const mostCounted = 1000;
 
-/** It runs for each connected player whom a post reaches, and building it takes longer than running it. */
-const selectUnread = prepared<{playerId: string}, {count: number}>(
-  'countUnreadNotices',
-  db =>
-    db.select({count: count()}).from(
-      db
-        .select({serial: notices.serial})
-        .from(notices)
-        .where(
-          and(
-            eq(notices.playerId, sql.placeholder('playerId')),
-            not(notices.read),
-            shown,
-          ),
-        )
-        .limit(mostCounted)
-        .as('unread'),
-    ),
-);
+/** It runs for each notice that is pushed, and building it takes longer than running it. */
+const selectUnreadCounts = prepared<
+  {playerIds: string[]},
+  {id: string; count: number}
+>('countUnreadNotices', db => {
+  const unread = db
+    .select({serial: notices.serial})
+    .from(notices)
+    .where(and(eq(notices.playerId, sql`reader.id`), not(notices.read), shown))
+    .limit(mostCounted)
+    .as('unread');
+  return sql`select reader.id, ${db.select({count: count()}).from(unread)} as count
+    from unnest(${sql.placeholder('playerIds')}::uuid[]) as reader (id)`;
+});
 
-export async function countUnread(db: Db, playerId: string): Promise<number> {
-  const [row] = await selectUnread(db, {playerId});
-  return row?.count ?? 0;
+export async function countUnreadOfEach(
+  db: Db,
+  playerIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await selectUnreadCounts(db, {
+    playerIds: [...new Set(playerIds)],
+  });
+  return new Map(rows.map(row => [row.id, row.count]));
 }
+
+export const countUnread = async (db: Db, playerId: string): Promise<number> =>
+  (await countUnreadOfEach(db, [playerId])).get(playerId) ?? 0;
 
 export function toNotice(row: NoticeRow): Notice {
   const {id, kind, matchId, read, detail, actor, match, hall} = row;

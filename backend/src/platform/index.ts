@@ -5,6 +5,7 @@ export type {PageInput, WrittenPage} from './http/writtenPages.ts';
 export {log, reportError} from './log.ts';
 export {decodeCursor, encodeCursor, toPage} from './paging.ts';
 export {
+  hasLeft,
   hasSpent,
   refund,
   spend,

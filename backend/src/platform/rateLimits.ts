@@ -1,5 +1,5 @@
 import {Refused, type RefusalCode} from '@steka/core';
-import {eq, inArray, lt, sql} from 'drizzle-orm';
+import {and, eq, gt, gte, inArray, lt, sql} from 'drizzle-orm';
 import {rateCounts} from '../tables/index.ts';
 import {prepared} from './database/prepared.ts';
 import {digest} from './secrets.ts';
@@ -82,6 +82,20 @@ export async function hasSpent(
 ): Promise<boolean> {
   const mine = eq(rateCounts.key, keyOf(allowance, key));
   return (await tx.db.$count(rateCounts, mine)) > 0;
+}
+
+/** Whether one more use would be allowed. It counts none. */
+export async function hasLeft(
+  tx: Transaction,
+  allowance: Allowance,
+  key: string,
+): Promise<boolean> {
+  const usedUp = and(
+    eq(rateCounts.key, keyOf(allowance, key)),
+    gte(rateCounts.used, allowance.max),
+    gt(rateCounts.resetsAt, tx.now),
+  );
+  return (await tx.db.$count(rateCounts, usedUp)) === 0;
 }
 
 /** Takes back uses, where only failures should count. */

@@ -19,6 +19,7 @@ export const sessions = pgTable(
     id: randomId(),
     tokenHash: text().notNull().unique(),
     playerId: playerId(),
+    /** Only the first release wrote it. */
     pushToken: text(),
     /** Right to within two days. */
     usedAt: instant().notNull(),

@@ -189,3 +189,9 @@ describe('guessing', () => {
     }
   });
 });
+
+test('a push token is still taken, and not kept', async () => {
+  const ana = await server.player();
+  await ana.call('registerPushToken', {pushToken: 'local:made-up'});
+  expect(await tablesHolding(server.db, 'local:made-up')).toEqual([]);
+});

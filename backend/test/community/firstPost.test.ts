@@ -132,3 +132,30 @@ test('a waking phone is given only notices that are unread, fresh and still true
   await asker.call('readNotices', {upToId: challenge!.id});
   expect((await asker.call('myNews')).items).toEqual([]);
 });
+
+test('new games do not crowd a request out of what a waking phone is given', async () => {
+  const [host, asker] = await pair();
+  const posters = await players(3);
+  const {id} = await post(host);
+  await asker.call('askToJoin', {id});
+  for (const poster of posters) {
+    await host.call('follow', {id: poster.id});
+    for (let day = 1; day <= 7; day++) {
+      await post(poster, {startAt: server.in(days(day))});
+    }
+  }
+  await server.settle();
+  expect((await host.call('myNews')).items.map(({kind}) => kind)).toEqual([
+    ...Array(limits.newGamesShownAtOnce).fill('postByFollowed'),
+    'requestReceived',
+  ]);
+});
+
+test('a suspended player, who could not join, hears of no new game', async () => {
+  const [host, fan] = await pair();
+  await fan.call('follow', {id: host.id});
+  const moderator = await server.moderator();
+  await moderator.call('suspendPlayer', {id: fan.id, reason: 'Made-up reason'});
+  await postOpen(host);
+  expect(await noticesOf(fan)).toEqual([]);
+});

@@ -46,6 +46,12 @@ test('a link lasts a week, and a new one can be asked for', async () => {
   expect(await verify(tokenIn(fresh!, 'verify'))).toBe('verified');
 });
 
+test('a suspended player can still verify their email, and so hear what is said of them', async () => {
+  const [ana, moderator] = [await server.player(), await server.moderator()];
+  await moderator.call('suspendPlayer', {id: ana.id, reason: 'Made-up reason'});
+  expect(await ana.call('sendVerification')).toEqual({byMail: true});
+});
+
 test('an email changes only once the new address is verified, and the old one is told and loses its links', async () => {
   const ana = await verified();
   const email = 'ana.new@example.com';

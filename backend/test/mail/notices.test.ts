@@ -1,4 +1,4 @@
-import {days, hours, minutes} from '@steka/core';
+import {days, fullDayName, hours, minutes, toHallTime} from '@steka/core';
 import {expect, test} from 'vitest';
 import {deliveries} from '../../src/tables/index.ts';
 import {gamesOn, win} from '../support/games.ts';
@@ -96,6 +96,62 @@ test('nothing goes to an unverified address, or for a notice that was read', asy
   await reader.call('readNotices', {upToId: items[0]!.id});
   expect(await subjectsAfter(minutes(2), stranger)).toEqual([]);
   expect(await mailFor(reader)).toEqual([]);
+});
+
+test('a notice that was read does not cut short the next one’s 2 minutes', async () => {
+  const [host, [ben, cleo]] = [await verified(), await games.pair()];
+  const {id} = await games.post(host);
+  await ben.call('askToJoin', {id});
+  const {items} = await host.call('myNotices');
+  await host.call('readNotices', {upToId: items[0]!.id});
+  await server.advance(minutes(2) - 1000);
+  await cleo.call('askToJoin', {id});
+  expect(await subjectsAfter(1000, host)).toEqual([]);
+  expect(await subjectsAfter(minutes(2) - 1000, host)).toHaveLength(1);
+  await host.call('cancelMatch', {id});
+});
+
+test('a challenge is mailed as it stands, with its day spelled out, and editing it on and on is no flood', async () => {
+  const [ana, ben] = [await verified(), await server.player()];
+  const challenge = {mode: 'direct', challengedId: ana.id} as const;
+  const {id} = await games.post(ben, challenge);
+  const {id: hallId} = await server.hall({name: 'Other Hall'});
+  const startAt = server.in(days(1) + hours(1));
+  const edited = await games.terms({...challenge, hallId, startAt});
+  await ben.call('editMatch', {id, ...edited});
+  await server.advance(minutes(2));
+  const [mail] = await mailFor(ana);
+  expect(mail!.subject).toContain('challenges you');
+  expect(mail!.text).not.toMatch(/Test Hall|Tomorrow/);
+  const at = Date.parse(startAt);
+  expect(mail!.text).toContain(
+    `${fullDayName(at, server.now(), 'en')}, ${toHallTime(at).time} · Other Hall`,
+  );
+
+  const counts = [];
+  for (let edit = 0; edit < 6; edit++) {
+    await ben.call('editMatch', {id, ...edited, note: `Take ${edit}`});
+    counts.push((await subjectsAfter(minutes(2), ana)).length);
+  }
+  expect(counts).toEqual([1, 1, 1, 1, 0, 0]);
+  await ben.call('cancelMatch', {id});
+  expect(await subjectsAfter(minutes(2), ana)).toEqual([
+    'The match was cancelled',
+  ]);
+});
+
+test('a new game is not mailed once it has left the starred hall or its host is booked', async () => {
+  const [fan, [host, rival]] = [await verified(), await games.pair()];
+  const {id: hallId} = await server.hall();
+  await fan.call('starHall', {id: hallId});
+  const {id} = await games.postOpen(host, {hallId});
+  await host.call('editMatch', {id, ...(await games.terms({mode: 'open'}))});
+  expect(await subjectsAfter(minutes(2), fan)).toEqual([]);
+
+  const startAt = server.in(days(2));
+  await games.postOpen(host, {hallId, startAt});
+  await games.seat(rival, host, {startAt});
+  expect(await subjectsAfter(minutes(2), fan)).toEqual([]);
 });
 
 test('new games take at most three mails in any 24 hours, and hold up no other mail', async () => {

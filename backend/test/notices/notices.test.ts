@@ -1,6 +1,6 @@
 import {days, type NewNotice, type NoticeKind} from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {countUnread} from '../../src/notices/queries.ts';
 import {sendNotices, sendNoticeToAll} from '../../src/notices/send.ts';
 import {plainPost} from '../support/games.ts';
@@ -168,6 +168,22 @@ test('a notice to many reaches each once, and neither its actor nor anyone block
     [],
     [],
   ]);
+});
+
+test('each connected player is pushed their own unread count, and one query counts for all', async () => {
+  const [ana, ben] = [await server.player(), await server.player()];
+  await send(noticeTo(ben, 'verifiedEarned'));
+  await server.settle();
+  const sockets = [await ana.socket(), await ben.socket()];
+  const queries = vi.spyOn(server.db, 'send');
+  await send(noticeTo(ana, 'inviteUsed'), noticeTo(ben, 'inviteUsed'));
+  expect(
+    await Promise.all(sockets.map(socket => socket.next('notice'))),
+  ).toMatchObject([{unreadNotices: 1}, {unreadNotices: 2}]);
+  expect(
+    queries.mock.calls.filter(([{name}]) => name === 'countUnreadNotices'),
+  ).toHaveLength(1);
+  queries.mockRestore();
 });
 
 test('notices are cleared out after 180 days', async () => {

@@ -39,7 +39,7 @@ export const noticeApi = {
     path: '/me/news',
     access: 'player',
     summary:
-      'Of the latest notices, those that are unread and still true, newest first',
+      'The latest notices that are unread and still true, with only a few new games, newest first',
     answer: page(notice),
   },
   readNotices: {

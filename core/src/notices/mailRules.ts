@@ -14,6 +14,8 @@ import {
   matchIsOn,
   mayTakeSeat,
   noShowStands,
+  postIsOffered,
+  postStillFits,
   proposalWaits,
   questionWaits,
   requestWaits,
@@ -54,18 +56,18 @@ const question: MailRule = {
   pace: 'atOnce',
   holds: questionWaits,
 };
-const newGame: MailRule = {
+const newGame = (holds: Holds): MailRule => ({
   group: 'newGames',
   pace: 'fewADay',
-  holds: mayTakeSeat,
-};
+  holds,
+});
 const inboxOnly = null;
 
 /** Mail is for what needs an answer or changes a plan. */
 export const mailRules: Record<NoticeKind, MailRule | null> = {
-  postAtStarredHall: newGame,
-  postByFollowed: newGame,
-  postForSavedSearch: newGame,
+  postAtStarredHall: newGame(postStillFits),
+  postByFollowed: newGame(postIsOffered),
+  postForSavedSearch: newGame(postStillFits),
 
   requestReceived: ifUnread('requests', requestWaits),
   timeRequested: ifUnread('requests', timeRequestWaits),

@@ -1,3 +1,5 @@
+import {isOn} from '../matches/beforeTheGame.ts';
+import {plays} from '../matches/update.ts';
 import type {WholeMatch} from '../matches/wholeMatch.ts';
 import type {NoticeKind} from '../terms/notices.ts';
 import {days, type Instant} from '../time/durations.ts';
@@ -9,7 +11,7 @@ import {
   type StoredNotice,
 } from './stillHolds.ts';
 
-const freshFor = days(2);
+export const newsLasts = days(2);
 
 const beforeTheGame: Holds = (whole, notice, now) =>
   matchIsOn(whole, notice, now) && now < whole.match.startAt;
@@ -31,5 +33,9 @@ export function isNews(
     kind === 'stillOn' && detail === 'answered'
       ? beforeTheGame
       : (phoneRules[kind] ?? mailRules[kind]?.holds ?? always);
-  return now - createdAt < freshFor && (!whole || holds(whole, notice, now));
+  return now - createdAt < newsLasts && (!whole || holds(whole, notice, now));
 }
+
+/** Where the player may still go to the game, a notice that arrives late must name its present time and hall. */
+export const mayStillPlay = (whole: WholeMatch, playerId: string): boolean =>
+  whole.match.state === 'open' || (isOn(whole) && plays(whole.match, playerId));

@@ -8,10 +8,16 @@ import {closesAt} from '../matches/seat.ts';
 import {plays} from '../matches/update.ts';
 import type {MatchEntry, WholeMatch} from '../matches/wholeMatch.ts';
 import {lateCodes} from '../terms/matches.ts';
+import type {Game} from '../terms/games.ts';
 import type {NewNotice} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
 
-export type StoredNotice = NewNotice & {createdAt: Instant};
+/** `hallId` and `game` are the match's when the notice was sent. */
+export type StoredNotice = NewNotice & {
+  createdAt: Instant;
+  hallId: string | null;
+  game: Game | null;
+};
 
 export type Holds = (
   whole: WholeMatch,
@@ -36,6 +42,16 @@ export const isLeftOut: Holds = (whole, {playerId}) =>
 
 export const mayTakeSeat: Holds = (whole, notice, now) =>
   seatIsFree(whole, notice, now) && isLeftOut(whole, notice, now);
+
+export const postIsOffered: Holds = (whole, notice, now) =>
+  mayTakeSeat(whole, notice, now) && !whole.match.hostBooked;
+
+/** An edit may have taken the post away from the star or the search that it fitted. */
+export const postStillFits: Holds = (whole, notice, now) =>
+  postIsOffered(whole, notice, now) &&
+  whole.match.hallId === (notice.hallId ?? whole.match.hallId) &&
+  (notice.kind === 'postAtStarredHall' ||
+    whole.match.game === (notice.game ?? whole.match.game));
 
 export const seatWentElsewhere: Holds = (whole, notice, now) =>
   isOn(whole) && isLeftOut(whole, notice, now);

@@ -37,6 +37,10 @@ export const limits = {
   follows: 1000,
   playerReportsPerDay: 20,
   newGameMailsPerDay: 3,
+  /** Of one kind of notice, that one player causes another. */
+  repeatedMailsPerDay: 5,
+  /** By a phone that wakes with the app closed. */
+  newGamesShownAtOnce: 3,
   suggestedPlayers: 4,
   fakesAtOnce: 100,
   rankingRows: 20,

@@ -59,3 +59,12 @@ export function shortDayName(
 export function dayAndTime(at: Instant, now: Instant, locale: Locale): string {
   return `${dayName(at, now, locale)}, ${toHallTime(at).time}`;
 }
+
+/** "Thursday 11 March, 20:00", for what may be read days later. */
+export function fullDayAndTime(
+  at: Instant,
+  now: Instant,
+  locale: Locale,
+): string {
+  return `${fullDayName(at, now, locale)}, ${toHallTime(at).time}`;
+}

@@ -260,6 +260,7 @@ export function noticeText(
   notice: Notice,
   now: Instant,
   locale: Locale,
+  nameStart = dayAndTime,
 ): {title: string; body: string} {
   const details: Record<string, string> = {
     ...messageNames[locale],
@@ -274,7 +275,7 @@ export function noticeText(
   const blanks = {
     name: () => notice.actor?.displayName ?? unnamed[locale],
     detail: () => detail ?? '',
-    start: () => dayAndTime(Date.parse(notice.detail ?? ''), now, locale),
+    start: () => nameStart(Date.parse(notice.detail ?? ''), now, locale),
   };
   const title = {en, el}[locale].replace(
     /\{(name|detail|start)\}/g,
@@ -284,7 +285,7 @@ export function noticeText(
   const parts = match
     ? [
         gameNames[locale][match.game],
-        dayAndTime(Date.parse(match.startAt), now, locale),
+        nameStart(Date.parse(match.startAt), now, locale),
         hallName(match.hall, locale),
       ]
     : [];

@@ -22,6 +22,7 @@ const openToSuspended: Endpoint[] = [
   api.deleteAccount,
   api.readNotices,
   api.switchMail,
+  api.sendVerification,
   api.registerPushToken,
 ];
 

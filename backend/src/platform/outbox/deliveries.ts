@@ -30,7 +30,7 @@ export interface Parcel {
   onSent?(tx: Transaction): Promise<void>;
 }
 
-/** Makes one parcel of a player's deliveries of one kind, or null if none is worth sending any more. */
+/** Makes one parcel of a player's deliveries of one kind, or null if none that is due is worth sending any more. */
 export type Courier = (
   tx: Transaction,
   batch: [Delivery, ...Delivery[]],
@@ -155,6 +155,19 @@ export const lockClaimed = (
 
 export async function finish({db}: Transaction, ids: string[]): Promise<void> {
   await db.delete(deliveries).where(inArray(deliveries.id, ids));
+}
+
+/** Ends those that were due when their courier found nothing to send. The others wait for their own turn. */
+export async function finishDue(
+  {db}: Transaction,
+  ids: string[],
+  checkedAt: Instant,
+): Promise<void> {
+  const inBatch = inArray(deliveries.id, ids);
+  await db
+    .delete(deliveries)
+    .where(and(inBatch, lte(deliveries.runAt, checkedAt)));
+  await db.update(deliveries).set({claimedBy: null}).where(inBatch);
 }
 
 /** The newest of a batch sets the wait, so that it does not inherit an older one's long back-off. */

@@ -9,6 +9,7 @@ import type {Store, Transaction} from '../store.ts';
 import {
   claimBatch,
   finish,
+  finishDue,
   isAnyDue,
   lockClaimed,
   postpone,
@@ -130,17 +131,21 @@ export class Outbox {
 
   /** Gives what to write down. */
   async #send(ids: string[]): Promise<(tx: Transaction) => Promise<void>> {
+    const checkedAt = this.#store.clock();
     const parcel = await this.#store.transaction(async tx => {
       const [first, ...rest] = await lockClaimed(tx, ids);
       return first && this.#couriers[first.kind]?.(tx, [first, ...rest]);
     });
-    await parcel?.send(
+    if (!parcel) {
+      return tx => finishDue(tx, ids, checkedAt);
+    }
+    await parcel.send(
       this.#store.settings,
       AbortSignal.any([this.#cutOff.signal, AbortSignal.timeout(longestSend)]),
     );
     return async tx => {
       await finish(tx, ids);
-      await parcel?.onSent?.(tx);
+      await parcel.onSent?.(tx);
     };
   }
 }
