@@ -75,3 +75,22 @@ test('a long list whose next page was lost goes on once the signal is back', asy
   await expect.poll(scrolledToLast, {intervals: [100]}).toBe(1);
   expect(lost).toBe(1);
 });
+
+test('the sheet of a proposal whose answer is lost closes once the proposal shows', async ({
+  anna,
+  babis,
+  open,
+  post,
+}) => {
+  const {id} = await post(anna, {mode: 'open'});
+  await babis.call('claimMatch', {id});
+  const page = await open(anna, `/match/${id}`);
+  await button(page, 'Change the time').tap();
+  await radio(page, '21:30').tap();
+  const giveSignalBack = await loseAnswerTo(page, '/proposal');
+  await button(page, 'Propose 21:30').tap();
+  await expect(text(page, 'Offline').first()).toBeVisible();
+  await giveSignalBack();
+  await expect(text(page, 'You proposed: Today, 21:30')).toBeVisible();
+  await expect(button(page, 'Propose 21:30')).toHaveCount(0);
+});

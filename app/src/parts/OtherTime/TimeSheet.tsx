@@ -17,7 +17,7 @@ import {PlanWarnings} from 'parts/PlanWarnings';
 import {joining} from 'parts/SeatActions/joining';
 import {WhenPicker, type When} from 'parts/WhenPicker';
 import {instantOf} from 'parts/WhenPicker/choices';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {haptic} from 'services/haptics';
 import {useStartName} from './useStartName';
 
@@ -45,6 +45,15 @@ export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
   const at = instantOf(when);
   const refusal = at === null ? null : otherStartRefusal(at, current, now);
   const startAt = at === null || refusal ? undefined : toIso(at);
+
+  // The match shows the proposal, even if its answer was lost.
+  const stands =
+    sent === when && startAt && match.proposal?.startAt === startAt;
+  useEffect(() => {
+    if (stands) {
+      onClose();
+    }
+  }, [stands, onClose]);
 
   async function send(): Promise<void> {
     setSent(when);
