@@ -3,6 +3,7 @@ import {
   linkTo,
   noticeText,
   toHallTime,
+  writtenPage,
   type Locale,
   type Notice,
 } from '@steka/core';
@@ -77,10 +78,11 @@ async function passageOf(
       ? [...lines, say.answerBy(toHallTime(question.until).time)]
       : lines,
     link: {label: say.answer, url},
-    choices: [
-      {label: say.yes, url: `${url}?choice=yes`},
-      {label: say.no, url: `${url}?choice=no`},
-    ],
+    // The page opens signed out, where it would follow the browser's language.
+    choices: (['yes', 'no'] as const).map(choice => ({
+      label: say[choice],
+      url: `${url}?choice=${choice}&${writtenPage.language}=${locale}`,
+    })),
   };
 }
 

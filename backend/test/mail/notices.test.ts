@@ -49,6 +49,7 @@ test('two players whose apps are closed hear of each move, from the post to the 
   await server.advance(hours(2) - minutes(4));
   const [question] = await mailFor(joiner);
   expect(question!.html).toContain('Ναι, θα έρθω');
+  expect(question!.html).toContain('?choice=yes&amp;lang=el"');
   const token = tokenIn(question!, 'answer');
   await server.guest.call('answerByMail', {token, on: true});
 
