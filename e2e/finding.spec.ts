@@ -1,4 +1,4 @@
-import {days, hours} from '@steka/core';
+import {days, hours, minutes, toHallTime} from '@steka/core';
 import {eq} from 'drizzle-orm';
 import {halls} from '../backend/src/tables/index.ts';
 import {gamesOn, raceToFive} from '../backend/test/support/games.ts';
@@ -8,6 +8,7 @@ import {
   radio,
   sampleHallId,
   tab,
+  tapNotification,
   test,
   text,
 } from './support/index.ts';
@@ -190,4 +191,67 @@ test('a paused slot offers to cancel tonight’s game, and can be edited', async
   await button(page, 'Save slot').tap();
   await expect(text(page, 'Thursday 21:00')).toBeVisible();
   await expect(text(page, 'Bring chalk')).toBeVisible();
+});
+
+test('the notification of a skipped week opens Weekly slots', async ({
+  server,
+  open,
+  advance,
+}) => {
+  const host = await server.player();
+  const {id: hallId} = await server.hall();
+  await host.call('createSlot', {
+    weekday: 2,
+    time: '11:00',
+    template: {...raceToFive, hallId, mode: 'pick'},
+  });
+  await server.db
+    .update(halls)
+    .set({retired: true})
+    .where(eq(halls.id, hallId));
+  const page = await open(host);
+  await advance(minutes(61));
+  await tapNotification(page);
+  await expect(text(page, 'Tuesday 11:00')).toBeVisible();
+  await expect(page).toHaveURL('/slots');
+});
+
+test('the chosen city’s games open offline, however many other feeds were seen since', async ({
+  server,
+  open,
+  post,
+}) => {
+  const {id: hallId} = await server.hall({
+    name: 'Pier Hall',
+    cityId: 'thessaloniki',
+    lat: 40.63,
+    lng: 22.94,
+  });
+  await post(await server.player(), {hallId});
+  const page = await open(await server.player());
+  const card = button(page, /Pier Hall/);
+  await button(page, 'Athens').tap();
+  await radio(page, 'Thessaloniki').tap();
+  await expect(card).toBeVisible();
+
+  // Each day fetches two feeds, and eight are kept.
+  for (const day of ['Tomorrow', 'Wed', 'Thu', 'Fri', 'Sat']) {
+    await page
+      .getByRole('group', {name: 'Filters'})
+      .getByRole('button')
+      .nth(1)
+      .tap();
+    await radio(page, new RegExp(`^${day}`)).tap();
+    await expect(button(page, 'Clear filters')).toBeVisible();
+  }
+  const {date} = toHallTime(server.now() + days(5));
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('persist:steka')))
+    .toContain(date);
+
+  await page.route('**/api/**', route => route.abort());
+  await page.routeWebSocket('**/api/**', () => {});
+  await page.reload();
+  await expect(button(page, 'Thessaloniki')).toBeVisible();
+  await expect(card).toBeVisible();
 });

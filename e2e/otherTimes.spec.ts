@@ -98,6 +98,7 @@ test('a booked host’s post leaves the feed and comes back, and Requests says w
   await expect(text(page, 'Table four')).toBeHidden();
   const hosts = await open(host, `/match/${id}`);
   await expect(text(hosts, 'On hold: you have another match')).toBeVisible();
+  await expect(text(hosts, /Your other match: Today, \d\d:\d\d/)).toBeVisible();
   await button(hosts, 'Edit').tap();
   await expect(
     text(hosts, 'You have another match within 2 hours (Today, 20:00)'),

@@ -93,7 +93,7 @@ test('on a phone, a new player signs up, posts a game, finds it in the feed, ope
   await act(() =>
     DeviceEventEmitter.emit('app.notifee.notification-event', {
       type: EventType.PRESS,
-      detail: {notification: {data: {matchId: feed.items[0].id}}},
+      detail: {notification: {data: {path: `/match/${feed.items[0].id}`}}},
     }),
   );
   await screen.findByText('No requests yet');

@@ -1,5 +1,5 @@
 /// <reference lib="webworker" />
-import {aboutRoot, linkRoots} from '@steka/core';
+import {aboutRoot} from '@steka/core';
 import {
   addRoute,
   cleanupOutdatedCaches,
@@ -44,7 +44,7 @@ self.addEventListener('activate', event =>
   event.waitUntil(self.clients.claim()),
 );
 
-async function openTarget(target: {matchId: string | null}): Promise<void> {
+async function openTarget(target: {path: string}): Promise<void> {
   const tab = (await self.clients.matchAll({type: 'window'})).find(
     ({url}) => !notTheApp.some(path => path.test(new URL(url).pathname)),
   );
@@ -52,9 +52,7 @@ async function openTarget(target: {matchId: string | null}): Promise<void> {
     tab.postMessage(target);
     await tab.focus();
   } else {
-    await self.clients.openWindow(
-      target.matchId ? `/${linkRoots.match}/${target.matchId}` : '/',
-    );
+    await self.clients.openWindow(target.path);
   }
 }
 

@@ -21,8 +21,10 @@ update matches set case_opened_at = coalesce(case_opened_at, reported_at) from r
 UPDATE "matches" m SET "host_booked" = true WHERE "state" = 'open' AND EXISTS (
   SELECT FROM "match_sides" s WHERE s."player_id" = m."host_id" AND s."booked" AND abs(s."start_at" - m."start_at") < 7200000);
 --> statement-breakpoint
-UPDATE "matches" SET "hall_retired" = true
-  WHERE "state" IN ('open', 'confirmed') AND "hall_id" IN (SELECT "id" FROM "halls" WHERE "retired");
+-- The server ends the posts at halls that were retired earlier, and tells their players, as soon as it starts.
+insert into timers (kind, subject_id, due_at, run_at)
+select distinct 'hall', hall_id::text, 0, 0 from matches
+where state in ('open', 'confirmed') and hall_id in (select id from halls where retired);
 --> statement-breakpoint
 -- A host's late cancel ended the match, which so still names the opponent; a joiner's opponent was its host.
 update late_cancels set opponent_id = case when host_id = player_id then matches.opponent_id else host_id end

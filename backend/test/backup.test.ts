@@ -1,9 +1,16 @@
 import fs from 'node:fs';
-import {join} from 'node:path';
+import {dirname, join} from 'node:path';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import {recordRulesVersion} from '@steka/core';
-import {sql} from 'drizzle-orm';
-import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {eq, sql} from 'drizzle-orm';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {restoreBackup} from '../src/backup/restore.ts';
 import {writeBackup} from '../src/backup/write.ts';
 import type {Engine} from '../src/platform/database/engine.ts';
@@ -11,7 +18,7 @@ import {knownMigrations} from '../src/platform/database/migrate.ts';
 import {readSettings} from '../src/platform/settings.ts';
 import {openEngine} from '../src/platform/store.ts';
 import {startServer} from '../src/server.ts';
-import {records} from '../src/tables/index.ts';
+import {matches, notices, records} from '../src/tables/index.ts';
 import {contentsOf} from './operations/contents.ts';
 import {Client, newDatabase, temporaryFolder} from './support/index.ts';
 
@@ -65,6 +72,42 @@ test.each(releases)('the data of %s opens and can be played on', async name => {
   } finally {
     await server.close();
   }
+});
+
+test('posts at halls that were retired under 0.1.0 end, and their players are told', async () => {
+  const file = join(temporaryFolder(), 'retired.jsonl.gz');
+  onTestFinished(() => fs.rmSync(dirname(file), {recursive: true}));
+  const released = fs.readFileSync(join(fixtures, 'release-0.1.0.jsonl.gz'));
+  fs.writeFileSync(
+    file,
+    gzipSync(
+      gunzipSync(released)
+        .toString()
+        .replaceAll('"sample","false"]', '"sample","true"]'),
+    ),
+  );
+  const engine = await openEngine(settings());
+  const {createdAt} = await restoreBackup(engine, file, {replace: true});
+  const posts = await engine.db.$count(matches, eq(matches.state, 'open'));
+  await engine.close();
+  const server = await startServer({
+    settings: settings(),
+    clock: () => Date.parse(createdAt),
+  });
+  onTestFinished(() => server.close());
+  await server.runDueWork();
+
+  const {db} = server.store;
+  expect(posts).toBeGreaterThan(0);
+  expect(await db.$count(matches, eq(matches.ending, 'hallRetired'))).toBe(
+    posts,
+  );
+  expect(
+    await db.$count(notices, eq(notices.kind, 'postHallRetired')),
+  ).toBeGreaterThanOrEqual(posts);
+  expect(
+    await db.$count(notices, eq(notices.kind, 'matchHallRetired')),
+  ).toBeGreaterThan(0);
 });
 
 describe('a backup', () => {

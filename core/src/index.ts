@@ -2,6 +2,7 @@ export * from './contract/index.ts';
 export * from './matches/index.ts';
 export * from './notices/mailRules.ts';
 export * from './notices/news.ts';
+export * from './notices/paths.ts';
 export {isSeatedSince} from './notices/stillHolds.ts';
 export * from './places/index.ts';
 export * from './records/index.ts';

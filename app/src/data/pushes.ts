@@ -1,5 +1,6 @@
 import {
   hours,
+  noticePath,
   noticeText,
   type Instant,
   type Locale,
@@ -34,7 +35,7 @@ function toMessage(
   return {
     id: kind === 'stillOn' ? `stillOn:${matchId}` : notice.id,
     kind,
-    matchId,
+    path: noticePath(notice),
     locale,
     ...noticeText(notice, shownAt, locale),
   };

@@ -55,15 +55,6 @@ export function leaveSignIn(): void {
   resume = undefined;
 }
 
-/** Where a tap on a notice leads. */
-export function openNotice(matchId: string | null): void {
-  if (matchId) {
-    root.navigate('Match', {id: matchId});
-  } else {
-    root.navigate('Tabs', {screen: 'Profile'}, {pop: true});
-  }
-}
-
 /** After sign-out the tabs remain. An expired session keeps its scene, and what was typed there, beneath sign-in. */
 export function leaveAccountScenes(expired: boolean): void {
   if (expired) {

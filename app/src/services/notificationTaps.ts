@@ -31,9 +31,9 @@ function open(notification: Notification): void {
   }
   waitingTap = openTarget ? null : notification;
   if (openTarget) {
-    const matchId = notification.data?.matchId;
+    const path = notification.data?.path;
     opened.add(stamp);
-    openTarget({matchId: typeof matchId === 'string' ? matchId : null});
+    openTarget({path: typeof path === 'string' ? path : '/'});
     attempt(async () => {
       const all = new Set([...(await openedEarlier()), ...opened]);
       await storage.setItem(

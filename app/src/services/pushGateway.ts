@@ -51,7 +51,7 @@ function asPlainText(text: string): string {
 }
 
 function deliver(
-  {id, kind, locale, title, body, matchId}: PushMessage,
+  {id, kind, locale, title, body, path}: PushMessage,
   send: (notification: Notification) => Promise<string>,
 ): Promise<GuardedOutcome> {
   return orElse<GuardedOutcome>('failed', async () => {
@@ -65,7 +65,7 @@ function deliver(
       id,
       title: asPlainText(title),
       body: asPlainText(body),
-      data: {stamp: randomId(), ...(matchId && {matchId})},
+      data: {stamp: randomId(), path},
       android: {
         channelId: channel.id,
         smallIcon: 'ic_notification',

@@ -47,11 +47,11 @@ async function show({
   title,
   body,
   locale,
-  matchId,
+  path,
 }: PushMessage): Promise<void> {
   unschedule(id);
   const worker = await navigator.serviceWorker.ready;
-  const data: PushTarget = {matchId};
+  const data: PushTarget = {path};
   await worker.showNotification(title, {
     body,
     data,

@@ -41,10 +41,11 @@ export interface PushMessage {
   title: string;
   body: string;
   locale: Locale;
-  matchId: string | null;
+  /** The address in the app that a tap opens. */
+  path: string;
 }
 
-export type PushTarget = Pick<PushMessage, 'matchId'>;
+export type PushTarget = Pick<PushMessage, 'path'>;
 
 export interface PushGateway {
   permission(): Promise<PushPermission>;

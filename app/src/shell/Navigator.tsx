@@ -9,7 +9,6 @@ import {useAppSelector} from 'data/hooks';
 import {listen} from 'data/listeners';
 import {
   leaveAccountScenes,
-  openNotice,
   openSignIn,
   root,
   expectNewcomer,
@@ -24,9 +23,9 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {screens} from 'scenes/screens';
-import {pushGateway} from 'services/pushGateway';
 import {makeStyles, useTheme, widest} from 'theme';
 import {linking, stackRoutes} from './linking';
+import {NotificationTaps} from './NotificationTaps';
 import {SceneFrame} from './SceneFrame';
 import {Tabs} from './Tabs';
 
@@ -57,12 +56,6 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {...base, colors: {...base.colors, background: colors.screen}};
   }, [scheme, colors]);
-
-  useEffect(() => {
-    if (ready) {
-      return pushGateway.onOpenTarget(({matchId}) => openNotice(matchId));
-    }
-  }, [ready]);
 
   useEffect(
     () => listen({actionCreator: signInWanted, effect: () => openSignIn()}),
@@ -117,6 +110,7 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
               />
             ))}
           </Stack.Navigator>
+          {ready && <NotificationTaps />}
         </NavigationContainer>
       </View>
     </View>

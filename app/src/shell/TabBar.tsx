@@ -53,7 +53,12 @@ export function TabBar({
               }
               style={styles.tab}>
               <Icon name={icons[name]} size={22} tone={tone} />
-              <Text variant="caption" weight="bold" tone={tone} maxScale={1.2}>
+              <Text
+                variant="caption"
+                weight="bold"
+                tone={tone}
+                maxScale={1.2}
+                center>
                 {label}
               </Text>
               {count > 0 && (
@@ -82,7 +87,13 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     backgroundColor: colors.header,
   },
   tabs: {flexDirection: 'row'},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm},
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: space.sm,
+  },
   count: {
     position: 'absolute',
     top: space.xs,

@@ -85,7 +85,7 @@ describe('notifications', () => {
     title: 'Still on?',
     body: '',
     locale: 'en',
-    matchId: 'm1',
+    path: '/match/m1',
   };
 
   function withPermission(permission: NotificationPermission) {
@@ -118,7 +118,7 @@ describe('notifications', () => {
     await jest.advanceTimersByTimeAsync(1);
     expect(shown).toHaveBeenCalledWith(
       'Still on?',
-      expect.objectContaining({tag: 'n1', data: {matchId: 'm1'}}),
+      expect.objectContaining({tag: 'n1', data: {path: '/match/m1'}}),
     );
   });
 

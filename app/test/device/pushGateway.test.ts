@@ -20,7 +20,7 @@ const message: PushMessage = {
   title: 'Ισχύει ο αγώνας;',
   body: '9-Ball',
   locale: 'el',
-  matchId: 'm1',
+  path: '/match/m1',
 };
 const later = Date.now() + 3_600_000;
 
@@ -82,7 +82,7 @@ test('a message is shown with its match, on Android in a channel named in its la
   expect(native.displayNotification.mock.calls[0]?.[0]).toMatchObject({
     id: message.id,
     title: message.title,
-    data: {matchId: 'm1'},
+    data: {path: '/match/m1'},
     ...(android && {
       android: {
         channelId: 'newGames',
@@ -191,7 +191,7 @@ describe('a tap', () => {
     inForeground({...press, type: EventType.DISMISSED});
     inForeground(press);
     inBackground({...press, detail: {notification: {id: 'n2'}}});
-    expect(opened()).toEqual([{matchId: 'm1'}, {matchId: null}]);
+    expect(opened()).toEqual([{path: '/match/m1'}, {path: '/'}]);
     stop();
   });
 
@@ -201,14 +201,17 @@ describe('a tap', () => {
     first.stop();
     const second = await listen();
     second.stop();
-    expect([first.opened(), second.opened()]).toEqual([[{matchId: 'm1'}], []]);
+    expect([first.opened(), second.opened()]).toEqual([
+      [{path: '/match/m1'}],
+      [],
+    ]);
   });
 
   test('that comes by two routes is opened once', async () => {
     const {opened, stop} = await listen();
     inBackground(press);
     stop();
-    expect(opened()).toEqual([{matchId: 'm1'}]);
+    expect(opened()).toEqual([{path: '/match/m1'}]);
   });
 
   test('is not opened again when the process is started afresh', async () => {
@@ -233,6 +236,6 @@ describe('a tap', () => {
   test('that started the app is asked for on Android, which may send no event', async () => {
     const {opened, stop} = await listen();
     stop();
-    expect(opened()).toEqual(android ? [{matchId: 'm1'}] : []);
+    expect(opened()).toEqual(android ? [{path: '/match/m1'}] : []);
   });
 });

@@ -48,3 +48,17 @@ test('another time is offered around the one that does not suit', () => {
   );
   expect(times).toEqual(['18:30', '19:30', '20:00', '20:30', '21:00', '22:00']);
 });
+
+test('other days are offered around a match that is weeks away', () => {
+  const daysAround = (date: string) =>
+    choicesAhead(
+      {date, time: ''},
+      fromHallTime(today, '10:00'),
+      [],
+      fromHallTime(date, '19:00'),
+    ).days;
+  expect(daysAround(today)[0]).toBe(today);
+  expect(daysAround('2027-04-10')).toEqual(
+    ['07', '08', '09', '10', '11', '12', '13'].map(day => `2027-04-${day}`),
+  );
+});

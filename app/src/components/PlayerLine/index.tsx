@@ -14,10 +14,17 @@ interface Props {
   onPress?: () => void;
   /** Beside the line and outside its touch area, as a menu button must be. */
   trailing?: ReactNode;
+  /** Without reliability, for a row that has a count of its own. */
+  nameOnly?: boolean;
 }
 
 /** Reliability stands under the name, whatever their lengths, so the eye finds it in one place on every card. */
-export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
+export function PlayerLine({
+  player,
+  onPress,
+  trailing,
+  nameOnly,
+}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
@@ -40,7 +47,7 @@ export function PlayerLine({player, onPress, trailing}: Props): ReactNode {
       label={t('common.verified')}
     />
   );
-  const reliability = !player.former && (
+  const reliability = !player.former && !nameOnly && (
     <Text variant="small" tone="muted">
       {percent === null
         ? t('common.newPlayer')

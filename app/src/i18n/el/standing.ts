@@ -23,7 +23,7 @@ export const standing: Translation<typeof english> = {
     text: 'Περιμένεις την απάντηση του διοργανωτή.',
   },
   askedForTime: {
-    title: 'Ζήτησες: {{when}}',
+    title: 'Ζήτησες άλλη ώρα: {{when}}',
     text: 'Περιμένεις την απάντηση του διοργανωτή.',
   },
   timeDeclined: {
@@ -52,7 +52,7 @@ export const standing: Translation<typeof english> = {
   },
   hostBooked: {
     title: 'Η ώρα δεν είναι πια διαθέσιμη',
-    text: 'Ο διοργανωτής δεν μπορεί πια αυτή την ώρα. Μπορείς να ζητήσεις άλλη.',
+    text: 'Ο διοργανωτής δεν μπορεί πια τότε. Μπορείς να ζητήσεις άλλη ώρα.',
   },
   hallRetired: {
     title: 'Ακυρώθηκε',

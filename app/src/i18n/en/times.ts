@@ -13,6 +13,7 @@ export const times = {
     send: 'Propose {{when}}',
     done: 'Your opponent has been asked',
   },
+  otherMatch: 'Your other match: {{when}}.',
   choose: 'Choose a time',
   asksFor: 'Asks for {{when}}',
   acceptFor: 'Accept for {{when}}',

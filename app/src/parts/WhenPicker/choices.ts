@@ -65,6 +65,13 @@ function timesAround(
     .map(near => near.time);
 }
 
+/** The coming week, or the one around a start that lies further off. */
+function weekOnOffer(soonest: string, around?: Instant): string[] {
+  const centred = around ? addDays(toHallTime(around).date, -3) : soonest;
+  const first = centred > soonest ? centred : soonest;
+  return [0, 1, 2, 3, 4, 5, 6].map(offset => addDays(first, offset));
+}
+
 /** Offers only starts that can be posted: once the day's play has begun, the next half hour leads. */
 export function choicesAhead(
   value: When,
@@ -85,7 +92,7 @@ export function choicesAhead(
     ? timesAround(around, day, likely)
     : [...leading, ...likely];
   return {
-    days: [0, 1, 2, 3, 4, 5, 6].map(offset => addDays(soonest.date, offset)),
+    days: weekOnOffer(soonest.date, around),
     times: [...new Set(times)].filter(time => !passed(day, time)).sort(),
     onDay: date => ({
       date,

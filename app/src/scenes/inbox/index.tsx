@@ -1,7 +1,8 @@
+import {useLinkTo} from '@react-navigation/native';
 import {
   dayName,
+  noticePath,
   noticeText,
-  skippedSlotKinds,
   toHallTime,
   type Notice,
 } from '@steka/core';
@@ -14,7 +15,6 @@ import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {openNotice} from 'navigation/root';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTightSpace} from 'theme';
@@ -28,22 +28,11 @@ export function InboxScene(): ReactNode {
   const locale = useLocale();
 
   const navigation = useAppNavigation();
+  const linkTo = useLinkTo();
   const {notices, isNew, now} = useInbox();
 
   const dayOf = (notice?: Notice): string =>
     notice ? dayName(Date.parse(notice.createdAt), now, locale) : '';
-
-  function open({kind, matchId, actor, detail}: Notice): void {
-    if (kind === 'inviteUsed' && actor) {
-      navigation.navigate('Player', {id: actor.id});
-    } else if (skippedSlotKinds.some(skipped => skipped === kind)) {
-      navigation.navigate('Slots');
-    } else if (kind === 'hallListed' && detail) {
-      navigation.navigate('Hall', {id: detail});
-    } else {
-      openNotice(matchId);
-    }
-  }
 
   function renderNotice(notice: Notice, index: number): ReactNode {
     const {title, body} = noticeText(notice, now, locale);
@@ -52,17 +41,13 @@ export function InboxScene(): ReactNode {
         {dayOf(notice) !== dayOf(notices.items[index - 1]) && (
           <Section title={dayOf(notice)} />
         )}
-        <Card accent={isNew(notice)} onPress={() => open(notice)}>
+        <Card accent={isNew(notice)} onPress={() => linkTo(noticePath(notice))}>
           <View style={[styles.notice, !tight && styles.row]}>
             {tight ? null : notice.match ? (
               <BallMark game={notice.match.game} size={32} />
             ) : (
               <Icon
-                name={
-                  notice.matchId || notice.kind.startsWith('hall')
-                    ? 'bell'
-                    : 'award'
-                }
+                name={notice.kind.endsWith('Earned') ? 'award' : 'bell'}
                 size={32}
                 tone="gold"
               />

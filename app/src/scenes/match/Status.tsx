@@ -2,6 +2,7 @@ import {playerName} from '@steka/core';
 import {Banner, type BannerTone} from 'components/Banner';
 import {useLocale, useT} from 'i18n';
 import {useStartName} from 'parts/OtherTime/useStartName';
+import {useOwnClash} from 'parts/PlanWarnings/useOwnClash';
 import {standingOf, type Standing} from 'parts/SeatActions/standing';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
 import {EarlyYes} from 'parts/StillOnPrompt/EarlyYes';
@@ -32,10 +33,15 @@ export function Status({view}: {view: MatchView}): ReactNode {
   const stillOnText = useStillOnText(match);
   const standing = standingOf(match, myId);
   const reopened = useMatchNews(match);
-  const when = useStartName()(
-    match.myRequest?.startAt ?? match.startAt,
-    match.startAt,
+  const nameOf = useStartName();
+  const clashAt = useOwnClash(
+    view.hosting && match.hostBooked ? Date.parse(match.startAt) : null,
+    match.id,
   );
+  const because = clashAt
+    ? ` ${t('times.otherMatch', {when: nameOf(clashAt)})}`
+    : '';
+  const when = nameOf(match.myRequest?.startAt ?? match.startAt, match.startAt);
   const name = others[0] ? playerName(others[0], locale) : '';
 
   if (match.actions.includes('answerStillOn')) {
@@ -53,7 +59,7 @@ export function Status({view}: {view: MatchView}): ReactNode {
         title={t(`play.standing.${standing}.title`, {when})}
         text={
           (standing === 'confirmed' && stillOnText) ||
-          t(`play.standing.${standing}.text`, {name})
+          t(`play.standing.${standing}.text`, {name}) + because
         }>
         <EarlyYes announce match={match} />
       </Banner>

@@ -43,6 +43,7 @@ export function RankingsScene(): ReactNode {
         own={player.id === myId}
         menu={<PlayerMenu player={player} context="rankings" />}>
         <PlayerLine
+          nameOnly
           player={player}
           onPress={() => navigate('Player', {id: player.id})}
         />
