@@ -12,6 +12,7 @@ import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {followTheme} from 'services/appearance';
 import {crashReports} from 'services/crashReports';
 import {GestureRoot} from 'services/GestureRoot';
 import {followLook} from 'services/pageLook';
@@ -39,6 +40,7 @@ function Shell({firstLink}: Props): ReactNode {
     i18n.changeLanguage(locale);
     followLook(locale, scheme);
   }, [locale, scheme]);
+  useLayoutEffect(() => followTheme(theme), [theme]);
 
   return (
     <ThemeProvider scheme={scheme}>

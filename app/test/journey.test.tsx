@@ -12,7 +12,7 @@ import {newGame} from 'data/keptGames/opening';
 import {keptGames} from 'data/keptGames/slice';
 import {root} from 'navigation/root';
 import {usualChoice} from 'parts/GamePicker';
-import {AppRegistry, DeviceEventEmitter} from 'react-native';
+import {Appearance, AppRegistry, DeviceEventEmitter} from 'react-native';
 import {buildInfo} from 'services/buildInfo';
 import {tokenStore} from 'services/tokenStore';
 import {stackRoutes} from 'shell/linking';
@@ -54,6 +54,7 @@ const fill = async (label: string, text: string) =>
 test('on a phone, a new player signs up, posts a game, finds it in the feed, opens it from a notification and visits each screen', async () => {
   const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
   const register = jest.spyOn(AppRegistry, 'registerComponent');
+  const setTheme = jest.spyOn(Appearance, 'setColorScheme');
   jest.requireActual('../index');
   const [name, provideApp] = register.mock.calls[0]!;
   expect(name).toBe('Steka');
@@ -126,6 +127,11 @@ test('on a phone, a new player signs up, posts a game, finds it in the feed, ope
     await act(() => root.reset({routes: [{name: route, params}]}));
     await drawn();
   }
+
+  await act(() => root.reset({routes: [{name: 'Settings'}]}));
+  expect(setTheme).toHaveBeenLastCalledWith('auto');
+  await press('radio', 'Light');
+  expect(setTheme).toHaveBeenLastCalledWith('light');
 
   // The store takes the server's address as it loads, so it cannot be imported above.
   const {store} = jest.requireActual<typeof import('data/store')>('data/store');

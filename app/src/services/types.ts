@@ -123,6 +123,9 @@ export type SaveFile = (file: {
   text: string;
 }) => Promise<Outcome>;
 
+/** Gives the chosen theme to what the phone draws itself, such as its dialogs and bars. */
+export type FollowTheme = (theme: 'system' | 'dark' | 'light') => void;
+
 export type CopyText = (text: string) => Promise<Outcome>;
 
 export type Feedback = 'tick' | 'thud' | 'success' | 'error';

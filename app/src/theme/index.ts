@@ -7,4 +7,4 @@ export {
   type TextVariant,
   type Weight,
 } from './tokens';
-export {typeStyle, useTightSpace} from './typography';
+export {inputTypeStyle, typeStyle, useTightSpace} from './typography';

@@ -1,4 +1,4 @@
-import {useWindowDimensions} from 'react-native';
+import {Platform, useWindowDimensions} from 'react-native';
 import {fontFamily, textSize, useTextScale} from './lettering';
 import {fonts, typeScale, type TextVariant, type Weight} from './tokens';
 
@@ -13,6 +13,14 @@ export function typeStyle(
     fontSize: textSize(size, maxScale),
     lineHeight: textSize(line, maxScale),
   };
+}
+
+/** For a `TextInput`. iOS centres a `Text` in its line height, but sets an input's text at the bottom of it. */
+export function inputTypeStyle(
+  variant: TextVariant,
+): Partial<ReturnType<typeof typeStyle>> {
+  const {lineHeight, ...font} = typeStyle(variant);
+  return Platform.OS === 'ios' ? font : {...font, lineHeight};
 }
 
 const narrowestRoomyWidth = 280;

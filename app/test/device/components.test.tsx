@@ -1,10 +1,15 @@
 import {beforeEach, describe, expect, jest, test} from '@jest/globals';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Banner} from 'components/Banner';
 import {DateTimeField} from 'components/DateTimeField';
+import {Field} from 'components/Field';
 import {HallMap, mapAvailable} from 'components/HallMap';
 import {Surface} from 'components/HallMap/Surface';
 import {QrScanner} from 'components/QrScanner';
-import {Linking, Platform} from 'react-native';
+import {SubmitBar} from 'components/SubmitBar';
+import {NumberInput} from 'parts/ScoreEditor/NumberInput';
+import {useStyles as useScoreStyles} from 'parts/ScoreEditor/styles';
+import {AccessibilityInfo, Linking, Platform, StyleSheet} from 'react-native';
 import {phone} from '../support/phone';
 
 const android = Platform.OS === 'android';
@@ -159,4 +164,45 @@ describe('the scanner', () => {
     await fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
     expect(hosts('Camera')).toHaveLength(1);
   });
+});
+
+test('VoiceOver is told once why a form was refused, and TalkBack is left to its live regions', async () => {
+  const form = (refused: boolean) => (
+    <>
+      <Banner text="Only a hint" />
+      <Field label="Note" error={refused ? 'Please rephrase' : undefined} />
+      <Banner tone="error" text={refused ? 'Too far' : undefined} />
+      <SubmitBar
+        label="Post"
+        onPress={() => {}}
+        busy={false}
+        error={refused ? 'Seat taken' : undefined}
+      />
+    </>
+  );
+  await render(form(false));
+  await screen.rerender(form(true));
+  await screen.rerender(form(true));
+  const {calls} = jest.mocked(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).mock;
+  expect(calls.map(([text]) => text)).toEqual(
+    android ? [] : ['Please rephrase', 'Too far', 'Seat taken'],
+  );
+});
+
+test('an input has no line height on iOS, where it would push the text off centre', async () => {
+  function Numeral() {
+    return <NumberInput aria-label="Score" style={useScoreStyles().numeral} />;
+  }
+  await render(
+    <>
+      <Numeral />
+      <Field label="Note" />
+    </>,
+  );
+  for (const label of ['Score', 'Note']) {
+    const style = StyleSheet.flatten(screen.getByLabelText(label).props.style);
+    expect('lineHeight' in style).toBe(android);
+  }
 });

@@ -1,6 +1,9 @@
 import {beforeAll, describe, expect, test} from '@jest/globals';
+import {account} from 'i18n/el/account';
 import {statSync} from 'node:fs';
 import path from 'node:path';
+import {setTimeout as wait} from 'node:timers/promises';
+import {startBundle} from '../support/barePhone';
 import {
   inApp,
   inModules,
@@ -8,6 +11,7 @@ import {
   run,
   runNode,
   scratchFolder,
+  withoutComments,
 } from '../support/tools';
 
 const folder = scratchFolder();
@@ -23,9 +27,6 @@ const missingOnPhones = [
   /\bURL\.(canParse|parse)\b/,
   /\b(crypto|document|localStorage|navigator|window)\.[a-z]\w+[.(]/,
 ];
-
-const withoutComments = (code: string) =>
-  code.replace(/\/\*[^]*?\*\/|^\s*\/\/.*/gm, '');
 
 // One is built with crash reports and one without.
 describe.each([
@@ -76,13 +77,44 @@ describe.each([
     ).toBeNull();
   });
 
-  test('starts its background handlers, and leaves the app until a screen is wanted', () => {
-    const entry = read(bundle)
-      .split('\n__d(')
-      .find(code => code.includes("registerComponent('Steka'"));
-    expect(entry).toMatch(/\.hearTaps\)?\(\)/);
-    expect(entry).toContain('.backgroundTask.define(');
-    expect(entry).toMatch(/'Steka', .*\(_dependencyMap\[\d+\]\)\.App\b/);
+  test('does its background work and hears a tap with no screen, and then draws one', async () => {
+    const stored = new Map([['steka.backgroundTask', 'yes']]);
+    const phone = startBundle(read(bundle), 'el', stored);
+    const until = async (holds: () => boolean) => {
+      const end = Date.now() + 60_000;
+      while (!holds() && phone.faults.length === 0 && Date.now() < end) {
+        await wait(20);
+      }
+      expect(phone.faults).toEqual([]);
+    };
+    const tap = {type: 1, detail: {notification: {id: 'early tap'}}};
+    const tapEvent = 'app.notifee.notification-event';
+    try {
+      if (platform === 'android') {
+        phone.appRegistry.startHeadlessTask(1, tapEvent, tap);
+        phone.appRegistry.startHeadlessTask(2, 'BackgroundFetch', {
+          taskId: 'fetch',
+        });
+      } else {
+        phone.emit(`${tapEvent}-background`, tap);
+      }
+      await until(() => phone.calls.length > 0);
+      expect(phone.calls[0]).toBe(
+        platform === 'android' ? 'finish' : 'configure',
+      );
+      expect(phone.texts()).toEqual([]);
+
+      phone.appRegistry.runApplication('Steka', {
+        rootTag: 11,
+        initialProps: {},
+      });
+      await until(() => phone.texts().includes(account.tabs.Discover));
+      expect(phone.texts()).toContain(account.tabs.Discover);
+      await until(() => stored.has('steka.openedTaps'));
+      expect(stored.get('steka.openedTaps')).toContain('early tap');
+    } finally {
+      phone.stop();
+    }
   });
 
   test('holds nothing meant for the browser or the other phone', () => {

@@ -1,5 +1,6 @@
 import {jest} from '@jest/globals';
 import {NativeModules} from 'react-native';
+import {leaveOutWhatHermesLacks} from './hermes';
 import {phone} from './phone';
 
 Object.assign(NativeModules, phone);
@@ -25,18 +26,4 @@ jest.mock(
     ).default,
 );
 
-// Hermes lacks these, so code that needs them must fail here too.
-for (const name of [
-  'DisplayNames',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-]) {
-  Reflect.deleteProperty(Intl, name);
-}
-Reflect.deleteProperty(globalThis, 'crypto');
-Reflect.deleteProperty(globalThis, 'Iterator');
-Reflect.deleteProperty(Array, 'fromAsync');
-Reflect.deleteProperty(Array.prototype, 'toSorted');
+leaveOutWhatHermesLacks(globalThis);

@@ -36,3 +36,6 @@ export function scratchFolder() {
   afterAll(() => rmSync(folder, {recursive: true, force: true}));
   return folder;
 }
+
+export const withoutComments = (code: string) =>
+  code.replace(/\/\*[^]*?\*\/|^\s*\/\/.*/gm, '');

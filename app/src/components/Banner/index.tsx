@@ -1,6 +1,7 @@
 import {Icon, type IconName} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
 import {Text, type Tone} from 'components/Text';
+import {useVoiceOver} from 'components/Text/useVoiceOver';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTightSpace, useTheme} from 'theme';
@@ -20,6 +21,8 @@ interface Props {
   title?: string;
   tone?: BannerTone;
   icon?: IconName;
+  /** Its owner tells screen readers of it. */
+  silent?: boolean;
   /** Buttons under the text. */
   children?: ReactNode;
 }
@@ -29,12 +32,15 @@ export function Banner({
   title,
   tone = 'info',
   icon,
+  silent,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const {colors} = useTheme();
   const tight = useTightSpace();
   const look = looks[tone];
+  // The other tones stand on a screen from the start, and are read in their turn.
+  useVoiceOver(!silent && ['error', 'success'].includes(tone) && text);
   if (!text) {
     return null;
   }

@@ -3,6 +3,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Layout';
 import {Text} from 'components/Text';
+import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
 import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
@@ -25,6 +26,7 @@ export function FieldError({
 }: {
   text: string | null | undefined;
 }): ReactNode {
+  useVoiceOver(text);
   return text ? (
     <Text role="alert" aria-live="polite" variant="small" tone="accentText">
       {text}

@@ -1,4 +1,4 @@
-import {makeStyles, typeStyle} from 'theme';
+import {makeStyles, inputTypeStyle} from 'theme';
 
 export const useStyles = makeStyles(({colors, space, radius}) => ({
   box: {
@@ -23,8 +23,8 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  body: typeStyle('body'),
-  heading: typeStyle('heading'),
+  body: inputTypeStyle('body'),
+  heading: inputTypeStyle('heading'),
   multiline: {minHeight: 96, textAlignVertical: 'top'},
   counter: {flexShrink: 0},
 }));

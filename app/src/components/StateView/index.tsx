@@ -2,6 +2,7 @@ import type {Refusal} from '@steka/core';
 import {Button, type ButtonProps} from 'components/Button';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
@@ -33,6 +34,7 @@ export function StateView({
 }: LoadState & {empty?: EmptyState}): ReactNode {
   const styles = useStyles();
   const {colors} = useTheme();
+  useVoiceOver(error);
   const t = useT();
   if (loading) {
     return (

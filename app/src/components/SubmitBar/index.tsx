@@ -1,5 +1,6 @@
 import {Button, ButtonRow} from 'components/Button';
 import {Text} from 'components/Text';
+import {useVoiceOver} from 'components/Text/useVoiceOver';
 import type {ReactNode} from 'react';
 
 interface Props {
@@ -30,6 +31,7 @@ export function SubmitBar({
   // An unfinished form is no fault, so only a failed try is red.
   const failed = problem && !blocked;
   const line = problem ?? hint;
+  useVoiceOver(failed && problem);
   return (
     <>
       {line && (

@@ -46,7 +46,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
       {toast && (
         <View style={[styles.place, {top: insets.top + space.md}]}>
           <View style={styles.toast}>
-            <Banner {...toast} />
+            <Banner silent {...toast} />
           </View>
         </View>
       )}

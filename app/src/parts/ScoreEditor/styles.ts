@@ -1,11 +1,11 @@
-import {makeStyles, typeScale, typeStyle} from 'theme';
+import {makeStyles, typeScale, inputTypeStyle} from 'theme';
 
 export const useStyles = makeStyles(({colors, space, radius, touch}) => ({
   panels: {flexDirection: 'row', gap: space.sm},
   panel: {flex: 1, gap: space.sm, padding: 10, borderRadius: radius.xl},
   name: {flexGrow: 1, marginBottom: -space.xs},
   numeral: {
-    ...typeStyle('scoreboard'),
+    ...inputTypeStyle('scoreboard'),
     width: '100%',
     height: typeScale.scoreboard.line,
     padding: 0,
@@ -51,7 +51,7 @@ export const useStyles = makeStyles(({colors, space, radius, touch}) => ({
     marginBottom: -space.sm,
   },
   detailInput: {
-    ...typeStyle('heading'),
+    ...inputTypeStyle('heading'),
     width: '100%',
     minHeight: touch,
     paddingHorizontal: 10,

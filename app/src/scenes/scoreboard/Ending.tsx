@@ -3,6 +3,7 @@ import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Layout';
 import {Text} from 'components/Text';
+import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
@@ -55,6 +56,7 @@ export function Ending({table}: {table: Table}): ReactNode {
   const sendLabel = ending.asAnother
     ? 'scoreboard.delivery.logInstead'
     : 'results.send';
+  useVoiceOver(news?.text);
   return (
     <ScrollView
       tabIndex={0}

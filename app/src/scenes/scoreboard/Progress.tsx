@@ -1,5 +1,6 @@
 import {inningOf, isInPlay} from '@steka/core';
 import {Text} from 'components/Text';
+import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -31,6 +32,7 @@ export function Progress({table}: {table: Table}): ReactNode {
   }
 
   const headline = news();
+  useVoiceOver(headline);
   const unit =
     discipline === 'pool' ? 'frame' : counting ? 'inning' : 'innings';
   return (
