@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {issueResetLink} from '../backend/src/accounts/resetLinks.ts';
 import {button, expect, radio, tab, test, text} from './support/index.ts';
+import {loseAnswerTo} from './support/signal.ts';
 
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', {name, exact: true});
@@ -68,25 +69,37 @@ test('a forgotten password is reset with a moderator’s link, which works once'
 }) => {
   const player = await server.player();
   const page = await open(null, '/sign-in');
+  await field(page, 'Email').fill('mistyped@example.com');
   await button(page, 'Forgot your password?').tap();
+  await expect(button(page, 'Send link')).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue('mistyped@example.com');
   await field(page, 'Email').fill(player.email);
   await button(page, 'Send link').tap();
   await expect(text(page, 'Ask a moderator')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(field(page, 'Email')).toHaveValue(player.email);
 
-  const link = await server.store.work(work => issueResetLink(work, player.id));
-  async function reset() {
-    await page.goto(link);
-    await field(page, 'New password').fill(newPassword);
-    await button(page, 'Set password').tap();
-  }
-  await reset();
+  const otherPhone = await open(player, '/settings/password');
+  await expect(field(otherPhone, 'Current password')).toBeVisible();
+  const link = await server.store.transaction(tx =>
+    issueResetLink(tx, player.id),
+  );
+  await page.goto(link);
+  await field(page, 'New password').fill(newPassword);
+  await button(page, 'Set password').tap();
   await field(page, 'Email').fill(player.email);
   await field(page, 'Password').fill(newPassword);
   await button(page, 'Sign in').tap();
   await expect(button(page, 'Post game')).toBeVisible();
 
-  await reset();
+  await expect(text(otherPhone, 'You were signed out')).toBeVisible();
+  await button(otherPhone, 'Back').tap();
+  await expect(text(otherPhone, 'Sign in to play')).toBeVisible();
+  await expect(field(otherPhone, 'Current password')).toBeHidden();
+
+  await page.goto(link);
   await expect(text(page, 'This link is used or too old')).toBeVisible();
+  await expect(field(page, 'New password')).toBeHidden();
   await expect(button(page, 'Ask for a new link')).toBeVisible();
 });
 
@@ -103,4 +116,35 @@ test('deleting the account leaves a guest in Discover', async ({
   await tab(page, 'Matches').tap();
   await expect(text(page, 'Sign in to play')).toBeVisible();
   expect(await player.refusal('me')).toMatchObject({status: 401});
+});
+
+test('a deletion whose answer is lost is told once the signal is back', async ({
+  server,
+  open,
+}) => {
+  const player = await server.player();
+  const page = await open(player, '/settings/delete');
+  await field(page, 'Password').fill(player.password);
+  const giveSignalBack = await loseAnswerTo(page, '/me');
+  await button(page, 'Delete my account').tap();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  expect(await player.refusal('me')).toMatchObject({status: 401});
+  await giveSignalBack();
+  await expect(text(page, 'Your account is deleted')).toBeVisible();
+  await expect(button(page, 'Post game')).toBeVisible();
+  await expect(button(page, 'Delete my account')).toBeHidden();
+});
+
+test('a report names the player, also one who is blocked', async ({
+  server,
+  open,
+}) => {
+  const player = await server.player();
+  const {id} = await server.player({displayName: 'Orestis'});
+  const page = await open(player, `/player/${id}/report`);
+  await expect(text(page, 'You are reporting Orestis')).toBeVisible();
+  await player.call('block', {id});
+  await page.goto('/blocked');
+  await button(page, 'Report').tap();
+  await expect(text(page, 'You are reporting Orestis')).toBeVisible();
 });

@@ -55,6 +55,7 @@ CREATE TABLE "server_keys" (
 );
 --> statement-breakpoint
 DROP INDEX "invites_one_unused";--> statement-breakpoint
+ALTER TABLE "name_keys" ADD COLUMN "version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "player_reports" ADD COLUMN "evidence" jsonb;--> statement-breakpoint
 ALTER TABLE "slots" ADD COLUMN "last_match_id" uuid;--> statement-breakpoint
 ALTER TABLE "slots" ADD COLUMN "last_start_at" bigint;--> statement-breakpoint
@@ -99,6 +100,7 @@ CREATE INDEX "mail_links_expires_at_index" ON "mail_links" USING btree ("expires
 CREATE INDEX "new_game_mails_player_id_index" ON "new_game_mails" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "new_game_mails_sent_at_index" ON "new_game_mails" USING btree ("sent_at");--> statement-breakpoint
 ALTER TABLE "late_cancels" ADD CONSTRAINT "late_cancels_opponent_id_players_id_fk" FOREIGN KEY ("opponent_id") REFERENCES "public"."players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "name_keys_version_index" ON "name_keys" USING btree ("version");--> statement-breakpoint
 CREATE INDEX "matches_posted_by_city" ON "matches" USING btree ("city_id","discipline","created_at") WHERE mode <> 'direct' and source <> 'logged';--> statement-breakpoint
 CREATE INDEX "matches_challenges" ON "matches" USING btree ("challenged_id") WHERE challenged_id is not null;--> statement-breakpoint
 CREATE INDEX "no_show_reports_reporter_id_index" ON "no_show_reports" USING btree ("reporter_id");--> statement-breakpoint

@@ -30,6 +30,14 @@ test.each([
   ['Μιχάλης', 'michalis mihalis mixalhs mic'],
   ['Αντώνης', 'antonis adonis andonis an'],
   ['Μαρία-Ελένη Παπά', 'ελενη papa'],
+  ['Ηλίας', 'ilias hlias elias el'],
+  ['Elias Economou', 'Ηλίας Οικονόμου oikonomou'],
+  ['Οικονομίδης', 'economidis econ'],
+  ['Χατζής', 'hadjis hatzis chatzis xatzhs hadzis had'],
+  ['Hadjis', 'Χατζής hatzis'],
+  ['Δημητρίου Ειρήνη', 'demetriou irene'],
+  ['Ηρακλής Αγγέλου', 'herakl anghelou'],
+  ['Γεράσιμος Καλογερόπουλος', 'yerasimos caloyeropoulos'],
   ['José', 'jose JOSÉ'],
 ])('%s is found by %s', (name, searches) => {
   expect(searches.split(' ').filter(search => !finds(search, name))).toEqual(

@@ -11,7 +11,7 @@ export const guestViews = {
   ],
   SignUp: [['/sign-up', 'Όνομα παίκτη']],
   ForgotPassword: [['/forgot-password', 'Γράψε το email']],
-  ResetPassword: [['/reset/made-up', 'Θα αποσυνδεθείς']],
+  ResetPassword: [['/reset/made-up', 'Ζήτα νέο σύνδεσμο']],
   VerifyEmail: [
     ['/verify/made-up', 'Ένα πάτημα ακόμη'],
     ['/verify/made-up', 'έληξε', 'Επιβεβαίωσε'],

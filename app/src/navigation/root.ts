@@ -57,9 +57,13 @@ export function leaveSignIn(): void {
 
 /** After sign-out the tabs remain. An expired session keeps its scene, and what was typed there, beneath sign-in. */
 export function leaveAccountScenes(expired: boolean): void {
+  if (!root.isReady()) {
+    return;
+  }
   if (expired) {
-    openSignIn();
-  } else if (root.isReady()) {
+    resume = undefined;
+    root.navigate('SignIn', {after: 'expiry'});
+  } else {
     root.reset({routes: [{name: 'Tabs'}]});
   }
 }

@@ -91,7 +91,11 @@ export const tabs = {
 export const screens = {
   // The way in
   Welcome: screen('welcome', WelcomeScene, 'anyone'),
-  SignIn: screen('sign-in', SignInScene, 'anyone'),
+  SignIn: screen<{after?: 'expiry'} | undefined>(
+    'sign-in',
+    SignInScene,
+    'anyone',
+  ),
   SignUp: screen('sign-up', SignUpScene, 'anyone'),
   ForgotPassword: screen('forgot-password', ForgotPasswordScene, 'anyone'),
   ResetPassword: screen<{token: string}>(
@@ -145,7 +149,7 @@ export const screens = {
   // Players
   Player: screen<{id: string}>('player/:id', PlayerScene, 'anyone'),
   PlayerSearch: screen('players', PlayerSearchScene),
-  ReportPlayer: screen<{id: string; context: string}>(
+  ReportPlayer: screen<{id: string; context: string; name?: string}>(
     'player/:id/report',
     ReportPlayerScene,
   ),

@@ -6,8 +6,10 @@ import {useAppNavigation} from 'navigation/hooks';
 import type {StackRoute} from 'navigation/routes';
 import {SignInPrompt} from 'parts/SignInPrompt';
 import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {screens} from 'scenes/screens';
 import {crashReports} from 'services/crashReports';
+import {makeStyles} from 'theme';
 
 interface Props {
   route: StackRoute;
@@ -16,6 +18,7 @@ interface Props {
 
 /** Stands round each scene of the stack: it catches a failure, and asks a guest to sign in where that is needed. */
 export function SceneFrame({route, children}: Props): ReactNode {
+  const styles = useStyles();
   const t = useT();
   const {goBack} = useAppNavigation();
   const visitor = useMe()?.id;
@@ -26,13 +29,30 @@ export function SceneFrame({route, children}: Props): ReactNode {
   if (allowed && allowed !== admitted) {
     setAdmitted(allowed);
   }
-  return admitted ? (
-    <ErrorBoundary key={admitted} onError={crashReports.report} onBack={goBack}>
-      {children}
-    </ErrorBoundary>
-  ) : (
-    <Screen title={t('account.appName')} onBack={goBack}>
-      <SignInPrompt />
-    </Screen>
+  // Meanwhile it is out of sight, but for a game in progress, which needs no server.
+  const shown = allowed || (admitted && route === 'Scoreboard');
+  return (
+    <>
+      {admitted && (
+        <View style={shown ? styles.scene : styles.hidden}>
+          <ErrorBoundary
+            key={admitted}
+            onError={crashReports.report}
+            onBack={goBack}>
+            {children}
+          </ErrorBoundary>
+        </View>
+      )}
+      {!shown && (
+        <Screen title={t('account.appName')} onBack={goBack}>
+          <SignInPrompt />
+        </Screen>
+      )}
+    </>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  scene: {flex: 1},
+  hidden: {display: 'none'},
+}));

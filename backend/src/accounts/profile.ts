@@ -74,7 +74,7 @@ export const deletionRoute = (others: Feature[]): Route =>
     const recheck = await confirmPassword(store, caller, body.password);
     return async tx => {
       // First, since it takes the players' locks in their order.
-      await leaveMatches(tx, caller.id);
+      await leaveMatches(tx, caller.id, {deleted: true});
       await eraseAccount(tx, await recheck(tx), others);
       return {};
     };

@@ -4,7 +4,9 @@ import {
   refund,
   slowWrite,
   spend,
+  write,
   type Route,
+  type Transaction,
 } from '../platform/index.ts';
 import {allowances, guessesOf, mailboxOf} from './allowances.ts';
 import {hashPassword} from './passwords.ts';
@@ -13,6 +15,7 @@ import {
   loadAccount,
   lockAccount,
   updateAccount,
+  type Account,
 } from './queries.ts';
 import {ownerOfResetLink, withdrawResetLink} from './resetLinks.ts';
 import {endAllSessions} from './sessions.ts';
@@ -40,6 +43,23 @@ const askReset = slowWrite(
   },
 );
 
+/** For a locked account whose owner has forgotten the password. Whatever the old one had opened or begun ends. */
+export async function replacePassword(
+  tx: Transaction,
+  account: Account,
+  passwordHash: string,
+): Promise<void> {
+  await cancelEmailChange(tx, account);
+  await withdrawResetLink(tx, account.id);
+  await updateAccount(tx, account.id, {passwordHash});
+  await endAllSessions(tx, account.id);
+}
+
+const checkLink = write(api.checkResetLink, async ({tx, body}) => {
+  await ownerOfResetLink(tx.db, body.token, tx.now);
+  return {};
+});
+
 const finishReset = slowWrite(
   api.resetPassword,
   async ({store, body, address}) => {
@@ -55,15 +75,13 @@ const finishReset = slowWrite(
       for (const [allowance, key] of guessesOf(email ?? '', address).slice(1)) {
         await refund(tx, allowance, key, allowance.max);
       }
-      await cancelEmailChange(tx, await lockAccount(tx, playerId));
+      const account = await lockAccount(tx, playerId);
       // Of two uses at once, the second finds the link gone.
       await ownerOfResetLink(tx.db, body.token, tx.now);
-      await withdrawResetLink(tx, playerId);
-      await updateAccount(tx, playerId, {passwordHash});
-      await endAllSessions(tx, playerId);
+      await replacePassword(tx, account, passwordHash);
       return {};
     };
   },
 );
 
-export const resetRoutes: Route[] = [askReset, finishReset];
+export const resetRoutes: Route[] = [askReset, checkLink, finishReset];

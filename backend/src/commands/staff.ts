@@ -3,8 +3,9 @@ import promptPassword from '@inquirer/password';
 import {api, check, refusalMessage} from '@steka/core';
 import type {Command} from 'commander';
 import type * as z from 'zod';
-import {addModerator, setRole} from '../accounts/moderators.ts';
+import {addModerator, lockModerator, setRole} from '../accounts/moderators.ts';
 import {hashPassword} from '../accounts/passwords.ts';
+import {replacePassword} from '../accounts/reset.ts';
 import {OperatorError} from '../platform/index.ts';
 import {withStore} from './withStore.ts';
 
@@ -20,10 +21,11 @@ function valid(name: string, schema: z.ZodType<string>, input: string): string {
   return checked.value;
 }
 
-async function readPassword(): Promise<string> {
-  return process.stdin.isTTY
-    ? promptPassword({message: 'Password for the new account', mask: true})
+async function readPasswordHash(message: string): Promise<string> {
+  const typed = process.stdin.isTTY
+    ? await promptPassword({message, mask: true})
     : (await text(process.stdin)).replace(/\r?\n$/, '');
+  return hashPassword(valid('Password', fields.password, typed));
 }
 
 async function add(address: string, options: {name: string}): Promise<void> {
@@ -34,13 +36,25 @@ async function add(address: string, options: {name: string}): Promise<void> {
       console.log(`${email} is now a moderator. The password is unchanged.`);
       return;
     }
-    const password = valid('Password', fields.password, await readPassword());
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await readPasswordHash('Password for the new account');
     await store.transaction(tx =>
       addModerator(tx, {email, displayName, passwordHash}),
     );
     console.log(`${email} can now sign in at /staff.`);
   });
+}
+
+async function setPassword(address: string): Promise<void> {
+  const email = valid('Email', fields.email, address);
+  await withStore(async store => {
+    // A mistyped email is refused before the password is asked for.
+    await store.transaction(tx => lockModerator(tx, email));
+    const passwordHash = await readPasswordHash('New password');
+    await store.transaction(async tx =>
+      replacePassword(tx, await lockModerator(tx, email), passwordHash),
+    );
+  });
+  console.log(`${email} has the new password, and is signed out everywhere.`);
 }
 
 async function remove(address: string): Promise<void> {
@@ -69,6 +83,11 @@ export function addStaffCommand(program: Command): void {
       'make an account a moderator; a new one takes its password from a prompt or standard input',
     )
     .action(add);
+  staff
+    .command('password')
+    .argument('<email>')
+    .description('set a moderator’s password, from a prompt or standard input')
+    .action(setPassword);
   staff
     .command('remove')
     .argument('<email>')

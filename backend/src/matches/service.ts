@@ -2,6 +2,7 @@
 import {
   decide,
   isUndecided,
+  lapseLogAwaiting,
   leaveMatch,
   noShowStates,
   partPlayers,
@@ -84,6 +85,20 @@ function loadWaitingLogs(
     );
 }
 
+function loadLogsToConfirm(db: Db, playerId: string): Promise<{id: string}[]> {
+  return db
+    .select({id: matches.id})
+    .from(matchSides)
+    .innerJoin(matches, eq(matches.id, matchSides.matchId))
+    .where(
+      and(
+        eq(matchSides.playerId, playerId),
+        eq(matchSides.awaiting, true),
+        eq(matches.source, 'logged'),
+      ),
+    );
+}
+
 function loadUndecidedReports(
   db: Db,
   reporterId: string,
@@ -139,20 +154,26 @@ export async function endMatchesBetween(
 export async function leaveMatches(
   tx: Transaction,
   playerId: string,
+  {deleted = false} = {},
 ): Promise<void> {
   const findIds = async () =>
     [
       ...(await loadGamesAhead(tx.db, [playerId])),
       ...(await loadUndecidedReports(tx.db, playerId)),
+      // A suspended player can still confirm these.
+      ...(deleted ? await loadLogsToConfirm(tx.db, playerId) : []),
     ].map(({id}) => id);
   const seen = await findIds();
   const locked = await lockPlayers(tx, [playerId], seen);
   if ((await findIds()).some(id => !seen.includes(id))) {
     throw new Retry();
   }
-  await runCommandOnAll(tx, locked, seen, update =>
-    leaveMatch(update, playerId),
-  );
+  await runCommandOnAll(tx, locked, seen, update => {
+    leaveMatch(update, playerId);
+    if (deleted) {
+      lapseLogAwaiting(update, playerId);
+    }
+  });
 }
 
 export function decideCase(

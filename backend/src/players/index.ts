@@ -1,6 +1,6 @@
 import {api} from '@steka/core';
 import {read, type Feature} from '../platform/index.ts';
-import {indexName} from './nameIndex.ts';
+import {indexName, planReindex, reindexOutdated} from './nameIndex.ts';
 import {erasePastCategories} from './pastCategories.ts';
 import {searchPlayers} from './search.ts';
 
@@ -10,6 +10,10 @@ export const playerSearch: Feature = {
       searchPlayers(db, caller.id, query),
     ),
   ],
+  timers: {reindexNames: reindexOutdated},
+  onStart: planReindex,
+  // During an upgrade, a process of the older release may still have stored some.
+  upkeep: planReindex,
   async erase(tx, playerId) {
     await indexName(tx, playerId, '');
     await erasePastCategories(tx, playerId);

@@ -5,6 +5,7 @@ import {
   RegExpMatcher,
   type ParsedPattern,
 } from 'obscenity';
+import {anyOf} from './anyOf.ts';
 import type {WordList} from './wordList.ts';
 
 function matcherOf(patterns: ParsedPattern[]): RegExpMatcher {
@@ -42,6 +43,7 @@ export function englishWordTest(list: WordList): (word: string) => boolean {
     ]),
   );
   const prefix = new RegExp(`^(?:${list.englishPrefixes.join('|')})`);
+  const glued = new RegExp(anyOf(list.englishGlued));
   const endings = new Set(['', ...list.englishEndings]);
 
   const isOffensive = (word: string): boolean =>
@@ -56,5 +58,6 @@ export function englishWordTest(list: WordList): (word: string) => boolean {
   return word =>
     /[a-z]/.test(word) &&
     (isOffensive(word) ||
+      glued.test(word) ||
       (prefix.test(word) && isOffensive(word.replace(prefix, ''))));
 }

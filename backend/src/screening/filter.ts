@@ -30,6 +30,11 @@ function wordsOf(text: string): Set<string> {
   );
 }
 
+/** Most men's names end in ς, and few Greek compounds join there, so "nikosvlakas" is two words. Not at σχ: υποσχέσεις. */
+const afterName = /(?<=^\p{L}{3,12}[σs])(?![χxh]|[ck]h)(?=(\p{L}{5,})$)/gu;
+const endsAfterName = (letters: string): string[] =>
+  [...letters.matchAll(afterName)].map(([, rest = '']) => rest);
+
 /** Scores, times and prices are never read as letters. */
 const isNumber = (word: string): boolean =>
   /^\p{N}[\p{N}@$€!*]*\p{L}?$/u.test(word);
@@ -56,10 +61,16 @@ export function offenceTest(list: WordList): (text: string) => boolean {
   const isEnglishOffence = englishWordTest(list);
   const hasPhrase = greekPhraseTest(list);
 
+  const isListed = (letters: string): boolean =>
+    isGreekOffence(letters) || isEnglishOffence(letters);
+
   function isOffence(word: string): boolean {
     const letters = plainLetters(word);
     return (
-      (isGreekOffence(letters) || isEnglishOffence(letters)) &&
+      (isListed(letters) ||
+        endsAfterName(letters).some(
+          rest => isListed(rest) && !isAllowed(rest),
+        )) &&
       !isAllowed(word) &&
       !isNumber(word)
     );

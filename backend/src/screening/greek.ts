@@ -67,12 +67,17 @@ function endingPattern(ending: string): string {
   return {'*': '\\p{L}*', '-': ''}[ending] ?? spelt(ending);
 }
 
+/** A name run together with a word. Shorter runs, and a vowel after the word, make real surnames such as Μαλακασιώτης. */
+const nameBefore = '(?:\\p{L}{4,})?';
+const nameAfter = '(?:(?<=[σs])(?![αεηιουωaehiouwy])\\p{L}{4,})?';
+
 /** Tests one whole word, given in plain letters, against the stems with their prefixes and endings. */
 export function greekWordTest(list: WordList): (word: string) => boolean {
   const prefix = anyOf(list.greekPrefixes.map(each => spelt(each)));
-  const groups = list.greek.map(({stems, endings, exact}) => {
+  const groups = list.greek.map(({stems, endings, exact, glued}) => {
     const stem = anyOf(stems.map(each => stemPattern(each, exact)));
-    return stem + anyOf(endings.map(endingPattern));
+    const word = stem + anyOf(endings.map(endingPattern));
+    return glued ? nameBefore + word + nameAfter : word;
   });
   const pattern = new RegExp(`^${prefix}?${anyOf(groups)}$`, 'u');
   return word => pattern.test(withoutRepeats(word));
@@ -83,6 +88,6 @@ export function greekPhraseTest(list: WordList): (words: string) => boolean {
   const phrase = anyOf(
     list.phrases.map(words => words.map(word => spelt(word)).join(' ')),
   );
-  const pattern = new RegExp(`(?:^| )${phrase}(?: |$)`, 'u');
+  const pattern = new RegExp(`(?<!\\p{L})${phrase}(?!\\p{L})`, 'u');
   return words => pattern.test(withoutRepeats(words));
 }

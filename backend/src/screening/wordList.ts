@@ -17,6 +17,7 @@ export const wordList = z.strictObject({
       z.strictObject({
         about: z.string().optional(),
         exact: z.boolean().optional(),
+        glued: z.boolean().optional(),
         stems: greekWords,
         endings: spaced(
           /^(\p{Script=Greek}+|[*-])$/u,
@@ -27,6 +28,7 @@ export const wordList = z.strictObject({
     .default([]),
   phrases: z.array(greekWords).default([]),
   english: englishWords.default([]),
+  englishGlued: englishWords.default([]),
   englishPrefixes: englishWords.default([]),
   englishEndings: englishWords.default([]),
   allowed: spaced(

@@ -30,6 +30,8 @@ export const nameKeys = pgTable(
     playerId: playerId(),
     /** Every key of the name, each after a space, so that a search of several words needs no join. */
     allKeys: text().notNull(),
+    /** The `nameKeysVersion` that made it. */
+    version: integer().notNull().default(1),
   },
   table => [
     primaryKey({columns: [table.playerId, table.key]}),
@@ -38,6 +40,7 @@ export const nameKeys = pgTable(
       sql`${table.key} collate "C"`,
       table.playerId,
     ),
+    index().on(table.version),
   ],
 );
 

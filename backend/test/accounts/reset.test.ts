@@ -1,5 +1,6 @@
 import {hours} from '@steka/core';
 import {afterAll, expect, test} from 'vitest';
+import {setRole} from '../../src/accounts/moderators.ts';
 import {issueResetLink} from '../../src/accounts/resetLinks.ts';
 import type {Player} from '../support/index.ts';
 import {startMailServer} from '../support/mailServer.ts';
@@ -62,6 +63,22 @@ test('a link ends with a newer link, a change of password, or after a day', asyn
   const forgotten = await issue(ana);
   await server.advance(hours(24));
   expect(await finish(forgotten)).toBe(409);
+});
+
+test('a link can be checked without using it up', async () => {
+  const token = await issue(await server.player());
+  await server.guest.call('checkResetLink', {token});
+  expect(await finish(token)).toBe(200);
+  expect(await server.guest.refusal('checkResetLink', {token})).toMatchObject({
+    code: 'resetLinkSpent',
+  });
+});
+
+test('a link dies when its player is made a moderator', async () => {
+  const ana = await server.player();
+  const token = await issue(ana);
+  await server.store.transaction(tx => setRole(tx, ana.email, 'moderator'));
+  expect(await finish(token)).toBe(409);
 });
 
 test('a reset lets in a player who has guessed too often', async () => {

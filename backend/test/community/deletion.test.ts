@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {days, hours} from '@steka/core';
 import {expect, test} from 'vitest';
+import {told} from '../support/reads.ts';
 import {tablesHolding} from '../support/storedText.ts';
 import {useServer} from '../support/useServer.ts';
 import {gamesOn, raceToFive, win} from '../support/games.ts';
@@ -159,4 +160,26 @@ test('a short name leaves notes, statements, decisions and the log as a word, an
   expect((await moderator.call('staffCase', decided)).log).toMatchObject([
     {reason: left},
   ]);
+});
+
+test('a logged game lapses when its opponent deletes their account, but not when they are suspended', async () => {
+  const [ana, leaver] = await pair();
+  const {id} = await ana.call('logGame', {
+    ...raceToFive,
+    ...win(ana),
+    hallId: (await server.hall()).id,
+    opponentId: leaver.id,
+    startAt: server.in(-hours(1)),
+  });
+  const moderator = await server.moderator();
+  await moderator.call('suspendPlayer', {id: leaver.id, reason: 'Abuse'});
+  expect((await ana.call('match', {id})).result?.state).toBe('pending');
+
+  await leaver.call('deleteAccount', {password: leaver.password});
+  expect(await ana.call('match', {id})).toMatchObject({
+    state: 'expired',
+    ending: 'lapsed',
+    result: null,
+  });
+  expect(await told(ana, id)).toContain('logLapsed');
 });

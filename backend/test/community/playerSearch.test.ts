@@ -1,6 +1,8 @@
+import {minutes} from '@steka/core';
+import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {indexName} from '../../src/players/nameIndex.ts';
-import {players} from '../../src/tables/index.ts';
+import {nameKeys, players} from '../../src/tables/index.ts';
 import {useServer} from '../support/useServer.ts';
 import {gamesOn} from '../support/games.ts';
 import {ids} from '../support/reads.ts';
@@ -25,6 +27,20 @@ test('follows a change of name', async () => {
   await other.call('editProfile', {displayName: 'Πυλάδης'});
   expect(ids(await me.call('searchPlayers', {q: 'orest'}))).toEqual([]);
   expect(ids(await me.call('searchPlayers', {q: 'pylad'}))).toEqual([other.id]);
+});
+
+test('a name stored with an older release’s keys gets today’s', async () => {
+  const me = await server.player();
+  const {id} = await server.player({displayName: 'Ηλίας'});
+  const found = async (q: string) => ids(await me.call('searchPlayers', {q}));
+  await server.db.delete(nameKeys).where(eq(nameKeys.playerId, id));
+  await server.db
+    .insert(nameKeys)
+    .values({key: 'ilias', playerId: id, allKeys: ' ilias'});
+  expect([await found('ilias'), await found('elias')]).toEqual([[id], []]);
+  await server.advance(minutes(10));
+  await server.settle();
+  expect([await found('ilias'), await found('elias')]).toEqual([[id], [id]]);
 });
 
 test('pages list each player once, followed players first', async () => {

@@ -105,6 +105,31 @@ test('`staff add` makes a moderator whom players cannot find, or promotes a play
   ).toEqual([]);
 });
 
+test('`staff add` refuses a suspended account, and `staff password` sets only a moderator’s password', async () => {
+  const password = 'another made-up password';
+  const staff = (action: string, email: string) =>
+    runSteka(['staff', action, email], environment, `${password}\n`);
+  const server = await start();
+  const [chief, pest] = [await server.player(), await server.player()];
+  await staff('add', chief.email);
+  const session = await chief.signInAgain();
+  await session.call('suspendPlayer', {id: pest.id, reason: 'Abuse'});
+
+  const [added, refused, changed] = await Promise.all([
+    staff('add', pest.email),
+    staff('password', pest.email),
+    staff('password', chief.email),
+  ]);
+  expect([added.code, refused.code, changed.code]).toEqual([1, 1, 0]);
+  expect(added.stderr).toContain('is suspended');
+  expect(refused.stderr).toContain('is not a moderator');
+  expect(await (await pest.signInAgain()).call('me')).toMatchObject({
+    role: 'player',
+  });
+  expect((await chief.signInAgain(password)).id).toBe(chief.id);
+  await until(async () => (await session.attempt('me')).status === 401);
+});
+
 test('a port in use stops the start with a message that names PORT', async () => {
   const holder = createServer().listen(0, '127.0.0.1');
   onTestFinished(() => void holder.close());

@@ -49,6 +49,7 @@ export function routeCases(
     ['signUp', everyone, newProfile({locale: 'el'})],
     ['signIn', everyone, {email: host.email, password}],
     ['askPasswordReset', everyone, {email: host.email}],
+    ['checkResetLink', everyone, {token: scene.resetToken}],
     [
       'resetPassword',
       everyone,

@@ -18,6 +18,11 @@ test.each([
   ['look-alikes and digits', 'm4l4kas|mαlαkας|MAΛAKAΣ|μ@λ@κ@ς|μαλ*κας|sh1t'],
   ['gaps', 'f u c k|μ.α.λ.α.κ.α|μαλ-άκας|μαλ\u200bάκας|a f u c k'],
   ['words inside a nickname', 'malakas99|nikos_malakas|NikosMalakas'],
+  [
+    'a word run together with a name',
+    'nikosmalakas|ΝΙΚΟΣΜΑΛΑΚΑΣ|malakasnikos|mariapoutana|γιωργοςηλιθιος|kostaswanker|fucknikos|omalakas',
+  ],
+  ['rude address', 'άντε μωρή|ante mori|πάρε τον πούλο|pare ton poulo, file'],
   ['words with no ending', 'μλκ|ψόφα'],
   ['phrases', 'άντε στο διάολο!|re zwo|ρε τομάρι|re gourouni'],
   ['English', 'Fucking hell|motherfucker|bullshit|asshole|idiots|you dick'],
@@ -29,6 +34,14 @@ test.each([
   [
     'names',
     'Hancock|Dickson|Dick Jaspers|Cummings|Kayla|Gök|Μαλακάσης|Κωλέττης|Malakasis|Αράπης',
+  ],
+  [
+    'names that hold a rude word',
+    'nikosmalakasis|ΜΑΛΑΚΑΣΙΩΤΗΣ|Malakasakis|Παπαρασκευάς|Εξαρχίδης|Kapoustis|Mori|Νίκος Πούλος|Papadopoulos',
+  ],
+  [
+    'near misses',
+    'υποσχέσεις|yposxeseis|έλα μωρέ|το μωρό|το πουλώ|to poulo 50 euro',
   ],
   ['places', 'Scunthorpe|Analipsi|Kolonaki|Κολωνός|Καβάλα|ΠΑΟΚ'],
   ['an accent that makes another word', 'Παίζω μαλακά|Μετά τον γάμο|χάμουρα'],

@@ -5,7 +5,7 @@ export function MailWarning(): ReactElement {
   const {t} = useTranslation();
   return (
     <p className="mail-warning small no-print">
-      <strong>{t('mail.off')}.</strong> {t('mail.offText')}
+      <strong>{t('mail.off')}.</strong> <span>{t('mail.offText')}</span>
     </p>
   );
 }

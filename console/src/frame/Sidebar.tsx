@@ -1,7 +1,15 @@
 import {useRead, useWrite} from '@steka/client';
 import {locales, minutes, type Locale, type Me} from '@steka/core';
-import {Flag, MapPin, PencilLine, Scale, ScrollText, Users} from 'lucide-react';
-import type {ReactElement} from 'react';
+import {
+  Flag,
+  MapPin,
+  Menu,
+  PencilLine,
+  Scale,
+  ScrollText,
+  Users,
+} from 'lucide-react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NavLink} from 'react-router';
 import {Button} from '../components/Button.tsx';
@@ -68,34 +76,60 @@ export function SignOutButton(): ReactElement {
       <Button busy={signOut.busy} onClick={() => signOut.run({})}>
         {t('frame.signOut')}
       </Button>
-      <ErrorText>{signOut.error}</ErrorText>
+      <ErrorText>
+        {signOut.error && `${t('frame.notSignedOut')} ${signOut.error}`}
+      </ErrorText>
     </>
   );
 }
 
+function Waiting({count}: {count: number}): ReactElement | false {
+  const {t} = useTranslation();
+  return (
+    count > 0 && (
+      <span
+        className="count"
+        role="img"
+        aria-label={t('frame.waiting', {count})}>
+        {count}
+      </span>
+    )
+  );
+}
+
+/** In a narrow window it folds into a bar with a Menu button. */
 export function Sidebar({me}: {me: Me}): ReactElement {
   const {t} = useTranslation();
   const waiting: Record<string, number> =
     useRead('staffQueues', {}, {pollingInterval: minutes(1)}).data ?? {};
+  const [open, setOpen] = useState(false);
   return (
-    <header className="sidebar">
-      <Brand />
+    <header className={open ? 'sidebar' : 'sidebar folded'}>
+      <div className="row spread">
+        <Brand />
+        <Button
+          className="button plain menu"
+          aria-expanded={open}
+          onClick={() => setOpen(!open)}>
+          <Menu size={18} aria-hidden />
+          {t('frame.menu')}
+          <Waiting
+            count={sections.reduce(
+              (sum, [name]) => sum + (waiting[name] ?? 0),
+              0,
+            )}
+          />
+        </Button>
+      </div>
       <nav aria-label={t('frame.sections')}>
         {sections.map(([name, Icon]) => (
-          <NavLink key={name} to={`/${name}`}>
+          <NavLink key={name} to={`/${name}`} onClick={() => setOpen(false)}>
             <Icon className="icon" aria-hidden />
             <span className="grow">
               <strong>{t(`nav.${name}.label`)}</strong>
               <span className="hint">{t(`nav.${name}.hint`)}</span>
             </span>
-            {!!waiting[name] && (
-              <span
-                className="count"
-                role="img"
-                aria-label={t('frame.waiting', {count: waiting[name]})}>
-                {waiting[name]}
-              </span>
-            )}
+            <Waiting count={waiting[name] ?? 0} />
           </NavLink>
         ))}
       </nav>

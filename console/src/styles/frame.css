@@ -218,7 +218,20 @@ a:hover {
     grid-template-columns: repeat(auto-fit, minmax(min(12rem, 100%), 1fr));
   }
 
-  .sidebar .hint {
+  .sidebar .hint,
+  .sidebar .brand .muted,
+  .sidebar.folded :is(nav, .account),
+  .sidebar.folded + main .mail-warning span {
+    display: none;
+  }
+
+  .sidebar .brand {
+    padding-top: 0;
+  }
+}
+
+@media (width >= 60rem) {
+  .sidebar .menu {
     display: none;
   }
 }

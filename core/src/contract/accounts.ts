@@ -200,6 +200,14 @@ export const accountApi = {
     body: z.object({email}),
     answer: z.object({byMail: z.boolean()}),
   },
+  checkResetLink: {
+    method: 'POST',
+    path: '/password-resets/check',
+    access: 'anyone',
+    summary: 'Refuse a reset link’s token if it is used or too old',
+    body: z.object({token: linkToken}),
+    answer: nothing,
+  },
   resetPassword: {
     method: 'POST',
     path: '/password-resets/finish',

@@ -19,7 +19,7 @@ export {forgetPlayer, removeComment} from './erasing.ts';
 export {voidAsFake} from './fakes.ts';
 export type * from './wholeMatch.ts';
 export * from './lists.ts';
-export {draftLog, publishLog} from './logging.ts';
+export {draftLog, publishLog, lapseLogAwaiting} from './logging.ts';
 export {
   contestNoShow,
   isUndecided,

@@ -4,6 +4,7 @@ import {loggedStartRefusal} from '../rules/post.ts';
 import type {Category} from '../terms/categories.ts';
 import type {Instant} from '../time/durations.ts';
 import type {WholeMatch} from './wholeMatch.ts';
+import {isWaitingLog} from './cancelling.ts';
 import {blankMatch} from './posting.ts';
 import {enterScore} from './results.ts';
 import {checkedScore} from './scores.ts';
@@ -62,4 +63,11 @@ export function lapseLog(update: MatchUpdate): void {
   update.result = null;
   end(update, 'lapsed');
   tellBoth(update, 'logLapsed');
+}
+
+/** For a player who has left, and so will never confirm it. */
+export function lapseLogAwaiting(update: MatchUpdate, playerId: string): void {
+  if (isWaitingLog(update) && update.result?.reporterId !== playerId) {
+    lapseLog(update);
+  }
 }

@@ -1,6 +1,9 @@
 // A name and a search are both turned into keys. They match when a key of the search starts a key of the name.
 import {plainLetters} from './plainLetters.ts';
 
+/** Raise it with any change to the keys, and the server makes the stored ones again. */
+export const nameKeysVersion = 2;
+
 const keyLength = 20;
 
 const latinLetters =
@@ -21,10 +24,17 @@ const ambiguous: [RegExp, ...string[]][] = [
   [/h(?![aeiouwy])/g, 'χ', 'i'],
   [/x/g, 'χ', 'ξ'],
   [/b/g, 'b', 'v'],
+  // As names have long been spelt abroad: Elias, Demetris, Economou, Hadjis, Helen.
+  [/η(?!σ?$)/g, 'η', 'e'],
+  [/η$/g, 'η', 'e'],
+  [/^(?:οι|oi)(?=..)/g, '$&', 'e'],
+  [/τζ/g, 'τζ', 'dj'],
+  [/^he(?=..)/g, 'he', 'e'],
 ];
 
 const spelling: Rewrite[] = [
-  [/^y(?=[aeiou])i?|yi/g, 'gi'],
+  [/(?<![^aeiou])ye|ghe/g, 'ge'],
+  [/^y(?=[aeiou])i?|yi|ghi/g, 'gi'],
   [/[89]/g, 'th'],
   [/3/g, 'ks'],
   [/4/g, 'ps'],
@@ -42,7 +52,7 @@ const sound: Rewrite[] = [
   [/m[pb]/g, 'b'],
   [/n[td]/g, 'd'],
   [/[gn][gk]/g, 'g'],
-  [/[td]z/g, 'j'],
+  [/[td][zj]/g, 'j'],
   [/(.)\1+/g, '$1'],
 ];
 

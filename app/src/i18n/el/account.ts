@@ -28,6 +28,9 @@ export const account: Translation<typeof english> = {
   signIn: 'Σύνδεση',
   signInTitle: 'Συνδέσου για να παίξεις',
   signInText: 'Δημοσίευσε παιχνίδια, στείλε αιτήματα και κράτα τα σκορ σου.',
+  expired: 'Αποσυνδέθηκες',
+  expiredText:
+    'Αυτό γίνεται όταν αλλάξει ο κωδικός ή διαγραφεί ο λογαριασμός. Αν δεν το έκανες εσύ, όρισε νέο κωδικό.',
   welcomeBack: 'Καλώς ήρθες ξανά',
   createAccount: 'Φτιάξε λογαριασμό',
   haveAccount: 'Έχω ήδη λογαριασμό',

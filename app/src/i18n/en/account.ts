@@ -25,6 +25,9 @@ export const account = {
   signIn: 'Sign in',
   signInTitle: 'Sign in to play',
   signInText: 'Post games, ask to join and keep your results.',
+  expired: 'You were signed out',
+  expiredText:
+    'This happens when the password is changed or reset, or the account is deleted. If you did not do that, reset your password.',
   welcomeBack: 'Welcome back',
   createAccount: 'Create account',
   haveAccount: 'I already have an account',

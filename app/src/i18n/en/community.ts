@@ -32,6 +32,7 @@ export const community = {
     commentText:
       '“{{comment}}”\n\nA moderator will read it and can remove it. Its author is not told.',
     title: 'Report a player',
+    about: 'You are reporting {{name}}',
     intro: 'Only moderators see your report. The player is not told.',
     reason: 'What happened?',
     reasons: {

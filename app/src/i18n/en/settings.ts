@@ -44,6 +44,8 @@ export const settings = {
     intro:
       'You will be signed out everywhere, and can then sign in with the new password.',
     save: 'Set password',
+    spent: 'This link is used or too old',
+    spentText: 'A link works once, within a day, and only the newest one does.',
     again: 'Ask for a new link',
   },
   delete: {

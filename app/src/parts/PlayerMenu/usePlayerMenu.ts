@@ -61,7 +61,7 @@ export function usePlayerMenu(
     },
     report() {
       setOpen(false);
-      navigation.navigate('ReportPlayer', {id, context});
+      navigation.navigate('ReportPlayer', {id, context, name});
     },
     async block() {
       setOpen(false);

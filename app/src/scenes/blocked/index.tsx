@@ -35,7 +35,11 @@ export function BlockedScene(): ReactNode {
                 variant="outline"
                 label={t('community.menu.report')}
                 onPress={() =>
-                  navigate('ReportPlayer', {id: player.id, context: 'blocked'})
+                  navigate('ReportPlayer', {
+                    id: player.id,
+                    context: 'blocked',
+                    name: player.displayName,
+                  })
                 }
               />
               <Button

@@ -1,4 +1,5 @@
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
+import {useCarriedEmail} from 'forms/useCarriedEmail';
 import {useState} from 'react';
 
 type ForgotPassword = ApiForm<{email: string}> & {
@@ -12,5 +13,6 @@ export function useForgotPassword(): ForgotPassword {
     defaultValues: {email: ''},
     onDone: ({byMail}) => setOutcome(byMail ? 'mailed' : 'noMail'),
   });
+  useCarriedEmail(form.field('email'));
   return {...form, outcome};
 }

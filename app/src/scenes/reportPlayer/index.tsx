@@ -26,6 +26,11 @@ export function ReportPlayerScene(): ReactNode {
           error={form.error}
         />
       }>
+      {!!form.name && (
+        <Text variant="heading">
+          {t('community.report.about', {name: form.name})}
+        </Text>
+      )}
       <Text tone="muted">{t('community.report.intro')}</Text>
       <Section title={t('community.report.reason')}>
         <ChipChoice

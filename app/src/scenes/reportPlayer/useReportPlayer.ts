@@ -1,4 +1,4 @@
-import type {Input} from '@steka/client';
+import {useRead, type Input} from '@steka/client';
 import type {ReportReason} from '@steka/core';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
@@ -11,11 +11,14 @@ interface Values {
   text: string;
 }
 
-export function useReportPlayer(): ApiForm<Values> {
+export function useReportPlayer(): ApiForm<Values> & {
+  name: string | undefined;
+} {
   const t = useT();
   // A typed address may name no context.
-  const {id, context = 'link'} = useParams('ReportPlayer');
-  return useApiForm<'reportPlayer', Values>('reportPlayer', {
+  const {id, context = 'link', name} = useParams('ReportPlayer');
+  const card = useRead('player', {id}).data;
+  const form = useApiForm<'reportPlayer', Values>('reportPlayer', {
     defaultValues: {reason: '', text: ''},
     toInput: values =>
       ({
@@ -27,4 +30,6 @@ export function useReportPlayer(): ApiForm<Values> {
     guard: values => values.text !== '',
     onDone: useSent(t('community.report.sent')),
   });
+  // A block hides the card.
+  return {...form, name: card?.displayName ?? name};
 }

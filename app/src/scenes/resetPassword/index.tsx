@@ -1,5 +1,5 @@
-import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
+import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
@@ -12,6 +12,24 @@ export function ResetPasswordScene(): ReactNode {
   const t = useT();
   const {goBack, replace} = useAppNavigation();
   const form = useResetPassword();
+  if (form.link !== 'usable') {
+    return (
+      <Screen title={t('settings.reset.title')} onBack={goBack}>
+        <StateView
+          loading={form.link === 'checking'}
+          empty={{
+            icon: 'circle-alert',
+            title: t('settings.reset.spent'),
+            text: t('settings.reset.spentText'),
+            action: {
+              label: t('settings.reset.again'),
+              onPress: () => replace('ForgotPassword'),
+            },
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('settings.reset.title')}
@@ -31,13 +49,6 @@ export function ResetPasswordScene(): ReactNode {
         onSubmitEditing={form.submit}
         {...form.field('newPassword')}
       />
-      {!!form.error && (
-        <Button
-          variant="outline"
-          label={t('settings.reset.again')}
-          onPress={() => replace('ForgotPassword')}
-        />
-      )}
     </Screen>
   );
 }

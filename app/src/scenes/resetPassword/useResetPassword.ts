@@ -1,5 +1,4 @@
-import {signedOut} from '@steka/client';
-import {sendWrite} from '@steka/client';
+import {request, sendWrite, signedOut} from '@steka/client';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
@@ -7,14 +6,33 @@ import {useAppDispatch} from 'data/hooks';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import {openSignIn} from 'navigation/root';
+import {useEffect, useState} from 'react';
 
-export function useResetPassword(): ApiForm<{newPassword: string}> {
+type LinkState = 'checking' | 'spent' | 'usable';
+
+/** A link that cannot be checked is taken as usable: saving will tell. */
+function useLinkState(token: string): LinkState {
+  const dispatch = useAppDispatch();
+  const [state, setState] = useState<LinkState>('checking');
+  useEffect(() => {
+    dispatch(request({name: 'checkResetLink', input: {token}})).then(
+      ({error}) =>
+        setState(error?.code === 'resetLinkSpent' ? 'spent' : 'usable'),
+    );
+  }, [dispatch, token]);
+  return state;
+}
+
+export function useResetPassword(): ApiForm<{newPassword: string}> & {
+  link: LinkState;
+} {
   const t = useT();
   const toast = useToast();
   const dispatch = useAppDispatch();
   const me = useMe();
   const {token} = useParams('ResetPassword');
-  return useApiForm('resetPassword', {
+  const link = useLinkState(token);
+  const form = useApiForm('resetPassword', {
     defaultValues: {newPassword: ''},
     toInput: values => ({...values, token}),
     async onDone() {
@@ -27,4 +45,8 @@ export function useResetPassword(): ApiForm<{newPassword: string}> {
       openSignIn();
     },
   });
+  return {
+    ...form,
+    link: form.refusal?.code === 'resetLinkSpent' ? 'spent' : link,
+  };
 }

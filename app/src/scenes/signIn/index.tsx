@@ -1,3 +1,4 @@
+import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Field} from 'components/Field';
 import {emailKeys} from 'components/Field/emailKeys';
@@ -6,7 +7,7 @@ import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import {useAppNavigation, useParams} from 'navigation/hooks';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useSignIn} from './useSignIn';
@@ -14,6 +15,7 @@ import {useSignIn} from './useSignIn';
 export function SignInScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
+  const {after} = useParams('SignIn');
   const form = useSignIn();
   const {field, submit} = form;
   return (
@@ -27,6 +29,13 @@ export function SignInScene(): ReactNode {
           label={t('account.signIn')}
         />
       }>
+      {after === 'expiry' && (
+        <Banner
+          tone="warning"
+          title={t('account.expired')}
+          text={t('account.expiredText')}
+        />
+      )}
       <Section title={t('account.welcomeBack')}>
         <Field label={t('account.email')} {...emailKeys} {...field('email')} />
         <PasswordField

@@ -27,6 +27,8 @@ export const common: typeof english = {
     dark: 'Σκούρο',
     light: 'Φωτεινό',
     signOut: 'Αποσύνδεση',
+    notSignedOut: 'Η αποσύνδεση δεν έγινε.',
+    menu: 'Μενού',
   },
   nav: {
     cases: {label: 'Υποθέσεις', hint: 'Αποτελέσματα και απουσίες'},

@@ -25,6 +25,8 @@ export const common = {
     dark: 'Dark',
     light: 'Light',
     signOut: 'Sign out',
+    notSignedOut: 'Could not sign you out.',
+    menu: 'Menu',
   },
   nav: {
     cases: {label: 'Cases', hint: 'Disputes and no-shows'},
