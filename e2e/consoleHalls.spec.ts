@@ -131,6 +131,7 @@ test('a player whose hall is missing tells of it, and hears when a moderator has
 
   await desk.getByRole('link', {name: /^Corrections/}).click();
   const card = desk.getByRole('article').filter({hasText: 'Φάλτσο'});
+  await expect(card).toContainText('stood at 35.34000, 25.13000');
   await card.getByRole('button', {name: 'Make it a hall'}).click();
   await card.getByLabel('Opening hours').fill('Mo-Th 17:00-01:00');
   await button(desk, 'List it and tell the player').click();

@@ -13,10 +13,13 @@ Geolocation.setRNConfiguration({
 /** The library's own timeout starts once there is permission. This one ends a question that is never answered. */
 const deadline = 120_000;
 
+/** iOS first answers with its last known position, whatever `maximumAge` says. */
+const tries = 3;
+
 export const currentPosition: CurrentPosition = () =>
   new Promise(resolve => {
     const timer = setTimeout(() => resolve({status: 'failed'}), deadline);
-    readPosition(Geolocation).then(outcome => {
+    readPosition(Geolocation, tries).then(outcome => {
       clearTimeout(timer);
       resolve(outcome);
     });

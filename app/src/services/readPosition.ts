@@ -4,8 +4,6 @@ import type {PositionOutcome} from './types';
 const permissionDenied = 1;
 /** A fix from longer before the tap may be from the street outside. */
 const oldestFix = 10_000;
-/** After these an old fix is taken, since it may only be the phone's clock that is wrong. */
-const tries = 3;
 
 interface Reading {
   coords: {latitude: number; longitude: number; accuracy: number};
@@ -30,7 +28,8 @@ const readOnce = (geolocator: Geolocator): Promise<Reading | {code: number}> =>
     }),
   );
 
-export function readPosition(geolocator: Geolocator): Promise<PositionOutcome> {
+/** After `tries` an old fix is taken, since it may only be the phone's clock that is wrong. */
+export function readPosition(geolocator: Geolocator, tries = 1): Promise<PositionOutcome> {
   const freshFrom = Date.now() - oldestFix;
   return orElse<PositionOutcome>({status: 'failed'}, async () => {
     for (let tried = 1; ; tried++) {
@@ -40,7 +39,6 @@ export function readPosition(geolocator: Geolocator): Promise<PositionOutcome> {
           status: reading.code === permissionDenied ? 'denied' : 'failed',
         };
       }
-      // iOS first answers with its last known position, whatever `maximumAge` says.
       if (reading.timestamp >= freshFrom || tried === tries) {
         const {latitude: lat, longitude: lng, accuracy} = reading.coords;
         return {status: 'granted', position: {lat, lng, accuracy}};

@@ -5,6 +5,7 @@ import {openAppSettings} from 'services/appSettings';
 import {buildInfo} from 'services/buildInfo';
 import {buildSettings} from 'services/buildSettings';
 import {addToCalendar} from 'services/calendar';
+import {startCall} from 'services/calls';
 import {copyText} from 'services/clipboard';
 import {crashReports} from 'services/crashReports';
 import {deviceLocale} from 'services/deviceLocale';
@@ -12,6 +13,7 @@ import {openDirections} from 'services/directions';
 import {haptic} from 'services/haptics';
 import {keepAwake} from 'services/keepAwake';
 import {currentPosition} from 'services/location';
+import {locationGrant} from 'services/locationGrant';
 import {watchNetwork} from 'services/network';
 import {randomId} from 'services/randomId';
 import {saveFile} from 'services/saveFile';
@@ -67,6 +69,14 @@ describe('location', () => {
       .mockImplementationOnce((_, found) => found(fix(37.98)));
     expect(await currentPosition()).toEqual(granted);
     expect(locate.mock.calls[0]?.[0]).toMatchObject({maximumAge: 0});
+  });
+
+  test('counts as allowed only while the last answer gave it', async () => {
+    expect(await locationGrant.isGiven()).toBe(false);
+    for (const given of [true, false]) {
+      await locationGrant.remember(given);
+      expect(await locationGrant.isGiven()).toBe(given);
+    }
   });
 
   test('still answers on a phone whose clock is ahead', async () => {
@@ -234,6 +244,11 @@ describe('leaving the app', () => {
     );
     openUrl.mockRejectedValueOnce(broken);
     expect(await openDirections(hall)).toBe('failed');
+  });
+
+  test('a hall’s number goes to the dialler, with the country’s code', async () => {
+    expect(await startCall('2101234567')).toBe('done');
+    expect(openUrl).toHaveBeenCalledWith('tel:+302101234567');
   });
 
   test('only http and https links open', async () => {

@@ -5,7 +5,7 @@ import {hours} from '../time/durations.ts';
 const earthRadiusMetres = 6_371_008.8;
 const checkInRadiusMetres = 200;
 /** What a phone manages indoors, by Wi-Fi. */
-const preciseWithinMetres = 100;
+export const preciseWithinMetres = 100;
 
 /** Farther than any Greek island lies from its nearest listed city. */
 const farFromCityKm = 150;

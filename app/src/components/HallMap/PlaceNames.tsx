@@ -3,10 +3,8 @@ import {useTheme} from 'theme';
 import type {Cluster} from './clusters';
 import type {HallPin} from './types';
 
-const letter = {width: 7, height: 14};
+const letter = {width: 8, height: 20};
 const pinRadius = 16;
-/** Where a name may stand: on its city, or else clear of the pin that covers it. */
-const shifts = [0, 24, -24, 36, -36];
 
 interface Box {
   x: number;
@@ -28,23 +26,17 @@ interface Props {
 /** As many cities' names as fit between the pins, in the order given. */
 export function PlaceNames({places, clusters, locate}: Props): ReactNode {
   const {colors} = useTheme();
-  const taken: Box[] = clusters.map(({x, y}) => ({
-    x,
-    y,
-    width: 2 * pinRadius,
-    height: 2 * pinRadius,
-  }));
+  const pins: Box[] = clusters.map(({x, y}) => ({x, y, width: 2 * pinRadius, height: 2 * pinRadius}));
+  const taken = [...pins];
   return places.map(place => {
     const [x, y] = locate(place);
-    const box = shifts
-      .map(shift => ({
-        x,
-        y: y + shift,
-        width: place.name.length * letter.width,
-        height: letter.height,
-      }))
-      .find(each => !taken.some(other => touch(each, other)));
-    if (!box) {
+    const box = {x, y, width: (place.name.length + 1) * letter.width, height: letter.height};
+    // A name goes under the pin that covers it, and no farther, or it would point to the wrong place.
+    const covering = pins.find(pin => touch(pin, box));
+    if (covering) {
+      box.y = covering.y + pinRadius + letter.height / 2 + 1;
+    }
+    if (Math.abs(box.y - y) > 2.5 * pinRadius || taken.some(other => touch(box, other))) {
       return null;
     }
     taken.push(box);

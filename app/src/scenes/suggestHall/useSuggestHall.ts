@@ -1,10 +1,10 @@
-import {check, nearestCity, positionInGreece, type Position} from '@steka/core';
+import {check, nearestCity, positionInGreece, preciseWithinMetres, refusalMessage, type Position} from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useCities, useCityOnShow} from 'data/cities';
 import {usePosition} from 'data/position';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
-import {useT} from 'i18n';
+import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {useState} from 'react';
 
@@ -26,6 +26,7 @@ interface SuggestHall {
 export function useSuggestHall(): SuggestHall {
   const {name = ''} = useParams('SuggestHall');
   const t = useT();
+  const locale = useLocale();
   const toast = useToast();
   const {goBack} = useAppNavigation();
   const {cities} = useCities();
@@ -59,6 +60,10 @@ export function useSuggestHall(): SuggestHall {
             : 'venues.hall.locationFailed',
         ),
       );
+      return;
+    }
+    if (found.position.accuracy > preciseWithinMetres) {
+      setPositionError(refusalMessage({code: 'positionTooRough'}, locale));
       return;
     }
     const checked = check(positionInGreece, found.position);

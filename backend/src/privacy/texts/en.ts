@@ -33,6 +33,7 @@ const privacy = (installation: Installation): PageText => ({
           'Your posts, requests, matches, quick messages, results, disputes, no-shows and late cancels, and the statistics and badges counted from them.',
           'The stars, tags and comments that you give and get.',
           'The hall and time of each check-in. Your position is compared with the hall’s, and is not stored.',
+          'A missing hall that you tell us of. If you send your position with it, the moderators see it, and may publish it as the hall’s. It leaves your account once they have answered.',
           'Your starred halls, hall corrections, saved searches, weekly slots, invites, follows and blocks.',
           'Reports that you send or that are about you, with a copy of the reported name and words, and any suspension with its reason.',
         ],

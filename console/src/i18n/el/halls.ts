@@ -54,7 +54,7 @@ export const halls: typeof english = {
   },
   suggestions: {
     badge: 'Αίθουσα που λείπει',
-    stoodAt: 'Ο παίκτης βρισκόταν στο {{lat}}, {{lng}}',
+    stoodAt: 'Ο παίκτης βρισκόταν στο {{place}}',
     noPosition: 'Δεν στάλθηκε θέση: βρες τη σε έναν χάρτη',
     reason: 'Την πρότεινε παίκτης',
     correct: 'Προσθήκη αίθουσας',

@@ -51,7 +51,7 @@ export const halls = {
   },
   suggestions: {
     badge: 'Missing hall',
-    stoodAt: 'The player stood at {{lat}}, {{lng}}',
+    stoodAt: 'The player stood at {{place}}',
     noPosition: 'No position was sent: find it on a map',
     reason: 'A player told us of it',
     correct: 'Make it a hall',

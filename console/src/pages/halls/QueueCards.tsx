@@ -123,7 +123,7 @@ export function SuggestionCard({
     ? [position.lat, position.lng].map(degrees => degrees.toFixed(5))
     : [];
   const place = position
-    ? t('halls.suggestions.stoodAt', {lat, lng})
+    ? t('halls.suggestions.stoodAt', {place: `${lat}, ${lng}`})
     : t('halls.suggestions.noPosition');
   return (
     <QueueCard
