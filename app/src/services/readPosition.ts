@@ -29,7 +29,10 @@ const readOnce = (geolocator: Geolocator): Promise<Reading | {code: number}> =>
   );
 
 /** After `tries` an old fix is taken, since it may only be the phone's clock that is wrong. */
-export function readPosition(geolocator: Geolocator, tries = 1): Promise<PositionOutcome> {
+export function readPosition(
+  geolocator: Geolocator,
+  tries = 1,
+): Promise<PositionOutcome> {
   const freshFrom = Date.now() - oldestFix;
   return orElse<PositionOutcome>({status: 'failed'}, async () => {
     for (let tried = 1; ; tried++) {

@@ -3,7 +3,7 @@ import type {OpeningHours} from '../contract/halls.ts';
 
 export type Period = Pick<OpeningHours, 'open' | 'close'>;
 
-const morning = 'π\\.? ?μ\\.?|a\\.? ?m\\.?|(?:το )?πρωι';
+const morning = 'π\\.? ?μ\\.?|a\\.? ?m\\.?|(?:το )?πρωι|(?:τα )?ξημερωματα';
 const afternoon = 'μ\\.? ?μ\\.?|p\\.? ?m\\.?|(?:το )?(?:μεσημερι|απογευμα)';
 const night = '(?:το )?βραδυ|(?:τη )?νυχτα';
 const time = `(\\d\\d?)(?:[:.]([0-5]\\d))?(?!\\d)(?: ?(?:(${morning})|(${afternoon})|(${night}))(?!\\p{L}))?`;

@@ -6,8 +6,8 @@ import {weekFromMonday} from './hours.ts';
 import {rangeWord, readSpan, spanPattern, type Period} from './hoursSpans.ts';
 
 export interface Word {
-  /** Days, Times, clOsed or eXcept; or what joins them: a range, a slash, a comma, or the end of a line. */
-  sign: 'D' | 'T' | 'O' | 'X' | '-' | '/' | ',' | ';';
+  /** Days, Times, clOsed or eXcept; or what joins them: "from", "to", a dash, a slash, a comma, or the end of a line. */
+  sign: 'D' | 'T' | 'O' | 'X' | '>' | '~' | '-' | '/' | ',' | ';';
   days: number[];
   periods: Period[];
   /** A word such as "daily" or "weekdays", which gives way to days that are named. */
@@ -56,15 +56,17 @@ const phrases: [RegExp, Word | null][] = [
     word('D'),
   ],
   [whole('off|closed|κλειστ[αοη]|ρεπο'), word('O')],
-  [whole('εκτοσ|πλην|except'), word('X')],
+  [whole('εκτοσ απο|εκτοσ|πλην|except'), word('X')],
   [whole('και|κ|and'), word(',')],
   [
     whole(
-      'απο|ανοι[χκ]τ[αο]|ωραριο|ωρεσ|λειτουργιασ|καθε|την?|τ[οα]|τισ|from|open|hours|every|on',
+      'ανοι[χκ]τ[αο]|ωραριο|ωρεσ|λειτουργιασ|καθε|την?|τ[οα]|τισ|open|hours|every|on',
     ),
     null,
   ],
-  [new RegExp(`^(?:${rangeWord})`, 'u'), word('-')],
+  [whole('απο|from'), word('>')],
+  [/^-/, word('-')],
+  [new RegExp(`^(?:${rangeWord})`, 'u'), word('~')],
   [/^\//, word('/')],
   [/^[,&]|^\+(?= ?[\p{L}\d])/u, word(',')],
   [/^[;\n()|·•.]/, word(';')],
@@ -186,7 +188,13 @@ const joins: [RegExp, (run: Word[]) => Word | null][] = [
 
 /** Makes one word of each list of days and of each list of times. */
 export function joinWords(words: Word[]): Word[] | null {
-  const joined = [...words];
+  // "From Tuesday" and "until Friday" have only one end.
+  if (/>(?!T|D[-~]D)|(^|[^D])~|~(?!D)/.test(signsOf(words))) {
+    return null;
+  }
+  const joined = words
+    .filter(({sign}) => sign !== '>')
+    .map(each => (each.sign === '~' ? word('-') : each));
   for (const [pattern, join] of joins) {
     for (const {index, 0: signs} of [
       ...signsOf(joined).matchAll(pattern),

@@ -26,17 +26,30 @@ interface Props {
 /** As many cities' names as fit between the pins, in the order given. */
 export function PlaceNames({places, clusters, locate}: Props): ReactNode {
   const {colors} = useTheme();
-  const pins: Box[] = clusters.map(({x, y}) => ({x, y, width: 2 * pinRadius, height: 2 * pinRadius}));
+  const pins: Box[] = clusters.map(({x, y}) => ({
+    x,
+    y,
+    width: 2 * pinRadius,
+    height: 2 * pinRadius,
+  }));
   const taken = [...pins];
   return places.map(place => {
     const [x, y] = locate(place);
-    const box = {x, y, width: (place.name.length + 1) * letter.width, height: letter.height};
+    const box = {
+      x,
+      y,
+      width: (place.name.length + 1) * letter.width,
+      height: letter.height,
+    };
     // A name goes under the pin that covers it, and no farther, or it would point to the wrong place.
     const covering = pins.find(pin => touch(pin, box));
     if (covering) {
       box.y = covering.y + pinRadius + letter.height / 2 + 1;
     }
-    if (Math.abs(box.y - y) > 2.5 * pinRadius || taken.some(other => touch(box, other))) {
+    if (
+      Math.abs(box.y - y) > 2.5 * pinRadius ||
+      taken.some(other => touch(box, other))
+    ) {
       return null;
     }
     taken.push(box);

@@ -1,4 +1,11 @@
-import {check, nearestCity, positionInGreece, preciseWithinMetres, refusalMessage, type Position} from '@steka/core';
+import {
+  check,
+  nearestCity,
+  positionInGreece,
+  preciseWithinMetres,
+  refusalMessage,
+  type Position,
+} from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useCities, useCityOnShow} from 'data/cities';

@@ -84,12 +84,19 @@ export function useHallForm(
     field(name, options) {
       const {refusal} = form;
       const binding = form.field(name, options);
-      if (name !== 'hours' || refusal?.field !== name || refusal.code !== 'hallChanged') {
+      if (
+        name !== 'hours' ||
+        refusal?.field !== name ||
+        refusal.code !== 'hallChanged'
+      ) {
         return binding;
       }
       // The server quotes a colleague's hours with English days.
       const value = cellText(name, String(refusal.params?.value), locale);
-      return {...binding, error: refusalMessage({...refusal, params: {value}}, locale)};
+      return {
+        ...binding,
+        error: refusalMessage({...refusal, params: {value}}, locale),
+      };
     },
     placeWarning: doubt ? refusalMessage(doubt, locale) : undefined,
   };
