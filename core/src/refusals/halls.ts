@@ -84,7 +84,7 @@ export const hallRefusals = {
   hallNeedsPlace: refusal(
     422,
     'Write its address, or use your position if you are there',
-    'Γράψε τη διεύθυνση ή, αν είσαι εκεί, βάλε τη θέση σου',
+    'Γράψε τη διεύθυνση ή, αν είσαι εκεί, βάλε την τοποθεσία σου',
   ),
   badYesOrNo: refusal(422, 'Write yes or no', 'Γράψε ναι ή όχι'),
   fileNotUtf8: refusal(

@@ -6,6 +6,7 @@ import {Sheet} from 'components/Sheet';
 import type {LoadState} from 'components/StateView';
 import {useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
+import {useTightSpace} from 'theme';
 
 export interface Choice {
   id: string;
@@ -50,13 +51,16 @@ export function SearchSheet({
   const t = useT();
   const [query, setQuery] = useState('');
   const found = choices.filter(({words}) => hasWords(words, query));
+  const footer = renderFooter?.(query);
+  // With large text it follows the choices, or it would leave them no room.
+  const footerScrolls = useTightSpace() && found.length > 0;
   return (
     <Sheet
       visible
       fixed
       title={title}
       onClose={onClose}
-      footer={renderFooter?.(query)}
+      footer={footerScrolls ? undefined : footer}
       top={
         <Field
           label={searchLabel}
@@ -70,6 +74,7 @@ export function SearchSheet({
       <PagedList
         dense
         items={found}
+        footer={footerScrolls ? footer : undefined}
         keyOf={({id}) => id}
         loading={loading}
         error={choices.length ? undefined : error}
