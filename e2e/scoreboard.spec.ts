@@ -79,9 +79,11 @@ test('a 30 to 25 handicap in 40 innings outlives a reload and a cut network, and
 
     await his.context().setOffline(true);
     await his.setViewportSize({width: 800, height: 390});
-    await button(his, 'Αλλαγή').tap();
+    await button(his, 'Γράψε σερί').tap();
+    await button(his, 'Πέρασε το σερί').tap();
+    await expect(panel(his, 'Ελένη: 2 από 25. Μέσος όρος 2,000')).toBeVisible();
     await typeRuns(his, 12, 9, 12, 10);
-    await tapTimes(button(his, 'Αλλαγή'), 2 * 36 + 1);
+    await button(his, 'Αλλαγή').click({clickCount: 2 * 36 + 1});
     await expect(text(his, 'Τελευταία στεκιά')).toBeVisible();
     await button(his, '+1 Πόντος').tap();
     const taps = await countTaps(his);
@@ -254,4 +256,40 @@ test('a game finished before its start waits for it, and can be logged if the se
     {source: 'logged', result: {winnerId: nikos.id}},
   ]);
   expect((await nikos.call('match', {id})).result).toBeNull();
+});
+
+test('a rival whose score still waits is remembered, and a second copy of that game is refused and discarded', async ({
+  server,
+  open,
+  post,
+  advance,
+  nikos,
+  eleni,
+}) => {
+  const {id} = await post(eleni, {
+    mode: 'open',
+    targetValue: 3,
+    startAt: server.in(hours(1)),
+  });
+  await nikos.call('claimMatch', {id});
+  await advance(minutes(90));
+  await eleni.call('reportResult', {
+    id,
+    winnerId: eleni.id,
+    scoreHost: 3,
+    scoreOpp: 0,
+  });
+  const page = await open(nikos, `/player/${eleni.id}`);
+  await button(page, logGame).tap();
+  await expect(radio(page, '9-Ball')).toBeChecked();
+  await button(page, keepScore).tap();
+  await tapTimes(panel(page, 'Ελένη'), 3);
+  await button(page, send).tap();
+  await expect(text(page, 'Έχετε ήδη αυτό το παιχνίδι')).toBeVisible();
+  await button(page, 'Διαγραφή παιχνιδιού').tap();
+  await button(page.getByRole('dialog'), 'Διαγραφή παιχνιδιού').tap();
+  await expect(button(page, logGame)).toBeVisible();
+  await page.goto('/matches');
+  await expect(button(page, /9-Ball/)).toHaveCount(1);
+  expect(await historyOf(nikos)).toEqual([]);
 });

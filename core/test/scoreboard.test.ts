@@ -52,6 +52,7 @@ describe('carom', () => {
     expect(figuresOf(rules, board, 'host')).toEqual({
       score: 3,
       distance: 20,
+      toGo: 17,
       highRun: 2,
       average: '1.500',
     });
@@ -96,6 +97,18 @@ describe('carom', () => {
       score: {host: 20, opp: 20},
       sheet: {host: [20], opp: [20]},
     });
+  });
+
+  test('in a shoot-out, only the second player has points to go: one more than the run to beat', () => {
+    const toGo = (...taps: Tap[]) => {
+      const board = boardOf(carom(), [...runs(20, 20), shootOut, ...taps]);
+      return (['host', 'opp'] as const).map(
+        side => figuresOf(carom(), board, side).toGo,
+      );
+    };
+    expect(toGo(point)).toEqual([null, null]);
+    expect(toGo(...runs(3), point)).toEqual([null, 3]);
+    expect(toGo(...runs(3, 3))).toEqual([null, null]);
   });
 
   test.each([

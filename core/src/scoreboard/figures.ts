@@ -8,12 +8,14 @@ import {
   type BoardRules,
   type Side,
 } from './board.ts';
-import {sheetSoFar} from './innings.ts';
+import {longestRun, sheetSoFar} from './innings.ts';
 
 export interface SideFigures {
   score: number;
   /** Null under a target in words. */
   distance: number | null;
+  /** The points or frames still needed to win. Null where nobody can say. */
+  toGo: number | null;
   highRun: number;
   /** Null before the player's first inning, and in pool. */
   average: string | null;
@@ -29,6 +31,20 @@ export function inningOf(rules: BoardRules, board: Board): number {
   return goesOn ? sheet[turn].length + 1 : sheetTotals(sheet).innings;
 }
 
+function toGoOf(rules: BoardRules, board: Board, side: Side): number | null {
+  const distance = distancesOf(rules)?.[side];
+  if (!distance || !isInPlay(board)) {
+    return null;
+  }
+  if (!board.shootOut) {
+    return distance - board.score[side];
+  }
+  // In a shoot-out, only the second player has a run to beat.
+  return side === board.turn && side !== rules.opener
+    ? longestRun(rules, board) - board.run
+    : null;
+}
+
 export function figuresOf(
   rules: BoardRules,
   board: Board,
@@ -41,6 +57,7 @@ export function figuresOf(
   return {
     score: board.score[side],
     distance: distancesOf(rules)?.[side] ?? null,
+    toGo: toGoOf(rules, board, side),
     highRun: side === 'host' ? totals.highRunHost : totals.highRunOpp,
     average: innings > 0 ? average(board.score[side], innings) : null,
   };

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
   boardOf,
   disciplineOf,
@@ -52,8 +53,10 @@ export function rulesOf({terms, house}: KeptGame): BoardRules {
   return {...terms, ...house, discipline: disciplineOf(terms.game)};
 }
 
-export const boardOfGame = (game: KeptGame): Board =>
-  boardOf(rulesOf(game), game.taps);
+/** The taps are played through once, however many ask. */
+export const boardOfGame: (game: KeptGame) => Board = weakMapMemoize(
+  (game: KeptGame) => boardOf(rulesOf(game), game.taps),
+);
 
 /** It holds something that the server does not have. */
 export const isUnsent = ({taps, delivery}: KeptGame): boolean =>

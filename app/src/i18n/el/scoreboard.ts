@@ -9,8 +9,7 @@ export const scoreboard: Translation<typeof english> = {
   missingText: 'Έχει ήδη σταλεί ή το σκορ κρατήθηκε σε άλλο κινητό.',
   toMatches: 'Στους αγώνες μου',
   panel: {
-    score: '{{name}}: {{score}}',
-    scoreOf: '{{name}}: {{score}} από {{distance}}',
+    outOf: 'από',
     average: 'Μέσος όρος',
     highRun: 'Μεγ. σερί',
     toGo: 'Θέλει',
@@ -45,6 +44,7 @@ export const scoreboard: Translation<typeof english> = {
     open: 'Γράψε σερί',
     title: 'Σερί: {{name}}',
     enter: 'Πέρασε το σερί',
+    whole: 'Όλο το σερί, μαζί με όσα μέτρησες ήδη ({{run}})',
     erase: 'Σβήσιμο',
     tooLong: 'Αυτό το σερί φτάνει το πολύ έως {{longest}}',
   },
@@ -70,6 +70,7 @@ export const scoreboard: Translation<typeof english> = {
     disputed: 'Στάλθηκε. Τα σκορ σας διαφέρουν, οπότε θα τα δει συντονιστής.',
     logInstead: 'Πέρασέ το ως άλλο παιχνίδι',
   },
+  discard: 'Διαγραφή',
   another: 'Άλλο ένα',
   done: 'Τέλος',
   kept: {

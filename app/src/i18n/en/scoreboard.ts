@@ -6,8 +6,7 @@ export const scoreboard = {
   missingText: 'It has been sent, or was kept on another phone.',
   toMatches: 'Go to Matches',
   panel: {
-    score: '{{name}}: {{score}}',
-    scoreOf: '{{name}}: {{score}} of {{distance}}',
+    outOf: 'of',
     average: 'Average',
     highRun: 'High run',
     toGo: 'To go',
@@ -42,6 +41,7 @@ export const scoreboard = {
     open: 'Type run',
     title: 'Run by {{name}}',
     enter: 'Enter run',
+    whole: 'The whole run, including the {{run}} so far',
     erase: 'Erase',
     tooLong: '{{longest}} is the most that this run can be',
   },
@@ -68,6 +68,7 @@ export const scoreboard = {
   },
   another: 'Another one',
   done: 'Done',
+  discard: 'Discard',
   kept: {
     playing: 'Game in progress',
     finished: 'Finished, not sent yet',

@@ -21,11 +21,16 @@ export function useRival(
   const pairings = usePairings();
   const kept = pairings.find(({rival}) => rival.id === opponentId);
   const card = useRead('player', {id: opponentId}, {skip: !opponentId}).data;
-  const [latest] = usePages(
+  const [past] = usePages(
     'myMatches',
     {section: 'history', opponentId},
     {skip: !opponentId || kept !== undefined},
   ).items;
+  // A game whose score waits for an answer is not in History yet.
+  const waiting = usePages('myMatches', {section: 'upcoming'}).items.findLast(
+    match => match.result && pairingOf(match, myId)?.rival.id === opponentId,
+  );
+  const latest = waiting ?? past;
   const last = kept ?? (latest && pairingOf(latest, myId));
   const recalledId = last?.rival.id === opponentId ? opponentId : undefined;
 

@@ -9,7 +9,7 @@ import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {Key} from './Key';
 import {useStyles} from './styles';
-import {useEnding} from './useEnding';
+import {useDiscard, useEnding} from './useEnding';
 import type {Table} from './useTable';
 
 /** What the score leaves to the two players: a draw or a shoot-out, or the winner of a game with no distance. */
@@ -52,7 +52,10 @@ export function Ending({table}: {table: Table}): ReactNode {
   const t = useT();
   const {game, board, sideways} = table;
   const ending = useEnding(game, board.phase);
+  const discard = useDiscard(game);
   const {news, handedIn, settling} = ending;
+  const refused = game.delivery?.state === 'refused';
+  const iconsOnly = refused && sideways;
   const sendLabel = ending.asAnother
     ? 'scoreboard.delivery.logInstead'
     : 'results.send';
@@ -81,14 +84,25 @@ export function Ending({table}: {table: Table}): ReactNode {
           <Key
             size="small"
             icon="undo-2"
+            face={iconsOnly ? '' : undefined}
             label={t('scoreboard.undo')}
+            disabled={settling}
             onPress={table.undo}
+          />
+        )}
+        {refused && (
+          <Key
+            size="small"
+            face={iconsOnly ? '' : t('scoreboard.discard')}
+            icon="trash-2"
+            label={t('scoreboard.options.discard')}
+            onPress={discard}
           />
         )}
       </Row>
       {board.phase === 'over' ? (
         <Button
-          variant="hero"
+          variant={refused ? 'primary' : 'hero'}
           online={false}
           disabled={settling}
           label={t(handedIn ? 'scoreboard.another' : sendLabel)}

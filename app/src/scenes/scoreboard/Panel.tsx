@@ -1,20 +1,28 @@
 import {decimal, type Side, type SideFigures, type Tap} from '@steka/core';
-import {Icon} from 'components/Icon';
-import {Text, type Tone} from 'components/Text';
-import {useLocale, useT} from 'i18n';
+import type {Tone} from 'components/Text';
+import {useLocale} from 'i18n';
 import {memo, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {useTheme} from 'theme';
 import {Numerals} from './Numerals';
-import {maxScale, Race, RunBall, SmallPrint, type Figure} from './PanelParts';
+import {
+  Mark,
+  Name,
+  Race,
+  RunBall,
+  SmallPrint,
+  type Figure,
+  type MarkKind,
+} from './PanelParts';
 import {usePanelStyles} from './panelStyles';
+import {usePanelWords} from './usePanelWords';
 
 interface PanelProps extends SideFigures {
   name: string;
   /** The player's cue ball. Pool has none. */
   ball: 'white' | 'caromYellow' | null;
   /** Why the panel is lit. */
-  mark: 'atTable' | 'breaks' | 'winner' | null;
+  mark: MarkKind | null;
   /** The run in hand, or the last one of a shoot-out. */
   run: number | null;
   /** What a tap does, while the game is in play. */
@@ -50,29 +58,24 @@ export const Panel = memo((props: PanelProps): ReactNode => {
   const {name, score, distance, mark, run, action, sideways, small} = props;
   const styles = usePanelStyles();
   const {colors} = useTheme();
-  const t = useT();
   const locale = useLocale();
+  const words = usePanelWords();
   const {fill, edge, ink} = lookOf(props);
 
   const figures: Figure[] = [];
   if (props.ball) {
     figures.push(
-      [t('scoreboard.panel.average'), decimal(props.average ?? '–', locale)],
-      [t('scoreboard.panel.highRun'), props.highRun],
+      [words.average, decimal(props.average ?? '–', locale)],
+      [words.highRun, props.highRun],
     );
   }
-  if (distance && action) {
-    figures.push([t('scoreboard.panel.toGo'), distance - score]);
+  if (props.toGo !== null) {
+    figures.push([words.toGo, props.toGo]);
   }
-  const markName = mark && t(`scoreboard.panel.${mark}`);
   const label = [
-    t(`scoreboard.panel.${distance ? 'scoreOf' : 'score'}`, {
-      name,
-      score,
-      distance,
-    }),
-    markName,
-    run !== null && `${t('scoreboard.panel.run')} ${run}`,
+    `${name}: ${score}${distance ? ` ${words.outOf} ${distance}` : ''}`,
+    mark && words[mark],
+    run !== null && `${words.run} ${run}`,
     ...figures.map(figure => figure.join(' ')),
   ]
     .filter(Boolean)
@@ -91,29 +94,8 @@ export const Panel = memo((props: PanelProps): ReactNode => {
       ]}>
       <View aria-hidden style={styles.face}>
         <View style={styles.head}>
-          <Text
-            variant={small ? 'label' : 'title'}
-            weight="black"
-            tone={ink}
-            numberOfLines={1}
-            maxScale={maxScale}
-            style={styles.name}>
-            {name}
-          </Text>
-          {markName && run === null && (
-            <View style={styles.mark}>
-              {mark === 'winner' && (
-                <Icon name="trophy" size={16} tone="onAccent" />
-              )}
-              <Text
-                variant={small ? 'small' : 'label'}
-                weight="bold"
-                tone="onAccent"
-                maxScale={1}>
-                {markName}
-              </Text>
-            </View>
-          )}
+          <Name name={name} ink={ink} small={small} />
+          {mark && run === null && <Mark mark={mark} small={small} />}
           {sideways && (action || run !== null) && runBall}
         </View>
         <View style={styles.middle}>
@@ -128,7 +110,7 @@ export const Panel = memo((props: PanelProps): ReactNode => {
         <Pressable
           role="button"
           aria-label={label}
-          accessibilityHint={t(`scoreboard.panel.${action}`)}
+          accessibilityHint={words[action]}
           onPress={() => props.onTap(tapOf(action, props.side))}
           style={({pressed}) => [styles.target, pressed && styles.pressed]}
         />

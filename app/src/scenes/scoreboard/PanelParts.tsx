@@ -1,12 +1,64 @@
+import {Icon} from 'components/Icon';
 import {Text, type Tone} from 'components/Text';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'theme';
 import {Numerals} from './Numerals';
 import {usePanelStyles} from './panelStyles';
+import {usePanelWords} from './usePanelWords';
 
 /** The numerals need the room, so the small print grows only so far. */
-export const maxScale = 1.15;
+const maxScale = 1.15;
+
+export const Name = memo(
+  ({
+    name,
+    ink,
+    small,
+  }: {
+    name: string;
+    ink: Tone;
+    small: boolean;
+  }): ReactNode => {
+    const styles = usePanelStyles();
+    return (
+      <Text
+        variant={small ? 'label' : 'title'}
+        weight="black"
+        tone={ink}
+        numberOfLines={1}
+        maxScale={maxScale}
+        style={styles.name}>
+        {name}
+      </Text>
+    );
+  },
+);
+
+export type MarkKind = 'atTable' | 'breaks' | 'winner';
+
+export function Mark({
+  mark,
+  small,
+}: {
+  mark: MarkKind;
+  small: boolean;
+}): ReactNode {
+  const styles = usePanelStyles();
+  const words = usePanelWords();
+  return (
+    <View style={styles.mark}>
+      {mark === 'winner' && <Icon name="trophy" size={16} tone="onAccent" />}
+      <Text
+        variant={small ? 'small' : 'label'}
+        weight="bold"
+        tone="onAccent"
+        maxScale={1}>
+        {words[mark]}
+      </Text>
+    </View>
+  );
+}
 
 /** A run, on the red ball. Its place is kept while there is none, so the score does not move. */
 export function RunBall({
@@ -31,36 +83,56 @@ export function RunBall({
 
 export type Figure = [title: string, value: string | number];
 
-export function SmallPrint({
-  figures,
-  ink,
-  listed,
-}: {
-  figures: Figure[];
+interface Print {
   ink: Tone;
   /** One to a line, where there is no room for a row of them. */
   listed: boolean;
-}): ReactNode {
+}
+
+const Title = memo(
+  ({title, ink, listed}: Print & {title: string}): ReactNode => (
+    <Text
+      variant="caption"
+      weight="bold"
+      tone={ink}
+      maxScale={listed ? 1 : maxScale}>
+      {title}
+    </Text>
+  ),
+);
+
+const Cell = memo(
+  ({
+    title,
+    value,
+    ...print
+  }: Print & {title: string; value: Figure[1]}): ReactNode => {
+    const styles = usePanelStyles();
+    const {ink, listed} = print;
+    return (
+      <View style={listed ? styles.listedFigure : styles.figure}>
+        <Title title={title} {...print} />
+        <Text
+          variant={listed ? 'small' : 'title'}
+          weight="black"
+          tone={ink}
+          maxScale={listed ? 1 : maxScale}>
+          {value}
+        </Text>
+      </View>
+    );
+  },
+);
+
+export function SmallPrint({
+  figures,
+  ...print
+}: Print & {figures: Figure[]}): ReactNode {
   const styles = usePanelStyles();
   return (
-    <View style={!listed && styles.figures}>
+    <View style={!print.listed && styles.figures}>
       {figures.map(([title, value]) => (
-        <View key={title} style={listed ? styles.listedFigure : styles.figure}>
-          <Text
-            variant="caption"
-            weight="bold"
-            tone={ink}
-            maxScale={listed ? 1 : maxScale}>
-            {title}
-          </Text>
-          <Text
-            variant={listed ? 'small' : 'title'}
-            weight="black"
-            tone={ink}
-            maxScale={listed ? 1 : maxScale}>
-            {value}
-          </Text>
-        </View>
+        <Cell key={title} title={title} value={value} {...print} />
       ))}
     </View>
   );

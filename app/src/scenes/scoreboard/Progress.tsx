@@ -1,26 +1,34 @@
-import {inningOf, isInPlay} from '@steka/core';
+import {inningOf, isInPlay, type Board, type BoardRules} from '@steka/core';
 import {Text} from 'components/Text';
 import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useStyles} from './styles';
 import type {Table} from './useTable';
 
-/** The inning or the frame, and anything about it that both players must know. */
-export function Progress({table}: {table: Table}): ReactNode {
+interface Props
+  extends
+    Pick<Table, 'fresh' | 'sideways' | 'small'>,
+    Pick<Board, 'phase'>,
+    Pick<BoardRules, 'discipline' | 'inningsLimit'> {
+  inning: number;
+  /** Innings or frames are still being added. */
+  counting: boolean;
+  winner: string | null;
+}
+
+/** Takes plain values, so that a point does not redraw it. */
+const Strip = memo((props: Props): ReactNode => {
   const styles = useStyles();
   const t = useT();
-  const {rules, board, names, fresh, sideways, small} = table;
-  const {phase, outcome} = board;
-  const {discipline, inningsLimit} = rules;
-  const inning = inningOf(rules, board);
-  const counting = isInPlay(board) && !board.shootOut;
+  const {fresh, sideways, small, phase, winner} = props;
+  const {discipline, inningsLimit, inning, counting} = props;
 
   function news(): string | undefined {
     if (phase === 'over') {
-      return outcome === 'host' || outcome === 'opp'
-        ? t('scoreboard.phase.won', {name: names[outcome]})
+      return winner !== null
+        ? t('scoreboard.phase.won', {name: winner})
         : t('scoreboard.phase.draw');
     }
     if (phase !== 'playing') {
@@ -75,5 +83,24 @@ export function Progress({table}: {table: Table}): ReactNode {
         </Text>
       )}
     </View>
+  );
+});
+
+/** The inning or the frame, and anything about it that both players must know. */
+export function Progress({table}: {table: Table}): ReactNode {
+  const {rules, board, names} = table;
+  const {outcome} = board;
+  return (
+    <Strip
+      fresh={table.fresh}
+      sideways={table.sideways}
+      small={table.small}
+      phase={board.phase}
+      discipline={rules.discipline}
+      inningsLimit={rules.inningsLimit}
+      inning={inningOf(rules, board)}
+      counting={isInPlay(board) && !board.shootOut}
+      winner={outcome && outcome !== 'draw' ? names[outcome] : null}
+    />
   );
 }

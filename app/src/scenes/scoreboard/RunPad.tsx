@@ -23,8 +23,10 @@ const rows = {
 export function RunPad({table, onClose}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const [points, setPoints] = useState(0);
+  const [typed, setTyped] = useState<number>();
   const {rules, board, names, sideways} = table;
+  // The whole run is typed, so until a key is pressed it is what has been tapped.
+  const points = typed ?? board.run;
   const longest = longestRun(rules, board);
   const tooLong = points > longest;
   return (
@@ -52,10 +54,16 @@ export function RunPad({table, onClose}: Props): ReactNode {
           {points}
         </Text>
         <Stack grow>
-          {tooLong && (
+          {tooLong ? (
             <Text variant="small" tone="accentText" maxScale={1.3}>
               {t('scoreboard.run.tooLong', {longest})}
             </Text>
+          ) : (
+            board.run > 0 && (
+              <Text variant="small" tone="muted" maxScale={1.3}>
+                {t('scoreboard.run.whole', {run: board.run})}
+              </Text>
+            )
           )}
         </Stack>
         <Row style={styles.erase}>
@@ -63,7 +71,7 @@ export function RunPad({table, onClose}: Props): ReactNode {
             label={t('scoreboard.run.erase')}
             face=""
             icon="delete"
-            onPress={() => setPoints(Math.floor(points / 10))}
+            onPress={() => setTyped(Math.floor(points / 10))}
           />
         </Row>
       </Row>
@@ -74,7 +82,7 @@ export function RunPad({table, onClose}: Props): ReactNode {
               key={digit}
               label={digit}
               disabled={tooLong}
-              onPress={() => setPoints(points * 10 + Number(digit))}
+              onPress={() => setTyped((typed ?? 0) * 10 + Number(digit))}
             />
           ))}
         </Row>
