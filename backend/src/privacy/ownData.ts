@@ -1,23 +1,21 @@
 import {otherPlayer, toIso, type Instant} from '@steka/core';
 import {eq, getTableColumns, inArray, is} from 'drizzle-orm';
 import {PgBigInt53} from 'drizzle-orm/pg-core';
-import {mapValues, omitBy} from 'es-toolkit';
+import {identity, mapValues, omitBy} from 'es-toolkit';
 import {loadVisibleMatches, type LoadedMatch} from '../matches/load.ts';
 import {toMatchDetail} from '../matches/views.ts';
 import {selectInbox, toNotice} from '../notices/queries.ts';
 import type {Db} from '../platform/index.ts';
 import {loadCard} from '../records/card.ts';
 import {halls, matches, matchSides} from '../tables/index.ts';
-import {copiedRows, type OwnRows} from './ownTables.ts';
-
-type Row = Record<string, unknown>;
+import {copiedRows, type OwnRows, type Row} from './ownTables.ts';
 
 const noLimit = Number.MAX_SAFE_INTEGER;
 
 async function rowsOf(
   db: Db,
   playerId: string,
-  {owner, without = []}: OwnRows,
+  {owner, without = [], redact = identity}: OwnRows,
 ): Promise<Row[]> {
   const columns = getTableColumns(owner.table);
   const rows: Row[] = await db
@@ -28,7 +26,7 @@ async function rowsOf(
     is(columns[name], PgBigInt53) && !name.endsWith('Serial');
   return rows.map(row =>
     mapValues(
-      omitBy(row, (_, name) =>
+      omitBy(redact(row), (_, name) =>
         without.some(column => column === columns[name]),
       ),
       (value, name) =>

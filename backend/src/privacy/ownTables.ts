@@ -1,12 +1,17 @@
 // Every table that holds a player's id stands in one of these three lists. A test sees to that.
 import type {PgColumn, PgTable} from 'drizzle-orm/pg-core';
+import {commentContext} from '../community/reports.ts';
 import * as tables from '../tables/index.ts';
+
+export type Row = Record<string, unknown>;
 
 export interface OwnRows {
   /** The rows in which this column is the player's id. */
   owner: PgColumn;
   /** Secrets, and what tells of someone else's doings, such as a block. */
   without?: PgColumn[];
+  /** For what only some of the rows must not tell. */
+  redact?: (row: Row) => Row;
 }
 
 const {players, sessions, mailLinks, resetLinks, deliveries} = tables;
@@ -37,7 +42,10 @@ export const copiedRows: Record<string, OwnRows> = {
   blocked: {owner: tables.blocks.blockerId},
   reportsSent: {
     owner: playerReports.reporterId,
-    without: [playerReports.evidence],
+    // Reports on one player are closed together, so the time would link them.
+    without: [playerReports.evidence, playerReports.closedAt],
+    redact: report =>
+      report.context === commentContext ? {...report, targetId: null} : report,
   },
   mailToSend: {owner: deliveries.playerId, without: [deliveries.claimedBy]},
   mailedLinks: {owner: mailLinks.playerId, without: [mailLinks.tokenHash]},

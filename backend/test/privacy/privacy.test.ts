@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import {aboutLinkTo, aboutPages, locales} from '@steka/core';
+import {aboutLinkTo, aboutPages, hours, locales} from '@steka/core';
 import {getTableName, is} from 'drizzle-orm';
 import {getTableConfig, PgTable} from 'drizzle-orm/pg-core';
 import {expect, test} from 'vitest';
@@ -127,6 +127,26 @@ test('a player’s file holds what is theirs, and no secret or hidden word of an
   expect(JSON.stringify(await rival.call('myData'))).toContain(
     'I won the last frame',
   );
+});
+
+test('the file does not tell who wrote a reported comment, or more than the app shows', async () => {
+  const [anna, author] = await games.pair();
+  const id = await games.play(anna, author);
+  const comment = 'Talks on every shot';
+  await author.call('rateOpponent', {id, stars: 1, comment});
+  await server.advance(hours(72));
+  await anna.call('reportComment', {comment, appVersion: '1'});
+  await author.call('block', {id: anna.id});
+
+  const {contents} = await anna.call('myData');
+  expect(contents.reportsSent).toEqual([
+    expect.objectContaining({context: 'comment', targetId: null}),
+  ]);
+  expect(JSON.stringify(contents)).not.toContain('closedAt');
+  expect(contents.card).toEqual(await anna.call('player', {id: anna.id}));
+  expect(contents.matches).toEqual([
+    {...(await anna.call('match', {id})), myDisputeReason: null},
+  ]);
 });
 
 test.each(

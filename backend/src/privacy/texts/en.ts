@@ -1,6 +1,5 @@
-import {days, windows} from '@steka/core';
 import {daysKept} from '../../platform/index.ts';
-import type {Installation, PageText, Texts} from './text.ts';
+import {answerDays, type Installation, type PageText, type Texts} from './text.ts';
 
 const backups = ({embedded}: Installation): string =>
   embedded
@@ -8,10 +7,11 @@ const backups = ({embedded}: Installation): string =>
     : 'Backups: what was deleted stays in the operator’s backups until they are replaced. The operator can tell you how long that takes.';
 
 const afterDeletion = (installation: Installation): string[] => [
-  'Your matches and their scores, and the stars and tags that you gave, so that opponents keep their results. “Former player” stands in place of your name.',
+  'Your matches with their scores, quick messages, no-shows and late cancels, and the stars and tags that you gave or got, so that opponents keep their results. “Former player” stands in place of your name.',
   'An open report about you, with your name and the words that were reported, until a moderator closes it.',
   'The log of what moderators did, with no name in it.',
   `If the account was suspended: a keyed hash of its email, for ${daysKept.barredEmail} days, so that this email cannot sign up again.`,
+  `The server’s encrypted answers to your last actions, for ${answerDays} days.`,
   `Counts that limit abuse, under a hash of the email or IP address, for up to ${daysKept.rateCounts} days.`,
   backups(installation),
 ];
@@ -33,7 +33,7 @@ const privacy = (installation: Installation): PageText => ({
           'Your posts, requests, matches, quick messages, results, disputes, no-shows and late cancels, and the statistics and badges counted from them.',
           'The stars, tags and comments that you give and get.',
           'The hall and time of each check-in. Your position is compared with the hall’s, and is not stored.',
-          'A missing hall that you tell us of. If you send your position with it, the moderators see it, and may publish it as the hall’s. It leaves your account once they have answered.',
+          'A missing hall that you tell us of. If you send your position with it, the moderators see it, and may publish it as the hall’s. The position leaves your account once they have answered.',
           'Your starred halls, hall corrections, saved searches, weekly slots, invites, follows and blocks.',
           'Reports that you send or that are about you, with a copy of the reported name and words, and any suspension with its reason.',
         ],
@@ -42,7 +42,7 @@ const privacy = (installation: Installation): PageText => ({
           `Notices in your inbox: ${daysKept.notices} days.`,
           `A sign-in on a device: until you sign out, or ${daysKept.idleSession} days after its last use.`,
           `Mail that waits to be sent, as its kind and address but not its text: up to ${daysKept.unsentMail} days. The links in a mail, as hashes: up to ${daysKept.unsubscribeLink} days.`,
-          `The server’s answer to each of your actions, encrypted, so that a repeated tap counts once: ${windows.idempotency / days(1)} days.`,
+          `The server’s answer to each of your actions, encrypted, so that a repeated tap counts once: ${answerDays} days.`,
           `Counts that limit abuse, such as where you have signed in from, under a hash of your email or IP address: up to ${daysKept.rateCounts} days.`,
           backups(installation),
         ],
@@ -53,16 +53,16 @@ const privacy = (installation: Installation): PageText => ({
       heading: 'Who sees it',
       blocks: [
         [
-          'Anyone, even without an account: your name, city, category, reliability, statistics, badges, tags, average stars and ranking, your public posts, and their confirmed results.',
+          'Anyone, even without an account: your name, city, category, reliability, statistics with your best venue, badges, tags, average stars and ranking, your public posts with their hall and time, and the confirmed results of public games that you played.',
           'Signed-in players: also the comments on your card, but not who wrote them.',
-          'Your opponent: your messages, answers and reports in that match. Direct challenges are for the two of you. Until a result counts, no other player sees who took a seat.',
-          'Moderators: your account with its email, your matches, reports, and the check-ins and messages of a match in dispute. What they change is logged.',
+          'Your opponent: your messages, answers, scores and no-show reports in that match, but not what you write for the moderators. Direct challenges are for the two of you, but count in your statistics. Until a result counts, no other player sees who took a seat.',
+          'Moderators: your account with its email, your matches, reports, comments with their authors, and the check-ins and messages of a match in dispute. What they change is logged.',
           'The operator and its hosting provider hold the database.',
           installation.sendsMail &&
             'The operator’s mail provider carries the mail that you get.',
           installation.reportsErrors &&
             'Sentry, an error service, gets reports of the server’s faults.',
-          'The phone app may send crash reports to Sentry, with no name or email. Its map comes from Apple or Google, and on Android its QR reader comes from Google. They see your IP address and their own usage data.',
+          'The phone app may send crash reports to Sentry, with the phone’s model and settings and a random id, but no name or email. Its map comes from Apple or Google, and on Android its QR reader comes from Google. Each of these sees your IP address, and Apple and Google collect usage data of their own.',
         ],
       ],
     },

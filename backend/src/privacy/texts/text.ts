@@ -1,4 +1,7 @@
-import type {AboutPage} from '@steka/core';
+import {days, windows, type AboutPage} from '@steka/core';
+
+/** For how long the answer to a write is kept. */
+export const answerDays = windows.idempotency / days(1);
 
 /** What differs from one installation to the next. */
 export interface Installation {
