@@ -181,6 +181,20 @@ describe('iOS', () => {
     ).toContain('initializeReactHostWithLaunchOptions:');
   });
 
+  test('the scene tells of its window in words that React Native listens for', () => {
+    const scene = read('ios/Steka/SceneDelegate.swift');
+    const [name] = captures(scene, /Notification\.Name\("(\w+)"\)/g);
+    const [key] = captures(scene, /userInfo: \["(\w+)"/g);
+    const source = (file: string) =>
+      read(inModules(`react-native/React/${file}`));
+    const constants = source('Base/RCTConstants.m');
+    expect(constants).toContain(`${name} = @"${name}"`);
+    expect(constants).toContain(`${name}TraitCollectionKey = @"${key}"`);
+    for (const listener of ['RCTAppearance', 'RCTDeviceInfo']) {
+      expect(source(`CoreModules/${listener}.mm`)).toContain(`name:${name}`);
+    }
+  });
+
   test('the fonts are copied and declared', () => {
     expect(captures(info, /<string>(.*\.ttf)</g)).toEqual([
       ...fontFiles,

@@ -1,5 +1,10 @@
 import {daysKept} from '../../platform/index.ts';
-import {answerDays, type Installation, type PageText, type Texts} from './text.ts';
+import {
+  answerDays,
+  type Installation,
+  type PageText,
+  type Texts,
+} from './text.ts';
 
 const backups = ({embedded}: Installation): string =>
   embedded
