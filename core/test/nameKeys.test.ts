@@ -38,6 +38,8 @@ test.each([
   ['Δημητρίου Ειρήνη', 'demetriou irene'],
   ['Ηρακλής Αγγέλου', 'herakl anghelou'],
   ['Γεράσιμος Καλογερόπουλος', 'yerasimos caloyeropoulos'],
+  ['Κυριάκος Χρυσός', 'kuriakos kyriakos xrusos'],
+  ['Κουλούρης', 'kuluris koulouris'],
   ['José', 'jose JOSÉ'],
 ])('%s is found by %s', (name, searches) => {
   expect(searches.split(' ').filter(search => !finds(search, name))).toEqual(

@@ -5,10 +5,13 @@ import {
   fromHallTime,
   emptyCells,
   fromCells,
+  hallWords,
   hasWords,
   metresBetween,
   openState,
   readHours,
+  sortAmenities,
+  type Hall,
 } from '../src/index.ts';
 
 const hall = {lat: 37.98376, lng: 23.72784, retired: false};
@@ -93,6 +96,7 @@ test.each([
   ['Thess/niki, Greece', 'thessaloniki'],
   ['Ηράκλειο Κρήτης', 'heraklion'],
   ['Heraklion (Crete)', 'heraklion'],
+  ['Salonika', 'thessaloniki'],
   ['Ηράκλειο Αττικής', undefined],
   ['Νέο Ηράκλειο', undefined],
   ['Ηράκλειο/Θεσσαλονίκη', undefined],
@@ -124,6 +128,7 @@ describe('a cell', () => {
     ['website', 'info@example.gr', undefined],
     ['facebook', 'Xrysi Steka', undefined],
     ['facebook', 'yes', undefined],
+    ['instagram', '6971234567', undefined],
     ['facebook', 'Facebook', undefined],
   ])('of %s with %j links to %s', (kind, text, url) => {
     expect(read({[kind]: text}).hall?.links).toEqual(url && [{kind, url}]);
@@ -140,6 +145,15 @@ describe('a cell', () => {
   ])('with the phone %j holds %s', (phone, digits) => {
     expect(read({phone}).hall?.phone).toBe(digits);
   });
+
+  test.each([
+    ['Bar + Wi-Fi', ['bar', 'wifi']],
+    ['Μπαρ, χωρίς πάρκινγκ και Wi-Fi', ['bar']],
+    ['Parking - όχι', []],
+    ['no food & bar', []],
+  ])('with the amenities %j names %j', (text, known) => {
+    expect(sortAmenities(text).known).toEqual(known);
+  });
 });
 
 test.each([
@@ -153,8 +167,18 @@ test.each([
   ['Θεσσαλονίκη', 'thessalonikh', true],
   ['Στέκα Πατησίων 80', 'patision 80 steka', true],
   ['Hall 9 Thebes', 'hall 8', false],
+  ['Χρυσή Στέκα Κυψέλης', 'xrush kupseli', true],
   ['Hall 1', 'hall 11', false],
   ['Φάλτσο Αθήνα', 'faltso patra', false],
 ])('a search of %j for %j finds it: %s', (text, query, found) => {
   expect(hasWords(text, query)).toBe(found);
+});
+
+test.each([
+  ['thessaloniki', 'saloniki'],
+  ['thessaloniki', 'θεσ/νικη'],
+  ['ioannina', 'giannena'],
+])('a hall in %s is found by the city’s other name %j', (cityId, query) => {
+  const words = hallWords({name: 'A', cityId} as Hall, undefined, 'el');
+  expect(hasWords(words, query)).toBe(true);
 });

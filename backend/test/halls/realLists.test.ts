@@ -89,6 +89,29 @@ describe('an optional cell that cannot be read', () => {
   });
 });
 
+test('a formula’s error is no address, price or name', async () => {
+  const list = (cells: string) =>
+    `city;lat;lng;name;address;price\nAthens;38;23,7;${cells}`;
+  const {writes} = await plan(list('#1 POOL!;Οδός 1;8 €'));
+  const {report} = await plan(list('#1 POOL!;#Δ/Υ;#REF!'), writes);
+  expect(report.unchanged).toBe(1);
+  expect(brief(report.notes)).toEqual([
+    '2 address cellIgnored',
+    '2 priceText cellIgnored',
+  ]);
+  expect((await plan(list('#N/A;;'))).report.problems).toMatchObject([
+    {row: 2, column: 'name'},
+  ]);
+});
+
+test('hours under a heading that narrows them are not taken for the whole week', async () => {
+  const {report, writes} = await plan(
+    'name;city;lat;lng;Ωράριο (Σ/Κ);Τιμή (€)\nA;Athens;38;23,7;12:00-03:00;8',
+  );
+  expect(writes).toMatchObject([{hours: [], priceText: '8'}]);
+  expect(brief(report.notes)).toEqual(['1 columnIgnored']);
+});
+
 describe('the preview', () => {
   test('shows every fact of a new hall as it was understood', async () => {
     const {report} = await plan(table(header, row));
@@ -212,11 +235,24 @@ describe('a workbook', () => {
       await withCell('F2', ' t="e"><f>1/0</f><v>#DIV/0!</v>'),
     );
     expect(failed.writes).toMatchObject([{tablesCarom: null}]);
+    expect(brief(failed.report.notes)).toEqual(['2 tablesCarom cellIgnored']);
     const date = {value: new Date('2027-02-10'), format: 'dd-mmm'};
     const {report} = await plan(
       await workbook([header, [...row.slice(0, 6), date]]),
     );
     expect(brief(report.notes)).toEqual(['2 hours cellIgnored']);
+  });
+
+  test('notes an address that Excel took for a date', async () => {
+    const date = {value: new Date('2010-03-25'), format: 'dd-mmm-yy'};
+    const {report, writes} = await plan(
+      await workbook([
+        [...header, 'Διεύθυνση'],
+        [...row, date],
+      ]),
+    );
+    expect(writes).toMatchObject([{address: null}]);
+    expect(brief(report.notes)).toEqual(['2 address cellIgnored']);
   });
 
   test('has all its sheets read, and a bad row named with its sheet', async () => {

@@ -33,7 +33,7 @@ test.each([
 test.each([
   [
     'names',
-    'Hancock|Dickson|Dick Jaspers|Cummings|Kayla|Gök|Μαλακάσης|Κωλέττης|Malakasis|Αράπης',
+    'Hancock|Dickson|Dick Jaspers|Cummings|Kayla|Gök|Μαλακάσης|Κωλέττης|Malakasis|Malakos|Αράπης',
   ],
   [
     'names that hold a rude word',

@@ -10,6 +10,7 @@ import {
   type HallColumn,
 } from '../terms/halls.ts';
 import {locales} from '../terms/players.ts';
+import {plainLetters} from '../text/index.ts';
 import type {CityFinder} from './cityFinder.ts';
 import {nameKey} from './columns.ts';
 import {readHours, writeHours} from './hoursText.ts';
@@ -82,13 +83,21 @@ function readCount(text: string): number | undefined {
   return /^\d+([.,]00?)?$/.test(text) ? parseInt(text, 10) : undefined;
 }
 
+/** "Χωρίς πάρκινγκ και Wi-Fi" and "Parking - no" name what a hall lacks. */
+const denial = /(?<!\p{L})(?:no|not|without|οχι|χωρισ|δεν)(?!\p{L})/u;
+
 /** The amenities that a cell names, and its words that name none. */
 export function sortAmenities(text: string): {
   known: Amenity[];
   others: string[];
 } {
   const names = text
-    .split(/[,;|&\n]| (?:και|and|\/|-) /)
+    .split(/[,;|\n]/)
+    .flatMap(part =>
+      denial.test(plainLetters(part))
+        ? part
+        : part.split(/&| (?:και|and|[/+-]) /),
+    )
     .map(name => name.trim())
     .filter(nameKey);
   const named = names.map(name => amenityByKey.get(nameKey(name)));

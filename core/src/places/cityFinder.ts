@@ -5,9 +5,10 @@ import {nameKey} from './columns.ts';
 /** Finds a city's id by that id or by its name in either language, or in Greeklish. */
 export type CityFinder = (name: string) => string | undefined;
 
-const otherNames: Partial<Record<string, string[]>> = {
+export const otherCityNames: Partial<Record<string, string[]>> = {
   athens: ['Αθήναι'],
-  thessaloniki: ['Σαλονίκη', 'Salonica'],
+  thessaloniki: ['Σαλονίκη', 'Salonica', 'Salonika', 'Θεσ/νίκη'],
+  piraeus: ['Πειραιά'],
   ioannina: ['Γιάννενα', 'Γιάννινα'],
 };
 
@@ -44,7 +45,7 @@ function isRegionOf(cityId: string, region: string): boolean {
 export function cityFinder(cities: City[]): CityFinder {
   const idByKey = new Map(
     cities.flatMap(({id, nameEn, nameEl}) =>
-      [id, nameEn, nameEl, ...(otherNames[id] ?? [])].map(
+      [id, nameEn, nameEl, ...(otherCityNames[id] ?? [])].map(
         name => [nameKey(name), id] as const,
       ),
     ),

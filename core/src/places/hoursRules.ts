@@ -74,6 +74,10 @@ export function readRules(words: Word[]): Rule[] | null {
     const form = [daysFirst, timesFirst, timesAlone, exception].find(each =>
       each.test(rest),
     );
+    // In "closed Monday, Tuesday-Friday" and then times, these may belong to the days after the comma.
+    if (/^OD[,;]T/.test(rest) && words[at + 1]?.list) {
+      return null;
+    }
     const clause = words.slice(at, at + (form?.exec(rest)?.[0].length ?? 0));
     const added =
       clause[0] &&

@@ -4,7 +4,7 @@ import type {Locale} from '../terms/players.ts';
 import {plainLetters} from '../text/index.ts';
 import {hoursOn, weekFromMonday} from './hours.ts';
 import {periodsOn, readRules} from './hoursRules.ts';
-import {overlap} from './hoursSpans.ts';
+import {overlap, type Period} from './hoursSpans.ts';
 import {joinWords, readWords} from './hoursWords.ts';
 
 const longestText = 1000;
@@ -21,6 +21,11 @@ function isStrict(text: string, locale: Locale): boolean {
   const strict = `^(?=.*${day})(?:${day}|off|\\d\\d:\\d\\d|[-,; ])+$`;
   return new RegExp(strict).test(text);
 }
+
+/** A day of "10:00-12:00" and no more is likelier to end at midnight. */
+const endsByNoon = (periods: Period[]): boolean =>
+  periods.length > 0 &&
+  periods.every(({open, close}) => open < close && close < '13:00');
 
 /** Null where any of the text is not certain, so that nothing is guessed. An empty text is unknown hours. */
 export function readHours(typed: string): OpeningHours[] | null {
@@ -46,7 +51,7 @@ export function readHours(typed: string): OpeningHours[] | null {
     const overlapping = periods?.some((one, at) =>
       periods.slice(0, at).some(other => overlap(one, other)),
     );
-    if (!periods || (overlapping && !literal)) {
+    if (!periods || (!literal && (overlapping || endsByNoon(periods)))) {
       return null;
     }
     hours.push(

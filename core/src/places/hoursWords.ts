@@ -30,6 +30,9 @@ const whole = (pattern: string): RegExp =>
 const months = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec';
 const span = new RegExp(`^${spanPattern}`, 'u');
 
+/** In "Saturday open, Sunday closed" the first day has no times, and is not to share the second's. */
+const openWithNoTimes = /\p{L}[.:]? ?(?:ανοι[χκ]τ[αο]|open) ?(?:[,&]|και|and)/u;
+
 /** Null for a word that says nothing. */
 const phrases: [RegExp, Word | null][] = [
   [
@@ -112,6 +115,9 @@ function nextWord(
 /** `text` is in plain letters, with single spaces. */
 export function readWords(text: string, literal: boolean): Word[] | null {
   const words: Word[] = [];
+  if (openWithNoTimes.test(text)) {
+    return null;
+  }
   let rest = text
     .replace(/(?:12(?:[:.]00)? )?(?:τα )?(?:μεσανυχτα|midnight)/g, '00:00')
     .replace(/(?:12 )?noon/g, '12:00pm');

@@ -5,9 +5,9 @@ const host = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?]|$)/u;
 const plainlyAddress =
   /^www\.|\/|\.(gr|ελ|com|net|org|eu|info|biz|club|cafe|bar|site|online|cy)$/i;
 const userName = /^@?(\w[\w.]{2,49})$/;
-/** A tick in the column, or the words that stood for a link. */
+/** A tick in the column, a phone number, or the words that stood for a link. */
 const noUserName =
-  /^(yes|nai|oxi|ochi|true|false|none|null|link|here|page|www\..*|(facebook|insta|instagram|fb)(\.com)?)$/i;
+  /^(\d{1,12}|yes|nai|oxi|ochi|true|false|none|null|link|here|page|www\..*|(facebook|insta|instagram|fb)(\.com)?)$/i;
 
 /** The addresses in a cell. People leave out the "https://", and give a social page by its user name alone. */
 export function readLinks(kind: LinkKind, text: string): string[] {

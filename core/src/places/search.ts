@@ -2,6 +2,7 @@ import type {City, Hall} from '../contract/halls.ts';
 import type {Locale} from '../terms/players.ts';
 import {nameKeysOf} from '../text/index.ts';
 import {hallName} from '../wording/players.ts';
+import {otherCityNames} from './cityFinder.ts';
 import {nameKey} from './columns.ts';
 
 const wordsOf = (text: string): string[] =>
@@ -46,5 +47,10 @@ export function hallWords(
   locale: Locale,
 ): string {
   const names = new Set([hallName(hall, locale), hall.name]);
-  return [...names, hall.address, city?.nameEn, city?.nameEl].join(' ');
+  const cityNames = [
+    city?.nameEn,
+    city?.nameEl,
+    ...(otherCityNames[hall.cityId] ?? []),
+  ];
+  return [...names, hall.address, ...cityNames].join(' ');
 }

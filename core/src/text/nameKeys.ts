@@ -13,7 +13,7 @@ const toLatin = (letter: string): string =>
 
 type Rewrite = [RegExp, string];
 
-/** Greeklish letters that stand for two Greek ones: x for χ or ξ, h for χ or η, b for μπ or β. */
+/** Greeklish letters that stand for two Greek ones: x for χ or ξ, h for χ or η, b for μπ or β, u for ου or υ. */
 const ambiguous: [RegExp, ...string[]][] = [
   [/th(?![aeiouwy])/g, 'θ', 'ti'],
   [/kh(?![aeiouwy])/g, 'χ', 'ki'],
@@ -24,6 +24,7 @@ const ambiguous: [RegExp, ...string[]][] = [
   [/h(?![aeiouwy])/g, 'χ', 'i'],
   [/x/g, 'χ', 'ξ'],
   [/b/g, 'b', 'v'],
+  [/(?<![aeo])u/g, 'u', 'y'],
   // As names have long been spelt abroad: Elias, Demetris, Economou, Hadjis, Helen.
   [/η(?!σ?$)/g, 'η', 'e'],
   [/η$/g, 'η', 'e'],

@@ -46,7 +46,9 @@ const columnByKey = new Map<string, FileColumn>(
   ),
 );
 
-/** A remark in brackets, as in "Price (€)", is no part of the name. */
+/** A remark in brackets, as in "Price (€)", is no part of the name. But "Hours (weekends)" are not the week's. */
 export function columnNamed(header: string): FileColumn | undefined {
-  return columnByKey.get(nameKey(header.split('(')[0] ?? ''));
+  const [name = '', remark] = header.split('(');
+  const column = columnByKey.get(nameKey(name));
+  return column === 'hours' && remark ? undefined : column;
 }

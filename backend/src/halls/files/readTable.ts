@@ -1,7 +1,13 @@
 // The rows of a CSV or of a sheet, under their header.
 import {fields, type ImportIssue} from '@steka/core';
 import {unguardCell} from './formulas.ts';
-import {quote, unreadable, type HallFile} from './hallFile.ts';
+import {
+  cellOf,
+  quote,
+  unreadable,
+  type FileRow,
+  type HallFile,
+} from './hallFile.ts';
 import {columnNamed, requiredColumns, type FileColumn} from './headers.ts';
 
 export function isHeader(record: string[]): boolean {
@@ -21,6 +27,20 @@ function headerProblems(
       .filter((_, at) => columns[at] && columns.indexOf(columns[at]) < at)
       .map(name => ({row, value: quote(name), code: 'columnTwice' as const})),
   ];
+}
+
+/** What a spreadsheet left in place of a text: a formula's error, or the date that it made of "25 Μαρτίου 10". */
+const spoilt = /^#(?:[\p{Lu}_/0#]+[!?]|N\/A|Δ\/Υ)$|^\d{4}-\d\d-\d\dT[\d:.]+Z$/u;
+
+/** Free text has no form to check, so a spoilt one would be stored as it stands. */
+function addRow(file: HallFile, row: FileRow): void {
+  for (const column of ['name', 'address', 'priceText'] as const) {
+    if (spoilt.test(row.cells[column] ?? '')) {
+      file.notes.push({...cellOf(row, column), code: 'cellIgnored'});
+      delete row.cells[column];
+    }
+  }
+  file.rows.push(row);
 }
 
 export function readTable(records: string[][]): HallFile {
@@ -64,7 +84,7 @@ export function readTable(records: string[][]): HallFile {
       file.problems.push({row, value: quote(id), code: 'rowBadId'});
     } else {
       const osm = /openstreetmap|^osm$/i.test(source ?? '');
-      file.rows.push({row, id: id?.toLowerCase() || undefined, osm, cells});
+      addRow(file, {row, id: id?.toLowerCase() || undefined, osm, cells});
     }
   }
   return file;

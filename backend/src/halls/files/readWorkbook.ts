@@ -1,5 +1,5 @@
 import type {ImportIssue} from '@steka/core';
-import {strFromU8, unzipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import readSheets, {type Sheet} from 'read-excel-file/universal';
 import {quote, unreadable, type HallFile} from './hallFile.ts';
 import {isHeader, readTable} from './readTable.ts';
@@ -21,19 +21,26 @@ function cellsSpanned(xml: string): number {
   return columns * rows;
 }
 
-function isTooLarge(bytes: Buffer, maxBytes: number): boolean {
+/** The workbook's parts by name, or null where it is too large. */
+function unpack(bytes: Buffer, maxBytes: number): [string, string][] | null {
   let unpacked = 0;
-  const parts = unzipSync(bytes, {
-    filter: ({name, originalSize}) =>
-      /\.(xml|rels)$/.test(name) && (unpacked += originalSize) <= maxBytes,
-  });
-  return (
-    unpacked > maxBytes ||
-    Object.values(parts).reduce(
-      (sum, part) => sum + cellsSpanned(strFromU8(part)),
-      0,
-    ) > mostCells
-  );
+  const parts = Object.entries(
+    unzipSync(bytes, {
+      filter: ({name, originalSize}) =>
+        /\.(xml|rels)$/.test(name) && (unpacked += originalSize) <= maxBytes,
+    }),
+  ).map(([name, part]): [string, string] => [name, strFromU8(part)]);
+  const cells = parts.reduce((sum, [, xml]) => sum + cellsSpanned(xml), 0);
+  return unpacked > maxBytes || cells > mostCells ? null : parts;
+}
+
+/** The reader gives a formula's error as an empty cell, which would erase the stored fact. As text it is noted. */
+function withErrorsAsText(parts: [string, string][]): Buffer {
+  const changed = parts.map(([name, xml]) => [
+    name,
+    strToU8(xml.replaceAll(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"')),
+  ]);
+  return Buffer.from(zipSync(Object.fromEntries(changed), {level: 0}));
 }
 
 /** Excel makes a date of what looks like one, such as the hours "10-02". As a date it is noted, and not misread. */
@@ -85,10 +92,11 @@ export async function readWorkbook(
 ): Promise<HallFile> {
   let sheets: Sheet[];
   try {
-    if (isTooLarge(bytes, maxUnpackedBytes)) {
+    const parts = unpack(bytes, maxUnpackedBytes);
+    if (!parts) {
       return unreadable({code: 'workbookTooLarge'});
     }
-    sheets = await readSheets(bytes);
+    sheets = await readSheets(withErrorsAsText(parts));
   } catch {
     return unreadable({code: 'fileNotWorkbook'});
   }
