@@ -20,6 +20,7 @@ const closed = '';
 const cipher = 'aes-256-gcm';
 const slowHash = promisify<BinaryLike, BinaryLike, number, Buffer>(scrypt);
 
+// Every write runs these two, so they are prepared.
 const id = sql.placeholder('id');
 const selectAnswer = prepared<{id: string}, {sealed: string}>(
   'selectAnswer',
