@@ -5,7 +5,10 @@ import {join} from 'node:path';
 import {socketPath} from '@steka/core';
 import {listTables} from '../../backend/src/backup/catalog.ts';
 import {writeBackup} from '../../backend/src/backup/write.ts';
+import {issueMailLink} from '../../backend/src/mail/links.ts';
+import {newGameMails} from '../../backend/src/tables/index.ts';
 import manifest from '../../package.json' with {type: 'json'};
+import {password} from '../demo/cast.ts';
 import {buildWorld} from '../demo/world.ts';
 import {fail, root} from '../runtime.js';
 import {scratchFolder} from '../scratchFolder.ts';
@@ -17,12 +20,31 @@ const file = join(folder, `release-${manifest.version}.jsonl.gz`);
 const {server, players, present} = await buildWorld(
   scratchFolder('fixture'),
   daysOfHistory,
+  // Mail is only queued: this server sends none.
+  'smtp://127.0.0.1',
 );
 const {db, engine} = server.store;
 
 await players.moderator.call('issueResetLink', {
   id: players.alex.id,
   reason: 'Made up, so that the fixture has a staff action.',
+});
+await players.sofia.call('editProfile', {category: 'A'});
+await players.sofia.call('suggestHall', {
+  name: 'Made-up Hall',
+  cityId: 'thessaloniki',
+  address: 'Made-up Street 2',
+});
+await players.moderator.call('suspendPlayer', {
+  id: players.manolis.id,
+  reason: 'Made up, so that the fixture has a barred email.',
+});
+await players.manolis.call('deleteAccount', {password});
+// What sending a mail would leave.
+await server.store.transaction(async tx => {
+  const playerId = players.nikos.id;
+  await tx.db.insert(newGameMails).values({playerId, sentAt: present});
+  await issueMailLink(tx, {purpose: 'unsubscribe', playerId, groups: ['newGames']});
 });
 const socket = new WebSocket(server.url + socketPath);
 await once(socket, 'open');
