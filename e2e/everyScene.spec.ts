@@ -43,58 +43,71 @@ async function visit(page: Page, [path, shows, ...taps]: View) {
   await nextFrame(page);
 }
 
-test('every scene and console page passes axe in both themes, and fits 320 px in Greek with text at 200%', async ({
-  server,
+type Pair = readonly [roomy: Page, tight: Page];
+
+async function openPair(
   open,
-}) => {
-  test.setTimeout(300_000);
-  const world = await awkwardWorld(server);
+  player: Player | null,
+  path: string,
+  width: number,
+): Promise<Pair> {
+  const roomy = await open(player, path, {locale: 'el'});
+  await roomy.setViewportSize({width, height: tallEnough});
+  const tight = await open(player, path, {locale: 'el', textScale: 2});
+  await tight.setViewportSize(smallPhone);
+  return [roomy, tight];
+}
 
-  async function openPair(player: Player | null, path: string, width: number) {
-    const roomy = await open(player, path, {locale: 'el'});
-    await roomy.setViewportSize({width, height: tallEnough});
-    const tight = await open(player, path, {locale: 'el', textScale: 2});
-    await tight.setViewportSize(smallPhone);
-    return [roomy, tight] as const;
+async function inspect(
+  [roomy, tight]: Pair,
+  views: View[],
+  {smallestTarget, tolerated}: {smallestTarget: number; tolerated: string[]},
+) {
+  for (const view of views) {
+    await test.step(view.join(' · '), async () => {
+      const [findings, faults] = await Promise.all([
+        visit(roomy, view).then(() => axeFindings(roomy)),
+        visit(tight, view).then(() => layoutFaults(tight, smallestTarget)),
+      ]);
+      const grave = findings.filter(({impact}) => !tolerated.includes(impact!));
+      expect.soft([...grave, ...faults], view.join(' · ')).toEqual([]);
+    });
   }
+}
 
-  async function inspect(
-    [roomy, tight]: readonly [Page, Page],
-    views: View[],
-    {smallestTarget, tolerated}: {smallestTarget: number; tolerated: string[]},
-  ) {
-    for (const view of views) {
-      await test.step(view.join(' · '), async () => {
-        const [findings, faults] = await Promise.all([
-          visit(roomy, view).then(() => axeFindings(roomy)),
-          visit(tight, view).then(() => layoutFaults(tight, smallestTarget)),
-        ]);
-        const grave = findings.filter(
-          ({impact}) => !tolerated.includes(impact!),
-        );
-        expect.soft([...grave, ...faults], view.join(' · ')).toEqual([]);
-      });
-    }
+async function inspectPhone(open, world, player: Player | null, views: View[]) {
+  const phones = await openPair(open, player, '/rankings', 390);
+  for (const phone of phones) {
+    await expect(text(phone, world.rival.displayName)).toBeVisible();
   }
-
   const forThumbs = {smallestTarget: 44, tolerated: ['minor', 'moderate']};
-  for (const [player, views] of [
-    [null, guestViews],
-    [world.me, playerViews(world)],
-  ] as const) {
-    const phones = await openPair(player, '/rankings', 390);
-    for (const phone of phones) {
-      await expect(text(phone, world.rival.displayName)).toBeVisible();
-    }
-    await inspect(phones, Object.values<View[]>(views).flat(), forThumbs);
+  await inspect(phones, views, forThumbs);
+}
+
+test.describe('passes axe in both themes, and fits 320 px in Greek with text at 200%:', () => {
+  test.describe.configure({timeout: 300_000});
+
+  for (const half of [0, 1]) {
+    test(`a player's scenes, half ${half + 1}`, async ({server, open}) => {
+      const world = await awkwardWorld(server);
+      const scenes = Object.values<View[]>(playerViews(world));
+      const views = scenes.filter((_, index) => index % 2 === half).flat();
+      await inspectPhone(open, world, world.me, views);
+    });
   }
 
-  const forMice = {smallestTarget: 0, tolerated: []};
-  const desks = await openPair(null, '/staff', deskWidth);
-  await inspect(desks, [['/staff', 'Κωδικός']], forMice);
-  for (const desk of desks) {
-    await signInToConsole(desk, world.moderator);
-    await expect(desk.getByRole('table')).toBeVisible();
-  }
-  await inspect(desks, consoleViews(world), forMice);
+  test('a guest’s scenes and every console page', async ({server, open}) => {
+    const world = await awkwardWorld(server);
+    const views = Object.values<View[]>(guestViews).flat();
+    await inspectPhone(open, world, null, views);
+
+    const forMice = {smallestTarget: 0, tolerated: []};
+    const desks = await openPair(open, null, '/staff', deskWidth);
+    await inspect(desks, [['/staff', 'Κωδικός']], forMice);
+    for (const desk of desks) {
+      await signInToConsole(desk, world.moderator);
+      await expect(desk.getByRole('table')).toBeVisible();
+    }
+    await inspect(desks, consoleViews(world), forMice);
+  });
 });
