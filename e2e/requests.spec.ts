@@ -36,8 +36,11 @@ test('acceptance check 3: accepting a request', async ({
   await expect(text(others, 'Request declined')).toBeVisible();
   expect(await other.call('match', {id})).toMatchObject({
     state: 'confirmed',
-    opponentId: chosen.id,
+    opponentId: null,
     myRequest: {state: 'declined'},
+  });
+  expect(await chosen.call('match', {id})).toMatchObject({
+    opponentId: chosen.id,
   });
 });
 

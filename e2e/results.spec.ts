@@ -234,9 +234,9 @@ test('a logged game counts once the opponent confirms it, offers a rematch, and 
   await button(hers, /Babis/).tap();
   await button(hers, /^Hall:/).tap();
   await radio(hers, /^Sample Hall 1 /).tap();
-  await radio(hers, /\b7$/).tap();
+  await radio(hers, '7').tap();
   await radio(hers, 'They won').tap();
-  await radio(hers, /\b9$/).tap();
+  await radio(hers, '9').tap();
   await box(hers, 'Your score').fill('7');
   await button(hers, 'Send result').tap();
   await expect(text(hers, 'Waiting for Babis to confirm.')).toBeVisible();

@@ -21,7 +21,7 @@ test('a shared link shows its match with at most 450 KB of script, and loads the
   expect(total).toBeLessThanOrEqual(scriptBudget);
 
   const asked = (await page.requests()).map(request => request.url());
-  expect(asked.filter(url => /\/(feed|halls)\b/.test(url))).toEqual([]);
+  expect(asked.filter(url => /\/(feed|halls)(\?|$)/.test(url))).toEqual([]);
   await button(page, 'Back').tap();
   await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
 });

@@ -80,6 +80,8 @@ export const reads = createApi({
   baseQuery: fakeBaseQuery<Refusal>(),
   tagTypes: ['read', 'directory'],
   keepUnusedDataFor: 300,
+  // Otherwise one slow read would hold up every other. One that is under way is fetched again when it ends.
+  invalidationBehavior: 'immediately',
   endpoints: build => ({
     read: build.query<null, Call<ReadName>>({
       async queryFn(call, {dispatch}) {

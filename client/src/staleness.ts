@@ -3,7 +3,6 @@ import type {Middleware} from '@reduxjs/toolkit';
 import type {Match, ServerEvent} from '@steka/core';
 import {heard, inbox, summary} from './cache.ts';
 import type {ReadName, WriteName} from './calls.ts';
-import {withPointers} from './copies.ts';
 import type {ClientState, Dispatch, Thunk} from './state.ts';
 import {reads, refetch, refetchEverything} from './reads.ts';
 import {writeAnswered, type Answered} from './request.ts';
@@ -23,7 +22,7 @@ const ownGames: ReadName[] = [
 ];
 const follows: ReadName[] = ['player', 'searchPlayers'];
 
-/** A write that answers with a match makes `ownGames` stale, and any other write everything, unless it is named here. */
+/** A write on a match, which answers with it, makes `ownGames` stale, and any other write everything, unless it is named here. */
 const staleAfter: Partial<Record<WriteName, ReadName[]>> = {
   signUp: [],
   signIn: [],
@@ -68,13 +67,13 @@ const refetchOwnGames =
 const afterWrite =
   ({call, answer}: Answered): Thunk<void> =>
   (dispatch, getState) => {
-    const matches: Match[] = [];
-    withPointers(answer, matches);
+    const {match = answer} = answer as {match?: unknown};
+    const {id, revision} = (match ?? {}) as Partial<Match>;
     // Only the socket tells of the other matches that a write has changed.
     const hearing = getState().connection.hearingSince !== null;
     const named = staleAfter[call.name as WriteName];
-    if (!named && matches[0] && hearing) {
-      dispatch(refetchOwnGames(matches[0].id, matches[0].revision));
+    if (!named && id && revision !== undefined && hearing) {
+      dispatch(refetchOwnGames(id, revision));
     } else {
       dispatch(refetch(named ?? 'all'));
     }

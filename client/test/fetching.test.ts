@@ -86,3 +86,15 @@ test('a quiet socket is written to, which is how a dead line comes to close', as
   await phone.settle(65_000);
   expect(phone.sent).toHaveLength(2);
 });
+
+test('a write is followed by its reads, though its answer holds an unchanged match and another read hangs', async () => {
+  const phone = await phoneOnFakeServer(path =>
+    path === '/feed' ? new Promise(() => {}) : {...emptyPage(), posted: match},
+  );
+  phone.open({name: 'mySlots', input: {}});
+  phone.open({name: 'feed', input: {}});
+  phone.tell({...changed, concernsReader: true});
+  await phone.settle();
+  phone.dispatch(sendWrite({name: 'pauseSlot', input: {id: 's'}}));
+  expect(await phone.settle()).toEqual(['/slots/s', '/slots']);
+});

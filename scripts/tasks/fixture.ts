@@ -44,7 +44,11 @@ await players.manolis.call('deleteAccount', {password});
 await server.store.transaction(async tx => {
   const playerId = players.nikos.id;
   await tx.db.insert(newGameMails).values({playerId, sentAt: present});
-  await issueMailLink(tx, {purpose: 'unsubscribe', playerId, groups: ['newGames']});
+  await issueMailLink(tx, {
+    purpose: 'unsubscribe',
+    playerId,
+    groups: ['newGames'],
+  });
 });
 const socket = new WebSocket(server.url + socketPath);
 await once(socket, 'open');

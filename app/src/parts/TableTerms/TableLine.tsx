@@ -1,8 +1,8 @@
+import {useRead} from '@steka/client';
 import {Row} from 'components/Layout';
 import {Pill} from 'components/Pill';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useHall} from 'parts/HallPicker/useHall';
 import type {ReactNode} from 'react';
 import type {TableTerms} from '.';
 
@@ -30,7 +30,8 @@ export function TableLine({
   post: TableTerms & {hallId: string};
 }): ReactNode {
   const t = useT();
-  const price = useHall(post.hallId)?.priceText;
+  // Not from the directory, which a shared link should not have to fetch.
+  const price = useRead('hall', {id: post.hallId}).data?.priceText;
   return (
     Boolean(price || post.tablePayer || post.beginnersWelcome) && (
       <Row wrap>
