@@ -3,6 +3,7 @@ import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import type {ReactNode} from 'react';
 import {makeStyles} from 'theme';
+import {pressOnLift} from './pressOnLift';
 
 interface Props {
   label: string;
@@ -13,6 +14,8 @@ interface Props {
   /** `main` is the red one; a `small` one is for what is seldom needed. */
   size?: 'main' | 'large' | 'small';
   disabled?: boolean;
+  /** It changes the score, and lies in nothing that scrolls. */
+  scores?: boolean;
 }
 
 /** A button for a thumb that is not looking. It shares its row equally, and never needs the server. */
@@ -23,6 +26,7 @@ export function Key({
   icon,
   size = 'large',
   disabled,
+  scores,
 }: Props): ReactNode {
   const styles = useStyles();
   const variants = {main: 'score', large: 'title', small: 'label'} as const;
@@ -30,6 +34,7 @@ export function Key({
     <Tappable
       aria-label={label}
       onPress={onPress}
+      {...(scores && pressOnLift(onPress))}
       disabled={disabled}
       style={[styles.key, size === 'main' && styles.main]}>
       {icon && <Icon name={icon} />}

@@ -57,10 +57,12 @@ export const Keys = memo((props: Props): ReactNode => {
             sideways ? styles.tallKeys : [styles.across, styles.largeKeys]
           }>
           <Key
+            scores
             label={t('scoreboard.endTurn')}
             onPress={() => tap({kind: 'endTurn'})}
           />
           <Key
+            scores
             size="main"
             face="+1"
             label={`+1 ${t('scoreboard.point')}`}

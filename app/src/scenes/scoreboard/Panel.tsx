@@ -15,6 +15,7 @@ import {
   type MarkKind,
 } from './PanelParts';
 import {usePanelStyles} from './panelStyles';
+import {pressOnLift} from './pressOnLift';
 import {usePanelWords} from './usePanelWords';
 
 interface PanelProps extends SideFigures {
@@ -84,6 +85,7 @@ export const Panel = memo((props: PanelProps): ReactNode => {
   const ballSize = small ? 44 : sideways ? 60 : 88;
   const runBall = props.ball && <RunBall run={run} size={ballSize} />;
   const smallPrint = <SmallPrint figures={figures} ink={ink} listed={small} />;
+  const press = (): void => props.onTap(tapOf(action, props.side));
   const printBeside = small && !sideways;
   return (
     <View
@@ -111,7 +113,8 @@ export const Panel = memo((props: PanelProps): ReactNode => {
           role="button"
           aria-label={label}
           accessibilityHint={words[action]}
-          onPress={() => props.onTap(tapOf(action, props.side))}
+          onPress={press}
+          {...pressOnLift(press)}
           style={({pressed}) => [styles.target, pressed && styles.pressed]}
         />
       )}
