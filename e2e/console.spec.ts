@@ -192,16 +192,16 @@ test('a player is turned away from the console', async ({server, open}) => {
 test('on a phone the page comes first, and a sign-out with no network says that it failed', async ({
   desk,
 }) => {
-  await expect(button(desk, 'Menu')).toBeHidden();
+  await expect(button(desk, /^Menu/)).toBeHidden();
   await desk.setViewportSize({width: 390, height: 700});
   await expect(desk.getByRole('navigation')).toBeHidden();
-  await button(desk, 'Menu').click();
+  await button(desk, /^Menu/).click();
   await link(desk, 'Players').click();
   await expect(desk.getByRole('navigation')).toBeHidden();
   const title = desk.getByRole('heading', {name: 'Players'});
   expect((await title.boundingBox())!.y).toBeLessThan(250);
 
-  await button(desk, 'Menu').click();
+  await button(desk, /^Menu/).click();
   await desk.route('**/api/**', route => route.abort());
   await button(desk, 'Sign out').click();
   await expect(desk.getByRole('alert')).toContainText('Could not sign you out');

@@ -52,7 +52,7 @@ base(
     const visit = async (path: string) => (await page.goto(path))!;
     expect(await (await visit(`/match/${id}`)).text()).toContain('og:title');
     await visit('/reset/a-mailed-token');
-    await expect(page.getByRole('textbox', {name: /password/i})).toBeVisible();
+    await expect(page.getByText('This link is used or too old')).toBeVisible();
     for (const path of ['/staff', '/staff/cases', '/api/v1/health']) {
       expect((await visit(path)).fromServiceWorker(), path).toBe(false);
     }

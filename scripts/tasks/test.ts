@@ -32,18 +32,6 @@ const suites: Job[] = [
     env: {PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('browser')},
   },
   {
-    name: 'server',
-    command: [
-      'vitest',
-      'run',
-      // The longest suite, so it must be able to use the cores that the others leave.
-      `--maxWorkers=${Math.min(cores, 2 * workers)}`,
-      '--reporter=dot',
-      '--reporter=json',
-      `--outputFile=${reportOf('server')}`,
-    ],
-  },
-  {
     name: 'phone',
     folder: 'app',
     command: [
@@ -51,6 +39,18 @@ const suites: Job[] = [
       `--maxWorkers=${workers}`,
       '--json',
       `--outputFile=${reportOf('phone')}`,
+    ],
+  },
+  {
+    name: 'server',
+    command: [
+      'vitest',
+      'run',
+      // The longest suite, and the last to start, so it must be able to use the cores that the others leave.
+      `--maxWorkers=${Math.min(cores, 2 * workers)}`,
+      '--reporter=dot',
+      '--reporter=json',
+      `--outputFile=${reportOf('server')}`,
     ],
   },
 ];

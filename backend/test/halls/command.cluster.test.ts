@@ -29,7 +29,7 @@ test('the operator adds samples, previews, imports and exports beside a running 
   expect(await listed()).toBe(2);
 
   const {stdout: csv} = await halls('export');
-  await writeFile(file, `${csv};Νέα;Ατλαντίδα;;38;23\r\n`);
+  await writeFile(file, `${csv};Νέα;Ατλαντίδα;;;38;23\r\n`);
   expect(await halls('import', file, '--language', 'el')).toMatchObject({
     code: 1,
     stderr: expect.stringMatching(

@@ -5,6 +5,7 @@ import {sql} from 'drizzle-orm';
 import {afterEach, expect, test, vi} from 'vitest';
 import {backUpIfDue} from '../../src/backup/nightly.ts';
 import {openEmbedded} from '../../src/platform/database/embedded/open.ts';
+import {isDatabaseAway} from '../../src/platform/database/errors.ts';
 import {gamesOn} from '../support/games.ts';
 import {runSteka, testPassword, until} from '../support/index.ts';
 import {temporaryFolder} from '../support/databases.ts';
@@ -42,17 +43,20 @@ test('a statement that never ends freezes nothing else, and the database is rest
   const host = await server.player();
   const {id} = await games.post(host);
   const timeouts = vi.spyOn(globalThis, 'setTimeout');
+  let watchdog: (() => void) | undefined;
   const stuck = server.store.transaction(async ({db}) => {
     timeouts.mockClear();
-    await db.execute(sql`do $$ begin loop end loop; end $$`);
+    const looping = db.execute(sql`do $$ begin loop end loop; end $$`).then();
+    [watchdog] = await until(() =>
+      timeouts.mock.calls.find(([run]) => String(run).includes('stream.destroy')),
+    );
+    await looping;
   });
-  const failure = stuck.catch(error => error.cause.message);
+  const failure = stuck.catch(isDatabaseAway);
+  await until(() => watchdog);
   expect((await server.guest.call('cities')).items).not.toEqual([]);
-  const watchdog = await until(() =>
-    timeouts.mock.calls.find(([run]) => String(run).includes('stream.destroy')),
-  );
-  watchdog[0]();
-  expect(await failure).toMatch(/^Connection terminated/);
+  watchdog();
+  expect(await failure).toBe(true);
   expect(await host.call('match', {id})).toMatchObject({state: 'open'});
 });
 

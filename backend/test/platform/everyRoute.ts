@@ -67,7 +67,7 @@ export function routeCases(
     ['changePassword', inGoodStanding, {password, newPassword: password}],
     ['myData', signedIn],
     ['deleteAccount', signedIn, {password}],
-    ['sendVerification', inGoodStanding],
+    ['sendVerification', signedIn],
     ['verifyEmail', everyone, {token: scene.verifyToken}],
     ['changeEmail', inGoodStanding, {email: 'moved@example.com', password}],
     ['cancelEmailChange', inGoodStanding],

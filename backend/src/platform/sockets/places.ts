@@ -26,6 +26,8 @@ const insertPlace = prepared<
 export class SocketPlaces {
   readonly #store: Store;
   readonly #held = new Set<string>();
+  /** Closed sockets whose rows may still stand. */
+  readonly #unreturned = new Set<string>();
 
   constructor(store: Store) {
     this.#store = store;
@@ -46,7 +48,9 @@ export class SocketPlaces {
 
   async giveBack(id: string): Promise<void> {
     if (this.#held.delete(id)) {
+      this.#unreturned.add(id);
       await this.#store.db.delete(openSockets).where(eq(openSockets.id, id));
+      this.#unreturned.delete(id);
     }
   }
 
@@ -61,7 +65,7 @@ export class SocketPlaces {
       and(
         holder === undefined ? undefined : eq(openSockets.holder, holder),
         sql`case when process_name = ${this.#store.engine.processName}
-          then id <> all(${sql.param([...this.#held])}::uuid[])
+          then id = any(${sql.param([...this.#unreturned])}::uuid[])
           else not exists (select from pg_stat_activity where application_name = process_name) end`,
       ),
     );
