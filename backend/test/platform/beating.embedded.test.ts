@@ -48,7 +48,9 @@ test('a statement that never ends freezes nothing else, and the database is rest
     timeouts.mockClear();
     const looping = db.execute(sql`do $$ begin loop end loop; end $$`).then();
     [watchdog] = await until(() =>
-      timeouts.mock.calls.find(([run]) => String(run).includes('stream.destroy')),
+      timeouts.mock.calls.find(([run]) =>
+        String(run).includes('stream.destroy'),
+      ),
     );
     await looping;
   });
