@@ -1,4 +1,4 @@
-import {addListener, type TypedAddListener} from '@reduxjs/toolkit';
+import {addListener, createSelector, type TypedAddListener} from '@reduxjs/toolkit';
 import {maxTopics, minutes, topics, type ServerEvent} from '@steka/core';
 import {waitAfter} from './backoff.ts';
 import {heard} from './cache.ts';
@@ -34,6 +34,12 @@ function topicsShown(state: ClientState): string[] {
     -maxTopics,
   );
 }
+
+/** It is asked after every action, and most leave the reads alone. */
+const topicsKey = createSelector(
+  (state: ClientState) => (state as ClientState & {reads: unknown}).reads,
+  readsState => topicsShown({reads: readsState} as never).join(),
+);
 
 /** Any answer shows whether the server is there; a player's own account also shows whether the session is. */
 const probe: Thunk<Promise<unknown>> = (dispatch, getState) =>
@@ -119,10 +125,7 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
         dispatch(catchUp);
       }
     }),
-    onChange(
-      state => topicsShown(state).join(),
-      () => socket?.watch(),
-    ),
+    onChange(topicsKey, () => socket?.watch()),
     until(seeking, probe),
     until(unsettled, findOut()),
   ];

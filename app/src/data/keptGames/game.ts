@@ -1,5 +1,5 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
+  afterTap,
   boardOf,
   disciplineOf,
   targetHostedBy,
@@ -53,10 +53,22 @@ export function rulesOf({terms, house}: KeptGame): BoardRules {
   return {...terms, ...house, discipline: disciplineOf(terms.game)};
 }
 
-/** The taps are played through once, however many ask. */
-export const boardOfGame: (game: KeptGame) => Board = weakMapMemoize(
-  (game: KeptGame) => boardOf(rulesOf(game), game.taps),
-);
+/** By its last tap. A tap is never edited, so what came before it is the same too. */
+const boards = new WeakMap<Tap, {house: HouseRules; board: Board}>();
+
+/** Each tap is played once, so the hundredth inning answers as fast as the first. */
+export function boardOfGame(game: KeptGame): Board {
+  const {taps, house} = game;
+  const rules = rulesOf(game);
+  const played = taps.findLastIndex(tap => boards.get(tap)?.house === house);
+  const last = taps[played];
+  let board = (last && boards.get(last)?.board) ?? boardOf(rules, []);
+  for (const tap of taps.slice(played + 1)) {
+    board = afterTap(rules, board, tap) ?? board;
+    boards.set(tap, {house, board});
+  }
+  return board;
+}
 
 /** It holds something that the server does not have. */
 export const isUnsent = ({taps, delivery}: KeptGame): boolean =>

@@ -53,7 +53,8 @@ export const keptGames = createSlice({
       const game = openGameIn(state, id);
       if (game) {
         game.startedAt = game.taps.length === 0 ? at : game.startedAt;
-        game.taps.push(tap);
+        // A copy, since a board is remembered by its tap.
+        game.taps.push({...tap});
       }
     },
     undone(state, {payload: {id}}: About) {
