@@ -1,4 +1,8 @@
-import {addListener, createSelector, type TypedAddListener} from '@reduxjs/toolkit';
+import {
+  addListener,
+  createSelector,
+  type TypedAddListener,
+} from '@reduxjs/toolkit';
 import {maxTopics, minutes, topics, type ServerEvent} from '@steka/core';
 import {waitAfter} from './backoff.ts';
 import {heard} from './cache.ts';
