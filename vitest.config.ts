@@ -17,6 +17,8 @@ export default defineConfig({
         resolve: {alias: {parts: `${import.meta.dirname}/app/src/parts`}},
         test: {
           name: 'rules',
+          // Only against a hang: the default 5 seconds would time a property test on cores that other suites share.
+          testTimeout: apiTests.testTimeout,
           isolate: false,
           include: ['core/test/**/*.test.ts', 'app/test/rules/*.test.ts'],
         },
