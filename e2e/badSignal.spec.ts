@@ -112,3 +112,19 @@ test('a double tap on Decline turns down one asker, not the next too', async ({
   await page.clock.resume();
   await expect(button(page, /^Decline /)).toBeEnabled();
 });
+
+test('a sign-in lasts, though the app is closed at once', async ({
+  server,
+  open,
+}) => {
+  const {email, password} = await server.player();
+  const page = await open(null, '/sign-in');
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await page.getByRole('textbox', {name: 'Password'}).fill(password);
+  // From here on no timer that repeats ever fires, as in an app that is closed first.
+  await page.evaluate(() => Object.assign(window, {setInterval: () => 1}));
+  await button(page, 'Sign in').tap();
+  await page.waitForFunction(() => localStorage['steka.token']);
+  await page.goto('/settings');
+  await expect(button(page, 'Sign out')).toBeVisible();
+});

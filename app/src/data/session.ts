@@ -18,17 +18,18 @@ export const restoreSession: AppThunk<Promise<void>> = async (
   }
 };
 
-export function followSession(): void {
+/** The store is saved a moment after it changes, which is too late here: a token counts only beside its account. */
+export function followSession(saveStore: () => Promise<unknown>): void {
   listen({
     actionCreator: signedIn,
     async effect({payload}) {
-      await tokenStore.save(payload.token);
+      await Promise.all([saveStore(), tokenStore.save(payload.token)]);
     },
   });
   listen({
     actionCreator: signedOut,
     async effect() {
-      await Promise.all([tokenStore.clear(), endLookout()]);
+      await Promise.all([saveStore(), tokenStore.clear(), endLookout()]);
     },
   });
 }

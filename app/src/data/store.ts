@@ -108,9 +108,7 @@ export const store = configureStore({
 
 export type AppDispatch = typeof store.dispatch;
 
-followSession();
-
 /** Settles once what was stored on the device is back in the store. */
 export const storeReady: Promise<void> = new Promise<void>(resolve => {
-  persistStore(store, null, resolve);
+  followSession(persistStore(store, null, resolve).flush);
 }).then(() => store.dispatch(restoreSession));
