@@ -2,7 +2,6 @@ import {ErrorBoundary} from 'components/ErrorBoundary';
 import {Screen} from 'components/Screen';
 import {useMe} from 'data/account';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import type {StackRoute} from 'navigation/routes';
 import {SignInPrompt} from 'parts/SignInPrompt';
 import {useState, type ReactNode} from 'react';
@@ -20,7 +19,6 @@ interface Props {
 export function SceneFrame({route, children}: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const {goBack} = useAppNavigation();
   const visitor = useMe()?.id;
   const allowed = screens[route].audience === 'anyone' ? 'anyone' : visitor;
   // A scene stays mounted when its session expires, so what was typed there outlives signing in again.
@@ -35,16 +33,13 @@ export function SceneFrame({route, children}: Props): ReactNode {
     <>
       {admitted && (
         <View style={shown ? styles.scene : styles.hidden}>
-          <ErrorBoundary
-            key={admitted}
-            onError={crashReports.report}
-            onBack={goBack}>
+          <ErrorBoundary key={admitted} onError={crashReports.report}>
             {children}
           </ErrorBoundary>
         </View>
       )}
       {!shown && (
-        <Screen title={t('account.appName')} onBack={goBack}>
+        <Screen title={t('account.appName')}>
           <SignInPrompt />
         </Screen>
       )}

@@ -174,7 +174,7 @@ test('VoiceOver is told once why a form was refused, and TalkBack is left to its
       <Banner tone="error" text={refused ? 'Too far' : undefined} />
       <SubmitBar
         label="Post"
-        onPress={() => {}}
+        submit={() => {}}
         busy={false}
         error={refused ? 'Seat taken' : undefined}
       />

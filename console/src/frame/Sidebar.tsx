@@ -1,5 +1,5 @@
 import {useRead, useWrite} from '@steka/client';
-import {locales, minutes, type Locale, type Me} from '@steka/core';
+import {languageNames, locales, minutes, type Me} from '@steka/core';
 import {
   Flag,
   MapPin,
@@ -13,8 +13,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NavLink} from 'react-router';
 import {Button} from '../components/Button.tsx';
-import {themes} from '../data/preferences.ts';
 import {ErrorText} from '../components/fields.tsx';
+import {themes} from '../data/preferences.ts';
 import {usePreferences} from '../data/store.ts';
 
 const sections = [
@@ -25,8 +25,6 @@ const sections = [
   ['corrections', PencilLine],
   ['log', ScrollText],
 ] as const;
-
-const languageNames: Record<Locale, string> = {en: 'English', el: 'Ελληνικά'};
 
 export function Brand(): ReactElement {
   const {t} = useTranslation();

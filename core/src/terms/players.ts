@@ -1,5 +1,6 @@
 export const locales = ['en', 'el'] as const;
 export type Locale = (typeof locales)[number];
+export const localesGreekFirst: Locale[] = ['el', 'en'];
 
 export const roles = ['player', 'moderator'] as const;
 export type Role = (typeof roles)[number];

@@ -117,3 +117,9 @@ export const badgeNames: Record<Locale, Record<Badge, string>> = {
     giantKiller: 'Δαβίδ και Γολιάθ',
   },
 };
+
+/** Each in its own words, so that it can be found from the other. */
+export const languageNames: Record<Locale, string> = {
+  en: 'English',
+  el: 'Ελληνικά',
+};

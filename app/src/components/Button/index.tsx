@@ -32,7 +32,7 @@ export interface ButtonProps {
 export function Button({
   label,
   onPress,
-  variant = 'primary',
+  variant = 'outline',
   icon,
   spokenLabel,
   busy = false,

@@ -72,29 +72,35 @@ export function ChipRow({
 
 export interface ChoiceProps<Value> {
   label: string;
-  options: readonly {value: Value; label: string}[];
+  options: readonly Value[];
+  labelOf?: (option: Value) => string;
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** After the options: the way to any other value. */
+  children?: ReactNode;
 }
 
 /** A row of chips of which one is chosen. */
 export function ChipChoice<Value>({
   label,
   options,
+  labelOf = String,
   value,
   onChange,
+  children,
 }: ChoiceProps<Value>): ReactNode {
   return (
     <ChipRow role="radiogroup" label={label}>
       {options.map(option => (
         <Chip
-          key={String(option.value)}
+          key={String(option)}
           role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          label={labelOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
         />
       ))}
+      {children}
     </ChipRow>
   );
 }

@@ -46,14 +46,12 @@ export function ConfirmProvider({children}: {children: ReactNode}): ReactNode {
       {children}
       {open && (
         <Sheet
-          visible
           overSheets
           title={open.title}
           onClose={() => answer(false)}
           footer={
             <ButtonRow>
               <Button
-                variant="outline"
                 online={false}
                 label={open.cancelLabel ?? t('common.cancel')}
                 onPress={() => answer(false)}

@@ -76,11 +76,11 @@ export function Picker({
       </Tappable>
       {draft && (
         <Sheet
-          visible
           title={label}
           onClose={() => setDraft(null)}
           footer={
             <Button
+              variant="primary"
               label={t('device.done')}
               online={false}
               onPress={() => {

@@ -1,7 +1,7 @@
 import {ChipFace} from 'components/Chip';
 import {FieldError} from 'components/Field';
 import {Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import type {ReactNode} from 'react';
 import {Picker} from './Picker';
 import type {DateTimeProps} from './types';
@@ -9,9 +9,7 @@ import type {DateTimeProps} from './types';
 export function DateTimeField(props: DateTimeProps): ReactNode {
   return (
     <Stack gap="xs">
-      <Text aria-hidden variant="small" tone="muted">
-        {props.label}
-      </Text>
+      <Hint aria-hidden>{props.label}</Hint>
       <Picker {...props} />
       <FieldError text={props.error} />
     </Stack>

@@ -6,13 +6,12 @@ import {Component, type ReactNode} from 'react';
 interface Props {
   children: ReactNode;
   onError: (error: unknown) => void;
-  onBack?: () => void;
 }
 
-function Failure(props: {onRetry: () => void; onBack?: () => void}): ReactNode {
+function Failure(props: {onRetry: () => void}): ReactNode {
   const t = useT();
   return (
-    <Screen title={t('account.appName')} onBack={props.onBack}>
+    <Screen title={t('account.appName')}>
       <StateView error={t('account.crashed')} onRetry={props.onRetry} />
     </Screen>
   );
@@ -32,10 +31,7 @@ export class ErrorBoundary extends Component<Props, {failed: boolean}> {
 
   render(): ReactNode {
     return this.state.failed ? (
-      <Failure
-        onRetry={() => this.setState({failed: false})}
-        onBack={this.props.onBack}
-      />
+      <Failure onRetry={() => this.setState({failed: false})} />
     ) : (
       this.props.children
     );

@@ -2,7 +2,7 @@ import {countCharacters} from '@steka/core';
 import {Icon, type IconName} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
 import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
@@ -53,9 +53,7 @@ export function Field({
   return (
     <Stack gap="xs">
       <Row spread>
-        <Text aria-hidden variant="small" tone="muted">
-          {label}
-        </Text>
+        <Hint aria-hidden>{label}</Hint>
         {max !== undefined && (
           <Text
             accessibilityHint={t('common.characters', {used, max})}
@@ -108,11 +106,7 @@ export function Field({
         )}
       </View>
       <FieldError text={error} />
-      {hint && !error && (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      )}
+      {hint && !error && <Hint>{hint}</Hint>}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import {Icon, type IconName} from 'components/Icon';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTightSpace} from 'theme';
@@ -33,11 +33,7 @@ export function RowWords({
         tone={danger ? 'accentText' : 'text'}>
         {title}
       </Text>
-      {!!detail && (
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
-      )}
+      {!!detail && <Hint>{detail}</Hint>}
     </View>
   );
 }
@@ -59,13 +55,7 @@ export function ListRow({
         <Icon name={icon} tone={words.danger ? 'accentText' : 'muted'} />
       )}
       <RowWords {...words} />
-      {typeof trailing === 'string' ? (
-        <Text variant="small" tone="muted">
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {typeof trailing === 'string' ? <Hint>{trailing}</Hint> : trailing}
       {selected && <Icon name="check" tone="accentText" />}
       {onPress && !choice && !trailing && (
         <Icon name="chevron-right" tone="muted" />

@@ -8,7 +8,7 @@ import {
 } from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Row} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -61,11 +61,7 @@ export function MatchHeading({
   const locale = useLocale();
   const tight = useTightSpace();
   const whoPlaysTo = useWhoPlaysTo(match);
-  const details = lines.map(line => (
-    <Text key={line} variant="small" tone="muted">
-      {line}
-    </Text>
-  ));
+  const details = lines.map(line => <Hint key={line}>{line}</Hint>);
   return (
     <>
       <Row gap="md">

@@ -61,9 +61,7 @@ export function PagedList<Item>({
   };
   const failure = items.length > 0 && !offline && !!error && (
     <Banner tone="error" text={error}>
-      {onRetry && (
-        <Button variant="outline" label={t('common.retry')} onPress={onRetry} />
-      )}
+      {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
     </Banner>
   );
   const row = dense ? styles.denseRow : styles.row;

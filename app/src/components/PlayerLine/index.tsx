@@ -3,7 +3,7 @@ import {CategoryBadge} from 'components/CategoryBadge';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {makeStyles, useTightSpace} from 'theme';
@@ -48,11 +48,11 @@ export function PlayerLine({
     />
   );
   const reliability = !player.former && !nameOnly && (
-    <Text variant="small" tone="muted">
+    <Hint>
       {percent === null
         ? t('common.newPlayer')
         : t('common.reliable', {percent, count: completed + noShows})}
-    </Text>
+    </Hint>
   );
   const opening = (content: ReactNode): ReactNode =>
     onPress && !player.former ? (

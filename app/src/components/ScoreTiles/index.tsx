@@ -8,7 +8,7 @@ import {
 import {Banner} from 'components/Banner';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -112,11 +112,7 @@ export function ScoreTiles(shown: ShownScore): ReactNode {
           />
         ))}
       </View>
-      {notes.length > 0 && (
-        <Text variant="small" tone="muted" center>
-          {notes.join(' · ')}
-        </Text>
-      )}
+      {notes.length > 0 && <Hint center>{notes.join(' · ')}</Hint>}
     </Stack>
   );
 }

@@ -1,13 +1,14 @@
+import {NavigationContext} from '@react-navigation/native';
 import {Banner} from 'components/Banner';
 import {useOffline} from 'components/Offline';
 import {useT} from 'i18n';
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Header, type HeaderProps} from './Header';
 import {useStyles} from './styles';
 
-interface Props extends HeaderProps {
+interface Props extends Omit<HeaderProps, 'onBack'> {
   children: ReactNode;
   /** The body neither scrolls nor is padded: for a PagedList or a map. */
   fixed?: boolean;
@@ -19,6 +20,8 @@ interface Props extends HeaderProps {
   floating?: ReactNode;
   /** The tab bar already keeps clear of the home bar. */
   tab?: boolean;
+  /** Like a tab, it has no Back button. */
+  first?: boolean;
 }
 
 export function Screen({
@@ -28,12 +31,15 @@ export function Screen({
   footer,
   floating,
   tab,
+  first,
   ...header
 }: Props): ReactNode {
   const styles = useStyles();
   const t = useT();
   const insets = useSafeAreaInsets();
   const offline = useOffline();
+  // The screen of a crash may stand outside the navigator.
+  const navigation = useContext(NavigationContext);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -43,7 +49,10 @@ export function Screen({
   return (
     <View style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <Header {...header} />
+        <Header
+          {...header}
+          onBack={tab || first ? undefined : navigation?.goBack}
+        />
         {offline && (
           <View style={styles.top}>
             <Banner

@@ -1,4 +1,4 @@
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from 'theme';
@@ -18,13 +18,7 @@ export function Section({title, aside, children}: Props): ReactNode {
         <Text role="heading" aria-level={2} variant="label" weight="black">
           {title}
         </Text>
-        {typeof aside === 'string' ? (
-          <Text variant="small" tone="muted">
-            {aside}
-          </Text>
-        ) : (
-          aside
-        )}
+        {typeof aside === 'string' ? <Hint>{aside}</Hint> : aside}
       </View>
       {children}
     </View>

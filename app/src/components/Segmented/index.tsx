@@ -8,20 +8,21 @@ import {makeStyles} from 'theme';
 export function Segmented<Value>({
   label,
   options,
+  labelOf = String,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+}: Omit<ChoiceProps<Value>, 'children'>): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
-        const selected = option.value === value;
+        const selected = option === value;
         return (
           <Tappable
-            key={String(option.value)}
+            key={String(option)}
             role="tab"
             aria-selected={selected}
-            onPress={() => onChange(option.value)}
+            onPress={() => onChange(option)}
             style={[
               styles.segment,
               {minWidth: `${Math.floor(80 / options.length)}%`},
@@ -32,7 +33,7 @@ export function Segmented<Value>({
               weight="bold"
               center
               tone={selected ? 'onAccent' : 'text'}>
-              {option.label}
+              {labelOf(option)}
             </Text>
           </Tappable>
         );

@@ -15,7 +15,7 @@ import {makeStyles, space, widest} from 'theme';
 import {Layer, type LayerProps} from './Layer';
 
 interface Props extends LayerProps {
-  visible: boolean;
+  visible?: boolean;
   /** Tall, with a body that neither scrolls nor is padded: for a PagedList. */
   fixed?: boolean;
   /** Stays under the title, as a search field should. */
@@ -24,7 +24,7 @@ interface Props extends LayerProps {
 }
 
 export function Sheet({
-  visible,
+  visible = true,
   title,
   onClose,
   children,

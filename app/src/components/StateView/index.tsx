@@ -74,7 +74,7 @@ export function StateView({
             {shown.text}
           </Text>
         )}
-        {shown.action && <Button variant="outline" {...shown.action} />}
+        {shown.action && <Button {...shown.action} />}
       </View>
     )
   );

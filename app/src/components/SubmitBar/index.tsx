@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 
 interface Props {
   label: string;
-  onPress: () => void;
+  submit: () => void;
   busy: boolean;
   /** Why it cannot be sent yet. It disables the button. */
   blocked?: string;
@@ -17,10 +17,10 @@ interface Props {
   beside?: ReactNode;
 }
 
-/** A form's hero button, with one line beside it. */
+/** A form's hero button, with one line beside it. Spread the form on it. */
 export function SubmitBar({
   label,
-  onPress,
+  submit,
   busy,
   blocked,
   error,
@@ -51,7 +51,7 @@ export function SubmitBar({
         <Button
           variant="hero"
           label={label}
-          onPress={onPress}
+          onPress={submit}
           busy={busy}
           disabled={!!blocked}
         />

@@ -47,3 +47,8 @@ export function Text({
     />
   );
 }
+
+/** Small, muted words that explain or label what stands beside them. */
+export function Hint(props: Props): ReactNode {
+  return <Text variant="small" tone="muted" {...props} />;
+}

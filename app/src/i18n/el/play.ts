@@ -17,7 +17,7 @@ export const play: Translation<typeof english> = {
     game: 'Παιχνίδι',
     target: 'Στόχος',
     unit: {race: 'νίκες', points: 'πόντοι'},
-    custom: 'Άλλος',
+    words: 'Άλλος',
     customTarget: 'Δικός σου στόχος',
     customExample: {race: 'Στα 2 νικηφόρα σετ', points: '3 σετ των 15'},
     handicap: 'Χάντικαπ',

@@ -15,7 +15,7 @@ export const play = {
     game: 'Game',
     target: 'Target',
     unit: {race: 'race to', points: 'points'},
-    custom: 'Custom',
+    words: 'Custom',
     customTarget: 'Custom target',
     customExample: {race: 'Best of 3 sets', points: '3 sets of 15'},
     handicap: 'Handicap',

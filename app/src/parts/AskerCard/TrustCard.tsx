@@ -7,7 +7,7 @@ import {
 import {Card} from 'components/Card';
 import {PlayerLine} from 'components/PlayerLine';
 import {TagPills} from 'components/TagPills';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerMenu} from 'parts/PlayerMenu';
@@ -67,11 +67,7 @@ export function TrustCard({
         }
       />
       <TagPills counts={tags} top={shownTags} />
-      {facts.length > 0 && (
-        <Text variant="small" tone="muted">
-          {facts.join(' · ')}
-        </Text>
-      )}
+      {facts.length > 0 && <Hint>{facts.join(' · ')}</Hint>}
       {children}
     </Card>
   );

@@ -35,7 +35,6 @@ export function AskerCard({
       )}
       <ButtonRow>
         <Button
-          variant="outline"
           label={t('play.asker.decline')}
           spokenLabel={`${t('play.asker.decline')} ${name}`}
           busy={decline.busy}
@@ -43,6 +42,7 @@ export function AskerCard({
           onPress={() => decline.run({id})}
         />
         <Button
+          variant="primary"
           label={acceptLabel}
           spokenLabel={`${acceptLabel} ${name}`}
           busy={accept.busy}

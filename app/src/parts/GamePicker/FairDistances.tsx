@@ -48,7 +48,6 @@ export function FairDistances({value, opponentId, onChange}: Props): ReactNode {
       })}>
       {!taken && (
         <Button
-          variant="outline"
           online={false}
           label={t('play.pick.fair.use', {host, opp})}
           onPress={() => onChange({distanceHost: host, distanceOpp: opp})}

@@ -1,6 +1,6 @@
 import {disciplineOf, limits, type Game, type Handicap} from '@steka/core';
 import {Field, FieldError} from 'components/Field';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -46,11 +46,11 @@ export function HandicapFields({value, onChange, error}: Props): ReactNode {
         {discipline === 'carom' && field('inningsLimit')}
       </View>
       <FieldError text={error && t('play.pick.bothDistances')} />
-      <Text variant="small" tone="muted">
+      <Hint>
         {t(
           `play.pick.handicapHint.${value.inningsLimit ? 'limit' : discipline}`,
         )}
-      </Text>
+      </Hint>
     </>
   );
 }

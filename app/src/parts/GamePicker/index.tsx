@@ -154,11 +154,10 @@ export function GamePicker({
         aside={t(`play.pick.unit.${kind}`)}>
         <ChipChoice<Option>
           label={t('play.pick.target')}
-          options={[
-            ...values.map(each => ({value: each, label: String(each)})),
-            {value: 'handicap', label: t('play.pick.handicap')},
-            {value: 'words', label: t('play.pick.custom')},
-          ]}
+          options={[...values, 'handicap', 'words']}
+          labelOf={each =>
+            typeof each === 'number' ? String(each) : t(`play.pick.${each}`)
+          }
           value={option}
           onChange={chosen =>
             chosen !== option && onChange(withOption(value, chosen))

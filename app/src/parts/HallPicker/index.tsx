@@ -10,12 +10,7 @@ import {useSuggestHallLink} from './useSuggestHallLink';
 export function MissingHallButton({onPress}: {onPress: () => void}): ReactNode {
   const t = useT();
   return (
-    <Button
-      variant="outline"
-      icon="plus"
-      label={t('venues.missing.title')}
-      onPress={onPress}
-    />
+    <Button icon="plus" label={t('venues.missing.title')} onPress={onPress} />
   );
 }
 

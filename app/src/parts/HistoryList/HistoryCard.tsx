@@ -3,7 +3,7 @@ import {Card} from 'components/Card';
 import {Row, Stack} from 'components/Layout';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
@@ -32,10 +32,10 @@ export function HistoryCard({
       <Tappable onPress={() => navigation.navigate('Match', {id: match.id})}>
         <Stack gap="sm">
           <Row spread wrap={tight}>
-            <Text variant="small" tone="muted">
+            <Hint>
               {matchTitle(match, locale)} ·{' '}
               {dateName(Date.parse(match.startAt), now, locale)}
-            </Text>
+            </Hint>
             <OutcomeLabel match={match} playerId={myId} />
           </Row>
           {match.result?.played ? (

@@ -30,10 +30,8 @@ export function HistoryList({header}: {header?: ReactNode}): ReactNode {
           {header}
           <ChipChoice
             label={t('results.history.discipline')}
-            options={disciplines.map(value => ({
-              value,
-              label: disciplineNames[locale][value],
-            }))}
+            options={disciplines}
+            labelOf={value => disciplineNames[locale][value]}
             value={discipline}
             onChange={setDiscipline}
           />

@@ -34,7 +34,7 @@ function Way({icon, works, text, missingStep}: WayProps): ReactNode {
           <Text variant="small">{text}</Text>
         </Stack>
       </Row>
-      {missingStep && <Button variant="outline" {...missingStep} />}
+      {missingStep && <Button {...missingStep} />}
     </Stack>
   );
 }

@@ -3,7 +3,6 @@ import {Banner} from 'components/Banner';
 import type {ButtonProps} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {StateView, type EmptyState} from 'components/StateView';
-import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import type {MailedLinkState} from './useMailedLink';
 
@@ -28,7 +27,6 @@ export function MailedLink({
   instead,
   children,
 }: Props): ReactNode {
-  const {goBack} = useAppNavigation();
   const isFinal =
     refusal && [403, 404, 409].includes(refusalStatus(refusal.code));
   const ending: EmptyState | undefined =
@@ -38,7 +36,6 @@ export function MailedLink({
   return (
     <Screen
       title={title}
-      onBack={goBack}
       footer={
         !ending && (
           <>

@@ -6,7 +6,6 @@ import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
 import type {ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import type {FormProps} from '.';
@@ -29,18 +28,15 @@ export function StatementScreen({
   children,
 }: Props): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const {lines} = useMySide(match);
   return (
     <Screen
       title={title}
-      onBack={goBack}
       footer={
         <SubmitBar
           {...form}
           blocked={closed}
           label={t('results.noShow.send')}
-          onPress={form.submit}
         />
       }>
       <Card accent>

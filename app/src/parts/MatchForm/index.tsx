@@ -48,7 +48,7 @@ export function MatchForm({id, action, title, form: Form}: Props): ReactNode {
     return <Form match={match} closed={open ? undefined : closed} />;
   }
   return (
-    <Screen title={title} onBack={navigation.goBack}>
+    <Screen title={title}>
       <StateView
         {...read}
         empty={{

@@ -1,6 +1,6 @@
 import {playerName, type MatchDetail} from '@steka/core';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
@@ -44,9 +44,9 @@ export function MatchStory({match}: {match: MatchDetail}): ReactNode {
               <Text variant="small" weight="bold">
                 {t(`results.story.${kind}`)}
               </Text>
-              <Text variant="small" tone="muted">
+              <Hint>
                 {[nameOf(actorId), when(at)].filter(Boolean).join(' · ')}
-              </Text>
+              </Hint>
             </View>
           );
         })}

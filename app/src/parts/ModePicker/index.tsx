@@ -9,7 +9,7 @@ import {
 import {ChipChoice} from 'components/Chip';
 import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 
@@ -26,7 +26,6 @@ interface Props {
   children?: ReactNode;
 }
 
-const categoryOptions = categories.map(value => ({value, label: value}));
 const ends = ['catMin', 'catMax'] as const;
 
 /** A section for who may take the seat. */
@@ -43,18 +42,16 @@ export function ModePicker({
     <Section title={t('play.pick.opponent')}>
       <ChipChoice
         label={t('play.pick.mode')}
-        options={modes.map(option => ({
-          value: option,
-          label: t(`play.mode.${option}`),
-        }))}
+        options={modes}
+        labelOf={option => t(`play.mode.${option}`)}
         value={mode}
         onChange={chosen => onChange({mode: chosen, ...range})}
       />
-      <Text variant="small" tone="muted">
+      <Hint>
         {t(`play.pick.modeHint.${mode}`, {
           range: rangeName(orderedRange(range.catMin, range.catMax)),
         })}
-      </Text>
+      </Hint>
       {mode === 'open' &&
         ends.map(end => (
           <Stack key={end} gap="xs">
@@ -63,7 +60,7 @@ export function ModePicker({
             </Text>
             <ChipChoice
               label={t(`play.pick.${end}`)}
-              options={categoryOptions}
+              options={categories}
               value={range[end]}
               onChange={category => onChange({mode, ...range, [end]: category})}
             />

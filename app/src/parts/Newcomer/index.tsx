@@ -1,4 +1,4 @@
-import {aboutSteka} from '@steka/core';
+import {aboutSteka, languageNames} from '@steka/core';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
@@ -6,7 +6,6 @@ import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useAppSelector} from 'data/hooks';
 import {useSettings} from 'data/settings';
-import {languages} from 'i18n/languages';
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {takeEarlyTap} from 'services/earlyTap';
 import {makeStyles} from 'theme';
@@ -21,6 +20,7 @@ export function Newcomer({onStep}: Props): ReactNode {
   const styles = useStyles();
   const guest = !useMe();
   const {locale, setLocale} = useSettings();
+  const other = locale === 'el' ? 'en' : 'el';
   // Kept from the first look, since choosing a language ends the first run.
   const [firstRun] = useState(
     useAppSelector(state => state.settings.locale === null),
@@ -40,17 +40,11 @@ export function Newcomer({onStep}: Props): ReactNode {
           <Text variant="small" style={styles.about}>
             {aboutSteka[locale]}
           </Text>
-          {languages
-            .filter(({value}) => value !== locale)
-            .map(({value, label}) => (
-              <Button
-                key="other"
-                variant="outline"
-                online={false}
-                label={label}
-                onPress={() => setLocale(value)}
-              />
-            ))}
+          <Button
+            online={false}
+            label={languageNames[other]}
+            onPress={() => setLocale(other)}
+          />
         </Row>
       </Card>
     )

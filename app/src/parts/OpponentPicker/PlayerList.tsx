@@ -1,13 +1,13 @@
 import type {ListedPlayer} from '@steka/core';
+import {Card} from 'components/Card';
 import {Field} from 'components/Field';
 import {Stack} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useCities} from 'data/cities';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
-import {Card} from 'components/Card';
 import type {PlayerSearch} from './usePlayerSearch';
 
 export function PlayerSearchField({search}: {search: PlayerSearch}): ReactNode {
@@ -37,10 +37,10 @@ export function PlayerList({search, onPick}: Props): ReactNode {
         <Card onPress={() => onPick(player)}>
           <Stack gap="xs">
             <PlayerLine player={player} />
-            <Text variant="small" tone="muted">
+            <Hint>
               {cityName(player.cityId)}
               {player.following && ` · ${t('play.search.following')}`}
-            </Text>
+            </Hint>
           </Stack>
         </Card>
       )}

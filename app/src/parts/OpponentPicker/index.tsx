@@ -15,7 +15,6 @@ function OpponentSheet({
   const search = usePlayerSearch();
   return (
     <Sheet
-      visible
       fixed
       title={t('play.pick.chooseOpponent')}
       onClose={onClose}

@@ -35,7 +35,6 @@ export function ProposalPrompt({match}: {match: MatchDetail}): ReactNode {
       )}
       <ButtonRow>
         <Button
-          variant="outline"
           label={t(theirs ? 'times.proposal.keep' : 'times.proposal.withdraw')}
           busy={decline.busy}
           disabled={accept.disabled}
@@ -43,6 +42,7 @@ export function ProposalPrompt({match}: {match: MatchDetail}): ReactNode {
         />
         {theirs && (
           <Button
+            variant="primary"
             label={t('times.acceptFor', {when: nameOf(startAt, match.startAt)})}
             busy={accept.busy}
             disabled={decline.disabled}

@@ -9,7 +9,7 @@ import {
 } from '@steka/core';
 import {Sheet} from 'components/Sheet';
 import {SubmitBar} from 'components/SubmitBar';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useToast} from 'components/Toast';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
@@ -69,7 +69,6 @@ export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
   const missing = at === null ? t('times.choose') : undefined;
   return (
     <Sheet
-      visible
       title={t(`times.${purpose}.title`)}
       onClose={onClose}
       footer={
@@ -84,12 +83,10 @@ export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
           busy={write.busy}
           blocked={refusal ? refusalMessage(refusal, locale) : undefined}
           error={sent === when ? (missing ?? write.error) : undefined}
-          onPress={send}
+          submit={send}
         />
       }>
-      <Text variant="small" tone="muted">
-        {t(`times.${purpose}.hint`, {when: nameOf(match.startAt)})}
-      </Text>
+      <Hint>{t(`times.${purpose}.hint`, {when: nameOf(match.startAt)})}</Hint>
       <WhenPicker
         value={when}
         onChange={setWhen}

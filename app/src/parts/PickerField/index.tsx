@@ -3,7 +3,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Layout';
 import {RowWords} from 'components/ListRow';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useState, type ReactNode} from 'react';
 import {makeStyles, useTightSpace} from 'theme';
 
@@ -43,11 +43,7 @@ export function PickerField({
   const [open, setOpen] = useState(false);
   return (
     <Stack gap="xs">
-      {!!label && (
-        <Text aria-hidden variant="small" tone="muted">
-          {label}
-        </Text>
-      )}
+      {!!label && <Hint aria-hidden>{label}</Hint>}
       <Tappable
         aria-label={`${label ?? name}: ${[chosen || placeholder, detail].filter(Boolean).join(', ')}`}
         onPress={() => setOpen(true)}

@@ -1,6 +1,6 @@
 import {dateName, decimal, type CaromFigures} from '@steka/core';
 import {Row, Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -41,9 +41,7 @@ export function AverageChart({
   const spoken = trend.map(({average}) => decimal(average, locale)).join('; ');
   return (
     <Stack gap="xs">
-      <Text aria-hidden variant="small" tone="muted">
-        {t('players.stats.trend')}
-      </Text>
+      <Hint aria-hidden>{t('players.stats.trend')}</Hint>
       <View
         accessible
         role="img"

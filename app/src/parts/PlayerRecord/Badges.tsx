@@ -11,7 +11,7 @@ import {ListRow} from 'components/ListRow';
 import {Pill} from 'components/Pill';
 import {Section} from 'components/Section';
 import {Sheet} from 'components/Sheet';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 
@@ -35,11 +35,7 @@ export function Badges({
           total: badges.length,
         })}>
         <Row wrap>
-          {earned.length === 0 && (
-            <Text variant="small" tone="muted">
-              {t('players.noBadges')}
-            </Text>
-          )}
+          {earned.length === 0 && <Hint>{t('players.noBadges')}</Hint>}
           {earned.map(badge => (
             <Pill
               key={badge}

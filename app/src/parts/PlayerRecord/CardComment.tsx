@@ -1,7 +1,7 @@
 import {useConfirm} from 'components/Confirm';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
@@ -31,9 +31,7 @@ export function CardComment({
   return (
     <Row>
       <Stack grow>
-        <Text variant="small" tone="muted">
-          {t('players.comment', {comment})}
-        </Text>
+        <Hint>{t('players.comment', {comment})}</Hint>
       </Stack>
       {own && (
         <IconButton

@@ -9,7 +9,7 @@ import {CategoryBadge} from 'components/CategoryBadge';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
 import {Meter} from 'components/Meter';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useCities} from 'data/cities';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -62,12 +62,12 @@ export function Identity({
       {own && next && (
         <>
           <Meter tone="gold" share={completed / matchesForTitle[next]} />
-          <Text variant="small" tone="muted">
+          <Hint>
             {t('players.nextTitle', {
               count: matchesForTitle[next] - completed,
               title: titleNames[locale][next],
             })}
-          </Text>
+          </Hint>
         </>
       )}
     </Card>

@@ -2,7 +2,7 @@ import type {PlayerCard} from '@steka/core';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {makeStyles} from 'theme';
@@ -36,9 +36,7 @@ export function ReliabilityCard({
             {percent === null ? t('common.newPlayer') : `${percent}%`}
           </Text>
           <Stack gap="none" style={styles.counts}>
-            <Text variant="small" tone="muted">
-              {played}
-            </Text>
+            <Hint>{played}</Hint>
             {marks.length > 0 && (
               <Text variant="small" tone={noShows > 0 ? 'accentText' : 'muted'}>
                 {marks.join(' · ')}

@@ -15,7 +15,7 @@ import {Row, Stack} from 'components/Layout';
 import {Meter} from 'components/Meter';
 import {Section} from 'components/Section';
 import {Segmented} from 'components/Segmented';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {Averages} from './Averages';
@@ -31,9 +31,7 @@ function WinRates({
   return (
     rows.length > 0 && (
       <Stack gap="sm">
-        <Text variant="small" tone="muted">
-          {title}
-        </Text>
+        <Hint>{title}</Hint>
         {rows.map(row => (
           <Stack key={row.name} gap="xs" accessible>
             <Row spread wrap>
@@ -129,10 +127,8 @@ export function Statistics({player: {stats}}: {player: PlayerCard}): ReactNode {
         {both && (
           <Segmented
             label={t('results.history.discipline')}
-            options={played.map(value => ({
-              value,
-              label: disciplineNames[locale][value],
-            }))}
+            options={played}
+            labelOf={value => disciplineNames[locale][value]}
             value={shown}
             onChange={setChosen}
           />

@@ -3,7 +3,7 @@ import {ChipChoice} from 'components/Chip';
 import {Field, FieldError} from 'components/Field';
 import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import type {ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {CityPicker} from 'parts/CityPicker';
@@ -18,8 +18,6 @@ export interface ProfileValues {
 type Props = Pick<ApiForm<ProfileValues>, 'values' | 'field' | 'errorAt'> & {
   change: (field: 'cityId' | 'category', value: string) => void;
 };
-
-const categoryOptions = categories.map(value => ({value, label: value}));
 
 /** What other players see of someone: name, home city and category. */
 export function ProfileFields({
@@ -45,19 +43,15 @@ export function ProfileFields({
         error={errorAt('cityId')}
       />
       <Stack gap="xs">
-        <Text aria-hidden variant="small" tone="muted">
-          {t('account.category')}
-        </Text>
+        <Hint aria-hidden>{t('account.category')}</Hint>
         <ChipChoice
           label={t('account.category')}
-          options={categoryOptions}
+          options={categories}
           value={values.category || null}
           onChange={category => change('category', category)}
         />
         <FieldError text={errorAt('category')} />
-        <Text variant="small" tone="muted">
-          {t('account.categoryHint')}
-        </Text>
+        <Hint>{t('account.categoryHint')}</Hint>
       </Stack>
     </Section>
   );

@@ -20,7 +20,6 @@ export function PushNotice(): ReactNode {
         title={t('play.pushes.late')}
         text={t('play.pushes.lateText')}>
         <Button
-          variant="outline"
           online={false}
           label={t('play.openSettings')}
           onPress={pushGateway.askForPunctuality}
@@ -41,7 +40,6 @@ export function PushNotice(): ReactNode {
       text={t(`play.pushes.${permission}`)}>
       {turnOn && (
         <Button
-          variant="outline"
           online={false}
           label={t(denied ? 'play.openSettings' : 'play.pushes.turnOn')}
           onPress={turnOn}

@@ -36,7 +36,6 @@ export function AppealNote({match}: {match: MatchDetail}): ReactNode {
           text={t('results.noShow.appealBy', {when: when(appeal.until)})}
         />
         <Button
-          variant="outline"
           label={t('results.noShow.appeal')}
           onPress={() => navigation.navigate('AppealResult', {id})}
         />

@@ -17,7 +17,6 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
         <TakeBack
           id={id}
           write="cancelMatch"
-          variant="outline"
           label={t('results.pending.reject')}
           question={{
             title: t('results.pending.rejectTitle'),
@@ -32,12 +31,6 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
     result?.reporterId === myId ? result : result?.dispute?.counter;
   return (
     !myScore?.played &&
-    !accusing && (
-      <NotPlayed
-        variant="outline"
-        match={match}
-        absenceOnly={result !== null}
-      />
-    )
+    !accusing && <NotPlayed match={match} absenceOnly={result !== null} />
   );
 }

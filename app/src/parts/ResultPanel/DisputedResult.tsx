@@ -3,7 +3,7 @@ import type {MatchDetail, Result} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {ScoreTiles} from 'components/ScoreTiles';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
@@ -18,7 +18,6 @@ function Amend({id}: {id: string}): ReactNode {
   return (
     <ButtonRow>
       <Button
-        variant="outline"
         label={t('results.dispute.change')}
         onPress={() => navigation.navigate('DisputeResult', {id})}
       />
@@ -53,11 +52,11 @@ export function DisputedResult({
   const counter = result.dispute?.counter;
   const agrees = useAgreement(match);
   const caption = (own: boolean): ReactNode => (
-    <Text variant="small" tone="muted">
+    <Hint>
       {own
         ? t('results.dispute.myScore')
         : t('results.dispute.theirScore', {name})}
-    </Text>
+    </Hint>
   );
   return (
     <>
@@ -84,6 +83,7 @@ export function DisputedResult({
       {counter && match.actions.includes('acceptCounter') && (
         <>
           <Button
+            variant="primary"
             label={t('results.dispute.accept')}
             busy={accept.busy}
             disabled={accept.disabled}
@@ -95,9 +95,7 @@ export function DisputedResult({
               }
             }}
           />
-          <Text variant="small" tone="muted" center>
-            {t('results.dispute.acceptHint')}
-          </Text>
+          <Hint center>{t('results.dispute.acceptHint')}</Hint>
         </>
       )}
     </>

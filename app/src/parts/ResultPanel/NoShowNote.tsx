@@ -51,7 +51,6 @@ export function NoShowNote({match, noShow}: Props): ReactNode {
         <TakeBack
           id={id}
           write="withdrawNoShow"
-          variant="outline"
           label={t('results.noShow.withdraw')}
           question={{
             title: t('results.noShow.withdrawTitle'),

@@ -10,7 +10,7 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Layout';
 import {Sheet} from 'components/Sheet';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useToast} from 'components/Toast';
 import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
@@ -21,7 +21,7 @@ interface Props {
   match: MatchDetail;
   /** Leaves out "We called it off". */
   absenceOnly?: boolean;
-  variant: 'outline' | 'text';
+  variant?: 'text';
   onSent?: () => void;
 }
 
@@ -95,21 +95,19 @@ export function NotPlayed({
                   busy={way.write.busy}
                   onPress={() => send(way)}
                 />
-                <Text variant="small" tone="muted" center>
+                <Hint center>
                   {t(`results.notPlayed.${way.key}Hint`, {
                     name,
                     when: when(toIso(absentUntil)),
                     hours: windows.answer / hours(1),
                   })}
-                </Text>
+                </Hint>
                 <Banner tone="warning" text={way.warning} />
                 <Banner tone="error" text={way.write.error} />
               </Stack>
             ))}
             {whyNoAbsence && (
-              <Text variant="small" tone="muted" center>
-                {refusalMessage({code: whyNoAbsence}, locale)}
-              </Text>
+              <Hint center>{refusalMessage({code: whyNoAbsence}, locale)}</Hint>
             )}
           </Stack>
         </Sheet>

@@ -20,7 +20,6 @@ function Amend({match: {id, source}}: Pick<Props, 'match'>): ReactNode {
   return (
     <ButtonRow>
       <Button
-        variant="outline"
         label={t('results.pending.correct')}
         onPress={() => navigation.navigate('ReportResult', {id})}
       />

@@ -40,7 +40,6 @@ export function Scoresheets({match, inline}: Props): ReactNode {
   ) : (
     <>
       <Button
-        variant="outline"
         online={false}
         label={t('results.sheet.open')}
         onPress={() => setOpen(true)}

@@ -42,7 +42,6 @@ function Answer({match, variant}: Props): ReactNode {
         <Banner tone="error" text={confirm.error} />
         <ButtonRow>
           <Button
-            variant="outline"
             label={t('results.pending.dispute')}
             onPress={() => navigation.navigate('DisputeResult', {id})}
           />

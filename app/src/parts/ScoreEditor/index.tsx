@@ -1,7 +1,7 @@
 import {Banner} from 'components/Banner';
 import {Chip} from 'components/Chip';
 import {Row, Stack} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -12,8 +12,8 @@ import {
   verdictOfDraft,
   withOutcome,
   withPoints,
-  type ScoreDraft,
   type DraftTerms,
+  type ScoreDraft,
 } from './draft';
 import {PlayerPanel} from './PlayerPanel';
 import {useStyles} from './styles';
@@ -74,11 +74,11 @@ export function ScoreEditor({
               />
             )}
             {verdict === 'level' && (
-              <Text variant="small" tone="muted" style={styles.drawNote}>
+              <Hint style={styles.drawNote}>
                 {outcome === 'draw'
                   ? t('results.editor.level')
                   : t('results.editor.shootOut')}
-              </Text>
+              </Hint>
             )}
           </Row>
           <CaromDetails value={value} onChange={onChange} />

@@ -7,14 +7,14 @@ export interface ScoreCheck {
   /** Why the score cannot be sent. */
   blocked: string | undefined;
   /** Sends, after asking once more if the outcome does not follow from the points. */
-  send: () => void;
+  submit: () => void;
 }
 
 /** A null draft is a form that sends no score. */
 export function useScoreCheck(
   draft: ScoreDraft | null,
   terms: DraftTerms,
-  submit: () => void,
+  send: () => void,
 ): ScoreCheck {
   const t = useT();
   const locale = useLocale();
@@ -22,7 +22,7 @@ export function useScoreCheck(
   const refusal = draft && draftRefusal(draft, terms);
   return {
     blocked: refusal ? refusalMessage(refusal, locale) : undefined,
-    async send() {
+    async submit() {
       const oddity = draft && oddityOf(terms, toScore(draft, terms));
       const meant =
         !oddity ||
@@ -33,7 +33,7 @@ export function useScoreCheck(
           cancelLabel: t('results.editor.lowerNo'),
         }));
       if (meant) {
-        submit();
+        send();
       }
     },
   };

@@ -56,7 +56,6 @@ export function SearchSheet({
   const footerScrolls = useTightSpace() && found.length > 0;
   return (
     <Sheet
-      visible
       fixed
       title={title}
       onClose={onClose}

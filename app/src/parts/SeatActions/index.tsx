@@ -45,7 +45,6 @@ export function WithdrawButton({match}: Props): ReactNode {
   return (
     myRequest && (
       <Button
-        variant="outline"
         label={t('play.match.withdraw')}
         busy={withdraw.busy}
         disabled={withdraw.disabled}

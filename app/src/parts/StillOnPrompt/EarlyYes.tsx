@@ -31,7 +31,6 @@ export function EarlyYes({match, announce}: Props): ReactNode {
     )
   ) : (
     <Button
-      variant="outline"
       icon="check"
       label={t('play.stillOn.early')}
       busy={yes.busy}

@@ -42,14 +42,10 @@ export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
       }>
       <ButtonRow>
         {match.state === 'confirmed' && (
-          <Button
-            variant="outline"
-            label={t('play.stillOn.no')}
-            busy={no.busy}
-            onPress={leave}
-          />
+          <Button label={t('play.stillOn.no')} busy={no.busy} onPress={leave} />
         )}
         <Button
+          variant="primary"
           label={t('play.stillOn.yes')}
           busy={yes.busy}
           disabled={yes.disabled}

@@ -25,7 +25,6 @@ export function SuspendedNotice(): ReactNode {
           </Text>
         )}
         <Button
-          variant="outline"
           label={t('settings.pages.contact')}
           onPress={() => open('contact')}
         />

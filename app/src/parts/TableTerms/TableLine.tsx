@@ -1,7 +1,7 @@
 import {useRead} from '@steka/client';
 import {Row} from 'components/Layout';
 import {Pill} from 'components/Pill';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import type {TableTerms} from '.';
@@ -35,11 +35,7 @@ export function TableLine({
   return (
     Boolean(price || post.tablePayer || post.beginnersWelcome) && (
       <Row wrap>
-        {!!price && (
-          <Text variant="small" tone="muted">
-            {t('finding.table.price', {price})}
-          </Text>
-        )}
+        {!!price && <Hint>{t('finding.table.price', {price})}</Hint>}
         <TablePills {...post} />
       </Row>
     )

@@ -2,7 +2,7 @@ import {tablePayers, type PostTemplate} from '@steka/core';
 import {Chip, ChipRow} from 'components/Chip';
 import {Stack} from 'components/Layout';
 import {SwitchRow} from 'components/SwitchRow';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useHall} from 'parts/HallPicker/useHall';
 import type {ReactNode} from 'react';
@@ -21,9 +21,9 @@ export function TableTermsPicker({value, onChange}: Props): ReactNode {
   return (
     <>
       <Stack gap="xs">
-        <Text variant="small" tone="muted">
+        <Hint>
           {[t('finding.table.whoPays'), price].filter(Boolean).join(' · ')}
-        </Text>
+        </Hint>
         <ChipRow label={t('finding.table.whoPays')}>
           {tablePayers.map(payer => {
             const selected = payer === value.tablePayer;

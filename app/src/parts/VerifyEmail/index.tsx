@@ -35,7 +35,6 @@ export function VerifyEmail(): ReactNode {
           />
         )}
         <Button
-          variant="outline"
           label={t(pendingEmail ? 'mail.ask.again' : 'mail.ask.send')}
           busy={send.busy}
           disabled={send.disabled}

@@ -7,7 +7,7 @@ import {
   windows,
   type Instant,
 } from '@steka/core';
-import {Chip, ChipRow} from 'components/Chip';
+import {ChipChoice} from 'components/Chip';
 import {DateTimeChip} from 'components/DateTimeField';
 import {FieldError} from 'components/Field';
 import {Divider, Stack} from 'components/Layout';
@@ -31,40 +31,11 @@ interface Props {
   around?: Instant;
 }
 
-interface ChipsProps {
-  label: string;
-  options: string[];
-  value: string;
-  nameOf?: (option: string) => string;
-  onChange: (option: string) => void;
-  /** The chip for any other value. */
-  children: ReactNode;
-}
-
 /** A value that is not among the options joins them, so the choice always shows, and shows once. */
-function Chips({
-  label,
-  options,
-  value,
-  nameOf = String,
-  onChange,
-  children,
-}: ChipsProps): ReactNode {
-  const unlisted = value && !options.includes(value);
-  return (
-    <ChipRow role="radiogroup" label={label}>
-      {(unlisted ? [...options, value].sort() : options).map(option => (
-        <Chip
-          key={option}
-          role="radio"
-          label={nameOf(option)}
-          selected={option === value}
-          onPress={() => onChange(option)}
-        />
-      ))}
-      {children}
-    </ChipRow>
-  );
+function including(options: string[], value: string): string[] {
+  return value && !options.includes(value)
+    ? [...options, value].sort()
+    : options;
 }
 
 /** Chips for the likely days and times, and the phone's own pickers for any other. */
@@ -90,11 +61,11 @@ export function WhenPicker({
   const setTime = (time: string): void => onChange({...value, time});
   return (
     <Stack gap="xs">
-      <Chips
+      <ChipChoice
         label={t('play.pick.quickDays')}
-        options={choices.days}
+        options={including(choices.days, value.date)}
         value={value.date}
-        nameOf={date => shortDayName(fromHallTime(date, '12:00'), now, locale)}
+        labelOf={date => shortDayName(fromHallTime(date, '12:00'), now, locale)}
         onChange={date => onChange(choices.onDay(date))}>
         <DateTimeChip
           mode="date"
@@ -104,11 +75,11 @@ export function WhenPicker({
           max={past ? today : limit}
           onChange={date => onChange({...value, date})}
         />
-      </Chips>
+      </ChipChoice>
       <Divider />
-      <Chips
+      <ChipChoice
         label={t('play.pick.quickTimes')}
-        options={choices.times}
+        options={including(choices.times, value.time)}
         value={value.time}
         onChange={setTime}>
         <DateTimeChip
@@ -117,7 +88,7 @@ export function WhenPicker({
           value={value.time}
           onChange={setTime}
         />
-      </Chips>
+      </ChipChoice>
       <FieldError text={error} />
     </Stack>
   );

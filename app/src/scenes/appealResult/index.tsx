@@ -1,5 +1,5 @@
 import {ScoreTiles} from 'components/ScoreTiles';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
@@ -22,9 +22,7 @@ function Appeal({match, closed}: FormProps): ReactNode {
       {match.result && (
         <ScoreTiles match={match} score={match.result} viewerId={myId} />
       )}
-      <Text variant="small" tone="muted">
-        {t('results.appeal.hint')}
-      </Text>
+      <Hint>{t('results.appeal.hint')}</Hint>
     </StatementScreen>
   );
 }

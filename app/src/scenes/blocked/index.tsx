@@ -11,13 +11,12 @@ import {useBlocked} from './useBlocked';
 
 export function BlockedScene(): ReactNode {
   const t = useT();
-  const {goBack, navigate} = useAppNavigation();
+  const {navigate} = useAppNavigation();
   const {list, unblock} = useBlocked();
   return (
     <Screen
       fixed
       title={t('community.blocked.title')}
-      onBack={goBack}
       top={unblock.error && <Banner tone="error" text={unblock.error} />}>
       <PagedList
         {...list}
@@ -32,7 +31,6 @@ export function BlockedScene(): ReactNode {
             <PlayerLine player={player} />
             <ButtonRow>
               <Button
-                variant="outline"
                 label={t('community.menu.report')}
                 onPress={() =>
                   navigate('ReportPlayer', {
@@ -43,7 +41,6 @@ export function BlockedScene(): ReactNode {
                 }
               />
               <Button
-                variant="outline"
                 label={t('community.blocked.unblock')}
                 spokenLabel={t('community.blocked.unblockName', {
                   name: player.displayName,

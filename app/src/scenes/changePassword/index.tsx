@@ -2,27 +2,17 @@ import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useChangePassword} from './useChangePassword';
 
 export function ChangePasswordScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const form = useChangePassword();
   return (
     <Screen
       title={t('settings.changePassword')}
-      onBack={goBack}
-      footer={
-        <SubmitBar
-          label={t('common.save')}
-          onPress={form.submit}
-          busy={form.busy}
-          error={form.error}
-        />
-      }>
+      footer={<SubmitBar {...form} label={t('common.save')} />}>
       <Text tone="muted">{t('settings.changeHint')}</Text>
       <PasswordField
         label={t('settings.currentPassword')}

@@ -39,10 +39,9 @@ function Game({match, ticked, toggle}: GameToConfirm): ReactNode {
 /** The button follows the last score and is not pinned, so nobody confirms a score that they never had in sight. */
 export function ConfirmGamesScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const {read, games, count, confirm, busy, error} = useConfirmGames();
   return (
-    <Screen title={t('scoreboard.confirm.title')} onBack={goBack}>
+    <Screen title={t('scoreboard.confirm.title')}>
       {games.map(game => (
         <Game key={game.match.id} {...game} />
       ))}
@@ -54,7 +53,7 @@ export function ConfirmGamesScene(): ReactNode {
           }
           busy={busy}
           error={error}
-          onPress={confirm}
+          submit={confirm}
         />
       ) : (
         <StateView

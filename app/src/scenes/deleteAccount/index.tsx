@@ -2,17 +2,15 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 import {useDeleteAccount} from './useDeleteAccount';
 
 export function DeleteAccountScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const {password, setPassword, error, busy, submit} = useDeleteAccount();
   return (
-    <Screen title={t('settings.delete.title')} onBack={goBack}>
+    <Screen title={t('settings.delete.title')}>
       <Banner
         tone="warning"
         title={t('settings.delete.warning')}

@@ -7,7 +7,7 @@ import {
 import {Button, ButtonRow} from 'components/Button';
 import {Chip, ChipRow} from 'components/Chip';
 import {Sheet} from 'components/Sheet';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import type {Filter, Narrow} from './useDiscover';
@@ -33,13 +33,11 @@ export function CategorySheet({filter, narrow, onClose}: Props): ReactNode {
   }
   return (
     <Sheet
-      visible
       title={t('play.discover.hostCategory')}
       onClose={onClose}
       footer={
         <ButtonRow>
           <Button
-            variant="outline"
             online={false}
             label={t('play.discover.allCategories')}
             onPress={() => {
@@ -48,15 +46,14 @@ export function CategorySheet({filter, narrow, onClose}: Props): ReactNode {
             }}
           />
           <Button
+            variant="primary"
             online={false}
             label={t('finding.showGames')}
             onPress={onClose}
           />
         </ButtonRow>
       }>
-      <Text variant="small" tone="muted">
-        {t('finding.rangeHint')}
-      </Text>
+      <Hint>{t('finding.rangeHint')}</Hint>
       <ChipRow label={t('play.discover.hostCategory')}>
         {categories.map(category => (
           <Chip

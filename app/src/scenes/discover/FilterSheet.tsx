@@ -23,23 +23,21 @@ import type {Filter, Narrow} from './useDiscover';
 function OptionSheet<Value>({
   label,
   options,
+  labelOf = String,
   value,
   onChange,
   onClose,
   children,
-}: ChoiceProps<Value> & {
-  onClose: () => void;
-  children?: ReactNode;
-}): ReactNode {
+}: ChoiceProps<Value> & {onClose: () => void}): ReactNode {
   return (
-    <Sheet visible title={label} onClose={onClose}>
+    <Sheet title={label} onClose={onClose}>
       {options.map(option => (
         <ListRow
-          key={option.label}
-          title={option.label}
-          selected={option.value === value}
+          key={String(option)}
+          title={labelOf(option)}
+          selected={option === value}
           onPress={() => {
-            onChange(option.value);
+            onChange(option);
             onClose();
           }}
         />
@@ -71,13 +69,12 @@ function DaySheet({
   return (
     <OptionSheet
       label={t('finding.chips.date')}
-      options={[
-        {value: undefined, label: t('finding.anyDay')},
-        ...week.map(value => ({
-          value,
-          label: dayName(fromHallTime(value, '12:00'), now, locale),
-        })),
-      ]}
+      options={[undefined, ...week]}
+      labelOf={day =>
+        day
+          ? dayName(fromHallTime(day, '12:00'), now, locale)
+          : t('finding.anyDay')
+      }
       value={date}
       onChange={choose}
       onClose={onClose}>
@@ -120,13 +117,10 @@ export function FilterSheet({open, filter, narrow, onClose}: Props): ReactNode {
       {open === 'game' && (
         <OptionSheet
           label={t('play.pick.game')}
-          options={[
-            {value: undefined, label: t('play.discover.allGames')},
-            ...gamesOf(discipline).map(value => ({
-              value,
-              label: gameNames[locale][value],
-            })),
-          ]}
+          options={[undefined, ...gamesOf(discipline)]}
+          labelOf={each =>
+            each ? gameNames[locale][each] : t('play.discover.allGames')
+          }
           value={game}
           onChange={value => narrow({game: value})}
           onClose={onClose}

@@ -75,10 +75,8 @@ export function DiscoverScene(): ReactNode {
       <SuspendedNotice />
       <Segmented
         label={t('play.discover.discipline')}
-        options={disciplines.map(value => ({
-          value,
-          label: disciplineNames[locale][value],
-        }))}
+        options={disciplines}
+        labelOf={value => disciplineNames[locale][value]}
         value={filter.discipline}
         onChange={setDiscipline}
       />

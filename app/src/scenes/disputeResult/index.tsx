@@ -26,13 +26,11 @@ function Dispute({match, closed}: FormProps): ReactNode {
       title={t(
         `results.dispute.${dispute.correcting ? 'correctTitle' : 'title'}`,
       )}
-      onBack={goBack}
       footer={
         <SubmitBar
           {...dispute}
           blocked={closed ?? dispute.blocked}
           label={t('results.dispute.send')}
-          onPress={dispute.send}
         />
       }>
       {match.result && (
@@ -40,12 +38,7 @@ function Dispute({match, closed}: FormProps): ReactNode {
           <Banner tone="warning" text={dispute.changed} />
           <ScoreTiles match={match} score={match.result} viewerId={myId} />
           {!match.result.played && (
-            <NotPlayed
-              absenceOnly
-              variant="outline"
-              match={match}
-              onSent={goBack}
-            />
+            <NotPlayed absenceOnly match={match} onSent={goBack} />
           )}
         </Section>
       )}

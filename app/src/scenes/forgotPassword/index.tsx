@@ -5,28 +5,18 @@ import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {useForgotPassword} from './useForgotPassword';
 
 export function ForgotPasswordScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const form = useForgotPassword();
   const {outcome} = form;
   return (
     <Screen
       title={t('settings.forgot.title')}
-      onBack={goBack}
       footer={
-        !outcome && (
-          <SubmitBar
-            label={t('settings.forgot.send')}
-            onPress={form.submit}
-            busy={form.busy}
-            error={form.error}
-          />
-        )
+        !outcome && <SubmitBar {...form} label={t('settings.forgot.send')} />
       }>
       {outcome ? (
         <StateView

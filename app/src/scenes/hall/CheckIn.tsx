@@ -21,7 +21,6 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
       {when ? (
         <Banner tone="success" text={t('venues.hall.checkedIn', {when})}>
           <Button
-            variant="outline"
             icon="undo-2"
             label={t('venues.hall.undoCheckIn')}
             busy={busy}
@@ -30,7 +29,6 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
         </Banner>
       ) : (
         <Button
-          variant="outline"
           icon="locate-fixed"
           label={t('venues.hall.checkIn')}
           busy={busy}
@@ -43,17 +41,12 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
           <ButtonRow>
             {openSettings && (
               <Button
-                variant="outline"
                 label={t('device.openSettings')}
                 online={false}
                 onPress={openSettings}
               />
             )}
-            <Button
-              variant="outline"
-              label={t('common.retry')}
-              onPress={checkIn}
-            />
+            <Button label={t('common.retry')} onPress={checkIn} />
           </ButtonRow>
         </Banner>
       )}

@@ -41,7 +41,6 @@ export function OpenGames({
       ))}
       {showMore && (
         <Button
-          variant="outline"
           label={t('venues.hall.moreGames')}
           busy={loadingMore}
           online={false}

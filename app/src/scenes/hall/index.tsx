@@ -22,18 +22,17 @@ export function HallScene(): ReactNode {
   const model = useHall();
   const {hall, starred, now} = model;
   const phone = hall?.phone;
-  const header = {title: t('venues.hall.title'), onBack: model.goBack};
 
   if (!hall) {
     return (
-      <Screen {...header}>
+      <Screen title={t('venues.hall.title')}>
         <StateView {...model.loading} />
       </Screen>
     );
   }
   return (
     <Screen
-      {...header}
+      title={t('venues.hall.title')}
       footer={
         !hall.retired && (
           <Button
@@ -71,7 +70,6 @@ export function HallScene(): ReactNode {
           />
         )}
         <Button
-          variant="outline"
           icon="navigation"
           label={t('venues.hall.directions')}
           online={false}
@@ -81,7 +79,6 @@ export function HallScene(): ReactNode {
       <Banner tone="error" text={model.starError} />
       {!!phone && !hall.retired && (
         <Button
-          variant="outline"
           icon="phone"
           label={t('venues.hall.call', {
             number: phone.replace(/(...)(...)/, '$1 $2 '),

@@ -26,7 +26,6 @@ interface HallModel {
   openLink: (url: string) => void;
   postGame: () => void;
   suggestCorrection: () => void;
-  goBack: () => void;
 }
 
 export function useHall(): HallModel {
@@ -85,6 +84,5 @@ export function useHall(): HallModel {
       signedIn(() => navigation.navigate('PostGame', {hallId: id})),
     suggestCorrection: () =>
       signedIn(() => navigation.navigate('SuggestCorrection', {id})),
-    goBack: navigation.goBack,
   };
 }

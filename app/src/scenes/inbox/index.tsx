@@ -12,9 +12,8 @@ import {Icon} from 'components/Icon';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTightSpace} from 'theme';
@@ -26,8 +25,6 @@ export function InboxScene(): ReactNode {
   const tight = useTightSpace();
   const t = useT();
   const locale = useLocale();
-
-  const navigation = useAppNavigation();
   const linkTo = useLinkTo();
   const {notices, isNew, now} = useInbox();
 
@@ -56,11 +53,7 @@ export function InboxScene(): ReactNode {
               <Text variant="small" weight="bold">
                 {title}
               </Text>
-              {!!body && (
-                <Text variant="small" tone="muted">
-                  {body}
-                </Text>
-              )}
+              {!!body && <Hint>{body}</Hint>}
             </View>
             <View style={styles.stamp}>
               <Text variant="caption" tone="muted" maxScale={1.3}>
@@ -81,7 +74,7 @@ export function InboxScene(): ReactNode {
   }
 
   return (
-    <Screen fixed title={t('play.inbox.title')} onBack={navigation.goBack}>
+    <Screen fixed title={t('play.inbox.title')}>
       <PagedList
         {...notices}
         keyOf={({id}) => id}

@@ -20,16 +20,10 @@ export function InviteScene(): ReactNode {
   return (
     <Screen
       title={t('community.invite.title')}
-      onBack={goBack}
       footer={
         inviter &&
         !obstacle && (
-          <SubmitBar
-            label={t('community.invite.accept')}
-            onPress={form.submit}
-            busy={form.busy}
-            error={form.error}
-          />
+          <SubmitBar {...form} label={t('community.invite.accept')} />
         )
       }>
       {inviter ? (

@@ -4,7 +4,6 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {OpponentPicker} from 'parts/OpponentPicker';
@@ -15,23 +14,19 @@ import {useLogGame} from './useLogGame';
 
 export function LogGameScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const log = useLogGame();
   const {values, change, errorAt} = log;
   return (
     <Screen
       title={t('results.log.title')}
-      onBack={goBack}
       footer={
         <SubmitBar
           {...log}
           label={t('results.send')}
           hint={t('results.log.hint')}
-          onPress={log.send}
           beside={
             log.keepScore && (
               <Button
-                variant="outline"
                 icon="play"
                 online={false}
                 label={t('scoreboard.open')}
@@ -41,10 +36,11 @@ export function LogGameScene(): ReactNode {
           }
         />
       }>
-      {log.rival.recent.length > 0 && (
+      {log.rival.recent.size > 0 && (
         <ChipChoice
           label={t('scoreboard.log.recent')}
-          options={log.rival.recent}
+          options={[...log.rival.recent.keys()]}
+          labelOf={id => log.rival.recent.get(id) ?? ''}
           value={values.opponentId}
           onChange={id => change('opponentId', id)}
         />

@@ -9,7 +9,8 @@ const rivalsOffered = 6;
 export interface Rival {
   /** Undefined until a rival is chosen and known. */
   name: string | undefined;
-  recent: {value: string; label: string}[];
+  /** Their names by id, latest first. */
+  recent: Map<string, string>;
 }
 
 /** Calls `recall` with the last hall and terms against this rival: from this phone, or else from their last match. */
@@ -43,8 +44,8 @@ export function useRival(
 
   return {
     name: card?.displayName ?? kept?.rival.name,
-    recent: pairings
-      .slice(0, rivalsOffered)
-      .map(({rival}) => ({value: rival.id, label: rival.name})),
+    recent: new Map(
+      pairings.slice(0, rivalsOffered).map(({rival}) => [rival.id, rival.name]),
+    ),
   };
 }

@@ -3,7 +3,7 @@ import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
 import {PlayerLine} from 'components/PlayerLine';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
@@ -23,6 +23,7 @@ export function FindSomebody({
     <Section title={t('hearing.find.title')}>
       {share && (
         <Button
+          variant="primary"
           icon="share-2"
           label={t('play.match.shareWithFriends')}
           online={false}
@@ -36,11 +37,8 @@ export function FindSomebody({
             onPress={() => navigate('Player', {id: player.id})}
           />
           <Row wrap spread>
-            <Text variant="small" tone="muted">
-              {t(`hearing.find.${player.reason}`)}
-            </Text>
+            <Hint>{t(`hearing.find.${player.reason}`)}</Hint>
             <Button
-              variant="outline"
               icon="swords"
               label={t('players.challenge')}
               spokenLabel={`${t('players.challenge')}: ${player.displayName}`}

@@ -50,7 +50,6 @@ export function Footer({view, step}: Props): ReactNode {
       {kind === 'edit' && (
         <ButtonRow>
           <Button
-            variant="outline"
             label={t('play.match.edit')}
             onPress={() => navigation.navigate('PostGame', {editId: id})}
           />
@@ -72,7 +71,6 @@ export function Footer({view, step}: Props): ReactNode {
       )}
       {kind === 'findAnother' && (
         <Button
-          variant="outline"
           online={false}
           label={t('play.match.findAnother')}
           onPress={() => navigation.popTo('Tabs', {screen: 'Discover'})}

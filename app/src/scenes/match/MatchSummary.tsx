@@ -6,7 +6,7 @@ import {Chip, ChipRow} from 'components/Chip';
 import {Row} from 'components/Layout';
 import {MatchHeading} from 'components/MatchHeading';
 import {Pill} from 'components/Pill';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {OtherTimeChip} from 'parts/OtherTime';
@@ -39,9 +39,7 @@ export function MatchSummary({
               <Row>
                 <Pill tone="live" label={t('play.live')} />
                 {waitsAtTable(match, Date.now()) && (
-                  <Text variant="small" tone="muted">
-                    {t('play.match.waitsAtTable')}
-                  </Text>
+                  <Hint>{t('play.match.waitsAtTable')}</Hint>
                 )}
               </Row>
             )}
@@ -81,7 +79,6 @@ export function MatchSummary({
             when: view.dayAndTimeOf(view.staleInCalendar),
           })}>
           <Button
-            variant="outline"
             online={false}
             label={t('times.calendarUpdate')}
             onPress={view.addToCalendar}
@@ -95,7 +92,6 @@ export function MatchSummary({
           text={t('play.match.calendarDenied')}>
           {openSettings && (
             <Button
-              variant="outline"
               online={false}
               label={t('play.openSettings')}
               onPress={openSettings}

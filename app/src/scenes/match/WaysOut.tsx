@@ -32,6 +32,7 @@ export function WaysOut({match, visible, onClose}: Props): ReactNode {
           <>
             {opener && (
               <Button
+                variant="primary"
                 icon="clock"
                 label={t('times.cantMake.propose')}
                 onPress={closing(opener.onPress)}

@@ -29,7 +29,6 @@ import {Waiting} from './Waiting';
 
 function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const view = useMatch(match);
   const step = useNextStep(view);
   const tight = useTightSpace();
@@ -44,7 +43,6 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   return (
     <Screen
       title={t(view.playing ? 'play.match.yours' : 'play.match.title')}
-      onBack={goBack}
       actions={
         view.share && (
           <IconButton
@@ -97,7 +95,7 @@ export function MatchScene(): ReactNode {
     return <MatchScreen match={read.data} />;
   }
   return (
-    <Screen title={t('play.match.title')} onBack={navigation.goBack}>
+    <Screen title={t('play.match.title')}>
       {read.refusal?.code === 'notFound' ? (
         <StateView
           empty={{

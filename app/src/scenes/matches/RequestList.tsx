@@ -28,6 +28,7 @@ function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
         <CancelButton match={match} />
         {!match.hostBooked && (
           <Button
+            variant="primary"
             label={t('play.match.join.direct')}
             busy={accept.busy}
             disabled={accept.disabled}

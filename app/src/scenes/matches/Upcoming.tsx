@@ -50,6 +50,7 @@ export function Upcoming({awaiting}: {awaiting: MatchDetail[]}): ReactNode {
             <Section title={t('play.matches.awaiting')}>
               {scores > 1 && (
                 <Button
+                  variant="primary"
                   icon="check-check"
                   label={t('scoreboard.confirm.open', {count: scores})}
                   onPress={() => navigation.navigate('ConfirmGames')}

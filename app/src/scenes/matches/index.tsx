@@ -10,13 +10,13 @@ import type {ReactNode} from 'react';
 import {useTightSpace} from 'theme';
 import {RequestList} from './RequestList';
 import {Upcoming} from './Upcoming';
-import {useMatches} from './useMatches';
+import {sections, useMatches} from './useMatches';
 
 export function MatchesScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
 
-  const {section, setSection, options, awaiting, guest} = useMatches();
+  const {section, setSection, labelOf, awaiting, guest} = useMatches();
   const title = t('account.tabs.Matches');
   const tight = useTightSpace();
   const logGame = {
@@ -47,13 +47,12 @@ export function MatchesScene(): ReactNode {
         <>
           <Segmented
             label={title}
-            options={options}
+            options={sections}
+            labelOf={labelOf}
             value={section}
             onChange={setSection}
           />
-          {!tight && (
-            <Button variant="outline" icon="plus" online={false} {...logGame} />
-          )}
+          {!tight && <Button icon="plus" online={false} {...logGame} />}
         </>
       }>
       {section === 'upcoming' && <Upcoming awaiting={awaiting} />}

@@ -6,13 +6,13 @@ import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import type {MatchesSection, TabParams} from 'navigation/routes';
 
-const sections: MatchesSection[] = ['upcoming', 'requests', 'history'];
+export const sections: MatchesSection[] = ['upcoming', 'requests', 'history'];
 
 interface Matches {
   guest: boolean;
   section: MatchesSection;
   setSection: (section: MatchesSection) => void;
-  options: {value: MatchesSection; label: string}[];
+  labelOf: (section: MatchesSection) => string;
   awaiting: MatchDetail[];
 }
 
@@ -31,12 +31,8 @@ export function useMatches(): Matches {
     guest: useMe() === null,
     section: sections.find(section => section === named) ?? 'upcoming',
     setSection: section => navigation.setParams({section}),
-    options: sections.map(value => ({
-      value,
-      label:
-        t(`play.matches.${value}`) +
-        (counts[value] ? ` (${counts[value]})` : ''),
-    })),
+    labelOf: value =>
+      t(`play.matches.${value}`) + (counts[value] ? ` (${counts[value]})` : ''),
     awaiting,
   };
 }

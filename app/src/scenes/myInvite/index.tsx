@@ -10,10 +10,10 @@ import {useMyInvite} from './useMyInvite';
 
 export function MyInviteScene(): ReactNode {
   const t = useT();
-  const {goBack, navigate} = useAppNavigation();
+  const {navigate} = useAppNavigation();
   const {link, error, load, copy, share} = useMyInvite();
   return (
-    <Screen title={t('community.invite.mine')} onBack={goBack}>
+    <Screen title={t('community.invite.mine')}>
       {link ? (
         <>
           <Text center tone="muted">
@@ -25,13 +25,13 @@ export function MyInviteScene(): ReactNode {
           </Text>
           <ButtonRow>
             <Button
-              variant="outline"
               icon="copy"
               online={false}
               label={t('community.invite.copy')}
               onPress={() => copy(link)}
             />
             <Button
+              variant="primary"
               icon="share-2"
               online={false}
               label={t('community.invite.share')}

@@ -2,7 +2,7 @@ import {hours, matchesToVerify, windows, type PlayerCard} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Meter} from 'components/Meter';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {ReliabilityCard} from 'parts/PlayerRecord/ReliabilityCard';
 import type {ReactNode} from 'react';
@@ -43,12 +43,12 @@ export function Explanation({player}: {player: PlayerCard}): ReactNode {
           {percent !== null &&
             ` ${t('players.record.sum', {completed, total: completed + noShows})}`}
         </Text>
-        <Text variant="small" tone="muted">
+        <Hint>
           {t('players.record.lateCancels', {
             hours: windows.lateCancel / hours(1),
           })}{' '}
           {t('players.record.privacy')}
-        </Text>
+        </Hint>
       </Section>
       <Section title={t('players.record.entries')} />
     </>

@@ -33,7 +33,7 @@ export function MyRecordScene(): ReactNode {
   }
 
   return (
-    <Screen fixed title={t('players.record.title')} onBack={navigation.goBack}>
+    <Screen fixed title={t('players.record.title')}>
       <PagedList
         {...entries}
         dense

@@ -11,9 +11,8 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
-import {Text} from 'components/Text';
-import {useT, useLocale} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import {Hint} from 'components/Text';
+import {useLocale, useT} from 'i18n';
 import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
@@ -24,29 +23,23 @@ import {useEditedSlot, useNewSlot} from './useNewSlot';
 function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {goBack} = useAppNavigation();
   const form = useNewSlot(edited);
   const {values, change, changeTemplate, errorAt} = form;
   return (
     <Screen
       title={t(edited ? 'finding.slots.editTitle' : 'community.slots.add')}
-      onBack={goBack}
       footer={
         <SubmitBar
+          {...form}
           label={t('community.slots.save')}
-          onPress={form.submit}
-          busy={form.busy}
-          error={form.problem}
           hint={edited?.posted ? t('finding.slots.postedStays') : undefined}
         />
       }>
       <Section title={t('community.slots.when')}>
         <ChipChoice
           label={t('community.slots.weekday')}
-          options={weekFromMonday.map(value => ({
-            value,
-            label: weekdayNames[locale][value] ?? '',
-          }))}
+          options={weekFromMonday}
+          labelOf={value => weekdayNames[locale][value] ?? ''}
           value={values.weekday}
           onChange={weekday => change('weekday', weekday)}
         />
@@ -57,13 +50,13 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
           onChange={time => change('time', time)}
           error={errorAt('time')}
         />
-        <Text variant="small" tone="muted">
+        <Hint>
           {form.firstStart &&
             !edited?.paused &&
             t('community.slots.next', {
               when: form.firstStart,
             })}
-        </Text>
+        </Hint>
       </Section>
       <Section title={t('play.pick.hall')}>
         <HallPicker
@@ -91,10 +84,9 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
 
 export function NewSlotScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const {edited, awaited} = useEditedSlot();
   return awaited ? (
-    <Screen title={t('finding.slots.editTitle')} onBack={goBack}>
+    <Screen title={t('finding.slots.editTitle')}>
       <StateView
         {...awaited}
         empty={{icon: 'repeat', title: t('finding.slots.gone')}}

@@ -11,8 +11,6 @@ type Values = Input<'createSlot'>;
 type NewSlot = ApiForm<Values> & {
   /** Empty while the time is. */
   firstStart: string;
-  /** Shown by the button too, since the field at fault may be scrolled out of sight. */
-  problem: string | undefined;
   changeTemplate: (changes: Partial<Values['template']>) => void;
 };
 
@@ -61,7 +59,8 @@ export function useNewSlot(edited: RecurringSlot | undefined): NewSlot {
   const lastStartAt = edited?.posted && Date.parse(edited.posted.startAt);
   return {
     ...form,
-    problem: form.error ?? fault,
+    // Shown by the button too, since the field at fault may be scrolled out of sight.
+    error: form.error ?? fault,
     firstStart:
       form.values.time &&
       dayAndTime(

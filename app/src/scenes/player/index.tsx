@@ -17,10 +17,9 @@ export function PlayerScene(): ReactNode {
   const {goBack} = useAppNavigation();
   const {card, own, meetings, challenge, logGame, follow} = usePlayer();
   const player = card.data;
-  const frame = {title: t('players.player'), onBack: goBack};
   if (!player) {
     return (
-      <Screen {...frame}>
+      <Screen title={t('players.player')}>
         <StateView {...card} />
       </Screen>
     );
@@ -33,7 +32,7 @@ export function PlayerScene(): ReactNode {
   } = player.headToHead ?? {};
   return (
     <Screen
-      {...frame}
+      title={t('players.player')}
       actions={<PlayerMenu player={player} context="card" onBlocked={goBack} />}
       footer={
         !own && (
@@ -41,7 +40,6 @@ export function PlayerScene(): ReactNode {
             <Banner tone="error" text={follow.error} />
             <ButtonRow>
               <Button
-                variant="outline"
                 label={t(
                   player.following ? 'players.unfollow' : 'players.follow',
                 )}
@@ -61,7 +59,6 @@ export function PlayerScene(): ReactNode {
       <PlayerRecord player={player}>
         {!own && (
           <Button
-            variant="outline"
             icon="plus"
             online={false}
             label={t('results.log.title')}

@@ -13,7 +13,6 @@ export function PlayerSearchScene(): ReactNode {
     <Screen
       fixed
       title={t('play.search.title')}
-      onBack={navigation.goBack}
       top={<PlayerSearchField search={search} />}>
       <PlayerList
         search={search}

@@ -38,10 +38,10 @@ export function WhenSection({post}: {post: PostGame}): ReactNode {
       {values.live && !edited?.live && (
         <ChipChoice
           label={t('play.post.liveStart')}
-          options={liveLeads.map(lead => ({
-            value: lead,
-            label: lead ? t('play.post.inMinutes', {lead}) : t('play.now'),
-          }))}
+          options={liveLeads}
+          labelOf={lead =>
+            lead ? t('play.post.inMinutes', {lead}) : t('play.now')
+          }
           value={values.liveStart?.lead ?? 0}
           onChange={lead => change('liveStart', liveStartIn(lead, Date.now()))}
         />

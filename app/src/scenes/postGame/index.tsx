@@ -4,7 +4,7 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useParams} from 'navigation/hooks';
 import {GamePicker, targetError} from 'parts/GamePicker';
 import {HallPicker} from 'parts/HallPicker';
 import {ModePicker} from 'parts/ModePicker';
@@ -48,11 +48,10 @@ interface Props {
 
 function PostForm({title, source}: Props): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const post = usePostGame(source);
   const {values, change, changeAll, errorAt, field, challenge} = post;
   return (
-    <Screen title={title} onBack={goBack} footer={<PostFooter post={post} />}>
+    <Screen title={title} footer={<PostFooter post={post} />}>
       {challenge && <OpponentSection post={post} />}
       <GamePicker
         value={values}
@@ -89,7 +88,6 @@ function PostForm({title, source}: Props): ReactNode {
 
 export function PostGameScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const {editId, challengedId} = useParams('PostGame');
   const source = usePostSource();
   const newTitle = challengedId
@@ -97,7 +95,7 @@ export function PostGameScene(): ReactNode {
     : 'play.post.title';
   const title = t(editId ? 'play.post.editTitle' : newTitle);
   return source && !source.data ? (
-    <Screen title={title} onBack={goBack}>
+    <Screen title={title}>
       <StateView {...source} />
     </Screen>
   ) : (

@@ -6,8 +6,8 @@ import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
-import {useT, useLocale} from 'i18n';
+import {Hint, Text} from 'components/Text';
+import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
@@ -17,7 +17,7 @@ import {boards, useRankings, type Entry} from './useRankings';
 export function RankingsScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const {goBack, navigate} = useAppNavigation();
+  const {navigate} = useAppNavigation();
   const {board, setBoard, list, mine, myId, cityName} = useRankings();
 
   function renderEntry(entry: Entry): ReactNode {
@@ -58,23 +58,18 @@ export function RankingsScene(): ReactNode {
       </Text>
     </RankRow>
   ) : (
-    <Text variant="small" tone="muted" center>
-      {t('finding.rankings.unranked')}
-    </Text>
+    <Hint center>{t('finding.rankings.unranked')}</Hint>
   );
   return (
     <Screen
       fixed
       title={t('community.rankings.title')}
-      onBack={goBack}
       footer={myId && board === 'players' && list.items.length > 0 && ownPlace}
       top={
         <Segmented
           label={t('community.rankings.title')}
-          options={boards.map(value => ({
-            value,
-            label: t(`community.rankings.${value}`),
-          }))}
+          options={boards}
+          labelOf={value => t(`community.rankings.${value}`)}
           value={board}
           onChange={setBoard}
         />
@@ -83,11 +78,7 @@ export function RankingsScene(): ReactNode {
         {...list}
         dense
         keyOf={entry => ('hall' in entry ? entry.hall : entry.player).id}
-        header={
-          <Text variant="small" tone="muted">
-            {t('community.rankings.intro')}
-          </Text>
-        }
+        header={<Hint>{t('community.rankings.intro')}</Hint>}
         empty={{
           icon: 'trophy',
           title: t('community.rankings.empty'),

@@ -17,7 +17,7 @@ import {Section} from 'components/Section';
 import {Star} from 'components/Star';
 import {SubmitBar} from 'components/SubmitBar';
 import {Tappable} from 'components/Tappable';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import {MatchForm, type FormProps} from 'parts/MatchForm';
@@ -43,7 +43,6 @@ function Rating({match, closed}: FormProps): ReactNode {
   return (
     <Screen
       title={t('results.rate.title')}
-      onBack={goBack}
       footer={
         <>
           <SubmitBar
@@ -53,7 +52,6 @@ function Rating({match, closed}: FormProps): ReactNode {
               rate.errorAt('stars') ? t('results.rate.chooseStars') : rate.error
             }
             label={t('common.send')}
-            onPress={rate.submit}
           />
           <Button
             variant="text"
@@ -111,9 +109,7 @@ function Rating({match, closed}: FormProps): ReactNode {
           {...rate.field('comment')}
         />
       ) : (
-        <Text variant="small" tone="muted">
-          {t('results.rate.noComment', reveal)}
-        </Text>
+        <Hint>{t('results.rate.noComment', reveal)}</Hint>
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import {Divider} from 'components/Layout';
 import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
@@ -33,9 +33,7 @@ function Explained({
     <>
       <Card>
         <Text variant="label">{when(startAt)}</Text>
-        <Text variant="small" tone="muted">
-          {hallName(hall, locale)}
-        </Text>
+        <Hint>{hallName(hall, locale)}</Hint>
         {opponent && (
           <>
             <Divider />
@@ -54,14 +52,11 @@ function Explained({
         })}
       />
       {cancelledAt && (
-        <Text variant="small" tone="muted">
-          {t('players.entry.cancelledAt', {when: when(cancelledAt)})}
-        </Text>
+        <Hint>{t('players.entry.cancelledAt', {when: when(cancelledAt)})}</Hint>
       )}
       {/* After a late cancel the match may have gone on with another player. */}
       {outcome !== 'lateCancel' && (
         <Button
-          variant="outline"
           online={false}
           label={t('results.openMatch')}
           onPress={() => navigation.navigate('Match', {id: matchId})}
@@ -73,10 +68,9 @@ function Explained({
 
 export function RecordEntryScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const {entry, read, gone, when} = useRecordEntry();
   return (
-    <Screen title={t('players.entry.title')} onBack={goBack}>
+    <Screen title={t('players.entry.title')}>
       {gone ? (
         <StateView
           empty={{

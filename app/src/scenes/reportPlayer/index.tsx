@@ -6,26 +6,16 @@ import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import {useReportPlayer} from './useReportPlayer';
 
 export function ReportPlayerScene(): ReactNode {
   const t = useT();
-  const {goBack} = useAppNavigation();
   const form = useReportPlayer();
   return (
     <Screen
       title={t('community.report.title')}
-      onBack={goBack}
-      footer={
-        <SubmitBar
-          label={t('community.report.send')}
-          onPress={form.submit}
-          busy={form.busy}
-          error={form.error}
-        />
-      }>
+      footer={<SubmitBar {...form} label={t('community.report.send')} />}>
       {!!form.name && (
         <Text variant="heading">
           {t('community.report.about', {name: form.name})}
@@ -35,10 +25,8 @@ export function ReportPlayerScene(): ReactNode {
       <Section title={t('community.report.reason')}>
         <ChipChoice
           label={t('community.report.reason')}
-          options={reportReasons.map(value => ({
-            value,
-            label: t(`community.report.reasons.${value}`),
-          }))}
+          options={reportReasons}
+          labelOf={value => t(`community.report.reasons.${value}`)}
           value={form.values.reason || null}
           onChange={reason => form.change('reason', reason)}
         />

@@ -38,14 +38,12 @@ function Report({match, closed}: FormProps): ReactNode {
   return (
     <Screen
       title={t(report.correcting ? 'results.correct' : 'results.report')}
-      onBack={goBack}
       footer={
         <>
           <SubmitBar
             {...report}
             blocked={closed ?? report.blocked}
             label={t('results.send')}
-            onPress={report.send}
             hint={t(hint, {name, hours: windows.answer / hours(1)})}
           />
           {!tight && notPlayed}

@@ -10,11 +10,11 @@ import {useResetPassword} from './useResetPassword';
 
 export function ResetPasswordScene(): ReactNode {
   const t = useT();
-  const {goBack, replace} = useAppNavigation();
+  const {replace} = useAppNavigation();
   const form = useResetPassword();
   if (form.link !== 'usable') {
     return (
-      <Screen title={t('settings.reset.title')} onBack={goBack}>
+      <Screen title={t('settings.reset.title')}>
         <StateView
           loading={form.link === 'checking'}
           empty={{
@@ -33,15 +33,7 @@ export function ResetPasswordScene(): ReactNode {
   return (
     <Screen
       title={t('settings.reset.title')}
-      onBack={goBack}
-      footer={
-        <SubmitBar
-          label={t('settings.reset.save')}
-          onPress={form.submit}
-          busy={form.busy}
-          error={form.error}
-        />
-      }>
+      footer={<SubmitBar {...form} label={t('settings.reset.save')} />}>
       <Text tone="muted">{t('settings.reset.intro')}</Text>
       <PasswordField
         fresh

@@ -39,7 +39,7 @@ export function RivalsScene(): ReactNode {
   }
 
   return (
-    <Screen fixed title={t('players.links.Rivals')} onBack={navigation.goBack}>
+    <Screen fixed title={t('players.links.Rivals')}>
       <PagedList
         {...rivals}
         keyOf={rival => rival.player.id}

@@ -13,7 +13,7 @@ import {useSavedSearches} from './useSavedSearches';
 
 export function SavedSearchesScene(): ReactNode {
   const t = useT();
-  const {goBack, popTo} = useAppNavigation();
+  const {popTo} = useAppNavigation();
   const styles = useStyles();
   const tight = useTightSpace();
   const {list, remove} = useSavedSearches();
@@ -21,7 +21,6 @@ export function SavedSearchesScene(): ReactNode {
     <Screen
       fixed
       title={t('community.searches.title')}
-      onBack={goBack}
       top={remove.error && <Banner tone="error" text={remove.error} />}>
       <PagedList
         {...list}

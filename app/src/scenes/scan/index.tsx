@@ -10,9 +10,9 @@ import {useScan} from './useScan';
 export function ScanScene(): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const {active, foreign, follow, goBack} = useScan();
+  const {active, foreign, follow} = useScan();
   return (
-    <Screen fixed title={t('venues.scan.title')} onBack={goBack}>
+    <Screen fixed title={t('venues.scan.title')}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
         <Banner
           tone={foreign ? 'error' : 'info'}

@@ -10,7 +10,6 @@ interface Scan {
   /** The last code was not one of this app's links. */
   foreign: boolean;
   follow: (text: string) => void;
-  goBack: () => void;
 }
 
 export function useScan(): Scan {
@@ -30,5 +29,5 @@ export function useScan(): Scan {
     }
   }
 
-  return {active: useIsFocused(), foreign, follow, goBack: navigation.goBack};
+  return {active: useIsFocused(), foreign, follow};
 }

@@ -21,15 +21,13 @@ export function Options({table, onClose}: Props): ReactNode {
   const playing = board.phase === 'playing';
   const carom = rules.discipline === 'carom';
   return (
-    <Sheet visible title={t('scoreboard.options.title')} onClose={onClose}>
+    <Sheet title={t('scoreboard.options.title')} onClose={onClose}>
       {fresh && (
         <Section title={t('scoreboard.options.opener')}>
           <ChipChoice
             label={t('scoreboard.options.opener')}
-            options={(['host', 'opp'] as const).map(value => ({
-              value,
-              label: names[value],
-            }))}
+            options={['host', 'opp'] as const}
+            labelOf={value => names[value]}
             value={rules.opener}
             onChange={opener => setHouse({opener})}
           />
@@ -47,10 +45,8 @@ export function Options({table, onClose}: Props): ReactNode {
         <Section title={t('scoreboard.options.breaks')}>
           <ChipChoice
             label={t('scoreboard.options.breaks')}
-            options={(['alternate', 'winner'] as const).map(value => ({
-              value,
-              label: t(`scoreboard.options.${value}`),
-            }))}
+            options={['alternate', 'winner'] as const}
+            labelOf={value => t(`scoreboard.options.${value}`)}
             value={rules.breaks}
             onChange={breaks => setHouse({breaks})}
           />

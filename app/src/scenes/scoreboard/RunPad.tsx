@@ -2,7 +2,7 @@ import {longestRun} from '@steka/core';
 import {Button} from 'components/Button';
 import {Row, Stack} from 'components/Layout';
 import {Sheet} from 'components/Sheet';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {Key} from './Key';
@@ -31,7 +31,6 @@ export function RunPad({table, onClose}: Props): ReactNode {
   const tooLong = points > longest;
   return (
     <Sheet
-      visible
       title={t('scoreboard.run.title', {name: names[board.turn]})}
       onClose={onClose}
       footer={
@@ -60,9 +59,9 @@ export function RunPad({table, onClose}: Props): ReactNode {
             </Text>
           ) : (
             board.run > 0 && (
-              <Text variant="small" tone="muted" maxScale={1.3}>
+              <Hint maxScale={1.3}>
                 {t('scoreboard.run.whole', {run: board.run})}
-              </Text>
+              </Hint>
             )
           )}
         </Stack>

@@ -85,7 +85,7 @@ export function ScoreboardScene(): ReactNode {
   return game ? (
     <Scoreboard game={game} />
   ) : (
-    <Screen title={t('scoreboard.title')} onBack={navigation.goBack}>
+    <Screen title={t('scoreboard.title')}>
       <StateView
         empty={{
           icon: 'compass',

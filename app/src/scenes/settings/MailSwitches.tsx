@@ -2,7 +2,7 @@ import {noticeGroups, type Me, type NoticeGroup} from '@steka/core';
 import {useOffline} from 'components/Offline';
 import {Section} from 'components/Section';
 import {SwitchRow} from 'components/SwitchRow';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import {VerifyEmail} from 'parts/VerifyEmail';
@@ -46,9 +46,7 @@ export function MailSwitches({me}: {me: Me}): ReactNode {
           on={!me.mutedGroups.includes(group)}
         />
       ))}
-      <Text variant="small" tone="muted">
-        {t('mail.hint')}
-      </Text>
+      <Hint>{t('mail.hint')}</Hint>
     </Section>
   );
 }

@@ -1,11 +1,10 @@
-import {dataCredits} from '@steka/core';
+import {dataCredits, languageNames, localesGreekFirst} from '@steka/core';
 import {ChipChoice} from 'components/Chip';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
-import {languages} from 'i18n/languages';
 import {useAppNavigation} from 'navigation/hooks';
 import {AboutLinks} from 'parts/AboutLinks';
 import {OsmCredit} from 'parts/OsmCredit';
@@ -18,7 +17,7 @@ const themes = ['system', 'dark', 'light'] as const;
 
 export function SettingsScene(): ReactNode {
   const t = useT();
-  const {goBack, navigate} = useAppNavigation();
+  const {navigate} = useAppNavigation();
   const {
     me,
     version,
@@ -31,11 +30,12 @@ export function SettingsScene(): ReactNode {
     signOutDisabled,
   } = useSettingsScene();
   return (
-    <Screen title={t('settings.title')} onBack={goBack}>
+    <Screen title={t('settings.title')}>
       <Section title={t('account.language')}>
         <ChipChoice
           label={t('account.language')}
-          options={languages}
+          options={localesGreekFirst}
+          labelOf={value => languageNames[value]}
           value={locale}
           onChange={setLocale}
         />
@@ -43,10 +43,8 @@ export function SettingsScene(): ReactNode {
       <Section title={t('settings.theme')}>
         <ChipChoice
           label={t('settings.theme')}
-          options={themes.map(value => ({
-            value,
-            label: t(`settings.themes.${value}`),
-          }))}
+          options={themes}
+          labelOf={value => t(`settings.themes.${value}`)}
           value={theme}
           onChange={setTheme}
         />
@@ -92,9 +90,7 @@ export function SettingsScene(): ReactNode {
         <AboutLinks pages={['rules', 'privacy', 'contact']} />
         {[t('settings.version', {version}), dataCredits[locale].geoNames].map(
           line => (
-            <Text key={line} variant="small" tone="muted">
-              {line}
-            </Text>
+            <Hint key={line}>{line}</Hint>
           ),
         )}
         <OsmCredit />

@@ -21,14 +21,7 @@ export function SignInScene(): ReactNode {
   return (
     <Screen
       title={t('account.signIn')}
-      onBack={navigation.goBack}
-      footer={
-        <SubmitBar
-          {...form}
-          onPress={form.submit}
-          label={t('account.signIn')}
-        />
-      }>
+      footer={<SubmitBar {...form} label={t('account.signIn')} />}>
       {after === 'expiry' && (
         <Banner
           tone="warning"
@@ -52,7 +45,6 @@ export function SignInScene(): ReactNode {
       <Section title={t('account.newHere')}>
         <Text tone="muted">{t('account.signInText')}</Text>
         <Button
-          variant="outline"
           label={t('account.createAccount')}
           onPress={() => navigation.navigate('SignUp')}
         />

@@ -5,7 +5,7 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {SwitchRow} from 'components/SwitchRow';
-import {Text} from 'components/Text';
+import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AboutLinks} from 'parts/AboutLinks';
@@ -16,21 +16,13 @@ import {useSignUp} from './useSignUp';
 
 export function SignUpScene(): ReactNode {
   const t = useT();
-  const {goBack, navigate} = useAppNavigation();
+  const {navigate} = useAppNavigation();
   const form = useSignUp();
   return (
     <Screen
       title={t('account.createAccount')}
-      onBack={goBack}
-      footer={
-        <SubmitBar
-          {...form}
-          onPress={form.submit}
-          label={t('account.createAccount')}
-        />
-      }>
+      footer={<SubmitBar {...form} label={t('account.createAccount')} />}>
       <Button
-        variant="outline"
         online={false}
         label={t('account.haveAccount')}
         onPress={() => navigate('SignIn', undefined, {pop: true})}
@@ -55,9 +47,7 @@ export function SignUpScene(): ReactNode {
         value={form.values.hearOfGames}
         onChange={on => form.change('hearOfGames', on)}
       />
-      <Text variant="small" tone="muted">
-        {t('settings.agreement')}
-      </Text>
+      <Hint>{t('settings.agreement')}</Hint>
       <AboutLinks pages={['rules', 'privacy']} />
     </Screen>
   );

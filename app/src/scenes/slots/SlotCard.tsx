@@ -116,14 +116,12 @@ export function SlotCard({
       </Text>
       <ButtonRow>
         <Button
-          variant="outline"
           icon={paused ? 'play' : 'pause'}
           label={t(paused ? 'community.slots.resume' : 'community.slots.pause')}
           disabled={slots.disabled}
           onPress={() => slots.togglePause(slot)}
         />
         <Button
-          variant="outline"
           label={t('finding.slots.edit')}
           onPress={() => navigate('NewSlot', {editId: id})}
         />

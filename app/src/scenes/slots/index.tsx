@@ -10,13 +10,12 @@ import {useSlots} from './useSlots';
 
 export function SlotsScene(): ReactNode {
   const t = useT();
-  const {goBack, navigate} = useAppNavigation();
+  const {navigate} = useAppNavigation();
   const slots = useSlots();
   return (
     <Screen
       fixed
       title={t('community.slots.title')}
-      onBack={goBack}
       footer={
         <>
           <Banner tone="error" text={slots.error} />

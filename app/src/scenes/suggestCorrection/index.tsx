@@ -13,12 +13,11 @@ import {useSuggestCorrection} from './useSuggestCorrection';
 export function SuggestCorrectionScene(): ReactNode {
   const t = useT();
   const names = correctionFieldNames[useLocale()];
-  const {name, form, goBack} = useSuggestCorrection();
+  const {name, form} = useSuggestCorrection();
   const {field} = form.values;
   return (
     <Screen
       title={t('venues.correction.title')}
-      onBack={goBack}
       footer={
         <>
           <Banner tone="error" text={form.error} />
@@ -34,10 +33,8 @@ export function SuggestCorrectionScene(): ReactNode {
       <Section title={t('venues.correction.about')}>
         <ChipChoice
           label={t('venues.correction.about')}
-          options={correctionFields.map(value => ({
-            value,
-            label: names[value],
-          }))}
+          options={correctionFields}
+          labelOf={value => names[value]}
           value={field || null}
           onChange={value => form.change('field', value)}
         />

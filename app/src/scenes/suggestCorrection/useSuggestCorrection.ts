@@ -13,7 +13,6 @@ interface Values {
 interface SuggestCorrection {
   name: string | undefined;
   form: ApiForm<Values>;
-  goBack: () => void;
 }
 
 const nothingYet: Values = {field: '', proposed: ''};
@@ -38,5 +37,5 @@ export function useSuggestCorrection(): SuggestCorrection {
       goBack();
     },
   });
-  return {name: hall && hallName(hall, locale), form, goBack};
+  return {name: hall && hallName(hall, locale), form};
 }

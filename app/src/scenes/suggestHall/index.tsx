@@ -12,20 +12,11 @@ import {useSuggestHall} from './useSuggestHall';
 
 export function SuggestHallScene(): ReactNode {
   const t = useT();
-  const {form, locating, positionError, takePosition, goBack} =
-    useSuggestHall();
+  const {form, locating, positionError, takePosition} = useSuggestHall();
   return (
     <Screen
       title={t('venues.missing.title')}
-      onBack={goBack}
-      footer={
-        <SubmitBar
-          label={t('common.send')}
-          busy={form.busy}
-          error={form.error}
-          onPress={form.submit}
-        />
-      }>
+      footer={<SubmitBar {...form} label={t('common.send')} />}>
       <Text tone="muted">{t('venues.missing.intro')}</Text>
       <Field
         label={t('venues.missing.name')}
@@ -36,7 +27,6 @@ export function SuggestHallScene(): ReactNode {
         {form.values.position ? (
           <Banner tone="success" text={t('venues.missing.hereSet')}>
             <Button
-              variant="outline"
               online={false}
               label={t('venues.missing.hereRemove')}
               onPress={() => form.change('position', null)}
@@ -44,7 +34,6 @@ export function SuggestHallScene(): ReactNode {
           </Banner>
         ) : (
           <Button
-            variant="outline"
             icon="locate-fixed"
             online={false}
             label={t('venues.missing.here')}

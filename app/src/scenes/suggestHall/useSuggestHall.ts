@@ -27,7 +27,6 @@ interface SuggestHall {
   locating: boolean;
   positionError: string | undefined;
   takePosition: () => void;
-  goBack: () => void;
 }
 
 export function useSuggestHall(): SuggestHall {
@@ -82,5 +81,5 @@ export function useSuggestHall(): SuggestHall {
     form.change('cityId', nearestCity(checked.value, cities)?.id ?? homeCityId);
   }
 
-  return {form, locating, positionError, takePosition, goBack};
+  return {form, locating, positionError, takePosition};
 }

@@ -33,7 +33,6 @@ export function UnsubscribeScene(): ReactNode {
         action: link.toSettings,
       }}>
       <Button
-        variant="outline"
         label={t('mail.unsubscribe.all')}
         disabled={link.busy}
         onPress={() => link.send({token, all: true})}

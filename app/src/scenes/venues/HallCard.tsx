@@ -3,7 +3,7 @@ import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
 import {OpenPill} from 'components/OpenPill';
 import {Pill} from 'components/Pill';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
 import type {FoundHall} from './useVenues';
@@ -43,9 +43,9 @@ export function HallCard({
           <OpenPill hours={hall.hours} now={now} />
         </Row>
       </Row>
-      <Text variant="small" tone="muted">
+      <Hint>
         {metres === undefined ? detail : `${far(metres)} · ${detail}`}
-      </Text>
+      </Hint>
     </Card>
   );
 }

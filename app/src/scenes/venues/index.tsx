@@ -103,7 +103,8 @@ export function VenuesScene(): ReactNode {
         mapAvailable && (
           <Segmented
             label={t('venues.view')}
-            options={views.map(value => ({value, label: t(`venues.${value}`)}))}
+            options={views}
+            labelOf={value => t(`venues.${value}`)}
             value={venues.view}
             onChange={venues.changeView}
           />

@@ -1,3 +1,4 @@
+import {languageNames, localesGreekFirst} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Button, ButtonRow} from 'components/Button';
 import {Icon} from 'components/Icon';
@@ -6,7 +7,6 @@ import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {languages} from 'i18n/languages';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useStyles} from './styles';
@@ -24,6 +24,7 @@ export function WelcomeScene(): ReactNode {
   const {locale, setLocale, lookAround, enter} = useWelcome();
   return (
     <Screen
+      first
       title={t('account.appName')}
       footer={
         <>
@@ -34,12 +35,10 @@ export function WelcomeScene(): ReactNode {
           />
           <ButtonRow>
             <Button
-              variant="outline"
               label={t('account.signIn')}
               onPress={() => enter('SignIn')}
             />
             <Button
-              variant="outline"
               online={false}
               label={t('account.lookAround')}
               onPress={lookAround}
@@ -49,7 +48,8 @@ export function WelcomeScene(): ReactNode {
       }>
       <Segmented
         label={t('account.language')}
-        options={languages}
+        options={localesGreekFirst}
+        labelOf={value => languageNames[value]}
         value={locale}
         onChange={setLocale}
       />

@@ -1,5 +1,5 @@
 import {useRead} from '@steka/client';
-import {hallName} from '@steka/core';
+import {hallName, localesGreekFirst} from '@steka/core';
 import {QRCodeSVG} from 'qrcode.react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,8 +9,6 @@ import {Loaded} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
 import {usePreferences} from '../../data/store.ts';
 import {OsmCredit} from './OsmCredit.tsx';
-
-const posterLanguages = ['el', 'en'] as const;
 
 export function PosterPage(): ReactElement {
   const {t} = useTranslation();
@@ -36,7 +34,7 @@ export function PosterPage(): ReactElement {
               marginSize={4}
               title={t('halls.poster.code')}
             />
-            {posterLanguages.map(lng => (
+            {localesGreekFirst.map(lng => (
               <p key={lng} lang={lng}>
                 <strong>{t('halls.poster.call', {lng})}</strong>
                 {t('halls.poster.how', {lng})}
