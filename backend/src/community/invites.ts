@@ -84,7 +84,7 @@ export const inviteRoutes = [
           {followerId: inviterId, followedId: caller.id},
         ])
         .onConflictDoNothing();
-      await sendNotices(tx, [
+      sendNotices(tx, [
         {
           playerId: inviterId,
           kind: 'inviteUsed',

@@ -23,7 +23,7 @@ export async function storeSlot(tx: Transaction, slot: Slot): Promise<void> {
     .values(slot)
     .onConflictDoUpdate({target: slots.id, set: slot});
   const dueAt = slot.paused ? null : slot.nextStartAt - windows.slotLead;
-  await setTimer(tx, 'slot', slot.id, dueAt);
+  setTimer(tx, 'slot', slot.id, dueAt);
 }
 
 const skippedBecause: Partial<Record<RefusalCode, NoticeKind>> = {
@@ -39,7 +39,7 @@ async function tryToPost(
   start: Instant,
 ): Promise<string | null> {
   const startAt = toIso(start);
-  const tell = (kind: NoticeKind, matchId: string | null): Promise<void> =>
+  const tell = (kind: NoticeKind, matchId: string | null): void =>
     sendNotices(tx, [
       {playerId, kind, matchId, actorId: null, detail: startAt},
     ]);
@@ -48,7 +48,7 @@ async function tryToPost(
     const {id} = (await createPost(tx, playerId, post, 'recurring')).match;
     const onHold = and(eq(matches.id, id), eq(matches.hostBooked, true));
     if (await tx.db.$count(matches, onHold)) {
-      await tell('slotClashes', id);
+      tell('slotClashes', id);
     }
     return id;
   } catch (error) {
@@ -58,7 +58,7 @@ async function tryToPost(
     const {code} = error.refusal;
     // A suspended player has been told that they cannot post.
     if (code !== 'suspended') {
-      await tell(skippedBecause[code] ?? 'slotRefused', null);
+      tell(skippedBecause[code] ?? 'slotRefused', null);
     }
     return null;
   }

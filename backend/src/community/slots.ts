@@ -107,7 +107,7 @@ export async function deleteSlots(
     .where(which)
     .returning({id: slots.id});
   for (const {id} of deleted) {
-    await setTimer(tx, 'slot', id, null);
+    setTimer(tx, 'slot', id, null);
   }
   return deleted.length;
 }

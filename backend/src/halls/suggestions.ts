@@ -38,7 +38,7 @@ async function answer(
     const exists = await tx.db.$count(hallSuggestions, isThis);
     throw new Refused(exists ? 'correctionClosed' : 'notFound');
   }
-  await sendNotices(tx, [
+  sendNotices(tx, [
     {
       playerId: closed.playerId,
       kind: hallId ? 'hallListed' : 'hallNotListed',

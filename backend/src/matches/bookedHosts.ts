@@ -9,7 +9,12 @@ import {
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {groupBy} from 'es-toolkit';
-import {prepared, setTimer, type Transaction} from '../platform/index.ts';
+import {
+  idList,
+  prepared,
+  setTimer,
+  type Transaction,
+} from '../platform/index.ts';
 import {loadMatches, lockMatches} from './load.ts';
 
 interface Plan {
@@ -27,7 +32,7 @@ const loadPlans = prepared<{playerIds: string[]}, Plan>(
   'posts_and_bookings',
   sql`select m.id, s.player_id as "playerId", m.start_at as "startAt", m.live_until as "liveUntil", s.booked, m.host_booked as "hostBooked"
     from match_sides s join matches m on m.id = s.match_id
-    where s.player_id = any(${sql.placeholder('playerIds')}::uuid[]) and s.section = 'upcoming' and (s.booked or s.opponent_id is null)`,
+    where s.player_id = any(${idList('playerIds')}) and s.section = 'upcoming' and (s.booked or s.opponent_id is null)`,
 );
 
 /** The changes that bring these players' posts in line with the seats that they now hold. */
@@ -51,11 +56,11 @@ export async function changesToPostsOf(
       ...posts.map(post => nextBookedChange(post, booked, now) ?? Infinity),
     );
     if (dueAt < Infinity) {
-      await setTimer(tx, 'hostBooked', playerId, dueAt);
+      setTimer(tx, 'hostBooked', playerId, dueAt);
     }
   }
   const ids = [...bookedOf.keys()];
-  await lockMatches(tx, ids);
+  lockMatches(tx, ids);
   return (await loadMatches(db, ids)).map(before => ({
     before,
     update: applyCommand(before, now, update =>

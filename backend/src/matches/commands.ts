@@ -22,7 +22,7 @@ import {
 import {limitNudges} from './limits.ts';
 import {
   loadMatches,
-  loadVisibleMatch,
+  loadVisibleMatches,
   lockMatches,
   type LoadedMatch,
 } from './load.ts';
@@ -42,7 +42,7 @@ export async function commit(
   update: MatchUpdate,
 ): Promise<MatchUpdate> {
   requireLocked(locked, before);
-  await limitNudges(tx, update.notices);
+  limitNudges(tx, update.notices);
   await storeUpdate(tx, before, update);
   return update;
 }
@@ -55,10 +55,14 @@ export async function openAs(
   otherIds: string[] = [],
   admit: Admit = activePlayer,
 ): Promise<[LockedPlayers, LoadedMatch]> {
-  const locked = await lockPlayers(tx, [playerId, ...otherIds], [matchId]);
+  const locking = lockPlayers(tx, [playerId, ...otherIds], [matchId]);
+  lockMatches(tx, [matchId]);
+  const [locked, [loaded]] = await Promise.all([
+    locking,
+    loadVisibleMatches(tx.db, [matchId], playerId),
+  ]);
   admit(locked, playerId);
-  await lockMatches(tx, [matchId]);
-  return [locked, await loadVisibleMatch(tx.db, matchId, playerId)];
+  return [locked, orRefuse(loaded, 'notFound')];
 }
 
 export async function runCommandAs(
@@ -78,7 +82,7 @@ async function openAny(
   matchIds: string[],
 ): Promise<WholeMatch[]> {
   const locked = await lockPlayers(tx, [], matchIds);
-  await lockMatches(tx, matchIds);
+  lockMatches(tx, matchIds);
   const wholes = await loadMatches(tx.db, matchIds);
   wholes.forEach(whole => requireLocked(locked, whole));
   return wholes;
@@ -133,7 +137,7 @@ export async function runMatchTimer(
   // The sweep uses a timer up, even where a command got there first and nothing was left to do.
   for (const {before, update} of changes) {
     if (dueAtOf(before) === dueAtOf(update)) {
-      await setTimer(tx, 'match', update.match.id, dueAtOf(update));
+      setTimer(tx, 'match', update.match.id, dueAtOf(update));
     }
   }
 }
@@ -153,7 +157,7 @@ export async function runCommandOnAll(
   matchIds: string[],
   command: Command,
 ): Promise<void> {
-  await lockMatches(tx, matchIds);
+  lockMatches(tx, matchIds);
   const wholes = await loadMatches(tx.db, matchIds);
   wholes.forEach(whole => requireLocked(locked, whole));
   await runOnEach(tx, wholes, command);

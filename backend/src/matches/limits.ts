@@ -10,9 +10,14 @@ import {
   type NoticeKind,
   type RefusalCode,
 } from '@steka/core';
-import {and, count, eq, gt, gte, isNull, ne, type SQL} from 'drizzle-orm';
-import {spend, type Allowance, type Transaction} from '../platform/index.ts';
-import {matches, matchSides, players} from '../tables/index.ts';
+import {and, count, eq, gt, gte, isNull, ne, sql} from 'drizzle-orm';
+import {
+  builtOnce,
+  spend,
+  type Allowance,
+  type Transaction,
+} from '../platform/index.ts';
+import {joinRequests, matches, matchSides, players} from '../tables/index.ts';
 
 const allowance = (
   refusal: RefusalCode,
@@ -29,24 +34,17 @@ const logsSent = allowance('tooManyLogsSent', limits.logsSentPerPairPerDay);
 /** Longer than a post can stay open. */
 const tries = allowance('tooManyTries', limits.triesPerMatch, days(90));
 
-const otherPublicGames = (
-  playerId: string,
-  match: MatchEntry,
-  state: MatchEntry['state'],
-): SQL | undefined =>
-  and(
-    eq(matchSides.playerId, playerId),
-    eq(matchSides.section, 'upcoming'),
-    eq(matches.state, state),
-    ne(matches.mode, 'direct'),
-    ne(matches.id, match.id),
-  );
+export type OpenPost = Pick<
+  MatchEntry,
+  'id' | 'mode' | 'startAt' | 'liveUntil'
+>;
 
 /** For a new post or challenge, and for an edited one with what it was `before`. */
 export async function limitPost(
   tx: Transaction,
   match: MatchEntry,
   before: MatchEntry | null,
+  openPosts: OpenPost[],
 ): Promise<void> {
   if (match.mode === 'direct') {
     if (!before) {
@@ -54,11 +52,9 @@ export async function limitPost(
     }
     return;
   }
-  const others = await tx.db
-    .select({startAt: matches.startAt, liveUntil: matches.liveUntil})
-    .from(matchSides)
-    .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(otherPublicGames(match.hostId, match, 'open'));
+  const others = openPosts.filter(
+    ({id, mode}) => mode !== 'direct' && id !== match.id,
+  );
   enforce(crowdingRefusal(match, before, others));
 }
 
@@ -101,13 +97,10 @@ const nudgeKinds: NoticeKind[] = [
 ];
 
 /** For the notices of every command. Each match has limits of its own, but a pest can have many matches. */
-export async function limitNudges(
-  tx: Transaction,
-  notices: NewNotice[],
-): Promise<void> {
+export function limitNudges(tx: Transaction, notices: NewNotice[]): void {
   for (const {kind, actorId, playerId} of notices) {
     if (nudgeKinds.includes(kind)) {
-      await spend(tx, nudges, `${actorId} ${playerId}`);
+      tx.meanwhile(spend(tx, nudges, `${actorId} ${playerId}`));
     }
   }
 }
@@ -119,6 +112,55 @@ export const limitTries = (
   {id}: MatchEntry,
 ): Promise<void> => spend(tx, tries, `${playerId} ${id}`);
 
+// With their constants written in, the two counts below are planned once.
+const countPending = builtOnce(db =>
+  db
+    .select({requests: count()})
+    .from(joinRequests)
+    .where(
+      and(
+        eq(joinRequests.playerId, sql.placeholder('playerId')),
+        eq(joinRequests.state, 'pending'),
+      )?.inlineParams(),
+    )
+    .prepare('countPendingRequests'),
+);
+
+/** For a request that has just been stored. */
+export async function limitPending(
+  {db}: Transaction,
+  playerId: string,
+): Promise<void> {
+  const [pending] = await countPending(db).execute({playerId});
+  const max = limits.pendingRequests;
+  enforce(
+    pending && pending.requests > max
+      ? {code: 'tooManyRequests', params: {max}}
+      : null,
+  );
+}
+
+const joiner = sql.placeholder('joinerId');
+const countNewcomerSeats = builtOnce(db =>
+  db
+    .select({seats: count()})
+    .from(players)
+    .innerJoin(matchSides, eq(matchSides.playerId, players.id))
+    .innerJoin(matches, eq(matches.id, matchSides.matchId))
+    .where(
+      and(
+        eq(players.id, joiner),
+        eq(players.completedCount, 0),
+        eq(matchSides.section, 'upcoming'),
+        eq(matches.opponentId, joiner),
+        eq(matches.state, 'confirmed'),
+        ne(matches.mode, 'direct'),
+        ne(matches.id, sql.placeholder('matchId')),
+      )?.inlineParams(),
+    )
+    .prepare('countNewcomerSeats'),
+);
+
 /** For a seat that has just been taken. A challenge was offered to this very player, so it is left out. */
 export async function limitSeats(
   {db}: Transaction,
@@ -129,18 +171,10 @@ export async function limitSeats(
   if (match.mode === 'direct') {
     return;
   }
-  const [held] = await db
-    .select({seats: count()})
-    .from(players)
-    .innerJoin(matchSides, eq(matchSides.playerId, players.id))
-    .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(
-      and(
-        eq(players.completedCount, 0),
-        eq(matches.opponentId, joinerId),
-        otherPublicGames(joinerId, match, 'confirmed'),
-      ),
-    );
+  const [held] = await countNewcomerSeats(db).execute({
+    joinerId,
+    matchId: match.id,
+  });
   const max = limits.newcomerSeats;
   if (held && held.seats >= max) {
     enforce(

@@ -5,7 +5,12 @@ import {
   hallSummaryColumns,
   type HallSummaryRow,
 } from '../tables/hallSummary.ts';
-import {prepared, type Db, type Transaction} from '../platform/index.ts';
+import {
+  idList,
+  prepared,
+  type Db,
+  type Transaction,
+} from '../platform/index.ts';
 import {summaryColumns, type SummaryRow} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {
@@ -47,7 +52,7 @@ const load = prepared<{ids: string[]; viewerId: string | null}, LoadedMatch>(
     (select coalesce(json_agg(person), '[]') from unnest(array[host_id, opponent_id, challenged_id]) person
       where person is not null and not ${visibleTo(sql.placeholder('viewerId'), sql`person`)}) as "hiddenIds",
     exists (select from players where id = ${sql.placeholder('viewerId')} and suspended) as "viewerSuspended"
-  from matches where id = any(${sql.placeholder('ids')}::uuid[])`,
+  from matches where id = any(${idList('ids')})`,
 );
 
 /** In the order of `ids`, whether or not the viewer may see them. */
@@ -89,15 +94,12 @@ export async function loadVisibleMatch(
 // Prepared, since every command runs it.
 const lock = prepared<{ids: string[]}, {id: string}>(
   'lock_matches',
-  sql`select id from matches where id = any(${sql.placeholder('ids')}::uuid[]) order by id for no key update`,
+  sql`select id from matches where id = any(${idList('ids')}) order by id for no key update`,
 );
 
-/** Call it after `lockPlayers`, with all the matches that the transaction is known to need. */
-export async function lockMatches(
-  tx: Transaction,
-  ids: string[],
-): Promise<void> {
+/** Call it after `lockPlayers`, with all the matches that the transaction is known to need. Later statements wait for it. */
+export function lockMatches(tx: Transaction, ids: string[]): void {
   if (ids.length > 0) {
-    await lock(tx.db, {ids});
+    tx.meanwhile(lock(tx.db, {ids}));
   }
 }

@@ -70,7 +70,7 @@ async function openNeighbours(
     )
     .orderBy(matches.createdAt);
   const ids = rows.map(({id}) => id);
-  await lockMatches(tx, ids);
+  lockMatches(tx, ids);
   return loadMatches(tx.db, ids);
 }
 

@@ -22,7 +22,7 @@ import {
 import {visibleTo} from '../players/visibility.ts';
 import {screen} from '../screening/index.ts';
 import {commit, openAs} from './commands.ts';
-import {limitPost} from './limits.ts';
+import {limitPost, type OpenPost} from './limits.ts';
 import {storeUpdate} from './store.ts';
 
 const host = sql.placeholder('hostId');
@@ -32,7 +32,7 @@ interface PostChecks {
   /** Null where no listed hall has that id. */
   cityId: string | null;
   opponentVisible: boolean;
-  openPosts: number;
+  openPosts: OpenPost[];
 }
 
 // One prepared statement, since every post runs it under its host's lock.
@@ -43,7 +43,9 @@ const loadPostChecks = prepared<
   'post_checks',
   sql`select (select city_id from halls where id = ${sql.placeholder('hallId')} and not retired for key share) as "cityId",
     ${visibleTo(host, opponent)} as "opponentVisible",
-    (select count(*) from match_sides where player_id = ${host} and section = 'upcoming' and opponent_id is null) as "openPosts"`,
+    (select coalesce(json_agg(post), '[]') from (
+      select m.id, m.mode, m.start_at as "startAt", m.live_until as "liveUntil" from match_sides s join matches m on m.id = s.match_id
+      where s.player_id = ${host} and s.section = 'upcoming' and s.opponent_id is null) post) as "openPosts"`,
 );
 
 export async function postChecksOf(
@@ -85,17 +87,16 @@ export async function createPost(
   const {now} = tx;
   const challengedId = post.challengedId ?? null;
   screen({note: post.note, targetText: post.targetText});
-  const locked = await lockPlayers(
-    tx,
-    challengedId ? [hostId, challengedId] : [hostId],
-  );
+  const [locked, checks] = await Promise.all([
+    lockPlayers(tx, challengedId ? [hostId, challengedId] : [hostId]),
+    postChecksOf(tx, hostId, post.hallId, challengedId),
+  ]);
   activePlayer(locked, hostId);
-  const checks = await postChecksOf(tx, hostId, post.hallId, challengedId);
   if (challengedId) {
     reachableOpponent(locked, challengedId, checks);
   }
   enforce(
-    checks.openPosts >= limits.openPosts
+    checks.openPosts.length >= limits.openPosts
       ? {code: 'tooManyPosts', params: {max: limits.openPosts}}
       : null,
   );
@@ -106,7 +107,7 @@ export async function createPost(
     now,
   );
   const update = applyCommand(draft, now, publishPost);
-  await limitPost(tx, update.match, null);
+  await limitPost(tx, update.match, null, checks.openPosts);
   await storeUpdate(tx, null, update);
   return update;
 }
@@ -119,13 +120,12 @@ export async function changePost(
 ): Promise<MatchUpdate> {
   screen({note: post.note, targetText: post.targetText});
   const [locked, whole] = await openAs(tx, hostId, matchId);
+  const checks = await postChecksOf(tx, hostId, post.hallId, null);
   const sameHall = post.hallId === whole.match.hallId;
-  const cityId = sameHall
-    ? whole.match.cityId
-    : listedCity(await postChecksOf(tx, hostId, post.hallId, null));
+  const cityId = sameHall ? whole.match.cityId : listedCity(checks);
   const edited = applyCommand(whole, tx.now, update =>
     editPost(update, hostId, {...post, cityId}),
   );
-  await limitPost(tx, edited.match, whole.match);
+  await limitPost(tx, edited.match, whole.match, checks.openPosts);
   return commit(tx, locked, whole, edited);
 }

@@ -9,7 +9,6 @@ import {
   declineRequest,
   enforce,
   orRefuse,
-  limits,
   requestOf,
   withdrawRequest,
   type JoinRequest,
@@ -19,7 +18,7 @@ import {
 import {sql} from 'drizzle-orm';
 import {prepared, read, write, type Transaction} from '../platform/index.ts';
 import {activePlayer} from '../players/locks.ts';
-import {limitTries} from './limits.ts';
+import {limitPending, limitTries} from './limits.ts';
 import {detailAfter} from './answers.ts';
 import {loadMyRequests} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
@@ -33,16 +32,11 @@ interface Ask {
   askerId: string;
 }
 
-// Asking and accepting are hot paths, so these two are prepared.
+// Prepared, since accepting is a hot path.
 const loadAsk = prepared<{id: string; playerId: string}, Ask>(
   'find_request',
   sql`select r.match_id as "matchId", r.player_id as "askerId" from join_requests r join matches m on m.id = r.match_id
     where r.id = ${sql.placeholder('id')} and ${sql.placeholder('playerId')} in (r.player_id, m.host_id)`,
-);
-
-const countPending = prepared<{playerId: string}, {count: number}>(
-  'count_pending_requests',
-  sql`select count(*) from join_requests where player_id = ${sql.placeholder('playerId')} and state = 'pending'`,
 );
 
 async function answerWith(
@@ -113,15 +107,8 @@ export const requestRoutes = [
       }
     });
     const update = await commit(tx, locked, whole, asked);
-    await limitTries(tx, caller.id, update.match);
-    // Counted under the asker's lock, with this request among them.
-    const [pending] = await countPending(tx.db, {playerId: caller.id});
-    const max = limits.pendingRequests;
-    enforce(
-      (pending?.count ?? 0) > max
-        ? {code: 'tooManyRequests', params: {max}}
-        : null,
-    );
+    tx.meanwhile(limitTries(tx, caller.id, update.match));
+    tx.meanwhile(limitPending(tx, caller.id));
     return answerWith(tx, caller.id, update);
   }),
   write(api.acceptRequest, call => {

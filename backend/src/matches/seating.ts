@@ -80,12 +80,12 @@ export async function seat(
   command: (update: MatchUpdate, pairing: Pairing) => void,
 ): Promise<MatchUpdate> {
   const {db, now} = tx;
-  const locked = await lockPlayers(tx, [actorId, named ?? actorId], [matchId]);
+  const [locked, [plans]] = await Promise.all([
+    lockPlayers(tx, [actorId, named ?? actorId], [matchId]),
+    loadPlans(db, {matchId, joinerId: named ?? null}),
+  ]);
   activePlayer(locked, actorId);
-  const {hostId, joinerId, starts, others} = orRefuse(
-    (await loadPlans(db, {matchId, joinerId: named ?? null}))[0],
-    'notFound',
-  );
+  const {hostId, joinerId, starts, others} = orRefuse(plans, 'notFound');
   if (!locked.has(joinerId)) {
     throw new Retry();
   }
@@ -95,7 +95,7 @@ export async function seat(
     ({kind, startAt}) =>
       kind !== 'seat' && clashesWith(seatStarts, startIfSeated(startAt, now)),
   );
-  await lockMatches(tx, [matchId, ...touched.map(plan => plan.matchId)]);
+  lockMatches(tx, [matchId, ...touched.map(plan => plan.matchId)]);
 
   const contender = (id: string) => ({
     id,
@@ -115,9 +115,9 @@ export async function seat(
   // A move keeps the seat that was counted when it was taken.
   if (named) {
     if (actorId === joinerId) {
-      await limitTries(tx, joinerId, seated.match);
+      tx.meanwhile(limitTries(tx, joinerId, seated.match));
     }
-    await limitSeats(tx, actorId, joinerId, seated.match);
+    tx.meanwhile(limitSeats(tx, actorId, joinerId, seated.match));
   }
   const asked = touched.filter(({kind}) => kind === 'request');
   await withdrawRequests(

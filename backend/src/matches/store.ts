@@ -50,16 +50,18 @@ function distinct(ids: (string | null | undefined)[]): string[] {
 }
 
 async function storeParts(
-  {db}: Transaction,
+  {db, meanwhile}: Transaction,
   before: WholeMatch | null,
   update: MatchUpdate,
 ): Promise<void> {
   const {match, result} = update;
-  await upsertMatches(db, match === before?.match ? [] : [match]);
-  await upsertRequests(db, changed(before?.requests, update.requests));
-  await upsertResults(db, result && result !== before?.result ? [result] : []);
-  await upsertNoShows(db, changed(before?.noShows, update.noShows));
-  await upsertRatings(db, changed(before?.ratings, update.ratings));
+  meanwhile(upsertMatches(db, match === before?.match ? [] : [match]));
+  meanwhile(upsertRequests(db, changed(before?.requests, update.requests)));
+  meanwhile(
+    upsertResults(db, result && result !== before?.result ? [result] : []),
+  );
+  meanwhile(upsertNoShows(db, changed(before?.noShows, update.noShows)));
+  meanwhile(upsertRatings(db, changed(before?.ratings, update.ratings)));
   if (before?.result && !result) {
     await db.delete(results).where(eq(results.matchId, match.id));
   }
@@ -77,7 +79,7 @@ async function storeParts(
 }
 
 async function storeSides(
-  {db, now}: Transaction,
+  {db, now, meanwhile}: Transaction,
   before: WholeMatch | null,
   update: MatchUpdate,
 ): Promise<void> {
@@ -95,9 +97,13 @@ async function storeSides(
   const stored = (before ? sidesOf(before, now) : []).map(side =>
     JSON.stringify(side),
   );
-  await upsertSides(
-    db,
-    sidesOf(update, now).filter(side => !stored.includes(JSON.stringify(side))),
+  meanwhile(
+    upsertSides(
+      db,
+      sidesOf(update, now).filter(
+        side => !stored.includes(JSON.stringify(side)),
+      ),
+    ),
   );
 }
 
@@ -181,14 +187,14 @@ export async function storeChanges(
     await storeParts(tx, before, update);
     await storeSides(tx, before, update);
     if (!before || dueAtOf(update) !== dueAtOf(before)) {
-      await setTimer(tx, 'match', update.match.id, dueAtOf(update));
+      setTimer(tx, 'match', update.match.id, dueAtOf(update));
     }
     if (mayReachMore(before?.match, update.match)) {
       // Telling those who starred the hall is left to a timer, so that posting is as quick in a popular hall.
-      await setTimer(tx, 'announce', update.match.id, tx.now);
+      setTimer(tx, 'announce', update.match.id, tx.now);
     }
   }
-  await sendNotices(tx, notices);
+  sendNotices(tx, notices);
   const recount = distinct(
     changes.flatMap(({before, update}) =>
       before ? playersToRecount(before, update) : [],

@@ -29,14 +29,13 @@ const insertNotices = prepared<
     select min(serial) as first from stored`,
 );
 
-async function announce(
+function announce(
   tx: Transaction,
   batchId: string,
   [stored]: Stored[],
   playerIds: string[] | null,
-): Promise<void> {
+): void {
   if (stored?.first) {
-    await queueNoticeMail(tx, batchId);
     tx.publish({
       kind: 'notices',
       batchId,
@@ -47,20 +46,18 @@ async function announce(
 }
 
 /** Stores the notices, in this order. They are pushed once the transaction has committed. */
-export async function sendNotices(
-  tx: Transaction,
-  list: NewNotice[],
-): Promise<void> {
+export function sendNotices(tx: Transaction, list: NewNotice[]): void {
   if (list.length > 0) {
     const batchId = randomUUID();
-    const stored = await insertNotices(tx.db, {
-      list: JSON.stringify(list),
-      batchId,
-      now: tx.now,
-    });
-    await announce(tx, batchId, stored, [
-      ...new Set(list.map(one => one.playerId)),
-    ]);
+    const playerIds = [...new Set(list.map(one => one.playerId))];
+    tx.meanwhile(
+      insertNotices(tx.db, {
+        list: JSON.stringify(list),
+        batchId,
+        now: tx.now,
+      }).then(stored => announce(tx, batchId, stored, playerIds)),
+    );
+    queueNoticeMail(tx, batchId);
   }
 }
 
@@ -84,5 +81,6 @@ export async function sendNoticeToAll(
         returning serial)
       select min(serial) as first from stored`,
   );
-  await announce(tx, batchId, rows, null);
+  queueNoticeMail(tx, batchId);
+  announce(tx, batchId, rows, null);
 }

@@ -1,14 +1,14 @@
 import {
   days,
-  orRefuse,
   type Category,
   type Instant,
   type Locale,
   type Role,
 } from '@steka/core';
-import {and, eq, not} from 'drizzle-orm';
+import {and, eq, not, sql} from 'drizzle-orm';
 import {players, sessions} from '../tables/index.ts';
 import type {Db} from './database/engine.ts';
+import {builtOnce} from './database/prepared.ts';
 import {digest} from './secrets.ts';
 import type {Store, Transaction} from './store.ts';
 
@@ -51,19 +51,25 @@ async function selectCaller(
   return row?.cityId ? {...row, cityId: row.cityId} : undefined;
 }
 
-/** Asks the database itself, since the session may have ended while the request waited. */
-export async function isSuspendedNow(
-  {db}: Transaction,
-  {sessionId}: Caller,
-): Promise<boolean> {
-  const [standing] = await db
+const selectStanding = builtOnce(db =>
+  db
     .select({suspended: players.suspended})
     .from(sessions)
     .innerJoin(players, eq(players.id, sessions.playerId))
-    .where(eq(sessions.id, sessionId))
-    .prepare('selectStanding')
-    .execute();
-  return orRefuse(standing, 'signInNeeded').suspended;
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('selectStanding'),
+);
+
+/** Asks the database itself, since the session may have ended while the request waited. */
+export async function standingNow(
+  {db}: Transaction,
+  {sessionId}: Caller,
+): Promise<'active' | 'suspended' | 'signedOut'> {
+  const [player] = await selectStanding(db).execute({sessionId});
+  if (!player) {
+    return 'signedOut';
+  }
+  return player.suspended ? 'suspended' : 'active';
 }
 
 /** Call it after any change to a player's sessions, or to what `Caller` holds. */

@@ -4,6 +4,7 @@ import {Refused, type Instant} from '@steka/core';
 import {openEmbedded} from './database/embedded/open.ts';
 import type {Db, Engine} from './database/engine.ts';
 import {isLostRace} from './database/errors.ts';
+import {withMeanwhile, type Meanwhile} from './database/meanwhile.ts';
 import {migrate} from './database/migrate.ts';
 import {openPostgres} from './database/postgres.ts';
 import {publicUrlOf, type Settings} from './settings.ts';
@@ -16,6 +17,11 @@ export type Clock = () => Instant;
 export interface Transaction {
   db: Db;
   now: Instant;
+  /**
+   * Goes on without waiting for the work, and commits only if it succeeds. The database runs statements in the order
+   * sent: a prepared one is sent when it is called, and any other only at the caller's next wait.
+   */
+  meanwhile: Meanwhile;
   /** Tells every process, once the transaction has committed. */
   publish(signal: Signal): void;
   /** What links start with. */
@@ -76,16 +82,28 @@ export class Store extends EventEmitter<StoreEvents> {
   ): Promise<Value> {
     const signals: Signal[] = [];
     const value = await this.engine.transaction(async db => {
-      const result = await run({
-        db,
-        now: this.clock(),
-        publish: signal => signals.push(signal),
-        publicUrl: publicUrlOf(this.settings),
-        canMail: this.canMail,
+      let sent = 0;
+      const sendSignals = async (): Promise<void> => {
+        const unsent = signals.slice(sent);
+        sent = signals.length;
+        if (unsent.length > 0) {
+          await this.engine.broadcast(db, JSON.stringify(unsent));
+        }
+      };
+      const result = await withMeanwhile(async meanwhile => {
+        const answer = await run({
+          db,
+          now: this.clock(),
+          meanwhile,
+          publish: signal => signals.push(signal),
+          publicUrl: publicUrlOf(this.settings),
+          canMail: this.canMail,
+        });
+        await sendSignals();
+        return answer;
       });
-      if (signals.length > 0) {
-        await this.engine.broadcast(db, JSON.stringify(signals));
-      }
+      // Work that was not waited for may have published more.
+      await sendSignals();
       return result;
     });
     this.#deliver(signals);

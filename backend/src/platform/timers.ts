@@ -1,10 +1,18 @@
-import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {minutes, type Instant} from '@steka/core';
-import {and, eq, inArray, lte, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  lte,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import {timers} from '../tables/index.ts';
 import {isDatabaseAway} from './database/errors.ts';
 import {prepared} from './database/prepared.ts';
+import {newValuesOf} from './database/rowJson.ts';
 import {reportError} from './log.ts';
 import type {Store, Transaction} from './store.ts';
 
@@ -26,7 +34,10 @@ const backlogAtOnce = 100;
 
 const value = sql.placeholder;
 
-const sameTimer = ({kind, subjectId}: TimerKey): SQL | undefined =>
+const sameTimer = ({
+  kind,
+  subjectId,
+}: Record<keyof TimerKey, string | Placeholder>): SQL | undefined =>
   and(eq(timers.kind, kind), eq(timers.subjectId, subjectId));
 /** A timer that was set again meanwhile has a new version, and stays. */
 const unchanged = (timer: Timer): SQL | undefined =>
@@ -51,28 +62,34 @@ const claimAll = prepared<{kind: string; subjectIds: string[]}, {id: string}>(
     unnest(${value('subjectIds')}::text[]) as subject_id where ${claimed}`,
 );
 
+const thisTimer = {kind: value('kind'), subjectId: value('subjectId')};
+const deleteTimer = prepared<TimerKey, never>('deleteTimer', db =>
+  db.delete(timers).where(sameTimer(thisTimer)),
+);
+const upsertTimer = prepared<TimerKey & {dueAt: Instant}, never>(
+  'setTimer',
+  db =>
+    db
+      .insert(timers)
+      .values({...thisTimer, dueAt: value('dueAt'), runAt: value('dueAt')})
+      .onConflictDoUpdate({
+        target: [timers.kind, timers.subjectId],
+        set: newValuesOf(timers, ['kind', 'subjectId']),
+      }),
+);
+
 /** Each kind and subject has one timer: this replaces it, or with null removes it. */
-export async function setTimer(
-  {db}: Transaction,
+export function setTimer(
+  {db, meanwhile}: Transaction,
   kind: string,
   subjectId: string,
   dueAt: Instant | null,
-): Promise<void> {
-  if (dueAt === null) {
-    await db
-      .delete(timers)
-      .where(sameTimer({kind, subjectId}))
-      .prepare('deleteTimer')
-      .execute();
-    return;
-  }
-  const set = {dueAt, runAt: dueAt, version: randomUUID(), failures: 0};
-  await db
-    .insert(timers)
-    .values({kind, subjectId, ...set})
-    .onConflictDoUpdate({target: [timers.kind, timers.subjectId], set})
-    .prepare('setTimer')
-    .execute();
+): void {
+  meanwhile(
+    dueAt === null
+      ? deleteTimer(db, {kind, subjectId})
+      : upsertTimer(db, {kind, subjectId, dueAt}),
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 import {enforce, orRefuse, type Category} from '@steka/core';
 import {sql} from 'drizzle-orm';
-import {prepared, type Transaction} from '../platform/index.ts';
+import {idList, prepared, type Transaction} from '../platform/index.ts';
 
 export interface LockedPlayer {
   id: string;
@@ -11,12 +11,12 @@ export interface LockedPlayer {
 
 export type LockedPlayers = Map<string, LockedPlayer>;
 
-// Prepared, since nearly every write starts with it, and writes miss their speed target.
+// Prepared, since nearly every write starts with it.
 const lock = prepared<{playerIds: string[]; matchIds: string[]}, LockedPlayer>(
   'lock_players',
   sql`select id, category, deleted, suspended from players
-    where id = any(${sql.placeholder('playerIds')}::uuid[] || array(
-      select unnest(array[host_id, opponent_id]) from matches where id = any(${sql.placeholder('matchIds')}::uuid[])))
+    where id = any(${idList('playerIds')} || array(
+      select unnest(array[host_id, opponent_id]) from matches where id = any(${idList('matchIds')})))
     order by id for no key update`,
 );
 

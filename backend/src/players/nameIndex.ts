@@ -38,7 +38,7 @@ async function nextOutdated({db}: Transaction): Promise<string[]> {
 /** Until their turn comes, players are found by their older keys. */
 export async function planReindex(tx: Transaction): Promise<void> {
   if ((await nextOutdated(tx)).length > 0) {
-    await setTimer(tx, 'reindexNames', 'outdated', tx.now);
+    setTimer(tx, 'reindexNames', 'outdated', tx.now);
   }
 }
 

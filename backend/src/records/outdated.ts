@@ -21,7 +21,7 @@ async function nextOutdated({db}: Transaction): Promise<string[]> {
 /** One timer serves all records, so one process counts at a time, and other due work runs between its batches. */
 export async function planRecount(tx: Transaction): Promise<void> {
   if ((await nextOutdated(tx)).length > 0) {
-    await setTimer(tx, 'recount', 'outdated', tx.now);
+    setTimer(tx, 'recount', 'outdated', tx.now);
   }
 }
 

@@ -102,7 +102,7 @@ export async function refreshRecords(
     };
   });
   await storeRecounts(tx.db, {recounts: JSON.stringify(recounts)});
-  await sendNotices(
+  sendNotices(
     tx,
     recounts.flatMap(({playerId, news}) =>
       news.map(honour => ({...honour, playerId, matchId: null, actorId: null})),

@@ -22,7 +22,7 @@ const noticeTo = (
   ...rest,
 });
 const send = (...list: NewNotice[]) =>
-  server.store.transaction(tx => sendNotices(tx, list));
+  server.store.transaction(async tx => sendNotices(tx, list));
 const inboxOf = async (player: Player) =>
   (await player.call('myNotices')).items;
 
@@ -72,7 +72,7 @@ test('a transaction that fails sends nothing', async () => {
   const socket = await ana.socket();
   await expect(
     server.store.transaction(async tx => {
-      await sendNotices(tx, [noticeTo(ana, 'verifiedEarned')]);
+      sendNotices(tx, [noticeTo(ana, 'verifiedEarned')]);
       throw new Error('undone');
     }),
   ).rejects.toThrow('undone');

@@ -53,7 +53,7 @@ test('a notice and a signal far over the size of one NOTIFY reach the other proc
       kind: 'refresh',
       playerIds: [...Array.from({length: 2000}, () => randomUUID()), ana.id],
     });
-    await sendNotices(tx, [
+    sendNotices(tx, [
       {
         playerId: ana.id,
         kind: 'verifiedEarned',

@@ -69,7 +69,7 @@ test('a timer that its handler sets again takes its place in the order', async (
   const start = server.now();
   const {kind, set, sweep, ran} = newKind(async (tx, subjectId, dueAt) => {
     if (subjectId === 'repeating') {
-      await setTimer(tx, kind, subjectId, dueAt + 10);
+      setTimer(tx, kind, subjectId, dueAt + 10);
     }
   });
   await set('repeating', 10);
@@ -84,7 +84,7 @@ test('a failing timer is undone, reported and tried later, and holds up no other
   let failures = 2;
   const {kind, set, sweep, ran} = newKind(async (tx, subjectId) => {
     if (subjectId === 'failing' && failures-- > 0) {
-      await setTimer(tx, kind, 'undone', tx.now);
+      setTimer(tx, kind, 'undone', tx.now);
       throw new Error('made-up failure');
     }
   });

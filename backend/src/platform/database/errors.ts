@@ -15,6 +15,10 @@ const hasCode = (error: unknown, codes: RegExp): boolean =>
 export const isLostRace = (error: unknown): boolean =>
   hasCode(error, /^(40001|40P01)$/);
 
+/** Says only that an earlier statement of its transaction failed. */
+export const followsFailure = (error: unknown): boolean =>
+  hasCode(error, /^25P02$/);
+
 /** A character or a number that no column can hold. */
 export const isUnstorableValue = (error: unknown): boolean =>
   hasCode(error, /^(22003|22021|22P05)$/);

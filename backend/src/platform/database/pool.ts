@@ -25,37 +25,63 @@ export interface Pool extends Pick<Engine, 'db' | 'transaction' | 'close'> {
   limitWaits(ms: number): void;
 }
 
+interface Handle {
+  db: Db;
+  query: Query;
+}
+
+async function inTransaction<Value>(
+  {db, query}: Handle,
+  run: (db: Db) => Promise<Value>,
+): Promise<Value> {
+  // It leaves with the first statements. It fails only if the connection does, and then so do they.
+  const begun = query({text: 'begin'});
+  begun.catch(leaveToQuery);
+  try {
+    const value = await run(db);
+    await begun;
+    await query({text: 'commit'});
+    return value;
+  } catch (error) {
+    await query({text: 'rollback'});
+    throw error;
+  }
+}
+
 export function openPool(config: pg.PoolConfig): Pool {
-  const pool = new pg.Pool({...config, idleTimeoutMillis: 0});
-  const handles = new WeakMap<pg.PoolClient, {db: Db; query: Query}>();
+  const pool = new pg.Pool({...config, idleTimeoutMillis: 0, pipeline: true});
+  const handles = new WeakMap<pg.PoolClient, Handle>();
   let longestWait: number | undefined;
   pool.on('error', leaveToQuery);
   pool.on('connect', client => client.on('error', leaveToQuery));
 
-  function handleOf(client: pg.PoolClient): {db: Db; query: Query} {
+  function newHandle(client: pg.PoolClient): Handle {
+    const {stream} = client.connection;
     const query: Query = async (statement, values) => {
+      // Statements that are sent with no wait between them leave in one packet.
+      stream.cork();
+      process.nextTick(() => stream.uncork());
       // A database that has fallen silent closes nothing, so the driver would wait for ever.
       const watchdog =
-        longestWait &&
-        setTimeout(() => client.connection.stream.destroy(), longestWait);
+        longestWait && setTimeout(() => stream.destroy(), longestWait);
       try {
         return await client.query(statement, values);
       } finally {
         clearTimeout(watchdog);
       }
     };
-    const handle = handles.get(client) ?? {db: dbOver(query), query};
+    const handle = {db: dbOver(query), query};
     handles.set(client, handle);
     return handle;
   }
 
-  // The pool's own `query` throws the connection away after any error, and Drizzle's keeps it when `begin` fails.
+  // The pool's own `query` throws the connection away after any error.
   async function withConnection<Value>(
-    run: (handle: {db: Db; query: Query}) => Promise<Value>,
+    run: (handle: Handle) => Promise<Value>,
   ): Promise<Value> {
     const client = await pool.connect();
     try {
-      return await run(handleOf(client));
+      return await run(handles.get(client) ?? newHandle(client));
     } finally {
       client.release();
     }
@@ -65,7 +91,7 @@ export function openPool(config: pg.PoolConfig): Pool {
     db: dbOver((statement, values) =>
       withConnection(({query}) => query(statement, values)),
     ),
-    transaction: run => withConnection(({db}) => db.transaction(() => run(db))),
+    transaction: run => withConnection(handle => inTransaction(handle, run)),
     limitWaits: ms => (longestWait = ms),
     close: () => pool.end(),
   };

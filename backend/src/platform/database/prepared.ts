@@ -1,8 +1,24 @@
-import {fillPlaceholders, type Query, type SQLWrapper} from 'drizzle-orm';
+import {
+  fillPlaceholders,
+  sql,
+  type Query,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type {Db} from './engine.ts';
 
 /** PostgreSQL cuts longer names, which would make two statements one. */
 const longestName = 63;
+
+/** A list of ids whose length the planner cannot see. Otherwise it plans the statement anew for every call. */
+export const idList = (placeholder: string): SQL =>
+  sql`(select ${sql.placeholder(placeholder)}::uuid[])::uuid[]`;
+
+/** For a hot query of Drizzle's own, which takes longer to build than to run: it is built once for each connection. */
+export function builtOnce<Built>(build: (db: Db) => Built): (db: Db) => Built {
+  const built = new WeakMap<Db, Built>();
+  return db => built.get(db) ?? (built.set(db, build(db)).get(db) as Built);
+}
 
 /** For hot paths: the SQL is built once, and rows come as the driver gives them. */
 export function prepared<Params extends object, Row>(

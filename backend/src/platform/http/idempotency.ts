@@ -93,17 +93,14 @@ export class StoredAnswer {
     }
   }
 
-  async keep(tx: Transaction, answer: string): Promise<void> {
+  keep(tx: Transaction, answer: string): void {
     const nonce = randomBytes(12);
     const sealer = createCipheriv(cipher, this.#secret, nonce);
     const text = Buffer.concat([sealer.update(answer), sealer.final()]);
-    await insertAnswer(tx.db, {
-      id: this.#id,
-      sealed: Buffer.concat([nonce, sealer.getAuthTag(), text]).toString(
-        'base64',
-      ),
-      now: tx.now,
-    });
+    const sealed = Buffer.concat([nonce, sealer.getAuthTag(), text]).toString(
+      'base64',
+    );
+    tx.meanwhile(insertAnswer(tx.db, {id: this.#id, sealed, now: tx.now}));
   }
 }
 

@@ -1,6 +1,6 @@
-import {api, minutes, Refused, type Endpoint} from '@steka/core';
+import {api, enforce, minutes, Refused, type Endpoint} from '@steka/core';
 import {spend, type Allowance} from '../rateLimits.ts';
-import {isSuspendedNow} from '../sessions.ts';
+import {standingNow} from '../sessions.ts';
 import type {Store} from '../store.ts';
 import {StoredAnswer} from './idempotency.ts';
 import type {WriteInput, WriteRoute} from './route.ts';
@@ -61,20 +61,20 @@ export async function runWrite(
   const commit = await route.prepare({...input, store});
   return store.transaction(async tx => {
     // This locks the owner's count, so their writes take turns and a repeat finds the first one's answer.
-    await spend(tx, writes, owner);
-    const stored = await slot?.read(tx.db);
+    const [, stored, standing] = await Promise.all([
+      spend(tx, writes, owner),
+      slot?.read(tx.db),
+      caller && standingNow(tx, caller),
+    ]);
     if (stored) {
       return stored;
     }
-    if (
-      caller &&
-      (await isSuspendedNow(tx, caller)) &&
-      !openToSuspended.includes(endpoint)
-    ) {
+    enforce(standing === 'signedOut' ? 'signInNeeded' : null);
+    if (standing === 'suspended' && !openToSuspended.includes(endpoint)) {
       throw new Refused('suspended');
     }
     const answer = JSON.stringify(await commit(tx));
-    await slot?.keep(tx, answer);
+    slot?.keep(tx, answer);
     return answer;
   });
 }
