@@ -2,6 +2,7 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Layout';
 import {useOffline} from 'components/Offline';
+import {Section} from 'components/Section';
 import {StateView, type EmptyState, type LoadState} from 'components/StateView';
 import {useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
@@ -20,6 +21,8 @@ export interface Paged<Item> extends LoadState {
 interface Props<Item> extends Paged<Item> {
   renderItem: (item: Item, index: number) => ReactNode;
   keyOf: (item: Item) => string;
+  /** A heading stands over each run of items that share it. */
+  headingOf?: (item: Item) => string | undefined;
   empty: EmptyState;
   /** Scrolls with the items. */
   header?: ReactNode;
@@ -37,6 +40,7 @@ export function PagedList<Item>({
   items,
   renderItem,
   keyOf,
+  headingOf,
   empty,
   header,
   footer,
@@ -70,9 +74,18 @@ export function PagedList<Item>({
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({item, index}) => (
-        <Stack style={row}>{renderItem(item, index)}</Stack>
-      )}
+      renderItem={({item, index}) => {
+        const heading = headingOf?.(item);
+        const previous = items[index - 1];
+        return (
+          <Stack style={row}>
+            {heading && heading !== (previous && headingOf?.(previous)) && (
+              <Section title={heading} />
+            )}
+            {renderItem(item, index)}
+          </Stack>
+        );
+      }}
       windowSize={screensMounted}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

@@ -2,7 +2,7 @@ import type {Match, RequestCard} from '@steka/core';
 import {Button, ButtonRow} from 'components/Button';
 import {Pill} from 'components/Pill';
 import {useT} from 'i18n';
-import {useStartName} from 'parts/OtherTime/useStartName';
+import {useDates} from 'parts/Dates';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {TrustCard} from './TrustCard';
@@ -16,11 +16,11 @@ export function AskerCard({
   match: Match;
 }): ReactNode {
   const t = useT();
-  const nameOf = useStartName();
+  const {when} = useDates();
   const {id, startAt} = request;
-  const when = startAt && nameOf(startAt, match.startAt);
-  const acceptLabel = when
-    ? t('times.acceptFor', {when})
+  const asked = startAt && when(startAt, match.startAt);
+  const acceptLabel = asked
+    ? t('times.acceptFor', {when: asked})
     : t('play.asker.accept');
   const name = request.player.displayName;
   const accept = useWriteWithToast(
@@ -30,8 +30,12 @@ export function AskerCard({
   const decline = useWriteWithToast('declineRequest', t('play.asker.declined'));
   return (
     <TrustCard {...request}>
-      {!!when && (
-        <Pill tone="gold" icon="clock" label={t('times.asksFor', {when})} />
+      {!!asked && (
+        <Pill
+          tone="gold"
+          icon="clock"
+          label={t('times.asksFor', {when: asked})}
+        />
       )}
       <ButtonRow>
         <Button

@@ -1,12 +1,12 @@
-import {dateName, matchTitle, type MatchDetail} from '@steka/core';
+import {matchTitle, type MatchDetail} from '@steka/core';
 import {Card} from 'components/Card';
 import {Row, Stack} from 'components/Layout';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Tappable} from 'components/Tappable';
 import {Hint, Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {OutcomeLabel} from 'parts/ResultPanel/Outcome';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {useMySide} from 'parts/ResultPanel/useMySide';
@@ -23,7 +23,7 @@ export function HistoryCard({
 }): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
+  const {dateOf} = useDates();
   const tight = useTightSpace();
   const navigation = useAppNavigation();
   const {myId, name} = useMySide(match);
@@ -33,8 +33,7 @@ export function HistoryCard({
         <Stack gap="sm">
           <Row spread wrap={tight}>
             <Hint>
-              {matchTitle(match, locale)} ·{' '}
-              {dateName(Date.parse(match.startAt), now, locale)}
+              {matchTitle(match, locale)} · {dateOf(match.startAt)}
             </Hint>
             <OutcomeLabel match={match} playerId={myId} />
           </Row>

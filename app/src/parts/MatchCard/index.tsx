@@ -1,10 +1,4 @@
-import {
-  hallName,
-  inRange,
-  rangeName,
-  toHallTime,
-  type Match,
-} from '@steka/core';
+import {hallName, inRange, rangeName, type Match} from '@steka/core';
 import {Card} from 'components/Card';
 import {Divider, Row} from 'components/Layout';
 import {MatchHeading} from 'components/MatchHeading';
@@ -14,6 +8,7 @@ import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {timeOf} from 'parts/Dates';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {TablePills} from 'parts/TableTerms/TableLine';
 import {memo, type ReactNode} from 'react';
@@ -27,7 +22,6 @@ interface Props {
 /** The start in large figures, under the live badge where the table is live. */
 function StartMark({match}: {match: Match}): ReactNode {
   const t = useT();
-  const start = Date.parse(match.startAt);
   const live = match.live && match.state === 'open';
   return (
     <>
@@ -39,7 +33,7 @@ function StartMark({match}: {match: Match}): ReactNode {
       <Text variant="heading">
         {waitsAtTable(match, Date.now())
           ? t('play.now')
-          : toHallTime(start).time}
+          : timeOf(match.startAt)}
       </Text>
     </>
   );

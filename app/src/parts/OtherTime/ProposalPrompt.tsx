@@ -2,15 +2,15 @@ import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import {PlanWarnings} from 'parts/PlanWarnings';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
-import {useStartName} from './useStartName';
 
 /** A proposed new start, for as long as it waits: one player answers it, and the other may withdraw it. */
 export function ProposalPrompt({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const nameOf = useStartName();
+  const {when} = useDates();
   const accept = useWriteWithToast('acceptMove', t('times.proposal.moved'));
   const decline = useWriteWithToast('declineMove', t('times.proposal.kept'));
   if (!match.proposal) {
@@ -24,7 +24,7 @@ export function ProposalPrompt({match}: {match: MatchDetail}): ReactNode {
     <Banner
       tone={theirs ? 'warning' : 'info'}
       icon="clock"
-      title={t(`times.proposal.${side}`, {when: nameOf(startAt)})}
+      title={t(`times.proposal.${side}`, {when: when(startAt)})}
       text={t(`times.proposal.${side}Text`)}>
       {theirs && (
         <PlanWarnings
@@ -43,7 +43,7 @@ export function ProposalPrompt({match}: {match: MatchDetail}): ReactNode {
         {theirs && (
           <Button
             variant="primary"
-            label={t('times.acceptFor', {when: nameOf(startAt, match.startAt)})}
+            label={t('times.acceptFor', {when: when(startAt, match.startAt)})}
             busy={accept.busy}
             disabled={decline.disabled}
             onPress={() => accept.run({id, startAt})}

@@ -11,15 +11,14 @@ import {Sheet} from 'components/Sheet';
 import {SubmitBar} from 'components/SubmitBar';
 import {Hint} from 'components/Text';
 import {useToast} from 'components/Toast';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import {PlanWarnings} from 'parts/PlanWarnings';
 import {joining} from 'parts/SeatActions/joining';
 import {WhenPicker, type When} from 'parts/WhenPicker';
 import {instantOf} from 'parts/WhenPicker/choices';
 import {useEffect, useState, type ReactNode} from 'react';
 import {haptic} from 'services/haptics';
-import {useStartName} from './useStartName';
 
 interface Props {
   match: MatchDetail;
@@ -30,9 +29,9 @@ interface Props {
 export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
   const toast = useToast();
-  const nameOf = useStartName();
+  const dates = useDates();
+  const {now} = dates;
   const write = useWrite(purpose === 'ask' ? 'askToJoin' : 'proposeMove');
   const current = Date.parse(match.startAt);
   const around = startIfSeated(current, now);
@@ -76,7 +75,7 @@ export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
           label={
             startAt
               ? t(`times.${purpose}.send`, {
-                  when: nameOf(startAt, match.startAt),
+                  when: dates.when(startAt, match.startAt),
                 })
               : t(`times.${purpose}.open`)
           }
@@ -86,7 +85,9 @@ export function TimeSheet({match, purpose, onClose}: Props): ReactNode {
           submit={send}
         />
       }>
-      <Hint>{t(`times.${purpose}.hint`, {when: nameOf(match.startAt)})}</Hint>
+      <Hint>
+        {t(`times.${purpose}.hint`, {when: dates.when(match.startAt)})}
+      </Hint>
       <WhenPicker
         value={when}
         onChange={setWhen}

@@ -1,4 +1,4 @@
-import {dayAndTime, hallName, type MatchDetail} from '@steka/core';
+import {hallName, type MatchDetail} from '@steka/core';
 import {Card} from 'components/Card';
 import {Divider, Row, Stack} from 'components/Layout';
 import {MatchHeading} from 'components/MatchHeading';
@@ -7,10 +7,9 @@ import {PlayerLine} from 'components/PlayerLine';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useMe} from 'data/account';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {useStartName} from 'parts/OtherTime/useStartName';
+import {useDates} from 'parts/Dates';
 import {
   standingOf,
   waitsAtTable,
@@ -37,7 +36,7 @@ const golden: Standing[] = [
 
 function useStatePill(match: MatchDetail): ComponentProps<typeof Pill> {
   const t = useT();
-  const nameOf = useStartName();
+  const {when} = useDates();
   const standing = standingOf(match, useMe()?.id);
   if (match.pendingRequests > 0) {
     return {
@@ -51,7 +50,7 @@ function useStatePill(match: MatchDetail): ComponentProps<typeof Pill> {
     return {label: t(`play.matches.${stage}`), tone: 'plain'};
   }
   const label = t(`play.standing.${standing}.title`, {
-    when: nameOf(match.myRequest?.startAt ?? match.startAt, match.startAt),
+    when: when(match.myRequest?.startAt ?? match.startAt, match.startAt),
   });
   if (standing === 'confirmed') {
     return {label, tone: 'win', icon: 'check'};
@@ -66,7 +65,7 @@ function useStatePill(match: MatchDetail): ComponentProps<typeof Pill> {
 export function OwnMatchCard({match, accent, children}: Props): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
+  const {when} = useDates();
   const navigation = useAppNavigation();
   const pill = useStatePill(match);
   const hosting = match.hostId === useMe()?.id;
@@ -81,7 +80,7 @@ export function OwnMatchCard({match, accent, children}: Props): ReactNode {
             lines={[
               waitsAtTable(match, Date.now())
                 ? t('play.now')
-                : dayAndTime(Date.parse(match.startAt), now, locale),
+                : when(match.startAt),
               hallName(match.hall, locale),
             ]}
             aside={

@@ -1,8 +1,8 @@
 import {openState, type Discipline, type Instant} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import {useHall} from 'parts/HallPicker/useHall';
-import {useStartName} from 'parts/OtherTime/useStartName';
 import type {ReactNode} from 'react';
 import {useOwnClash} from './useOwnClash';
 
@@ -25,12 +25,12 @@ export function PlanWarnings({
   forFeed,
 }: Props): ReactNode {
   const t = useT();
-  const nameOf = useStartName();
+  const {when} = useDates();
   const hall = useHall(hallId);
   const clashAt = useOwnClash(startAt, matchId);
   const tables = {pool: hall?.tablesPool, carom: hall?.tablesCarom};
   const warnings = [
-    clashAt && t('times.warn.clash', {when: nameOf(clashAt)}),
+    clashAt && t('times.warn.clash', {when: when(clashAt)}),
     clashAt && forFeed && t('times.warn.clashHides'),
     hall &&
       startAt &&

@@ -1,8 +1,8 @@
-import {dateName, decimal, type CaromFigures} from '@steka/core';
+import {decimal, type CaromFigures} from '@steka/core';
 import {Row, Stack} from 'components/Layout';
 import {Hint, Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Line} from 'react-native-svg';
@@ -21,7 +21,7 @@ export function AverageChart({
 }): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
+  const {dateOf} = useDates();
   const {colors} = useTheme();
   if (trend.length < 2) {
     return null;
@@ -82,8 +82,7 @@ export function AverageChart({
           .filter((_, index) => index === 0 || index === trend.length - 1)
           .map(({at, average}, index) => (
             <Text key={index} variant="caption" tone="muted">
-              {dateName(Date.parse(at), now, locale)} ·{' '}
-              {decimal(average, locale)}
+              {dateOf(at)} · {decimal(average, locale)}
             </Text>
           ))}
       </Row>

@@ -1,11 +1,11 @@
-import {dateName, decimal, gameNames, type CaromFigures} from '@steka/core';
+import {decimal, gameNames, type CaromFigures} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Figures} from 'components/Figures';
 import {Divider, Row} from 'components/Layout';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import type {ReactNode} from 'react';
 import {AverageChart} from './AverageChart';
 
@@ -13,7 +13,7 @@ import {AverageChart} from './AverageChart';
 export function Averages({figures}: {figures: CaromFigures}): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const now = useNow();
+  const {dateOf} = useDates();
   const {game, generalAverage, season, bestAverage, bestGame, highRun} =
     figures;
   return (
@@ -57,7 +57,7 @@ export function Averages({figures}: {figures: CaromFigures}): ReactNode {
                 t('players.stats.bestGameNote', {
                   points: bestGame.points,
                   innings: bestGame.innings,
-                  date: dateName(Date.parse(bestGame.at), now, locale),
+                  date: dateOf(bestGame.at),
                 }),
             },
             {label: t('players.stats.highRun'), value: highRun},

@@ -1,11 +1,5 @@
 import {useWrite} from '@steka/client';
-import {
-  hours,
-  refusalMessage,
-  toIso,
-  windows,
-  type MatchDetail,
-} from '@steka/core';
+import {hours, refusalMessage, windows, type MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Layout';
@@ -98,7 +92,7 @@ export function NotPlayed({
                 <Hint center>
                   {t(`results.notPlayed.${way.key}Hint`, {
                     name,
-                    when: when(toIso(absentUntil)),
+                    when: when(absentUntil),
                     hours: windows.answer / hours(1),
                   })}
                 </Hint>

@@ -1,16 +1,16 @@
 import {
-  dayAndTime,
   hallName,
   isUndecided,
   playerName,
   targetOf,
+  type Instant,
   type MatchDetail,
   type NoShow,
   type PlayerSummary,
 } from '@steka/core';
 import {useMe} from 'data/account';
-import {useNow} from 'data/clock';
 import {useLocale} from 'i18n';
+import {useDates} from 'parts/Dates';
 import type {DraftTerms} from 'parts/ScoreEditor/draft';
 import {stepsOf, type Steps} from './steps';
 
@@ -30,19 +30,17 @@ interface MySide {
   steps: Steps;
   /** When and where it was played. */
   lines: string[];
-  when: (iso: string) => string;
+  when: (at: Instant | string) => string;
 }
 
 /** A match from the side of the player who is signed in. */
 export function useMySide(match: MatchDetail): MySide {
   const myId = useMe()?.id ?? '';
   const locale = useLocale();
-  const now = useNow();
+  const {when} = useDates();
   const {hostId, opponentId, discipline, stillOn} = match;
   const rival =
     myId === hostId ? match.opponent : myId === opponentId ? match.host : null;
-  const when = (iso: string): string =>
-    dayAndTime(Date.parse(iso), now, locale);
   return {
     myId,
     rival,

@@ -1,9 +1,8 @@
-import {toIso, windows, type MatchDetail} from '@steka/core';
+import {windows, type MatchDetail} from '@steka/core';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
-import {useNow} from 'data/clock';
 import {useT} from 'i18n';
-import {useMySide} from 'parts/ResultPanel/useMySide';
+import {useDates} from 'parts/Dates';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
 
@@ -16,8 +15,7 @@ interface Props {
 /** Lets the joiner answer "Still on?" before it is asked. */
 export function EarlyYes({match, announce}: Props): ReactNode {
   const t = useT();
-  const now = useNow();
-  const {when} = useMySide(match);
+  const {now, when} = useDates();
   const yes = useWriteWithToast('answerStillOn', t('play.stillOn.confirmed'));
   const from = Date.parse(match.startAt) - windows.earlyYes;
   if (!match.actions.includes('sayYesEarly')) {
@@ -26,7 +24,7 @@ export function EarlyYes({match, announce}: Props): ReactNode {
   return now < from ? (
     announce && (
       <Text variant="small">
-        {t('play.stillOn.earlyFrom', {when: when(toIso(from))})}
+        {t('play.stillOn.earlyFrom', {when: when(from)})}
       </Text>
     )
   ) : (

@@ -1,8 +1,9 @@
-import {toHallTime, type MatchDetail} from '@steka/core';
+import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {useMe} from 'data/account';
 import {useT} from 'i18n';
+import {timeOf} from 'parts/Dates';
 import {leavingOf, useLeaveQuestion} from 'parts/SeatActions/useLeaveQuestion';
 import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import type {ReactNode} from 'react';
@@ -35,9 +36,7 @@ export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
       title={t(`play.stillOn.${stillOn.kind}`)}
       text={
         stillOn.releaseAt
-          ? t('play.stillOn.answerBy', {
-              time: toHallTime(Date.parse(stillOn.releaseAt)).time,
-            })
+          ? t('play.stillOn.answerBy', {time: timeOf(stillOn.releaseAt)})
           : t('play.stillOn.letThemKnow')
       }>
       <ButtonRow>

@@ -1,18 +1,10 @@
-import {
-  addDays,
-  days,
-  fromHallTime,
-  shortDayName,
-  toHallTime,
-  windows,
-  type Instant,
-} from '@steka/core';
+import {addDays, days, toHallTime, windows, type Instant} from '@steka/core';
 import {ChipChoice} from 'components/Chip';
 import {DateTimeChip} from 'components/DateTimeField';
 import {FieldError} from 'components/Field';
 import {Divider, Stack} from 'components/Layout';
-import {useNow} from 'data/clock';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import {useHall} from 'parts/HallPicker/useHall';
 import type {ReactNode} from 'react';
 import {choicesAhead, choicesPast, type When} from './choices';
@@ -48,8 +40,7 @@ export function WhenPicker({
   around,
 }: Props): ReactNode {
   const t = useT();
-  const locale = useLocale();
-  const now = useNow();
+  const {now, shortDayOf} = useDates();
   const hours = useHall(hallId)?.hours;
   const today = toHallTime(now).date;
   const reach = past ? -windows.logBack : windows.latestStart;
@@ -65,7 +56,7 @@ export function WhenPicker({
         label={t('play.pick.quickDays')}
         options={including(choices.days, value.date)}
         value={value.date}
-        labelOf={date => shortDayName(fromHallTime(date, '12:00'), now, locale)}
+        labelOf={shortDayOf}
         onChange={date => onChange(choices.onDay(date))}>
         <DateTimeChip
           mode="date"

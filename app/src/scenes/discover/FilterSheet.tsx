@@ -1,6 +1,5 @@
 import {
   addDays,
-  dayName,
   days,
   fromHallTime,
   gameNames,
@@ -14,6 +13,7 @@ import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
 import {useLocale, useT} from 'i18n';
 import {CitySheet} from 'parts/CityPicker';
+import {useDates} from 'parts/Dates';
 import {HallSheet} from 'parts/HallPicker';
 import type {ReactNode} from 'react';
 import {CategorySheet} from './CategorySheet';
@@ -60,8 +60,7 @@ function DaySheet({
   onClose,
 }: Omit<Props, 'open'>): ReactNode {
   const t = useT();
-  const now = Date.now();
-  const locale = useLocale();
+  const {now, dayOf} = useDates();
   const today = toHallTime(now).date;
   const week = [0, 1, 2, 3, 4, 5, 6].map(offset => addDays(today, offset));
   const choose = (day: string | undefined): void =>
@@ -71,9 +70,7 @@ function DaySheet({
       label={t('finding.chips.date')}
       options={[undefined, ...week]}
       labelOf={day =>
-        day
-          ? dayName(fromHallTime(day, '12:00'), now, locale)
-          : t('finding.anyDay')
+        day ? dayOf(fromHallTime(day, '12:00')) : t('finding.anyDay')
       }
       value={date}
       onChange={choose}

@@ -3,14 +3,14 @@ import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
-import {Section} from 'components/Section';
 import {Segmented} from 'components/Segmented';
 import type {EmptyState} from 'components/StateView';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation, useSignedIn} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {MatchCard} from 'parts/MatchCard';
-import {SuspendedNotice} from 'parts/SuspendedNotice';
 import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
+import {SuspendedNotice} from 'parts/SuspendedNotice';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTightSpace} from 'theme';
@@ -29,6 +29,7 @@ export function DiscoverScene(): ReactNode {
   const navigation = useAppNavigation();
   const [openChip, setOpenChip] = useState<ChipName>();
   const signedIn = useSignedIn();
+  const {dayOf} = useDates();
 
   const {
     filter,
@@ -39,7 +40,6 @@ export function DiscoverScene(): ReactNode {
     setDiscipline,
     narrow,
     widen,
-    dayOf,
     cityOf,
   } = useDiscover();
 
@@ -142,17 +142,8 @@ export function DiscoverScene(): ReactNode {
         }
         empty={empty}
         keyOf={({id}) => id}
-        renderItem={(match, index) => {
-          const day = dayOf(match);
-          return (
-            <>
-              {day && day !== dayOf(feed.items[index - 1]) && (
-                <Section title={day} />
-              )}
-              <MatchCard match={match} city={cityOf(match)} />
-            </>
-          );
-        }}
+        headingOf={match => (match.live ? undefined : dayOf(match.startAt))}
+        renderItem={match => <MatchCard match={match} city={cityOf(match)} />}
       />
       <FilterSheet
         open={openChip}

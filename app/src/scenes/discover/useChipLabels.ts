@@ -1,14 +1,7 @@
-import {
-  fromHallTime,
-  gameNames,
-  hallName,
-  orderedRange,
-  rangeName,
-  shortDayName,
-} from '@steka/core';
+import {gameNames, hallName, orderedRange, rangeName} from '@steka/core';
 import {useCities} from 'data/cities';
-import {useNow} from 'data/clock';
 import {useLocale, useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import {useHall} from 'parts/HallPicker/useHall';
 import type {Filter} from './useDiscover';
 
@@ -26,14 +19,14 @@ export function useChipLabels(
   filter: Filter,
 ): (name: ChipName) => {label: string; selected: boolean} {
   const t = useT();
-  const now = useNow();
+  const {shortDayOf} = useDates();
   const locale = useLocale();
   const {cityName} = useCities();
   const {cityId, date, game, hallId, catMin, catMax} = filter;
   const hall = useHall(hallId);
   const chosen: Record<ChipName, string | undefined> = {
     cityId: cityName(cityId),
-    date: date && shortDayName(fromHallTime(date, '12:00'), now, locale),
+    date: date && shortDayOf(date),
     game: game && gameNames[locale][game],
     hallId: hall && hallName(hall, locale),
     category:

@@ -1,6 +1,5 @@
 import {usePages, useRead, type Pages} from '@steka/client';
 import {
-  dayName,
   toHallTime,
   type Discipline,
   type FeedFilter,
@@ -12,7 +11,6 @@ import {useNow} from 'data/clock';
 import {feedChoices} from 'data/feedChoices';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {settings} from 'data/state';
-import {useLocale} from 'i18n';
 
 type Chips = Omit<FeedFilter, 'discipline' | 'category'>;
 export type Filter = Chips & {discipline: Discipline};
@@ -29,8 +27,6 @@ interface Discover {
   setDiscipline: (discipline: Discipline) => void;
   narrow: Narrow;
   widen: () => void;
-  /** The heading that a game stands under. Live tables have none. */
-  dayOf: (match?: Match) => string | undefined;
   /** Only where the feed spans cities. */
   cityOf: (match: Match) => string | undefined;
 }
@@ -38,7 +34,6 @@ interface Discover {
 export function useDiscover(): Discover {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const locale = useLocale();
   const {cityName} = useCities();
   const [cityId, chooseCity] = useCityOnShow();
   const summary = useRead('mySummary', {}).data;
@@ -67,10 +62,6 @@ export function useDiscover(): Discover {
     narrowed: Boolean(
       filter.date ?? filter.game ?? filter.hallId ?? filter.catMin,
     ),
-    dayOf: match =>
-      match && !match.live
-        ? dayName(Date.parse(match.startAt), now, locale)
-        : undefined,
     cityOf: match => (filter.cityId ? undefined : cityName(match.hall.cityId)),
     setDiscipline: chosen =>
       dispatch(settings.actions.changed({discipline: chosen})),

@@ -1,9 +1,9 @@
 import {useWrite} from '@steka/client';
-import {checkInLasts, dayAndTime} from '@steka/core';
-import {useNow} from 'data/clock';
+import {checkInLasts} from '@steka/core';
 import {usePosition} from 'data/position';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {openAppSettings} from 'services/appSettings';
 import {haptic} from 'services/haptics';
 
@@ -23,8 +23,7 @@ export function useCheckIn(
   checkedInAt: string | null,
 ): CheckInModel {
   const t = useT();
-  const locale = useLocale();
-  const now = useNow();
+  const {now, when} = useDates();
   const at = Date.parse(checkedInAt ?? '');
   const signedIn = useSignedIn();
   const {outcome, locating, locate} = usePosition();
@@ -47,7 +46,7 @@ export function useCheckIn(
       outcome?.status === 'failed'
         ? t('venues.hall.locationFailed')
         : (write.error ?? undo.error),
-    when: now - at < checkInLasts ? dayAndTime(at, now, locale) : undefined,
+    when: now - at < checkInLasts ? when(at) : undefined,
     checkIn: () => signedIn(checkIn),
     undo: () => undo.run({id}),
     openSettings: openAppSettings,

@@ -1,7 +1,6 @@
 import {usePages, type Loading} from '@steka/client';
-import {dayName, type Match} from '@steka/core';
-import {useNow} from 'data/clock';
-import {useLocale} from 'i18n';
+import type {Match} from '@steka/core';
+import {useDates} from 'parts/Dates';
 import {useState} from 'react';
 
 /** So that a busy hall's own details stay within reach. */
@@ -16,13 +15,12 @@ interface OpenGames {
 }
 
 export function useOpenGames(hallId: string): OpenGames {
-  const locale = useLocale();
-  const now = useNow();
+  const {dayOf} = useDates();
   const {items, onMore, loadingMore, ...state} = usePages('feed', {hallId});
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? items : items.slice(0, firstGames);
   const days = shown.map(match =>
-    match.live ? undefined : dayName(Date.parse(match.startAt), now, locale),
+    match.live ? undefined : dayOf(match.startAt),
   );
   return {
     games: shown.map((match, index) => ({

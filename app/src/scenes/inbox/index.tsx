@@ -1,19 +1,13 @@
 import {useLinkTo} from '@react-navigation/native';
-import {
-  dayName,
-  noticePath,
-  noticeText,
-  toHallTime,
-  type Notice,
-} from '@steka/core';
+import {noticePath, noticeText, type Notice} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
-import {Section} from 'components/Section';
 import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
+import {timeOf, useDates} from 'parts/Dates';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTightSpace} from 'theme';
@@ -26,50 +20,43 @@ export function InboxScene(): ReactNode {
   const t = useT();
   const locale = useLocale();
   const linkTo = useLinkTo();
-  const {notices, isNew, now} = useInbox();
+  const {now, dayOf} = useDates();
+  const {notices, isNew} = useInbox();
 
-  const dayOf = (notice?: Notice): string =>
-    notice ? dayName(Date.parse(notice.createdAt), now, locale) : '';
-
-  function renderNotice(notice: Notice, index: number): ReactNode {
+  function renderNotice(notice: Notice): ReactNode {
     const {title, body} = noticeText(notice, now, locale);
     return (
-      <>
-        {dayOf(notice) !== dayOf(notices.items[index - 1]) && (
-          <Section title={dayOf(notice)} />
-        )}
-        <Card accent={isNew(notice)} onPress={() => linkTo(noticePath(notice))}>
-          <View style={[styles.notice, !tight && styles.row]}>
-            {tight ? null : notice.match ? (
-              <BallMark game={notice.match.game} size={32} />
-            ) : (
-              <Icon
-                name={notice.kind.endsWith('Earned') ? 'award' : 'bell'}
-                size={32}
-                tone="gold"
+      <Card accent={isNew(notice)} onPress={() => linkTo(noticePath(notice))}>
+        <View style={[styles.notice, !tight && styles.row]}>
+          {tight ? null : notice.match ? (
+            <BallMark game={notice.match.game} size={32} />
+          ) : (
+            <Icon
+              name={notice.kind.endsWith('Earned') ? 'award' : 'bell'}
+              size={32}
+              tone="gold"
+            />
+          )}
+          <View style={!tight && styles.words}>
+            <Text variant="small" weight="bold">
+              {title}
+            </Text>
+            {!!body && <Hint>{body}</Hint>}
+          </View>
+          <View style={styles.stamp}>
+            <Text variant="caption" tone="muted" maxScale={1.3}>
+              {timeOf(notice.createdAt)}
+            </Text>
+            {isNew(notice) && (
+              <View
+                role="img"
+                aria-label={t('play.inbox.new')}
+                style={styles.dot}
               />
             )}
-            <View style={!tight && styles.words}>
-              <Text variant="small" weight="bold">
-                {title}
-              </Text>
-              {!!body && <Hint>{body}</Hint>}
-            </View>
-            <View style={styles.stamp}>
-              <Text variant="caption" tone="muted" maxScale={1.3}>
-                {toHallTime(Date.parse(notice.createdAt)).time}
-              </Text>
-              {isNew(notice) && (
-                <View
-                  role="img"
-                  aria-label={t('play.inbox.new')}
-                  style={styles.dot}
-                />
-              )}
-            </View>
           </View>
-        </Card>
-      </>
+        </View>
+      </Card>
     );
   }
 
@@ -78,6 +65,7 @@ export function InboxScene(): ReactNode {
       <PagedList
         {...notices}
         keyOf={({id}) => id}
+        headingOf={({createdAt}) => dayOf(createdAt)}
         renderItem={renderNotice}
         empty={{
           icon: 'bell',

@@ -1,20 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
 import {sendWrite, usePages, type Pages} from '@steka/client';
-import type {Instant, Notice} from '@steka/core';
-import {useNow} from 'data/clock';
+import type {Notice} from '@steka/core';
 import {useAppDispatch} from 'data/hooks';
 import {useEffect, useState} from 'react';
 
 interface Inbox {
   notices: Pages<Notice>;
-  now: Instant;
   /** Unread when the player came: these stay marked until they leave. */
   isNew: (notice: Notice) => boolean;
 }
 
 export function useInbox(): Inbox {
   const dispatch = useAppDispatch();
-  const now = useNow();
   const focused = useIsFocused();
   const notices = usePages('myNotices', {});
   const [newIds, setNewIds] = useState<string[]>([]);
@@ -27,5 +24,5 @@ export function useInbox(): Inbox {
     }
   }, [dispatch, focused, notices.items]);
 
-  return {notices, now, isNew: ({id, read}) => !read || newIds.includes(id)};
+  return {notices, isNew: ({id, read}) => !read || newIds.includes(id)};
 }

@@ -9,6 +9,7 @@ import {Pill} from 'components/Pill';
 import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {OtherTimeChip} from 'parts/OtherTime';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {TableLine} from 'parts/TableTerms/TableLine';
@@ -26,13 +27,14 @@ export function MatchSummary({
 }): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
-  const {match, when, place, playing, openSettings} = view;
+  const {when} = useDates();
+  const {match, place, playing, openSettings} = view;
   const open = match.state === 'open';
   const range = match.mode === 'open' ? ` · ${rangeName(match)}` : '';
   return (
     <>
       <Card accent>
-        <MatchHeading large match={match} lines={[when, place]} />
+        <MatchHeading large match={match} lines={[view.when, place]} />
         {open && (match.live || match.mode !== 'pick') && (
           <Row wrap>
             {match.live && (
@@ -75,9 +77,7 @@ export function MatchSummary({
         <Banner
           tone="warning"
           icon="calendar"
-          text={t('times.calendarOld', {
-            when: view.dayAndTimeOf(view.staleInCalendar),
-          })}>
+          text={t('times.calendarOld', {when: when(view.staleInCalendar)})}>
           <Button
             online={false}
             label={t('times.calendarUpdate')}

@@ -1,14 +1,10 @@
-import {
-  messageNames,
-  messagesOnOffer,
-  playerName,
-  toHallTime,
-} from '@steka/core';
+import {messageNames, messagesOnOffer, playerName} from '@steka/core';
 import {Chip, ChipRow} from 'components/Chip';
 import {Stack} from 'components/Layout';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
+import {timeOf} from 'parts/Dates';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useStyles} from './styles';
@@ -31,7 +27,6 @@ export function Messages({view}: {view: MatchView}): ReactNode {
       <Stack gap="sm" role="log" aria-live="polite">
         {match.messages.map(({senderId, code, sentAt}, index) => {
           const mine = senderId === myId;
-          const {time} = toHallTime(Date.parse(sentAt));
           return (
             <View
               key={index}
@@ -39,7 +34,7 @@ export function Messages({view}: {view: MatchView}): ReactNode {
               style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
               <Text variant="label">{messageNames[locale][code]}</Text>
               <Text variant="caption" tone="muted">
-                {mine ? t('common.you') : theirName} · {time}
+                {mine ? t('common.you') : theirName} · {timeOf(sentAt)}
               </Text>
             </View>
           );

@@ -1,7 +1,7 @@
 import {playerName} from '@steka/core';
 import {Banner, type BannerTone} from 'components/Banner';
 import {useLocale, useT} from 'i18n';
-import {useStartName} from 'parts/OtherTime/useStartName';
+import {useDates} from 'parts/Dates';
 import {useOwnClash} from 'parts/PlanWarnings/useOwnClash';
 import {standingOf, type Standing} from 'parts/SeatActions/standing';
 import {StillOnPrompt} from 'parts/StillOnPrompt';
@@ -33,15 +33,15 @@ export function Status({view}: {view: MatchView}): ReactNode {
   const stillOnText = useStillOnText(match);
   const standing = standingOf(match, myId);
   const reopened = useMatchNews(match);
-  const nameOf = useStartName();
+  const {when} = useDates();
   const clashAt = useOwnClash(
     view.hosting && match.hostBooked ? Date.parse(match.startAt) : null,
     match.id,
   );
   const because = clashAt
-    ? ` ${t('times.otherMatch', {when: nameOf(clashAt)})}`
+    ? ` ${t('times.otherMatch', {when: when(clashAt)})}`
     : '';
-  const when = nameOf(match.myRequest?.startAt ?? match.startAt, match.startAt);
+  const start = when(match.myRequest?.startAt ?? match.startAt, match.startAt);
   const name = others[0] ? playerName(others[0], locale) : '';
 
   if (match.actions.includes('answerStillOn')) {
@@ -56,7 +56,7 @@ export function Status({view}: {view: MatchView}): ReactNode {
       <Banner
         tone={tones[standing]}
         icon={standing === 'challenged' ? 'swords' : undefined}
-        title={t(`play.standing.${standing}.title`, {when})}
+        title={t(`play.standing.${standing}.title`, {when: start})}
         text={
           (standing === 'confirmed' && stillOnText) ||
           t(`play.standing.${standing}.text`, {name}) + because

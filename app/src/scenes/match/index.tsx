@@ -5,11 +5,12 @@ import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {JustStarted} from 'parts/KeepScore/JustStarted';
 import {useJustStarted} from 'parts/KeepScore/useKeepScore';
 import {MatchStory} from 'parts/MatchStory';
-import {ProposalPrompt} from 'parts/OtherTime/ProposalPrompt';
 import {Newcomer} from 'parts/Newcomer';
+import {ProposalPrompt} from 'parts/OtherTime/ProposalPrompt';
 import {ResultPanel} from 'parts/ResultPanel';
 import {Denial} from 'parts/ResultPanel/Denial';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
@@ -17,11 +18,11 @@ import {CancelButton} from 'parts/SeatActions';
 import type {ReactNode} from 'react';
 import {useTightSpace} from 'theme';
 import {Footer} from './Footer';
+import {MatchSummary} from './MatchSummary';
 import {Messages} from './Messages';
 import {Players} from './Players';
 import {Requests} from './Requests';
 import {Status} from './Status';
-import {MatchSummary} from './MatchSummary';
 import {useMatch} from './useMatch';
 import {useMatchRead} from './useMatchReads';
 import {useNextStep} from './useNextStep';
@@ -32,6 +33,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
   const view = useMatch(match);
   const step = useNextStep(view);
   const tight = useTightSpace();
+  const {when} = useDates();
   const justStarted = useJustStarted(match);
   const messages = match.actions.includes('message') && (
     <Messages view={view} />
@@ -63,7 +65,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
       {step.kind === 'join' && step.clashAt && (
         <Banner
           tone="warning"
-          text={t('play.match.clash', {when: view.dayAndTimeOf(step.clashAt)})}
+          text={t('play.match.clash', {when: when(step.clashAt)})}
         />
       )}
       {justStarted ? (

@@ -1,7 +1,5 @@
 import {
-  dayAndTime,
-  fullDayName,
-  toHallTime,
+  fullDayAndTime,
   hallName,
   linkTo,
   matchTitle,
@@ -14,10 +12,10 @@ import {
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useCities} from 'data/cities';
-import {useNow} from 'data/clock';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {account} from 'data/state';
 import {useLocale, useT} from 'i18n';
+import {useDates} from 'parts/Dates';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {useState} from 'react';
 import {openAppSettings} from 'services/appSettings';
@@ -36,7 +34,6 @@ export interface MatchView {
   when: string;
   /** "Sample Hall 1, Athens" */
   place: string;
-  dayAndTimeOf: (iso: string) => string;
   /** Absent for a direct challenge, whose link shows others nothing, until there is a score to share. */
   share: (() => void) | undefined;
   addToCalendar: () => void;
@@ -52,7 +49,7 @@ export function useMatch(match: MatchDetail): MatchView {
   const toast = useToast();
   const myId = useMe()?.id;
   const {cityName} = useCities();
-  const now = useNow();
+  const {now, when} = useDates();
   const dispatch = useAppDispatch();
   const inCalendar = useAppSelector(
     state => state.account.calendarStarts[match.id],
@@ -61,10 +58,7 @@ export function useMatch(match: MatchDetail): MatchView {
 
   const startAt = Date.parse(match.startAt);
   // The day is spelled out, since a shared message may be read tomorrow.
-  const start = `${fullDayName(startAt, now, locale)}, ${toHallTime(startAt).time}`;
-  const when = waitsAtTable(match, Date.now())
-    ? t('play.now')
-    : dayAndTime(startAt, now, locale);
+  const start = fullDayAndTime(startAt, now, locale);
   const title = matchTitle(match, locale);
   const url = linkTo(buildInfo.serverUrl, 'match', match.id);
   const place = [hallName(match.hall, locale), cityName(match.hall.cityId)]
@@ -121,9 +115,8 @@ export function useMatch(match: MatchDetail): MatchView {
     hosting: match.hostId === myId,
     playing: match.hostId === myId || match.opponentId === myId,
     others,
-    when,
+    when: waitsAtTable(match, Date.now()) ? t('play.now') : when(startAt),
     place,
-    dayAndTimeOf: iso => dayAndTime(Date.parse(iso), now, locale),
     share: linkable || score ? share : undefined,
     addToCalendar: putInCalendar,
     staleInCalendar:

@@ -1,7 +1,6 @@
 import type {MatchDetail} from '@steka/core';
 import {Button, ButtonRow} from 'components/Button';
 import {PagedList} from 'components/PagedList';
-import {Section} from 'components/Section';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {AskerCard} from 'parts/AskerCard';
@@ -58,11 +57,9 @@ export function RequestList(): ReactNode {
           <PushNotice />
         </>
       }
-      renderItem={({group, match, requests}, index) => (
+      headingOf={({group}) => t(`play.matches.${group}`)}
+      renderItem={({group, match, requests}) => (
         <>
-          {group !== entries.items[index - 1]?.group && (
-            <Section title={t(`play.matches.${group}`)} />
-          )}
           <OwnMatchCard match={match} accent={group !== 'outgoing'}>
             {group === 'challenges' && !match.asked && (
               <ChallengeButtons match={match} />

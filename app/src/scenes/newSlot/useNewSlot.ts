@@ -1,9 +1,9 @@
 import {useRead, type Input, type Loading} from '@steka/client';
-import {dayAndTime, firstSlotStart, type RecurringSlot} from '@steka/core';
-import {useNow} from 'data/clock';
+import {firstSlotStart, type RecurringSlot} from '@steka/core';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
-import {useLocale, useT} from 'i18n';
+import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {usualChoice} from 'parts/GamePicker';
 
 type Values = Input<'createSlot'>;
@@ -34,8 +34,7 @@ export function useEditedSlot(): {edited?: RecurringSlot; awaited?: Loading} {
 export function useNewSlot(edited: RecurringSlot | undefined): NewSlot {
   const t = useT();
   const {goBack} = useAppNavigation();
-  const locale = useLocale();
-  const now = useNow();
+  const {now, when} = useDates();
   const first: Values = edited
     ? {weekday: edited.weekday, time: edited.time, template: edited.template}
     : {
@@ -63,11 +62,7 @@ export function useNewSlot(edited: RecurringSlot | undefined): NewSlot {
     error: form.error ?? fault,
     firstStart:
       form.values.time &&
-      dayAndTime(
-        firstSlotStart({...form.values, lastStartAt}, now),
-        now,
-        locale,
-      ),
+      when(firstSlotStart({...form.values, lastStartAt}, now)),
     changeTemplate: changes =>
       form.change('template', {...form.values.template, ...changes}),
   };

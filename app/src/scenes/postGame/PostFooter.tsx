@@ -1,15 +1,10 @@
-import {
-  dayAndTime,
-  matchTitle,
-  rangeName,
-  refusalMessage,
-  targetOf,
-} from '@steka/core';
+import {matchTitle, rangeName, refusalMessage, targetOf} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import type {ReactNode} from 'react';
 import {useTightSpace} from 'theme';
 import {toPost} from './draft';
@@ -34,7 +29,8 @@ export function PostFooter({post}: {post: PostGame}): ReactNode {
   const tight = useTightSpace();
   const navigation = useAppNavigation();
 
-  const {values, errorAt, edited, now} = post;
+  const {when} = useDates();
+  const {values, errorAt, edited} = post;
   if (edited && !edited.actions.includes('edit')) {
     const code = edited.ending ? 'noLongerOpen' : 'seatHeld';
     return (
@@ -60,7 +56,7 @@ export function PostFooter({post}: {post: PostGame}): ReactNode {
       ? lead
         ? t('play.post.inMinutes', {lead})
         : t('play.now')
-      : startAt && dayAndTime(Date.parse(startAt), now, locale),
+      : startAt && when(startAt),
     // These are remembered from the last post, and their chips lie out of sight.
     values.mode === 'open' && `${t('play.mode.open')} ${rangeName(values)}`,
     values.tablePayer && t(`finding.table.pays.${values.tablePayer}`),

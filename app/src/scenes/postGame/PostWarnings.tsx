@@ -1,4 +1,5 @@
 import {disciplineOf} from '@steka/core';
+import {useDates} from 'parts/Dates';
 import {PlanWarnings} from 'parts/PlanWarnings';
 import type {ReactNode} from 'react';
 import {startOf} from './draft';
@@ -6,7 +7,8 @@ import type {PostGame} from './usePostGame';
 
 /** They stand by the Post button, or in the form where large text leaves no room there. */
 export function PostWarnings({post}: {post: PostGame}): ReactNode {
-  const {values, edited, now} = post;
+  const {now} = useDates();
+  const {values, edited} = post;
   return (
     <PlanWarnings
       hallId={values.hallId}

@@ -6,18 +6,17 @@ import {
   targetHostedBy,
   toHallTime,
   type Discipline,
-  type Instant,
   type MatchDetail,
 } from '@steka/core';
 import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
-import {useNow} from 'data/clock';
-import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {account, settings, type LastPost} from 'data/state';
+import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
 import type {StackParams} from 'navigation/routes';
+import {timeOf} from 'parts/Dates';
 import {usualChoice} from 'parts/GamePicker';
 import {useState} from 'react';
 import {haptic} from 'services/haptics';
@@ -82,7 +81,6 @@ function firstDraft(
 }
 
 export interface PostGame extends ApiForm<Draft> {
-  now: Instant;
   edited: MatchDetail | undefined;
   /** Opened for one opponent, who therefore comes first on the form. */
   challenge: boolean;
@@ -101,7 +99,6 @@ export function usePostSource(): Read<MatchDetail> | undefined {
 
 export function usePostGame(source: MatchDetail | undefined): PostGame {
   const t = useT();
-  const now = useNow();
   const toast = useToast();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -128,7 +125,7 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
         navigation.popTo('Match', {id: match.id});
         return;
       }
-      const time = live ? null : toHallTime(Date.parse(match.startAt)).time;
+      const time = live ? null : timeOf(match.startAt);
       dispatch(account.actions.posted({template, time}));
       dispatch(settings.actions.changed({discipline: match.discipline}));
       navigation.replace('Match', {id: match.id});
@@ -146,7 +143,6 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
       isAnotherGame(values, edited));
   return {
     ...form,
-    now,
     edited,
     challenge: first.mode === 'direct',
     endsRequests: moved && edited.pendingRequests > 0,

@@ -9,6 +9,7 @@ import {StateView} from 'components/StateView';
 import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import type {ReactNode} from 'react';
 import {useRecordEntry} from './useRecordEntry';
 
@@ -18,15 +19,10 @@ const looks = {
   lateCancel: {tone: 'warning', icon: 'clock'},
 } as const;
 
-function Explained({
-  entry,
-  when,
-}: {
-  entry: RecordEntry;
-  when: (iso: string) => string;
-}): ReactNode {
+function Explained({entry}: {entry: RecordEntry}): ReactNode {
   const t = useT();
   const locale = useLocale();
+  const {when} = useDates();
   const navigation = useAppNavigation();
   const {outcome, matchId, opponent, hall, startAt, cancelledAt} = entry;
   return (
@@ -68,7 +64,9 @@ function Explained({
 
 export function RecordEntryScene(): ReactNode {
   const t = useT();
-  const {entry, read, gone, when} = useRecordEntry();
+  const {data: entry, ...read} = useRecordEntry();
+  // It has left the record, as an overturned no-show does.
+  const gone = read.refusal?.code === 'notFound';
   return (
     <Screen title={t('players.entry.title')}>
       {gone ? (
@@ -80,7 +78,7 @@ export function RecordEntryScene(): ReactNode {
           }}
         />
       ) : entry ? (
-        <Explained entry={entry} when={when} />
+        <Explained entry={entry} />
       ) : (
         <StateView {...read} />
       )}

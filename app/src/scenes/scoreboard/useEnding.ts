@@ -1,22 +1,21 @@
 import {
-  dayAndTime,
   otherSide,
   refusalMessage,
-  type Board,
   repeatRefusals,
+  type Board,
   type RefusalCode,
 } from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import type {IconName} from 'components/Icon';
-import type {Tone} from 'components/Text';
 import {useOffline} from 'components/Offline';
-import {useNow} from 'data/clock';
+import type {Tone} from 'components/Text';
 import {useAppDispatch} from 'data/hooks';
 import {isEarly, type KeptGame} from 'data/keptGames/game';
 import {newGame} from 'data/keptGames/opening';
 import {keptGames} from 'data/keptGames/slice';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {useDates} from 'parts/Dates';
 import {useOpenScoreboard} from 'parts/KeepScore/useKeepScore';
 import {useEffect, useState} from 'react';
 import {haptic} from 'services/haptics';
@@ -63,7 +62,7 @@ function useNews(game: KeptGame): News | undefined {
   const t = useT();
   const locale = useLocale();
   const offline = useOffline();
-  const now = useNow();
+  const {now, when} = useDates();
   const {delivery, match} = game;
   if (!delivery) {
     return undefined;
@@ -83,11 +82,10 @@ function useNews(game: KeptGame): News | undefined {
     };
   }
   if (match && isEarly(game, now)) {
-    const when = dayAndTime(Date.parse(match.startAt), now, locale);
     return {
       tone: 'gold',
       icon: 'clock',
-      text: t('scoreboard.delivery.early', {when}),
+      text: t('scoreboard.delivery.early', {when: when(match.startAt)}),
     };
   }
   return offline

@@ -18,7 +18,7 @@ import {Pill} from 'components/Pill';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {useStartName} from 'parts/OtherTime/useStartName';
+import {useDates} from 'parts/Dates';
 import {useCancel} from 'parts/SeatActions';
 import {TablePills} from 'parts/TableTerms/TableLine';
 import type {ReactNode} from 'react';
@@ -33,7 +33,7 @@ function PostedGame({
 }): ReactNode {
   const t = useT();
   const {navigate} = useAppNavigation();
-  const nameOf = useStartName();
+  const {when} = useDates();
   const cancel = useCancel(match);
   const standing = match.hostBooked
     ? 'onHold'
@@ -44,7 +44,7 @@ function PostedGame({
     <>
       <ListRow
         icon="calendar"
-        title={nameOf(match.startAt)}
+        title={when(match.startAt)}
         detail={t(`finding.slots.posted.${standing}`)}
         onPress={() => navigate('Match', {id: match.id})}
       />
@@ -70,7 +70,7 @@ export function SlotCard({
 }): ReactNode {
   const t = useT();
   const locale = useLocale();
-  const nameOf = useStartName();
+  const {when} = useDates();
   const {navigate} = useAppNavigation();
   const {id, template, paused, nextStartAt} = slot;
   const posted = slot.posted && liesAhead(slot.posted) ? slot.posted : null;
@@ -110,7 +110,7 @@ export function SlotCard({
       <Text variant="small" tone={nextStartAt ? 'muted' : 'gold'}>
         {nextStartAt
           ? t(posted ? 'finding.slots.after' : 'community.slots.next', {
-              when: nameOf(nextStartAt),
+              when: when(nextStartAt),
             })
           : t(paused ? 'community.slots.paused' : 'community.slots.hallGone')}
       </Text>
