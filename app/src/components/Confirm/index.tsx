@@ -11,7 +11,7 @@ import {
 } from 'react';
 import {Keyboard} from 'react-native';
 
-interface Question {
+export interface Question {
   title: string;
   text?: string;
   confirmLabel: string;

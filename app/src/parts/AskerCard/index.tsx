@@ -3,7 +3,7 @@ import {Button, ButtonRow} from 'components/Button';
 import {Pill} from 'components/Pill';
 import {useT} from 'i18n';
 import {useDates} from 'parts/Dates';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {TrustCard} from './TrustCard';
 

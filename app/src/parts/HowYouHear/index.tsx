@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {askForPushes} from 'data/pushPermission';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {openAppSettings} from 'services/appSettings';

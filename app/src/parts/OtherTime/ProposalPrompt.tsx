@@ -4,7 +4,7 @@ import {Button, ButtonRow} from 'components/Button';
 import {useT} from 'i18n';
 import {useDates} from 'parts/Dates';
 import {PlanWarnings} from 'parts/PlanWarnings';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import type {ReactNode} from 'react';
 
 /** A proposed new start, for as long as it waits: one player answers it, and the other may withdraw it. */

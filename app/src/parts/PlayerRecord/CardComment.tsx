@@ -3,7 +3,7 @@ import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Layout';
 import {Hint} from 'components/Text';
 import {useT} from 'i18n';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import type {ReactNode} from 'react';
 import {buildInfo} from 'services/buildInfo';
 

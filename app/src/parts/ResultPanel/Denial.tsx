@@ -1,8 +1,8 @@
 import type {MatchDetail} from '@steka/core';
 import {useT} from 'i18n';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 import {NotPlayed} from './NotPlayed';
-import {TakeBack} from './TakeBack';
 import {useMySide} from './useMySide';
 
 /** The way to say that no game took place, for a player who has not already said whether one did. */
@@ -14,9 +14,9 @@ export function Denial({match}: {match: MatchDetail}): ReactNode {
     return (
       actions.includes('confirm') &&
       actions.includes('cancel') && (
-        <TakeBack
-          id={id}
+        <WriteButton
           write="cancelMatch"
+          input={{id}}
           label={t('results.pending.reject')}
           question={{
             title: t('results.pending.rejectTitle'),

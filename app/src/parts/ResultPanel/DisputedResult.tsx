@@ -1,4 +1,3 @@
-import {useWrite} from '@steka/client';
 import type {MatchDetail, Result} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
@@ -6,11 +5,10 @@ import {ScoreTiles} from 'components/ScoreTiles';
 import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
-import {TakeBack} from './TakeBack';
 import {useAgreement} from './useAgreement';
 import {useMySide} from './useMySide';
-import {useSettle} from './useSettle';
 
 function Amend({id}: {id: string}): ReactNode {
   const t = useT();
@@ -21,9 +19,9 @@ function Amend({id}: {id: string}): ReactNode {
         label={t('results.dispute.change')}
         onPress={() => navigation.navigate('DisputeResult', {id})}
       />
-      <TakeBack
-        id={id}
+      <WriteButton
         write="withdrawDispute"
+        input={{id}}
         variant="danger"
         label={t('results.pending.withdraw')}
         question={{
@@ -45,12 +43,10 @@ export function DisputedResult({
 }): ReactNode {
   const t = useT();
   const {myId, name} = useMySide(match);
-  const settle = useSettle();
-  const accept = useWrite('acceptCounterScore');
+  const accept = useAgreement(match, 'acceptCounterScore');
   const reporter = result.reporterId === myId;
   const reason = result.dispute?.reason;
   const counter = result.dispute?.counter;
-  const agrees = useAgreement(match);
   const caption = (own: boolean): ReactNode => (
     <Hint>
       {own
@@ -85,15 +81,7 @@ export function DisputedResult({
           <Button
             variant="primary"
             label={t('results.dispute.accept')}
-            busy={accept.busy}
-            disabled={accept.disabled}
-            onPress={async () => {
-              if (await agrees(counter)) {
-                settle(
-                  await accept.run({id: match.id, version: result.version}),
-                );
-              }
-            }}
+            {...accept.button}
           />
           <Hint center>{t('results.dispute.acceptHint')}</Hint>
         </>

@@ -1,9 +1,9 @@
 import type {MatchDetail, NoShow} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {useT} from 'i18n';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
-import {TakeBack} from './TakeBack';
 import {useMySide} from './useMySide';
 
 interface Props {
@@ -48,9 +48,9 @@ export function NoShowNote({match, noShow}: Props): ReactNode {
         />
       )}
       {!accused && actions.includes('withdrawNoShow') && (
-        <TakeBack
-          id={id}
+        <WriteButton
           write="withdrawNoShow"
+          input={{id}}
           label={t('results.noShow.withdraw')}
           question={{
             title: t('results.noShow.withdrawTitle'),

@@ -4,9 +4,9 @@ import {ScoreTiles} from 'components/ScoreTiles';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 import {Deadline} from './Deadline';
-import {TakeBack} from './TakeBack';
 import {useMySide} from './useMySide';
 
 interface Props {
@@ -23,9 +23,9 @@ function Amend({match: {id, source}}: Pick<Props, 'match'>): ReactNode {
         label={t('results.pending.correct')}
         onPress={() => navigation.navigate('ReportResult', {id})}
       />
-      <TakeBack
-        id={id}
+      <WriteButton
         write="withdrawResult"
+        input={{id}}
         variant="danger"
         label={t('results.pending.withdraw')}
         question={{

@@ -1,4 +1,3 @@
-import {useWrite} from '@steka/client';
 import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
@@ -8,7 +7,6 @@ import type {ReactNode} from 'react';
 import type {Step} from './steps';
 import {useAgreement} from './useAgreement';
 import {useMySide} from './useMySide';
-import {useSettle} from './useSettle';
 
 interface Props {
   match: MatchDetail;
@@ -30,35 +28,25 @@ function Contest({match, variant}: Props): ReactNode {
 }
 
 function Answer({match, variant}: Props): ReactNode {
-  const {id, result} = match;
-  const agrees = useAgreement(match);
+  const {id} = match;
   const t = useT();
   const navigation = useAppNavigation();
-  const settle = useSettle();
-  const confirm = useWrite('confirmResult');
+  const confirm = useAgreement(match, 'confirmResult');
   return (
-    result && (
-      <>
-        <Banner tone="error" text={confirm.error} />
-        <ButtonRow>
-          <Button
-            label={t('results.pending.dispute')}
-            onPress={() => navigation.navigate('DisputeResult', {id})}
-          />
-          <Button
-            variant={variant}
-            label={t('results.pending.confirm')}
-            busy={confirm.busy}
-            disabled={confirm.disabled}
-            onPress={async () => {
-              if (await agrees(result)) {
-                settle(await confirm.run({id, version: result.version}));
-              }
-            }}
-          />
-        </ButtonRow>
-      </>
-    )
+    <>
+      <Banner tone="error" text={confirm.error} />
+      <ButtonRow>
+        <Button
+          label={t('results.pending.dispute')}
+          onPress={() => navigation.navigate('DisputeResult', {id})}
+        />
+        <Button
+          variant={variant}
+          label={t('results.pending.confirm')}
+          {...confirm.button}
+        />
+      </ButtonRow>
+    </>
   );
 }
 

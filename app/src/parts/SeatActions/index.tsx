@@ -1,30 +1,57 @@
 import type {MatchDetail} from '@steka/core';
 import {Button, type ButtonProps} from 'components/Button';
+import {useConfirm} from 'components/Confirm';
 import {useMe} from 'data/account';
 import {useT} from 'i18n';
+import {WriteButton} from 'parts/WriteButton';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import type {ReactNode} from 'react';
-import {leavingOf, useLeaveQuestion} from './useLeaveQuestion';
-import {useWriteWithToast} from './useWriteWithToast';
 
 interface Props {
   match: MatchDetail;
 }
 
-export function useCancel(match: MatchDetail): ButtonProps {
+type Leaving = 'post' | 'match' | 'seat' | 'challenge';
+
+/** What a cancel by this player would end. */
+function leavingOf(match: MatchDetail, playerId?: string): Leaving {
+  if (match.state === 'open') {
+    return match.hostId === playerId ? 'post' : 'challenge';
+  }
+  return match.hostId === playerId || match.mode === 'direct'
+    ? 'match'
+    : 'seat';
+}
+
+/** Asks before a player leaves a match, and says so if it would go on their record as late. `answering` makes it a No to "Still on?". */
+export function useCancel(
+  match: MatchDetail,
+  {answering = false} = {},
+): ButtonProps {
   const t = useT();
+  const confirm = useConfirm();
   const leaving = leavingOf(match, useMe()?.id);
-  const agrees = useLeaveQuestion(match);
-  const cancel = useWriteWithToast(
-    'cancelMatch',
+  const {run, busy} = useWriteWithToast(
+    answering ? 'answerStillOn' : 'cancelMatch',
     t(`play.leave.${leaving}.done`),
   );
+  const {id, lateCancelFrom} = match;
   return {
     label: t(`play.leave.${leaving}.button`),
     variant: leaving === 'challenge' ? 'outline' : 'danger',
-    busy: cancel.busy,
+    busy,
     async onPress() {
-      if (await agrees()) {
-        await cancel.run({id: match.id});
+      const late = lateCancelFrom && Date.now() > Date.parse(lateCancelFrom);
+      const text = t(`play.leave.${leaving}.text`);
+      const agreed = await confirm({
+        title: t(`play.leave.${leaving}.title`),
+        text: late ? `${t('play.leave.late')}\n\n${text}` : text,
+        confirmLabel: t(`play.leave.${leaving}.confirm`),
+        cancelLabel: t('play.leave.keep'),
+        danger: true,
+      });
+      if (agreed) {
+        await run({id, ...(answering && {on: false})});
       }
     },
   };
@@ -37,18 +64,13 @@ export function CancelButton({match}: Props): ReactNode {
 
 export function WithdrawButton({match}: Props): ReactNode {
   const t = useT();
-  const withdraw = useWriteWithToast(
-    'withdrawRequest',
-    t('play.match.withdrawn'),
-  );
-  const {myRequest} = match;
   return (
-    myRequest && (
-      <Button
+    match.myRequest && (
+      <WriteButton
+        write="withdrawRequest"
+        input={{id: match.myRequest.id}}
         label={t('play.match.withdraw')}
-        busy={withdraw.busy}
-        disabled={withdraw.disabled}
-        onPress={() => withdraw.run({id: myRequest.id})}
+        done={t('play.match.withdrawn')}
       />
     )
   );

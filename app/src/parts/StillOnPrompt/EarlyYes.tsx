@@ -1,9 +1,8 @@
 import {windows, type MatchDetail} from '@steka/core';
-import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useDates} from 'parts/Dates';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 
 interface Props {
@@ -16,7 +15,6 @@ interface Props {
 export function EarlyYes({match, announce}: Props): ReactNode {
   const t = useT();
   const {now, when} = useDates();
-  const yes = useWriteWithToast('answerStillOn', t('play.stillOn.confirmed'));
   const from = Date.parse(match.startAt) - windows.earlyYes;
   if (!match.actions.includes('sayYesEarly')) {
     return null;
@@ -28,12 +26,12 @@ export function EarlyYes({match, announce}: Props): ReactNode {
       </Text>
     )
   ) : (
-    <Button
+    <WriteButton
+      write="answerStillOn"
+      input={{id: match.id, on: true}}
       icon="check"
       label={t('play.stillOn.early')}
-      busy={yes.busy}
-      disabled={yes.disabled}
-      onPress={() => yes.run({id: match.id, on: true})}
+      done={t('play.stillOn.confirmed')}
     />
   );
 }

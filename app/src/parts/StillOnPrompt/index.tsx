@@ -1,32 +1,19 @@
 import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
-import {useMe} from 'data/account';
 import {useT} from 'i18n';
 import {timeOf} from 'parts/Dates';
-import {leavingOf, useLeaveQuestion} from 'parts/SeatActions/useLeaveQuestion';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useCancel} from 'parts/SeatActions';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 
 /** Asks the player whether they are coming, for as long as the question waits. */
 export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
-  const yes = useWriteWithToast('answerStillOn', t('play.stillOn.confirmed'));
-  const leaving = leavingOf(match, useMe()?.id);
-  const no = useWriteWithToast(
-    'answerStillOn',
-    t(`play.leave.${leaving}.done`),
-  );
-  const agrees = useLeaveQuestion(match);
+  const leave = useCancel(match, {answering: true});
   const {id, stillOn} = match;
   if (!stillOn || !match.actions.includes('answerStillOn')) {
     return null;
-  }
-
-  async function leave(): Promise<void> {
-    if (await agrees()) {
-      await no.run({id, on: false});
-    }
   }
 
   return (
@@ -41,14 +28,14 @@ export function StillOnPrompt({match}: {match: MatchDetail}): ReactNode {
       }>
       <ButtonRow>
         {match.state === 'confirmed' && (
-          <Button label={t('play.stillOn.no')} busy={no.busy} onPress={leave} />
+          <Button {...leave} variant="outline" label={t('play.stillOn.no')} />
         )}
-        <Button
+        <WriteButton
+          write="answerStillOn"
+          input={{id, on: true}}
           variant="primary"
           label={t('play.stillOn.yes')}
-          busy={yes.busy}
-          disabled={yes.disabled}
-          onPress={() => yes.run({id, on: true})}
+          done={t('play.stillOn.confirmed')}
         />
       </ButtonRow>
     </Banner>

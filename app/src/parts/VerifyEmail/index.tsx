@@ -1,16 +1,14 @@
 import {Banner} from 'components/Banner';
-import {Button, ButtonRow} from 'components/Button';
+import {ButtonRow} from 'components/Button';
 import {useMe} from 'data/account';
 import {useT} from 'i18n';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 
 /** Asks for the link to be opened, for as long as an address of the player's is unverified. */
 export function VerifyEmail(): ReactNode {
   const t = useT();
   const me = useMe();
-  const send = useWriteWithToast('sendVerification', t('mail.ask.sent'));
-  const cancel = useWriteWithToast('cancelEmailChange');
   if (!me?.canMail || me.suspended || (me.emailVerified && !me.pendingEmail)) {
     return null;
   }
@@ -26,19 +24,18 @@ export function VerifyEmail(): ReactNode {
       }>
       <ButtonRow>
         {!!pendingEmail && (
-          <Button
+          <WriteButton
+            write="cancelEmailChange"
+            input={{}}
             variant="text"
             label={t('mail.ask.keep')}
-            busy={cancel.busy}
-            disabled={cancel.disabled}
-            onPress={() => cancel.run({})}
           />
         )}
-        <Button
+        <WriteButton
+          write="sendVerification"
+          input={{}}
           label={t(pendingEmail ? 'mail.ask.again' : 'mail.ask.send')}
-          busy={send.busy}
-          disabled={send.disabled}
-          onPress={() => send.run({})}
+          done={t('mail.ask.sent')}
         />
       </ButtonRow>
     </Banner>

@@ -3,7 +3,7 @@ import type {SavedSearch} from '@steka/core';
 import {useMe} from 'data/account';
 import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import {useEffect, useState} from 'react';
 import type {Filter} from './useDiscover';
 

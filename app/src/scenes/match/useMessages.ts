@@ -1,5 +1,5 @@
 import type {MatchDetail, MessageCode} from '@steka/core';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import {haptic} from 'services/haptics';
 
 interface Messenger {

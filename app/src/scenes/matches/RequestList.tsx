@@ -1,5 +1,5 @@
 import type {MatchDetail} from '@steka/core';
-import {Button, ButtonRow} from 'components/Button';
+import {ButtonRow} from 'components/Button';
 import {PagedList} from 'components/PagedList';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
@@ -9,29 +9,25 @@ import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
 import {joining} from 'parts/SeatActions/joining';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import {VerifyEmail} from 'parts/VerifyEmail';
+import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
 import {useRequestEntries} from './useLists';
 
 function ChallengeButtons({match}: {match: MatchDetail}): ReactNode {
   const t = useT();
   const name = match.host.displayName;
-  const accept = useWriteWithToast(
-    'claimMatch',
-    t('play.asker.accepted', {name}),
-  );
   return (
     <>
       <ButtonRow>
         <CancelButton match={match} />
         {!match.hostBooked && (
-          <Button
+          <WriteButton
+            write="claimMatch"
+            input={joining(match)}
             variant="primary"
             label={t('play.match.join.direct')}
-            busy={accept.busy}
-            disabled={accept.disabled}
-            onPress={() => accept.run(joining(match))}
+            done={t('play.asker.accepted', {name})}
           />
         )}
       </ButtonRow>

@@ -4,8 +4,8 @@ import {Section} from 'components/Section';
 import {SwitchRow} from 'components/SwitchRow';
 import {Hint} from 'components/Text';
 import {useT} from 'i18n';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
 import {VerifyEmail} from 'parts/VerifyEmail';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import {useState, type ReactNode} from 'react';
 
 function GroupSwitch({

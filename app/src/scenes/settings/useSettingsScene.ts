@@ -2,7 +2,7 @@ import type {Me} from '@steka/core';
 import {useMe} from 'data/account';
 import {useSettings} from 'data/settings';
 import {openSignIn} from 'navigation/root';
-import {useWriteWithToast} from 'parts/SeatActions/useWriteWithToast';
+import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import {buildInfo} from 'services/buildInfo';
 
 type SettingsScene = ReturnType<typeof useSettings> & {
