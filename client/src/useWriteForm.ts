@@ -42,6 +42,7 @@ export interface WriteForm<Values extends FieldValues> {
     field: Field,
     value: PathValue<Values, Field>,
   ) => void;
+  changeAll: (values: Partial<Values>) => void;
   errorAt: (field: Path<Values>) => string | undefined;
   /** A refusal that belongs to no field. */
   error: string | undefined;
@@ -139,16 +140,22 @@ export function useWriteForm<
     return invalid?.message ?? (refused ? write.error : undefined);
   }
 
+  const change: WriteForm<Values>['change'] = (field, value) => {
+    form.setValue(field, value, {shouldDirty: true});
+    write.reset();
+    if (isSubmitted) {
+      form.trigger();
+    }
+  };
+
   return {
     form,
     values,
-    change(field, value) {
-      form.setValue(field, value, {shouldDirty: true});
-      write.reset();
-      if (isSubmitted) {
-        form.trigger();
-      }
-    },
+    change,
+    changeAll: changes =>
+      Object.entries(changes).forEach(([field, value]) =>
+        change(field as Path<Values>, value),
+      ),
     errorAt,
     error: errorAt(wholeForm),
     refusal: write.refusal,

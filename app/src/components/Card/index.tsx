@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {makeStyles} from 'theme';
 
-interface Props extends Pick<ViewProps, 'style' | 'testID'> {
+interface Props extends Pick<ViewProps, 'style'> {
   children: ReactNode;
   /** A red border, for a live table or the subject of the screen. */
   accent?: boolean;

@@ -5,12 +5,15 @@ import {Row, Stack} from 'components/Layout';
 import {Hint, Text} from 'components/Text';
 import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
-import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
+import {useState, type ReactNode} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme, type TextVariant} from 'theme';
 import {useStyles} from './styles';
 
-interface Props extends Omit<TextInputProps, 'style' | 'maxLength'> {
+interface Props extends Omit<
+  TextInputProps,
+  'style' | 'maxLength' | 'onFocus' | 'onBlur'
+> {
   label: string;
   error?: string;
   hint?: string;
@@ -18,7 +21,6 @@ interface Props extends Omit<TextInputProps, 'style' | 'maxLength'> {
   max?: number;
   icon?: IconName;
   variant?: Extract<TextVariant, 'body' | 'heading'>;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function FieldError({
@@ -82,14 +84,8 @@ export function Field({
           placeholderTextColor={colors.muted}
           secureTextEntry={secureTextEntry && !revealed}
           {...input}
-          onFocus={event => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={event => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={[
             styles.input,
             styles[variant],
@@ -108,5 +104,11 @@ export function Field({
       <FieldError text={error} />
       {hint && !error && <Hint>{hint}</Hint>}
     </Stack>
+  );
+}
+
+export function SearchField(props: Props): ReactNode {
+  return (
+    <Field icon="search" inputMode="search" autoCorrect={false} {...props} />
   );
 }

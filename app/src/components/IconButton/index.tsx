@@ -1,5 +1,4 @@
 import {Icon, type IconName} from 'components/Icon';
-import {useOffline} from 'components/Offline';
 import {Tappable} from 'components/Tappable';
 import {Text, type Tone} from 'components/Text';
 import type {ReactNode} from 'react';
@@ -14,8 +13,6 @@ interface Props {
   /** A number on its corner. Say it in the label too. */
   count?: number;
   disabled?: boolean;
-  /** True where it needs the server, and so is disabled offline. */
-  online?: boolean;
 }
 
 export function IconButton({
@@ -25,15 +22,13 @@ export function IconButton({
   tone,
   count = 0,
   disabled,
-  online,
 }: Props): ReactNode {
   const styles = useStyles();
-  const offline = useOffline();
   return (
     <Tappable
       aria-label={label}
       onPress={onPress}
-      disabled={disabled || (online && offline)}
+      disabled={disabled}
       style={styles.button}>
       <Icon name={icon} size={22} tone={tone} />
       {count > 0 && (

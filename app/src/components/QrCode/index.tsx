@@ -10,11 +10,12 @@ const Pattern = lazyPart(
 interface Props {
   value: string;
   label: string;
-  size?: number;
 }
 
+const size = 200;
+
 /** Dark on white in both themes, with the margin that scanners need. */
-export function QrCode({value, label, size = 200}: Props): ReactNode {
+export function QrCode({value, label}: Props): ReactNode {
   const styles = useStyles();
   const {colors} = useTheme();
   return (

@@ -19,8 +19,11 @@ export const venues: Translation<typeof english> = {
   nearest: 'Κοντά μου',
   metres: '{{distance}} μ.',
   kilometres: '{{distance}} χλμ.',
-  locationDenied:
-    'Το Steka δεν βλέπει την τοποθεσία σου. Επίτρεψέ την από τις ρυθμίσεις.',
+  noPosition: {
+    denied:
+      'Το Steka δεν βλέπει την τοποθεσία σου. Επίτρεψέ την από τις ρυθμίσεις.',
+    failed: 'Η τοποθεσία σου δεν βρέθηκε. Άνοιξε το GPS και δοκίμασε ξανά.',
+  },
   missing: {
     title: 'Λείπει η αίθουσά μου',
     intro:
@@ -57,8 +60,6 @@ export const venues: Translation<typeof english> = {
     call: 'Κάλεσε {{number}}',
     locationDenied:
       'Δεν γίνεται check-in, γιατί το Steka δεν βλέπει την τοποθεσία σου. Επίτρεψέ την από τις ρυθμίσεις.',
-    locationFailed:
-      'Η τοποθεσία σου δεν βρέθηκε. Άνοιξε το GPS και δοκίμασε ξανά.',
     games: 'Ανοιχτά παιχνίδια',
     noGames: 'Δεν υπάρχουν ανοιχτά παιχνίδια εδώ. Δημοσίευσε το πρώτο.',
     moreGames: 'Περισσότερα παιχνίδια',

@@ -15,7 +15,10 @@ export const venues = {
   nearest: 'Nearest first',
   metres: '{{distance}} m',
   kilometres: '{{distance}} km',
-  locationDenied: 'Steka cannot see your location. Allow it in your settings.',
+  noPosition: {
+    denied: 'Steka cannot see your location. Allow it in your settings.',
+    failed: 'Your position wasn’t found. Turn on location and try again.',
+  },
   missing: {
     title: 'My hall is missing',
     intro:
@@ -49,8 +52,6 @@ export const venues = {
     call: 'Call {{number}}',
     locationDenied:
       'Check-in is off because Steka cannot see your location. Allow it in your settings.',
-    locationFailed:
-      'Your position wasn’t found. Turn on location and try again.',
     games: 'Open games',
     noGames: 'No open games here yet. Post the first one.',
     moreGames: 'More games',

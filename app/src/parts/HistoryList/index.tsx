@@ -7,8 +7,7 @@ import {useUsualDiscipline} from 'parts/PlayerRecord/useUsualDiscipline';
 import {useState, type ReactNode} from 'react';
 import {HistoryCard} from './HistoryCard';
 
-/** `header` scrolls with the list, above it. */
-export function HistoryList({header}: {header?: ReactNode}): ReactNode {
+export function HistoryList(): ReactNode {
   const t = useT();
   const locale = useLocale();
   const usual = useUsualDiscipline();
@@ -26,16 +25,13 @@ export function HistoryList({header}: {header?: ReactNode}): ReactNode {
         text: t('results.history.emptyHint'),
       }}
       header={
-        <>
-          {header}
-          <ChipChoice
-            label={t('results.history.discipline')}
-            options={disciplines}
-            labelOf={value => disciplineNames[locale][value]}
-            value={discipline}
-            onChange={setDiscipline}
-          />
-        </>
+        <ChipChoice
+          label={t('results.history.discipline')}
+          options={disciplines}
+          labelOf={value => disciplineNames[locale][value]}
+          value={discipline}
+          onChange={setDiscipline}
+        />
       }
     />
   );

@@ -4,7 +4,8 @@ import type {MatchAction, MatchDetail} from '@steka/core';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import type {ParseKeys} from 'i18next';
+import {useAppNavigation, useParams} from 'navigation/hooks';
 import {useState, type ComponentType, type ReactNode} from 'react';
 
 export interface FormProps {
@@ -13,55 +14,54 @@ export interface FormProps {
   closed: string | undefined;
 }
 
-interface Props {
-  id: string;
-  /** Of several, one is enough. */
-  action: MatchAction | MatchAction[];
-  title: string;
-  form: ComponentType<FormProps>;
-}
-
-/** Loads a match and shows the form for one action on it, if that action is open to the player. */
-export function MatchForm({id, action, title, form: Form}: Props): ReactNode {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const focused = useIsFocused();
-  const {data, ...read} = useRead('match', {id});
-  // Once open, the form stays whatever becomes of the match, so nothing typed is lost.
-  const [opened, setOpened] = useState<MatchDetail>();
-  const offers = ({actions}: MatchDetail): boolean =>
-    [action].flat().some(each => actions.includes(each));
-  if (!opened && data && offers(data)) {
-    setOpened(data);
-  }
-  if (opened) {
-    const match = data ?? opened;
-    const news = match.story.slice(opened.story.length).at(-1);
-    const closed = [
-      news && t(`results.story.${news.kind}`),
-      t('results.closed'),
-    ]
-      .filter(Boolean)
-      .join('. ');
-    // A form that slides away after its own save has nothing to explain.
-    const open = offers(match) || !focused;
-    return <Form match={match} closed={open ? undefined : closed} />;
-  }
-  return (
-    <Screen title={title}>
-      <StateView
-        {...read}
-        empty={{
-          icon: 'circle-check',
-          title: t('results.nothingToDo'),
-          text: t('results.nothingToDoHint'),
-          action: {
-            label: t('results.openMatch'),
-            online: false,
-            onPress: () => navigation.popTo('Match', {id}),
-          },
-        }}
-      />
-    </Screen>
-  );
+/** A scene that loads a match and shows a form on it, if one of these actions is open to the player. */
+export function matchFormScene(
+  actions: MatchAction[],
+  title: ParseKeys,
+  Form: ComponentType<FormProps>,
+): ComponentType {
+  return function MatchFormScene(): ReactNode {
+    const {id} = useParams('Match');
+    const t = useT();
+    const navigation = useAppNavigation();
+    const focused = useIsFocused();
+    const {data, ...read} = useRead('match', {id});
+    // Once open, the form stays whatever becomes of the match, so nothing typed is lost.
+    const [opened, setOpened] = useState<MatchDetail>();
+    const offers = (match: MatchDetail): boolean =>
+      actions.some(action => match.actions.includes(action));
+    if (!opened && data && offers(data)) {
+      setOpened(data);
+    }
+    if (opened) {
+      const match = data ?? opened;
+      const news = match.story.slice(opened.story.length).at(-1);
+      const closed = [
+        news && t(`results.story.${news.kind}`),
+        t('results.closed'),
+      ]
+        .filter(Boolean)
+        .join('. ');
+      // A form that slides away after its own save has nothing to explain.
+      const open = offers(match) || !focused;
+      return <Form match={match} closed={open ? undefined : closed} />;
+    }
+    return (
+      <Screen title={t(title)}>
+        <StateView
+          {...read}
+          empty={{
+            icon: 'circle-check',
+            title: t('results.nothingToDo'),
+            text: t('results.nothingToDoHint'),
+            action: {
+              label: t('results.openMatch'),
+              online: false,
+              onPress: () => navigation.popTo('Match', {id}),
+            },
+          }}
+        />
+      </Screen>
+    );
+  };
 }

@@ -1,6 +1,5 @@
 import type {ListedPlayer} from '@steka/core';
 import {Card} from 'components/Card';
-import {Field} from 'components/Field';
 import {Stack} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
 import {PlayerLine} from 'components/PlayerLine';
@@ -9,17 +8,6 @@ import {useCities} from 'data/cities';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import type {PlayerSearch} from './usePlayerSearch';
-
-export function PlayerSearchField({search}: {search: PlayerSearch}): ReactNode {
-  return (
-    <Field
-      {...search.field}
-      icon="search"
-      inputMode="search"
-      autoCorrect={false}
-    />
-  );
-}
 
 interface Props {
   search: PlayerSearch;

@@ -1,10 +1,11 @@
 import {useRead} from '@steka/client';
+import {SearchField} from 'components/Field';
 import {Sheet} from 'components/Sheet';
 import {useT} from 'i18n';
 import {PickerField, type PickerProps} from 'parts/PickerField';
 import type {ChoiceSheetProps} from 'parts/SearchSheet';
 import type {ReactNode} from 'react';
-import {PlayerList, PlayerSearchField} from './PlayerList';
+import {PlayerList} from './PlayerList';
 import {usePlayerSearch} from './usePlayerSearch';
 
 function OpponentSheet({
@@ -18,7 +19,7 @@ function OpponentSheet({
       fixed
       title={t('play.pick.chooseOpponent')}
       onClose={onClose}
-      top={<PlayerSearchField search={search} />}>
+      top={<SearchField {...search.field} />}>
       <PlayerList
         search={search}
         onPick={({id}) => {

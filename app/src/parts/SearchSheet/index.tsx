@@ -1,5 +1,5 @@
 import {hasWords} from '@steka/core';
-import {Field} from 'components/Field';
+import {SearchField} from 'components/Field';
 import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {Sheet} from 'components/Sheet';
@@ -12,7 +12,6 @@ export interface Choice {
   id: string;
   title: string;
   detail?: string;
-  trailing?: ReactNode;
   /** What a search looks in. */
   words: string;
 }
@@ -61,11 +60,8 @@ export function SearchSheet({
       onClose={onClose}
       footer={footerScrolls ? undefined : footer}
       top={
-        <Field
+        <SearchField
           label={searchLabel}
-          icon="search"
-          autoCorrect={false}
-          inputMode="search"
           value={query}
           onChangeText={setQuery}
         />

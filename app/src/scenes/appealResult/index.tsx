@@ -1,17 +1,22 @@
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Hint} from 'components/Text';
+import {useApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useParams} from 'navigation/hooks';
-import {MatchForm, type FormProps} from 'parts/MatchForm';
+import {matchFormScene, type FormProps} from 'parts/MatchForm';
 import {StatementScreen} from 'parts/MatchForm/StatementScreen';
+import {useSent} from 'parts/MatchForm/useSent';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
-import {useAppealResult} from './useAppealResult';
 
 function Appeal({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {myId} = useMySide(match);
-  const form = useAppealResult(match.id);
+  const form = useApiForm('appealResult', {
+    defaultValues: {reason: ''},
+    toInput: values => ({id: match.id, ...values}),
+    guard: true,
+    onDone: useSent(t('results.noShow.sent')),
+  });
   return (
     <StatementScreen
       match={match}
@@ -27,15 +32,8 @@ function Appeal({match, closed}: FormProps): ReactNode {
   );
 }
 
-export function AppealResultScene(): ReactNode {
-  const t = useT();
-  const {id} = useParams('AppealResult');
-  return (
-    <MatchForm
-      id={id}
-      action="appealResult"
-      title={t('results.appeal.title')}
-      form={Appeal}
-    />
-  );
-}
+export const AppealResultScene = matchFormScene(
+  ['appealResult'],
+  'results.appeal.title',
+  Appeal,
+);

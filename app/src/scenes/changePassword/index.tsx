@@ -1,14 +1,18 @@
 import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
+import {useApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
+import {useSent} from 'parts/MatchForm/useSent';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
-import {useChangePassword} from './useChangePassword';
 
 export function ChangePasswordScene(): ReactNode {
   const t = useT();
-  const form = useChangePassword();
+  const form = useApiForm('changePassword', {
+    defaultValues: {password: '', newPassword: ''},
+    onDone: useSent(t('settings.passwordChanged')),
+  });
   return (
     <Screen
       title={t('settings.changePassword')}

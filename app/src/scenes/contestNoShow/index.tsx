@@ -1,16 +1,21 @@
+import {useApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useParams} from 'navigation/hooks';
-import {MatchForm, type FormProps} from 'parts/MatchForm';
+import {matchFormScene, type FormProps} from 'parts/MatchForm';
 import {StatementScreen} from 'parts/MatchForm/StatementScreen';
+import {useSent} from 'parts/MatchForm/useSent';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
-import {useContestNoShow} from './useContestNoShow';
 
 function Contest({match, closed}: FormProps): ReactNode {
   const t = useT();
   const {accusation} = useMySide(match);
-  const form = useContestNoShow(match.id);
+  const form = useApiForm('contestNoShow', {
+    defaultValues: {contestText: ''},
+    toInput: values => ({id: match.id, ...values}),
+    guard: true,
+    onDone: useSent(t('results.noShow.sent')),
+  });
   const upheld = accusation?.state === 'upheld';
   return (
     <StatementScreen
@@ -24,15 +29,8 @@ function Contest({match, closed}: FormProps): ReactNode {
   );
 }
 
-export function ContestNoShowScene(): ReactNode {
-  const t = useT();
-  const {id} = useParams('ContestNoShow');
-  return (
-    <MatchForm
-      id={id}
-      action="contestNoShow"
-      title={t('results.noShow.contestTitle')}
-      form={Contest}
-    />
-  );
-}
+export const ContestNoShowScene = matchFormScene(
+  ['contestNoShow'],
+  'results.noShow.contestTitle',
+  Contest,
+);

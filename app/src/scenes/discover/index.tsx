@@ -13,10 +13,9 @@ import {StillOnCard} from 'parts/StillOnPrompt/StillOnCard';
 import {SuspendedNotice} from 'parts/SuspendedNotice';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useTightSpace} from 'theme';
+import {makeStyles, useTightSpace} from 'theme';
 import {FilterChips} from './FilterChips';
 import {FilterSheet} from './FilterSheet';
-import {useStyles} from './styles';
 import type {ChipName} from './useChipLabels';
 import {useDiscover} from './useDiscover';
 
@@ -154,3 +153,8 @@ export function DiscoverScene(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({touch}) => ({
+  // As wide as the two buttons opposite, which keeps the title in the middle.
+  leading: {width: 2 * touch, alignItems: 'flex-start'},
+}));

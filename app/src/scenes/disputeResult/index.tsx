@@ -7,8 +7,8 @@ import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm, type FormProps} from 'parts/MatchForm';
+import {useAppNavigation} from 'navigation/hooks';
+import {matchFormScene, type FormProps} from 'parts/MatchForm';
 import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import {ScoreEditor} from 'parts/ScoreEditor';
@@ -67,15 +67,8 @@ function Dispute({match, closed}: FormProps): ReactNode {
   );
 }
 
-export function DisputeResultScene(): ReactNode {
-  const t = useT();
-  const {id} = useParams('DisputeResult');
-  return (
-    <MatchForm
-      id={id}
-      action={['dispute', 'amendDispute']}
-      title={t('results.dispute.title')}
-      form={Dispute}
-    />
-  );
-}
+export const DisputeResultScene = matchFormScene(
+  ['dispute', 'amendDispute'],
+  'results.dispute.title',
+  Dispute,
+);

@@ -4,14 +4,19 @@ import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
+import {useApiForm} from 'forms/useApiForm';
+import {useCarriedEmail} from 'forms/useCarriedEmail';
 import {useT} from 'i18n';
-import type {ReactNode} from 'react';
-import {useForgotPassword} from './useForgotPassword';
+import {useState, type ReactNode} from 'react';
 
 export function ForgotPasswordScene(): ReactNode {
   const t = useT();
-  const form = useForgotPassword();
-  const {outcome} = form;
+  const [outcome, setOutcome] = useState<'mailed' | 'noMail'>();
+  const form = useApiForm('askPasswordReset', {
+    defaultValues: {email: ''},
+    onDone: ({byMail}) => setOutcome(byMail ? 'mailed' : 'noMail'),
+  });
+  useCarriedEmail(form.field('email'));
   return (
     <Screen
       title={t('settings.forgot.title')}

@@ -44,7 +44,7 @@ export function useCheckIn(
     busy: locating || write.busy || undo.busy,
     error:
       outcome?.status === 'failed'
-        ? t('venues.hall.locationFailed')
+        ? t('venues.noPosition.failed')
         : (write.error ?? undo.error),
     when: now - at < checkInLasts ? when(at) : undefined,
     checkIn: () => signedIn(checkIn),

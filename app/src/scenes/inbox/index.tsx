@@ -10,8 +10,7 @@ import {useLocale, useT} from 'i18n';
 import {timeOf, useDates} from 'parts/Dates';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useTightSpace} from 'theme';
-import {useStyles} from './styles';
+import {makeStyles, useTightSpace} from 'theme';
 import {useInbox} from './useInbox';
 
 export function InboxScene(): ReactNode {
@@ -76,3 +75,21 @@ export function InboxScene(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  notice: {columnGap: space.md},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  words: {flex: 1},
+  stamp: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.rule,
+  },
+}));

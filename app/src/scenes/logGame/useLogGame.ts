@@ -110,13 +110,8 @@ export function useLogGame(): LogForm {
   const terms = termsOf(form.values);
 
   function setGame(choice: Required<GameChoice>): void {
-    form.change(
-      'score',
-      withTarget(score, terms, termsOf({...form.values, ...choice})),
-    );
-    for (const field of Object.keys(choice) as (keyof GameChoice)[]) {
-      form.change(field, choice[field]);
-    }
+    const next = termsOf({...form.values, ...choice});
+    form.changeAll({...choice, score: withTarget(score, terms, next)});
   }
 
   const rival = useRival(opponentId, last => {

@@ -8,7 +8,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
-import {useSuggestedPlayers} from './useSuggestedPlayers';
+import {useSuggestedPlayers} from './useMatchReads';
 
 /** What a host can do while nobody has answered the post. */
 export function FindSomebody({

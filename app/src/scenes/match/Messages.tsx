@@ -7,7 +7,7 @@ import {useLocale, useT} from 'i18n';
 import {timeOf} from 'parts/Dates';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useStyles} from './styles';
+import {makeStyles} from 'theme';
 import type {MatchView} from './useMatch';
 import {useMessages} from './useMessages';
 import {WaysOut} from './WaysOut';
@@ -58,3 +58,24 @@ export function Messages({view}: {view: MatchView}): ReactNode {
     </Section>
   );
 }
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+  },
+  mine: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.accentSoft,
+  },
+  theirs: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: space.xs,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

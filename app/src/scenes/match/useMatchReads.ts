@@ -4,6 +4,7 @@ import type {
   PlayerCard,
   PlayerSummary,
   RequestCard,
+  SuggestedPlayer,
 } from '@steka/core';
 import {useParams} from 'navigation/hooks';
 
@@ -15,12 +16,21 @@ export function usePendingRequests(
   id: string,
 ): Loading & {pending: RequestCard[]} {
   const {data, ...loading} = useRead('matchRequests', {id});
-  return {
-    ...loading,
-    pending: data?.items.filter(({state}) => state === 'pending') ?? [],
-  };
+  const pending = data?.items.filter(({state}) => state === 'pending') ?? [];
+  return {...loading, pending};
 }
 
 export function useCardOf({id, former}: PlayerSummary): PlayerCard | undefined {
   return useRead('player', {id}, {skip: former}).data;
+}
+
+/** None while they load or if that fails: the post stands without them. */
+export function useSuggestedPlayers({
+  hall,
+  discipline,
+}: MatchDetail): SuggestedPlayer[] {
+  return (
+    useRead('suggestedPlayers', {cityId: hall.cityId, discipline}).data
+      ?.items ?? []
+  );
 }

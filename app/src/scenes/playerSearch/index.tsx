@@ -1,7 +1,8 @@
+import {SearchField} from 'components/Field';
 import {Screen} from 'components/Screen';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
-import {PlayerList, PlayerSearchField} from 'parts/OpponentPicker/PlayerList';
+import {PlayerList} from 'parts/OpponentPicker/PlayerList';
 import {usePlayerSearch} from 'parts/OpponentPicker/usePlayerSearch';
 import type {ReactNode} from 'react';
 
@@ -13,7 +14,7 @@ export function PlayerSearchScene(): ReactNode {
     <Screen
       fixed
       title={t('play.search.title')}
-      top={<PlayerSearchField search={search} />}>
+      top={<SearchField {...search.field} />}>
       <PlayerList
         search={search}
         onPick={({id}) => navigation.navigate('Player', {id})}

@@ -86,7 +86,6 @@ export interface PostGame extends ApiForm<Draft> {
   challenge: boolean;
   /** Saving would end the requests that wait. */
   endsRequests: boolean;
-  changeAll: (values: Partial<Draft>) => void;
 }
 
 /** The match that is edited or posted again, if there is one. */
@@ -153,11 +152,6 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
         form.change('liveStart', liveStartIn(lead, Date.now()));
       }
       form.submit();
-    },
-    changeAll(changes) {
-      for (const [field, value] of Object.entries(changes)) {
-        form.change(field as keyof Draft, value);
-      }
     },
   };
 }

@@ -19,13 +19,12 @@ import {SubmitBar} from 'components/SubmitBar';
 import {Tappable} from 'components/Tappable';
 import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm, type FormProps} from 'parts/MatchForm';
+import {useAppNavigation} from 'navigation/hooks';
+import {matchFormScene, type FormProps} from 'parts/MatchForm';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useTightSpace} from 'theme';
-import {useStyles} from './styles';
+import {makeStyles, useTightSpace} from 'theme';
 import {useRate} from './useRate';
 
 function Rating({match, closed}: FormProps): ReactNode {
@@ -115,15 +114,13 @@ function Rating({match, closed}: FormProps): ReactNode {
   );
 }
 
-export function RateScene(): ReactNode {
-  const t = useT();
-  const {id} = useParams('Rate');
-  return (
-    <MatchForm
-      id={id}
-      action="rate"
-      title={t('results.rate.title')}
-      form={Rating}
-    />
-  );
-}
+export const RateScene = matchFormScene(['rate'], 'results.rate.title', Rating);
+
+const useStyles = makeStyles(({space}) => ({
+  stars: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  star: {flex: 1, maxWidth: 58, alignItems: 'center'},
+}));

@@ -7,14 +7,13 @@ import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
-import {MatchForm, type FormProps} from 'parts/MatchForm';
+import {useAppNavigation} from 'navigation/hooks';
+import {matchFormScene, type FormProps} from 'parts/MatchForm';
 import {NotPlayed} from 'parts/ResultPanel/NotPlayed';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import {ScoreEditor} from 'parts/ScoreEditor';
 import type {ReactNode} from 'react';
-import {useTightSpace} from 'theme';
-import {useStyles} from './styles';
+import {makeStyles, useTightSpace} from 'theme';
 import {useReportResult} from './useReportResult';
 
 function Report({match, closed}: FormProps): ReactNode {
@@ -76,15 +75,12 @@ function Report({match, closed}: FormProps): ReactNode {
   );
 }
 
-export function ReportResultScene(): ReactNode {
-  const t = useT();
-  const {id} = useParams('ReportResult');
-  return (
-    <MatchForm
-      id={id}
-      action="report"
-      title={t('results.report')}
-      form={Report}
-    />
-  );
-}
+export const ReportResultScene = matchFormScene(
+  ['report'],
+  'results.report',
+  Report,
+);
+
+const useStyles = makeStyles(() => ({
+  game: {justifyContent: 'center'},
+}));

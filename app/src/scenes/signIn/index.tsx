@@ -6,17 +6,24 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
+import {useApiForm} from 'forms/useApiForm';
+import {forgetCarriedEmail, useCarriedEmail} from 'forms/useCarriedEmail';
 import {useT} from 'i18n';
 import {useAppNavigation, useParams} from 'navigation/hooks';
+import {leaveSignIn} from 'navigation/root';
 import {PasswordField} from 'parts/PasswordField';
-import type {ReactNode} from 'react';
-import {useSignIn} from './useSignIn';
+import {useEffect, type ReactNode} from 'react';
 
 export function SignInScene(): ReactNode {
   const t = useT();
   const navigation = useAppNavigation();
   const {after} = useParams('SignIn');
-  const form = useSignIn();
+  const form = useApiForm('signIn', {
+    defaultValues: {email: '', password: ''},
+    onDone: leaveSignIn,
+  });
+  useCarriedEmail(form.field('email'));
+  useEffect(() => forgetCarriedEmail, []);
   const {field, submit} = form;
   return (
     <Screen

@@ -13,7 +13,7 @@ import {useSuggestCorrection} from './useSuggestCorrection';
 export function SuggestCorrectionScene(): ReactNode {
   const t = useT();
   const names = correctionFieldNames[useLocale()];
-  const {name, form} = useSuggestCorrection();
+  const {name, ...form} = useSuggestCorrection();
   const {field} = form.values;
   return (
     <Screen

@@ -6,14 +6,15 @@ import {
   refusalMessage,
   type Position,
 } from '@steka/core';
-import {useToast} from 'components/Toast';
 import {useMe} from 'data/account';
 import {useCities, useCityOnShow} from 'data/cities';
 import {usePosition} from 'data/position';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useParams} from 'navigation/hooks';
+import {useSent} from 'parts/MatchForm/useSent';
 import {useState} from 'react';
+import type {PositionOutcome} from 'services/types';
 
 interface Values {
   name: string;
@@ -33,8 +34,6 @@ export function useSuggestHall(): SuggestHall {
   const {name = ''} = useParams('SuggestHall');
   const t = useT();
   const locale = useLocale();
-  const toast = useToast();
-  const {goBack} = useAppNavigation();
   const {cities} = useCities();
   const homeCityId = useMe()?.cityId ?? '';
   const [cityOnShow] = useCityOnShow();
@@ -49,36 +48,28 @@ export function useSuggestHall(): SuggestHall {
     },
     toInput: values => ({...values, address: values.address.trim() || null}),
     guard: true,
-    onDone() {
-      toast(t('venues.missing.sent'));
-      goBack();
-    },
+    onDone: useSent(t('venues.missing.sent')),
   });
 
-  async function takePosition(): Promise<void> {
-    setPositionError(undefined);
-    const found = await locate();
+  /** Takes the position, or says why not. */
+  function take(found: PositionOutcome): string | undefined {
     if (found.status !== 'granted') {
-      setPositionError(
-        t(
-          found.status === 'denied'
-            ? 'venues.locationDenied'
-            : 'venues.hall.locationFailed',
-        ),
-      );
-      return;
+      return t(`venues.noPosition.${found.status}`);
     }
     if (found.position.accuracy > preciseWithinMetres) {
-      setPositionError(refusalMessage({code: 'positionTooRough'}, locale));
-      return;
+      return refusalMessage({code: 'positionTooRough'}, locale);
     }
     const checked = check(positionInGreece, found.position);
     if (checked.refusals) {
-      setPositionError(t('venues.missing.abroad'));
-      return;
+      return t('venues.missing.abroad');
     }
     form.change('position', checked.value);
     form.change('cityId', nearestCity(checked.value, cities)?.id ?? homeCityId);
+  }
+
+  async function takePosition(): Promise<void> {
+    setPositionError(undefined);
+    setPositionError(take(await locate()));
   }
 
   return {form, locating, positionError, takePosition};

@@ -1,6 +1,6 @@
 import {dataCredits, disciplineNames} from '@steka/core';
 import {Chip, ChipRow} from 'components/Chip';
-import {Field} from 'components/Field';
+import {SearchField} from 'components/Field';
 import {HallMap, mapAvailable} from 'components/HallMap';
 import {IconButton} from 'components/IconButton';
 import {PagedList} from 'components/PagedList';
@@ -9,13 +9,15 @@ import {Segmented} from 'components/Segmented';
 import type {EmptyState} from 'components/StateView';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
+import {useAppNavigation} from 'navigation/hooks';
 import {CitySheet} from 'parts/CityPicker';
 import {MissingHallButton} from 'parts/HallPicker';
+import {useSuggestHallLink} from 'parts/HallPicker/useSuggestHallLink';
 import {OsmCredit} from 'parts/OsmCredit';
 import {useState, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
+import {makeStyles} from 'theme';
 import {HallCard} from './HallCard';
-import {useStyles} from './styles';
 import {useVenues} from './useVenues';
 
 const views = ['list', 'map'] as const;
@@ -26,7 +28,10 @@ export function VenuesScene(): ReactNode {
   const credits = dataCredits[locale];
   const styles = useStyles();
   const venues = useVenues();
-  const {found, cityId, query, now} = venues;
+  const {found, cityId, query, caromOnly, openOnly, narrow, now} = venues;
+  const {navigate} = useAppNavigation();
+  const suggestHall = useSuggestHallLink();
+  const openHall = (id: string): void => navigate('Hall', {id});
   const [choosingCity, setChoosingCity] = useState(false);
 
   const osmCredit = found.some(({hall}) => hall.source === 'osm') && (
@@ -43,14 +48,14 @@ export function VenuesScene(): ReactNode {
       <Chip
         role="checkbox"
         label={disciplineNames[locale].carom}
-        selected={venues.caromOnly}
-        onPress={() => venues.setCaromOnly(!venues.caromOnly)}
+        selected={caromOnly}
+        onPress={() => narrow({caromOnly: !caromOnly})}
       />
       <Chip
         role="checkbox"
         label={t('venues.open')}
-        selected={venues.openOnly}
-        onPress={() => venues.setOpenOnly(!venues.openOnly)}
+        selected={openOnly}
+        onPress={() => narrow({openOnly: !openOnly})}
       />
       {venues.view === 'list' && venues.askForNearest && (
         <Chip
@@ -65,7 +70,7 @@ export function VenuesScene(): ReactNode {
           selected
           icon="x"
           label={query}
-          onPress={() => venues.setQuery('')}
+          onPress={() => narrow({query: ''})}
         />
       )}
     </ChipRow>
@@ -96,7 +101,7 @@ export function VenuesScene(): ReactNode {
         <IconButton
           icon="scan-line"
           label={t('venues.scan.title')}
-          onPress={venues.openScanner}
+          onPress={() => navigate('Scan')}
         />
       }
       top={
@@ -114,15 +119,10 @@ export function VenuesScene(): ReactNode {
         <ScrollView contentContainerStyle={styles.mapPage}>
           {filters}
           <HallMap
-            pins={found.map(({hall: {id, lat, lng}, title}) => ({
-              id,
-              lat,
-              lng,
-              name: title,
-            }))}
+            pins={found.map(({hall, title}) => ({...hall, name: title}))}
             places={venues.places}
             centre={venues.centre}
-            onOpen={venues.openHall}
+            onOpen={openHall}
           />
           {osmCredit}
           <Text variant="caption" tone="muted">
@@ -139,25 +139,22 @@ export function VenuesScene(): ReactNode {
           header={
             <>
               {venues.view === 'list' && (
-                <Field
+                <SearchField
                   label={t('play.pick.searchHalls')}
-                  icon="search"
-                  inputMode="search"
-                  autoCorrect={false}
                   value={query}
-                  onChangeText={venues.setQuery}
+                  onChangeText={text => narrow({query: text})}
                 />
               )}
               {filters}
               {osmCredit}
             </>
           }
-          footer={<MissingHallButton onPress={venues.suggestHall} />}
+          footer={<MissingHallButton onPress={() => suggestHall(query)} />}
           renderItem={choice => (
             <HallCard
               choice={choice}
               now={now}
-              onPress={() => venues.openHall(choice.id)}
+              onPress={() => openHall(choice.id)}
             />
           )}
         />
@@ -173,3 +170,7 @@ export function VenuesScene(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({space}) => ({
+  mapPage: {flexGrow: 1, gap: space.sm, padding: space.md},
+}));

@@ -31,14 +31,7 @@ export function useHere(): Here {
     async ask() {
       const {status} = await locate();
       if (status !== 'granted') {
-        toast(
-          t(
-            status === 'denied'
-              ? 'venues.locationDenied'
-              : 'venues.hall.locationFailed',
-          ),
-          'error',
-        );
+        toast(t(`venues.noPosition.${status}`), 'error');
       }
     },
   };

@@ -7,15 +7,14 @@ import {
   type Instant,
   type Position,
 } from '@steka/core';
+import {mapAvailable} from 'components/HallMap';
+import type {HallPin} from 'components/HallMap/types';
 import {useMe} from 'data/account';
 import {useCities, useCityOnShow} from 'data/cities';
 import {useNow} from 'data/clock';
-import {mapAvailable} from 'components/HallMap';
-import type {HallPin} from 'components/HallMap/types';
-import {useAppNavigation, useParams} from 'navigation/hooks';
+import {useParams} from 'navigation/hooks';
 import type {TabParams} from 'navigation/routes';
 import {useHallChoices, type HallChoice} from 'parts/HallPicker/useHallChoices';
-import {useSuggestHallLink} from 'parts/HallPicker/useSuggestHallLink';
 import {useMemo, useState} from 'react';
 import {useHere} from './useHere';
 
@@ -26,7 +25,15 @@ const nearHallsMetres = 30_000;
 
 export type FoundHall = HallChoice & {metres: number | undefined};
 
-interface Venues {
+interface Filters {
+  query: string;
+  caromOnly: boolean;
+  openOnly: boolean;
+}
+
+const unfiltered: Filters = {query: '', caromOnly: false, openOnly: false};
+
+interface Venues extends Filters {
   now: Instant;
   directory: Loading;
   directoryEmpty: boolean;
@@ -34,28 +41,19 @@ interface Venues {
   found: FoundHall[];
   view: VenuesView;
   changeView: (view: VenuesView) => void;
-  query: string;
-  setQuery: (query: string) => void;
+  narrow: (filters: Partial<Filters>) => void;
   cityId: string | null;
   cityName: string;
   setCityId: (id: string | null) => void;
-  caromOnly: boolean;
-  setCaromOnly: (only: boolean) => void;
-  openOnly: boolean;
-  setOpenOnly: (only: boolean) => void;
   /** Until the player's position is known. */
   askForNearest: (() => void) | undefined;
   locating: boolean;
   clearFilters: () => void;
   places: HallPin[];
-  suggestHall: () => void;
   centre: Position | null;
-  openHall: (id: string) => void;
-  openScanner: () => void;
 }
 
 export function useVenues(): Venues {
-  const navigation = useAppNavigation();
   const homeCityId = useMe()?.cityId;
   const {cities, cityName} = useCities();
   const largestFirst = useRead('cities', {}).data?.items ?? [];
@@ -65,13 +63,11 @@ export function useVenues(): Venues {
   const tab = useNavigation<NavigationProp<TabParams, 'Venues'>>();
   const view =
     useParams('Venues').view === 'map' && mapAvailable ? 'map' : 'list';
-  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(unfiltered);
+  const {query, caromOnly, openOnly} = filters;
   const [cityId, setCityId] = useCityOnShow();
 
-  const [caromOnly, setCaromOnly] = useState(false);
-  const [openOnly, setOpenOnly] = useState(false);
   const now = useNow();
-  const suggestHall = useSuggestHallLink();
 
   const found = useMemo(() => {
     const named = choices.filter(({words}) => hasWords(words, query));
@@ -112,15 +108,11 @@ export function useVenues(): Venues {
         askQuietly();
       }
     },
-    query,
-    setQuery,
+    ...filters,
+    narrow: changes => setFilters({...filters, ...changes}),
     cityId,
     cityName: cityName(cityId),
     setCityId,
-    caromOnly,
-    setCaromOnly,
-    openOnly,
-    setOpenOnly,
     askForNearest: here ? undefined : ask,
     locating,
     clearFilters() {
@@ -128,14 +120,9 @@ export function useVenues(): Venues {
       if (!(query.trim() || caromOnly || openOnly)) {
         setCityId(null);
       }
-      setQuery('');
-      setCaromOnly(false);
-      setOpenOnly(false);
+      setFilters(unfiltered);
     },
     places: largestFirst.map(city => ({...city, name: cityName(city.id)})),
-    suggestHall: () => suggestHall(query),
     centre: centre(),
-    openHall: id => navigation.navigate('Hall', {id}),
-    openScanner: () => navigation.navigate('Scan'),
   };
 }

@@ -9,7 +9,7 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useStyles} from './styles';
+import {makeStyles} from 'theme';
 import {useWelcome} from './useWelcome';
 
 const promises = [
@@ -74,3 +74,13 @@ export function WelcomeScene(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({space}) => ({
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.xl,
+    padding: space.lg,
+  },
+  balls: {justifyContent: 'center'},
+}));

@@ -1,5 +1,0 @@
-import {makeStyles} from 'theme';
-
-export const useStyles = makeStyles(() => ({
-  game: {justifyContent: 'center'},
-}));
