@@ -1,7 +1,12 @@
 import {createContext, useContext, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ViewStyle} from 'react-native';
 import {fixedColors, palettes, type Palette, type Scheme} from './palettes';
 import {radius, space, touch} from './tokens';
+
+type Frame = Pick<
+  ViewStyle,
+  'borderRadius' | 'borderWidth' | 'borderColor' | 'backgroundColor'
+>;
 
 export interface Theme {
   scheme: Scheme;
@@ -9,11 +14,24 @@ export interface Theme {
   space: typeof space;
   radius: typeof radius;
   touch: number;
+  /** The edge and ground of a card, of a field, and of a chip or key. */
+  frames: Record<'card' | 'field' | 'chip', Frame>;
 }
 
 function themeOf(scheme: Scheme): Theme {
   const colors = {...palettes[scheme], ...fixedColors};
-  return {scheme, colors, space, radius, touch};
+  const field = {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  };
+  const frames = {
+    field,
+    chip: {...field, backgroundColor: colors.chip},
+    card: {...field, borderRadius: radius.xl, borderColor: colors.hairline},
+  };
+  return {scheme, colors, space, radius, touch, frames};
 }
 
 const themes = {dark: themeOf('dark'), light: themeOf('light')};

@@ -21,14 +21,7 @@ export function Card({accent, onPress, style, ...props}: Props): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius}) => ({
-  card: {
-    gap: space.sm,
-    padding: 14,
-    borderRadius: radius.xl,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({colors, frames, space}) => ({
+  card: {...frames.card, gap: space.sm, padding: 14},
   accent: {borderColor: colors.accentEdge},
 }));

@@ -105,9 +105,10 @@ export function ChipChoice<Value>({
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius}) => ({
+const useStyles = makeStyles(({colors, frames, space}) => ({
   area: {maxWidth: '100%'},
   chip: {
+    ...frames.chip,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -116,10 +117,6 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     marginVertical: 3,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.chip,
   },
   selected: {borderColor: colors.chosen, backgroundColor: colors.chosen},
   row: {

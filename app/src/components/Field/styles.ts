@@ -1,14 +1,7 @@
 import {makeStyles, inputTypeStyle} from 'theme';
 
-export const useStyles = makeStyles(({colors, space, radius}) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
+export const useStyles = makeStyles(({colors, frames, space}) => ({
+  box: {...frames.field, flexDirection: 'row', alignItems: 'center'},
   focused: {borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}`},
   invalid: {borderColor: colors.accentText},
   icon: {paddingLeft: space.md},

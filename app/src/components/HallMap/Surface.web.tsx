@@ -134,7 +134,7 @@ export function Surface({
   );
 }
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
+const useStyles = makeStyles(({colors, frames, space, radius}) => ({
   place: {position: 'absolute', alignItems: 'center'},
   pin: {
     width: 32,
@@ -146,15 +146,7 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     borderColor: colors.white,
     backgroundColor: colors.accent,
   },
-  zoom: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
+  zoom: {...frames.field, position: 'absolute', top: space.sm, right: space.sm},
   credit: {
     position: 'absolute',
     left: space.lg,

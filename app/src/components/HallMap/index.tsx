@@ -23,14 +23,6 @@ export function HallMap(props: HallMapProps): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({colors, radius}) => ({
-  frame: {
-    flex: 1,
-    minHeight: 240,
-    overflow: 'hidden',
-    borderRadius: radius.xl,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({frames}) => ({
+  frame: {...frames.card, flex: 1, minHeight: 240, overflow: 'hidden'},
 }));

@@ -55,7 +55,7 @@ export function ListRow({
         <Icon name={icon} tone={words.danger ? 'accentText' : 'muted'} />
       )}
       <RowWords {...words} />
-      {typeof trailing === 'string' ? <Hint>{trailing}</Hint> : trailing}
+      {trailing}
       {selected && <Icon name="check" tone="accentText" />}
       {onPress && !choice && !trailing && (
         <Icon name="chevron-right" tone="muted" />

@@ -42,15 +42,12 @@ export function Segmented<Value>({
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius}) => ({
+const useStyles = makeStyles(({colors, frames, space}) => ({
   track: {
+    ...frames.chip,
     flexDirection: 'row',
     flexWrap: 'wrap',
     overflow: 'hidden',
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.chip,
   },
   segment: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm},
   selected: {backgroundColor: colors.chosen},

@@ -1,8 +1,9 @@
 import {makeStyles} from 'theme';
 
-export const useStyles = makeStyles(({colors, space, radius}) => ({
+export const useStyles = makeStyles(({colors, frames, space}) => ({
   games: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   game: {
+    ...frames.chip,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -10,10 +11,6 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
     maxWidth: '100%',
     minHeight: 48,
     paddingHorizontal: 6,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.chip,
   },
   // Three pool games fill one row and two carom games the next.
   pool: {minWidth: '30%'},

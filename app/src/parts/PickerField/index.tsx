@@ -64,18 +64,15 @@ export function PickerField({
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius}) => ({
+const useStyles = makeStyles(({colors, frames, space}) => ({
   box: {
+    ...frames.field,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: 48,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
   },
   invalid: {borderColor: colors.accentText},
   placeholder: {flex: 1},

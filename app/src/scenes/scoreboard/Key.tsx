@@ -51,8 +51,9 @@ export function Key({
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius}) => ({
+const useStyles = makeStyles(({colors, frames, space, radius}) => ({
   key: {
+    ...frames.chip,
     flex: 1,
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -60,9 +61,6 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     gap: space.sm,
     paddingHorizontal: space.sm,
     borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.chip,
     userSelect: 'none',
   },
   main: {borderColor: colors.accent, backgroundColor: colors.accent},
