@@ -35,7 +35,7 @@ function useWhoPlaysTo(match: Headed): string | null {
           distanceHost,
         ),
         playsTo(
-          other ? playerName(other, locale) : t('results.editor.opponent'),
+          other ? playerName(other, locale) : t('play.pick.opponent'),
           distanceOpp,
         ),
       ].join(' · ');

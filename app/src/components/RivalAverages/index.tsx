@@ -20,7 +20,7 @@ export function RivalAverages({
           gold: Number(mine) > Number(theirs),
         },
         {
-          label: t('players.rivals.theirs'),
+          label: t('results.editor.theirs.average'),
           value: decimal(theirs, locale),
           gold: Number(theirs) > Number(mine),
         },

@@ -23,7 +23,6 @@ export const community: Translation<typeof english> = {
     blocked: 'Αποκλείστηκε: {{name}}',
   },
   blocked: {
-    title: 'Αποκλεισμένοι παίκτες',
     unblock: 'Άρση',
     unblockName: 'Άρση αποκλεισμού: {{name}}',
     empty: 'Δεν έχεις αποκλείσει κανέναν',
@@ -52,10 +51,8 @@ export const community: Translation<typeof english> = {
     sent: 'Ευχαριστούμε. Θα τη δει ένας συντονιστής',
   },
   searches: {
-    title: 'Οι αναζητήσεις μου',
     intro:
       'Παίρνεις ειδοποίηση όταν ένα νέο παιχνίδι ταιριάζει σε κάποια από αυτές.',
-    anywhere: 'Όλες οι πόλεις',
     host: 'Κατηγορία {{range}}',
     deleteName: 'Διαγραφή: {{name}}',
     empty: 'Καμία αποθηκευμένη αναζήτηση',
@@ -64,7 +61,6 @@ export const community: Translation<typeof english> = {
     discover: 'Δες τα παιχνίδια',
   },
   slots: {
-    title: 'Σταθερά ραντεβού',
     intro:
       'Το παιχνίδι σου δημοσιεύεται μόνο του κάθε εβδομάδα, 24 ώρες πριν αρχίσει.',
     add: 'Νέο σταθερό ραντεβού',
@@ -80,18 +76,14 @@ export const community: Translation<typeof english> = {
     when: 'Κάθε εβδομάδα',
     weekday: 'Ημέρα',
     time: 'Ώρα',
-    note: 'Σημείωση',
     save: 'Αποθήκευση',
   },
   invite: {
-    mine: 'Κάλεσε αντίπαλο',
     intro:
       'Δείξε το QR στον αντίπαλο ή στείλε τον σύνδεσμο. Μετά θα ακολουθείτε ο ένας τον άλλον. Κάθε πρόσκληση ισχύει μία φορά.',
     qr: 'Κωδικός QR της πρόσκλησής σου',
     copy: 'Αντιγραφή',
-    copied: 'Ο σύνδεσμος αντιγράφηκε',
     failed: 'Δεν έγινε. Επίλεξε τον σύνδεσμο και αντίγραψέ τον',
-    share: 'Κοινοποίηση',
     message: 'Έλα να παίξουμε μπιλιάρδο στο Steka',
     scan: 'Σάρωση QR',
     title: 'Πρόσκληση',
@@ -105,8 +97,6 @@ export const community: Translation<typeof english> = {
     intro: 'Με βάση τους αγώνες που ολοκληρώθηκαν τις τελευταίες 30 ημέρες',
     players: 'Παίκτες',
     halls: 'Αίθουσες',
-    matches_one: '{{count}} αγώνας',
-    matches_other: '{{count}} αγώνες',
     empty: 'Κανένας αγώνας ακόμη',
     emptyText:
       'Παίξε έναν αγώνα και επιβεβαίωσε το αποτέλεσμα για να εμφανιστείς εδώ.',

@@ -3,9 +3,7 @@ import type {Translation} from '../translation';
 
 export const players: Translation<typeof english> = {
   player: 'Παίκτης',
-  profile: 'Προφίλ',
   challenge: 'Πρόκληση',
-  follow: 'Ακολούθησε',
   unfollow: 'Ακολουθείς',
   nextTitle_one: '{{count}} αγώνας ακόμη για τον τίτλο «{{title}}»',
   nextTitle_other: '{{count}} αγώνες ακόμη για τον τίτλο «{{title}}»',
@@ -62,7 +60,6 @@ export const players: Translation<typeof english> = {
     SavedSearches: 'Οι αναζητήσεις μου',
     MyInvite: 'Κάλεσε αντίπαλο',
     Blocked: 'Αποκλεισμένοι παίκτες',
-    Settings: 'Ρυθμίσεις',
   },
   record: {
     title: 'Ιστορικό συνέπειας',
@@ -103,7 +100,6 @@ export const players: Translation<typeof english> = {
   },
   rivals: {
     mine: '{{game}}: ο μ.ό. σου',
-    theirs: 'Μ.ό. αντιπάλου',
     tally: 'Νίκες {{wins}} · Ήττες {{losses}}',
     empty: 'Κανένας αντίπαλος ακόμη',
     emptyHint:

@@ -23,7 +23,6 @@ export const results: Translation<typeof english> = {
   openMatch: 'Άνοιξε τον αγώνα',
   against: 'Αντίπαλος: {{name}}',
   editor: {
-    opponent: 'Αντίπαλος',
     mine: {
       score: 'Το σκορ σου',
       won: 'Κέρδισα',
@@ -244,12 +243,10 @@ export const results: Translation<typeof english> = {
     twin: 'Το είχε καταχωρίσει και ο αντίπαλός σου, οπότε επιβεβαιώθηκε.',
     chooseHall: 'Διάλεξε αίθουσα',
     score: 'Σκορ',
-    when: 'Πότε',
     hint: 'Μετρά μόλις το επιβεβαιώσει ο αντίπαλός σου.',
     sent: 'Το παιχνίδι καταχωρίστηκε. Θα μετρήσει μόλις επιβεβαιωθεί.',
   },
   history: {
-    discipline: 'Αμερικάνικο ή γαλλικό',
     empty: {
       pool: 'Κανένας αγώνας αμερικάνικου ακόμη',
       carom: 'Κανένας αγώνας γαλλικού ακόμη',

@@ -33,7 +33,6 @@ export const scoreboard: Translation<typeof english> = {
     shootOut: 'Πέναλτι',
     stopped: 'Ποιος κέρδισε;',
     won: 'Νίκη: {{name}}',
-    draw: 'Ισοπαλία',
   },
   point: 'Πόντος',
   endTurn: 'Αλλαγή',
@@ -72,7 +71,6 @@ export const scoreboard: Translation<typeof english> = {
   },
   discard: 'Διαγραφή',
   another: 'Άλλο ένα',
-  done: 'Τέλος',
   kept: {
     playing: 'Παιχνίδι σε εξέλιξη',
     finished: 'Τελείωσε, δεν έχει σταλεί',

@@ -2,11 +2,9 @@ import type {venues as english} from '../en/venues';
 import type {Translation} from '../translation';
 
 export const venues: Translation<typeof english> = {
-  title: 'Αίθουσες',
   view: 'Προβολή',
   list: 'Λίστα',
   map: 'Χάρτης',
-  filters: 'Φίλτρα',
   noHalls: 'Δεν βρέθηκε αίθουσα',
   noHallsHint:
     'Δοκίμασε άλλο όνομα ή λιγότερα φίλτρα, ή ψάξε σε όλες τις πόλεις.',

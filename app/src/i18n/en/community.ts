@@ -20,7 +20,6 @@ export const community = {
     blocked: '{{name}} is blocked',
   },
   blocked: {
-    title: 'Blocked players',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
     empty: 'You have blocked nobody',
@@ -47,9 +46,7 @@ export const community = {
     sent: 'Thank you. A moderator will look at it',
   },
   searches: {
-    title: 'Saved searches',
     intro: 'You get a notice when a new game fits one of these.',
-    anywhere: 'All cities',
     host: 'Category {{range}}',
     deleteName: 'Delete {{name}}',
     empty: 'No saved searches',
@@ -58,7 +55,6 @@ export const community = {
     discover: 'Go to Discover',
   },
   slots: {
-    title: 'Weekly slots',
     intro: 'A slot posts your game every week, 24 hours before it starts.',
     add: 'New slot',
     next: 'Next game: {{when}}. It is posted 24 hours before.',
@@ -72,18 +68,14 @@ export const community = {
     when: 'Every week',
     weekday: 'Day',
     time: 'Time',
-    note: 'Note',
     save: 'Save slot',
   },
   invite: {
-    mine: 'Invite an opponent',
     intro:
       'Let them scan this code, or send the link. You will then follow each other. Each invite works once.',
     qr: 'QR code of your invite',
     copy: 'Copy link',
-    copied: 'Link copied',
     failed: 'That didn’t work. Select the link and copy it',
-    share: 'Share',
     message: 'Play billiards with me on Steka',
     scan: 'Scan a code',
     title: 'Invite',
@@ -97,8 +89,6 @@ export const community = {
     intro: 'By matches completed in the last 30 days',
     players: 'Players',
     halls: 'Halls',
-    matches_one: '{{count}} match',
-    matches_other: '{{count}} matches',
     empty: 'No matches yet',
     emptyText: 'Play a match and confirm its result to appear here.',
   },

@@ -1,8 +1,6 @@
 export const players = {
   player: 'Player',
-  profile: 'Profile',
   challenge: 'Challenge',
-  follow: 'Follow',
   unfollow: 'Unfollow',
   nextTitle_one: '{{count}} more match to {{title}}',
   nextTitle_other: '{{count}} more matches to {{title}}',
@@ -59,7 +57,6 @@ export const players = {
     SavedSearches: 'Saved searches',
     MyInvite: 'Invite an opponent',
     Blocked: 'Blocked players',
-    Settings: 'Settings',
   },
   record: {
     title: 'My record',
@@ -96,7 +93,6 @@ export const players = {
   },
   rivals: {
     mine: 'Your {{game}} average',
-    theirs: 'Their average',
     tally: 'Won {{wins}} · Lost {{losses}}',
     empty: 'No opponents yet',
     emptyHint:

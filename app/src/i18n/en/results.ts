@@ -18,7 +18,6 @@ export const results = {
   openMatch: 'Open match',
   against: 'Against {{name}}',
   editor: {
-    opponent: 'Opponent',
     mine: {
       score: 'Your score',
       won: 'I won',
@@ -236,12 +235,10 @@ export const results = {
     twin: 'Your opponent had logged it too, so it is confirmed.',
     chooseHall: 'Choose the hall',
     score: 'Score',
-    when: 'When',
     hint: 'It counts once your opponent confirms it.',
     sent: 'Game logged. It counts once it is confirmed.',
   },
   history: {
-    discipline: 'Pool or carom',
     empty: {pool: 'No pool matches yet', carom: 'No carom matches yet'},
     emptyHint:
       'Confirmed results land here. Played without a post? Log the game.',

@@ -30,7 +30,6 @@ export const scoreboard = {
     shootOut: 'Shoot-out',
     stopped: 'Who won?',
     won: '{{name}} wins',
-    draw: 'Draw',
   },
   point: 'Point',
   endTurn: 'End turn',
@@ -67,7 +66,6 @@ export const scoreboard = {
     logInstead: 'Log as another game',
   },
   another: 'Another one',
-  done: 'Done',
   discard: 'Discard',
   kept: {
     playing: 'Game in progress',

@@ -1,9 +1,7 @@
 export const venues = {
-  title: 'Venues',
   view: 'View',
   list: 'List',
   map: 'Map',
-  filters: 'Filters',
   noHalls: 'No hall found',
   noHallsHint: 'Try another name or fewer filters, or look in every city.',
   showAll: 'Show all halls',

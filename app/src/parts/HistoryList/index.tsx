@@ -26,7 +26,7 @@ export function HistoryList(): ReactNode {
       }}
       header={
         <ChipChoice
-          label={t('results.history.discipline')}
+          label={t('play.discover.discipline')}
           options={disciplines}
           labelOf={value => disciplineNames[locale][value]}
           value={discipline}

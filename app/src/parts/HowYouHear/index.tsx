@@ -43,7 +43,7 @@ function ByNotification({way}: {way: Ways['notification']}): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
   const inSettings = openAppSettings && {
-    label: t('play.openSettings'),
+    label: t('device.openSettings'),
     onPress: openAppSettings,
     online: false,
   };
@@ -85,7 +85,7 @@ function ByMail({
       disabled: resend.disabled,
     },
     muted: {
-      label: t('play.openSettings'),
+      label: t('device.openSettings'),
       onPress: () => navigation.navigate('Settings'),
       online: false,
     },

@@ -126,7 +126,7 @@ export function Statistics({player: {stats}}: {player: PlayerCard}): ReactNode {
         aside={both ? undefined : disciplineNames[locale][shown]}>
         {both && (
           <Segmented
-            label={t('results.history.discipline')}
+            label={t('play.discover.discipline')}
             options={played}
             labelOf={value => disciplineNames[locale][value]}
             value={shown}

@@ -21,7 +21,7 @@ export function PushNotice(): ReactNode {
         text={t('play.pushes.lateText')}>
         <Button
           online={false}
-          label={t('play.openSettings')}
+          label={t('device.openSettings')}
           onPress={pushGateway.askForPunctuality}
         />
       </Banner>
@@ -41,7 +41,7 @@ export function PushNotice(): ReactNode {
       {turnOn && (
         <Button
           online={false}
-          label={t(denied ? 'play.openSettings' : 'play.pushes.turnOn')}
+          label={t(denied ? 'device.openSettings' : 'play.pushes.turnOn')}
           onPress={turnOn}
         />
       )}

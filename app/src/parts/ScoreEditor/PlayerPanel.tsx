@@ -55,7 +55,7 @@ export function PlayerPanel({
         style={styles.name}
         maxScale={1.4}
         numberOfLines={1}>
-        {tight && side === 'theirs' ? t('results.editor.opponent') : name}
+        {tight && side === 'theirs' ? t('play.pick.opponent') : name}
       </Text>
       <NumberInput
         aria-label={score}

@@ -16,7 +16,7 @@ export function BlockedScene(): ReactNode {
   return (
     <Screen
       fixed
-      title={t('community.blocked.title')}
+      title={t('players.links.Blocked')}
       top={unblock.error && <Banner tone="error" text={unblock.error} />}>
       <PagedList
         {...list}

@@ -92,7 +92,7 @@ export function DiscoverScene(): ReactNode {
         <View style={!tight && styles.leading}>
           <IconButton
             icon="trophy"
-            label={t('play.discover.rankings')}
+            label={t('community.rankings.title')}
             onPress={() => navigation.navigate('Rankings')}
           />
         </View>

@@ -70,7 +70,7 @@ export function LogGameScene(): ReactNode {
           onChange={score => change('score', score)}
         />
       </Section>
-      <Section title={t('results.log.when')}>
+      <Section title={t('play.post.when')}>
         <WhenPicker
           past
           value={values.startAt}

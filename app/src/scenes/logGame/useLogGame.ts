@@ -122,7 +122,7 @@ export function useLogGame(): LogForm {
       setGame(last.terms);
     }
   });
-  const opponentName = rival.name ?? t('results.editor.opponent');
+  const opponentName = rival.name ?? t('play.pick.opponent');
   const pairing: Pairing = {
     ownerId: myId,
     rival: {id: opponentId, name: opponentName},

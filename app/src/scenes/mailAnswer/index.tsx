@@ -15,7 +15,7 @@ export function MailAnswerScene(): ReactNode {
   const said = on ? 'saidYes' : 'saidNo';
   return (
     <MailedLink
-      title={t('mail.answer.title')}
+      title={t('play.stillOn.check')}
       link={link}
       question={{
         icon: 'calendar-check',

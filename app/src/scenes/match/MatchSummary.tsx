@@ -93,7 +93,7 @@ export function MatchSummary({
           {openSettings && (
             <Button
               online={false}
-              label={t('play.openSettings')}
+              label={t('device.openSettings')}
               onPress={openSettings}
             />
           )}

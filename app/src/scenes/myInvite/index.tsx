@@ -13,7 +13,7 @@ export function MyInviteScene(): ReactNode {
   const {navigate} = useAppNavigation();
   const {link, error, load, copy, share} = useMyInvite();
   return (
-    <Screen title={t('community.invite.mine')}>
+    <Screen title={t('players.links.MyInvite')}>
       {link ? (
         <>
           <Text center tone="muted">
@@ -34,7 +34,7 @@ export function MyInviteScene(): ReactNode {
               variant="primary"
               icon="share-2"
               online={false}
-              label={t('community.invite.share')}
+              label={t('play.match.share')}
               onPress={() => share(link)}
             />
           </ButtonRow>

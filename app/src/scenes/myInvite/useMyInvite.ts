@@ -48,7 +48,7 @@ export function useMyInvite(): MyInvite {
       return;
     }
     if (outcome === 'done' || outcome === 'copied') {
-      toast(t('community.invite.copied'));
+      toast(t('play.match.linkCopied'));
     }
     load();
   }

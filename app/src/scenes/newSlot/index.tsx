@@ -74,7 +74,7 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
       <TableTermsPicker value={values.template} onChange={changeTemplate} />
       <Field
         multiline
-        label={t('community.slots.note')}
+        label={t('play.post.note')}
         max={maxLength.note}
         {...form.field('template.note')}
       />

@@ -20,7 +20,7 @@ const fields = [
   ['targetText', 'play.pick.target'],
   ['distanceHost', 'play.pick.target'],
   ['distanceOpp', 'play.pick.target'],
-  ['note', 'community.slots.note'],
+  ['note', 'play.post.note'],
 ] as const;
 
 /** `awaited` is set while the slot to be edited is not at hand. */

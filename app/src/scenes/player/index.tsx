@@ -41,7 +41,9 @@ export function PlayerScene(): ReactNode {
             <ButtonRow>
               <Button
                 label={t(
-                  player.following ? 'players.unfollow' : 'players.follow',
+                  player.following
+                    ? 'players.unfollow'
+                    : 'community.menu.follow',
                 )}
                 busy={follow.busy}
                 disabled={follow.disabled}

@@ -30,11 +30,11 @@ export function ProfileScene(): ReactNode {
   return (
     <Screen
       tab
-      title={t('players.profile')}
+      title={t('account.tabs.Profile')}
       actions={
         <IconButton
           icon="settings"
-          label={t('players.links.Settings')}
+          label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       }>

@@ -38,9 +38,7 @@ export function RankRow({
       <Row>
         {rank}
         <Stack grow>
-          <Text variant="small">
-            {t('community.rankings.matches', {count: matches})}
-          </Text>
+          <Text variant="small">{t('players.matches', {count: matches})}</Text>
         </Stack>
         {menu}
       </Row>

@@ -20,7 +20,7 @@ export function SavedSearchesScene(): ReactNode {
   return (
     <Screen
       fixed
-      title={t('community.searches.title')}
+      title={t('players.links.SavedSearches')}
       top={remove.error && <Banner tone="error" text={remove.error} />}>
       <PagedList
         {...list}

@@ -33,7 +33,7 @@ export function useSavedSearches(): {
 
   function toRow(search: SavedSearch): SearchRow {
     const {id, discipline, games, cityId, hall, catMin, catMax} = search;
-    const city = cityId ? cityName(cityId) : t('community.searches.anywhere');
+    const city = cityId ? cityName(cityId) : t('play.pick.allCities');
     const place = hall ? hallName(hall, locale) : city;
     const range =
       catMin &&

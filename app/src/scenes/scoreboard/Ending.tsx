@@ -25,7 +25,7 @@ function Choices({
   const choices: [string, Tap][] = [
     [table.names.host, {kind: 'decide', outcome: 'host'}],
     [table.names.opp, {kind: 'decide', outcome: 'opp'}],
-    [t('scoreboard.phase.draw'), {kind: 'decide', outcome: 'draw'}],
+    [t('results.editor.draw'), {kind: 'decide', outcome: 'draw'}],
     [t('scoreboard.phase.shootOut'), {kind: 'shootOut'}],
   ];
   return (
@@ -75,11 +75,7 @@ export function Ending({table}: {table: Table}): ReactNode {
       )}
       <Row style={styles.smallKeys}>
         {handedIn ? (
-          <Key
-            size="small"
-            label={t('scoreboard.done')}
-            onPress={ending.leave}
-          />
+          <Key size="small" label={t('device.done')} onPress={ending.leave} />
         ) : (
           <Key
             size="small"

@@ -29,7 +29,7 @@ const Strip = memo((props: Props): ReactNode => {
     if (phase === 'over') {
       return winner !== null
         ? t('scoreboard.phase.won', {name: winner})
-        : t('scoreboard.phase.draw');
+        : t('results.editor.draw');
     }
     if (phase !== 'playing') {
       return t(`scoreboard.phase.${phase}`);

@@ -15,7 +15,7 @@ export function SlotsScene(): ReactNode {
   return (
     <Screen
       fixed
-      title={t('community.slots.title')}
+      title={t('players.links.Slots')}
       footer={
         <>
           <Banner tone="error" text={slots.error} />

@@ -38,7 +38,7 @@ export function VenuesScene(): ReactNode {
     <OsmCredit />
   );
   const filters = (
-    <ChipRow label={t('venues.filters')}>
+    <ChipRow label={t('play.discover.filters')}>
       <Chip
         icon="map-pin"
         label={cityId ? venues.cityName : t('play.pick.allCities')}
@@ -96,7 +96,7 @@ export function VenuesScene(): ReactNode {
     <Screen
       tab
       fixed
-      title={t('venues.title')}
+      title={t('account.tabs.Venues')}
       actions={
         <IconButton
           icon="scan-line"
