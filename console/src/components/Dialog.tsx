@@ -5,8 +5,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
-import {Button} from './Button.tsx';
 
 interface Props {
   title: string;
@@ -30,25 +28,5 @@ export function Dialog({title, onClose, children}: Props): ReactElement {
         {children}
       </div>
     </dialog>
-  );
-}
-
-export function DialogButtons({
-  label,
-  busy,
-  onCancel,
-}: {
-  label: string;
-  busy: boolean;
-  onCancel: () => void;
-}): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <div className="row end">
-      <Button onClick={onCancel}>{t('common.cancel')}</Button>
-      <Button type="submit" tone="primary" busy={busy}>
-        {label}
-      </Button>
-    </div>
   );
 }

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useBeforeUnload, useBlocker} from 'react-router';
+import {useWords} from '../i18n/index.ts';
 import {Button} from './Button.tsx';
 import {Dialog} from './Dialog.tsx';
 
 /** Asks before the page is left with something typed. A page has at most one. */
 export function LeaveGuard({unsaved}: {unsaved: () => boolean}): ReactNode {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const blocker = useBlocker(
     ({currentLocation, nextLocation}) =>
       unsaved() && currentLocation.pathname !== nextLocation.pathname,

@@ -1,6 +1,6 @@
 import type {Pages, Read} from '@steka/client';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../i18n/index.ts';
 import {Button} from './Button.tsx';
 import {ErrorText} from './fields.tsx';
 
@@ -12,7 +12,7 @@ export function Loaded<Data>({
   read: Read<Data>;
   children: (data: Data) => ReactNode;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <>
       {error && (
@@ -45,7 +45,7 @@ export function Paged<Item>({
   empty: string;
   children: (items: Item[]) => ReactNode;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const unknown = pages.items.length === 0 && !pages.complete;
   return (
     <Loaded read={{...pages, data: unknown ? undefined : pages.items}}>

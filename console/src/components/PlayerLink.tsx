@@ -1,13 +1,11 @@
 import {playerName, type PlayerSummary} from '@steka/core';
 import {BadgeCheck} from 'lucide-react';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
-import {usePreferences} from '../data/store.ts';
+import {useWords} from '../i18n/index.ts';
 
 export function PlayerLink({player}: {player: PlayerSummary}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   if (player.former) {
     return <span className="muted">{playerName(player, locale)}</span>;
   }

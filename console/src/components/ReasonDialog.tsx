@@ -1,19 +1,21 @@
 import type {Answer, Input, WriteName} from '@steka/client';
 import {
   createContext,
+  use,
   useEffect,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {useLocation} from 'react-router';
 import {useApiForm} from '../data/forms.ts';
-import {Dialog, DialogButtons} from './Dialog.tsx';
-import {ErrorText, TextArea} from './fields.tsx';
+import {useWords} from '../i18n/index.ts';
+import {Button} from './Button.tsx';
+import {Dialog} from './Dialog.tsx';
+import {ErrorText, ReasonField} from './fields.tsx';
 
 /** A staff action that needs a reason. */
-export interface Action<N extends WriteName = WriteName> {
+interface Action<N extends WriteName = WriteName> {
   write: N;
   input: Omit<Input<N>, 'reason'>;
   label: string;
@@ -23,7 +25,7 @@ export interface Action<N extends WriteName = WriteName> {
   onDone?(answer: Answer<N>): void;
 }
 
-export const AskReason = createContext<
+const AskReason = createContext<
   <N extends WriteName>(action: Action<N>) => void
 >(() => {});
 
@@ -36,7 +38,7 @@ function ReasonDialog({
   drafts: Map<string, string>;
   onClose: () => void;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const draftKey = JSON.stringify([write, input]);
   const {form, submit, busy, error, field} = useApiForm(write, {
     defaultValues: {reason: drafts.get(draftKey) ?? ''},
@@ -55,13 +57,14 @@ function ReasonDialog({
     <Dialog title={title} onClose={cancel}>
       <form className="stack" onSubmit={submit} noValidate>
         <p>{hint}</p>
-        <TextArea
-          label={t('common.reason')}
-          hint={t('common.reasonHint')}
-          {...field('reason')}
-        />
+        <ReasonField {...field('reason')} />
         <ErrorText>{error}</ErrorText>
-        <DialogButtons label={label} busy={busy} onCancel={cancel} />
+        <div className="row end">
+          <Button onClick={cancel}>{t('common.cancel')}</Button>
+          <Button type="submit" tone="primary" busy={busy}>
+            {label}
+          </Button>
+        </div>
       </form>
     </Dialog>
   );
@@ -89,5 +92,18 @@ export function ReasonDialogs({children}: {children: ReactNode}): ReactElement {
         />
       )}
     </AskReason>
+  );
+}
+
+/** A staff action that asks for its reason first. */
+export function ReasonButton<N extends WriteName>({
+  tone,
+  ...action
+}: Action<N> & {tone?: 'plain' | 'danger'}): ReactElement {
+  const askReason = use(AskReason);
+  return (
+    <Button tone={tone} onClick={() => askReason(action)}>
+      {action.label}
+    </Button>
   );
 }

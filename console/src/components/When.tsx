@@ -1,6 +1,6 @@
 import {dateName, toHallTime, type Locale} from '@steka/core';
 import type {ReactElement} from 'react';
-import {usePreferences} from '../data/store.ts';
+import {useWords} from '../i18n/index.ts';
 
 /** "11 March, 20:00", in hall time. */
 export function dateAndTime(iso: string, locale: Locale): string {
@@ -9,6 +9,6 @@ export function dateAndTime(iso: string, locale: Locale): string {
 }
 
 export function When({at}: {at: string}): ReactElement {
-  const {locale} = usePreferences();
+  const {locale} = useWords();
   return <time dateTime={at}>{dateAndTime(at, locale)}</time>;
 }

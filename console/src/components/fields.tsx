@@ -3,18 +3,14 @@ import {
   type ComponentProps,
   type ReactElement,
   type ReactNode,
+  type ElementType,
 } from 'react';
+import {useWords} from '../i18n/index.ts';
 
 interface Labelled {
   label: string;
   hint?: string;
   error?: string;
-}
-
-interface Wiring {
-  id: string;
-  'aria-invalid': boolean;
-  'aria-describedby': string;
 }
 
 export function ErrorText({children}: {children?: string}): ReactNode {
@@ -27,64 +23,47 @@ export function ErrorText({children}: {children?: string}): ReactNode {
   );
 }
 
-function Field({
-  label,
-  hint,
-  error,
-  render,
-}: Labelled & {render: (wiring: Wiring) => ReactNode}): ReactElement {
-  const id = useId();
-  const notes = `${id}-notes`;
-  return (
-    <div className="field">
-      <label htmlFor={id}>{label}</label>
-      {render({id, 'aria-invalid': !!error, 'aria-describedby': notes})}
-      <div id={notes}>
-        <ErrorText>{error}</ErrorText>
-        {hint && <p className="muted small">{hint}</p>}
+/** Puts a label over a control, and its error and hint under it. */
+function labelled<Tag extends 'input' | 'textarea' | 'select'>(
+  tag: Tag,
+): (props: Labelled & ComponentProps<Tag>) => ReactElement {
+  const Control = tag as ElementType;
+  return function Field({label, hint, error, ...control}) {
+    const id = useId();
+    const notes = `${id}-notes`;
+    return (
+      <div className="field">
+        <label htmlFor={id}>{label}</label>
+        <Control
+          id={id}
+          aria-invalid={!!error}
+          aria-describedby={notes}
+          {...control}
+        />
+        <div id={notes}>
+          <ErrorText>{error}</ErrorText>
+          {hint && <p className="muted small">{hint}</p>}
+        </div>
       </div>
-    </div>
-  );
+    );
+  };
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  ...rest
-}: Labelled & ComponentProps<'input'>): ReactElement {
-  return (
-    <Field
-      {...{label, hint, error}}
-      render={wiring => <input {...wiring} {...rest} />}
-    />
-  );
-}
+export const TextField = labelled('input');
+export const Select = labelled('select');
+const TextArea = labelled('textarea');
 
-export function TextArea({
-  label,
-  hint,
-  error,
-  ...rest
-}: Labelled & ComponentProps<'textarea'>): ReactElement {
+/** Every staff action asks why. */
+export function ReasonField(
+  props: Partial<Labelled> & ComponentProps<'textarea'>,
+): ReactElement {
+  const {t} = useWords();
   return (
-    <Field
-      {...{label, hint, error}}
-      render={wiring => <textarea rows={3} {...wiring} {...rest} />}
-    />
-  );
-}
-
-export function Select({
-  label,
-  hint,
-  error,
-  ...rest
-}: Labelled & ComponentProps<'select'>): ReactElement {
-  return (
-    <Field
-      {...{label, hint, error}}
-      render={wiring => <select {...wiring} {...rest} />}
+    <TextArea
+      rows={3}
+      label={t('common.reason')}
+      hint={t('common.reasonHint')}
+      {...props}
     />
   );
 }

@@ -1,9 +1,9 @@
 import {useRead} from '@steka/client';
-import {usePreferences} from './store.ts';
+import {useWords} from '../i18n/index.ts';
 
 /** Gives a city's name in the reader's language. */
 export function useCityName(): (id: string) => string {
-  const {locale} = usePreferences();
+  const {locale} = useWords();
   const cities = useRead('cities', {}).data?.items;
   return id =>
     cities?.find(city => city.id === id)?.[

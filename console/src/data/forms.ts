@@ -19,7 +19,7 @@ export interface ApiForm<Values extends FieldValues> extends Omit<
   submit: FormEventHandler;
   /** For a `LeaveGuard`. */
   unsaved: () => boolean;
-  /** Spread it on a `TextField`, `TextArea` or `Select`. */
+  /** Spread it on a `TextField`, `ReasonField` or `Select`. */
   field: (
     name: Path<Values>,
     options?: RegisterOptions<Values>,

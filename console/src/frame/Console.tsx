@@ -1,26 +1,31 @@
 import {useRead} from '@steka/client';
 import type {Me} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Navigate, Route, Routes} from 'react-router';
 import {ErrorText} from '../components/fields.tsx';
 import {Loaded} from '../components/Loaded.tsx';
 import {Page} from '../components/Page.tsx';
 import {ReasonDialogs} from '../components/ReasonDialog.tsx';
 import {useSignedIn} from '../data/store.ts';
+import {useWords} from '../i18n/index.ts';
 import {CasePage} from '../pages/cases/CasePage.tsx';
 import {CasesPage} from '../pages/cases/CasesPage.tsx';
-import {hallRoutes} from '../pages/halls/index.tsx';
+import {CorrectionsPage} from '../pages/halls/CorrectionsPage.tsx';
+import {HallPage, NewHallPage} from '../pages/halls/HallPage.tsx';
+import {HallsPage} from '../pages/halls/HallsPage.tsx';
+import {ImportPage} from '../pages/halls/ImportPage.tsx';
+import {PosterPage} from '../pages/halls/PosterPage.tsx';
 import {LogPage} from '../pages/log/LogPage.tsx';
 import {PlayerPage} from '../pages/players/PlayerPage.tsx';
 import {PlayersPage} from '../pages/players/PlayersPage.tsx';
 import {ReportsPage} from '../pages/reports/ReportsPage.tsx';
+import '../pages/halls/halls.css';
 import {MailWarning} from './MailWarning.tsx';
-import {Entrance, SignIn} from './SignIn.tsx';
 import {Sidebar, SignOutButton} from './Sidebar.tsx';
+import {Entrance, SignIn} from './SignIn.tsx';
 
 function Desk({me}: {me: Me}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <div className="frame">
       <a className="skip button primary" href="#page">
@@ -37,7 +42,12 @@ function Desk({me}: {me: Me}): ReactElement {
           <Route path="players" element={<PlayersPage />} />
           <Route path="players/:id" element={<PlayerPage />} />
           <Route path="log" element={<LogPage />} />
-          {hallRoutes}
+          <Route path="halls" element={<HallsPage />} />
+          <Route path="halls/new" element={<NewHallPage />} />
+          <Route path="halls/import" element={<ImportPage />} />
+          <Route path="halls/:id" element={<HallPage />} />
+          <Route path="halls/:id/poster" element={<PosterPage />} />
+          <Route path="corrections" element={<CorrectionsPage />} />
           <Route path="*" element={<Page title={t('common.notFound')} />} />
         </Routes>
       </main>
@@ -46,7 +56,7 @@ function Desk({me}: {me: Me}): ReactElement {
 }
 
 export function Console(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const me = useRead('me', {});
   if (!useSignedIn()) {
     return <SignIn />;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../i18n/index.ts';
 
 export function MailWarning(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <p className="mail-warning small no-print">
       <strong>{t('mail.off')}.</strong> <span>{t('mail.offText')}</span>

@@ -10,12 +10,12 @@ import {
   Users,
 } from 'lucide-react';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {NavLink} from 'react-router';
 import {Button} from '../components/Button.tsx';
 import {ErrorText} from '../components/fields.tsx';
 import {themes} from '../data/preferences.ts';
 import {usePreferences} from '../data/store.ts';
+import {useWords} from '../i18n/index.ts';
 
 const sections = [
   ['cases', Scale],
@@ -27,7 +27,7 @@ const sections = [
 ] as const;
 
 export function Brand(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <p className="brand">
       <strong>Steka</strong>
@@ -37,7 +37,7 @@ export function Brand(): ReactElement {
 }
 
 export function LookChoices(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {locale, theme, choose} = usePreferences();
   return (
     <div className="look">
@@ -67,7 +67,7 @@ export function LookChoices(): ReactElement {
 }
 
 export function SignOutButton(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const signOut = useWrite('signOut');
   return (
     <>
@@ -82,7 +82,7 @@ export function SignOutButton(): ReactElement {
 }
 
 function Waiting({count}: {count: number}): ReactElement | false {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     count > 0 && (
       <span
@@ -97,7 +97,7 @@ function Waiting({count}: {count: number}): ReactElement | false {
 
 /** In a narrow window it folds into a bar with a Menu button. */
 export function Sidebar({me}: {me: Me}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const waiting: Record<string, number> =
     useRead('staffQueues', {}, {pollingInterval: minutes(1)}).data ?? {};
   const [open, setOpen] = useState(false);

@@ -1,13 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../components/Button.tsx';
 import {ErrorText, TextField} from '../components/fields.tsx';
 import {useApiForm} from '../data/forms.ts';
+import {useWords} from '../i18n/index.ts';
 import {Brand, LookChoices} from './Sidebar.tsx';
 
 /** What stands in place of the console until a moderator is signed in. */
 export function Entrance({children}: {children: ReactNode}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <main className="entrance card glow stack wide">
       <Brand />
@@ -19,7 +19,7 @@ export function Entrance({children}: {children: ReactNode}): ReactElement {
 }
 
 export function SignIn(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {submit, busy, error, field} = useApiForm('signIn', {
     defaultValues: {email: '', password: ''},
   });

@@ -1,22 +1,21 @@
-import './case.css';
 import {useRead} from '@steka/client';
 import {hallName, matchTitle, type CaseFile} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
 import {Author} from '../../components/Author.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page, Section} from '../../components/Page.tsx';
 import {dateAndTime, When} from '../../components/When.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {Decision} from './Decision.tsx';
 import {MatchBadge} from './MatchTable.tsx';
 import {ScoreCard} from './ScoreCard.tsx';
 import {Side} from './Side.tsx';
 import {Timeline} from './Timeline.tsx';
+import './case.css';
 
 function Evidence({file}: {file: CaseFile}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {host, opponent, result, state} = file;
   return (
     <div className="stack wide">
@@ -39,7 +38,7 @@ function Evidence({file}: {file: CaseFile}): ReactElement {
 }
 
 function Rulings({file}: {file: CaseFile}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <div className="stack wide">
       <Section title={t('decision.title')}>
@@ -63,8 +62,7 @@ function Rulings({file}: {file: CaseFile}): ReactElement {
 }
 
 export function CasePage(): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const {id = ''} = useParams();
   const read = useRead('staffCase', {id});
   const match = read.data;

@@ -1,15 +1,15 @@
 import {usePages} from '@steka/client';
 import type {StaffMatch} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Paged} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
 import type {Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
+import {useWords} from '../../i18n/index.ts';
 import {MatchTable} from './MatchTable.tsx';
 
 export function CasesPage(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const since: Column<StaffMatch> = {
     title: t('cases.since'),
     render: ({openCase}) => openCase && <When at={openCase.openedAt} />,

@@ -1,20 +1,19 @@
 import {playerName, type CaseFile, type PlayerSummary} from '@steka/core';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {
   Choice,
   ErrorText,
+  ReasonField,
   Select,
-  TextArea,
   TextField,
 } from '../../components/fields.tsx';
 import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Empty} from '../../components/Loaded.tsx';
 import {useHeld} from '../../components/useHeld.ts';
 import {asNumber, type ApiForm} from '../../data/forms.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {
   accuseEachOther,
   both,
@@ -29,8 +28,7 @@ interface FieldsProps {
 }
 
 function PlayerOptions({file}: {file: CaseFile}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   return (
     <>
       <option value="">{t('decision.choose')}</option>
@@ -47,8 +45,7 @@ function PlayerOptions({file}: {file: CaseFile}): ReactElement {
 }
 
 function ScoreFields({file, field}: FieldsProps): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const carom = file.discipline === 'carom';
   const seats: ['Host' | 'Opp', PlayerSummary | null][] = [
     ['Host', file.host],
@@ -98,7 +95,7 @@ function DecisionForm({
   file: CaseFile;
   onDone: () => void;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   // A decision answers the case as it stood when it was begun. Only a refusal moves it on.
   const {value: version, hold, release} = useHeld(file.version);
   const {form, field, submit, busy, error, unsaved} = useDecision(
@@ -147,11 +144,7 @@ function DecisionForm({
           <option value={both}>{t('decision.both')}</option>
         </Select>
       )}
-      <TextArea
-        label={t('common.reason')}
-        hint={t('decision.reasonHint')}
-        {...field('reason')}
-      />
+      <ReasonField hint={t('decision.reasonHint')} {...field('reason')} />
       <ErrorText>{error}</ErrorText>
       {!nothingToDecide && (
         <Button type="submit" tone="primary" busy={busy}>
@@ -169,7 +162,7 @@ function takeFocus(link: HTMLAnchorElement | null): void {
 }
 
 export function Decision({file}: {file: CaseFile}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [sent, setSent] = useState(false);
   if (sent) {
     return (

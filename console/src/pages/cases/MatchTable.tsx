@@ -1,15 +1,14 @@
 import {hallName, matchTitle, type StaffMatch} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 
 export function MatchBadge({match}: {match: StaffMatch}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {openCase, state, ending} = match;
   if (openCase) {
     return (
@@ -34,8 +33,7 @@ export function MatchTable({
   matches: StaffMatch[];
   last: Column<StaffMatch>;
 }): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const columns: Column<StaffMatch>[] = [
     {
       title: t('cases.match'),

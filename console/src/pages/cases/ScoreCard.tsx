@@ -6,8 +6,7 @@ import {
   type ScoreView,
 } from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {Scoresheet} from './Scoresheet.tsx';
 
 /** The host always stands on the left, so that two scores can be compared at a glance. */
@@ -18,8 +17,7 @@ export function ScoreCard({
   file: CaseFile;
   score: ScoreView;
 }): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   if (!score.played || !file.opponent) {
     return <strong>{t('sides.notPlayed')}</strong>;
   }

@@ -5,7 +5,7 @@ import {
   type Scoresheet as Sheet,
 } from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../i18n/index.ts';
 
 const seats = ['host', 'opp'] as const;
 const [width, height] = [300, 100];
@@ -18,7 +18,7 @@ interface Props {
 
 /** The race, then every inning, in the colours of the tiles above it. */
 export function Scoresheet({sheet, distances, names}: Props): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const lines = raceLines(sheet, distances);
   return (
     <div className="scoresheet stack tight">

@@ -1,10 +1,9 @@
 import {playerName, type CaseFile, type PlayerSummary} from '@steka/core';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {dateAndTime} from '../../components/When.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {RecordFigures} from '../players/RecordFigures.tsx';
 import {ScoreCard} from './ScoreCard.tsx';
 
@@ -29,8 +28,7 @@ function Statement({
 }
 
 function Statements({file, player}: Props): ReactNode {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const {claims, story, noShows, host, opponent, state} = file;
   const other = (player.id === host.id && opponent) || host;
   const reporter = claims?.reporterId === player.id;
@@ -94,8 +92,7 @@ function Statements({file, player}: Props): ReactNode {
 
 /** One player: who they are, their record, and all that they have said about the match. */
 export function Side({file, player}: Props): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const checkIn = file.checkIns.find(entry => entry.playerId === player.id);
   return (
     <div className="card stack">

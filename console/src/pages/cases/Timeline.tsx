@@ -6,9 +6,8 @@ import {
 } from '@steka/core';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {When} from '../../components/When.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 
 interface Moment {
   at: string;
@@ -62,8 +61,7 @@ function momentsOf(file: CaseFile, t: TFunction, locale: Locale): Moment[] {
 
 /** The story, the quick messages, the still-on answer and the check-ins, in one order. */
 export function Timeline({file}: {file: CaseFile}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   return (
     <div className="card stack">
       <ol className="timeline">

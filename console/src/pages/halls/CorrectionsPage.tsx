@@ -1,9 +1,9 @@
 import {usePages, type Pages} from '@steka/client';
 import type {HallCorrection, HallSuggestion} from '@steka/core';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Paged} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
+import {useWords} from '../../i18n/index.ts';
 import {OsmCredit} from './OsmCredit.tsx';
 import {CorrectionCard, SuggestionCard} from './QueueCards.tsx';
 
@@ -17,7 +17,7 @@ function including(open: Item[], edited?: Item): Item[] {
 }
 
 export function CorrectionsPage(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const suggestions = usePages('hallSuggestions', {});
   const corrections = usePages('hallCorrections', {});
   const [edited, setEdited] = useState<Item>();

@@ -1,11 +1,11 @@
 import {useFetch} from '@steka/client';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.tsx';
 import {ErrorText} from '../../components/fields.tsx';
+import {useWords} from '../../i18n/index.ts';
 
 export function ExportButton(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {run, busy, error} = useFetch('exportHalls');
 
   async function download(): Promise<void> {

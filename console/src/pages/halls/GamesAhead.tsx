@@ -1,11 +1,11 @@
 import {useRead} from '@steka/client';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Loaded} from '../../components/Loaded.tsx';
+import {useWords} from '../../i18n/index.ts';
 
 /** What retiring a hall would do to the games there. */
 export function GamesAhead({hallId}: {hallId: string}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Loaded read={useRead('hallGamesAhead', {id: hallId})}>
       {counts => (

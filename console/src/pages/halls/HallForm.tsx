@@ -1,20 +1,19 @@
 import {useRead} from '@steka/client';
 import {amenities, amenityNames, hallColumnNames, type City} from '@steka/core';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.tsx';
 import {
   Choice,
   ErrorText,
+  ReasonField,
   Select,
-  TextArea,
   TextField,
 } from '../../components/fields.tsx';
 import {LeaveGuard} from '../../components/LeaveGuard.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {useHeld} from '../../components/useHeld.ts';
 import {useCityName} from '../../data/cities.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {GamesAhead} from './GamesAhead.tsx';
 import {useHallForm, type HallTask, type TextColumn} from './useHallForm.ts';
 
@@ -31,8 +30,7 @@ function Fields({
   onChange,
   ...task
 }: Props & {cities: City[]; onChange: () => void}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const cityName = useCityName();
   const {form, submit, busy, error, field, unsaved, placeWarning} = useHallForm(
     task,
@@ -117,11 +115,7 @@ function Fields({
       {task.hall && !task.hall.retired && form.watch('retired') && (
         <GamesAhead hallId={task.hall.id} />
       )}
-      <TextArea
-        label={t('common.reason')}
-        hint={t('common.reasonHint')}
-        {...field('reason')}
-      />
+      <ReasonField {...field('reason')} />
       <ErrorText>{error}</ErrorText>
       <div className="row end">
         {children}

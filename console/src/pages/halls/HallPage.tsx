@@ -1,17 +1,15 @@
 import {useRead} from '@steka/client';
 import {hallName, type Hall} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link, useNavigate, useParams} from 'react-router';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {HallForm} from './HallForm.tsx';
 import {OsmCredit} from './OsmCredit.tsx';
 
 function Editor({hall}: {hall?: Hall}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const navigate = useNavigate();
   return (
     <div className="card stack">
@@ -33,7 +31,7 @@ function Editor({hall}: {hall?: Hall}): ReactElement {
 }
 
 export function NewHallPage(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Page title={t('halls.add')}>
       <Editor />
@@ -42,8 +40,7 @@ export function NewHallPage(): ReactElement {
 }
 
 export function HallPage(): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const {id = ''} = useParams();
   const read = useRead('hall', {id});
   return (

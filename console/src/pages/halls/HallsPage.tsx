@@ -7,7 +7,6 @@ import {
   type Hall,
 } from '@steka/core';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link, useLocation} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {Select, TextField} from '../../components/fields.tsx';
@@ -16,15 +15,14 @@ import {Page} from '../../components/Page.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {ExportButton} from './ExportButton.tsx';
 import {OsmCredit} from './OsmCredit.tsx';
 
 const rowsAtOnce = 200;
 
 function Directory({halls}: {halls: Hall[]}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const cityName = useCityName();
   const cities = useRead('cities', {}).data?.items;
   const [query, setQuery] = useState('');
@@ -104,7 +102,7 @@ function Directory({halls}: {halls: Hall[]}): ReactElement {
 }
 
 export function HallsPage(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const saved: string | undefined = useLocation().state?.saved;
   return (
     <Page

@@ -1,14 +1,13 @@
 import {useWrite} from '@steka/client';
 import {importSummary, maxHallFileBytes, type ImportReport} from '@steka/core';
 import {useState, type ChangeEvent, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Button} from '../../components/Button.tsx';
-import {ErrorText, TextArea, TextField} from '../../components/fields.tsx';
+import {ErrorText, ReasonField, TextField} from '../../components/fields.tsx';
 import {Empty} from '../../components/Loaded.tsx';
 import {Page, Section} from '../../components/Page.tsx';
 import {useApiForm} from '../../data/forms.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {ImportPreview} from './ImportPreview.tsx';
 
 type Step =
@@ -37,7 +36,7 @@ function Confirmation({
   report: ImportReport;
   onDone: (report: ImportReport) => void;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {submit, busy, error, field} = useApiForm('importHalls', {
     defaultValues: {reason: ''},
     toInput: ({reason}) => ({file, reason}),
@@ -48,11 +47,7 @@ function Confirmation({
   }
   return (
     <form className="stack" onSubmit={submit} noValidate>
-      <TextArea
-        label={t('common.reason')}
-        hint={t('common.reasonHint')}
-        {...field('reason')}
-      />
+      <ReasonField {...field('reason')} />
       <ErrorText>{error}</ErrorText>
       <div className="row end">
         <Button type="submit" tone="primary" busy={busy}>
@@ -64,8 +59,7 @@ function Confirmation({
 }
 
 export function ImportPage(): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const preview = useWrite('previewHallImport');
   const [step, setStep] = useState<Step>({at: 'choosing'});
 

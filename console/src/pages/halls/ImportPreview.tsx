@@ -7,9 +7,8 @@ import {
   type ImportReport,
 } from '@steka/core';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCityName} from '../../data/cities.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {OsmCredit} from './OsmCredit.tsx';
 
 function Lines({title, lines}: {title: string; lines: string[]}): ReactNode {
@@ -30,8 +29,7 @@ function Lines({title, lines}: {title: string; lines: string[]}): ReactNode {
 }
 
 export function ImportPreview({report}: {report: ImportReport}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const cityName = useCityName();
   const named = (hall: {name: string; cityId: string}): string =>
     `${hall.name}, ${cityName(hall.cityId)}`;

@@ -1,10 +1,10 @@
 import {dataCredits, osmCopyrightUrl} from '@steka/core';
 import type {ReactNode} from 'react';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 
 /** The address is written out, because the poster is read on paper. */
 export function OsmCredit({shown}: {shown: boolean}): ReactNode {
-  const {locale} = usePreferences();
+  const {locale} = useWords();
   return (
     shown && (
       <p className="small">

@@ -2,17 +2,15 @@ import {useRead} from '@steka/client';
 import {hallName, localesGreekFirst} from '@steka/core';
 import {QRCodeSVG} from 'qrcode.react';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {Loaded} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {OsmCredit} from './OsmCredit.tsx';
 
 export function PosterPage(): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const {id = ''} = useParams();
   return (
     <Page

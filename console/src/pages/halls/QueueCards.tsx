@@ -5,14 +5,13 @@ import {
   type HallSuggestion,
 } from '@steka/core';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Button} from '../../components/Button.tsx';
-import {ReasonButton} from '../../components/ReasonButton.tsx';
+import {ReasonButton} from '../../components/ReasonDialog.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {When} from '../../components/When.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {HallForm} from './HallForm.tsx';
 
 interface Turn {
@@ -44,7 +43,7 @@ function QueueCard({
   waiting,
   onEdit,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const cityName = useCityName();
   return (
     <article className="card stack">
@@ -93,7 +92,7 @@ export function CorrectionCard({
   correction,
   ...turn
 }: Turn & {correction: HallCorrection}): ReactElement {
-  const {locale} = usePreferences();
+  const {locale} = useWords();
   const {hall, field, proposed} = correction;
   return (
     <QueueCard
@@ -117,7 +116,7 @@ export function SuggestionCard({
   suggestion,
   ...turn
 }: Turn & {suggestion: HallSuggestion}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {name, cityId, address, position} = suggestion;
   const [lat = '', lng = ''] = position
     ? [position.lat, position.lng].map(degrees => degrees.toFixed(5))

@@ -16,7 +16,7 @@ import {
   type HallEntry,
 } from '@steka/core';
 import {useApiForm, type ApiForm} from '../../data/forms.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 
 export type TextColumn = Exclude<HallColumn, 'amenities' | 'retired'>;
 
@@ -42,7 +42,7 @@ export function useHallForm(
   {write, id = '', hall, told, onDone}: HallTask,
   cities: City[],
 ): ApiForm<Values> & {placeWarning: string | undefined} {
-  const {locale} = usePreferences();
+  const {locale} = useWords();
   const findCity = cityFinder(cities);
   const read = (values: Values): ReturnType<typeof fromCells> =>
     fromCells(

@@ -1,16 +1,14 @@
 import {hallName, type AuditEntry} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Author} from '../../components/Author.tsx';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 
 export function LogTable({entries}: {entries: AuditEntry[]}): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const columns: Column<AuditEntry>[] = [
     {title: t('log.when'), render: entry => <When at={entry.at} />},
     {title: t('log.who'), render: entry => <Author entry={entry} />},

@@ -1,14 +1,14 @@
 import type {StaffPlayer} from '@steka/core';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {Dialog} from '../../components/Dialog.tsx';
 import {TextField} from '../../components/fields.tsx';
-import {ReasonButton} from '../../components/ReasonButton.tsx';
+import {ReasonButton} from '../../components/ReasonDialog.tsx';
+import {useWords} from '../../i18n/index.ts';
 
 export function AccountActions({player}: {player: StaffPlayer}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigate = useNavigate();
   const [link, setLink] = useState('');
   const {id, displayName: name, email, suspended} = player;

@@ -1,10 +1,10 @@
 import type {StaffPlayer} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StateBadge} from '../../components/StateBadge.tsx';
+import {useWords} from '../../i18n/index.ts';
 
 export function AccountBadges({player}: {player: StaffPlayer}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <>
       {player.suspended && (

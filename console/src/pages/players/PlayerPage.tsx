@@ -6,16 +6,15 @@ import {
   type StaffMatch,
 } from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
 import {Empty, Loaded, Paged} from '../../components/Loaded.tsx';
 import {Page, Section} from '../../components/Page.tsx';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
-import {ReasonButton} from '../../components/ReasonButton.tsx';
+import {ReasonButton} from '../../components/ReasonDialog.tsx';
 import type {Column} from '../../components/Table.tsx';
 import {When} from '../../components/When.tsx';
 import {useCityName} from '../../data/cities.ts';
-import {usePreferences} from '../../data/store.ts';
+import {useWords} from '../../i18n/index.ts';
 import {MatchTable} from '../cases/MatchTable.tsx';
 import {LogTable} from '../log/LogTable.tsx';
 import {ReportCard} from '../reports/ReportCard.tsx';
@@ -25,7 +24,7 @@ import {RecordFigures} from './RecordFigures.tsx';
 import {RecordOriginCard} from './RecordOriginCard.tsx';
 
 function CommentCard({entry}: {entry: StaffComment}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <article className="card row spread">
       <div className="stack tight grow">
@@ -47,7 +46,7 @@ function CommentCard({entry}: {entry: StaffComment}): ReactElement {
 }
 
 function History({id}: {id: string}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const score: Column<StaffMatch> = {
     title: t('cases.score'),
     render: ({result}) =>
@@ -63,7 +62,7 @@ function History({id}: {id: string}): ReactElement {
 }
 
 function Dossier({player}: {player: PlayerFile}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {origin, comments, log} = player;
   const reports = usePages('staffPlayerReports', {id: player.id});
   return (
@@ -105,8 +104,7 @@ function Dossier({player}: {player: PlayerFile}): ReactElement {
 }
 
 export function PlayerPage(): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const cityName = useCityName();
   const {id = ''} = useParams();
   const read = useRead('staffPlayer', {id});

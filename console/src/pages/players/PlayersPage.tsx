@@ -1,7 +1,6 @@
 import {usePages} from '@steka/client';
 import {limits, type StaffPlayer} from '@steka/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSearchParams} from 'react-router';
 import {Button} from '../../components/Button.tsx';
 import {TextField} from '../../components/fields.tsx';
@@ -10,11 +9,12 @@ import {Page} from '../../components/Page.tsx';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
 import {Table, type Column} from '../../components/Table.tsx';
 import {useCityName} from '../../data/cities.ts';
+import {useWords} from '../../i18n/index.ts';
 import {AccountBadges} from './AccountBadges.tsx';
 import {reliabilityText} from './RecordFigures.tsx';
 
 function Found({q}: {q: string}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const cityName = useCityName();
   const columns: Column<StaffPlayer>[] = [
     {
@@ -48,7 +48,7 @@ function Found({q}: {q: string}): ReactElement {
 }
 
 export function PlayersPage(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [search, setSearch] = useSearchParams();
   const q = search.get('q')?.trim() ?? '';
   return (

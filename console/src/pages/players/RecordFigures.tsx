@@ -1,7 +1,7 @@
 import type {Reliability} from '@steka/core';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useWords} from '../../i18n/index.ts';
 
 export function reliabilityText(
   {percent, completed, noShows}: Reliability,
@@ -17,7 +17,7 @@ export function RecordFigures({
 }: {
   reliability: Reliability;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <dl className="figures">
       <div>

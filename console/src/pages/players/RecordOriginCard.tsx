@@ -1,17 +1,15 @@
 import {dateName, playerName, type RecordOrigin} from '@steka/core';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.tsx';
 import {Choice} from '../../components/fields.tsx';
-import {ReasonButton} from '../../components/ReasonButton.tsx';
-import {usePreferences} from '../../data/store.ts';
+import {ReasonButton} from '../../components/ReasonDialog.tsx';
+import {useWords} from '../../i18n/index.ts';
 
 /** Nobody is ticked at first: a real newcomer has played nobody else either. */
 function SoleOpponents({
   soleOpponents,
 }: Pick<RecordOrigin, 'soleOpponents'>): ReactElement {
-  const {t} = useTranslation();
-  const {locale} = usePreferences();
+  const {t, locale} = useWords();
   const [ticked, setTicked] = useState<string[]>([]);
   const allIds = soleOpponents.map(({player}) => player.id);
   const playerIds = allIds.filter(id => ticked.includes(id));
@@ -69,7 +67,7 @@ export function RecordOriginCard({
 }: {
   origin: RecordOrigin;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <div className="card stack">
       <dl className="figures">

@@ -1,17 +1,17 @@
 import type {Evidence, StaffReport} from '@steka/core';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {PlayerLink} from '../../components/PlayerLink.tsx';
-import {ReasonButton} from '../../components/ReasonButton.tsx';
+import {ReasonButton} from '../../components/ReasonDialog.tsx';
 import {StateBadge} from '../../components/StateBadge.tsx';
 import {When} from '../../components/When.tsx';
+import {useWords} from '../../i18n/index.ts';
 
 const places = ['card', 'rankings', 'invite', 'blocked', 'comment'] as const;
 const reportedWords = ['displayName', 'note', 'targetText', 'comment'] as const;
 
 function AsItStood({evidence}: {evidence: Evidence}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <dl className="reported">
       {reportedWords.map(
@@ -35,7 +35,7 @@ export function ReportCard({
   /** Further actions. */
   children?: ReactNode;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const matchId = /^match:([\da-f-]{36})$/.exec(report.context)?.[1];
   const place = places.find(name => name === report.context);
   return (

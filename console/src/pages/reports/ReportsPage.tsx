@@ -1,13 +1,13 @@
 import {usePages} from '@steka/client';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Paged} from '../../components/Loaded.tsx';
 import {Page} from '../../components/Page.tsx';
+import {useWords} from '../../i18n/index.ts';
 import {ReportCard} from './ReportCard.tsx';
 
 export function ReportsPage(): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Page title={t('nav.reports.label')} intro={t('reports.intro')}>
       <Paged pages={usePages('staffReports', {})} empty={t('reports.empty')}>
