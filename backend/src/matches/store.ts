@@ -125,6 +125,30 @@ function playersToRecount(before: WholeMatch, update: MatchUpdate): string[] {
   ]);
 }
 
+async function recountAfter(
+  tx: Transaction,
+  changes: Change<WholeMatch | null>[],
+): Promise<void> {
+  const recounts = changes.flatMap(({before, update}) =>
+    before
+      ? playersToRecount(before, update).map(playerId => ({
+          playerId,
+          from:
+            countsInRecord(before) && !countsInRecord(update)
+              ? 0
+              : update.match.startAt,
+        }))
+      : [],
+  );
+  if (recounts.length > 0) {
+    await refreshRecords(
+      tx,
+      distinct(recounts.map(({playerId}) => playerId)),
+      Math.min(...recounts.map(({from}) => from)),
+    );
+  }
+}
+
 /** Those who gained, lost or moved a seat, and a host whose post is new or has a new start. */
 function playersWithNewPlans(
   {before, update}: Change<WholeMatch | null>,
@@ -195,14 +219,7 @@ export async function storeChanges(
     }
   }
   sendNotices(tx, notices);
-  const recount = distinct(
-    changes.flatMap(({before, update}) =>
-      before ? playersToRecount(before, update) : [],
-    ),
-  );
-  if (recount.length > 0) {
-    await refreshRecords(tx, recount);
-  }
+  await recountAfter(tx, changes);
   for (const {before, update} of changes) {
     publishChange(tx, before, update);
   }

@@ -2,7 +2,7 @@ import type {Game, RequestCard} from '@steka/core';
 import {eq, inArray} from 'drizzle-orm';
 import type {Db} from '../platform/index.ts';
 import {players, records, rivalries} from '../tables/index.ts';
-import {currentRecord} from './refresh.ts';
+import {currentRecord, storedRecordColumns} from './refresh.ts';
 import {headToHeadColumns, neverMet, rivalOf} from './rivals.ts';
 
 type AskerFacts = Pick<RequestCard, 'tags' | 'headToHead' | 'average'>;
@@ -17,7 +17,11 @@ export async function loadAskerFacts(
     return [];
   }
   const rows = await db
-    .select({id: players.id, stored: records, headToHead: headToHeadColumns})
+    .select({
+      id: players.id,
+      stored: storedRecordColumns,
+      headToHead: headToHeadColumns,
+    })
     .from(players)
     .leftJoin(records, eq(records.playerId, players.id))
     .leftJoin(rivalries, rivalOf(hostId))

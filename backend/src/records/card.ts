@@ -12,7 +12,7 @@ import type {Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {follows, halls, players, records, rivalries} from '../tables/index.ts';
-import {currentRecord} from './refresh.ts';
+import {currentRecord, storedRecordColumns} from './refresh.ts';
 import {headToHeadColumns, neverMet, rivalOf} from './rivals.ts';
 
 async function withVenue(db: Db, stats: Statistics): Promise<DisciplineStats> {
@@ -41,7 +41,7 @@ export async function loadCard(
     .select({
       player: summaryColumns(players),
       cityId: players.cityId,
-      stored: records,
+      stored: storedRecordColumns,
       headToHead: headToHeadColumns,
       followerId: follows.followerId,
     })

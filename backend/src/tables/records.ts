@@ -1,5 +1,12 @@
-import type {HeadToHead, Honour, PlayerRecord} from '@steka/core';
+import type {
+  HeadToHead,
+  Honour,
+  PlayerCounts,
+  PlayerRecord,
+  RivalCounts,
+} from '@steka/core';
 import {index, integer, jsonb, pgTable, primaryKey} from 'drizzle-orm/pg-core';
+import {instant} from './columns.ts';
 import {playerId} from './players.ts';
 
 /** The latest recount of a player's matches, so that a card is one row to read. None until the first. */
@@ -12,6 +19,9 @@ export const records = pgTable(
     announced: jsonb().$type<Honour[]>().notNull(),
     /** The `recordRulesVersion` that counted it. */
     rulesVersion: integer().notNull().default(1),
+    /** The count of the matches that start before `earlierUntil`, from which the next recount goes on. */
+    earlier: jsonb().$type<PlayerCounts>(),
+    earlierUntil: instant(),
   },
   table => [index().on(table.rulesVersion)],
 );
@@ -27,6 +37,8 @@ export const rivalries = pgTable(
     draws: integer().notNull(),
     losses: integer().notNull(),
     averages: jsonb().$type<HeadToHead['averages']>().notNull().default([]),
+    /** This opponent's part of `records.earlier`. */
+    earlier: jsonb().$type<RivalCounts>(),
   },
   table => [
     primaryKey({columns: [table.playerId, table.opponentId]}),

@@ -1,4 +1,4 @@
-import {hours} from '@steka/core';
+import {days, hours} from '@steka/core';
 import {sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import type {Player} from '../support/index.ts';
@@ -146,4 +146,28 @@ test('a deleted player leaves no card, name or comment, and their opponent’s f
       new RegExp(['Zenobia', ...leavers.map(leaver => leaver.email)].join('|')),
     );
   }
+});
+
+test('a record follows a change to a match of long ago, which it had stopped recounting', async () => {
+  const [anna, friend] = await pair();
+  const id = await play(anna, friend);
+  await friend.call('rateOpponent', {id, stars: 5, comment: 'Good game'});
+  await server.advance(days(60));
+  await play(anna, friend);
+  expect(await card(anna)).toMatchObject({
+    comments: ['Good game'],
+    stats: {pool: {played: 2, streak: 2}},
+  });
+
+  const moderator = await server.moderator();
+  await moderator.call('removeComment', {
+    id,
+    raterId: friend.id,
+    reason: 'Asked for',
+  });
+  expect((await card(anna)).comments).toEqual([]);
+  await play(anna, friend);
+  await decide(moderator, id, {outcome: 'void'});
+  expect((await card(anna)).stats.pool).toMatchObject({played: 2, streak: 2});
+  expect((await anna.call('myRivals')).items).toMatchObject([{wins: 2}]);
 });

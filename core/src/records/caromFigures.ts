@@ -7,82 +7,93 @@ import type {CountedMatch} from './facts.ts';
 
 const trendLength = 20;
 
-type Measured = CountedMatch & {innings: number};
+/** Sums over the games whose innings are known. */
+interface Totals {
+  points: number;
+  opponentPoints: number;
+  innings: number;
+}
 
-/** A season runs from September to August, in hall time. */
-const seasonStart = (year: number): Instant =>
-  fromHallTime(`${year}-09-01`, '00:00');
+interface MeasuredGame {
+  points: number;
+  innings: number;
+  at: Instant;
+}
 
-/** The year in which the season began. */
+interface GameCounts {
+  highRun?: number;
+  measured?: {
+    allTime: Totals;
+    season: Totals & {year: number};
+    best: MeasuredGame;
+    trend: MeasuredGame[];
+  };
+}
+
+export type CaromCounts = Partial<Record<Game, GameCounts>>;
+export type SharedTotals = Partial<Record<Game, Totals>>;
+
+const noTotals: Totals = {points: 0, opponentPoints: 0, innings: 0};
+
+function totalsAfter(totals: Totals = noTotals, match: CountedMatch): Totals {
+  return {
+    points: totals.points + match.score,
+    opponentPoints: totals.opponentPoints + match.opponentScore,
+    innings: totals.innings + (match.innings ?? 0),
+  };
+}
+
+const averageOf = ({points, innings}: Totals | MeasuredGame): string =>
+  average(points, innings);
+
+/** The year in which the season began. It runs from September to August, in hall time. */
 function seasonOf(at: Instant): number {
   const year = new Date(at).getUTCFullYear();
-  return at >= seasonStart(year) ? year : year - 1;
+  return at >= fromHallTime(`${year}-09-01`, '00:00') ? year : year - 1;
 }
 
-function withInnings(matches: CountedMatch[], game: Game): Measured[] {
-  return matches.filter(
-    (match): match is Measured => match.game === game && Boolean(match.innings),
-  );
+/** The season kept is the latest one played, so that a stored count never depends on today. */
+export function countCarom(all: CaromCounts, match: CountedMatch): void {
+  const {score: points, innings, highRun, startAt: at} = match;
+  if (highRun !== null) {
+    const counts = (all[match.game] ??= {});
+    counts.highRun = Math.max(counts.highRun ?? 0, highRun);
+  }
+  if (innings) {
+    const counts = (all[match.game] ??= {});
+    const game = {points, innings, at};
+    const {allTime, season, best = game, trend = []} = counts.measured ?? {};
+    const year = seasonOf(at);
+    counts.measured = {
+      allTime: totalsAfter(allTime, match),
+      season: {
+        ...totalsAfter(season?.year === year ? season : noTotals, match),
+        year,
+      },
+      // Of two games with the same average, the earlier set the record.
+      best: points * best.innings > best.points * innings ? game : best,
+      trend: [...trend, game].slice(-trendLength),
+    };
+  }
 }
 
-function generalAverageOf(
-  matches: Measured[],
-  points: 'score' | 'opponentScore' = 'score',
-): string {
-  const total = (key: typeof points | 'innings') =>
-    matches.reduce((sum, match) => sum + match[key], 0);
-  return average(total(points), total('innings'));
-}
-
-/** Of two games with the same average, the earlier set the record. */
-function bestOf(matches: Measured[]): Measured {
-  return matches.reduce((best, match) =>
-    match.score * best.innings > best.score * match.innings ? match : best,
-  );
-}
-
-function seasonFigures(
-  matches: Measured[],
-  year: number,
-): CaromFigures['season'] {
-  const start = seasonStart(year);
-  return {
-    year,
-    average: generalAverageOf(matches.filter(match => match.startAt >= start)),
-  };
-}
-
-function figuresOf(allMatches: CountedMatch[], game: Game): CaromFigures {
-  const matches = withInnings(allMatches, game);
-  const runs = allMatches.flatMap(match =>
-    match.game === game ? (match.highRun ?? []) : [],
-  );
-  const latest = matches.at(-1);
-  const best = latest && bestOf(matches);
+function figuresOf(game: Game, {highRun, measured}: GameCounts): CaromFigures {
+  const {allTime, season, best, trend = []} = measured ?? {};
   return {
     game,
-    generalAverage: latest ? generalAverageOf(matches) : null,
-    season: latest ? seasonFigures(matches, seasonOf(latest.startAt)) : null,
-    bestAverage: best ? average(best.score, best.innings) : null,
-    bestGame: best
-      ? {points: best.score, innings: best.innings, at: toIso(best.startAt)}
-      : null,
-    highRun: runs.length > 0 ? runs.reduce((a, b) => Math.max(a, b)) : null,
-    trend: matches.slice(-trendLength).map(match => ({
-      at: toIso(match.startAt),
-      average: average(match.score, match.innings),
-    })),
+    generalAverage: allTime ? averageOf(allTime) : null,
+    season: season ? {year: season.year, average: averageOf(season)} : null,
+    bestAverage: best ? averageOf(best) : null,
+    bestGame: best ? {...best, at: toIso(best.at)} : null,
+    highRun: highRun ?? null,
+    trend: trend.map(one => ({at: toIso(one.at), average: averageOf(one)})),
   };
 }
 
-/** Takes matches oldest first. The season is the latest one played, so that a stored count never depends on today. */
-export function caromFiguresOf(matches: CountedMatch[]): CaromFigures[] {
-  return gamesOf('carom')
-    .map(game => figuresOf(matches, game))
-    .filter(
-      ({generalAverage, highRun}) =>
-        generalAverage !== null || highRun !== null,
-    );
+export function caromFiguresOf(all: CaromCounts): CaromFigures[] {
+  return gamesOf('carom').flatMap(game =>
+    all[game] ? figuresOf(game, all[game]) : [],
+  );
 }
 
 /** Leaves out a season that has ended since the count. */
@@ -95,16 +106,22 @@ export function inCurrentSeason(
     : {...figures, season: null};
 }
 
+export function countShared(shared: SharedTotals, match: CountedMatch): void {
+  if (match.innings) {
+    shared[match.game] = totalsAfter(shared[match.game], match);
+  }
+}
+
 /** Both players' general averages over the matches between them. */
-export function sharedAverages(shared: CountedMatch[]): HeadToHead['averages'] {
+export function sharedAverages(shared: SharedTotals): HeadToHead['averages'] {
   return gamesOf('carom').flatMap(game => {
-    const matches = withInnings(shared, game);
-    return matches.length === 0
-      ? []
-      : {
+    const totals = shared[game];
+    return totals
+      ? {
           game,
-          mine: generalAverageOf(matches),
-          theirs: generalAverageOf(matches, 'opponentScore'),
-        };
+          mine: averageOf(totals),
+          theirs: average(totals.opponentPoints, totals.innings),
+        }
+      : [];
   });
 }

@@ -1,10 +1,9 @@
 import {categoriesAbove} from '../terms/categories.ts';
 import {disciplines} from '../terms/games.ts';
 import {badges, titles, type Badge, type Title} from '../terms/players.ts';
-import type {CountedMatch, RecordFacts} from './facts.ts';
-import {countRaters} from './sportsmanship.ts';
-import {inDiscipline} from './statistics.ts';
-import {groupBy, streaksOf, won} from './tallies.ts';
+import type {Counts, PlayerCounts} from './counts.ts';
+import type {CountedMatch} from './facts.ts';
+import {won} from './tallies.ts';
 
 /** The completed matches that each title takes. */
 export const matchesForTitle: Record<Title, number> = {
@@ -21,60 +20,49 @@ export function titleIdxOf(completed: number): number {
 }
 
 /** A run counts over all matches, and also as the card shows it, within pool or carom. */
-function wonRunning(matches: CountedMatch[], wins: number): boolean {
-  return [
-    matches,
-    ...disciplines.map(discipline => inDiscipline(matches, discipline)),
-  ].some(series => streaksOf(series).longest >= wins);
-}
+const runOf = ({streak, pool, carom}: PlayerCounts): number =>
+  Math.max(streak, pool.streak, carom.streak);
 
-function groupSizes(
-  matches: CountedMatch[],
-  key: 'hallId' | 'opponentId',
-): number[] {
-  return [...groupBy(matches, match => match[key]).values()].map(
-    group => group.length,
+const venuesOf = ({pool, carom}: PlayerCounts) => [
+  ...pool.venues,
+  ...carom.venues,
+];
+
+const wonRace = (match: CountedMatch): boolean =>
+  match.targetKind === 'race' && won(match);
+
+/** Each is asked after every match, with that match counted, until it says yes. */
+const earned: Record<Badge, (match: CountedMatch, counts: Counts) => boolean> =
+  {
+    firstMatch: () => true,
+    firstWin: won,
+    hatTrick: (_, {player}) => runOf(player) >= 3,
+    onFire: (_, {player}) => runOf(player) >= 7,
+    whitewash: race =>
+      wonRace(race) && race.score >= 5 && race.opponentScore === 0,
+    decider: race => wonRace(race) && race.opponentScore === race.score - 1,
+    allRounder: (_, {player}) =>
+      disciplines.every(discipline => player[discipline].tally.played > 0),
+    oneAnInning: ({game, score, innings}) =>
+      game === '3cushion' && innings !== null && score >= innings,
+    explorer: (_, {player}) =>
+      new Set(venuesOf(player).map(({hallId}) => hallId)).size >= 5,
+    homeTable: ({hallId}, {player}) =>
+      venuesOf(player)
+        .filter(venue => venue.hallId === hallId)
+        .reduce((sum, {played}) => sum + played, 0) >= 10,
+    goodHost: (_, {player}) => player.hosted >= 10,
+    rivalry: ({opponentId}, {rivals}) =>
+      (rivals[opponentId]?.tally.played ?? 0) >= 5,
+    goodSport: (_, {player}) => player.ratings.taggers >= 5,
+    giantKiller: match =>
+      won(match) &&
+      categoriesAbove(match.opponentCategory, match.category) >= 2,
+  };
+
+export function badgesAfter(match: CountedMatch, counts: Counts): Badge[] {
+  return badges.filter(
+    badge =>
+      counts.player.badges.includes(badge) || earned[badge](match, counts),
   );
-}
-
-const wonRaces = (matches: CountedMatch[]): CountedMatch[] =>
-  matches.filter(match => match.targetKind === 'race' && won(match));
-
-const earned: Record<Badge, (facts: RecordFacts) => boolean> = {
-  firstMatch: ({matches}) => matches.length > 0,
-  firstWin: ({matches}) => matches.some(won),
-  hatTrick: ({matches}) => wonRunning(matches, 3),
-  onFire: ({matches}) => wonRunning(matches, 7),
-  whitewash: ({matches}) =>
-    wonRaces(matches).some(race => race.score >= 5 && race.opponentScore === 0),
-  decider: ({matches}) =>
-    wonRaces(matches).some(race => race.opponentScore === race.score - 1),
-  allRounder: ({matches}) =>
-    disciplines.every(
-      discipline => inDiscipline(matches, discipline).length > 0,
-    ),
-  oneAnInning: ({matches}) =>
-    matches.some(
-      ({game, score, innings}) =>
-        game === '3cushion' && innings !== null && score >= innings,
-    ),
-  explorer: ({matches}) => groupSizes(matches, 'hallId').length >= 5,
-  homeTable: ({matches}) =>
-    groupSizes(matches, 'hallId').some(size => size >= 10),
-  goodHost: ({matches}) => matches.filter(match => match.hosted).length >= 10,
-  rivalry: ({matches}) =>
-    groupSizes(matches, 'opponentId').some(size => size >= 5),
-  goodSport: ({ratings}) =>
-    countRaters(ratings.filter(rating => rating.tags.length > 0)) >= 5,
-  giantKiller: ({matches}) =>
-    matches.some(
-      match =>
-        won(match) &&
-        categoriesAbove(match.opponentCategory, match.category) >= 2,
-    ),
-};
-
-/** Takes matches oldest first. */
-export function badgesOf(facts: RecordFacts): Badge[] {
-  return badges.filter(badge => earned[badge](facts));
 }

@@ -1,7 +1,13 @@
 export * from './badgeDescriptions.ts';
 export {inCurrentSeason} from './caromFigures.ts';
+export {
+  completedOf,
+  headToHeadOf,
+  type PlayerCounts,
+  type RivalCounts,
+} from './counts.ts';
 export type * from './facts.ts';
 export {matchesForTitle} from './honours.ts';
 export * from './record.ts';
 export type {Statistics} from './statistics.ts';
-export {headToHeads, winRateOf} from './tallies.ts';
+export {winRateOf} from './tallies.ts';

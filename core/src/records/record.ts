@@ -2,8 +2,10 @@ import type {PlayerCard} from '../contract/players.ts';
 import type {Discipline} from '../terms/games.ts';
 import type {NewNotice} from '../terms/notices.ts';
 import {titles} from '../terms/players.ts';
+import {days, type Instant} from '../time/durations.ts';
+import {completedOf, countMatch, noCounts, type Counts} from './counts.ts';
 import type {RecordFacts} from './facts.ts';
-import {badgesOf, titleIdxOf} from './honours.ts';
+import {badgesAfter, titleIdxOf} from './honours.ts';
 import {sportsmanshipOf, type Sportsmanship} from './sportsmanship.ts';
 import {statisticsOf, type Statistics} from './statistics.ts';
 
@@ -13,31 +15,78 @@ export interface PlayerRecord
   stats: Record<Discipline, Statistics>;
 }
 
-/** Raise it with any change to what is counted, and the server recounts the stored records. */
-export const recordRulesVersion = 2;
+/** Raise it with any change to what is counted or to the stored counts, and the server recounts the stored records. */
+export const recordRulesVersion = 3;
 
-/** A plain recount, so a correction or a void needs no undoing. */
-export function recordOf(facts: RecordFacts): PlayerRecord {
+/** Ratings and late confirmations mostly come for matches within both. */
+const recent = {period: days(21), matches: 20};
+
+/** The count of the matches that start before `until`. It stands for as long as none of them changes. */
+export interface EarlierCounts extends Counts {
+  until: Instant;
+}
+
+export function countOn(
+  {player, rivals}: Counts,
+  {matches, ratings}: RecordFacts,
+): Counts {
+  const counts = JSON.parse(JSON.stringify({player, rivals})) as Counts;
+  const ratingOf = new Map(ratings.map(rating => [rating.matchId, rating]));
   // The order of History, so that the streak is the one that can be read there.
-  const matches = [...facts.matches].sort(
+  const inOrder = [...matches].sort(
     (a, b) =>
       a.startAt - b.startAt ||
       a.createdAt - b.createdAt ||
       (a.matchId < b.matchId ? -1 : 1),
   );
-  const counted = new Set(matches.map(match => match.matchId));
-  const ratings = facts.ratings.filter(rating => counted.has(rating.matchId));
+  for (const match of inOrder) {
+    countMatch(counts, match, ratingOf.get(match.matchId));
+    counts.player.badges = badgesAfter(match, counts);
+  }
+  return counts;
+}
+
+/**
+ * Counts the matches that `earlier` leaves out, so a correction or a void among them needs no undoing.
+ * It gives the whole count, and the one to start from next time.
+ */
+export function recount(
+  earlier: EarlierCounts | null,
+  {matches, ratings}: RecordFacts,
+  now: Instant,
+): {whole: Counts; earlier: EarlierCounts} {
+  const starts = matches.map(({startAt}) => startAt).sort((a, b) => b - a);
+  const until = Math.max(
+    earlier?.until ?? 0,
+    now - recent.period,
+    starts[recent.matches - 1] ?? 0,
+  );
+  const settled = countOn(earlier ?? noCounts(), {
+    matches: matches.filter(({startAt}) => startAt < until),
+    ratings,
+  });
+  const whole = countOn(settled, {
+    matches: matches.filter(({startAt}) => startAt >= until),
+    ratings,
+  });
+  return {whole, earlier: {...settled, until}};
+}
+
+export function recordFrom({player}: Counts): PlayerRecord {
   return {
-    titleIdx: titleIdxOf(matches.length),
-    badges: badgesOf({matches, ratings}),
-    opponents: new Set(matches.map(match => match.opponentId)).size,
-    ...sportsmanshipOf(ratings),
+    titleIdx: titleIdxOf(completedOf(player)),
+    badges: player.badges,
+    opponents: player.opponents,
+    ...sportsmanshipOf(player.ratings),
     stats: {
-      pool: statisticsOf(matches, 'pool'),
-      carom: statisticsOf(matches, 'carom'),
+      pool: statisticsOf(player.pool, 'pool'),
+      carom: statisticsOf(player.carom, 'carom'),
     },
   };
 }
+
+export const recordOf = (facts: RecordFacts): PlayerRecord =>
+  recordFrom(countOn(noCounts(), facts));
 
 export type Honour = Pick<NewNotice, 'kind' | 'detail'>;
 

@@ -1,57 +1,82 @@
+// Each opponent has one voice in the tags, the stars and the comments, however often they rated.
 import type {PlayerCard, TagCounts} from '../contract/players.ts';
-import {tags} from '../terms/players.ts';
+import type {Tag} from '../terms/players.ts';
 import type {ReceivedRating} from './facts.ts';
 
 const ratersForStars = 3;
 const commentsShown = 5;
+/** More than are shown, since equal ones show once. */
+const commentsKept = 25;
 
 export type Sportsmanship = Pick<PlayerCard, 'tags' | 'stars' | 'comments'>;
 
-/** Takes ratings newest first, and keeps that order. */
-function latestOfEachRater(ratings: ReceivedRating[]): ReceivedRating[] {
-  const latest = new Map<string, ReceivedRating>();
-  for (const rating of ratings) {
-    latest.set(rating.raterId, latest.get(rating.raterId) ?? rating);
-  }
-  return [...latest.values()];
+type Dated = Pick<ReceivedRating, 'ratedAt' | 'matchId'>;
+
+/** What one opponent has said. */
+export interface Voice {
+  tags: Tag[];
+  latest: (Dated & {stars: number}) | null;
 }
 
-export function countRaters(ratings: ReceivedRating[]): number {
-  return new Set(ratings.map(rating => rating.raterId)).size;
+export interface RatingCounts {
+  tags: TagCounts;
+  taggers: number;
+  raters: number;
+  stars: number;
+  /** Newest first. */
+  comments: (Dated & {raterId: string; text: string})[];
 }
 
-function tagCountsOf(ratings: ReceivedRating[]): TagCounts {
-  const counts: TagCounts = {};
-  for (const tag of tags) {
-    const raters = countRaters(
-      ratings.filter(rating => rating.tags.includes(tag)),
-    );
-    if (raters > 0) {
-      counts[tag] = raters;
+export const noRatingCounts = (): RatingCounts => ({
+  tags: {},
+  taggers: 0,
+  raters: 0,
+  stars: 0,
+  comments: [],
+});
+
+const newestFirst = (a: Dated, b: Dated): number =>
+  b.ratedAt - a.ratedAt || (a.matchId < b.matchId ? 1 : -1);
+
+export function countRating(
+  counts: RatingCounts,
+  voice: Voice,
+  rating: ReceivedRating,
+): void {
+  const {ratedAt, matchId, raterId, stars, comment: text} = rating;
+  counts.taggers += Number(voice.tags.length === 0 && rating.tags.length > 0);
+  for (const tag of rating.tags) {
+    if (!voice.tags.includes(tag)) {
+      voice.tags.push(tag);
+      counts.tags[tag] = (counts.tags[tag] ?? 0) + 1;
     }
   }
-  return counts;
+  if (!rating.revealed) {
+    return;
+  }
+  if (!voice.latest || newestFirst(rating, voice.latest) < 0) {
+    counts.raters += Number(!voice.latest);
+    counts.stars += stars - (voice.latest?.stars ?? 0);
+    voice.latest = {ratedAt, matchId, stars};
+  }
+  if (text) {
+    const all = [...counts.comments, {ratedAt, matchId, raterId, text}];
+    const own = all.sort(newestFirst).find(one => one.raterId === raterId);
+    counts.comments = all
+      .filter(one => one.raterId !== raterId || one === own)
+      .slice(0, commentsKept);
+  }
 }
 
-function starsOf(revealed: ReceivedRating[]): number | null {
-  const latest = latestOfEachRater(revealed);
-  const total = latest.reduce((sum, rating) => sum + rating.stars, 0);
-  return latest.length < ratersForStars
-    ? null
-    : Math.round((total * 10) / latest.length) / 10;
-}
-
-/** Each opponent has one voice in the tags, the stars and the comments, however often they rated. */
-export function sportsmanshipOf(ratings: ReceivedRating[]): Sportsmanship {
-  const revealed = ratings
-    .filter(rating => rating.revealed)
-    .sort((a, b) => b.ratedAt - a.ratedAt || (a.matchId < b.matchId ? 1 : -1));
-  const comments = latestOfEachRater(
-    revealed.filter(rating => rating.comment),
-  ).flatMap(rating => rating.comment ?? []);
+export function sportsmanshipOf(counts: RatingCounts): Sportsmanship {
+  const {tags, raters, stars, comments} = counts;
   return {
-    tags: tagCountsOf(ratings),
-    stars: starsOf(revealed),
-    comments: [...new Set(comments)].slice(0, commentsShown),
+    tags,
+    stars:
+      raters < ratersForStars ? null : Math.round((stars * 10) / raters) / 10,
+    comments: [...new Set(comments.map(({text}) => text))].slice(
+      0,
+      commentsShown,
+    ),
   };
 }

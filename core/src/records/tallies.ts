@@ -1,63 +1,26 @@
-import type {HeadToHead, Tally} from '../contract/players.ts';
-import {sharedAverages} from './caromFigures.ts';
+import type {Tally} from '../contract/players.ts';
 import type {CountedMatch} from './facts.ts';
 
 export const won = (match: CountedMatch): boolean => match.outcome === 'win';
 
-/** Hermes has no `Map.groupBy`. Each group keeps the order of `items`. */
-export function groupBy<Item, Key>(
-  items: Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    group.push(item);
-    groups.set(keyOf(item), group);
-  }
-  return groups;
-}
+export const noTally: Tally = {played: 0, wins: 0, draws: 0};
 
-export function tallyOf(matches: CountedMatch[]): Tally {
+export function tallyAfter(
+  {played, wins, draws}: Tally = noTally,
+  match: CountedMatch,
+): Tally {
   return {
-    played: matches.length,
-    wins: matches.filter(won).length,
-    draws: matches.filter(match => match.outcome === 'draw').length,
+    played: played + 1,
+    wins: wins + Number(won(match)),
+    draws: draws + Number(match.outcome === 'draw'),
   };
 }
+
+/** A draw ends a streak as a loss does. */
+export const streakAfter = (streak: number, match: CountedMatch): number =>
+  won(match) ? streak + 1 : 0;
 
 /** A whole percentage; null with nothing played. */
 export function winRateOf({played, wins}: Tally): number | null {
   return played === 0 ? null : Math.round((wins * 100) / played);
-}
-
-/** Takes matches oldest first. A draw ends a streak as a loss does. */
-export function streaksOf(matches: CountedMatch[]): {
-  current: number;
-  longest: number;
-} {
-  let current = 0;
-  let longest = 0;
-  for (const match of matches) {
-    current = won(match) ? current + 1 : 0;
-    longest = Math.max(longest, current);
-  }
-  return {current, longest};
-}
-
-export function headToHeads(
-  matches: CountedMatch[],
-): (HeadToHead & {opponentId: string})[] {
-  return [...groupBy(matches, match => match.opponentId)].map(
-    ([opponentId, shared]) => {
-      const {played, wins, draws} = tallyOf(shared);
-      return {
-        opponentId,
-        wins,
-        draws,
-        losses: played - wins - draws,
-        averages: sharedAverages(shared),
-      };
-    },
-  );
 }

@@ -1,8 +1,11 @@
 import {
+  countOn,
+  headToHeadOf,
   recordOf,
   type CountedMatch,
   type ReceivedRating,
 } from '../../src/index.ts';
+import {noCounts} from '../../src/records/counts.ts';
 
 export type Changes = Partial<CountedMatch>;
 
@@ -39,6 +42,10 @@ export const times = (count: number, change: Changes = win): Changes[] =>
   Array(count).fill(change);
 export const recordAfter = (...changes: Changes[]) =>
   recordOf({matches: history(...changes), ratings: []});
+export const headToHeads = (matches: CountedMatch[]) =>
+  Object.entries(countOn(noCounts(), {matches, ratings: []}).rivals).map(
+    ([opponentId, rival]) => ({opponentId, ...headToHeadOf(rival)}),
+  );
 
 /** Each rating belongs to a counted match of its own, the later ones rated later. */
 export function rated(...changes: Partial<ReceivedRating>[]) {

@@ -1,6 +1,16 @@
 import * as fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {categories, games, recordOf, tags} from '../../src/index.ts';
+import {
+  categories,
+  countOn,
+  days,
+  games,
+  recordOf,
+  recount,
+  tags,
+  type EarlierCounts,
+} from '../../src/index.ts';
+import {noCounts} from '../../src/records/counts.ts';
 import {history, loss} from './histories.ts';
 
 describe('for any history', () => {
@@ -51,6 +61,30 @@ describe('for any history', () => {
             ratings: ratings.toReversed(),
           }),
         ).toEqual(recordOf({matches, ratings}));
+      }),
+      settings,
+    );
+  });
+
+  test('a count that is carried on, day after day, equals one made at once', async () => {
+    await fc.assert(
+      fc.property(anyFacts, ({matches, ratings}) => {
+        const spread = matches.map(match => ({
+          ...match,
+          startAt: days(5 * match.startAt),
+        }));
+        let earlier: EarlierCounts | null = null;
+        for (let now = 0; now <= days(100); now += days(10)) {
+          const played = spread.filter(({startAt}) => startAt <= now);
+          const later = played.filter(
+            ({startAt}) => startAt >= (earlier?.until ?? 0),
+          );
+          const carried = recount(earlier, {matches: later, ratings}, now);
+          expect(carried.whole).toEqual(
+            countOn(noCounts(), {matches: played, ratings}),
+          );
+          earlier = carried.earlier;
+        }
       }),
       settings,
     );

@@ -6,6 +6,7 @@ import {carom, draw, loss, rated, recordAfter, times} from './histories.ts';
 /** What each version counted. The line of a released version never changes: raise the version and add one. */
 const fingerprints: Record<number, string> = {
   2: 'c788076b8c7e',
+  3: 'c788076b8c7e',
 };
 
 test('the rules of the record do not change without a new version', () => {

@@ -1,8 +1,9 @@
 import {describe, expect, test} from 'vitest';
-import {average, headToHeads, scoreRefusal} from '../../src/index.ts';
+import {average, scoreRefusal} from '../../src/index.ts';
 import {
   carom,
   draw,
+  headToHeads,
   history,
   loss,
   recordAfter,
