@@ -48,12 +48,16 @@ const unseen = (value: SQLWrapper, type: string): SQL =>
 const term = (name: keyof Terms, type = 'text'): SQL =>
   unseen(sql.placeholder(name), type);
 
+/** A join would compare each post with every hall. */
+const ofHall = (column: string, id: SQL): SQL =>
+  sql`(select ${sql.raw(column)} from halls where id = ${id})`;
+
 const conditions = {
   discipline: sql`m.discipline = ${term('discipline')}`,
   game: sql`m.game = ${term('game')}`,
   city: sql`m.city_id = ${term('cityId')}`,
   hall: sql`m.hall_id = ${term('hallId', 'uuid')}`,
-  hallCity: sql`h.city_id = ${term('cityId')}`,
+  hallCity: sql`${ofHall('city_id', term('hallId', 'uuid'))} = ${term('cityId')}`,
   category: sql`p.category = ${term('category')}`,
   range: sql`${term('categories', 'text[]')} @> array[p.category]`,
   day: sql`m.feed_rank >= ${term('lowestRank', 'bigint')} and m.feed_rank < ${term('dayEnd', 'bigint')}
@@ -95,9 +99,9 @@ export function feedQuery(terms: Terms): SQL {
     sql`coalesce(m.live_until, m.start_at) > ${term('now', 'bigint')}`,
     ...conditionsOf(terms).map(name => conditions[name]),
   ];
-  return sql`select m.id, m.feed_rank as rank, concat_ws(' ', m.xmin, p.xmin, h.xmin) as version,
+  return sql`select m.id, m.feed_rank as rank, concat_ws(' ', m.xmin, p.xmin, ${ofHall('xmin', sql`m.hall_id`)}) as version,
       m.id = any(array(select match_id from join_requests where player_id = ${viewer} and state = 'pending')) as asked
-    from matches m join players p on p.id = m.host_id join halls h on h.id = m.hall_id
+    from matches m join players p on p.id = m.host_id
     where m.state = 'open' and m.mode <> 'direct' and not m.host_booked and ${sql.join(filters, sql` and `)}
     order by m.feed_rank, m.id limit ${unseen(sql.raw(String(limits.pageSize + 1)), 'int')}`;
 }
@@ -110,7 +114,8 @@ const statements = new Map<
 function readRows(db: Db, terms: Terms): Promise<FeedRow[]> {
   const name = `feed_${conditionsOf(terms).join('_')}`;
   const statement =
-    statements.get(name) ?? prepared<Terms, FeedRow>(name, feedQuery(terms));
+    statements.get(name) ??
+    prepared<Terms, FeedRow>(name, feedQuery(terms), {quick: true});
   statements.set(name, statement);
   return statement(db, terms);
 }

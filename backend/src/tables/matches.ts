@@ -85,6 +85,9 @@ export const matches = pgTable(
     index('matches_feed_by_city')
       .on(table.cityId, table.discipline, table.feedRank, table.id)
       .where(inFeed),
+    index('matches_feed_by_city_alone')
+      .on(table.cityId, table.feedRank, table.id)
+      .where(inFeed),
     index('matches_feed_by_game')
       .on(table.cityId, table.game, table.feedRank, table.id)
       .where(inFeed),

@@ -16,6 +16,8 @@ export interface Db extends PgDatabase<Rows> {
     name: string;
     text: string;
     values: unknown[];
+    /** Outside a transaction, it may share a connection with others of its kind, which then wait for it. */
+    quick?: boolean;
   }): Promise<Result<unknown>>;
 }
 export type EngineName = 'embedded' | 'postgres';

@@ -1,4 +1,5 @@
 // Both engines speak PostgreSQL's protocol, so one driver serves both.
+import DataLoader from 'dataloader';
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import {dialectOptions, type Db, type Engine} from './engine.ts';
@@ -14,10 +15,10 @@ export type Query = (
   values?: unknown[],
 ) => Promise<pg.QueryResult>;
 
-export const dbOver = (query: Query): Db =>
+export const dbOver = (query: Query, send: Db['send'] = query): Db =>
   Object.assign(
     drizzle({client: {query} as pg.Client, ...dialectOptions}) as unknown as Db,
-    {send: statement => query(statement)} satisfies Pick<Db, 'send'>,
+    {send},
   );
 
 export interface Pool extends Pick<Engine, 'db' | 'transaction' | 'close'> {
@@ -87,9 +88,20 @@ export function openPool(config: pg.PoolConfig): Pool {
     }
   }
 
+  const alone: Query = (statement, values) =>
+    withConnection(({query}) => query(statement, values));
+  // Waking the database costs as much as a quick statement, so those of one turn of the event loop share a packet.
+  const together = new DataLoader<pg.QueryConfig, pg.QueryResult>(
+    statements =>
+      withConnection(({query}) =>
+        Promise.all(statements.map(one => query(one).catch(error => error))),
+      ),
+    {cache: false, maxBatchSize: 8, batchScheduleFn: setImmediate},
+  );
+
   return {
-    db: dbOver((statement, values) =>
-      withConnection(({query}) => query(statement, values)),
+    db: dbOver(alone, statement =>
+      statement.quick ? together.load(statement) : alone(statement),
     ),
     transaction: run => withConnection(handle => inTransaction(handle, run)),
     limitWaits: ms => (longestWait = ms),

@@ -24,6 +24,7 @@ export function builtOnce<Built>(build: (db: Db) => Built): (db: Db) => Built {
 export function prepared<Params extends object, Row>(
   name: string,
   statement: SQLWrapper | ((db: Db) => SQLWrapper),
+  {quick = false} = {},
 ): (db: Db, params: Params) => Promise<Row[]> {
   if (name.length > longestName) {
     throw new Error(`The statement name ${name} is too long`);
@@ -38,7 +39,7 @@ export function prepared<Params extends object, Row>(
       query.params,
       params as Record<string, unknown>,
     );
-    const {rows} = await db.send({name, text: query.sql, values});
+    const {rows} = await db.send({name, text: query.sql, values, quick});
     return rows as Row[];
   };
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "matches_feed_by_city_alone" ON "matches" USING btree ("city_id","feed_rank","id") WHERE state = 'open' and mode <> 'direct';
