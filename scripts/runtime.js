@@ -94,3 +94,16 @@ export async function requireCurrentNode() {
   );
   process.exit(code ?? 128 + constants.signals[signal]);
 }
+
+/** Left alone, V8 lets the heap grow with the machine's memory, to several times what the server needs. */
+const smallHeap = ['--max-semi-space-size=4', '--heap-growing-percent=30'];
+
+/** Turns this process into the bundled `steka`, with the same arguments. Nothing that it had loaded stays in memory. */
+export function becomeServer() {
+  const {execPath, argv, env} = process;
+  const steka = join(root, 'scripts/steka.js');
+  process.execve?.(execPath, [execPath, ...smallHeap, steka, ...argv.slice(2)], {
+    ...env,
+    ...(parentWatch && {STEKA_RELAUNCHED: '1'}),
+  });
+}

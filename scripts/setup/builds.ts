@@ -16,18 +16,22 @@ export function fingerprint(folder: string, patterns: string[]): string {
   return hash.digest('hex');
 }
 
-function buildIfStale(workspace: string): void {
+function buildIfStale(
+  workspace: string,
+  command: [string, ...string[]] = ['vite', 'build', '--logLevel', 'warn'],
+): void {
   const stamp = join(root, workspace, 'dist/.built-from');
   const sources = fingerprint(root, [
     'package-lock.json',
     '{core,client}/src/**',
+    'scripts/setup/bundle.ts',
     `${workspace}/*`,
     `${workspace}/{src,web,public}/**`,
   ]);
   if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
     runStep(
       `Building the ${workspace}`,
-      ['vite', 'build', '--logLevel', 'warn'],
+      command,
       join(root, workspace),
     );
     writeFileSync(stamp, sources);
@@ -38,4 +42,9 @@ function buildIfStale(workspace: string): void {
 export function buildPages(): void {
   buildIfStale('app');
   buildIfStale('console');
+}
+
+/** The bundle needs no TypeScript compiler in memory, and starts sooner. */
+export function buildServer(): void {
+  buildIfStale('backend', [process.execPath, join(root, 'scripts/setup/bundle.ts')]);
 }

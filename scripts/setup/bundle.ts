@@ -25,3 +25,8 @@ export async function bundleServer(outdir: string): Promise<void> {
     logLevel: 'warning',
   });
 }
+
+if (import.meta.main) {
+  // As deep as src/, so the paths to the migrations and the pages hold in both.
+  await bundleServer('backend/dist');
+}

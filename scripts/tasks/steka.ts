@@ -1,12 +1,15 @@
 import {join} from 'node:path';
-import {root} from '../runtime.js';
-import {buildPages} from '../setup/builds.ts';
+import {becomeServer, root} from '../runtime.js';
+import {buildPages, buildServer} from '../setup/builds.ts';
 
-if (process.argv[2] === 'serve') {
-  buildPages();
-}
 // A checkout has one data folder, wherever in it the command is typed.
 process.env.DATA_DIR ||= join(root, 'data');
 // npm moves to the repository's root, but file names are meant from where the command was typed.
 process.chdir(process.env.INIT_CWD ?? '.');
-await import('../../backend/src/cli.ts');
+if (process.argv[2] === 'serve') {
+  buildPages();
+  buildServer();
+  becomeServer();
+} else {
+  await import('../../backend/src/cli.ts');
+}

@@ -62,6 +62,16 @@ test("file names are the caller's, and the exit code is the command's", () => {
   expect(steka(['restore', 'missing.gz']).status).toBe(1);
 });
 
+test('`npm start` serves the data folder, and stops once npm is killed', async () => {
+  const {child, url} = await serve(['npm', 'start', '-s'], {
+    DATA_DIR: join(folder, 'data'),
+  });
+  expect((await new Client(url).call('halls')).items).toHaveLength(137);
+  child.kill('SIGKILL');
+  await once(child.stdout, 'close');
+  await expect(fetch(url)).rejects.toThrow('fetch failed');
+});
+
 test('the demo is lively, leaves real data alone, and is gone once npm is killed', async () => {
   const [TMPDIR, DATA_DIR] = [join(folder, 'tmp'), join(folder, 'real')];
   fs.mkdirSync(TMPDIR);
