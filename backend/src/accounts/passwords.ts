@@ -1,19 +1,15 @@
 import {hash, verify} from '@node-rs/argon2';
-import {enforce} from '@steka/core';
-import pLimit from 'p-limit';
 import {newToken} from '../platform/index.ts';
+import {Turns} from '../platform/turns.ts';
 
 /** Keyboards differ in whether they send an accented letter as one code point or two. */
 const normal = (password: string): string => password.normalize('NFKC');
 
 /** Node has four threads for such work, and serving a file needs one too. */
-const hashing = pLimit(2);
-const mostWaiting = 200;
+const hashing = new Turns(2);
 
-async function queued<Value>(run: () => Promise<Value>): Promise<Value> {
-  enforce(hashing.pendingCount >= mostWaiting ? 'tooFast' : null);
-  return hashing(run);
-}
+const queued = <Value>(run: () => Promise<Value>): Promise<Value> =>
+  hashing.take('everyone', run);
 
 export const hashPassword = (password: string): Promise<string> =>
   queued(() => hash(normal(password)));

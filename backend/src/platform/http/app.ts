@@ -8,6 +8,7 @@ import {log} from '../log.ts';
 import type {Caller, Callers} from '../sessions.ts';
 import {publicUrlOf} from '../settings.ts';
 import type {Store} from '../store.ts';
+import {Turns} from '../turns.ts';
 import {addressOf} from './address.ts';
 import {answerError, sendJson} from './answers.ts';
 import {bodyOf, paramsOf, queryOf} from './input.ts';
@@ -45,6 +46,7 @@ function handlerOf(
   store: Store,
   callers: Callers,
   readLimit: ReadLimit,
+  slowWrites: Turns,
 ): RequestHandler {
   const {endpoint} = route;
   return async (request, response) => {
@@ -55,11 +57,11 @@ function handlerOf(
     if (route.kind === 'read') {
       const now = store.clock();
       const kind = caller ? 'player' : 'guest';
-      await readLimit.spend(endpoint, kind, caller?.id ?? address(), now);
       if (endpoint === api.health) {
         store.engine.requireRoom?.();
       }
-      const answer = await route.answer({
+      const key = caller?.id ?? address();
+      const answer = await readLimit.spend(endpoint, kind, key, now, () => route.answer({
         db: store.db,
         now,
         caller,
@@ -67,7 +69,7 @@ function handlerOf(
         query: queryOf(request, endpoint) as never,
         publicUrl: publicUrlOf(store.settings),
         canMail: store.canMail,
-      });
+      }));
       sendJson(
         response,
         200,
@@ -77,7 +79,9 @@ function handlerOf(
       const body = (await bodyOf(request, response, endpoint)) as never;
       const input = {caller, params, body, address: address()};
       const key = request.get('Idempotency-Key');
-      sendJson(response, 200, await runWrite(store, route, input, key));
+      const run = () => runWrite(store, route, input, key);
+      const slow = route.kind === 'slowWrite';
+      sendJson(response, 200, await (slow ? slowWrites.take(input.address, run) : run()));
     }
   };
 }
@@ -113,6 +117,8 @@ export function createApp(
     app.use(logRequest);
   }
   const readLimit = new ReadLimit();
+  // By address, so that a burst from one fills neither the line for hashing nor the one for the database.
+  const slowWrites = new Turns(2);
   // Fixed paths come first, so that `/halls/:id` never takes `/halls/export`.
   for (const route of routes.toSorted(
     (a, b) => paramCount(a) - paramCount(b),
@@ -120,7 +126,7 @@ export function createApp(
     const {method, path} = route.endpoint;
     app[method.toLowerCase() as Lowercase<typeof method>](
       apiBase + path,
-      handlerOf(route, store, callers, readLimit),
+      handlerOf(route, store, callers, readLimit, slowWrites),
     );
   }
   let openApi: string | undefined;
