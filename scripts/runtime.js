@@ -102,8 +102,12 @@ const smallHeap = ['--max-semi-space-size=4', '--heap-growing-percent=30'];
 export function becomeServer() {
   const {execPath, argv, env} = process;
   const steka = join(root, 'scripts/steka.js');
-  process.execve?.(execPath, [execPath, ...smallHeap, steka, ...argv.slice(2)], {
-    ...env,
-    ...(parentWatch && {STEKA_RELAUNCHED: '1'}),
-  });
+  process.execve?.(
+    execPath,
+    [execPath, ...smallHeap, steka, ...argv.slice(2)],
+    {
+      ...env,
+      ...(parentWatch && {STEKA_RELAUNCHED: '1'}),
+    },
+  );
 }

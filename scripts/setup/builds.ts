@@ -29,11 +29,7 @@ function buildIfStale(
     `${workspace}/{src,web,public}/**`,
   ]);
   if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
-    runStep(
-      `Building the ${workspace}`,
-      command,
-      join(root, workspace),
-    );
+    runStep(`Building the ${workspace}`, command, join(root, workspace));
     writeFileSync(stamp, sources);
   }
 }
@@ -46,5 +42,8 @@ export function buildPages(): void {
 
 /** The bundle needs no TypeScript compiler in memory, and starts sooner. */
 export function buildServer(): void {
-  buildIfStale('backend', [process.execPath, join(root, 'scripts/setup/bundle.ts')]);
+  buildIfStale('backend', [
+    process.execPath,
+    join(root, 'scripts/setup/bundle.ts'),
+  ]);
 }

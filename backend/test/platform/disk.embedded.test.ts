@@ -77,7 +77,9 @@ test('dead rows are vacuumed and the log is checkpointed, unasked', async () => 
 test('the database’s thread keeps no answer, and so can give more than its heap holds', async () => {
   const {db} = await open();
   for (let megabytes = 0; megabytes < 160; megabytes += 10) {
-    const {rows} = await db.execute(sql`select repeat('steka', 2000) from scratch`);
+    const {rows} = await db.execute(
+      sql`select repeat('steka', 2000) from scratch`,
+    );
     expect(rows).toHaveLength(1000);
   }
 });

@@ -34,8 +34,11 @@ test('a full line refuses, holds up no other line, and has room again after fail
 
 test('hashing and checking passwords share one line, of 2 at work and 200 waiting', async () => {
   // Made with Argon2's least memory and time, so that checking it costs nothing.
-  const cheapHash = '$argon2id$v=19$m=8,t=1,p=1$uApS1AIXmpglCp9rKynv1w$yPTTMRqEvhcJeHY7UzqNHuyEbrXRsArXgUE8WxZVq6U';
-  const checks = Array.from({length: 202}, () => isPassword(cheapHash, 'right'));
+  const cheapHash =
+    '$argon2id$v=19$m=8,t=1,p=1$uApS1AIXmpglCp9rKynv1w$yPTTMRqEvhcJeHY7UzqNHuyEbrXRsArXgUE8WxZVq6U';
+  const checks = Array.from({length: 202}, () =>
+    isPassword(cheapHash, 'right'),
+  );
   await expect(hashPassword('one too many')).rejects.toThrow('tooFast');
   expect(new Set(await Promise.all(checks))).toEqual(new Set([true]));
   expect(await isPassword(await hashPassword('next'), 'next')).toBe(true);

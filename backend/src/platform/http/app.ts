@@ -61,15 +61,17 @@ function handlerOf(
         store.engine.requireRoom?.();
       }
       const key = caller?.id ?? address();
-      const answer = await readLimit.spend(endpoint, kind, key, now, () => route.answer({
-        db: store.db,
-        now,
-        caller,
-        params,
-        query: queryOf(request, endpoint) as never,
-        publicUrl: publicUrlOf(store.settings),
-        canMail: store.canMail,
-      }));
+      const answer = await readLimit.spend(endpoint, kind, key, now, () =>
+        route.answer({
+          db: store.db,
+          now,
+          caller,
+          params,
+          query: queryOf(request, endpoint) as never,
+          publicUrl: publicUrlOf(store.settings),
+          canMail: store.canMail,
+        }),
+      );
       sendJson(
         response,
         200,
@@ -81,7 +83,11 @@ function handlerOf(
       const key = request.get('Idempotency-Key');
       const run = () => runWrite(store, route, input, key);
       const slow = route.kind === 'slowWrite';
-      sendJson(response, 200, await (slow ? slowWrites.take(input.address, run) : run()));
+      sendJson(
+        response,
+        200,
+        await (slow ? slowWrites.take(input.address, run) : run()),
+      );
     }
   };
 }

@@ -10,7 +10,10 @@ import {reportError} from '../../log.ts';
 
 const closeWithin = 5000;
 /** The database lives outside the thread's heap, which only passes bytes on. */
-const resourceLimits = {maxYoungGenerationSizeMb: 3, maxOldGenerationSizeMb: 128};
+const resourceLimits = {
+  maxYoungGenerationSizeMb: 3,
+  maxOldGenerationSizeMb: 128,
+};
 
 declare const WebAssembly: {compile(bytes: Buffer): Promise<object>};
 
