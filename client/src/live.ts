@@ -8,8 +8,8 @@ import {waitAfter} from './backoff.ts';
 import {heard} from './cache.ts';
 import type {Call, Input} from './calls.ts';
 import type {ClientState, Thunk} from './state.ts';
-import {thisMoment} from './moments.ts';
-import {reads, refetch, refetchEverything} from './reads.ts';
+import {earlierRun, thisMoment} from './moments.ts';
+import {askedWithin, reads, refetch, refetchEverything} from './reads.ts';
 import {request} from './request.ts';
 import {connection} from './session.ts';
 import {openSocket, type LiveSocket} from './socket.ts';
@@ -60,17 +60,26 @@ export interface Live {
 /** Keeps the socket open for whoever is signed in, and comes back from offline by itself. */
 export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
   let socket: LiveSocket | undefined;
-  // At the start, the directory has only just been asked for.
-  let catchUp = refetch('all');
+  let starting = true;
 
   const set = (change: Partial<ClientState['connection']>): unknown =>
     dispatch(connection.actions.changed({...change, now: Date.now()}));
 
+  function onReady(quietFor: number): void {
+    if (starting && askedWithin(quietFor, getState())) {
+      // Nothing has been missed, so all that this run has fetched is true.
+      set({hearingSince: earlierRun});
+    } else {
+      set({hearingSince: thisMoment()});
+      // At the start, the directory has only just been asked for.
+      dispatch(starting ? refetch('all') : refetchEverything);
+    }
+    starting = false;
+  }
+
   function onEvent(event: ServerEvent): void {
     if (event.type === 'ready') {
-      set({hearingSince: thisMoment()});
-      dispatch(catchUp);
-      catchUp = refetchEverything;
+      onReady(event.quietFor);
     }
     dispatch(heard({event, at: thisMoment()}));
   }
@@ -121,12 +130,12 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
   const stops = [
     onChange(state => state.session.token, reconnect),
     onChange(offline, async pause => {
-      catchUp = refetchEverything;
+      starting = false;
       reconnect();
       // The socket fetches everything as it opens, but some networks let no socket through.
       await pause(socketOpensWithin);
-      if (!offline(getState()) && !getState().connection.hearingSince) {
-        dispatch(catchUp);
+      if (!offline(getState()) && getState().connection.hearingSince === null) {
+        dispatch(refetchEverything);
       }
     }),
     onChange(topicsKey, () => socket?.watch()),

@@ -1,6 +1,9 @@
-/** Orders what happens on this device, whatever its clock does. All that an earlier run stored is at 0. */
+/** Orders what happens on this device, whatever its clock does.  */
 export type Moment = number;
 
-let latest: Moment = 0;
+/** The moment of all that an earlier run stored. */
+export const earlierRun: Moment = 0;
+
+let latest = earlierRun;
 
 export const thisMoment = (): Moment => ++latest;

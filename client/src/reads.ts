@@ -3,7 +3,7 @@ import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import type {Page, Refusal} from '@steka/core';
 import {forgotten, moreAnswered, notFound} from './cache.ts';
 import {keyOf, type Call, type ReadName} from './calls.ts';
-import type {Dispatch, KeptAnswer, Thunk} from './state.ts';
+import type {ClientState, Dispatch, KeptAnswer, Thunk} from './state.ts';
 import {thisMoment} from './moments.ts';
 import {readAnswered, request, type Answered} from './request.ts';
 import {isSaved} from './saving.ts';
@@ -100,6 +100,18 @@ export const reads = createApi({
     }),
   }),
 });
+
+/** Whether every read left within the last so many milliseconds. */
+export function askedWithin(ms: number, state: ClientState): boolean {
+  return reads.util
+    .selectCachedArgsForQuery(state as never, 'read')
+    .every(call => {
+      const {startedTimeStamp = 0} = reads.endpoints.read.select(call)(
+        state as never,
+      );
+      return Math.abs(Date.now() - startedTimeStamp) < ms;
+    });
+}
 
 /** For a client with no socket, where what was fetched earlier may be stale without anyone saying so. */
 export function forgetUnshownAnswers(): void {

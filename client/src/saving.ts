@@ -3,6 +3,7 @@ import type {Page} from '@steka/core';
 import {emptyCache, withRead} from './cache.ts';
 import type {Call, ReadName} from './calls.ts';
 import type {Cache, Host} from './state.ts';
+import {earlierRun} from './moments.ts';
 import {shownFor} from './shown.ts';
 import {understand} from './understand.ts';
 
@@ -60,6 +61,8 @@ export function restoreCache(
   return saved.reduce((cache, {answer: stored, ...call}) => {
     const schema = endpoints[call.name]?.answer;
     const answer = schema && understand(schema, stored);
-    return answer ? withRead(cache, {call, answer, askedAt: 0}) : cache;
+    return answer
+      ? withRead(cache, {call, answer, askedAt: earlierRun})
+      : cache;
   }, emptyCache);
 }

@@ -37,7 +37,8 @@ export function shownFor(
 ): unknown {
   const matchOf: MatchOf = id => {
     const copy = cache.matches[id];
-    const current = copy && hearingSince && copy.heardAt > hearingSince;
+    const current =
+      copy && hearingSince !== null && copy.heardAt > hearingSince;
     return copy?.match
       ? current
         ? copy.match

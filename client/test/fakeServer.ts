@@ -6,7 +6,10 @@ import {startPhone} from './phone.ts';
 type Answering = (path: string, query: {cursor?: string}) => unknown;
 
 /** A phone with a stopped clock, whose requests the test answers. */
-export async function phoneOnFakeServer(answer: Answering) {
+export async function phoneOnFakeServer(
+  answer: Answering,
+  {ready = true} = {},
+) {
   vi.useFakeTimers();
   const paths: string[] = [];
   axios.defaults.adapter = async ({url, params}) => {
@@ -38,7 +41,9 @@ export async function phoneOnFakeServer(answer: Answering) {
   }
   const tell = (event: ServerEvent) =>
     line.socket.onmessage({data: JSON.stringify(event)});
-  tell({type: 'ready'});
+  if (ready) {
+    tell({type: 'ready'});
+  }
   await settle();
   return {...phone, settle, tell, sent: line.sent};
 }

@@ -98,3 +98,18 @@ test('a write is followed by its reads, though its answer holds an unchanged mat
   phone.dispatch(sendWrite({name: 'pauseSlot', input: {id: 's'}}));
   expect(await phone.settle()).toEqual(['/slots/s', '/slots']);
 });
+
+test.each([
+  [10_000, []],
+  [200, ['/me/notices']],
+])(
+  'a start whose socket has been quiet for %i ms fetches %j again',
+  async (quietFor, again) => {
+    const phone = await phoneOnFakeServer(emptyPage, {ready: false});
+    phone.open(inbox);
+    phone.open({name: 'cities', input: {}});
+    expect(await phone.settle(300)).toHaveLength(2);
+    phone.tell({type: 'ready', quietFor});
+    expect(await phone.settle(5000)).toEqual(again);
+  },
+);

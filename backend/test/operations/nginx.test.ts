@@ -134,7 +134,7 @@ test('a live update reaches a WebSocket', async () => {
   socket.send(JSON.stringify({type: 'hello', token: host.token}));
   await expect
     .poll(() => events, {timeout: 15_000})
-    .toContainEqual({type: 'ready'});
+    .toContainEqual({type: 'ready', quietFor: expect.any(Number)});
 
   await asker.call('askToJoin', {id});
   await expect

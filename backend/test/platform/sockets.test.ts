@@ -1,5 +1,7 @@
+import {setTimeout as wait} from 'node:timers/promises';
 import {socketClose} from '@steka/core';
 import {expect, test, vi} from 'vitest';
+import {gamesOn} from '../support/games.ts';
 import {openSocket, until, type Client} from '../support/index.ts';
 import {useServer} from '../support/useServer.ts';
 
@@ -31,6 +33,20 @@ test('a client may send hello and watch without waiting between them', async () 
     live: true,
   });
   expect((await socket.next('match')).matchId).toBe(id);
+});
+
+test('ready tells how long it is since anything concerned its player', async () => {
+  const [ana, ben, idle] = await gamesOn(server).players(3);
+  const {id} = await gamesOn(server).post(ana);
+  await wait(50);
+  const askedAt = performance.now();
+  await ben.call('askToJoin', {id});
+  await server.settle();
+  const quietFor = async (player: Client) =>
+    (await (await helloFrom(player)).next('ready')).quietFor;
+  expect(await quietFor(ana)).toBeLessThanOrEqual(performance.now() - askedAt);
+  const sinceAsking = performance.now() - askedAt;
+  expect(await quietFor(idle)).toBeGreaterThan(sinceAsking);
 });
 
 test.each([

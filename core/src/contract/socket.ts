@@ -34,8 +34,8 @@ export const clientEvent = z.discriminatedUnion('type', [
 export type ClientEvent = z.output<typeof clientEvent>;
 
 export const serverEvents = {
-  /** Hello was accepted. Whatever happened before it must be fetched. */
-  ready: z.object({type: z.literal('ready')}),
+  /** Hello was accepted. What was fetched more than `quietFor` milliseconds ago may have changed untold. */
+  ready: z.object({type: z.literal('ready'), quietFor: count}),
   match: z.object({
     type: z.literal('match'),
     matchId: id,

@@ -30,3 +30,33 @@ export class RecentNews {
       .map(({tell}) => tell);
   }
 }
+
+/** Leaves the client time to name its topics while their news is still kept. */
+const longestQuiet = keptFor / 2;
+
+/** How long it is since a player was last told of anything, whether or not a socket of theirs was open to hear it. */
+export class LastNews {
+  readonly #ofPlayer = new LRUCache<string, number>({
+    max: 10_000,
+    // Of a player who is forgotten, the worst is assumed.
+    dispose: (at, _, reason) => {
+      if (reason === 'evict') {
+        this.#ofEveryone = Math.max(this.#ofEveryone, at);
+      }
+    },
+  });
+  #ofEveryone = performance.now();
+
+  /** Null is everyone. */
+  note(playerIds: string[] | null): void {
+    const now = performance.now();
+    playerIds?.forEach(id => this.#ofPlayer.set(id, now));
+    this.#ofEveryone = playerIds ? this.#ofEveryone : now;
+  }
+
+  quietFor(playerId: string | null): number {
+    const own = this.#ofPlayer.get(playerId ?? '') ?? 0;
+    const since = performance.now() - Math.max(own, this.#ofEveryone);
+    return Math.floor(Math.min(since, longestQuiet));
+  }
+}

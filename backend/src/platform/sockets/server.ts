@@ -10,7 +10,7 @@ import type {Store} from '../store.ts';
 import {Connection} from './connection.ts';
 import {Groups, type Hub, type Tell} from './hub.ts';
 import {SocketPlaces} from './places.ts';
-import {RecentNews} from './recent.ts';
+import {LastNews, RecentNews} from './recent.ts';
 
 const maxPerPlayer = 20;
 /** Mobile networks put many phones behind one address. */
@@ -39,6 +39,7 @@ export class SocketServer implements Hub {
   readonly #byPlayer = new Groups<string, Connection>();
   readonly #byTopic = new Groups<string, Connection>();
   #recent = new RecentNews();
+  readonly #lastNews = new LastNews();
   readonly #heartbeat = setInterval(
     () => this.#all.forEach(connection => connection.beat()),
     beatEvery,
@@ -54,11 +55,13 @@ export class SocketServer implements Hub {
   }
 
   toPlayer(playerId: string, event: ServerEvent): void {
+    this.#lastNews.note([playerId]);
     this.#byPlayer.get(playerId)?.forEach(connection => connection.tell(event));
   }
 
   announce(topics: string[], playerIds: string[], tell: Tell): Promise<void> {
     this.#recent.keep(topics, tell);
+    this.#lastNews.note(playerIds);
     return tell([
       ...new Set([
         ...playerIds.flatMap(id => this.#byPlayer.of(id)),
@@ -169,7 +172,8 @@ export class SocketServer implements Hub {
       // A sign-out during the steps above found no socket to close.
       await this.#closeIfSignedOut(connection);
     }
-    connection.tell({type: 'ready'});
+    const quietFor = this.#lastNews.quietFor(connection.playerId);
+    connection.tell({type: 'ready', quietFor});
   }
 
   async #closeIfSignedOut(connection: Connection): Promise<void> {
@@ -192,9 +196,12 @@ export class SocketServer implements Hub {
     if (signal.kind === 'refresh') {
       // It was read before this change, which may be a block.
       this.#recent = new RecentNews();
+      this.#lastNews.note(null);
       const readers =
         signal.playerIds?.flatMap(id => this.#byPlayer.of(id)) ?? this.#all;
       readers.forEach(connection => connection.tell({type: 'refresh'}));
+    } else if (signal.kind === 'notices') {
+      this.#lastNews.note(signal.playerIds);
     } else if (signal.kind === 'account') {
       for (const connection of this.#byPlayer.of(signal.playerId)) {
         this.#guarded(connection, () => this.#closeIfSignedOut(connection));
@@ -204,6 +211,7 @@ export class SocketServer implements Hub {
 
   /** Signals were missed: any session may have ended, and any screen may be stale. */
   #catchUp(): void {
+    this.#lastNews.note(null);
     for (const connection of this.#all) {
       this.#guarded(connection, async () => {
         await this.#closeIfSignedOut(connection);
