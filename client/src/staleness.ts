@@ -89,6 +89,8 @@ const afterEvent =
       dispatch(refetchOwnGames(event.matchId, event.revision));
     } else if (event.type === 'notice') {
       dispatch(refetchNoticesInFlight);
+    } else if (event.type === 'written') {
+      dispatch(refetch(staleAfter[event.name as WriteName] ?? 'all'));
     } else if (event.type === 'refresh') {
       dispatch(refetchEverything);
     }

@@ -62,3 +62,24 @@ test('a new hall whose answer is lost, sent with another name, is one hall', asy
   const {items} = await moderator.call('halls', {cityId: 'kos'});
   expect(items.map(({name}) => name)).toEqual(['Corner Pocket']);
 });
+
+test('a star reaches the player’s other open device, and is not told to the session that gave it', async () => {
+  const [ana, {id}] = [await server.player(), await server.hall()];
+  const own = await ana.socket();
+  const phone = startPhone(server.url, (await ana.signInAgain()).token);
+  onTestFinished(() => void phone.stop());
+  await expect
+    .poll(() => phone.getState().connection.hearingSince)
+    .not.toBeNull();
+  const hall = {name: 'hall', input: {id}} as const;
+  await phone.open(hall);
+  for (const [name, starred] of [
+    ['starHall', true],
+    ['unstarHall', false],
+  ] as const) {
+    await ana.call(name, {id});
+    await expect.poll(() => phone.shown(hall)).toMatchObject({starred});
+  }
+  await own.flush();
+  expect(own.events).toEqual([]);
+});

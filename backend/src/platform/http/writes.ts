@@ -1,4 +1,11 @@
-import {api, enforce, minutes, Refused, type Endpoint} from '@steka/core';
+import {
+  api,
+  enforce,
+  minutes,
+  Refused,
+  type Api,
+  type Endpoint,
+} from '@steka/core';
 import {spend, type Allowance} from '../rateLimits.ts';
 import {standingNow} from '../sessions.ts';
 import type {Store} from '../store.ts';
@@ -24,6 +31,23 @@ const openToSuspended: Endpoint[] = [
   api.switchMail,
   api.sendVerification,
   api.registerPushToken,
+];
+
+/** No match and no notice tells the player's other devices of these. */
+const ownChoices: (keyof Api)[] = [
+  'starHall',
+  'unstarHall',
+  'checkIn',
+  'undoCheckIn',
+  'follow',
+  'unfollow',
+  'saveSearch',
+  'deleteSearch',
+  'createSlot',
+  'editSlot',
+  'pauseSlot',
+  'deleteSlot',
+  'switchMail',
 ];
 
 /** A guest is known by the account that they ask about, since a phone's address changes between tries. */
@@ -75,6 +99,11 @@ export async function runWrite(
     }
     const answer = JSON.stringify(await commit(tx));
     slot?.keep(tx, answer);
+    const name = ownChoices.find(choice => api[choice] === endpoint);
+    if (name && caller) {
+      const {id: playerId, sessionId} = caller;
+      tx.publish({kind: 'written', playerId, sessionId, name});
+    }
     return answer;
   });
 }
