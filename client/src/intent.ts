@@ -34,6 +34,13 @@ const editWith: Partial<Record<WriteName, [WriteName, ...fixed: string[]]>> = {
   signUp: ['editProfile', 'email', 'password', 'hearOfGames'],
 };
 
+/** These are changed by sending them again with the id of the first. */
+const replaceable: WriteName[] = [
+  'reportPlayer',
+  'suggestCorrection',
+  'suggestHall',
+];
+
 export const canBeRedone = (name: WriteName): boolean =>
   name in undoWith || name in editWith;
 
@@ -74,6 +81,9 @@ const remainder =
     if (edit) {
       return {data: {name: edit, input: {...call.input, id: made.id}}};
     }
+    if (made && replaceable.includes(call.name)) {
+      return {data: {...call, input: {...call.input, replaces: made.id}}};
+    }
     const undo = undoWith[call.name];
     if (!made || !undo) {
       return {data: call};
@@ -105,7 +115,9 @@ export const sendFor =
       }
       // A guest cannot find out, so their first try is repeated if it can then be edited.
       const stands = fate() ?? editFor(lost.input, call);
-      if (intent.form && stands && canBeRedone(lost.name)) {
+      const changeable =
+        canBeRedone(lost.name) || replaceable.includes(lost.name);
+      if (intent.form && stands && changeable) {
         // Repeating a write that was done gives its answer.
         const {data, error} = await dispatch(sendWrite(lost));
         if (error && (fate() || isLost(error))) {

@@ -63,6 +63,47 @@ test('a new hall whose answer is lost, sent with another name, is one hall', asy
   expect(items.map(({name}) => name)).toEqual(['Corner Pocket']);
 });
 
+test.each([
+  [
+    'reportPlayer',
+    'staffReports',
+    {reason: 'spam', context: 'card', appVersion: '1'},
+    {reason: 'abuse', text: 'He swore'},
+  ],
+  [
+    'suggestCorrection',
+    'hallCorrections',
+    {field: 'name', proposed: 'Shut'},
+    {field: 'closed', proposed: 'Shut for good'},
+  ],
+  [
+    'suggestHall',
+    'hallSuggestions',
+    {name: 'Pokets', cityId: 'kos', address: 'Made-up Street 1'},
+    {name: 'The Pockets'},
+  ],
+] as const)(
+  '%s whose answer is lost, sent with other words, is filed once, and nobody else can replace it',
+  async (name, queue, words, changes) => {
+    const [ana, ben, moderator] = [
+      await server.player(),
+      await server.player(),
+      await server.moderator(),
+    ];
+    const {id} = await (name === 'reportPlayer'
+      ? server.player()
+      : server.hall());
+    await sendTwice(ana.token, name, {...words, id}, changes);
+    const {items} = await moderator.call(queue);
+    expect(items).toMatchObject([changes]);
+
+    await ben.call(name, {...words, id, replaces: items[0].id});
+    const after = (await moderator.call(queue)).items;
+    expect(after).toHaveLength(2);
+    expect(after).toContainEqual(items[0]);
+  },
+);
+
 test('a star reaches the player’s other open device, and is not told to the session that gave it', async () => {
   const [ana, {id}] = [await server.player(), await server.hall()];
   const own = await ana.socket();

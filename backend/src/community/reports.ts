@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {api, days, fields, limits, orRefuse, type Evidence} from '@steka/core';
 import {and, desc, eq, isNotNull, isNull, or, sql} from 'drizzle-orm';
 import {spend, write, type Db, type Transaction} from '../platform/index.ts';
@@ -15,7 +16,7 @@ export const commentContext = 'comment';
 
 type NewReport = Omit<
   typeof playerReports.$inferInsert,
-  'evidence' | 'createdAt'
+  'id' | 'evidence' | 'createdAt'
 >;
 
 /** The player's name, and their words in the post that the context names. Both can be changed a moment later. */
@@ -47,24 +48,44 @@ async function fileReport(
   tx: Transaction,
   report: NewReport,
   comment: string | null = null,
-): Promise<void> {
+  replaces?: string,
+): Promise<{id: string}> {
   await lockMembers(tx, report.reporterId, report.targetId);
   await spend(tx, reportAllowance, report.reporterId);
+  const [replaced] = replaces
+    ? await tx.db
+        .update(playerReports)
+        .set({reason: report.reason, text: report.text})
+        .where(
+          and(
+            eq(playerReports.id, replaces),
+            eq(playerReports.reporterId, report.reporterId),
+            eq(playerReports.targetId, report.targetId),
+            isNull(playerReports.closedAt),
+          ),
+        )
+        .returning({id: playerReports.id})
+    : [];
+  if (replaced) {
+    return replaced;
+  }
   const evidence = {...(await wordsOf(tx.db, report)), comment};
+  const id = randomUUID();
   await tx.db
     .insert(playerReports)
-    .values({...report, evidence, createdAt: tx.now});
+    .values({...report, id, evidence, createdAt: tx.now});
+  return {id};
 }
 
 export const reportRoutes = [
-  write(api.reportPlayer, async ({tx, caller, params, body}) => {
-    await fileReport(tx, {
+  write(api.reportPlayer, ({tx, caller, params, body: {replaces, ...body}}) => {
+    const report = {
       ...body,
       text: body.text || null,
       reporterId: caller.id,
       targetId: params.id,
-    });
-    return {};
+    };
+    return fileReport(tx, report, null, replaces);
   }),
 
   write(

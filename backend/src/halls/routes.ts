@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   api,
   checkInLasts,
@@ -150,12 +151,34 @@ export const routes: Route[] = [
   write(api.suggestCorrection, async ({tx, caller, params, body}) => {
     const hall = await hallById(tx.db, params.id);
     await spend(tx, correctionAllowance, caller.id);
-    await tx.db.insert(hallCorrections).values({
-      ...body,
-      hallId: hall.id,
-      playerId: caller.id,
-      createdAt: tx.now,
-    });
-    return {};
+    const {replaces, ...correction} = body;
+    const earlier =
+      replaces &&
+      and(
+        eq(hallCorrections.id, replaces),
+        eq(hallCorrections.playerId, caller.id),
+        eq(hallCorrections.hallId, hall.id),
+        eq(hallCorrections.state, 'open'),
+      );
+    const [replaced] = earlier
+      ? await tx.db
+          .update(hallCorrections)
+          .set(correction)
+          .where(earlier)
+          .returning()
+      : [];
+    const id = replaced?.id ?? randomUUID();
+    if (!replaced) {
+      await tx.db
+        .insert(hallCorrections)
+        .values({
+          ...correction,
+          id,
+          hallId: hall.id,
+          playerId: caller.id,
+          createdAt: tx.now,
+        });
+    }
+    return {id};
   }),
 ];

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 // "My hall is missing": from the player's word to a listed hall.
 import {api, days, nameKey, Refused, toIso} from '@steka/core';
 import {and, eq} from 'drizzle-orm';
@@ -55,7 +56,7 @@ async function answer(
 }
 
 export const suggestionRoutes: Route[] = [
-  write(api.suggestHall, async ({tx, caller, body}) => {
+  write(api.suggestHall, async ({tx, caller, body: {replaces, ...body}}) => {
     requireCity(body);
     await spend(tx, allowance, caller.id);
     const waiting = await tx.db
@@ -64,14 +65,16 @@ export const suggestionRoutes: Route[] = [
       .where(and(eq(hallSuggestions.playerId, caller.id), isOpen));
     // Told again, it keeps its place in the queue.
     const earlier = waiting.find(
-      ({name, cityId}) =>
-        cityId === body.cityId && nameKey(name) === nameKey(body.name),
+      ({id, name, cityId}) =>
+        id === replaces ||
+        (cityId === body.cityId && nameKey(name) === nameKey(body.name)),
     );
+    const id = earlier?.id ?? randomUUID();
     await tx.db
       .insert(hallSuggestions)
       .values({
         ...body,
-        id: earlier?.id,
+        id,
         playerId: caller.id,
         createdAt: tx.now,
       })
@@ -80,7 +83,7 @@ export const suggestionRoutes: Route[] = [
         set: body,
         setWhere: isOpen,
       });
-    return {};
+    return {id};
   }),
 
   read(api.hallSuggestions, async ({db, query}) => {

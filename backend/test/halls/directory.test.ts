@@ -180,7 +180,9 @@ test('a player may suggest 50 corrections a day', async () => {
     429,
   );
   server.jump(days(1));
-  expect(await player.call('suggestCorrection', correction)).toEqual({});
+  expect(await player.call('suggestCorrection', correction)).toHaveProperty(
+    'id',
+  );
 });
 
 test('deleting an account removes its stars, check-ins and corrections, and nobody else’s', async () => {

@@ -116,6 +116,14 @@ export const weekday = z.int().min(0).max(6);
 export const count = z.int().min(0);
 export const nothing = z.object({});
 
+/** What a player has told the moderators. Sent again with `replaces`, it is changed for as long as it waits. */
+export const filed = z.object({id});
+export const replaces = id
+  .optional()
+  .describe(
+    'The id of the caller’s earlier one, which this replaces if it is still open',
+  );
+
 /** The `next` of the page before. */
 export const cursor = z.string().max(200).optional();
 export const pageQuery = z.object({cursor});

@@ -10,10 +10,12 @@ import type {Endpoint} from './endpoint.ts';
 import {
   cityId,
   clockTime,
+  filed,
   id,
   instant,
   nothing,
   page,
+  replaces,
   requiredText,
   userText,
   weekday,
@@ -177,11 +179,13 @@ export const hallApi = {
     access: 'player',
     summary:
       'Tell the moderators of a missing hall, with its position or its address',
-    body: missingHall.refine(({address, position: at}) => address || at, {
-      message: 'hallNeedsPlace',
-      path: ['address'],
-    }),
-    answer: nothing,
+    body: missingHall
+      .extend({replaces})
+      .refine(({address, position: at}) => address || at, {
+        message: 'hallNeedsPlace',
+        path: ['address'],
+      }),
+    answer: filed,
   },
   suggestCorrection: {
     method: 'POST',
@@ -191,7 +195,8 @@ export const hallApi = {
     body: z.object({
       field: z.enum(correctionFields),
       proposed: requiredText(maxLength.statement),
+      replaces,
     }),
-    answer: nothing,
+    answer: filed,
   },
 } as const satisfies Record<string, Endpoint>;
