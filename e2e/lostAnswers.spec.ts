@@ -1,5 +1,12 @@
 import {days} from '@steka/core';
-import {button, expect, radio, tab, text} from './support/index.ts';
+import {
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  tab,
+  text,
+} from './support/index.ts';
 import {box, test} from './support/matches.ts';
 import {loseAnswerTo, reloadOffline, untilSaved} from './support/signal.ts';
 
@@ -93,4 +100,26 @@ test('the sheet of a proposal whose answer is lost closes once the proposal show
   await giveSignalBack();
   await expect(text(page, 'You proposed: Today, 21:30')).toBeVisible();
   await expect(button(page, 'Propose 21:30')).toHaveCount(0);
+});
+
+test('a post whose answer is lost is not posted again after a reload, and its key is settled', async ({
+  anna,
+  open,
+}) => {
+  const page = await open(anna, `/post?hallId=${sampleHallId}`);
+  const giveSignalBack = await loseAnswerTo(page, '/matches');
+  await button(page, 'Post').tap();
+  const unsettled = () =>
+    page.evaluate(() => JSON.parse(localStorage['persist:steka']).writes);
+  await expect.poll(unsettled).toContain('null');
+  const address = page.url();
+  await page.goto('about:blank');
+  await giveSignalBack();
+  const upcoming = page.waitForResponse('**/me/matches?*');
+  await page.goto(address);
+  await upcoming;
+  await expect.poll(unsettled).not.toContain('null');
+  await button(page, 'Post').tap();
+  await expect(text(page, 'You have already posted this game')).toBeVisible();
+  expect((await anna.call('myMatches')).items).toHaveLength(1);
 });

@@ -4,7 +4,12 @@ export type {Cache, Host, Server} from './state.ts';
 export {goLive} from './live.ts';
 export {forgetUnshownAnswers} from './reads.ts';
 export {readAnswered, request, send, writeAnswered} from './request.ts';
-export {restoreCache, saveCache, type SavedAnswer} from './saving.ts';
+export {
+  restoreCache,
+  saveCache,
+  saveWrites,
+  type SavedAnswer,
+} from './saving.ts';
 export {
   connection,
   session,

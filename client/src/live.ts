@@ -144,6 +144,8 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
   ];
   const ticking = setInterval(() => set({}), minutes(0.25));
   reconnect();
+  // Of the writes that an earlier run left unsettled.
+  dispatch(findOut());
 
   return {
     reconnect,

@@ -2,7 +2,7 @@
 import type {Page} from '@steka/core';
 import {emptyCache, withRead} from './cache.ts';
 import type {Call, ReadName} from './calls.ts';
-import type {Cache, Host} from './state.ts';
+import type {Cache, Host, Writes} from './state.ts';
 import {earlierRun} from './moments.ts';
 import {shownFor} from './shown.ts';
 import {understand} from './understand.ts';
@@ -65,4 +65,10 @@ export function restoreCache(
       ? withRead(cache, {call, answer, askedAt: earlierRun})
       : cache;
   }, emptyCache);
+}
+
+/** The next run closes these keys before it sends a write, so that none of them arrives after it. */
+export function saveWrites({lost}: Writes): Pick<Writes, 'lost'> {
+  const unsettled = Object.entries(lost).filter(([, done]) => done === null);
+  return {lost: Object.fromEntries(unsettled)};
 }

@@ -9,6 +9,7 @@ import {
   clientReducers,
   restoreCache,
   saveCache,
+  saveWrites,
   type Cache,
   type Call,
   type Host,
@@ -82,14 +83,16 @@ const savedCache = createTransform<Cache, SavedAnswer[], AppState>(
   {whitelist: ['cache']},
 );
 
+const savedWrites = createTransform(saveWrites, null, {whitelist: ['writes']});
+
 export const store = configureStore({
   reducer: persistReducer<AppState>(
     {
       key: 'steka',
       version: storedVersion,
       storage,
-      whitelist: [settings.name, account.name, 'cache'],
-      transforms: [savedCache],
+      whitelist: [settings.name, account.name, 'cache', 'writes'],
+      transforms: [savedCache, savedWrites],
       timeout: 0,
       migrate: createMigrate(migrations),
       stateReconciler: autoMergeLevel2,

@@ -17,6 +17,11 @@ export const connectionRefusals = {
     'Your first try did arrive. Send again to finish: it will not count twice',
     'Η πρώτη προσπάθεια τελικά έφτασε. Στείλε ξανά για να ολοκληρωθεί: δεν θα μετρήσει δύο φορές',
   ),
+  alreadyPosted: refusal(
+    409,
+    'You have already posted this game. It is under Matches',
+    'Έχεις ήδη δημοσιεύσει αυτό το παιχνίδι. Θα το βρεις στο «Οι αγώνες μου»',
+  ),
   updateNeeded: refusal(
     422,
     'Update Steka to see this',

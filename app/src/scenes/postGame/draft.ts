@@ -1,8 +1,9 @@
 import type {Input} from '@steka/client';
 import {
-  keepsStart,
   addDays,
   fromHallTime,
+  isAnotherGame,
+  keepsStart,
   minutes,
   orderedRange,
   startRefusal,
@@ -12,6 +13,7 @@ import {
   windows,
   type Instant,
   type Match,
+  type MatchDetail,
   type Mode,
   type PostTemplate,
   type Refusal,
@@ -109,4 +111,19 @@ export function startProblem(
   }
   const at = post.startAt ? Date.parse(post.startAt) : null;
   return startRefusal(at, Boolean(post.live), now);
+}
+
+/** A reload empties the form, so a player who never heard that a post arrived may fill it in again. */
+export function repeatProblem(
+  post: Input<'postMatch'>,
+  upcoming: MatchDetail[],
+): Refusal | null {
+  const repeats = upcoming.some(
+    match =>
+      match.actions.includes('edit') &&
+      keepsStart(post, Date.parse(match.startAt), match.live) &&
+      !isAnotherGame(post, match) &&
+      (post.challengedId ?? null) === (match.challenged?.id ?? null),
+  );
+  return repeats ? {code: 'alreadyPosted'} : null;
 }

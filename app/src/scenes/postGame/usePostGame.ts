@@ -1,4 +1,4 @@
-import {useRead, type Input, type Read} from '@steka/client';
+import {usePages, useRead, type Input, type Read} from '@steka/client';
 import {
   gamesOf,
   isAnotherGame,
@@ -24,6 +24,7 @@ import {
   draftOf,
   liveStartIn,
   nextStart,
+  repeatProblem,
   startProblem,
   toPost,
   type Draft,
@@ -110,11 +111,17 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   );
   const edited = params.editId ? source : undefined;
 
+  const upcoming = usePages('myMatches', {section: 'upcoming'}).items;
+  // Once this form has been sent, a post like it may be its own, which a second try edits.
+  const [sent, setSent] = useState(false);
+  const others = edited || sent ? [] : upcoming;
+
   const form = useApiForm(edited ? 'editMatch' : 'postMatch', {
     defaultValues: first,
     toInput: draft =>
       ({...toPost(draft, edited), id: edited?.id}) as Input<'editMatch'>,
-    rule: post => startProblem(post, edited, Date.now()),
+    rule: post =>
+      startProblem(post, edited, Date.now()) ?? repeatProblem(post, others),
     guard: ({note, targetText}) =>
       note !== first.note || (targetText ?? '') !== (first.targetText ?? ''),
     onDone(match, {note, startAt, live, ...template}) {
@@ -131,6 +138,9 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
     },
   });
 
+  if (form.busy && !sent) {
+    setSent(true);
+  }
   const {values} = form;
   const moved =
     edited !== undefined &&
