@@ -169,15 +169,13 @@ export const routes: Route[] = [
       : [];
     const id = replaced?.id ?? randomUUID();
     if (!replaced) {
-      await tx.db
-        .insert(hallCorrections)
-        .values({
-          ...correction,
-          id,
-          hallId: hall.id,
-          playerId: caller.id,
-          createdAt: tx.now,
-        });
+      await tx.db.insert(hallCorrections).values({
+        ...correction,
+        id,
+        hallId: hall.id,
+        playerId: caller.id,
+        createdAt: tx.now,
+      });
     }
     return {id};
   }),
