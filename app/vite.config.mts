@@ -36,6 +36,27 @@ const styleSheetLast: Plugin = {
   },
 };
 
+/** The app's scripts are started one after another, but must all be on their way from the first. */
+const preloadApp: Plugin = {
+  name: 'preload-app',
+  transformIndexHtml(_, {bundle = {}, chunk: first}) {
+    const files = new Set(first?.dynamicImports);
+    for (const file of files) {
+      const chunk = bundle[file];
+      if (chunk?.type === 'chunk') {
+        chunk.imports
+          .filter(name => name in bundle)
+          .forEach(name => files.add(name));
+      }
+    }
+    return [...files].map(file => ({
+      tag: 'link',
+      attrs: {rel: 'modulepreload', crossorigin: true, href: `/${file}`},
+      injectTo: 'head',
+    }));
+  },
+};
+
 const icon = (name: string, size: number, purpose = 'any') => ({
   src: `/icon-${name}.png`,
   sizes: `${size}x${size}`,
@@ -72,7 +93,7 @@ const installable = VitePWA({
 
 export default defineConfig(({mode}) => ({
   root: join(import.meta.dirname, 'web'),
-  plugins: [react(), styleSheetLast, precompress, installable],
+  plugins: [react(), preloadApp, styleSheetLast, precompress, installable],
   define: {__DEV__: mode === 'development', global: 'globalThis'},
   resolve: {
     alias: {'react-native': 'react-native-web'},

@@ -1,7 +1,21 @@
+import type {Page} from '@playwright/test';
+import {refusalMessage, writtenPage} from '@steka/core';
 import {gamesOn} from '../backend/test/support/games.ts';
+import {axeFindings} from './support/access.ts';
 import {button, expect, radio, test, text} from './support/index.ts';
 
 const scriptBudget = 450_000;
+const appScript = '**/assets/start-*.js';
+
+const link = (page: Page, name: string) => page.getByRole('link', {name});
+const field = (page: Page, name: string) => page.getByRole('textbox', {name});
+
+/** Keeps these files from the page until the function that it gives is called. */
+async function holdBack(page: Page, files: string): Promise<() => void> {
+  const {promise, resolve} = Promise.withResolvers<void>();
+  await page.route(files, route => promise.then(() => route.continue()));
+  return resolve;
+}
 
 test('a shared link shows its match with at most 450 KB of script, and loads the feed only on going back', async ({
   server,
@@ -26,7 +40,7 @@ test('a shared link shows its match with at most 450 KB of script, and loads the
   await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
 });
 
-test('a newcomer reads the game and taps its button before any script has come, and signs up into it', async ({
+test('a newcomer reads the game and fills in sign-up before the app has come, in Greek, and ends with the request made', async ({
   server,
   open,
   post,
@@ -35,10 +49,8 @@ test('a newcomer reads the game and taps its button before any script has come, 
   const hall = await server.hall({name: 'Red Ball', cityId: 'patras'});
   const {id} = await post(host, {hallId: hall.id});
   const page = await open(null, '/favicon.svg', {firstRun: true});
-  const scripts = Promise.withResolvers<void>();
-  await page.route('**/assets/*', route =>
-    scripts.promise.then(() => route.continue()),
-  );
+  const letScriptsCome = await holdBack(page, '**/assets/*');
+  const letAppCome = await holdBack(page, appScript);
   await page.goto(`/match/${id}`, {waitUntil: 'commit'});
   await expect(text(page, 'Red Ball, Patras')).toBeVisible();
   // Being in the page is not enough: a style sheet that is still on its way could keep it from being painted.
@@ -52,27 +64,144 @@ test('a newcomer reads the game and taps its button before any script has come, 
       ),
   );
   await expect(text(page, 'Steka finds you a game')).toBeVisible();
-  await page.getByRole('link', {name: 'Ελληνικά'}).tap();
-  await page.getByRole('link', {name: 'Στείλε αίτημα'}).tap();
-
-  scripts.resolve();
-  await expect(button(page, /Πάτρα/)).toBeVisible();
-  await button(page, 'Πίσω').tap();
-  await expect(text(page, 'Με το Steka βρίσκεις παιχνίδι')).toBeVisible();
-  await button(page, 'English').tap();
-  await expect(text(page, 'Steka finds you a game')).toBeVisible();
-  await button(page, 'Ask to join').tap();
-
-  const field = (name: string) => page.getByRole('textbox', {name});
-  await field('Email').fill('newcomer@example.com');
-  await field('Password').fill('a made-up password');
-  await field('Display name').fill('Nora New');
+  await link(page, 'Ελληνικά').tap();
+  await link(page, 'Στείλε αίτημα').tap();
+  await expect(page.getByLabel('Η πόλη σου')).toHaveValue('patras');
+  await field(page, 'Email').fill('eleni@example.com');
+  await field(page, 'Κωδικός').fill('a made-up password');
+  await field(page, 'Όνομα παίκτη').fill('Ελένη');
   await radio(page, 'C').tap();
-  await expect(button(page, /^Home city.*Patras/)).toBeVisible();
+  await page.getByRole('checkbox').tap();
+
+  letScriptsCome();
+  await expect(button(page, 'Φτιάξε λογαριασμό')).toBeEnabled();
+  expect(await axeFindings(page)).toEqual([]);
+  await button(page, 'Φτιάξε λογαριασμό').tap();
+  letAppCome();
+  await expect(text(page, 'Το αίτημα στάλθηκε')).toBeVisible();
+  expect(new URL(page.url())).toMatchObject({
+    pathname: `/match/${id}`,
+    hash: '',
+  });
+  const {items} = await host.call('matchRequests', {id});
+  expect(items).toHaveLength(1);
+  const {player} = await server.guest.call('signIn', {
+    email: 'eleni@example.com',
+    password: 'a made-up password',
+  });
+  expect(player).toMatchObject({
+    displayName: 'Ελένη',
+    cityId: 'patras',
+    category: 'C',
+    locale: 'el',
+  });
+  await page.goto('/searches');
+  await expect(text(page, 'Καμία αποθηκευμένη αναζήτηση')).toBeVisible();
+});
+
+test('the app does not take the form from under a newcomer’s fingers, and then points out what is missing', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const {id} = await post(host, {mode: 'open'});
+  const page = await open(null, '/favicon.svg', {firstRun: true});
+  const letAppCome = await holdBack(page, appScript);
+  await page.goto(`/match/${id}`);
+  await link(page, 'Claim the seat').tap();
+  await field(page, 'Email').fill('nora@');
+  letAppCome();
+  await expect(page.locator('#root')).toContainText('Claim the seat');
+  await page.keyboard.type('example.com');
+  await field(page, 'Password').fill('short');
+  await field(page, 'Display name').fill('Nora New');
+  await page.keyboard.press('Enter');
+
+  await expect(page.locator(`#${writtenPage.id}`)).toHaveCount(0);
+  await expect(text(page, 'Use at least 8 characters')).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue('nora@example.com');
+  await expect(button(page, /^Home city.*Athens/)).toBeVisible();
+  await field(page, 'Password').fill('a made-up password');
+  await radio(page, 'C').tap();
   await button(page, 'Create account').tap();
-  await expect(text(page, 'Request sent')).toBeVisible();
-  await expect(text(page, 'Steka finds you a game')).toBeHidden();
+  await expect(button(page, 'Cancel my seat')).toBeVisible();
+  expect((await host.call('match', {id})).opponent?.displayName).toBe(
+    'Nora New',
+  );
+});
+
+test('a guest who leaves the page’s form finds what they typed in the app’s, and one who signs in is not seated in a game that has changed', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const {id, hallId} = await post(host);
+  const page = await open(null, '/favicon.svg', {firstRun: true});
+  await page.goto(`/match/${id}#${writtenPage.signUp}`);
+  await field(page, 'Display name').fill('Nora New');
+  await link(page, 'Back').tap();
+  await button(page, 'Ελληνικά').tap();
+  await expect(text(page, 'Με το Steka βρίσκεις παιχνίδι')).toBeVisible();
+  await button(page, 'Στείλε αίτημα').tap();
+  await expect(field(page, 'Όνομα παίκτη')).toHaveValue('Nora New');
+
+  const player = await server.player();
+  const other = await open(null, '/favicon.svg', {firstRun: true});
+  await other.goto(`/match/${id}#${writtenPage.signUp}`);
+  await host.call('editMatch', {
+    id,
+    ...(await gamesOn(server).terms({hallId})),
+  });
+  await link(other, 'I already have an account').tap();
+  await expect(text(other, 'Welcome back')).toBeVisible();
+  await field(other, 'Email').fill(player.email);
+  await field(other, 'Password').fill(player.password);
+  await button(other, 'Sign in').tap();
+  await expect(
+    text(other, refusalMessage({code: 'postChanged'}, 'en')),
+  ).toBeVisible();
+  await button(other, 'Ask to join').tap();
+  await expect(text(other, 'Request sent')).toBeVisible();
+});
+
+test('a player’s tap is sent before the app has come, a refusal is told, and the page leaves where it is not for them', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const player = await server.player();
+  const page = await open(player, '/favicon.svg');
+  async function follow(matchId: string): Promise<() => void> {
+    const letAppCome = await holdBack(page, appScript);
+    const checked = page.waitForResponse(`**/matches/${matchId}`);
+    await page.goto(`/match/${matchId}`);
+    await checked;
+    return letAppCome;
+  }
+
+  const {id} = await post(host);
+  let letAppCome = await follow(id);
+  await link(page, 'Ask to join').dblclick();
+  await expect(link(page, 'Request sent')).toBeVisible();
   expect(await host.call('match', {id})).toMatchObject({pendingRequests: 1});
+  letAppCome();
+  await expect(button(page, 'Withdraw request')).toBeVisible();
+
+  letAppCome = await follow(id);
+  await expect(page.locator(`#${writtenPage.id}`)).toHaveCount(0);
+  letAppCome();
+
+  const wanted = await post(await server.player(), {mode: 'open'});
+  letAppCome = await follow(wanted.id);
+  await (await server.player()).call('claimMatch', {id: wanted.id});
+  await link(page, 'Claim the seat').tap();
+  letAppCome();
+  await expect(
+    text(page, refusalMessage({code: 'seatTaken'}, 'en')),
+  ).toBeVisible();
 });
 
 test('an address cannot put a player in a seat, and a finished match is shared with its score', async ({

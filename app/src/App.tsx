@@ -8,7 +8,13 @@ import {useSettings} from 'data/settings';
 import {store, storeReady} from 'data/store';
 import {useAccountSync} from 'data/useAccountSync';
 import {i18n} from 'i18n';
-import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
+import {
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -64,7 +70,8 @@ function Shell({firstLink}: Props): ReactNode {
 export function App(props: Props): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    storeReady.then(() => setReady(true));
+    // As a transition, the first drawing does not keep a link's page from answering.
+    storeReady.then(() => startTransition(() => setReady(true)));
   }, []);
   return (
     <GestureRoot>

@@ -1,17 +1,19 @@
-import './noEval';
 import './reloadAfterRelease';
-import {App} from 'App';
-import {createElement} from 'react';
-import {createRoot} from 'react-dom/client';
-import {attempt} from 'services/attempt';
+import {findLinkPage} from './linkPage';
 import {takeOver} from './takeOver';
 
-// Asked for only now, the fonts come while the app starts, and do not slow its script on the way.
-document.fonts.forEach(font => attempt(() => font.load()));
-
 const root = document.getElementById('root') as HTMLElement;
-takeOver(root);
-createRoot(root).render(createElement(App));
+const link = findLinkPage(root);
+if (link) {
+  takeOver(link);
+}
 
-// Over plain http, as on a home network, a browser has no service workers, and the app works without.
-attempt(() => navigator.serviceWorker.register('/serviceWorker.js'));
+// The app starts in steps, and between them the browser can answer a tap or a key on a link's page.
+async function startApp(): Promise<void> {
+  await import('./noEval');
+  await import('data/server');
+  await import('data/store');
+  await import('components/Screen');
+  (await import('./start')).start(root);
+}
+startApp();

@@ -2,7 +2,7 @@ export {heard} from './cache.ts';
 export type * from './calls.ts';
 export type {Cache, Host, Server} from './state.ts';
 export {goLive} from './live.ts';
-export {forgetUnshownAnswers} from './reads.ts';
+export {forgetUnshownAnswers, refetch} from './reads.ts';
 export {readAnswered, request, send, writeAnswered} from './request.ts';
 export {
   restoreCache,

@@ -12,9 +12,9 @@ let resume:
   | undefined;
 let newcomer = false;
 
-/** The app has never been used on this device, so whoever holds it is unlikely to have an account. */
-export function expectNewcomer(): void {
-  newcomer = true;
+/** Whether whoever holds the device is likely to have no account, as on the app's first run. */
+export function expectNewcomer(likely: boolean): void {
+  newcomer = likely;
 }
 
 /** Opens sign-in over the present scene; `then` runs once the player is back on it, signed in. */

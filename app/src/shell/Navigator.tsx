@@ -75,9 +75,7 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
     setWide(root.getCurrentRoute()?.name === 'Scoreboard');
 
   function start(): void {
-    if (firstRun) {
-      expectNewcomer();
-    }
+    expectNewcomer(firstRun);
     // A link goes straight to what it names, even on the first run.
     if (firstRun && root.getCurrentRoute()?.name === 'Discover') {
       root.navigate('Welcome');

@@ -5,7 +5,7 @@ import {
 import {useIsFocused} from '@react-navigation/native';
 import {useMe} from 'data/account';
 import type {TabParams} from 'navigation/routes';
-import {useState, type ReactNode} from 'react';
+import {useDeferredValue, useState, type ReactNode} from 'react';
 import {tabs} from 'scenes/screens';
 import {TabBar, tabNames} from './TabBar';
 
@@ -16,9 +16,9 @@ const drawTabBar = (props: BottomTabBarProps): ReactNode => (
 );
 
 export function Tabs(): ReactNode {
-  // Beneath a guest's link they wait, or the feeds and the halls would hold up what the link names.
-  const me = useMe();
-  const wanted = useIsFocused() || me !== null;
+  // The feeds and the halls would hold up what a link names. So beneath one, a player's come second and a guest's wait.
+  const signedIn = useDeferredValue(useMe() !== null, false);
+  const wanted = useIsFocused() || signedIn;
   const [drawn, setDrawn] = useState(wanted);
   if (wanted && !drawn) {
     setDrawn(true);

@@ -1,6 +1,7 @@
 import {aboutSteka, linkTo, locales, writtenPage} from '@steka/core';
 import {html, type Html} from './html.ts';
 import type {Preview} from './previews.ts';
+import {signUpForm} from './signUpForm.ts';
 import {words} from './words.ts';
 
 /** `url` is the link's own address, and `publicUrl` the server's. */
@@ -49,7 +50,7 @@ function gamesOf({games, locale}: Preview): Html | undefined {
 
 export function bodyOf(preview: Preview): Html {
   const {locale, title, facts, note, player, credit, step} = preview;
-  const {id, tapped, language} = writtenPage;
+  const {id, signUp, language} = writtenPage;
   const switches = locales
     .filter(other => other !== locale)
     .map(
@@ -59,29 +60,38 @@ export function bodyOf(preview: Preview): Html {
         >`,
     );
   const button = step
-    ? html`<a class="hero" id="${tapped}" href="#${tapped}">${step}</a>`
+    ? html`<a
+        class="hero"
+        href="#${signUp}"
+        aria-live="polite"
+        ${step.join && html`data-join="${JSON.stringify(step.join)}"`}
+        >${step.label}</a
+      >`
     : html`<a class="hero" href="/">${words[locale].findGame}</a>`;
   return html`<div id="${id}">
-    <header>Steka</header>
-    <main>
-      <aside class="card">
-        <p>${aboutSteka[locale]}</p>
-        ${switches}
-      </aside>
-      <section class="card subject">
-        <h1>${title}</h1>
-        ${facts.map(fact => html`<p class="muted">${fact}</p>`)}
-        ${note && html`<p>${note}</p>`}
-      </section>
-      ${
-        player &&
-        html`<section class="card">
-          <h3>${player.name}</h3>
-          <p class="muted">${player.record}</p>
-        </section>`
-      }
-      ${gamesOf(preview)} ${credit && html`<p class="muted">${credit}</p>`}
-    </main>
-    <footer>${button}</footer>
+    <article>
+      <header>Steka</header>
+      <main>
+        <aside class="card">
+          <p>${aboutSteka[locale]}</p>
+          ${switches}
+        </aside>
+        <section class="card subject">
+          <h1>${title}</h1>
+          ${facts.map(fact => html`<p class="muted">${fact}</p>`)}
+          ${note && html`<p>${note}</p>`}
+        </section>
+        ${
+          player &&
+          html`<section class="card">
+            <h3>${player.name}</h3>
+            <p class="muted">${player.record}</p>
+          </section>`
+        }
+        ${gamesOf(preview)} ${credit && html`<p class="muted">${credit}</p>`}
+      </main>
+      <footer>${button}</footer>
+    </article>
+    ${step && signUpForm(locale, step.cityId)}
   </div>`;
 }

@@ -1,10 +1,15 @@
 import {
+  api,
+  apiBase,
   dataCredits,
   fullDayAndTime,
   hallName,
+  joining,
   matchTitle,
   playerName,
   scoreLine,
+  toHttpRequest,
+  type City,
   type Game,
   type HallSummary,
   type Instant,
@@ -12,6 +17,7 @@ import {
   type Match,
   type Page,
   type PlayerSummary,
+  type WrittenJoin,
 } from '@steka/core';
 import {eq} from 'drizzle-orm';
 import {loadInvite} from '../community/invites.ts';
@@ -36,8 +42,8 @@ export interface Preview {
   player?: {name: string; record: string};
   games?: {id: string; title: string; when: string}[];
   credit?: string;
-  /** The label of the step that the app takes over. Without one, the button leads to the feed. */
-  step?: string;
+  /** What the button does, for which a guest signs up. Without one, it leads to the feed. */
+  step?: {label: string; cityId?: string; join?: WrittenJoin};
 }
 
 const gamesListed = 5;
@@ -57,9 +63,12 @@ async function localeFor(
   return author?.locale ?? 'en';
 }
 
+export const cityName = (city: City, locale: Locale): string =>
+  locale === 'el' ? city.nameEl : city.nameEn;
+
 function placeOf(hall: HallSummary, locale: Locale): string {
   const city = cityList.find(({id}) => id === hall.cityId);
-  return [hallName(hall, locale), locale === 'el' ? city?.nameEl : city?.nameEn]
+  return [hallName(hall, locale), city && cityName(city, locale)]
     .filter(Boolean)
     .join(', ');
 }
@@ -85,6 +94,22 @@ function introduce(player: PlayerSummary, locale: Locale): Preview['player'] {
     : {name: player.displayName, record: record.join(' · ')};
 }
 
+function joinStep(match: Match, locale: Locale): Preview['step'] {
+  const action = match.mode === 'pick' ? 'request' : 'claim';
+  const endpoint = {request: api.askToJoin, claim: api.claimMatch}[action];
+  return {
+    label: words[locale][action],
+    cityId: match.hall.cityId,
+    join: {
+      action,
+      readUrl: apiBase + toHttpRequest(api.match, match).url,
+      writeUrl: apiBase + toHttpRequest(endpoint, match).url,
+      seen: joining(match).seen,
+      done: words[locale].done[action],
+    },
+  };
+}
+
 export async function previewMatch(input: PageInput): Promise<Preview> {
   const {db, now, params} = input;
   const match = toMatch(
@@ -108,7 +133,7 @@ export async function previewMatch(input: PageInput): Promise<Preview> {
     facts: [...facts, open ? say.looking(host) : say.states[match.state]],
     note: match.note,
     player: introduce(match.host, locale),
-    step: open ? (match.mode === 'pick' ? say.ask : say.claim) : undefined,
+    step: open ? joinStep(match, locale) : undefined,
   };
 }
 
@@ -153,6 +178,6 @@ export async function previewInvite(input: PageInput): Promise<Preview> {
     facts: invite.used ? [] : [say.followEachOther],
     picture: 'steka',
     player: introduce(invite.inviter, locale),
-    step: invite.used ? undefined : say.accept,
+    step: invite.used ? undefined : {label: say.accept},
   };
 }

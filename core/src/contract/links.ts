@@ -1,4 +1,5 @@
 import type {Locale} from '../terms/players.ts';
+import type {SeenPost} from './posts.ts';
 
 export const appScheme = 'steka://';
 
@@ -62,8 +63,20 @@ export function readLink(
 export const writtenPage = {
   /** Of the element that the app removes. */
   id: 'written-page',
-  /** The fragment that its button leaves in the address, so that a tap before the script has come is not lost. */
-  tapped: 'go',
+  /** Of its sign-up form, which shows with no script once the button has put this fragment in the address. */
+  signUp: 'go',
+  /** Of the form's link for someone who has an account. */
+  signIn: 'sign-in',
   /** The query parameter that its language switch sets. */
   language: 'lang',
 } as const;
+
+/** What the button of a match's page needs, to ask or claim for a signed-in player before the app has started. */
+export interface WrittenJoin {
+  action: 'request' | 'claim';
+  readUrl: string;
+  writeUrl: string;
+  seen: SeenPost;
+  /** The button's label afterwards. */
+  done: string;
+}

@@ -1,3 +1,4 @@
+import {signUpWords} from '@steka/core';
 import type {account as english} from '../en/account';
 import type {Translation} from '../translation';
 
@@ -32,20 +33,7 @@ export const account: Translation<typeof english> = {
   expiredText:
     'Αυτό γίνεται όταν αλλάξει ο κωδικός ή διαγραφεί ο λογαριασμός. Αν δεν το έκανες εσύ, όρισε νέο κωδικό.',
   welcomeBack: 'Καλώς ήρθες ξανά',
-  createAccount: 'Φτιάξε λογαριασμό',
-  haveAccount: 'Έχω ήδη λογαριασμό',
   newHere: 'Πρώτη φορά εδώ;',
   forgot: 'Ξέχασες τον κωδικό σου;',
-  email: 'Email',
-  emailHint: 'Οι άλλοι παίκτες δεν το βλέπουν ποτέ',
-  password: 'Κωδικός',
-  passwordHint: 'Τουλάχιστον {{min}} χαρακτήρες',
-  profile: 'Η κάρτα σου',
-  signInDetails: 'Στοιχεία σύνδεσης',
-  displayName: 'Όνομα παίκτη',
-  displayNameHint: 'Όπως θα το βλέπουν οι αντίπαλοι, π.χ. Νίκος Π.',
-  homeCity: 'Η πόλη σου',
-  category: 'Κατηγορία',
-  categoryHint:
-    'Η Pro είναι η πιο δυνατή και η E για αρχάριους. Αλλάζει και αργότερα.',
+  ...signUpWords.el,
 };

@@ -23,8 +23,6 @@ export const settings: Translation<typeof english> = {
     contact: 'Γράψε μας',
   },
   pageFailed: 'Η σελίδα δεν άνοιξε. Θα τη βρεις στο {{url}}',
-  agreement:
-    'Με την εγγραφή σου αποδέχεσαι τους κανόνες της κοινότητας. Η πολιτική απορρήτου λέει τι αποθηκεύεται και ποιος το βλέπει.',
   download: {
     title: 'Λήψη των δεδομένων μου',
     detail:

@@ -1,3 +1,5 @@
+import {signUpWords} from '@steka/core';
+
 export const account = {
   appName: 'Steka',
   crashed: 'Something went wrong on this screen.',
@@ -29,20 +31,7 @@ export const account = {
   expiredText:
     'This happens when the password is changed or reset, or the account is deleted. If you did not do that, reset your password.',
   welcomeBack: 'Welcome back',
-  createAccount: 'Create account',
-  haveAccount: 'I already have an account',
   newHere: 'New here?',
   forgot: 'Forgot your password?',
-  email: 'Email',
-  emailHint: 'Other players never see it',
-  password: 'Password',
-  passwordHint: 'At least {{min}} characters',
-  profile: 'Your player card',
-  signInDetails: 'How you sign in',
-  displayName: 'Display name',
-  displayNameHint: 'As opponents will see it, such as Nikos P.',
-  homeCity: 'Home city',
-  category: 'Category',
-  categoryHint:
-    'Pro is the strongest and E is for beginners. You can change it later.',
+  ...signUpWords.en,
 } as const;

@@ -19,8 +19,6 @@ export const hearing = {
   unreachable:
     'While Steka is closed nothing will reach you. Look here again before the game.',
   lookReminder: 'Did you get the seat? Check your request',
-  offer: 'Tell me of new games in my city',
-  offerHint: 'Kept as saved searches, which you can remove at any time.',
   find: {
     title: 'Find an opponent',
     opponent: 'You have played each other',

@@ -19,8 +19,6 @@ export const settings = {
     contact: 'Write to us',
   },
   pageFailed: 'The page didn’t open. It is at {{url}}',
-  agreement:
-    'By creating an account you accept the community rules. The privacy notice says what is stored and who sees it.',
   download: {
     title: 'Download my data',
     detail: 'One file with your account, matches and notices',

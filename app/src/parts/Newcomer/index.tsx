@@ -1,4 +1,4 @@
-import {aboutSteka, languageNames} from '@steka/core';
+import {type SeenPost, aboutSteka, languageNames} from '@steka/core';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
@@ -6,13 +6,13 @@ import {Text} from 'components/Text';
 import {useMe} from 'data/account';
 import {useAppSelector} from 'data/hooks';
 import {useSettings} from 'data/settings';
-import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
-import {takeEarlyTap} from 'services/earlyTap';
+import {useState, type ReactNode} from 'react';
 import {makeStyles} from 'theme';
+import {useEarlyTap} from './useEarlyTap';
 
 interface Props {
   /** The scene's main step. A guest may have tapped it already, on the page that the server wrote. */
-  onStep?: () => void;
+  onStep?: (seen?: SeenPost) => void;
 }
 
 /** Heads a scene that a link opens. Someone who came that way has not seen Welcome. */
@@ -25,12 +25,7 @@ export function Newcomer({onStep}: Props): ReactNode {
   const [firstRun] = useState(
     useAppSelector(state => state.settings.locale === null),
   );
-
-  // Never for a player, whom an address with the same fragment could otherwise put in a seat.
-  const resume = useEffectEvent(() => takeEarlyTap() && guest && onStep?.());
-  useEffect(() => {
-    resume();
-  }, []);
+  useEarlyTap(onStep);
 
   return (
     firstRun &&

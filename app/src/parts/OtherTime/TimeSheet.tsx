@@ -1,5 +1,6 @@
 import {useWrite} from '@steka/client';
 import {
+  joining,
   otherStartRefusal,
   refusalMessage,
   startIfSeated,
@@ -14,7 +15,6 @@ import {useToast} from 'components/Toast';
 import {useLocale, useT} from 'i18n';
 import {useDates} from 'parts/Dates';
 import {PlanWarnings} from 'parts/PlanWarnings';
-import {joining} from 'parts/SeatActions/joining';
 import {WhenPicker, type When} from 'parts/WhenPicker';
 import {instantOf} from 'parts/WhenPicker/choices';
 import {useEffect, useState, type ReactNode} from 'react';

@@ -1,4 +1,3 @@
-import {passwordLength} from '@steka/core';
 import {Field} from 'components/Field';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -20,7 +19,7 @@ export function PasswordField({fresh, ...props}: Props): ReactNode {
       secureTextEntry
       autoCapitalize="none"
       autoComplete={fresh ? 'new-password' : 'current-password'}
-      hint={fresh ? t('account.passwordHint', passwordLength) : undefined}
+      hint={fresh ? t('account.passwordHint') : undefined}
       {...props}
     />
   );

@@ -55,7 +55,7 @@ function MatchScreen({match}: {match: MatchDetail}): ReactNode {
         )
       }
       footer={step.kind && <Footer view={view} step={step} />}>
-      <Newcomer onStep={step.kind === 'join' ? step.join : undefined} />
+      <Newcomer onStep={step.joinAsSeen} />
       <MatchSummary view={view} step={step} />
       <ProposalPrompt match={match} />
       <Status view={view} />

@@ -1,10 +1,9 @@
 import {useWrite} from '@steka/client';
-import type {MatchAction} from '@steka/core';
+import {joining, type MatchAction, type SeenPost} from '@steka/core';
 import {useSignedIn} from 'navigation/hooks';
 import {useKeepScore, type KeepScore} from 'parts/KeepScore/useKeepScore';
 import {useOwnClash} from 'parts/PlanWarnings/useOwnClash';
 import {usePinnedStep} from 'parts/ResultPanel/usePinnedStep';
-import {joining} from 'parts/SeatActions/joining';
 import {standingOf} from 'parts/SeatActions/standing';
 import {haptic} from 'services/haptics';
 import type {MatchView} from './useMatch';
@@ -28,6 +27,8 @@ export interface NextStep {
   /** The start of one of the viewer's own matches that is too near this one to play both. */
   clashAt: string | undefined;
   join: () => void;
+  /** For a tap on the link's page, since which the post may have changed or gone. */
+  joinAsSeen: (seen?: SeenPost) => void;
   joining: boolean;
   /** Why joining was refused. It outlives the button, as when another player was quicker. */
   error: string | undefined;
@@ -67,15 +68,18 @@ export function useNextStep({
     ['keepScore', keepScore?.atHand && !match.awaiting && !may('rate')],
     ['calendar', match.state === 'confirmed' && !match.awaiting],
   ];
+  const joinAsSeen = (seen = joining(match).seen): void =>
+    signedIn(async () => {
+      haptic((await join.run({id: match.id, seen})) ? 'success' : 'error');
+    });
+
   return {
     kind: steps.find(([, applies]) => applies)?.[0],
     mayCancel,
     keepScore,
     clashAt,
-    join: () =>
-      signedIn(async () => {
-        haptic((await join.run(joining(match))) ? 'success' : 'error');
-      }),
+    join: () => joinAsSeen(),
+    joinAsSeen,
     joining: join.busy,
     error: playing || match.asked ? undefined : join.error,
   };

@@ -1,4 +1,4 @@
-import type {MatchDetail} from '@steka/core';
+import {joining, type MatchDetail} from '@steka/core';
 import {ButtonRow} from 'components/Button';
 import {PagedList} from 'components/PagedList';
 import {useT} from 'i18n';
@@ -8,7 +8,6 @@ import {OtherTimeButton} from 'parts/OtherTime';
 import {OwnMatchCard} from 'parts/OwnMatchCard';
 import {PushNotice} from 'parts/PushNotice';
 import {CancelButton, WithdrawButton} from 'parts/SeatActions';
-import {joining} from 'parts/SeatActions/joining';
 import {VerifyEmail} from 'parts/VerifyEmail';
 import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';

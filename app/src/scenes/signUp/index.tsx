@@ -42,12 +42,12 @@ export function SignUpScene(): ReactNode {
       </Section>
       <ProfileFields {...form} />
       <SwitchRow
-        label={t('hearing.offer')}
-        detail={t('hearing.offerHint')}
+        label={t('account.hearOfGames')}
+        detail={t('account.hearOfGamesHint')}
         value={form.values.hearOfGames}
         onChange={on => form.change('hearOfGames', on)}
       />
-      <Hint>{t('settings.agreement')}</Hint>
+      <Hint>{t('account.agreement')}</Hint>
       <AboutLinks pages={['rules', 'privacy']} />
     </Screen>
   );

@@ -1,5 +1,5 @@
-import type {Input} from '@steka/client';
-import type {Match} from '@steka/core';
+import type {SeenPost} from '../contract/posts.ts';
+import type {Match} from '../contract/matchViews.ts';
 
 /** A request or a claim names the game as it is on the screen, which may be behind the server. */
 export function joining({
@@ -10,6 +10,6 @@ export function joining({
   mode,
   distanceHost,
   distanceOpp,
-}: Match): Input<'claimMatch'> {
+}: Match): {id: string; seen: SeenPost} {
   return {id, seen: {startAt, hallId, game, mode, distanceHost, distanceOpp}};
 }

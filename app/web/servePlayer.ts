@@ -1,0 +1,66 @@
+// It calls the server by itself, because starting the client is most of the wait.
+import type {MatchDetail, Refusal, WrittenJoin} from '@steka/core';
+import {attempt, orElse} from 'services/attempt';
+import type {EarlyTap} from 'services/earlyTap';
+import type {LinkPage} from './linkPage';
+
+/** After this the app, which can find out what became of the tap, is the better place to wait. */
+const patience = 10_000;
+
+const call = (token: string, url: string, body?: object): Promise<Response> =>
+  fetch(url, {
+    method: body ? 'POST' : 'GET',
+    body: JSON.stringify(body),
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'application/json',
+    },
+    signal: AbortSignal.timeout(patience),
+  });
+
+async function send(
+  button: HTMLElement,
+  token: string,
+  join: WrittenJoin,
+): Promise<Refusal | undefined> {
+  button.ariaBusy = 'true';
+  const response = await call(token, join.writeUrl, {seen: join.seen});
+  if (!response.ok) {
+    return response.json();
+  }
+  button.textContent = join.done;
+  button.ariaBusy = 'false';
+  button.ariaDisabled = 'true';
+  return undefined;
+}
+
+/**
+ * The page is the guest's view, which knows nothing of a player's blocks or of their part in the match.
+ * It stays only where the server offers them the same step, and its button then takes that step.
+ */
+export async function servePlayer(
+  {page, button, join, drawn}: LinkPage,
+  token: string,
+): Promise<EarlyTap | undefined> {
+  if (!button || !join) {
+    return undefined;
+  }
+  page.querySelector('form')?.remove();
+
+  // Only a real tap counts, or an address with the button's fragment could put a player in a seat.
+  let sent: Promise<Refusal | undefined> | undefined;
+  button.addEventListener('click', event => {
+    event.preventDefault();
+    sent ??= orElse({code: 'timedOut'}, () => send(button, token, join));
+  });
+  attempt(async () => {
+    const response = await call(token, join.readUrl);
+    const {actions}: Partial<MatchDetail> = await response.json();
+    if (!sent && !actions?.includes(join.action)) {
+      page.remove();
+    }
+  });
+
+  await drawn;
+  return sent && {step: 'sent', refusal: await sent};
+}
