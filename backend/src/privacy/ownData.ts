@@ -1,37 +1,44 @@
 import {otherPlayer, toIso, type Instant} from '@steka/core';
-import {eq, getTableColumns, inArray, is} from 'drizzle-orm';
+import {eq, getTableColumns, inArray, is, sql, type SQL} from 'drizzle-orm';
 import {PgBigInt53} from 'drizzle-orm/pg-core';
-import {identity, mapValues, omitBy} from 'es-toolkit';
+import {identity, mapValues} from 'es-toolkit';
 import {loadVisibleMatches, type LoadedMatch} from '../matches/load.ts';
 import {toMatchDetail} from '../matches/views.ts';
 import {selectInbox, toNotice} from '../notices/queries.ts';
-import type {Db} from '../platform/index.ts';
+import {jsonOfColumns} from '../platform/database/rowJson.ts';
+import {prepared, type Db} from '../platform/index.ts';
 import {loadCard} from '../records/card.ts';
 import {halls, matches, matchSides} from '../tables/index.ts';
 import {copiedRows, type OwnRows, type Row} from './ownTables.ts';
 
 const noLimit = Number.MAX_SAFE_INTEGER;
 
-async function rowsOf(
-  db: Db,
-  playerId: string,
-  {owner, without = [], redact = identity}: OwnRows,
-): Promise<Row[]> {
+function selectRows({owner, without = []}: OwnRows): SQL {
+  const columns = Object.fromEntries(
+    Object.entries(getTableColumns(owner.table)).filter(
+      ([, column]) => !without.includes(column),
+    ),
+  );
+  return sql`(select coalesce(json_agg(${jsonOfColumns(columns)}), '[]') from ${owner.table} where ${owner} = ${sql.placeholder('playerId')})`;
+}
+
+// One statement for all the tables: one for each took most of the download's time.
+const loadCopied = prepared<{playerId: string}, Record<string, Row[]>>(
+  'own_rows',
+  sql`select ${sql.join(
+    Object.entries(copiedRows).map(
+      ([name, own]) => sql`${selectRows(own)} as ${sql.identifier(name)}`,
+    ),
+    sql`, `,
+  )}`,
+);
+
+function readable(row: Row, {owner, redact = identity}: OwnRows): Row {
   const columns = getTableColumns(owner.table);
-  const rows: Row[] = await db
-    .select()
-    .from(owner.table)
-    .where(eq(owner, playerId));
   const isTime = (name: string): boolean =>
     is(columns[name], PgBigInt53) && !name.endsWith('Serial');
-  return rows.map(row =>
-    mapValues(
-      omitBy(redact(row), (_, name) =>
-        without.some(column => column === columns[name]),
-      ),
-      (value, name) =>
-        typeof value === 'number' && isTime(name) ? toIso(value) : value,
-    ),
+  return mapValues(redact(row), (value, name) =>
+    typeof value === 'number' && isTime(name) ? toIso(value) : value,
   );
 }
 
@@ -81,10 +88,10 @@ export async function loadOwnData(
   playerId: string,
   now: Instant,
 ): Promise<Row> {
-  const copied: Record<string, Row[]> = {};
-  for (const [name, own] of Object.entries(copiedRows)) {
-    copied[name] = await rowsOf(db, playerId, own);
-  }
+  const [stored] = await loadCopied(db, {playerId});
+  const copied = mapValues(copiedRows, (own, name) =>
+    (stored?.[name] ?? []).map(row => readable(row, own)),
+  );
   const hallIds = Object.values(copied)
     .flat()
     .flatMap(({hallId}) => (typeof hallId === 'string' ? [hallId] : []));

@@ -8,7 +8,7 @@ import {
 } from '@steka/core';
 import {and, eq, not, sql} from 'drizzle-orm';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
-import type {Db} from '../platform/index.ts';
+import {builtOnce, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {follows, halls, players, records, rivalries} from '../tables/index.ts';
@@ -30,14 +30,9 @@ async function withVenue(db: Db, stats: Statistics): Promise<DisciplineStats> {
   };
 }
 
-/** Reads stored counts, however many matches lie behind them. */
-export async function loadCard(
-  db: Db,
-  id: string,
-  viewerId: string | null,
-  now: Instant,
-): Promise<PlayerCard> {
-  const [found] = await db
+const [shown, viewer] = [sql.placeholder('id'), sql.placeholder('viewerId')];
+const selectCard = builtOnce(db =>
+  db
     .select({
       player: summaryColumns(players),
       cityId: players.cityId,
@@ -47,20 +42,29 @@ export async function loadCard(
     })
     .from(players)
     .leftJoin(records, eq(records.playerId, players.id))
-    .leftJoin(rivalries, viewerId ? rivalOf(viewerId) : sql`false`)
+    .leftJoin(rivalries, rivalOf(viewer))
     .leftJoin(
       follows,
-      viewerId
-        ? and(eq(follows.followerId, viewerId), eq(follows.followedId, id))
-        : sql`false`,
+      and(eq(follows.followerId, viewer), eq(follows.followedId, shown)),
     )
     .where(
       and(
-        eq(players.id, id),
+        eq(players.id, shown),
         not(players.deleted),
-        visibleTo(viewerId, players.id),
+        visibleTo(viewer, players.id),
       ),
-    );
+    )
+    .prepare('selectCard'),
+);
+
+/** Reads stored counts, however many matches lie behind them. */
+export async function loadCard(
+  db: Db,
+  id: string,
+  viewerId: string | null,
+  now: Instant,
+): Promise<PlayerCard> {
+  const [found] = await selectCard(db).execute({id, viewerId});
   const row = orRefuse(found, 'notFound');
   const {stats, ...record} = await currentRecord(db, row.stored);
   const averages = stats.carom.averages.map(figures =>

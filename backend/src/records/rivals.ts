@@ -1,5 +1,5 @@
 import {limits, type HeadToHead, type Page, type Rival} from '@steka/core';
-import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, sql, type Placeholder, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 import {decodeCursor, toPage, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
@@ -21,7 +21,7 @@ export const headToHeadColumns = {
 };
 
 /** Joins `players` to their head-to-head from this player's side. */
-export const rivalOf = (playerId: string): SQL | undefined =>
+export const rivalOf = (playerId: string | Placeholder): SQL | undefined =>
   and(eq(rivalries.playerId, playerId), eq(rivalries.opponentId, players.id));
 
 /** Each former player keeps an id, and so a row of their own. */
