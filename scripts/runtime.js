@@ -106,6 +106,8 @@ export function becomeServer() {
     execPath,
     [execPath, ...smallHeap, steka, ...argv.slice(2)],
     {
+      // Otherwise glibc keeps, for each thread, the large blocks that hashing a password has freed.
+      MALLOC_MMAP_THRESHOLD_: '1048576',
       ...env,
       ...(parentWatch && {STEKA_RELAUNCHED: '1'}),
     },

@@ -1,18 +1,12 @@
 import {hash, verify} from '@node-rs/argon2';
+import {inTurnToHash} from '../platform/hashing.ts';
 import {newToken} from '../platform/index.ts';
-import {Turns} from '../platform/turns.ts';
 
 /** Keyboards differ in whether they send an accented letter as one code point or two. */
 const normal = (password: string): string => password.normalize('NFKC');
 
-/** Node has four threads for such work, and serving a file needs one too. */
-const hashing = new Turns(2);
-
-const queued = <Value>(run: () => Promise<Value>): Promise<Value> =>
-  hashing.take('everyone', run);
-
 export const hashPassword = (password: string): Promise<string> =>
-  queued(() => hash(normal(password)));
+  inTurnToHash(() => hash(normal(password)));
 
 let decoy: Promise<string> | undefined;
 
@@ -22,5 +16,5 @@ export async function isPassword(
   password: string,
 ): Promise<boolean> {
   const against = stored ?? (await (decoy ??= hash(newToken())));
-  return queued(() => verify(against, normal(password)));
+  return inTurnToHash(() => verify(against, normal(password)));
 }

@@ -2,6 +2,7 @@ import {setImmediate as settle} from 'node:timers/promises';
 import {api} from '@steka/core';
 import {expect, test} from 'vitest';
 import {hashPassword, isPassword} from '../../src/accounts/passwords.ts';
+import {StoredAnswer} from '../../src/platform/http/idempotency.ts';
 import {ReadLimit} from '../../src/platform/http/readLimit.ts';
 import {Turns} from '../../src/platform/turns.ts';
 
@@ -32,7 +33,7 @@ test('a full line refuses, holds up no other line, and has room again after fail
   expect(await turns.take('one', async () => 'served')).toBe('served');
 });
 
-test('hashing and checking passwords share one line, of 2 at work and 200 waiting', async () => {
+test('all slow hashes share one line, of 2 at work and 200 waiting', async () => {
   // Made with Argon2's least memory and time, so that checking it costs nothing.
   const cheapHash =
     '$argon2id$v=19$m=8,t=1,p=1$uApS1AIXmpglCp9rKynv1w$yPTTMRqEvhcJeHY7UzqNHuyEbrXRsArXgUE8WxZVq6U';
@@ -40,6 +41,9 @@ test('hashing and checking passwords share one line, of 2 at work and 200 waitin
     isPassword(cheapHash, 'right'),
   );
   await expect(hashPassword('one too many')).rejects.toThrow('tooFast');
+  await expect(
+    StoredAnswer.of('guest', 'key', '{"password":"one too many"}'),
+  ).rejects.toThrow('tooFast');
   expect(new Set(await Promise.all(checks))).toEqual(new Set([true]));
   expect(await isPassword(await hashPassword('next'), 'next')).toBe(true);
 });

@@ -12,6 +12,7 @@ import {eq, lt, sql} from 'drizzle-orm';
 import {storedAnswers} from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
 import {prepared} from '../database/prepared.ts';
+import {inTurnToHash} from '../hashing.ts';
 import {digest} from '../secrets.ts';
 import type {Transaction} from '../store.ts';
 
@@ -65,7 +66,7 @@ export class StoredAnswer {
     const salt = saltOf(owner, key);
     // With a quick hash, a stolen table would be a quick way to try passwords.
     const secret = /password":/i.test(request)
-      ? await slowHash(request, salt, 32)
+      ? await inTurnToHash(() => slowHash(request, salt, 32))
       : hash('sha256', `${salt} ${request}`, 'buffer');
     return new StoredAnswer(digest(salt), secret);
   }
