@@ -1,7 +1,15 @@
-import {categories, categoriesAbove, days, inRange, limits} from '@steka/core';
-import {and, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
-import {sendNoticeToAll} from '../notices/send.ts';
-import {trySpend, type Transaction} from '../platform/index.ts';
+import {
+  categories,
+  categoriesAbove,
+  days,
+  inRange,
+  limits,
+  type NewNotice,
+} from '@steka/core';
+import {and, eq, inArray, isNull, ne, or, sql, type SQL} from 'drizzle-orm';
+import type {PgColumn} from 'drizzle-orm/pg-core';
+import {sendNotices} from '../notices/send.ts';
+import {setTimer, trySpend, type Transaction} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {
   follows,
@@ -21,11 +29,21 @@ const announcements = {
   per: days(1),
 };
 
-/** Tells those who starred the hall, follow the host or saved a search that fits, unless they know of the post already. */
+/** On the embedded database, every request waits for the step that is running. */
+const playersPerStep = 100;
+const lowestId = '00000000-0000-0000-0000-000000000000';
+
+type Candidate = Pick<NewNotice, 'playerId' | 'kind'> & {due: boolean};
+
+/**
+ * Tells those who starred the hall, follow the host or saved a search that fits, unless they know of the post already.
+ * A step that leaves players over sets a timer for the next, whose subject also says how far it has come.
+ */
 export async function announce(
   tx: Transaction,
-  matchId: string,
+  subject: string,
 ): Promise<void> {
+  const [matchId = '', afterId = lowestId, counted] = subject.split(' ');
   const {hostId, hallId, cityId, discipline, game, mode, catMin, catMax} =
     matches;
   const [post] = await tx.db
@@ -76,9 +94,12 @@ export async function announce(
       ),
     ),
   );
-  const interested = sql`select player_id, 'postAtStarredHall' as kind from ${hallStars} where ${hallStars.hallId} = ${post.hallId}
-    union all select follower_id, 'postByFollowed' from ${follows} where ${follows.followedId} = ${post.hostId}
-    union all select player_id, 'postForSavedSearch' from ${search} where ${fits}`;
+  const nextOf = (playerId: PgColumn, kind: NewNotice['kind'], reason?: SQL) =>
+    sql`(select distinct ${playerId} as player_id, ${kind}::text as kind from ${playerId.table}
+      where ${reason} and ${playerId} > ${afterId} order by 1 limit ${playersPerStep})`;
+  const interested = sql`${nextOf(hallStars.playerId, 'postAtStarredHall', eq(hallStars.hallId, post.hallId))}
+    union all ${nextOf(follows.followerId, 'postByFollowed', eq(follows.followedId, post.hostId))}
+    union all ${nextOf(search.playerId, 'postForSavedSearch', fits)}`;
   // An open challenge is no news to a player who could not claim it.
   const welcome = categories.filter(
     category => post.mode !== 'open' || inRange(category, post),
@@ -86,13 +107,39 @@ export async function announce(
   const aware = sql`select player_id from ${notices} where ${notices.matchId} = ${matchId} and ${isAnnouncement}
     union all select player_id from ${joinRequests} where ${joinRequests.matchId} = ${matchId}
     union all select ${post.hostId}::uuid`;
-  const recipients = sql`select player_id, kind from (${interested}) as interested
-    join ${players} on ${players.id} = player_id
-    where ${inArray(players.category, welcome)} and not ${players.suspended} and player_id not in (${aware})`;
-  const {rows: someone} = await tx.db.execute(
-    sql`${recipients} and ${visibleTo(post.hostId, sql`player_id`)} limit 1`,
+  // An edit starts over, perhaps on another process, while the earlier steps still run.
+  await tx.db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`telling ${matchId}`}, 0))`,
   );
-  if (someone.length > 0 && (await trySpend(tx, announcements, post.hostId))) {
-    await sendNoticeToAll(tx, recipients, {matchId, actorId: post.hostId});
+  const {rows: candidates} = await tx.db.execute<Candidate>(
+    sql`select player_id as "playerId", kind,
+        (select ${inArray(players.category, welcome)} and not ${players.suspended} from ${players} where ${players.id} = player_id)
+        and player_id not in (${aware}) and ${visibleTo(post.hostId, sql`player_id`)} as due
+      from (select player_id, min(kind) as kind from (${interested}) as interested
+        group by 1 order by 1 limit ${playersPerStep}) as next
+      order by 1`,
+  );
+  const told = candidates.filter(({due}) => due);
+  if (
+    told.length > 0 &&
+    !counted &&
+    !(await trySpend(tx, announcements, post.hostId))
+  ) {
+    return;
+  }
+  sendNotices(
+    tx,
+    told.map(({playerId, kind}) => ({
+      playerId,
+      kind,
+      matchId,
+      actorId: post.hostId,
+      detail: null,
+    })),
+  );
+  const last = candidates[playersPerStep - 1];
+  if (last) {
+    const count = counted || told.length > 0 ? ' counted' : '';
+    setTimer(tx, 'announce', `${matchId} ${last.playerId}${count}`, tx.now);
   }
 }

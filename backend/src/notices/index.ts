@@ -55,8 +55,7 @@ export const noticeFeature: Feature = {
       return;
     }
     // Every process hears the signal and tells its own sockets. A closed app is reached from stored rows, in mail/.
-    const playerIds =
-      signal.playerIds?.filter(id => hub.hasPlayer(id)) ?? hub.playerIds();
+    const playerIds = signal.playerIds.filter(id => hub.hasPlayer(id));
     const rows =
       playerIds.length > 0 ? await selectBatch(db, {...signal, playerIds}) : [];
     if (rows.length === 0) {

@@ -1,14 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {unblockableKinds, type NewNotice} from '@steka/core';
-import {sql, type SQLWrapper} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {prepared, type Transaction} from '../platform/index.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {queueNoticeMail} from './queueMail.ts';
 
 type Stored = {first: number | null};
 
-// Both inserts are plain SQL. Every change to a match runs one of them, for up to thousands of players, and it must
-// stay a single statement that gives back one number: `npm run bench -- stars` measures it.
+// Plain SQL: every change to a match runs it, and it must stay a single statement that gives back one number.
 const insertNotices = prepared<
   {list: string; batchId: string; now: number},
   Stored
@@ -33,7 +32,7 @@ function announce(
   tx: Transaction,
   batchId: string,
   [stored]: Stored[],
-  playerIds: string[] | null,
+  playerIds: string[],
 ): void {
   if (stored?.first) {
     tx.publish({
@@ -59,28 +58,4 @@ export function sendNotices(tx: Transaction, list: NewNotice[]): void {
     );
     queueNoticeMail(tx, batchId);
   }
-}
-
-/**
- * Tells everyone whom a query names, in one statement. Its two columns are the player's id and the kind of notice.
- * A player who is named twice gets one notice, and the actor none.
- */
-export async function sendNoticeToAll(
-  tx: Transaction,
-  recipients: SQLWrapper,
-  {matchId, actorId}: {matchId: string; actorId: string},
-): Promise<void> {
-  const batchId = randomUUID();
-  const {rows} = await tx.db.execute<Stored>(
-    sql`with stored as (
-        insert into notices (player_id, kind, match_id, actor_id, start_at, hall_id, game, batch_id, created_at)
-        select player_id, min(kind), m.id, ${actorId}::uuid, m.start_at, m.hall_id, m.game, ${batchId}::uuid, ${tx.now}::bigint
-        from (${recipients.getSQL()}) as named (player_id, kind) join matches m on m.id = ${matchId}
-        where player_id <> ${actorId} and ${visibleTo(actorId, sql`player_id`)}
-        group by player_id, m.id
-        returning serial)
-      select min(serial) as first from stored`,
-  );
-  queueNoticeMail(tx, batchId);
-  announce(tx, batchId, rows, null);
 }

@@ -4,5 +4,6 @@ import {Turns} from './turns.ts';
 const hashing = new Turns(2);
 
 /** Every slow hash goes through here. */
-export const inTurnToHash = <Value>(run: () => Promise<Value>): Promise<Value> =>
-  hashing.take('everyone', run);
+export const inTurnToHash = <Value>(
+  run: () => Promise<Value>,
+): Promise<Value> => hashing.take('everyone', run);

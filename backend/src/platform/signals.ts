@@ -16,10 +16,10 @@ export type Signal =
   | {kind: 'profile'; playerId: string}
   /** A player's sessions, profile or standing have changed. */
   | {kind: 'account'; playerId: string}
-  /** New notices, from `firstSerial` on. `playerIds` is null where they are too many to list. */
+  /** New notices, from `firstSerial` on. */
   | {
       kind: 'notices';
       batchId: string;
       firstSerial: number;
-      playerIds: string[] | null;
+      playerIds: string[];
     };

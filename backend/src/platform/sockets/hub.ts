@@ -13,7 +13,6 @@ export interface Hub {
   /** Tells the sockets of these players, and those that watch any of the topics or are about to. */
   announce(topics: string[], playerIds: string[], tell: Tell): Promise<void>;
   hasPlayer(playerId: string): boolean;
-  playerIds(): string[];
 }
 
 /** Sets by key, where a key goes with its last member. */

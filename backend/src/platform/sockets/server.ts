@@ -74,10 +74,6 @@ export class SocketServer implements Hub {
     return this.#byPlayer.has(playerId);
   }
 
-  playerIds(): string[] {
-    return [...this.#byPlayer.keys()];
-  }
-
   upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
     const address = addressOf(request, this.#store.settings.TRUST_PROXY);
     this.#server.handleUpgrade(request, stream, head, socket =>
