@@ -2,6 +2,7 @@ import {enforce} from '../refusals/index.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
+import {liesAhead} from './lists.ts';
 import {referNoShow} from './noShows.ts';
 import {dropRequest, endPendingRequests, endRequest} from './requests.ts';
 import {closesAt} from './seat.ts';
@@ -104,10 +105,6 @@ export function cancelMatch(update: MatchUpdate, playerId: string): void {
   end(update, declined ? 'declined' : 'cancelled', playerId);
   endPendingRequests(update, 'closed', 'matchCancelled');
   tellOther(update, playerId, notice);
-}
-
-function liesAhead({state}: MatchEntry): boolean {
-  return state === 'open' || state === 'confirmed';
 }
 
 /** What a block does to a match of either player. One that has started is left to be settled, but for a waiting log. */

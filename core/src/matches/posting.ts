@@ -23,9 +23,7 @@ export interface Origin {
 function termsOf(post: PlacedPost) {
   const {game, hallId, cityId, mode} = post;
   const range =
-    mode === 'open'
-      ? orderedRange(post.catMin ?? undefined, post.catMax ?? undefined)
-      : orderedRange();
+    mode === 'open' ? orderedRange(post.catMin, post.catMax) : orderedRange();
   return {
     game,
     discipline: disciplineOf(game),

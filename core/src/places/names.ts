@@ -1,63 +1,35 @@
 import type {Amenity, CorrectionField, LinkKind} from '../terms/halls.ts';
 import type {Locale} from '../terms/players.ts';
+import {byLocale} from '../wording/byLocale.ts';
 
-export const amenityNames: Record<Locale, Record<Amenity, string>> = {
-  en: {
-    bar: 'Bar',
-    food: 'Food',
-    wifi: 'Wi-Fi',
-    parking: 'Parking',
-    airConditioning: 'Air conditioning',
-    wheelchair: 'Wheelchair access',
-    lessons: 'Lessons',
-    cueHire: 'Cue hire',
-  },
-  el: {
-    bar: 'Μπαρ',
-    food: 'Φαγητό',
-    wifi: 'Wi-Fi',
-    parking: 'Πάρκινγκ',
-    airConditioning: 'Κλιματισμός',
-    wheelchair: 'Πρόσβαση ΑμεΑ',
-    lessons: 'Μαθήματα',
-    cueHire: 'Ενοικίαση στέκας',
-  },
-};
+export const amenityNames = /* @__PURE__ */ byLocale<Amenity>({
+  bar: ['Bar', 'Μπαρ'],
+  food: ['Food', 'Φαγητό'],
+  wifi: ['Wi-Fi', 'Wi-Fi'],
+  parking: ['Parking', 'Πάρκινγκ'],
+  airConditioning: ['Air conditioning', 'Κλιματισμός'],
+  wheelchair: ['Wheelchair access', 'Πρόσβαση ΑμεΑ'],
+  lessons: ['Lessons', 'Μαθήματα'],
+  cueHire: ['Cue hire', 'Ενοικίαση στέκας'],
+});
 
 export const linkKindNames: Record<Locale, Record<LinkKind, string>> = {
   en: {website: 'Website', facebook: 'Facebook', instagram: 'Instagram'},
   el: {website: 'Ιστοσελίδα', facebook: 'Facebook', instagram: 'Instagram'},
 };
 
-export const correctionFieldNames: Record<
-  Locale,
-  Record<CorrectionField, string>
-> = {
-  en: {
-    name: 'Name',
-    location: 'Location',
-    phone: 'Phone',
-    tablesPool: 'Pool tables',
-    tablesCarom: 'Carom tables',
-    priceText: 'Price',
-    hours: 'Opening hours',
-    amenities: 'Amenities',
-    links: 'Links',
-    closed: 'It has closed',
-  },
-  el: {
-    name: 'Όνομα',
-    location: 'Τοποθεσία',
-    phone: 'Τηλέφωνο',
-    tablesPool: 'Τραπέζια αμερικάνικου',
-    tablesCarom: 'Τραπέζια γαλλικού',
-    priceText: 'Τιμή',
-    hours: 'Ωράριο',
-    amenities: 'Παροχές',
-    links: 'Σύνδεσμοι',
-    closed: 'Έχει κλείσει',
-  },
-};
+export const correctionFieldNames = /* @__PURE__ */ byLocale<CorrectionField>({
+  name: ['Name', 'Όνομα'],
+  location: ['Location', 'Τοποθεσία'],
+  phone: ['Phone', 'Τηλέφωνο'],
+  tablesPool: ['Pool tables', 'Τραπέζια αμερικάνικου'],
+  tablesCarom: ['Carom tables', 'Τραπέζια γαλλικού'],
+  priceText: ['Price', 'Τιμή'],
+  hours: ['Opening hours', 'Ωράριο'],
+  amenities: ['Amenities', 'Παροχές'],
+  links: ['Links', 'Σύνδεσμοι'],
+  closed: ['It has closed', 'Έχει κλείσει'],
+});
 
 export const osmCopyrightUrl = 'https://www.openstreetmap.org/copyright';
 

@@ -1,38 +1,47 @@
-import type {Badge, Locale} from '../terms/players.ts';
+import type {Badge} from '../terms/players.ts';
+import {byLocale} from '../wording/byLocale.ts';
 
 /** How each badge is earned. */
-export const badgeDescriptions: Record<Locale, Record<Badge, string>> = {
-  en: {
-    firstMatch: 'Complete a match',
-    firstWin: 'Win a match',
-    hatTrick: 'Win 3 matches running',
-    onFire: 'Win 7 matches running',
-    whitewash: 'Win a race to 5 or more without losing a frame',
-    decider: 'Win a race in its last frame',
-    allRounder: 'Complete a pool match and a carom match',
-    oneAnInning: 'Average 1.000 or more in a 3-Cushion match',
-    explorer: 'Play in 5 different halls',
-    homeTable: 'Play 10 matches in one hall',
-    goodHost: 'Complete 10 matches that you hosted',
-    rivalry: 'Play 5 matches against one player',
-    goodSport: 'Get tags from 5 different opponents',
-    giantKiller: 'Beat a player two or more categories higher',
-  },
-  el: {
-    firstMatch: 'Ολοκλήρωσε έναν αγώνα',
-    firstWin: 'Κέρδισε έναν αγώνα',
-    hatTrick: 'Κάνε 3 νίκες στη σειρά',
-    onFire: 'Κάνε 7 νίκες στη σειρά',
-    whitewash:
-      'Κέρδισε αγώνα στις 5 νίκες ή περισσότερες χωρίς να χάσεις παρτίδα',
-    decider: 'Κέρδισε έναν αγώνα στην τελευταία παρτίδα',
-    allRounder: 'Ολοκλήρωσε έναν αγώνα αμερικάνικου και έναν γαλλικού',
-    oneAnInning: 'Πιάσε μέσο όρο 1,000 ή παραπάνω σε αγώνα τρίσποντου',
-    explorer: 'Παίξε σε 5 διαφορετικές αίθουσες',
-    homeTable: 'Παίξε 10 αγώνες στην ίδια αίθουσα',
-    goodHost: 'Ολοκλήρωσε 10 αγώνες που διοργάνωσες εσύ',
-    rivalry: 'Παίξε 5 αγώνες με τον ίδιο αντίπαλο',
-    goodSport: 'Πάρε ετικέτες από 5 διαφορετικούς αντιπάλους',
-    giantKiller: 'Νίκησε παίκτη δύο ή περισσότερες κατηγορίες πιο πάνω',
-  },
-};
+export const badgeDescriptions = /* @__PURE__ */ byLocale<Badge>({
+  firstMatch: ['Complete a match', 'Ολοκλήρωσε έναν αγώνα'],
+  firstWin: ['Win a match', 'Κέρδισε έναν αγώνα'],
+  hatTrick: ['Win 3 matches running', 'Κάνε 3 νίκες στη σειρά'],
+  onFire: ['Win 7 matches running', 'Κάνε 7 νίκες στη σειρά'],
+  whitewash: [
+    'Win a race to 5 or more without losing a frame',
+    'Κέρδισε αγώνα στις 5 νίκες ή περισσότερες χωρίς να χάσεις παρτίδα',
+  ],
+  decider: [
+    'Win a race in its last frame',
+    'Κέρδισε έναν αγώνα στην τελευταία παρτίδα',
+  ],
+  allRounder: [
+    'Complete a pool match and a carom match',
+    'Ολοκλήρωσε έναν αγώνα αμερικάνικου και έναν γαλλικού',
+  ],
+  oneAnInning: [
+    'Average 1.000 or more in a 3-Cushion match',
+    'Πιάσε μέσο όρο 1,000 ή παραπάνω σε αγώνα τρίσποντου',
+  ],
+  explorer: ['Play in 5 different halls', 'Παίξε σε 5 διαφορετικές αίθουσες'],
+  homeTable: [
+    'Play 10 matches in one hall',
+    'Παίξε 10 αγώνες στην ίδια αίθουσα',
+  ],
+  goodHost: [
+    'Complete 10 matches that you hosted',
+    'Ολοκλήρωσε 10 αγώνες που διοργάνωσες εσύ',
+  ],
+  rivalry: [
+    'Play 5 matches against one player',
+    'Παίξε 5 αγώνες με τον ίδιο αντίπαλο',
+  ],
+  goodSport: [
+    'Get tags from 5 different opponents',
+    'Πάρε ετικέτες από 5 διαφορετικούς αντιπάλους',
+  ],
+  giantKiller: [
+    'Beat a player two or more categories higher',
+    'Νίκησε παίκτη δύο ή περισσότερες κατηγορίες πιο πάνω',
+  ],
+});

@@ -14,9 +14,10 @@ export function categoriesAbove(category: Category, other: Category): number {
 
 /** A range may be given in either order; it is kept with its strongest end first. */
 export function orderedRange(
-  one: Category = 'Pro',
-  other: Category = 'E',
+  first?: Category | null,
+  second?: Category | null,
 ): CategoryRange {
+  const [one, other] = [first ?? 'Pro', second ?? 'E'];
   return categoriesAbove(one, other) >= 0
     ? {catMin: one, catMax: other}
     : {catMin: other, catMax: one};

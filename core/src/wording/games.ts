@@ -7,28 +7,20 @@ import {
   type Target,
 } from '../terms/games.ts';
 import type {Locale} from '../terms/players.ts';
+import {byLocale} from './byLocale.ts';
 
 export const disciplineNames: Record<Locale, Record<Discipline, string>> = {
   en: {pool: 'Pool', carom: 'Carom'},
   el: {pool: 'Αμερικάνικο', carom: 'Γαλλικό'},
 };
 
-export const gameNames: Record<Locale, Record<Game, string>> = {
-  en: {
-    '8ball': '8-Ball',
-    '9ball': '9-Ball',
-    '10ball': '10-Ball',
-    '3cushion': '3-Cushion',
-    '1cushion': '1-Cushion',
-  },
-  el: {
-    '8ball': '8-Ball',
-    '9ball': '9-Ball',
-    '10ball': '10-Ball',
-    '3cushion': 'Τρίσποντο',
-    '1cushion': 'Μονόσποντο',
-  },
-};
+export const gameNames = /* @__PURE__ */ byLocale<Game>({
+  '8ball': ['8-Ball', '8-Ball'],
+  '9ball': ['9-Ball', '9-Ball'],
+  '10ball': ['10-Ball', '10-Ball'],
+  '3cushion': ['3-Cushion', 'Τρίσποντο'],
+  '1cushion': ['1-Cushion', 'Μονόσποντο'],
+});
 
 function sharedDistanceName(
   game: Game,

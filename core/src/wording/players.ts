@@ -1,6 +1,7 @@
 import type {HallSummary} from '../contract/halls.ts';
 import type {MessageCode} from '../terms/matches.ts';
 import type {Badge, Locale, Tag, Title} from '../terms/players.ts';
+import {byLocale} from './byLocale.ts';
 
 export const formerPlayer: Record<Locale, string> = {
   en: 'Former player',
@@ -24,99 +25,50 @@ export function hallName(
     : hall.name;
 }
 
-export const messageNames: Record<Locale, Record<MessageCode, string>> = {
-  en: {
-    onMyWay: 'On my way',
-    running10: 'Running 10 minutes late',
-    running20: 'Running 20 minutes late',
-    running30: 'Running 30 minutes late',
-    willWait: 'OK, I’ll wait',
-    arrived: 'I’m here',
-    cantMake: 'Can’t make it',
-  },
-  el: {
-    onMyWay: 'Έρχομαι',
-    running10: 'Θα αργήσω 10 λεπτά',
-    running20: 'Θα αργήσω 20 λεπτά',
-    running30: 'Θα αργήσω 30 λεπτά',
-    willWait: 'Εντάξει, περιμένω',
-    arrived: 'Έφτασα',
-    cantMake: 'Δεν θα τα καταφέρω',
-  },
-};
+export const messageNames = /* @__PURE__ */ byLocale<MessageCode>({
+  onMyWay: ['On my way', 'Έρχομαι'],
+  running10: ['Running 10 minutes late', 'Θα αργήσω 10 λεπτά'],
+  running20: ['Running 20 minutes late', 'Θα αργήσω 20 λεπτά'],
+  running30: ['Running 30 minutes late', 'Θα αργήσω 30 λεπτά'],
+  willWait: ['OK, I’ll wait', 'Εντάξει, περιμένω'],
+  arrived: ['I’m here', 'Έφτασα'],
+  cantMake: ['Can’t make it', 'Δεν θα τα καταφέρω'],
+});
 
-export const tagNames: Record<Locale, Record<Tag, string>> = {
-  en: {
-    punctual: 'Punctual',
-    greatRival: 'Great rival',
-    fairPlay: 'Fair play',
-    friendly: 'Friendly',
-    helpful: 'Helpful',
-    goodEtiquette: 'Good etiquette',
-  },
-  el: {
-    punctual: 'Συνεπής',
-    greatRival: 'Δυνατή στέκα',
-    fairPlay: 'Τίμιο παιχνίδι',
-    friendly: 'Φιλικό κλίμα',
-    helpful: 'Βοηθάει',
-    goodEtiquette: 'Καλοί τρόποι',
-  },
-};
+export const tagNames = /* @__PURE__ */ byLocale<Tag>({
+  punctual: ['Punctual', 'Συνεπής'],
+  greatRival: ['Great rival', 'Δυνατή στέκα'],
+  fairPlay: ['Fair play', 'Τίμιο παιχνίδι'],
+  friendly: ['Friendly', 'Φιλικό κλίμα'],
+  helpful: ['Helpful', 'Βοηθάει'],
+  goodEtiquette: ['Good etiquette', 'Καλοί τρόποι'],
+});
 
-export const titleNames: Record<Locale, Record<Title, string>> = {
-  en: {
-    rookie: 'Rookie',
-    amateur: 'Amateur',
-    regular: 'Regular',
-    veteran: 'Veteran',
-    master: 'Master',
-    legend: 'Legend',
-  },
-  el: {
-    rookie: 'Ντεμπούτο',
-    amateur: 'Ερασιτέχνης',
-    regular: 'Θαμώνας',
-    veteran: 'Βετεράνος',
-    master: 'Μετρ',
-    legend: 'Θρύλος',
-  },
-};
+export const titleNames = /* @__PURE__ */ byLocale<Title>({
+  rookie: ['Rookie', 'Ντεμπούτο'],
+  amateur: ['Amateur', 'Ερασιτέχνης'],
+  regular: ['Regular', 'Θαμώνας'],
+  veteran: ['Veteran', 'Βετεράνος'],
+  master: ['Master', 'Μετρ'],
+  legend: ['Legend', 'Θρύλος'],
+});
 
-export const badgeNames: Record<Locale, Record<Badge, string>> = {
-  en: {
-    firstMatch: 'First match',
-    firstWin: 'First win',
-    hatTrick: 'Hat trick',
-    onFire: 'On fire',
-    whitewash: 'Whitewash',
-    decider: 'Decider',
-    allRounder: 'All-rounder',
-    oneAnInning: 'One an inning',
-    explorer: 'Explorer',
-    homeTable: 'Home table',
-    goodHost: 'Good host',
-    rivalry: 'Rivalry',
-    goodSport: 'Good sport',
-    giantKiller: 'Giant killer',
-  },
-  el: {
-    firstMatch: 'Πρώτος αγώνας',
-    firstWin: 'Πρώτη νίκη',
-    hatTrick: 'Χατ τρικ',
-    onFire: 'Σε φόρμα',
-    whitewash: 'Στο μηδέν',
-    decider: 'Στην τελευταία',
-    allRounder: 'Σε όλα τα τραπέζια',
-    oneAnInning: 'Πόντος ανά στεκιά',
-    explorer: 'Από στέκι σε στέκι',
-    homeTable: 'Το στέκι μου',
-    goodHost: 'Ψυχή της παρέας',
-    rivalry: 'Αιώνιοι αντίπαλοι',
-    goodSport: 'Ευ αγωνίζεσθαι',
-    giantKiller: 'Δαβίδ και Γολιάθ',
-  },
-};
+export const badgeNames = /* @__PURE__ */ byLocale<Badge>({
+  firstMatch: ['First match', 'Πρώτος αγώνας'],
+  firstWin: ['First win', 'Πρώτη νίκη'],
+  hatTrick: ['Hat trick', 'Χατ τρικ'],
+  onFire: ['On fire', 'Σε φόρμα'],
+  whitewash: ['Whitewash', 'Στο μηδέν'],
+  decider: ['Decider', 'Στην τελευταία'],
+  allRounder: ['All-rounder', 'Σε όλα τα τραπέζια'],
+  oneAnInning: ['One an inning', 'Πόντος ανά στεκιά'],
+  explorer: ['Explorer', 'Από στέκι σε στέκι'],
+  homeTable: ['Home table', 'Το στέκι μου'],
+  goodHost: ['Good host', 'Ψυχή της παρέας'],
+  rivalry: ['Rivalry', 'Αιώνιοι αντίπαλοι'],
+  goodSport: ['Good sport', 'Ευ αγωνίζεσθαι'],
+  giantKiller: ['Giant killer', 'Δαβίδ και Γολιάθ'],
+});
 
 /** Each in its own words, so that it can be found from the other. */
 export const languageNames: Record<Locale, string> = {
