@@ -1,5 +1,5 @@
 // What each device adapter promises. The phone's version and the browser's twin are both held to these.
-import type {Instant, Locale, Notice} from '@steka/core';
+import type {Instant, Locale, Notice, Position} from '@steka/core';
 
 export type Outcome = 'done' | 'failed';
 /** The outcome of something that needs the player's permission. */
@@ -76,11 +76,6 @@ export interface BackgroundTask {
   /** Has the phone do the work as often as it allows, also after a restart. Fails where it allows none. */
   start(): Promise<Outcome>;
   stop(): Promise<Outcome>;
-}
-
-export interface Position {
-  lat: number;
-  lng: number;
 }
 
 export interface Fix extends Position {

@@ -1,4 +1,4 @@
-import type {Position} from 'services/types';
+import type {Position} from '@steka/core';
 
 export interface HallPin extends Position {
   id: string;

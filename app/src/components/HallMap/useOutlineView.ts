@@ -1,13 +1,13 @@
+import type {Position} from '@steka/core';
 import {geoMercator} from 'd3-geo';
 import {select} from 'd3-selection';
 import {
   zoom,
+  zoomIdentity,
   type D3ZoomEvent,
   type ZoomTransform,
-  zoomIdentity,
 } from 'd3-zoom';
 import {useCallback, useEffect, useRef, useState, type RefObject} from 'react';
-import type {Position} from 'services/types';
 import greece from './greece.json';
 
 const projection = geoMercator()

@@ -44,6 +44,7 @@ export const mail = {
       'Settings shows whether your email is verified, and can send a new link.',
   },
   answer: {
+    title: 'Still on?',
     ask: 'Will you be there?',
     askText: 'With No you leave the match. Your opponent is told either way.',
     yes: 'Yes, I’ll be there',

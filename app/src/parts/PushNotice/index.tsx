@@ -11,8 +11,7 @@ import {pushGateway} from 'services/pushGateway';
 export function PushNotice(): ReactNode {
   const t = useT();
   const dispatch = useAppDispatch();
-  const permission = useAppSelector(state => state.pushes.permission);
-  const punctual = useAppSelector(state => state.pushes.punctual);
+  const {permission, punctual} = useAppSelector(state => state.pushes);
   if (permission === 'granted' && !punctual) {
     return (
       <Banner

@@ -15,13 +15,9 @@ export function MailAnswerScene(): ReactNode {
   const said = on ? 'saidYes' : 'saidNo';
   return (
     <MailedLink
-      title={t('play.stillOn.check')}
+      topic="answer"
+      icon="calendar-check"
       link={link}
-      question={{
-        icon: 'calendar-check',
-        title: t('mail.answer.ask'),
-        text: t('mail.answer.askText'),
-      }}
       outcome={
         matchId
           ? {
@@ -37,11 +33,8 @@ export function MailAnswerScene(): ReactNode {
           : undefined
       }
       instead={{
-        text: t('mail.answer.spentText'),
-        action: {
-          label: t('mail.answer.myMatches'),
-          onPress: () => popTo('Tabs', {screen: 'Matches'}),
-        },
+        label: t('mail.answer.myMatches'),
+        onPress: () => popTo('Tabs', {screen: 'Matches'}),
       }}>
       {[false, true].map(yes => (
         <Button

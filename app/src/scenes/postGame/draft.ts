@@ -63,7 +63,7 @@ export function draftOf(
     ...targetOf(terms),
     hallId: terms.hallId,
     mode: challengedId ? 'direct' : publicMode,
-    ...orderedRange(terms.catMin ?? undefined, terms.catMax ?? undefined),
+    ...orderedRange(terms.catMin, terms.catMax),
     tablePayer: terms.tablePayer ?? null,
     beginnersWelcome: terms.beginnersWelcome ?? false,
     challengedId,

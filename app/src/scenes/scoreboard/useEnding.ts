@@ -39,6 +39,16 @@ interface Ending {
   leave: () => void;
 }
 
+const looks = {
+  refused: {tone: 'accentText', icon: 'circle-alert'},
+  pending: {tone: 'win', icon: 'circle-check'},
+  confirmed: {tone: 'win', icon: 'circle-check'},
+  disputed: {tone: 'gold', icon: 'circle-check'},
+  early: {tone: 'gold', icon: 'clock'},
+  waiting: {tone: 'gold', icon: 'wifi-off'},
+  sending: {tone: 'muted', icon: 'hourglass'},
+} as const;
+
 const doubleTapTime = 500;
 
 /** Its match can no longer take it. */
@@ -68,37 +78,15 @@ function useNews(game: KeptGame): News | undefined {
     return undefined;
   }
   if (delivery.state === 'refused') {
-    return {
-      tone: 'accentText',
-      icon: 'circle-alert',
-      text: refusalMessage(delivery.refusal, locale),
-    };
+    return {...looks.refused, text: refusalMessage(delivery.refusal, locale)};
   }
-  if (delivery.state === 'sent') {
-    return {
-      tone: delivery.result === 'disputed' ? 'gold' : 'win',
-      icon: 'circle-check',
-      text: t(`scoreboard.delivery.${delivery.result}`),
-    };
-  }
-  if (match && isEarly(game, now)) {
-    return {
-      tone: 'gold',
-      icon: 'clock',
-      text: t('scoreboard.delivery.early', {when: when(match.startAt)}),
-    };
-  }
-  return offline
-    ? {
-        tone: 'gold',
-        icon: 'wifi-off',
-        text: t('scoreboard.delivery.waiting'),
-      }
-    : {
-        tone: 'muted',
-        icon: 'hourglass',
-        text: t('scoreboard.delivery.sending'),
-      };
+  const unsent = isEarly(game, now) ? 'early' : offline ? 'waiting' : 'sending';
+  const stage = delivery.state === 'sent' ? delivery.result : unsent;
+  const start = match && when(match.startAt);
+  return {
+    ...looks[stage],
+    text: t(`scoreboard.delivery.${stage}`, {when: start}),
+  };
 }
 
 export function useEnding(game: KeptGame, phase: Board['phase']): Ending {

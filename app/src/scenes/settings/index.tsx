@@ -6,6 +6,7 @@ import {Section} from 'components/Section';
 import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {openSignIn} from 'navigation/root';
 import {AboutLinks} from 'parts/AboutLinks';
 import {OsmCredit} from 'parts/OsmCredit';
 import type {ReactNode} from 'react';
@@ -15,20 +16,16 @@ import {useSettingsScene} from './useSettingsScene';
 
 const themes = ['system', 'dark', 'light'] as const;
 
+const accountForms = [
+  ['EditProfile', 'pencil', 'settings.editProfile'],
+  ['ChangeEmail', 'mail', 'mail.change.title'],
+  ['ChangePassword', 'key-round', 'settings.changePassword'],
+] as const;
+
 export function SettingsScene(): ReactNode {
   const t = useT();
   const {navigate} = useAppNavigation();
-  const {
-    me,
-    version,
-    locale,
-    setLocale,
-    theme,
-    setTheme,
-    signIn,
-    signOut,
-    signOutDisabled,
-  } = useSettingsScene();
+  const {me, version, locale, ...settings} = useSettingsScene();
   return (
     <Screen title={t('settings.title')}>
       <Section title={t('account.language')}>
@@ -37,7 +34,7 @@ export function SettingsScene(): ReactNode {
           options={localesGreekFirst}
           labelOf={value => languageNames[value]}
           value={locale}
-          onChange={setLocale}
+          onChange={settings.setLocale}
         />
       </Section>
       <Section title={t('settings.theme')}>
@@ -45,35 +42,28 @@ export function SettingsScene(): ReactNode {
           label={t('settings.theme')}
           options={themes}
           labelOf={value => t(`settings.themes.${value}`)}
-          value={theme}
-          onChange={setTheme}
+          value={settings.theme}
+          onChange={settings.setTheme}
         />
       </Section>
       {me?.canMail && <MailSwitches me={me} />}
       <Section title={t('settings.account')} aside={me?.email}>
         {me ? (
           <>
-            <ListRow
-              icon="pencil"
-              title={t('settings.editProfile')}
-              onPress={() => navigate('EditProfile')}
-            />
-            <ListRow
-              icon="mail"
-              title={t('mail.change.title')}
-              onPress={() => navigate('ChangeEmail')}
-            />
-            <ListRow
-              icon="key-round"
-              title={t('settings.changePassword')}
-              onPress={() => navigate('ChangePassword')}
-            />
+            {accountForms.map(([route, icon, title]) => (
+              <ListRow
+                key={route}
+                icon={icon}
+                title={t(title)}
+                onPress={() => navigate(route)}
+              />
+            ))}
             <DataDownload />
             <ListRow
               icon="log-out"
               title={t('settings.signOut')}
-              disabled={signOutDisabled}
-              onPress={signOut}
+              disabled={settings.signOutDisabled}
+              onPress={settings.signOut}
             />
             <ListRow
               danger
@@ -83,7 +73,11 @@ export function SettingsScene(): ReactNode {
             />
           </>
         ) : (
-          <ListRow icon="log-in" title={t('account.signIn')} onPress={signIn} />
+          <ListRow
+            icon="log-in"
+            title={t('account.signIn')}
+            onPress={() => openSignIn()}
+          />
         )}
       </Section>
       <Section title={t('settings.about')}>

@@ -1,14 +1,12 @@
 import type {Me} from '@steka/core';
 import {useMe} from 'data/account';
 import {useSettings} from 'data/settings';
-import {openSignIn} from 'navigation/root';
 import {useWriteWithToast} from 'parts/WriteButton/useWriteWithToast';
 import {buildInfo} from 'services/buildInfo';
 
 type SettingsScene = ReturnType<typeof useSettings> & {
   me: Me | null;
   version: string;
-  signIn: () => void;
   signOut: () => void;
   /** Only the server can end a session, so signing out waits for a connection. */
   signOutDisabled: boolean;
@@ -20,7 +18,6 @@ export function useSettingsScene(): SettingsScene {
     ...useSettings(),
     me: useMe(),
     version: buildInfo.appVersion,
-    signIn: () => openSignIn(),
     signOut: () => signOut.run({}),
     signOutDisabled: signOut.disabled,
   };

@@ -74,10 +74,7 @@ export function SlotCard({
   const {navigate} = useAppNavigation();
   const {id, template, paused, nextStartAt} = slot;
   const posted = slot.posted && liesAhead(slot.posted) ? slot.posted : null;
-  const range = orderedRange(
-    template.catMin ?? undefined,
-    template.catMax ?? undefined,
-  );
+  const range = orderedRange(template.catMin, template.catMax);
   const mode = t(`play.mode.${template.mode}`);
   return (
     <Card>

@@ -12,13 +12,9 @@ export function UnsubscribeScene(): ReactNode {
   const stopped = link.answer?.stopped;
   return (
     <MailedLink
-      title={t('mail.unsubscribe.title')}
+      topic="unsubscribe"
+      icon="bell-off"
       link={link}
-      question={{
-        icon: 'bell-off',
-        title: t('mail.unsubscribe.ask'),
-        text: t('mail.unsubscribe.askText'),
-      }}
       outcome={
         stopped && {
           title: t('mail.unsubscribe.done'),
@@ -28,10 +24,7 @@ export function UnsubscribeScene(): ReactNode {
           action: link.toSettings,
         }
       }
-      instead={{
-        text: t('mail.unsubscribe.spentText'),
-        action: link.toSettings,
-      }}>
+      instead={link.toSettings}>
       <Button
         label={t('mail.unsubscribe.all')}
         disabled={link.busy}

@@ -11,13 +11,9 @@ export function VerifyEmailScene(): ReactNode {
   const link = useMailedLink('verifyEmail');
   return (
     <MailedLink
-      title={t('mail.verify.title')}
+      topic="verify"
+      icon="mail"
       link={link}
-      question={{
-        icon: 'mail',
-        title: t('mail.verify.ask'),
-        text: t('mail.verify.askText'),
-      }}
       outcome={
         link.answer && {
           title: t('mail.verify.done'),
@@ -25,7 +21,7 @@ export function VerifyEmailScene(): ReactNode {
           action: link.toSettings,
         }
       }
-      instead={{text: t('mail.verify.spentText'), action: link.toSettings}}>
+      instead={link.toSettings}>
       <Button
         variant="hero"
         label={t('mail.verify.button')}
