@@ -2,7 +2,6 @@ import {enforce} from '../refusals/index.ts';
 import type {Instant} from '../time/durations.ts';
 import {windows} from '../time/windows.ts';
 import type {MatchEntry, WholeMatch} from './wholeMatch.ts';
-import {liesAhead} from './lists.ts';
 import {referNoShow} from './noShows.ts';
 import {dropRequest, endPendingRequests, endRequest} from './requests.ts';
 import {closesAt} from './seat.ts';
@@ -10,6 +9,7 @@ import {unansweredBy} from './stillComing.ts';
 import {
   end,
   enter,
+  liesAhead,
   otherPlayer,
   plays,
   tell,

@@ -72,6 +72,7 @@ export {
 export {askedPlayer} from './stillComing.ts';
 export * from './playerView.ts';
 export {
+  liesAhead,
   orRefuse,
   nextStates,
   otherPlayer,

@@ -59,6 +59,3 @@ export function mayReachMore(
       audienceTerms.some(term => before[term] !== after[term]))
   );
 }
-
-export const liesAhead = ({state}: Pick<Match, 'state'>): boolean =>
-  state === 'open' || state === 'confirmed';

@@ -5,6 +5,7 @@ import {unansweredBy} from './stillComing.ts';
 import {
   end,
   forPlayers,
+  liesAhead,
   orRefuse,
   addToStory,
   otherPlayer,
@@ -37,7 +38,7 @@ export function leaveTimeToReport({match, now}: MatchUpdate): void {
 
 export const mayReportNoShow = forPlayers((whole, playerId, now) => {
   const {state, source, startAt} = whole.match;
-  if (state === 'open' || state === 'confirmed') {
+  if (liesAhead(whole.match)) {
     return 'notStarted';
   }
   if (

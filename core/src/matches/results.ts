@@ -17,6 +17,7 @@ import {
   end,
   enter,
   forPlayers,
+  liesAhead,
   orRefuse,
   addToStory,
   otherPlayer,
@@ -129,7 +130,7 @@ export function openDispute(
 }
 
 export const mayReport = forPlayers(({match, result}) => {
-  if (match.state === 'open' || match.state === 'confirmed') {
+  if (liesAhead(match)) {
     return 'notStarted';
   }
   if (match.state === 'disputed') {

@@ -97,6 +97,9 @@ export function tellOther(
   tell(update, otherPlayer(update.match, actorId), kind, actorId, detail);
 }
 
+export const liesAhead = ({state}: {state: MatchState}): boolean =>
+  state === 'open' || state === 'confirmed';
+
 export function plays(match: MatchEntry, playerId: string | null): boolean {
   return (
     playerId !== null &&
