@@ -1,10 +1,11 @@
 import {Icon, type IconName} from 'components/Icon';
+import {Row} from 'components/Layout';
 import {useOffline} from 'components/Offline';
 import {Tappable} from 'components/Tappable';
 import {Text, type Tone} from 'components/Text';
 import {Children, type ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
-import {useTightSpace, useTheme} from 'theme';
+import {useTheme, useTightSpace} from 'theme';
 import {HeroFill} from './HeroFill';
 import {useStyles} from './styles';
 
@@ -79,7 +80,7 @@ export function ButtonRow({children}: {children: ReactNode}): ReactNode {
   const styles = useStyles();
   const tight = useTightSpace();
   return (
-    <View style={styles.row}>
+    <Row wrap>
       {Children.map(
         children,
         child =>
@@ -87,6 +88,6 @@ export function ButtonRow({children}: {children: ReactNode}): ReactNode {
             <View style={tight ? styles.whole : styles.share}>{child}</View>
           ),
       )}
-    </View>
+    </Row>
   );
 }

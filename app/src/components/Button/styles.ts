@@ -32,12 +32,6 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
   outline: {borderColor: colors.outline},
   danger: {borderColor: colors.outline},
   text: {},
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
   share: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
   whole: {width: '100%'},
 }));

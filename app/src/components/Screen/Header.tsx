@@ -1,4 +1,5 @@
 import {Icon} from 'components/Icon';
+import {Row} from 'components/Layout';
 import {Tappable} from 'components/Tappable';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
@@ -26,7 +27,7 @@ export function Header({
   const t = useT();
   const slot = useTightSpace() ? styles.tightSlot : styles.slot;
   return (
-    <View style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       <View style={styles.side}>
         {onBack ? (
           <Tappable
@@ -46,6 +47,6 @@ export function Header({
       <View style={[styles.side, styles.end]}>
         <View style={[slot, styles.end]}>{actions}</View>
       </View>
-    </View>
+    </Row>
   );
 }

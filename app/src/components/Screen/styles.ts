@@ -5,9 +5,6 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
   column: {flex: 1},
   header: {
     zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
     minHeight: 52,
     marginTop: space.md,
     marginHorizontal: space.md,

@@ -3,6 +3,7 @@ import {noticePath, noticeText, type Notice} from '@steka/core';
 import {BallMark} from 'components/BallMark';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
+import {Row} from 'components/Layout';
 import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {Hint, Text} from 'components/Text';
@@ -42,7 +43,7 @@ export function InboxScene(): ReactNode {
             </Text>
             {!!body && <Hint>{body}</Hint>}
           </View>
-          <View style={styles.stamp}>
+          <Row gap="xs" style={styles.stamp}>
             <Text variant="caption" tone="muted" maxScale={1.3}>
               {timeOf(notice.createdAt)}
             </Text>
@@ -53,7 +54,7 @@ export function InboxScene(): ReactNode {
                 style={styles.dot}
               />
             )}
-          </View>
+          </Row>
         </View>
       </Card>
     );
@@ -80,12 +81,7 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   notice: {columnGap: space.md},
   row: {flexDirection: 'row', alignItems: 'center'},
   words: {flex: 1},
-  stamp: {
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-  },
+  stamp: {alignSelf: 'flex-start'},
   dot: {
     width: 10,
     height: 10,

@@ -82,11 +82,8 @@ export function SettingsScene(): ReactNode {
       </Section>
       <Section title={t('settings.about')}>
         <AboutLinks pages={['rules', 'privacy', 'contact']} />
-        {[t('settings.version', {version}), dataCredits[locale].geoNames].map(
-          line => (
-            <Hint key={line}>{line}</Hint>
-          ),
-        )}
+        <Hint>{t('settings.version', {version})}</Hint>
+        <Hint>{dataCredits[locale].geoNames}</Hint>
         <OsmCredit />
       </Section>
     </Screen>
