@@ -26,12 +26,9 @@ const maxCached = 50_000;
 /** How often a session's last use is written down. */
 const noteUseEvery = days(1);
 
-async function selectCaller(
-  db: Db,
-  token: string,
-): Promise<(Caller & {usedAt: Instant}) | undefined> {
+const selectByToken = builtOnce(db => {
   const {id, role, category, cityId, locale, suspended} = players;
-  const [row] = await db
+  return db
     .select({
       id,
       role,
@@ -44,9 +41,20 @@ async function selectCaller(
     })
     .from(sessions)
     .innerJoin(players, eq(players.id, sessions.playerId))
-    .where(and(eq(sessions.tokenHash, digest(token)), not(players.deleted)))
-    .prepare('selectCaller')
-    .execute();
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        not(players.deleted),
+      ),
+    )
+    .prepare('selectCaller');
+});
+
+async function selectCaller(
+  db: Db,
+  token: string,
+): Promise<(Caller & {usedAt: Instant}) | undefined> {
+  const [row] = await selectByToken(db).execute({tokenHash: digest(token)});
   // Only a deleted player has no city.
   return row?.cityId ? {...row, cityId: row.cityId} : undefined;
 }

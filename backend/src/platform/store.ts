@@ -22,6 +22,8 @@ export interface Transaction {
    * sent: a prepared one is sent when it is called, and any other only at the caller's next wait.
    */
   meanwhile: Meanwhile;
+  /** For one statement, already sent, that only the database can fail: not even the commit waits for it. */
+  withCommit: Meanwhile;
   /** Tells every process, once the transaction has committed. */
   publish(signal: Signal): void;
   /** What links start with. */
@@ -81,31 +83,25 @@ export class Store extends EventEmitter<StoreEvents> {
     run: (tx: Transaction) => Promise<Value>,
   ): Promise<Value> {
     const signals: Signal[] = [];
-    const value = await this.engine.transaction(async db => {
-      let sent = 0;
-      const sendSignals = async (): Promise<void> => {
-        const unsent = signals.slice(sent);
-        sent = signals.length;
-        if (unsent.length > 0) {
-          await this.engine.broadcast(db, JSON.stringify(unsent));
+    const value = await withMeanwhile(withCommit =>
+      this.engine.transaction(async db => {
+        const answer = await withMeanwhile(async meanwhile =>
+          run({
+            db,
+            now: this.clock(),
+            meanwhile,
+            withCommit,
+            publish: signal => signals.push(signal),
+            publicUrl: publicUrlOf(this.settings),
+            canMail: this.canMail,
+          }),
+        );
+        if (signals.length > 0) {
+          withCommit(this.engine.broadcast(db, JSON.stringify(signals)));
         }
-      };
-      const result = await withMeanwhile(async meanwhile => {
-        const answer = await run({
-          db,
-          now: this.clock(),
-          meanwhile,
-          publish: signal => signals.push(signal),
-          publicUrl: publicUrlOf(this.settings),
-          canMail: this.canMail,
-        });
-        await sendSignals();
         return answer;
-      });
-      // Work that was not waited for may have published more.
-      await sendSignals();
-      return result;
-    });
+      }),
+    );
     this.#deliver(signals);
     return value;
   }

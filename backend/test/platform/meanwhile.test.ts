@@ -72,3 +72,17 @@ test('when the transaction fails, work still under way is undone with it', async
   expect(failure).toEqual(new Refused('busy'));
   expect(await marks('late')).toBe(0);
 });
+
+test('a statement that goes with the commit and fails undoes it, under its own error', async () => {
+  const failure = await failureOf(async tx => {
+    mark(tx, 'uncommitted');
+    tx.withCommit(divide(tx.db, {by: 0}));
+  });
+  expect(failure?.code).toBe('22012');
+  expect(await marks('uncommitted')).toBe(0);
+});
+
+test('a failed statement whose error was caught never passes for a commit', async () => {
+  const failure = await failureOf(tx => divide(tx.db, {by: 0}).catch(() => {}));
+  expect(failure?.message).toMatch(/rolled back/);
+});

@@ -41,7 +41,10 @@ async function inTransaction<Value>(
   try {
     const value = await run(db);
     await begun;
-    await query({text: 'commit'});
+    const {command} = await query({text: 'commit'});
+    if (command !== 'COMMIT') {
+      throw new Error('The transaction had failed, and was rolled back');
+    }
     return value;
   } catch (error) {
     await query({text: 'rollback'});

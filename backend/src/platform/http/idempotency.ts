@@ -101,7 +101,7 @@ export class StoredAnswer {
     const sealed = Buffer.concat([nonce, sealer.getAuthTag(), text]).toString(
       'base64',
     );
-    tx.meanwhile(insertAnswer(tx.db, {id: this.#id, sealed, now: tx.now}));
+    tx.withCommit(insertAnswer(tx.db, {id: this.#id, sealed, now: tx.now}));
   }
 }
 

@@ -1,5 +1,6 @@
 import {promisify} from 'node:util';
 import {check, Refused, type Endpoint} from '@steka/core';
+import {memoize} from 'es-toolkit';
 import express, {type Request, type Response} from 'express';
 import * as z from 'zod';
 
@@ -51,17 +52,20 @@ export function queryOf(request: Request, {query}: Endpoint): unknown {
   );
 }
 
+const parserFor = memoize((limit: number) =>
+  promisify(express.json({limit, type: () => true, inflate: false})),
+);
+
 export async function bodyOf(
   request: Request,
   response: Response,
   {body, maxBodyBytes = usualMaxBodyBytes}: Endpoint,
 ): Promise<unknown> {
-  const parse = promisify(
-    express.json({limit: maxBodyBytes, type: () => true, inflate: false}),
+  await parserFor(maxBodyBytes)(request, response).catch(
+    ({status}: {status: number}) => {
+      throw new Refused(status === 413 ? 'bodyTooLarge' : 'badJson');
+    },
   );
-  await parse(request, response).catch(({status}: {status: number}) => {
-    throw new Refused(status === 413 ? 'bodyTooLarge' : 'badJson');
-  });
   if (isDeeperThan(maxDepth, request.body)) {
     throw new Refused({code: 'tooDeep', params: {max: maxDepth}});
   }
