@@ -34,7 +34,10 @@ export default defineConfig({
         test: {
           ...apiTests,
           name: 'embedded',
-          exclude: ['**/*.cluster.test.ts', 'backend/test/operations/**'],
+          exclude: [
+            '**/*.cluster.test.ts',
+            'backend/test/operations/{moving,nginx}.test.ts',
+          ],
           globalSetup: 'backend/test/support/setUpEmbedded.ts',
         },
       },

@@ -1,11 +1,12 @@
-// FAULT_KILLS is how often each of the two processes is killed. The long form is 50.
+// FAULT_KILLS is how often each process is killed: two on PostgreSQL, one on the embedded database. The long form is 50.
 import {randomInt} from 'node:crypto';
 import {setTimeout as wait} from 'node:timers/promises';
 import {days, hours, limits, minutes, toIso, windows} from '@steka/core';
 import {expect, onTestFinished, test} from 'vitest';
 import {win} from '../support/games.ts';
-import {runSql, signUp, until, type Player} from '../support/index.ts';
+import {signUp, until, type Player} from '../support/index.ts';
 import {pick, startFaultyCluster} from './faultyCluster.ts';
+import {newcomersOn} from './newcomers.ts';
 
 const kills = Number(process.env.FAULT_KILLS ?? 3);
 const hallId = '00000000-0000-4000-8000-000000000001';
@@ -17,8 +18,7 @@ test(
   async ({annotate}) => {
     const cluster = await startFaultyCluster();
     onTestFinished(cluster.close);
-    const {call, urls} = cluster;
-    const query = (text: string) => runSql(cluster.databaseUrl, text);
+    const {call, mustDo, query, urls} = cluster;
     await query(
       `insert into halls (id, name, city_id, lat, lng, source) values ('${hallId}', 'Test Hall', 'athens', 38, 23.7, 'staff')`,
     );
@@ -35,11 +35,6 @@ test(
       string,
       {state: string; opponent: string | null}
     >();
-    const mustDo: typeof call = async (player, name, input) => {
-      const answer = await call(player, name, input);
-      expect(answer, name).toMatchObject({status: 200});
-      return answer;
-    };
     async function post(host: Player, terms: object) {
       const {body} = await mustDo(host, 'postMatch', {...game, ...terms});
       promised.set(body.id, {state: 'open', opponent: null});
@@ -119,23 +114,32 @@ test(
       }
     }
 
+    // From now on, their notices also queue mail.
+    await query('update players set email_verified = true');
+    const newcomers = newcomersOn(cluster, game, (id, state, opponent) =>
+      promised.set(id, {state, opponent}),
+    );
+    await newcomers.round();
+
     let breaking = true;
-    const keepUp = async (round: () => Promise<void>) => {
+    const keepUp = async (round: () => Promise<void>, pause = 100) => {
       while (breaking) {
         await round();
-        await wait(100);
+        await wait(pause);
       }
     };
     await Promise.all([
       cluster.breakThings(kills).finally(() => (breaking = false)),
       keepUp(postAndLeave),
+      keepUp(newcomers.round, 500),
       keepUp(raceForSeat),
       keepUp(raceForSeat),
       ...pairs.map(pair => keepUp(() => playThrough(pair))),
     ]);
     await playThrough(pairs[0]!);
+    const joined = await newcomers.check();
 
-    // Whichever process takes the write, the sockets on both hear of it.
+    // Whichever process takes the write, the sockets on each hear of it.
     await until(() => sockets.every(heard => heard()), 'the sockets to return');
     const last = await post(lastHost!, {
       mode: 'open',
@@ -206,6 +210,8 @@ test(
         ...cluster.counts,
         matches: promised.size,
         completed: completed.length,
+        joined,
+        mails: cluster.mails.received.length,
       }),
     );
   },

@@ -1,32 +1,43 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {setTimeout as wait} from 'node:timers/promises';
 import type {Api} from '@steka/core';
+import {expect} from 'vitest';
 import {
   Client,
   freePort,
-  startPostgres,
   startProcess,
   until,
   type Player,
   type TestSocket,
 } from '../support/index.ts';
+import {startMailServer} from '../support/mailServer.ts';
+import {openFaultyDatabase, type FaultyDatabase} from './faultyDatabase.ts';
 
 const patience = 120_000;
 
 export const pick = <Item>(items: Item[]) => items[randomInt(items.length)]!;
 
-/** Two real processes on one PostgreSQL of their own, with clients that behave as the app does. */
+export interface Caller {
+  token?: string;
+}
+
+/** Real processes on a database and a mail server of their own, with clients that behave as the app does. */
 export async function startFaultyCluster() {
-  const postgres = await startPostgres();
-  const ports = [await freePort(), await freePort()];
+  const database = await openFaultyDatabase();
+  const mails = await startMailServer();
+  const ports = await Promise.all(
+    Array.from({length: database.processCount}, freePort),
+  );
   const urls = ports.map(port => `http://127.0.0.1:${port}`);
   // A start fails while the database is away, and pm2 would try again.
   const start = (port: number) =>
     until(
       () =>
-        startProcess({DATABASE_URL: postgres.url, PORT: `${port}`}).catch(
-          () => null,
-        ),
+        startProcess({
+          ...database.environment,
+          SMTP_URL: mails.url,
+          PORT: `${port}`,
+        }).catch(() => null),
       'a process to start',
       patience,
     );
@@ -44,7 +55,10 @@ export async function startFaultyCluster() {
     }
   }
 
-  async function crashDatabase(kills: number) {
+  async function crashDatabase(
+    postgres: NonNullable<FaultyDatabase['server']>,
+    kills: number,
+  ) {
     const every = Math.min(kills, 10);
     for (let after = every; after < kills * 2; after += every) {
       await until(() => counts.kills >= after, 'the next kill', patience);
@@ -56,46 +70,67 @@ export async function startFaultyCluster() {
     }
   }
 
+  /** Repeats a call with one idempotency key, on any process, until it is done or refused. */
+  function call<Name extends keyof Api>(
+    caller: Caller,
+    name: Name,
+    input: object,
+  ) {
+    const headers = {'Idempotency-Key': randomUUID()};
+    return until(
+      async () => {
+        const answer = await new Client(pick(urls), caller.token)
+          .attempt(name, input, headers)
+          .catch((error: Error) => {
+            // This is how fetch reports a lost connection.
+            if (!(error instanceof TypeError)) {
+              throw error;
+            }
+          });
+        if (answer && answer.status < 500) {
+          return answer;
+        }
+        if (answer && answer.status !== 503) {
+          serverErrors.push(`${name}: ${answer.status}`);
+        }
+        counts.retries++;
+        await wait(30);
+      },
+      name,
+      patience,
+    );
+  }
+
   return {
     urls,
     counts,
     serverErrors,
-    databaseUrl: postgres.url,
+    mails,
 
     /** Ends with everything running again. */
     breakThings: (kills: number) =>
       Promise.all([
-        killOverAndOver(0, kills),
-        killOverAndOver(1, kills),
-        crashDatabase(kills),
+        ...ports.map((_, at) => killOverAndOver(at, kills)),
+        database.server && crashDatabase(database.server, kills),
       ]),
 
-    /** Repeats a call with one idempotency key, on either process, until it is done or refused. */
-    call<Name extends keyof Api>(player: Player, name: Name, input: object) {
-      const headers = {'Idempotency-Key': randomUUID()};
-      return until(
-        async () => {
-          const answer = await new Client(pick(urls), player.token)
-            .attempt(name, input, headers)
-            .catch((error: Error) => {
-              // This is how fetch reports a lost connection.
-              if (!(error instanceof TypeError)) {
-                throw error;
-              }
-            });
-          if (answer && answer.status < 500) {
-            return answer;
-          }
-          if (answer && answer.status !== 503) {
-            serverErrors.push(`${name}: ${answer.status}`);
-          }
-          counts.retries++;
-          await wait(30);
-        },
-        name,
-        patience,
-      );
+    call,
+
+    async mustDo<Name extends keyof Api>(
+      caller: Caller,
+      name: Name,
+      input: object,
+    ) {
+      const answer = await call(caller, name, input);
+      expect(answer, `${name} ${JSON.stringify(answer.body)}`).toMatchObject({
+        status: 200,
+      });
+      return answer;
     },
+
+    /** Repeats a statement until the database has answered it. */
+    query: (text: string) =>
+      until(() => database.query(text).catch(() => null), text, patience),
 
     /** Keeps a socket open to one process, and gives what it has heard, or null while it is down. */
     listen(player: Player, url: string) {
@@ -118,7 +153,9 @@ export async function startFaultyCluster() {
     async close() {
       closed = true;
       await Promise.all(processes.map(each => each.stop()));
-      await postgres.remove();
+      await Promise.all([database.remove(), mails.close()]);
     },
   };
 }
+
+export type FaultyCluster = Awaited<ReturnType<typeof startFaultyCluster>>;

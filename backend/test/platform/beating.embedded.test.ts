@@ -5,7 +5,8 @@ import {sql} from 'drizzle-orm';
 import {afterEach, expect, test, vi} from 'vitest';
 import {backUpIfDue} from '../../src/backup/nightly.ts';
 import {openEmbedded} from '../../src/platform/database/embedded/open.ts';
-import {isDatabaseAway} from '../../src/platform/database/errors.ts';
+import {reachServer} from '../../src/platform/database/embedded/relay.ts';
+import {isDatabaseAway, rootCause} from '../../src/platform/database/errors.ts';
 import {gamesOn} from '../support/games.ts';
 import {runSteka, testPassword, until} from '../support/index.ts';
 import {temporaryFolder} from '../support/databases.ts';
@@ -136,4 +137,25 @@ test('the feed lists nothing that is past, though the timers are behind', async 
   server.jump(days(2));
   expect((await server.guest.call('feed', {hallId})).items).toEqual([]);
   full.mockRestore();
+});
+
+test('statements that are sent together are answered in turn, though one fails, also through the server', async () => {
+  const relayed = await reachServer(server.environment.DATA_DIR);
+  for (const engine of [server.store.engine, relayed]) {
+    const answers = await engine.transaction(db =>
+      Promise.all(
+        ['select 1 as n', 'select 2 as n', 'select 1 / 0', 'select 4'].map(
+          text =>
+            db.execute(sql.raw(text)).then(
+              ({rows}) => rows[0]!.n,
+              error => rootCause(error).code,
+            ),
+        ),
+      ),
+    );
+    expect(answers).toEqual([1, 2, '22012', '25P02']);
+    expect((await engine.db.execute(sql`select 5 as n`)).rows).toEqual([
+      {n: 5},
+    ]);
+  }
 });
