@@ -100,7 +100,9 @@ test('a player is asked to verify, changes their email, and chooses their mail',
   const player = await server.player();
   const email = 'moved@example.com';
   const linkIn = async (page: string) =>
-    new RegExp(`\\S+/${page}/\\S+`).exec((await mails.next(email)).text!)![0];
+    new RegExp(`[^"]+/${page}/[^"]+`).exec(
+      `${(await mails.next(email)).html}`,
+    )![0];
   await mails.next(player.email);
   const page = await open(player, '/profile');
   await button(page, 'Send the link').tap();
@@ -112,7 +114,11 @@ test('a player is asked to verify, changes their email, and chooses their mail',
   await field(page, 'Current password').fill(player.password);
   await field(page, 'Current password').press('Enter');
   await expect(text(page, 'Verify your new email')).toBeVisible();
-  const browser = await open(null, await linkIn('verify'));
+  // A mail's pages are in the player's language, whatever the browser's.
+  const browser = await open(null, await linkIn('verify'), {
+    firstRun: true,
+    locale: 'el',
+  });
   await button(browser, 'Verify my email').tap();
   await expect(text(page, 'Verify your new email')).toHaveCount(0);
   await expect(text(page, email)).toBeVisible();

@@ -3,7 +3,7 @@ export * from './matches/index.ts';
 export * from './notices/mailRules.ts';
 export * from './notices/news.ts';
 export * from './notices/paths.ts';
-export {isSeatedSince} from './notices/stillHolds.ts';
+export {isSeatedSince, isWelcome, onlyReminds} from './notices/stillHolds.ts';
 export * from './places/index.ts';
 export * from './records/index.ts';
 export * from './refusals/index.ts';

@@ -2,7 +2,7 @@ import {
   categories,
   categoriesAbove,
   days,
-  inRange,
+  isWelcome,
   limits,
   type NewNotice,
 } from '@steka/core';
@@ -100,9 +100,8 @@ export async function announce(
   const interested = sql`${nextOf(hallStars.playerId, 'postAtStarredHall', eq(hallStars.hallId, post.hallId))}
     union all ${nextOf(follows.followerId, 'postByFollowed', eq(follows.followedId, post.hostId))}
     union all ${nextOf(search.playerId, 'postForSavedSearch', fits)}`;
-  // An open challenge is no news to a player who could not claim it.
   const welcome = categories.filter(
-    category => post.mode !== 'open' || inRange(category, post),
+    category => isWelcome(category, post),
   );
   const aware = sql`select player_id from ${notices} where ${notices.matchId} = ${matchId} and ${isAnnouncement}
     union all select player_id from ${joinRequests} where ${joinRequests.matchId} = ${matchId}

@@ -1,4 +1,4 @@
-import type {Locale} from '@steka/core';
+import {inLanguage, type Locale} from '@steka/core';
 import escape from 'escape-html';
 import type {Mail} from '../platform/index.ts';
 
@@ -23,6 +23,7 @@ export interface Letter {
   footer?: {text: string; link?: Link};
 }
 
+/** It ends with its token, where programs look for it. */
 const textOfLink = (link?: Link): string[] =>
   link ? [`${link.label}: ${link.url}`] : [];
 
@@ -54,12 +55,19 @@ const styles = {
   footer: 'margin:0;padding:16px 20px;color:#5c5c5c;font-size:13px',
 };
 
-const anchor = ({label, url}: Link, style: string): string =>
-  `<a href="${escape(url)}" style="${style}">${escape(label)}</a>`;
+const anchor = ({label, url}: Link, locale: Locale, style: string): string =>
+  `<a href="${escape(inLanguage(url, locale))}" style="${style}">${escape(label)}</a>`;
 
-function htmlOfPassage({title, lines, link, choices}: Passage): string {
+function htmlOfPassage(
+  {title, lines, link, choices}: Passage,
+  locale: Locale,
+): string {
   const buttons = (choices ?? (link ? [link] : [])).map((one, place) =>
-    anchor(one, `${styles.button};${place === 0 ? styles.main : styles.other}`),
+    anchor(
+      one,
+      locale,
+      `${styles.button};${place === 0 ? styles.main : styles.other}`,
+    ),
   );
   return [
     `<div style="${styles.passage}">`,
@@ -73,14 +81,14 @@ function htmlOfPassage({title, lines, link, choices}: Passage): string {
 function toHtml({subject, passages, footer}: Letter, locale: Locale): string {
   const smallPrint = footer && [
     escape(footer.text),
-    ...(footer.link ? [anchor(footer.link, 'color:inherit')] : []),
+    ...(footer.link ? [anchor(footer.link, locale, 'color:inherit')] : []),
   ];
   return [
     `<!doctype html><html lang="${locale}"><head><meta charset="utf-8">`,
     `<meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>`,
     `<body style="${styles.page}"><div style="${styles.card}">`,
     `<div style="${styles.brand}">Steka</div>`,
-    ...passages.map(htmlOfPassage),
+    ...passages.map(passage => htmlOfPassage(passage, locale)),
     smallPrint ? `<p style="${styles.footer}">${smallPrint.join(' ')}</p>` : '',
     '</div></body></html>',
   ].join('\n');

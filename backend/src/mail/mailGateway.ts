@@ -3,7 +3,6 @@ import {
   linkTo,
   noticeText,
   toHallTime,
-  writtenPage,
   type Locale,
   type Notice,
 } from '@steka/core';
@@ -78,10 +77,9 @@ async function passageOf(
       ? [...lines, say.answerBy(toHallTime(question.until).time)]
       : lines,
     link: {label: say.answer, url},
-    // The page opens signed out, where it would follow the browser's language.
     choices: (['yes', 'no'] as const).map(choice => ({
       label: say[choice],
-      url: `${url}?choice=${choice}&${writtenPage.language}=${locale}`,
+      url: `${url}?choice=${choice}`,
     })),
   };
 }

@@ -4,6 +4,7 @@ import {
   limits,
   mailRules,
   mailWaits,
+  onlyReminds,
   type MailPace,
 } from '@steka/core';
 import {and, eq, gt, lte} from 'drizzle-orm';
@@ -67,7 +68,7 @@ async function pushesThatHold(
   const {db, now} = tx;
   const rows = await selectNoticesBySerial(db, player.id, serials);
   const pushes: Candidate[] = [];
-  for (const {row, whole, notice} of await withMatches(db, player.id, rows)) {
+  for (const {row, whole, notice} of await withMatches(db, player, rows)) {
     const rule = mailRules[row.kind];
     const repeatKey = repeatKeyOf(row);
     if (
@@ -79,7 +80,7 @@ async function pushesThatHold(
       pushes.push({
         notice,
         group: rule.group,
-        question: rule.pace === 'atOnce' ? {until} : null,
+        question: rule.pace === 'atOnce' && !onlyReminds(row) ? {until} : null,
         isDue: row.createdAt + mailWaits[rule.pace] <= now,
         repeatKey,
       });

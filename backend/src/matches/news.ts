@@ -5,6 +5,7 @@ import {
   mailRules,
   mayStillPlay,
   newsLasts,
+  type Category,
   type Notice,
 } from '@steka/core';
 import {selectUnread, toNotice, type NoticeRow} from '../notices/queries.ts';
@@ -12,7 +13,7 @@ import {read, type Db} from '../platform/index.ts';
 import {loadMatches, type LoadedMatch} from './load.ts';
 
 interface LateNotice {
-  row: NoticeRow;
+  row: NoticeRow & {category: Category};
   whole: LoadedMatch | undefined;
   /** As it should read now. */
   notice: Notice;
@@ -21,7 +22,7 @@ interface LateNotice {
 /** For notices that reach their player late, by when the match may have changed. */
 export async function withMatches(
   db: Db,
-  playerId: string,
+  {id: playerId, category}: {id: string; category: Category},
   rows: NoticeRow[],
 ): Promise<LateNotice[]> {
   const matchIds = new Set(rows.flatMap(({matchId}) => matchId ?? []));
@@ -36,7 +37,11 @@ export async function withMatches(
             hall: whole.hall,
           }
         : {};
-    return {row, whole, notice: toNotice({...row, ...presentTerms})};
+    return {
+      row: {...row, category},
+      whole,
+      notice: toNotice({...row, ...presentTerms}),
+    };
   });
 }
 
@@ -50,7 +55,7 @@ export const newsRoute = read(api.myNews, async ({db, caller, now}) => {
     since: now - newsLasts,
     limit: limits.pageSize,
   });
-  const news = (await withMatches(db, caller.id, unread))
+  const news = (await withMatches(db, caller, unread))
     .filter(({row, whole}) => isNews(row, whole, now))
     .sort((one, other) => other.row.serial - one.row.serial);
   const surplus = news.filter(isNewGame).slice(limits.newGamesShownAtOnce);

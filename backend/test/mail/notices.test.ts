@@ -155,6 +155,35 @@ test('a new game is not mailed once it has left the starred hall or its host is 
   expect(await subjectsAfter(minutes(2), fan)).toEqual([]);
 });
 
+test('a new game is neither mailed nor news to a player whom its narrowed range leaves out', async () => {
+  const weaker = await verified({category: 'D'});
+  const stronger = await verified({category: 'B'});
+  const host = await server.player();
+  const {id: hallId} = await server.hall();
+  await weaker.call('starHall', {id: hallId});
+  await stronger.call('starHall', {id: hallId});
+  const terms = await games.terms({mode: 'open', hallId});
+  const {id} = await host.call('postMatch', terms);
+  await server.settle();
+  expect((await weaker.call('myNews')).items).toHaveLength(1);
+  await host.call('editMatch', {id, ...terms, catMin: 'C', catMax: 'A'});
+  expect(await subjectsAfter(minutes(2), weaker)).toEqual([]);
+  expect((await weaker.call('myNews')).items).toEqual([]);
+  expect(await mailFor(stronger)).toHaveLength(1);
+});
+
+test('after an early Yes, the mail two hours before reminds and asks nothing', async () => {
+  const [host, joiner] = [await server.player(), await verified()];
+  const {id} = await games.seat(host, joiner, {startAt: server.in(hours(3))});
+  await joiner.call('answerStillOn', {id, on: true});
+  await server.advance(hours(1));
+  const [mail, ...others] = await mailFor(joiner);
+  expect(others).toEqual([]);
+  expect(mail!.subject).toContain('You said you’ll be there');
+  expect(mail!.text).toContain(`/match/${id}/mine`);
+  expect(mail!.html).not.toContain('/answer/');
+});
+
 test('new games take at most three mails in any 24 hours, and hold up no other mail', async () => {
   const [fan, host] = [await verified(), await server.player()];
   const {id: hallId} = await server.hall();

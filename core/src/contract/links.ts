@@ -37,12 +37,15 @@ export const aboutPages = [
 ] as const;
 export type AboutPage = (typeof aboutPages)[number];
 
+/** Signed out, a page would otherwise follow the browser's language. */
+export const inLanguage = (url: string, locale: Locale): string =>
+  `${url}${url.includes('?') ? '&' : '?'}${writtenPage.language}=${locale}`;
+
 export const aboutLinkTo = (
   publicUrl: string,
   page: AboutPage,
   locale: Locale,
-): string =>
-  `${publicUrl}/${aboutRoot}/${page}?${writtenPage.language}=${locale}`;
+): string => inLanguage(`${publicUrl}/${aboutRoot}/${page}`, locale);
 
 /** What a scanned text leads to, or null unless it is this server's link to a match, hall or invite. */
 export function readLink(

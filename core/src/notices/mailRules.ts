@@ -17,7 +17,7 @@ import {
   postIsOffered,
   postStillFits,
   proposalWaits,
-  questionWaits,
+  questionStands,
   requestWaits,
   resultIsDisputed,
   resultWaits,
@@ -50,11 +50,11 @@ const ifUnread = (group: NoticeGroup, holds: Holds): MailRule => ({
   pace: 'ifUnread',
   holds,
 });
-/** Its mail has Yes and No. */
+/** Its mail has Yes and No, unless it only reminds. */
 const question: MailRule = {
   group: 'plans',
   pace: 'atOnce',
-  holds: questionWaits,
+  holds: questionStands,
 };
 const newGame = (holds: Holds): MailRule => ({
   group: 'newGames',

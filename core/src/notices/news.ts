@@ -6,15 +6,13 @@ import {days, type Instant} from '../time/durations.ts';
 import {mailRules} from './mailRules.ts';
 import {
   always,
+  beforeTheGame,
   matchIsOn,
   type Holds,
   type StoredNotice,
 } from './stillHolds.ts';
 
 export const newsLasts = days(2);
-
-const beforeTheGame: Holds = (whole, notice, now) =>
-  matchIsOn(whole, notice, now) && now < whole.match.startAt;
 
 /** A phone also shows these, which are not worth a mail. */
 const phoneRules: Partial<Record<NoticeKind, Holds>> = {
@@ -28,11 +26,8 @@ export function isNews(
   whole: WholeMatch | undefined,
   now: Instant,
 ): boolean {
-  const {kind, detail, createdAt} = notice;
-  const holds =
-    kind === 'stillOn' && detail === 'answered'
-      ? beforeTheGame
-      : (phoneRules[kind] ?? mailRules[kind]?.holds ?? always);
+  const {kind, createdAt} = notice;
+  const holds = phoneRules[kind] ?? mailRules[kind]?.holds ?? always;
   return now - createdAt < newsLasts && (!whole || holds(whole, notice, now));
 }
 

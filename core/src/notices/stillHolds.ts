@@ -7,16 +7,18 @@ import {mayAnswerResult} from '../matches/results.ts';
 import {closesAt} from '../matches/seat.ts';
 import {plays} from '../matches/update.ts';
 import type {MatchEntry, WholeMatch} from '../matches/wholeMatch.ts';
+import {inRange, type Category} from '../terms/categories.ts';
 import {lateCodes} from '../terms/matches.ts';
 import type {Game} from '../terms/games.ts';
 import type {NewNotice} from '../terms/notices.ts';
 import type {Instant} from '../time/durations.ts';
 
-/** `hallId` and `game` are the match's when the notice was sent. */
+/** `hallId` and `game` are the match's when the notice was sent, and `category` is the player's now. */
 export type StoredNotice = NewNotice & {
   createdAt: Instant;
   hallId: string | null;
   game: Game | null;
+  category: Category;
 };
 
 export type Holds = (
@@ -40,8 +42,16 @@ export const isLeftOut: Holds = (whole, {playerId}) =>
   !plays(whole.match, playerId) &&
   requestOf(whole, playerId)?.state !== 'pending';
 
+/** An open challenge is no news to a player who could not claim it. */
+export const isWelcome = (
+  category: Category,
+  post: Pick<MatchEntry, 'mode' | 'catMin' | 'catMax'>,
+): boolean => post.mode !== 'open' || inRange(category, post);
+
 export const mayTakeSeat: Holds = (whole, notice, now) =>
-  seatIsFree(whole, notice, now) && isLeftOut(whole, notice, now);
+  isWelcome(notice.category, whole.match) &&
+  seatIsFree(whole, notice, now) &&
+  isLeftOut(whole, notice, now);
 
 export const postIsOffered: Holds = (whole, notice, now) =>
   mayTakeSeat(whole, notice, now) && !whole.match.hostBooked;
@@ -91,10 +101,16 @@ export const startStands: Holds = (whole, notice, now) =>
 export const hallIsRetired: Holds = (whole, {playerId}) =>
   isOn(whole) && plays(whole.match, playerId) && whole.match.hallRetired;
 
-export const questionWaits: Holds = (whole, notice, now) =>
-  matchIsOn(whole, notice, now) &&
-  now < whole.match.startAt &&
-  !mayAnswerStillOn(whole, notice.playerId, now);
+export const beforeTheGame: Holds = (whole, notice, now) =>
+  matchIsOn(whole, notice, now) && now < whole.match.startAt;
+
+/** After an early Yes, "Still on?" still goes, but asks nothing. */
+export const onlyReminds = ({kind, detail}: NewNotice): boolean =>
+  kind === 'stillOn' && detail === 'answered';
+
+export const questionStands: Holds = (whole, notice, now) =>
+  beforeTheGame(whole, notice, now) &&
+  (onlyReminds(notice) || !mayAnswerStillOn(whole, notice.playerId, now));
 
 /** Only the sender's last word counts, and only one that changes the other's plan. */
 export const warningStands: Holds = (whole, notice, now) =>
