@@ -100,9 +100,7 @@ export async function announce(
   const interested = sql`${nextOf(hallStars.playerId, 'postAtStarredHall', eq(hallStars.hallId, post.hallId))}
     union all ${nextOf(follows.followerId, 'postByFollowed', eq(follows.followedId, post.hostId))}
     union all ${nextOf(search.playerId, 'postForSavedSearch', fits)}`;
-  const welcome = categories.filter(
-    category => isWelcome(category, post),
-  );
+  const welcome = categories.filter(category => isWelcome(category, post));
   const aware = sql`select player_id from ${notices} where ${notices.matchId} = ${matchId} and ${isAnnouncement}
     union all select player_id from ${joinRequests} where ${joinRequests.matchId} = ${matchId}
     union all select ${post.hostId}::uuid`;
