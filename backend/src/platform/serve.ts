@@ -7,6 +7,7 @@ import {rootCause} from './database/errors.ts';
 import {startDueWork} from './dueWork.ts';
 import {createApp} from './http/app.ts';
 import {sweepAnswers} from './http/idempotency.ts';
+import {messageClassesFor} from './http/messageClasses.ts';
 import {OperatorError} from './operatorError.ts';
 import {Outbox} from './outbox/outbox.ts';
 import {sweepRateCounts} from './rateLimits.ts';
@@ -74,20 +75,22 @@ export async function serve(
   });
 
   const routes = features.flatMap(feature => feature.routes);
+  const app = createApp(
+    store,
+    callers,
+    routes,
+    features.flatMap(({pages = []}) => pages),
+  );
   const server = createServer(
     {
+      ...messageClassesFor(app),
       // Longer than a proxy keeps its idle connections, so that it never reuses one that is closing.
       keepAliveTimeout: 65_000,
       requestTimeout: 60_000,
       // Some HTTP clients offer an upgrade to HTTP/2 with every request.
       shouldUpgradeCallback: request => request.url === socketPath,
     },
-    createApp(
-      store,
-      callers,
-      routes,
-      features.flatMap(({pages = []}) => pages),
-    ),
+    app,
   );
   server.on('upgrade', (request, stream, head) =>
     sockets.upgrade(request, stream, head),
