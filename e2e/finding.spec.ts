@@ -12,6 +12,7 @@ import {
   test,
   text,
 } from './support/index.ts';
+import {reloadUntilHearing} from './support/signal.ts';
 
 test('a day and a range of categories find the game, and a saved search leads back to it', async ({
   server,
@@ -210,6 +211,7 @@ test('the notification of a skipped week opens Weekly slots', async ({
     .set({retired: true})
     .where(eq(halls.id, hallId));
   const page = await open(host);
+  await reloadUntilHearing(page);
   await advance(minutes(61));
   await tapNotification(page);
   await expect(text(page, 'Tuesday 11:00')).toBeVisible();

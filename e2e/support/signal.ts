@@ -30,3 +30,12 @@ export async function loseAnswerTo(page: Page, path: string) {
   });
   return () => page.unrouteAll({behavior: 'ignoreErrors'});
 }
+
+/** Starts the app afresh and waits for its socket, which alone brings it a notification. */
+export async function reloadUntilHearing(page: Page) {
+  const ready = new Promise(heard =>
+    page.on('websocket', socket => socket.once('framereceived', heard)),
+  );
+  await page.reload();
+  await ready;
+}
