@@ -22,3 +22,12 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/* The navigator hides a covered scene with `display: none`, after which Back must style and lay out a whole list again. */
+@supports (content-visibility: hidden) {
+  #root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+    z-index: -1;
+  }
+}

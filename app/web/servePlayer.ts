@@ -7,6 +7,22 @@ import type {LinkPage} from './linkPage';
 /** After this the app, which can find out what became of the tap, is the better place to wait. */
 const patience = 10_000;
 
+/** The app gives way to a call for no longer than this. */
+const headStart = 400;
+let latestCall: Promise<unknown> | undefined;
+
+function goFirst(underWay: Promise<unknown>): void {
+  const late = new Promise(resolve => setTimeout(resolve, headStart));
+  latestCall = Promise.race([underWay, late]);
+}
+
+/** Starting the app keeps the processor from showing an answer, so each of its steps waits for this. */
+export async function callsAnswered(): Promise<void> {
+  for (let awaited; awaited !== latestCall; ) {
+    await (awaited = latestCall);
+  }
+}
+
 const call = (token: string, url: string, body?: object): Promise<Response> =>
   fetch(url, {
     method: body ? 'POST' : 'GET',
@@ -52,14 +68,16 @@ export async function servePlayer(
   button.addEventListener('click', event => {
     event.preventDefault();
     sent ??= orElse({code: 'timedOut'}, () => send(button, token, join));
+    goFirst(sent);
   });
-  attempt(async () => {
+  const checked = attempt(async () => {
     const response = await call(token, join.readUrl);
     const {actions}: Partial<MatchDetail> = await response.json();
     if (!sent && !actions?.includes(join.action)) {
       page.remove();
     }
   });
+  goFirst(checked);
 
   await drawn;
   return sent && {step: 'sent', refusal: await sent};
