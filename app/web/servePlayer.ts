@@ -18,7 +18,7 @@ function goFirst(underWay: Promise<unknown>): void {
 
 /** Starting the app keeps the processor from showing an answer, so each of its steps waits for this. */
 export async function callsAnswered(): Promise<void> {
-  for (let awaited; awaited !== latestCall; ) {
+  for (let awaited; awaited !== latestCall;) {
     await (awaited = latestCall);
   }
 }

@@ -8,7 +8,6 @@ export * from './places/index.ts';
 export * from './records/index.ts';
 export * from './refusals/index.ts';
 export * from './records/reliability.ts';
-export * from './rules/joining.ts';
 export * from './rules/openPosts.ts';
 export * from './rules/post.ts';
 export * from './rules/score.ts';

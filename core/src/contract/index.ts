@@ -22,6 +22,7 @@ export {
 } from './fields.ts';
 export type * from './halls.ts';
 export {hallFacts, positionInGreece} from './halls.ts';
+export * from './joining.ts';
 export * from './links.ts';
 export type * from './matches.ts';
 export type * from './matchViews.ts';

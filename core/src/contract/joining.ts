@@ -1,5 +1,5 @@
-import type {SeenPost} from '../contract/posts.ts';
-import type {Match} from '../contract/matchViews.ts';
+import type {SeenPost} from './posts.ts';
+import type {Match} from './matchViews.ts';
 
 /** A request or a claim names the game as it is on the screen, which may be behind the server. */
 export function joining({
