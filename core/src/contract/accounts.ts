@@ -2,15 +2,8 @@ import * as z from 'zod';
 import {maxLength, passwordLength} from '../terms/limits.ts';
 import {noticeGroups} from '../terms/noticeGroups.ts';
 import {locales, roles} from '../terms/players.ts';
-import type {Endpoint} from './endpoint.ts';
-import {
-  category,
-  cityId,
-  id,
-  linkToken,
-  nothing,
-  requiredText,
-} from './fields.ts';
+import {anyone, player} from './endpoint.ts';
+import {category, cityId, id, linkToken, requiredText} from './fields.ts';
 
 const email = z
   .string()
@@ -60,17 +53,11 @@ const session = z.object({token: z.string(), player: me}).meta({id: 'Session'});
 export type Session = z.output<typeof session>;
 
 export const accountApi = {
-  health: {
-    method: 'GET',
-    path: '/health',
-    access: 'anyone',
+  health: anyone.get('/health', {
     summary: 'Whether the server and its database answer',
     answer: z.object({status: z.literal('ok')}),
-  },
-  signUp: {
-    method: 'POST',
-    path: '/accounts',
-    access: 'anyone',
+  }),
+  signUp: anyone.post('/accounts', {
     summary: 'Create an account and sign in',
     body: profile.extend({
       email,
@@ -80,141 +67,83 @@ export const accountApi = {
       hearOfGames: z.boolean().optional(),
     }),
     answer: session,
-  },
-  signIn: {
-    method: 'POST',
-    path: '/sessions',
-    access: 'anyone',
+  }),
+  signIn: anyone.post('/sessions', {
     summary: 'Sign in',
     body: z.object({email, password}),
     answer: session,
-  },
-  closeWrite: {
-    method: 'POST',
-    path: '/me/writes/close',
-    access: 'player',
+  }),
+  closeWrite: player.post('/me/writes/close', {
     summary:
       'Find out whether the write under this Idempotency-Key was done. If it was not, it never will be',
     body: z.object({key: z.string().min(1).max(255)}),
     answer: z.object({done: z.boolean()}),
-  },
-  signOut: {
-    method: 'DELETE',
-    path: '/sessions/current',
-    access: 'player',
+  }),
+  signOut: player.delete('/sessions/current', {
     summary: 'Sign out, closing this session’s sockets',
-    answer: nothing,
-  },
-  registerPushToken: {
-    method: 'PUT',
-    path: '/sessions/current/push-token',
-    access: 'player',
+  }),
+  registerPushToken: player.put('/sessions/current/push-token', {
     summary: 'Does nothing: there is no push vendor, so the token is not kept',
     body: z.object({pushToken: z.string().regex(/^[!-~]{1,500}$/)}),
-    answer: nothing,
-  },
-  me: {
-    method: 'GET',
-    path: '/me',
-    access: 'player',
+  }),
+  me: player.get('/me', {
     summary: 'The caller’s own account',
     answer: me,
-  },
-  editProfile: {
-    method: 'PATCH',
-    path: '/me',
-    access: 'player',
+  }),
+  editProfile: player.patch('/me', {
     summary: 'Change name, city, category or language',
     body: profile.partial(),
     answer: me,
-  },
-  changePassword: {
-    method: 'POST',
-    path: '/me/password',
-    access: 'player',
+  }),
+  changePassword: player.post('/me/password', {
     summary: 'Change the password and end all other sessions',
     body: z.object({password, newPassword}),
-    answer: nothing,
-  },
-  sendVerification: {
-    method: 'POST',
-    path: '/me/email-verification',
-    access: 'player',
+  }),
+  sendVerification: player.post('/me/email-verification', {
     summary:
       'Mail the link that verifies the caller’s email, or their new one; `byMail` is false where the server cannot mail',
     answer: z.object({byMail: z.boolean()}),
-  },
-  verifyEmail: {
-    method: 'POST',
-    path: '/email-verifications',
-    access: 'anyone',
+  }),
+  verifyEmail: anyone.post('/email-verifications', {
     summary: 'Verify an email with the token of the link `/verify/TOKEN`',
     body: z.object({token: linkToken}),
-    answer: nothing,
-  },
-  changeEmail: {
-    method: 'POST',
-    path: '/me/email-change',
-    access: 'player',
+  }),
+  changeEmail: player.post('/me/email-change', {
     summary:
       'Change the email: once its link is opened, or at once where the server cannot mail',
     body: z.object({email, password}),
     answer: me,
-  },
-  cancelEmailChange: {
-    method: 'DELETE',
-    path: '/me/email-change',
-    access: 'player',
+  }),
+  cancelEmailChange: player.delete('/me/email-change', {
     summary: 'Keep the present email',
     answer: me,
-  },
-  switchMail: {
-    method: 'PATCH',
-    path: '/me/mail',
-    access: 'player',
+  }),
+  switchMail: player.patch('/me/mail', {
     summary: 'Turn the mail of one group of notices on or off',
     body: z.object({group: z.enum(noticeGroups), on: z.boolean()}),
     answer: me,
-  },
-  myData: {
-    method: 'GET',
-    path: '/me/data',
-    access: 'player',
+  }),
+  myData: player.get('/me/data', {
     summary: 'All that is stored of the player, to keep as one file',
     answer: z.object({fileName: z.string(), contents: z.unknown()}),
-  },
-  deleteAccount: {
-    method: 'DELETE',
-    path: '/me',
-    access: 'player',
+  }),
+  deleteAccount: player.delete('/me', {
     summary: 'Delete the account and its personal data',
     body: z.object({password}),
-    answer: nothing,
-  },
-  askPasswordReset: {
-    method: 'POST',
-    path: '/password-resets',
-    access: 'anyone',
+  }),
+  askPasswordReset: anyone.post('/password-resets', {
     summary:
       'Mail a reset link; `byMail` is false where a moderator must issue it',
     body: z.object({email}),
     answer: z.object({byMail: z.boolean()}),
-  },
-  checkResetLink: {
-    method: 'POST',
-    path: '/password-resets/check',
-    access: 'anyone',
+  }),
+  checkResetLink: anyone.post('/password-resets/check', {
     summary: 'Refuse a reset link’s token if it is used or too old',
     body: z.object({token: linkToken}),
-    answer: nothing,
-  },
-  resetPassword: {
-    method: 'POST',
-    path: '/password-resets/finish',
-    access: 'anyone',
+  }),
+  resetPassword: anyone.post('/password-resets/finish', {
     summary:
       'Set a new password with a reset link’s token and end all sessions',
     body: z.object({token: linkToken, newPassword}),
-    answer: nothing,
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {disciplines, games} from '../terms/games.ts';
 import {maxLength} from '../terms/limits.ts';
 import {reportReasons} from '../terms/players.ts';
-import type {Endpoint} from './endpoint.ts';
+import {anyone, player} from './endpoint.ts';
 import {
   category,
   cityId,
@@ -11,7 +11,6 @@ import {
   filed,
   id,
   instant,
-  nothing,
   page,
   pageQuery,
   replaces,
@@ -85,155 +84,88 @@ const suggestedPlayer = playerSummary.extend({
 export type SuggestedPlayer = z.output<typeof suggestedPlayer>;
 
 export const communityApi = {
-  block: {
-    method: 'PUT',
-    path: '/players/:id/block',
-    access: 'player',
+  block: player.put('/players/:id/block', {
     summary: 'Hide the two players from each other',
-    answer: nothing,
-  },
-  unblock: {
-    method: 'DELETE',
-    path: '/players/:id/block',
-    access: 'player',
+  }),
+  unblock: player.delete('/players/:id/block', {
     summary: 'Lift one’s own block',
-    answer: nothing,
-  },
-  myBlocks: {
-    method: 'GET',
-    path: '/me/blocks',
-    access: 'player',
+  }),
+  myBlocks: player.get('/me/blocks', {
     summary: 'The players that the caller has blocked',
     query: pageQuery,
     answer: page(playerSummary),
-  },
-  follow: {
-    method: 'PUT',
-    path: '/players/:id/follow',
-    access: 'player',
+  }),
+  follow: player.put('/players/:id/follow', {
     summary: 'Follow a player, and hear of their posts',
-    answer: nothing,
-  },
-  unfollow: {
-    method: 'DELETE',
-    path: '/players/:id/follow',
-    access: 'player',
+  }),
+  unfollow: player.delete('/players/:id/follow', {
     summary: 'Stop following',
-    answer: nothing,
-  },
-  suggestedPlayers: {
-    method: 'GET',
-    path: '/me/suggested-players',
-    access: 'player',
+  }),
+  suggestedPlayers: player.get('/me/suggested-players', {
     summary: 'A few players of this city whom the caller might challenge',
     query: z.object({cityId, discipline: z.enum(disciplines)}),
     answer: page(suggestedPlayer),
-  },
-  reportPlayer: {
-    method: 'POST',
-    path: '/players/:id/reports',
-    access: 'player',
+  }),
+  reportPlayer: player.post('/players/:id/reports', {
     summary: 'Report a player; only moderators see it',
     body: playerReport.extend({replaces}),
     answer: filed,
-  },
-  reportComment: {
-    method: 'POST',
-    path: '/me/comment-reports',
-    access: 'player',
+  }),
+  reportComment: player.post('/me/comment-reports', {
     summary:
       'Report a comment on the caller’s own card; only moderators learn who wrote it',
     body: playerReport
       .pick({appVersion: true})
       .extend({comment: userText(maxLength.comment)}),
-    answer: nothing,
-  },
-  mySearches: {
-    method: 'GET',
-    path: '/searches',
-    access: 'player',
+  }),
+  mySearches: player.get('/searches', {
     summary: 'The caller’s saved searches',
     answer: page(savedSearch),
-  },
-  saveSearch: {
-    method: 'POST',
-    path: '/searches',
-    access: 'player',
+  }),
+  saveSearch: player.post('/searches', {
     summary: 'Hear of new games that match',
     body: searchTerms,
     answer: savedSearch,
-  },
-  deleteSearch: {
-    method: 'DELETE',
-    path: '/searches/:id',
-    access: 'player',
+  }),
+  deleteSearch: player.delete('/searches/:id', {
     summary: 'Delete a saved search',
-    answer: nothing,
-  },
-  mySlots: {
-    method: 'GET',
-    path: '/slots',
-    access: 'player',
+  }),
+  mySlots: player.get('/slots', {
     summary: 'The caller’s recurring slots',
     answer: page(slot),
-  },
-  createSlot: {
-    method: 'POST',
-    path: '/slots',
-    access: 'player',
+  }),
+  createSlot: player.post('/slots', {
     summary: 'Post this game every week, 24 hours ahead',
     body: slotTerms,
     answer: slot,
-  },
-  editSlot: {
-    method: 'PUT',
-    path: '/slots/:id',
-    access: 'player',
+  }),
+  editSlot: player.put('/slots/:id', {
     summary: 'Change a slot; a game that it has posted stays as it is',
     body: slotTerms,
     answer: slot,
-  },
-  pauseSlot: {
-    method: 'PATCH',
-    path: '/slots/:id',
-    access: 'player',
+  }),
+  pauseSlot: player.patch('/slots/:id', {
     summary: 'Pause or unpause a slot',
     body: z.object({paused: z.boolean()}),
     answer: slot,
-  },
-  deleteSlot: {
-    method: 'DELETE',
-    path: '/slots/:id',
-    access: 'player',
+  }),
+  deleteSlot: player.delete('/slots/:id', {
     summary: 'Delete a slot; its posts stay',
-    answer: nothing,
-  },
-  createInvite: {
-    method: 'POST',
-    path: '/invites',
-    access: 'player',
+  }),
+  createInvite: player.post('/invites', {
     summary: 'A new invite, which works once',
     answer: invite,
-  },
-  invite: {
-    method: 'GET',
-    path: '/invites/:code',
-    access: 'anyone',
+  }),
+  invite: anyone.get('/invites/:code', {
     summary: 'Who an invite is from',
     answer: invite,
-  },
-  acceptInvite: {
-    method: 'POST',
-    path: '/invites/:code/accept',
-    access: 'player',
+  }),
+  acceptInvite: player.post('/invites/:code/accept', {
     summary: 'Use an invite: the two then follow each other',
     answer: invite,
-  },
-  rankings: {
-    method: 'GET',
-    path: '/rankings',
-    access: 'anyone',
+  }),
+  rankings: anyone.get('/rankings', {
     summary: 'Halls and players by matches completed in the last 30 days',
     answer: rankings,
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

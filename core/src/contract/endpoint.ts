@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import {nothing} from './fields.ts';
 
 /** Who may call: guests too, any signed-in player, or moderators only. */
 export type Access = 'anyone' | 'player' | 'staff';
@@ -6,17 +7,47 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export const apiBase = '/api/v1';
 
-export interface Endpoint {
-  method: Method;
-  path: string;
-  access: Access;
+interface Terms {
   summary: string;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** Where the body may be larger than the server's usual limit. */
   maxBodyBytes?: number;
+  /** Left out, it is an empty object. */
+  answer?: z.ZodType;
+}
+
+export interface Endpoint extends Terms {
+  method: Method;
+  path: string;
+  access: Access;
   answer: z.ZodType;
 }
+
+function endpointsFor<Who extends Access>(access: Who) {
+  const by =
+    <Verb extends Method>(method: Verb) =>
+    <Path extends string, Given extends Terms>(path: Path, terms: Given) =>
+      ({method, path, access, answer: nothing, ...terms}) as Given & {
+        method: Verb;
+        path: Path;
+        access: Who;
+      } & (Given extends {answer: z.ZodType}
+          ? unknown
+          : {answer: typeof nothing});
+  return {
+    get: by('GET'),
+    post: by('POST'),
+    put: by('PUT'),
+    patch: by('PATCH'),
+    delete: by('DELETE'),
+  };
+}
+
+/** An entry of the table starts with who may call it. */
+export const anyone = endpointsFor('anyone');
+export const player = endpointsFor('player');
+export const staff = endpointsFor('staff');
 
 type PathNames<Path extends string> =
   Path extends `${string}:${infer Name}/${infer Rest}`

@@ -6,14 +6,13 @@ import {
   linkKinds,
 } from '../terms/halls.ts';
 import {maxLength} from '../terms/limits.ts';
-import type {Endpoint} from './endpoint.ts';
+import {anyone, player} from './endpoint.ts';
 import {
   cityId,
   clockTime,
   filed,
   id,
   instant,
-  nothing,
   page,
   replaces,
   requiredText,
@@ -118,65 +117,38 @@ export const missingHall = z.object({
 });
 
 export const hallApi = {
-  cities: {
-    method: 'GET',
-    path: '/cities',
-    access: 'anyone',
+  cities: anyone.get('/cities', {
     summary: 'All cities, in one page',
     answer: page(city),
-  },
-  halls: {
-    method: 'GET',
-    path: '/halls',
-    access: 'anyone',
+  }),
+  halls: anyone.get('/halls', {
     summary: 'All halls, or a city’s, in one page',
     query: z.object({cityId: cityId.optional()}),
     answer: page(hall),
-  },
-  hall: {
-    method: 'GET',
-    path: '/halls/:id',
-    access: 'anyone',
+  }),
+  hall: anyone.get('/halls/:id', {
     summary:
       'A hall, with the caller’s latest check-in, unless they have checked in elsewhere since',
     answer: hallDetail,
-  },
-  starHall: {
-    method: 'PUT',
-    path: '/halls/:id/star',
-    access: 'player',
+  }),
+  starHall: player.put('/halls/:id/star', {
     summary: 'Hear of games posted here',
-    answer: nothing,
-  },
-  unstarHall: {
-    method: 'DELETE',
-    path: '/halls/:id/star',
-    access: 'player',
+  }),
+  unstarHall: player.delete('/halls/:id/star', {
     summary: 'Remove the star',
-    answer: nothing,
-  },
-  checkIn: {
-    method: 'POST',
-    path: '/halls/:id/check-ins',
-    access: 'player',
+  }),
+  checkIn: player.post('/halls/:id/check-ins', {
     summary: 'Check in within 200 m; the position is not stored',
     body: position.extend({
       /** In metres: how far off the position may be. It changes only what a refusal says. */
       accuracy: z.number().min(0).optional(),
     }),
     answer: z.object({at: instant}),
-  },
-  undoCheckIn: {
-    method: 'DELETE',
-    path: '/halls/:id/check-ins',
-    access: 'player',
+  }),
+  undoCheckIn: player.delete('/halls/:id/check-ins', {
     summary: 'Erase this visit’s check-in',
-    answer: nothing,
-  },
-  suggestHall: {
-    method: 'POST',
-    path: '/hall-suggestions',
-    access: 'player',
+  }),
+  suggestHall: player.post('/hall-suggestions', {
     summary:
       'Tell the moderators of a missing hall, with its position or its address',
     body: missingHall
@@ -186,11 +158,8 @@ export const hallApi = {
         path: ['address'],
       }),
     answer: filed,
-  },
-  suggestCorrection: {
-    method: 'POST',
-    path: '/halls/:id/corrections',
-    access: 'player',
+  }),
+  suggestCorrection: player.post('/halls/:id/corrections', {
     summary: 'Tell the moderators what is wrong',
     body: z.object({
       field: z.enum(correctionFields),
@@ -198,5 +167,5 @@ export const hallApi = {
       replaces,
     }),
     answer: filed,
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

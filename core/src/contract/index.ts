@@ -11,7 +11,8 @@ import {staffHallApi} from './staffHalls.ts';
 
 export * from './accounts.ts';
 export * from './community.ts';
-export * from './endpoint.ts';
+export type * from './endpoint.ts';
+export {apiBase, toHttpRequest} from './endpoint.ts';
 export * as fields from './fields.ts';
 export {
   check,

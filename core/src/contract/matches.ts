@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {disciplines, games} from '../terms/games.ts';
 import {messageCodes} from '../terms/matches.ts';
-import type {Endpoint} from './endpoint.ts';
+import {anyone, player} from './endpoint.ts';
 import {
   category,
   cityId,
@@ -67,96 +67,60 @@ const summary = z.object({
 export type Summary = z.output<typeof summary>;
 
 export const matchApi = {
-  feed: {
-    method: 'GET',
-    path: '/feed',
-    access: 'anyone',
+  feed: anyone.get('/feed', {
     summary: 'Open games: live tables first, then by start',
     query: feedFilter.extend({cursor}),
     answer: page(match),
-  },
-  match: {
-    method: 'GET',
-    path: '/matches/:id',
-    access: 'anyone',
+  }),
+  match: anyone.get('/matches/:id', {
     summary: 'One match',
     answer: matchDetail,
-  },
-  myMatches: {
-    method: 'GET',
-    path: '/me/matches',
-    access: 'player',
+  }),
+  myMatches: player.get('/me/matches', {
     summary:
       'Upcoming (own open posts and unsettled matches, soonest first) or history (latest first)',
     query: myMatchesQuery,
     answer: page(matchDetail),
-  },
-  myRequests: {
-    method: 'GET',
-    path: '/me/requests',
-    access: 'player',
+  }),
+  myRequests: player.get('/me/requests', {
     summary: 'Incoming and outgoing requests and challenges',
     answer: myRequests,
-  },
-  mySummary: {
-    method: 'GET',
-    path: '/me/summary',
-    access: 'player',
+  }),
+  mySummary: player.get('/me/summary', {
     summary: 'All that waits for the caller',
     answer: summary,
-  },
-  postMatch: {
-    method: 'POST',
-    path: '/matches',
-    access: 'player',
+  }),
+  postMatch: player.post('/matches', {
     summary: 'Post a game or send a direct challenge',
     body: post,
     answer: matchDetail,
-  },
-  editMatch: {
-    method: 'PUT',
-    path: '/matches/:id',
-    access: 'player',
+  }),
+  editMatch: player.put('/matches/:id', {
     summary: 'Edit a post while the seat is free',
     body: post,
     answer: matchDetail,
-  },
-  cancelMatch: {
-    method: 'POST',
-    path: '/matches/:id/cancel',
-    access: 'player',
+  }),
+  cancelMatch: player.post('/matches/:id/cancel', {
     summary:
       'Cancel, give the seat back, or decline a challenge or a logged game',
     answer: matchDetail,
-  },
-  claimMatch: {
-    method: 'POST',
-    path: '/matches/:id/claim',
-    access: 'player',
+  }),
+  claimMatch: player.post('/matches/:id/claim', {
     summary: 'Claim an open challenge or accept a direct one',
     body: joining,
     answer: matchDetail,
-  },
-  askToJoin: {
-    method: 'POST',
-    path: '/matches/:id/requests',
-    access: 'player',
+  }),
+  askToJoin: player.post('/matches/:id/requests', {
     summary:
       'Ask to join, or with startAt ask for another time, also of a challenge',
     body: joining.extend({startAt: givenInstant.nullish()}),
     answer: joinRequest.extend(withMatch),
-  },
-  matchRequests: {
-    method: 'GET',
-    path: '/matches/:id/requests',
-    access: 'player',
+  }),
+  matchRequests: player.get('/matches/:id/requests', {
     summary: 'The host sees every request; anyone else their own',
     answer: page(requestCard),
-  },
-  acceptRequest: {
-    method: 'POST',
-    path: '/requests/:id/accept',
-    access: 'player',
+  }),
+  acceptRequest: player.post('/requests/:id/accept', {
     summary:
       'Seat this player at the time they asked for, and decline the rest',
     body: z.object({
@@ -165,60 +129,39 @@ export const matchApi = {
         .describe('The request’s startAt as the host saw it'),
     }),
     answer: joinRequest.extend(withMatch),
-  },
-  declineRequest: {
-    method: 'POST',
-    path: '/requests/:id/decline',
-    access: 'player',
+  }),
+  declineRequest: player.post('/requests/:id/decline', {
     summary: 'Decline a request',
     answer: joinRequest.extend(withMatch),
-  },
-  withdrawRequest: {
-    method: 'POST',
-    path: '/requests/:id/withdraw',
-    access: 'player',
+  }),
+  withdrawRequest: player.post('/requests/:id/withdraw', {
     summary: 'Withdraw one’s own request',
     answer: joinRequest.extend(withMatch),
-  },
-  proposeMove: {
-    method: 'POST',
-    path: '/matches/:id/proposal',
-    access: 'player',
+  }),
+  proposeMove: player.post('/matches/:id/proposal', {
     summary:
       'Propose a new start for a confirmed match, or replace one’s own proposal',
     body: z.object({startAt: givenInstant}),
     answer: matchDetail,
-  },
-  acceptMove: {
-    method: 'POST',
-    path: '/matches/:id/proposal/accept',
-    access: 'player',
+  }),
+  acceptMove: player.post('/matches/:id/proposal/accept', {
     summary: 'Agree to the proposed start that one has seen',
     body: z.object({startAt: givenInstant}),
     answer: matchDetail,
-  },
-  declineMove: {
-    method: 'POST',
-    path: '/matches/:id/proposal/decline',
-    access: 'player',
+  }),
+  declineMove: player.post('/matches/:id/proposal/decline', {
     summary: 'Keep the old start: decline a proposal, or withdraw one’s own',
     answer: matchDetail,
-  },
-  answerStillOn: {
-    method: 'POST',
-    path: '/matches/:id/still-on',
-    access: 'player',
+  }),
+  answerStillOn: player.post('/matches/:id/still-on', {
     summary:
       'Answer "Still on?" or "Still coming?"; a Yes is taken from 12 hours before the start',
     body: z.object({on: z.boolean()}),
     answer: matchDetail,
-  },
-  sendMessage: {
-    method: 'POST',
-    path: '/matches/:id/messages',
-    access: 'player',
+  }),
+  sendMessage: player.post('/matches/:id/messages', {
     summary: 'Send a quick message',
     body: z.object({code: z.enum(messageCodes)}),
     answer: matchDetail,
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {games} from '../terms/games.ts';
 import {noticeKinds} from '../terms/notices.ts';
-import type {Endpoint} from './endpoint.ts';
+import {player} from './endpoint.ts';
 import {count, id, instant, page, pageQuery} from './fields.ts';
 import {hallSummary} from './halls.ts';
 
@@ -26,29 +26,20 @@ export const notice = z
 export type Notice = z.output<typeof notice>;
 
 export const noticeApi = {
-  myNotices: {
-    method: 'GET',
-    path: '/me/notices',
-    access: 'player',
+  myNotices: player.get('/me/notices', {
     summary: 'The inbox, newest first',
     query: pageQuery,
     answer: page(notice),
-  },
-  myNews: {
-    method: 'GET',
-    path: '/me/news',
-    access: 'player',
+  }),
+  myNews: player.get('/me/news', {
     summary:
       'The latest notices that are unread and still true, with only a few new games, newest first',
     answer: page(notice),
-  },
-  readNotices: {
-    method: 'POST',
-    path: '/me/notices/read',
-    access: 'player',
+  }),
+  readNotices: player.post('/me/notices/read', {
     summary:
       'Mark this notice and all older ones as read, or only those of one match',
     body: z.object({upToId: id, matchId: id.optional()}),
     answer: z.object({unreadNotices: count}),
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

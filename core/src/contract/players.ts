@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {games} from '../terms/games.ts';
 import {maxLength} from '../terms/limits.ts';
 import {badges, tags} from '../terms/players.ts';
-import type {Endpoint} from './endpoint.ts';
+import {anyone, player} from './endpoint.ts';
 import {
   category,
   cityId,
@@ -124,43 +124,28 @@ const rival = headToHead.extend({player: playerSummary});
 export type Rival = z.output<typeof rival>;
 
 export const playerApi = {
-  searchPlayers: {
-    method: 'GET',
-    path: '/players',
-    access: 'player',
+  searchPlayers: player.get('/players', {
     summary:
       'Search by name, followed players first; with no `q`, followed players and recent opponents',
     query: z.object({q: userText(maxLength.search).optional(), cursor}),
     answer: page(listedPlayer),
-  },
-  player: {
-    method: 'GET',
-    path: '/players/:id',
-    access: 'anyone',
+  }),
+  player: anyone.get('/players/:id', {
     summary: 'A player’s card',
     answer: playerCard,
-  },
-  myRecord: {
-    method: 'GET',
-    path: '/me/record',
-    access: 'player',
+  }),
+  myRecord: player.get('/me/record', {
     summary: 'Every entry behind the caller’s reliability record, newest first',
     query: pageQuery,
     answer: page(recordEntry),
-  },
-  myRecordEntry: {
-    method: 'GET',
-    path: '/me/record/:id',
-    access: 'player',
+  }),
+  myRecordEntry: player.get('/me/record/:id', {
     summary: 'One entry of the caller’s reliability record',
     answer: recordEntry,
-  },
-  myRivals: {
-    method: 'GET',
-    path: '/me/rivals',
-    access: 'player',
+  }),
+  myRivals: player.get('/me/rivals', {
     summary: 'Head-to-head with each opponent, most played first',
     query: pageQuery,
     answer: page(rival),
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

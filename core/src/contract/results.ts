@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {targetRefusal} from '../rules/post.ts';
 import {maxLength} from '../terms/limits.ts';
 import {tags} from '../terms/players.ts';
-import type {Endpoint} from './endpoint.ts';
+import {player} from './endpoint.ts';
 import {addRefusal, count, givenInstant, id, userText} from './fields.ts';
 import {matchDetail, withMatch} from './matchViews.ts';
 import {gameFields} from './posts.ts';
@@ -30,40 +30,25 @@ const rating = z.object({
 export type RatingInput = z.output<typeof rating>;
 
 export const resultApi = {
-  reportResult: {
-    method: 'POST',
-    path: '/matches/:id/result',
-    access: 'player',
+  reportResult: player.post('/matches/:id/result', {
     summary: 'Report a result; the reporter’s second is a correction',
     body: scoreInput,
     answer: result.extend(withMatch),
-  },
-  reportNotPlayed: {
-    method: 'POST',
-    path: '/matches/:id/not-played',
-    access: 'player',
+  }),
+  reportNotPlayed: player.post('/matches/:id/not-played', {
     summary: 'Report "We didn’t play", which is confirmed like a result',
     answer: result.extend(withMatch),
-  },
-  withdrawResult: {
-    method: 'POST',
-    path: '/matches/:id/result/withdraw',
-    access: 'player',
+  }),
+  withdrawResult: player.post('/matches/:id/result/withdraw', {
     summary: 'Withdraw one’s pending result',
     answer: matchDetail,
-  },
-  confirmResult: {
-    method: 'POST',
-    path: '/matches/:id/result/confirm',
-    access: 'player',
+  }),
+  confirmResult: player.post('/matches/:id/result/confirm', {
     summary: 'Confirm the version that was seen',
     body: seenVersion,
     answer: matchDetail,
-  },
-  disputeResult: {
-    method: 'POST',
-    path: '/matches/:id/result/dispute',
-    access: 'player',
+  }),
+  disputeResult: player.post('/matches/:id/result/dispute', {
     summary:
       'Dispute it, with another score if wanted; its author’s second is a correction',
     body: seenVersion.extend({
@@ -71,69 +56,45 @@ export const resultApi = {
       counter: scoreInput.optional(),
     }),
     answer: matchDetail,
-  },
-  withdrawDispute: {
-    method: 'POST',
-    path: '/matches/:id/result/dispute/withdraw',
-    access: 'player',
+  }),
+  withdrawDispute: player.post('/matches/:id/result/dispute/withdraw', {
     summary:
       'Withdraw one’s dispute, so that the result waits for an answer again',
     answer: matchDetail,
-  },
-  appealResult: {
-    method: 'POST',
-    path: '/matches/:id/result/appeal',
-    access: 'player',
+  }),
+  appealResult: player.post('/matches/:id/result/appeal', {
     summary: 'Appeal a result that one’s silence confirmed',
     body: z.object({reason: statement}),
     answer: matchDetail,
-  },
-  acceptCounterScore: {
-    method: 'POST',
-    path: '/matches/:id/result/accept-counter',
-    access: 'player',
+  }),
+  acceptCounterScore: player.post('/matches/:id/result/accept-counter', {
     summary:
       'Close a dispute by accepting the opponent’s score, in the version that was seen',
     body: seenVersion.partial(),
     answer: matchDetail,
-  },
-  logGame: {
-    method: 'POST',
-    path: '/logged-games',
-    access: 'player',
+  }),
+  logGame: player.post('/logged-games', {
     summary:
       'Log a game that had no post. One that the opponent has logged too confirms theirs',
     body: loggedGame,
     answer: matchDetail,
-  },
-  rateOpponent: {
-    method: 'POST',
-    path: '/matches/:id/rating',
-    access: 'player',
+  }),
+  rateOpponent: player.post('/matches/:id/rating', {
     summary: 'Rate the opponent',
     body: rating,
     answer: matchDetail,
-  },
-  reportNoShow: {
-    method: 'POST',
-    path: '/matches/:id/no-show',
-    access: 'player',
+  }),
+  reportNoShow: player.post('/matches/:id/no-show', {
     summary: 'Report that the opponent did not come',
     answer: matchDetail,
-  },
-  withdrawNoShow: {
-    method: 'POST',
-    path: '/matches/:id/no-show/withdraw',
-    access: 'player',
+  }),
+  withdrawNoShow: player.post('/matches/:id/no-show/withdraw', {
     summary: 'Withdraw an open no-show report',
     answer: matchDetail,
-  },
-  contestNoShow: {
-    method: 'POST',
-    path: '/matches/:id/no-show/contest',
-    access: 'player',
+  }),
+  contestNoShow: player.post('/matches/:id/no-show/contest', {
     summary: 'Contest a no-show, or appeal one upheld through silence',
     body: z.object({contestText: statement}),
     answer: matchDetail,
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};

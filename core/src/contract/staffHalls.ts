@@ -2,13 +2,12 @@ import * as z from 'zod';
 import {refusalCodes} from '../refusals/index.ts';
 import {correctionFields, hallColumns} from '../terms/halls.ts';
 import {maxLength} from '../terms/limits.ts';
-import type {Endpoint} from './endpoint.ts';
+import {staff} from './endpoint.ts';
 import {
   cityId,
   count,
   id,
   instant,
-  nothing,
   page,
   pageQuery,
   requiredText,
@@ -108,116 +107,72 @@ const suggestion = missingHall
 export type HallSuggestion = z.output<typeof suggestion>;
 
 export const staffHallApi = {
-  staffHalls: {
-    method: 'GET',
-    path: '/staff/halls',
-    access: 'staff',
+  staffHalls: staff.get('/staff/halls', {
     summary: 'All halls, retired ones too, in one page',
     answer: page(hall),
-  },
-  createHall: {
-    method: 'POST',
-    path: '/staff/halls',
-    access: 'staff',
+  }),
+  createHall: staff.post('/staff/halls', {
     summary: 'Add a hall',
     body: newHall,
     answer: hall,
-  },
-  editHall: {
-    method: 'PUT',
-    path: '/staff/halls/:id',
-    access: 'staff',
+  }),
+  editHall: staff.put('/staff/halls/:id', {
     summary: 'Edit a hall, retire it or list it again',
     body: hallEdit,
     answer: hall,
-  },
-  hallGamesAhead: {
-    method: 'GET',
-    path: '/staff/halls/:id/games-ahead',
-    access: 'staff',
+  }),
+  hallGamesAhead: staff.get('/staff/halls/:id/games-ahead', {
     summary:
       'How many open posts retiring a hall would end, and how many confirmed matches would stay',
     answer: gamesAhead,
-  },
-  hallPoster: {
-    method: 'GET',
-    path: '/staff/halls/:id/poster',
-    access: 'staff',
+  }),
+  hallPoster: staff.get('/staff/halls/:id/poster', {
     summary: 'A hall and the public link for its QR poster',
     answer: z.object({hall, url: z.string()}),
-  },
-  previewHallImport: {
-    method: 'POST',
-    path: '/staff/hall-imports/preview',
-    access: 'staff',
+  }),
+  previewHallImport: staff.post('/staff/hall-imports/preview', {
     summary:
       'What a workbook, CSV or Overpass JSON file of up to 6 MB would change',
     body: upload,
     maxBodyBytes,
     answer: importReport,
-  },
-  importHalls: {
-    method: 'POST',
-    path: '/staff/hall-imports',
-    access: 'staff',
+  }),
+  importHalls: staff.post('/staff/hall-imports', {
     summary: 'Import such a file, all or nothing',
     body: upload.extend({reason}),
     maxBodyBytes,
     answer: importReport,
-  },
-  exportHalls: {
-    method: 'GET',
-    path: '/staff/hall-export',
-    access: 'staff',
+  }),
+  exportHalls: staff.get('/staff/hall-export', {
     summary: 'The directory as a CSV that imports back unchanged',
     answer: z.object({csv: z.string()}),
-  },
-  hallCorrections: {
-    method: 'GET',
-    path: '/staff/corrections',
-    access: 'staff',
+  }),
+  hallCorrections: staff.get('/staff/corrections', {
     summary: 'Open corrections, oldest first',
     query: pageQuery,
     answer: page(correction),
-  },
-  applyCorrection: {
-    method: 'POST',
-    path: '/staff/corrections/:id/apply',
-    access: 'staff',
+  }),
+  applyCorrection: staff.post('/staff/corrections/:id/apply', {
     summary: 'Save the corrected hall and close the correction',
     body: hallEdit,
     answer: hall,
-  },
-  rejectCorrection: {
-    method: 'POST',
-    path: '/staff/corrections/:id/reject',
-    access: 'staff',
+  }),
+  rejectCorrection: staff.post('/staff/corrections/:id/reject', {
     summary: 'Close a correction without a change',
     body: z.object({reason}),
-    answer: nothing,
-  },
-  hallSuggestions: {
-    method: 'GET',
-    path: '/staff/hall-suggestions',
-    access: 'staff',
+  }),
+  hallSuggestions: staff.get('/staff/hall-suggestions', {
     summary: 'The missing halls that players have told of, oldest first',
     query: pageQuery,
     answer: page(suggestion),
-  },
-  acceptHallSuggestion: {
-    method: 'POST',
-    path: '/staff/hall-suggestions/:id/accept',
-    access: 'staff',
+  }),
+  acceptHallSuggestion: staff.post('/staff/hall-suggestions/:id/accept', {
     summary: 'Add the hall, unless it is listed by now, and tell the player',
     body: newHall,
     answer: hall,
-  },
-  rejectHallSuggestion: {
-    method: 'POST',
-    path: '/staff/hall-suggestions/:id/reject',
-    access: 'staff',
+  }),
+  rejectHallSuggestion: staff.post('/staff/hall-suggestions/:id/reject', {
     summary: 'Add no hall, and tell the player',
     body: z.object({reason}),
-    answer: nothing,
-  },
-} as const satisfies Record<string, Endpoint>;
+  }),
+};
