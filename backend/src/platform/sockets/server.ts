@@ -9,6 +9,7 @@ import type {Signal} from '../signals.ts';
 import type {Store} from '../store.ts';
 import {Connection} from './connection.ts';
 import {Groups, type Hub, type Tell} from './hub.ts';
+import {inSlices} from './inSlices.ts';
 import {SocketPlaces} from './places.ts';
 import {LastNews, RecentNews} from './recent.ts';
 
@@ -41,7 +42,7 @@ export class SocketServer implements Hub {
   #recent = new RecentNews();
   readonly #lastNews = new LastNews();
   readonly #heartbeat = setInterval(
-    () => this.#all.forEach(connection => connection.beat()),
+    () => inSlices(this.#all, some => some.forEach(connection => connection.beat())),
     beatEvery,
   ).unref();
 
@@ -62,12 +63,11 @@ export class SocketServer implements Hub {
   announce(topics: string[], playerIds: string[], tell: Tell): Promise<void> {
     this.#recent.keep(topics, tell);
     this.#lastNews.note(playerIds);
-    return tell([
-      ...new Set([
-        ...playerIds.flatMap(id => this.#byPlayer.of(id)),
-        ...topics.flatMap(topic => this.#byTopic.of(topic)),
-      ]),
+    const watchers = new Set([
+      ...playerIds.flatMap(id => this.#byPlayer.of(id)),
+      ...topics.flatMap(topic => this.#byTopic.of(topic)),
     ]);
+    return inSlices(watchers, tell);
   }
 
   hasPlayer(playerId: string): boolean {
