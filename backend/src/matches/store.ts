@@ -5,6 +5,7 @@ import {
   otherPlayer,
   pendingRequests,
   sidesOf,
+  topics,
   type Change,
   type Instant,
   type WholeMatch,
@@ -181,6 +182,10 @@ function publishChange(
     ...changed(before?.requests, update.requests),
     ...pendingRequests(update),
   ];
+  // A request changes no feed card, so the city need not hear of it.
+  const sameCard =
+    before &&
+    isEqual({...before.match, revision: update.match.revision}, update.match);
   tx.publish({
     kind: 'match',
     matchId: update.match.id,
@@ -192,7 +197,9 @@ function publishChange(
       ]),
       ...askers.map(({playerId}) => playerId),
     ]),
-    topics: distinct(versions.flatMap(topicsOf)),
+    topics: sameCard
+      ? [topics.match(update.match.id)]
+      : distinct(versions.flatMap(topicsOf)),
     minor:
       before !== null &&
       update.match.messages !== before.match.messages &&

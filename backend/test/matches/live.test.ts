@@ -61,3 +61,25 @@ test('a new name reaches those who watch a post, and past opponents', async () =
   expect(await rivals.next('refresh')).toEqual({type: 'refresh'});
   [guests, rivals].forEach(socket => socket.close());
 });
+
+test('a request is told to the host and not to the city, which hears when the seat goes', async () => {
+  const [host, asker] = await games.pair();
+  const [city, hosts] = [await server.guest.socket(), await host.socket()];
+  await city.watch('athens');
+  const {id} = await games.post(host);
+  await server.settle();
+  const request = await asker.call('askToJoin', {id});
+  await server.settle();
+  await host.call('acceptRequest', {id: request.id});
+  await server.settle();
+  const revisionsOn = async (socket: typeof city) => {
+    await socket.flush();
+    socket.close();
+    return socket.events.flatMap(event =>
+      event.type === 'match' && event.matchId === id ? event.revision : [],
+    );
+  };
+  const [ownRevisions, cityRevisions] = [await revisionsOn(hosts), await revisionsOn(city)];
+  expect(ownRevisions).toHaveLength(3);
+  expect(cityRevisions).toEqual([ownRevisions[0], ownRevisions[2]]);
+});
