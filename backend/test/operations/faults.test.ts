@@ -103,7 +103,10 @@ test(
     }
 
     /** These stay open, so each must be announced. */
-    const hosts = await group(kills * 5);
+    const hosts: Player[] = [];
+    while (hosts.length < kills * 5) {
+      hosts.push(...(await group(5)));
+    }
     const turns = hosts.flatMap(host =>
       Array<Player>(limits.openPostsPerDay).fill(host),
     );
