@@ -18,6 +18,7 @@ export default {
         ...Object.keys(manifest.dependencies),
         // The benchmarks and the demo use the server's own copies.
         'drizzle-orm',
+        'es-toolkit',
         'escape-html',
         'mailparser',
         'smtp-server',

@@ -1,20 +1,10 @@
 import {days, hours} from '@steka/core';
 import {expect, test} from 'vitest';
-import {gamesOn, win} from '../support/games.ts';
+import {gamesOn, handicap, sheet, win} from '../support/games.ts';
 import {useServer} from '../support/useServer.ts';
 
 const server = useServer({frozen: true});
 const {card, hallId, pair, play, post, start, terms} = gamesOn(server);
-
-const handicap = {
-  game: '3cushion',
-  targetKind: 'custom',
-  distanceHost: 7,
-  distanceOpp: 5,
-  inningsLimit: 3,
-} as const;
-/** Stopped at the limit, where 5 of 7 loses to 4 of 5. */
-const sheet = {host: [2, 0, 3], opp: [1, 2, 1]};
 
 test('a handicap is posted, and one that is half given is refused', async () => {
   const [anna, babis] = await pair();

@@ -79,7 +79,10 @@ test('a request is told to the host and not to the city, which hears when the se
       event.type === 'match' && event.matchId === id ? event.revision : [],
     );
   };
-  const [ownRevisions, cityRevisions] = [await revisionsOn(hosts), await revisionsOn(city)];
+  const [ownRevisions, cityRevisions] = [
+    await revisionsOn(hosts),
+    await revisionsOn(city),
+  ];
   expect(ownRevisions).toHaveLength(3);
   expect(cityRevisions).toEqual([ownRevisions[0], ownRevisions[2]]);
 });

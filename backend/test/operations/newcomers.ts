@@ -1,18 +1,9 @@
 // A part of the fault test's load: each round signs a player up, who then plays with the one before.
 import {days, hours, minutes, toIso, type StoryKind} from '@steka/core';
 import {expect} from 'vitest';
-import {win} from '../support/games.ts';
+import {handicap, sheet, win} from '../support/games.ts';
 import {newProfile, until} from '../support/index.ts';
 import type {Caller, FaultyCluster} from './faultyCluster.ts';
-
-const handicap = {
-  game: '3cushion',
-  targetKind: 'custom',
-  distanceHost: 7,
-  distanceOpp: 5,
-  inningsLimit: 3,
-};
-const sheet = {host: [2, 0, 3], opp: [1, 2, 1]};
 
 type Member = Caller & {id: string};
 

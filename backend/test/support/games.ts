@@ -28,6 +28,16 @@ export const caromTo30 = {
 export const plainPost = (server: TestServer, hallId: string) =>
   ({...raceToFive, mode: 'open', hallId, startAt: server.in(days(3))}) as const;
 
+export const handicap = {
+  game: '3cushion',
+  targetKind: 'custom',
+  distanceHost: 7,
+  distanceOpp: 5,
+  inningsLimit: 3,
+} as const;
+/** Stopped at the limit, where 5 of 7 loses to 4 of 5. */
+export const sheet = {host: [2, 0, 3], opp: [1, 2, 1]};
+
 export const win = (winner: {id: string}, scoreHost = 5, scoreOpp = 3) => ({
   winnerId: winner.id,
   scoreHost,

@@ -42,7 +42,10 @@ export class SocketServer implements Hub {
   #recent = new RecentNews();
   readonly #lastNews = new LastNews();
   readonly #heartbeat = setInterval(
-    () => inSlices(this.#all, some => some.forEach(connection => connection.beat())),
+    () =>
+      inSlices(this.#all, some =>
+        some.forEach(connection => connection.beat()),
+      ),
     beatEvery,
   ).unref();
 
