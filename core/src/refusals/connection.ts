@@ -1,4 +1,4 @@
-import {refusal} from './define.ts';
+import {conflict, invalid, refusal} from './define.ts';
 
 /** Raised by a client, when no answer came or the answer is from a newer server. */
 export const connectionRefusals = {
@@ -12,20 +12,17 @@ export const connectionRefusals = {
     'This is taking too long. Try again',
     'Η απάντηση αργεί πολύ. Δοκίμασε ξανά',
   ),
-  arrivedAfterAll: refusal(
-    409,
+  arrivedAfterAll: conflict(
     'Your first try did arrive. Send again to finish: it will not count twice',
     'Η πρώτη προσπάθεια τελικά έφτασε. Στείλε ξανά για να ολοκληρωθεί: δεν θα μετρήσει δύο φορές',
   ),
-  alreadyPosted: refusal(
-    409,
+  alreadyPosted: conflict(
     'You have already posted this game. It is under Matches',
     'Έχεις ήδη δημοσιεύσει αυτό το παιχνίδι. Θα το βρεις στο «Οι αγώνες μου»',
   ),
-  updateNeeded: refusal(
-    422,
+  updateNeeded: invalid(
     'Update Steka to see this',
     'Ενημέρωσε το Steka για να το δεις',
   ),
-  newerRefusal: refusal(409, '{message}', '{message}'),
+  newerRefusal: conflict('{message}', '{message}'),
 };

@@ -1,26 +1,23 @@
-import {refusal} from './define.ts';
+import {conflict, forbidden, invalid, refusal, tooMany} from './define.ts';
 
 export const generalRefusals = {
-  required: refusal(422, 'Fill this in', 'Συμπλήρωσε αυτό το πεδίο'),
-  invalid: refusal(422, 'This value is not valid', 'Η τιμή δεν είναι έγκυρη'),
-  tooLong: refusal(
-    422,
+  required: invalid('Fill this in', 'Συμπλήρωσε αυτό το πεδίο'),
+  invalid: invalid('This value is not valid', 'Η τιμή δεν είναι έγκυρη'),
+  tooLong: invalid(
     'Use at most {max} characters',
     'Γράψε έως {max} χαρακτήρες',
   ),
-  tooShort: refusal(
-    422,
+  tooShort: invalid(
     'Use at least {min} characters',
     'Γράψε τουλάχιστον {min} χαρακτήρες',
   ),
-  tooLarge: refusal(422, 'At most {max}', 'Έως {max}'),
-  tooSmall: refusal(422, 'At least {min}', 'Τουλάχιστον {min}'),
-  badCharacter: refusal(
-    422,
+  tooLarge: invalid('At most {max}', 'Έως {max}'),
+  tooSmall: invalid('At least {min}', 'Τουλάχιστον {min}'),
+  badCharacter: invalid(
     'Remove the character that cannot be shown',
     'Αφαίρεσε τον χαρακτήρα που δεν εμφανίζεται',
   ),
-  rephrase: refusal(422, 'Please rephrase', 'Διατύπωσέ το αλλιώς'),
+  rephrase: invalid('Please rephrase', 'Διατύπωσέ το αλλιώς'),
   badJson: refusal(
     400,
     'The body is not valid JSON',
@@ -31,18 +28,15 @@ export const generalRefusals = {
     'The body is nested more than {max} levels deep',
     'Το σώμα του αιτήματος έχει πάνω από {max} επίπεδα',
   ),
-  keyReused: refusal(
-    422,
+  keyReused: invalid(
     'This Idempotency-Key was used for another request',
     'Αυτό το Idempotency-Key χρησιμοποιήθηκε για άλλο αίτημα',
   ),
-  keyClosed: refusal(
-    409,
+  keyClosed: conflict(
     'This request was called off before it arrived',
     'Αυτό το αίτημα ακυρώθηκε πριν φτάσει',
   ),
-  busy: refusal(
-    409,
+  busy: conflict(
     'Someone else changed this at the same moment. Try again',
     'Κάποιος άλλος το άλλαξε την ίδια στιγμή. Δοκίμασε ξανά',
   ),
@@ -51,11 +45,7 @@ export const generalRefusals = {
     'Sign in to do this',
     'Συνδέσου για να συνεχίσεις',
   ),
-  forbidden: refusal(
-    403,
-    'You cannot do this',
-    'Δεν μπορείς να το κάνεις αυτό',
-  ),
+  forbidden: forbidden('You cannot do this', 'Δεν μπορείς να το κάνεις αυτό'),
   notFound: refusal(
     404,
     'This is not here any more, or never was',
@@ -66,8 +56,7 @@ export const generalRefusals = {
     'This is too large to send',
     'Είναι πολύ μεγάλο για να σταλεί',
   ),
-  tooFast: refusal(
-    429,
+  tooFast: tooMany(
     'Too many tries. Wait a little and try again',
     'Πάρα πολλές προσπάθειες. Περίμενε λίγο και δοκίμασε ξανά',
   ),

@@ -1,38 +1,31 @@
-import {refusal} from './define.ts';
+import {conflict, tooMany} from './define.ts';
 
 export const limitRefusals = {
-  alreadyLive: refusal(
-    429,
+  alreadyLive: tooMany(
     'You already have a live table. Edit or cancel that one first',
     'Έχεις ήδη ένα τραπέζι για τώρα. Άλλαξε ή ακύρωσε πρώτα εκείνο',
   ),
-  tooManyPostsThatDay: refusal(
-    429,
+  tooManyPostsThatDay: tooMany(
     'You have {max} open posts on that day. Cancel one, or choose another day',
     'Έχεις {max} ανοιχτά παιχνίδια εκείνη τη μέρα. Ακύρωσε ένα ή διάλεξε άλλη μέρα',
   ),
-  tooManyChallenges: refusal(
-    429,
+  tooManyChallenges: tooMany(
     'You have challenged this player {max} times in a day. Try again tomorrow',
     'Έστειλες {max} προκλήσεις σε αυτόν τον παίκτη μέσα σε μία μέρα. Δοκίμασε ξανά αύριο',
   ),
-  tooManyNudges: refusal(
-    429,
+  tooManyNudges: tooMany(
     'You have sent one player {max} messages and changes in a day. Try again tomorrow',
     'Έστειλες {max} μηνύματα και αλλαγές στον ίδιο παίκτη μέσα σε μία μέρα. Δοκίμασε ξανά αύριο',
   ),
-  tooManyTries: refusal(
-    429,
+  tooManyTries: tooMany(
     'You have asked for or taken this seat {max} times. Try another game',
     'Ζήτησες ή πήρες αυτή τη θέση {max} φορές. Δοκίμασε άλλο παιχνίδι',
   ),
-  newcomerSeats: refusal(
-    429,
+  newcomerSeats: tooMany(
     'Until your first completed match you can hold {max} seats. Play one, or give one back',
     'Μέχρι τον πρώτο σου ολοκληρωμένο αγώνα μπορείς να κρατάς έως {max} θέσεις. Παίξε έναν ή άφησε μία θέση',
   ),
-  askerHasEnoughSeats: refusal(
-    409,
+  askerHasEnoughSeats: conflict(
     'This player is new, and cannot take another seat yet. Choose someone else',
     'Είναι νέο μέλος και δεν μπορεί ακόμη να πάρει άλλη θέση. Διάλεξε άλλον παίκτη',
   ),

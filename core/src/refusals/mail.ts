@@ -1,28 +1,23 @@
-import {refusal} from './define.ts';
+import {conflict, invalid, tooMany} from './define.ts';
 
 export const mailRefusals = {
-  alreadyVerified: refusal(
-    409,
+  alreadyVerified: conflict(
     'Your email is already verified',
     'Το email σου έχει ήδη επιβεβαιωθεί',
   ),
-  emailInUse: refusal(
-    409,
+  emailInUse: conflict(
     'Another account has this email',
     'Αυτό το email ανήκει σε άλλον λογαριασμό',
   ),
-  sameEmail: refusal(
-    422,
+  sameEmail: invalid(
     'This is your email already',
     'Αυτό είναι ήδη το email σου',
   ),
-  enoughMailToday: refusal(
-    429,
+  enoughMailToday: tooMany(
     'No more links can be sent today. Look in the spam folder, or try tomorrow',
     'Δεν μπορούν να σταλούν άλλοι σύνδεσμοι σήμερα. Κοίτα στα ανεπιθύμητα ή δοκίμασε αύριο',
   ),
-  mailLinkSpent: refusal(
-    409,
+  mailLinkSpent: conflict(
     'This link is used or too old',
     'Ο σύνδεσμος έχει χρησιμοποιηθεί ή έληξε',
   ),
