@@ -3,7 +3,7 @@ import type {Feature, Transaction} from '../platform/index.ts';
 import {barEmail} from './barredEmails.ts';
 import {updateAccount, type Account} from './queries.ts';
 import {withdrawResetLink} from './resetLinks.ts';
-import {endAllSessions} from './sessions.ts';
+import {endSessions} from './sessions.ts';
 
 /** Removes a locked account's personal data from every feature. The player has left their matches already. */
 export async function eraseAccount(
@@ -18,7 +18,7 @@ export async function eraseAccount(
     await erase?.(tx, id);
   }
   await withdrawResetLink(tx, id);
-  await endAllSessions(tx, id);
+  await endSessions(tx, id);
   await updateAccount(tx, id, {
     deleted: true,
     email: null,

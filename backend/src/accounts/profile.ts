@@ -1,4 +1,5 @@
 import {api} from '@steka/core';
+import {ne} from 'drizzle-orm';
 import {leaveMatches} from '../matches/service.ts';
 import {
   dropCachedSessions,
@@ -10,6 +11,7 @@ import {
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
 import {keepPastCategory} from '../players/pastCategories.ts';
+import {sessions} from '../tables/index.ts';
 import {confirmPassword} from './confirmPassword.ts';
 import {eraseAccount} from './erase.ts';
 import {screenName} from './names.ts';
@@ -22,7 +24,7 @@ import {
   updateAccount,
 } from './queries.ts';
 import {withdrawResetLink} from './resetLinks.ts';
-import {endOtherSessions} from './sessions.ts';
+import {endSessions} from './sessions.ts';
 import {cancelEmailChange} from './verification.ts';
 
 export const profileRoutes: Route[] = [
@@ -34,17 +36,9 @@ export const profileRoutes: Route[] = [
     if (body.cityId) {
       await requireCity(tx.db, body.cityId);
     }
-    const {displayName, cityId, category, locale} = await lockAccount(
-      tx,
-      caller.id,
-    );
-    const account = await updateAccount(tx, caller.id, {
-      displayName,
-      cityId,
-      category,
-      locale,
-      ...body,
-    });
+    const {displayName, category} = await lockAccount(tx, caller.id);
+    // With the name in it, the update is never empty.
+    const account = await updateAccount(tx, caller.id, {displayName, ...body});
     if (account.category !== category) {
       await keepPastCategory(tx, caller.id, category);
     }
@@ -63,7 +57,7 @@ export const profileRoutes: Route[] = [
       await cancelEmailChange(tx, await recheck(tx));
       await updateAccount(tx, caller.id, {passwordHash});
       await withdrawResetLink(tx, caller.id);
-      await endOtherSessions(tx, caller.id, caller.sessionId);
+      await endSessions(tx, caller.id, ne(sessions.id, caller.sessionId));
       return {};
     };
   }),

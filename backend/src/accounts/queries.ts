@@ -1,4 +1,4 @@
-import {enforce, Refused, type Me} from '@steka/core';
+import {enforce, orRefuse, type Me} from '@steka/core';
 import {and, eq, type SQL} from 'drizzle-orm';
 import type {Db, Transaction} from '../platform/index.ts';
 import {cities, players} from '../tables/index.ts';
@@ -43,12 +43,8 @@ export async function findByEmail(
 const living = (id: string): SQL | undefined =>
   and(eq(players.id, id), eq(players.deleted, false));
 
-function onlyAccount([account]: Account[]): Account {
-  if (!account) {
-    throw new Refused('signInNeeded');
-  }
-  return account;
-}
+const onlyAccount = ([account]: Account[]): Account =>
+  orRefuse(account, 'signInNeeded');
 
 export async function loadAccount(db: Db, id: string): Promise<Account> {
   return onlyAccount(await db.select().from(players).where(living(id)));

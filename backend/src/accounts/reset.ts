@@ -18,7 +18,7 @@ import {
   type Account,
 } from './queries.ts';
 import {ownerOfResetLink, withdrawResetLink} from './resetLinks.ts';
-import {endAllSessions} from './sessions.ts';
+import {endSessions} from './sessions.ts';
 import {cancelEmailChange} from './verification.ts';
 
 /** It answers the same, and as quickly, whether or not the email has an account. */
@@ -52,7 +52,7 @@ export async function replacePassword(
   await cancelEmailChange(tx, account);
   await withdrawResetLink(tx, account.id);
   await updateAccount(tx, account.id, {passwordHash});
-  await endAllSessions(tx, account.id);
+  await endSessions(tx, account.id);
 }
 
 const checkLink = write(api.checkResetLink, async ({tx, body}) => {

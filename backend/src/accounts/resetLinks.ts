@@ -1,4 +1,4 @@
-import {hours, linkTo, Refused} from '@steka/core';
+import {hours, linkTo, orRefuse} from '@steka/core';
 import {and, eq, gt} from 'drizzle-orm';
 import {
   digest,
@@ -60,8 +60,5 @@ export async function ownerOfResetLink(
         gt(resetLinks.expiresAt, now),
       ),
     );
-  if (!link) {
-    throw new Refused('resetLinkSpent');
-  }
-  return link.playerId;
+  return orRefuse(link, 'resetLinkSpent').playerId;
 }

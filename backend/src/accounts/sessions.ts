@@ -1,5 +1,5 @@
 import {days, type Session} from '@steka/core';
-import {and, desc, eq, inArray, lt, ne, type SQL} from 'drizzle-orm';
+import {and, desc, eq, inArray, lt, type SQL} from 'drizzle-orm';
 import {
   daysKept,
   digest,
@@ -13,7 +13,8 @@ import {toMe, type Account} from './queries.ts';
 const longestIdle = days(daysKept.idleSession);
 const maxPerPlayer = 100;
 
-async function end(
+/** All of the player's sessions, or only those that fit. */
+export async function endSessions(
   tx: Transaction,
   playerId: string,
   which?: SQL,
@@ -27,23 +28,6 @@ async function end(
   }
 }
 
-export const endSession = (
-  tx: Transaction,
-  playerId: string,
-  id: string,
-): Promise<void> => end(tx, playerId, eq(sessions.id, id));
-
-export const endOtherSessions = (
-  tx: Transaction,
-  playerId: string,
-  keptId: string,
-): Promise<void> => end(tx, playerId, ne(sessions.id, keptId));
-
-export const endAllSessions = (
-  tx: Transaction,
-  playerId: string,
-): Promise<void> => end(tx, playerId);
-
 /** Makes room for one more by ending the sessions that were used longest ago. */
 export function endSurplusSessions(
   tx: Transaction,
@@ -55,7 +39,7 @@ export function endSurplusSessions(
     .where(eq(sessions.playerId, playerId))
     .orderBy(desc(sessions.usedAt))
     .offset(maxPerPlayer - 1);
-  return end(tx, playerId, inArray(sessions.id, surplus));
+  return endSessions(tx, playerId, inArray(sessions.id, surplus));
 }
 
 export async function endIdleSessions({db, now}: Transaction): Promise<void> {

@@ -1,4 +1,5 @@
 import {api, enforce, Refused} from '@steka/core';
+import {eq} from 'drizzle-orm';
 import {saveCitySearches} from '../community/searches.ts';
 import {
   hasSpent,
@@ -9,13 +10,13 @@ import {
   type Route,
 } from '../platform/index.ts';
 import {indexName} from '../players/nameIndex.ts';
-import {players} from '../tables/index.ts';
+import {players, sessions} from '../tables/index.ts';
 import {allowances, guessesOf} from './allowances.ts';
 import {refuseBarredEmail} from './barredEmails.ts';
 import {screenName} from './names.ts';
 import {hashPassword, isPassword} from './passwords.ts';
 import {findByEmail, lockAccount, requireCity} from './queries.ts';
-import {endSession, endSurplusSessions, startSession} from './sessions.ts';
+import {endSessions, endSurplusSessions, startSession} from './sessions.ts';
 import {mailVerifyLink} from './verification.ts';
 
 const signUp = slowWrite(api.signUp, async ({body, address}) => {
@@ -82,7 +83,7 @@ export const signInRoutes: Route[] = [
   signUp,
   signIn,
   write(api.signOut, async ({tx, caller}) => {
-    await endSession(tx, caller.id, caller.sessionId);
+    await endSessions(tx, caller.id, eq(sessions.id, caller.sessionId));
     return {};
   }),
   write(api.registerPushToken, async () => ({})),

@@ -12,3 +12,22 @@ export async function logStaffAction(
 ): Promise<void> {
   await tx.db.insert(staffActions).values({...entry, at: tx.now});
 }
+
+/** A moderator's write, with the reason that they gave. */
+export interface StaffCall {
+  tx: Transaction;
+  caller: {id: string};
+  body: {reason: string};
+}
+
+export const logStaffCall = (
+  {tx, caller, body}: StaffCall,
+  action: NewEntry['action'],
+  about: Pick<NewEntry, 'playerId' | 'matchId' | 'hallId'>,
+): Promise<void> =>
+  logStaffAction(tx, {
+    moderatorId: caller.id,
+    reason: body.reason,
+    action,
+    ...about,
+  });

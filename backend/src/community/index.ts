@@ -1,5 +1,9 @@
-import {eq, or} from 'drizzle-orm';
-import type {Feature, Transaction} from '../platform/index.ts';
+import {eq} from 'drizzle-orm';
+import {
+  deleteRowsOf,
+  type Feature,
+  type Transaction,
+} from '../platform/index.ts';
 import {
   blocks,
   follows,
@@ -21,16 +25,10 @@ import {suggestionsRoute} from './suggestions.ts';
 async function erase(tx: Transaction, playerId: string): Promise<void> {
   await eraseReports(tx, playerId);
   await deleteSlots(tx, eq(slots.playerId, playerId));
-  for (const columns of [
-    [blocks.blockerId, blocks.blockedId],
-    [follows.followerId, follows.followedId],
-    [invites.inviterId, invites.usedBy],
-    [savedSearches.playerId],
-  ] as const) {
-    await tx.db
-      .delete(columns[0].table)
-      .where(or(...columns.map(column => eq(column, playerId))));
-  }
+  await deleteRowsOf(tx, playerId, blocks.blockerId, blocks.blockedId);
+  await deleteRowsOf(tx, playerId, follows.followerId, follows.followedId);
+  await deleteRowsOf(tx, playerId, invites.inviterId, invites.usedBy);
+  await deleteRowsOf(tx, playerId, savedSearches.playerId);
 }
 
 export const communityFeature: Feature = {

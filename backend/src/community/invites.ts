@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {api, days, enforce, Refused, type Invite} from '@steka/core';
+import {api, days, enforce, orRefuse, type Invite} from '@steka/core';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {sendNotices} from '../notices/send.ts';
 import {
@@ -40,10 +40,7 @@ export async function loadInvite(
         visibleTo(viewerId, players.id),
       ),
     );
-  if (!row) {
-    throw new Refused('notFound');
-  }
-  const {inviter, usedBy} = row;
+  const {inviter, usedBy} = orRefuse(row, 'notFound');
   return {
     invite: {code, inviter: toPlayerSummary(inviter), used: usedBy !== null},
     usedBy,
@@ -85,13 +82,7 @@ export const inviteRoutes = [
         ])
         .onConflictDoNothing();
       sendNotices(tx, [
-        {
-          playerId: inviterId,
-          kind: 'inviteUsed',
-          matchId: null,
-          actorId: caller.id,
-          detail: null,
-        },
+        {playerId: inviterId, kind: 'inviteUsed', actorId: caller.id},
       ]);
       tx.publish({kind: 'refresh', playerIds: [inviterId]});
     }

@@ -20,7 +20,7 @@ import {
 } from 'drizzle-orm';
 import {sumBy} from 'es-toolkit';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
-import {read, type Db} from '../platform/index.ts';
+import {idsOf, read, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {halls, matchSides, players} from '../tables/index.ts';
@@ -79,8 +79,6 @@ async function countMatches(db: Db, since: Instant): Promise<Tally> {
   const total = byHall.reduce((sum, {matches}) => sum + matches, 0);
   return {halls: byHall, players: byPlayer, spread, total};
 }
-
-const idsOf = (counts: Count[]): string[] => counts.map(({id}) => id);
 
 /** The leaders that are among these rows, in their order. */
 const ranked = <Row extends {id: string}>(

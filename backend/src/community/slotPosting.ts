@@ -10,7 +10,7 @@ import {
 import {and, eq} from 'drizzle-orm';
 import {createPost} from '../matches/service.ts';
 import {sendNotices} from '../notices/send.ts';
-import {setTimer, type Transaction} from '../platform/index.ts';
+import {idsOf, setTimer, type Transaction} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
 import {matches, slots} from '../tables/index.ts';
 
@@ -40,9 +40,7 @@ async function tryToPost(
 ): Promise<string | null> {
   const startAt = toIso(start);
   const tell = (kind: NoticeKind, matchId: string | null): void =>
-    sendNotices(tx, [
-      {playerId, kind, matchId, actorId: null, detail: startAt},
-    ]);
+    sendNotices(tx, [{playerId, kind, matchId, detail: startAt}]);
   try {
     const post = {...template, hallId, startAt};
     const {id} = (await createPost(tx, playerId, post, 'recurring')).match;
@@ -69,10 +67,7 @@ export async function postFromSlot(tx: Transaction, id: string): Promise<void> {
     .select({id: slots.playerId})
     .from(slots)
     .where(eq(slots.id, id));
-  await lockPlayers(
-    tx,
-    owners.map(owner => owner.id),
-  );
+  await lockPlayers(tx, idsOf(owners));
   const [slot] = await tx.db
     .select()
     .from(slots)

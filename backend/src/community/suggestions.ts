@@ -1,6 +1,6 @@
 import {api, days, limits, type SuggestedPlayer} from '@steka/core';
 import {and, desc, eq, gt, inArray, isNotNull, ne} from 'drizzle-orm';
-import {read, type Db} from '../platform/index.ts';
+import {idsOf, read, type Db} from '../platform/index.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {visibleTo} from '../players/visibility.ts';
 import {follows, matches, matchSides, players} from '../tables/index.ts';
@@ -53,8 +53,8 @@ export const suggestionsRoute = read(
     const reasons = new Map<string, Reason>();
     for (const [reason, ids] of [
       ['opponent', opponents],
-      ['followed', followed.map(({id}) => id)],
-      ['host', hosts.map(({id}) => id)],
+      ['followed', idsOf(followed)],
+      ['host', idsOf(hosts)],
     ] as const) {
       ids.forEach(id => reasons.set(id, reasons.get(id) ?? reason));
     }

@@ -1,62 +1,45 @@
 import {
-  limits,
   Refused,
   toIso,
   type CorrectionState,
   type HallCorrection,
   type Page,
 } from '@steka/core';
-import {and, eq, sql} from 'drizzle-orm';
-import * as z from 'zod';
-import {
-  decodeCursor,
-  toPage,
-  type Db,
-  type Transaction,
-} from '../platform/index.ts';
+import {and, eq} from 'drizzle-orm';
+import {type Db, type Transaction} from '../platform/index.ts';
+import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
 import {hallCorrections, halls, players} from '../tables/index.ts';
 import {toHall} from './views.ts';
-
-const place = z.tuple([z.int(), z.guid()]);
 
 export async function openCorrections(
   db: Db,
   cursor: string | undefined,
 ): Promise<Page<HallCorrection>> {
-  const after = decodeCursor(cursor, place);
+  const {id, field, proposed, createdAt} = hallCorrections;
+  const page = timeKeyset('oldest', [createdAt, id], cursor);
   const rows = await db
     .select({
-      correction: hallCorrections,
+      id,
       hall: halls,
+      field,
+      proposed,
       playerName: players.displayName,
+      createdAt,
     })
     .from(hallCorrections)
     .innerJoin(halls, eq(halls.id, hallCorrections.hallId))
     .innerJoin(players, eq(players.id, hallCorrections.playerId))
-    .where(
-      and(
-        eq(hallCorrections.state, 'open'),
-        after &&
-          sql`(${hallCorrections.createdAt}, ${hallCorrections.id}) > (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(hallCorrections.createdAt, hallCorrections.id)
-    .limit(limits.pageSize + 1);
-  const {items, next} = toPage(rows, limits.pageSize, ({correction}) => [
-    correction.createdAt,
-    correction.id,
-  ]);
-  return {
-    items: items.map(({correction, hall, playerName}) => ({
-      id: correction.id,
-      hall: toHall(hall),
-      field: correction.field,
-      proposed: correction.proposed,
-      playerName,
-      createdAt: toIso(correction.createdAt),
+    .where(and(eq(hallCorrections.state, 'open'), page.beyond))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return toTimePage(
+    rows.map(row => ({
+      ...row,
+      hall: toHall(row.hall),
+      createdAt: toIso(row.createdAt),
     })),
-    next,
-  };
+    item => item.createdAt,
+  );
 }
 
 /** Gives the id of the hall that it was about. Of two moderators, the second is refused. */

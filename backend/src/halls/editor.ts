@@ -4,6 +4,8 @@ import {
   hallColumns,
   Refused,
   toCells,
+  type api,
+  type BodyOf,
   type HallEntry,
   type StaffAction,
 } from '@steka/core';
@@ -73,8 +75,7 @@ function merge(
 export async function editHall(
   tx: Transaction,
   id: string,
-  edited: HallEntry,
-  seen?: HallEntry,
+  {seen, reason: _, ...edited}: BodyOf<typeof api.editHall>,
 ): Promise<{hall: StoredHall; action: StaffAction}> {
   requireCity(edited);
   await lockDirectory(tx.db);

@@ -1,5 +1,4 @@
-import {eq} from 'drizzle-orm';
-import type {Feature} from '../platform/index.ts';
+import {deleteRowsOf, type Feature} from '../platform/index.ts';
 import {
   checkIns,
   hallCorrections,
@@ -22,14 +21,10 @@ export const hallFeature: Feature = {
     }
   },
 
-  async erase({db}, playerId) {
-    for (const table of [
-      hallStars,
-      checkIns,
-      hallCorrections,
-      hallSuggestions,
-    ]) {
-      await db.delete(table).where(eq(table.playerId, playerId));
-    }
+  async erase(tx, playerId) {
+    await deleteRowsOf(tx, playerId, hallStars.playerId);
+    await deleteRowsOf(tx, playerId, checkIns.playerId);
+    await deleteRowsOf(tx, playerId, hallCorrections.playerId);
+    await deleteRowsOf(tx, playerId, hallSuggestions.playerId);
   },
 };

@@ -5,9 +5,10 @@ import {
   Refused,
   type StaffAction,
 } from '@steka/core';
+import {omit} from 'es-toolkit';
 import {countGamesAhead} from '../matches/hallChanges.ts';
 import {read, write, type Route} from '../platform/index.ts';
-import {logStaffAction} from '../audit/log.ts';
+import {logStaffCall} from '../audit/log.ts';
 import {closeCorrection, openCorrections} from './corrections.ts';
 import {createHall, editHall} from './editor.ts';
 import type {HallFile} from './files/hallFile.ts';
@@ -32,26 +33,15 @@ export const staffRoutes: Route[] = [
     next: null,
   })),
 
-  write(api.createHall, async ({tx, caller, body: {reason, ...entry}}) => {
-    const hall = await createHall(tx, entry);
-    await logStaffAction(tx, {
-      moderatorId: caller.id,
-      action: 'hallCreated',
-      hallId: hall.id,
-      reason,
-    });
+  write(api.createHall, async call => {
+    const hall = await createHall(call.tx, omit(call.body, ['reason']));
+    await logStaffCall(call, 'hallCreated', {hallId: hall.id});
     return toHall(hall);
   }),
 
-  write(api.editHall, async ({tx, caller, params, body}) => {
-    const {reason, seen, ...entry} = body;
-    const {hall, action} = await editHall(tx, params.id, entry, seen);
-    await logStaffAction(tx, {
-      moderatorId: caller.id,
-      action,
-      hallId: hall.id,
-      reason,
-    });
+  write(api.editHall, async call => {
+    const {hall, action} = await editHall(call.tx, call.params.id, call.body);
+    await logStaffCall(call, action, {hallId: hall.id});
     return toHall(hall);
   }),
 
@@ -83,27 +73,16 @@ export const staffRoutes: Route[] = [
 
   read(api.hallCorrections, ({db, query}) => openCorrections(db, query.cursor)),
 
-  write(api.applyCorrection, async ({tx, caller, params, body}) => {
-    const {reason, seen, ...entry} = body;
-    const hallId = await closeCorrection(tx, params.id, 'applied');
-    const {hall, action} = await editHall(tx, hallId, entry, seen);
-    await logStaffAction(tx, {
-      moderatorId: caller.id,
-      action: throughCorrection[action] ?? action,
-      hallId,
-      reason,
-    });
+  write(api.applyCorrection, async call => {
+    const hallId = await closeCorrection(call.tx, call.params.id, 'applied');
+    const {hall, action} = await editHall(call.tx, hallId, call.body);
+    await logStaffCall(call, throughCorrection[action] ?? action, {hallId});
     return toHall(hall);
   }),
 
-  write(api.rejectCorrection, async ({tx, caller, params, body}) => {
-    const hallId = await closeCorrection(tx, params.id, 'rejected');
-    await logStaffAction(tx, {
-      moderatorId: caller.id,
-      action: 'correctionRejected',
-      hallId,
-      reason: body.reason,
-    });
+  write(api.rejectCorrection, async call => {
+    const hallId = await closeCorrection(call.tx, call.params.id, 'rejected');
+    await logStaffCall(call, 'correctionRejected', {hallId});
     return {};
   }),
 ];

@@ -1,8 +1,9 @@
-import {Refused, type HallEntry, type HallSource} from '@steka/core';
+import {orRefuse, type HallEntry, type HallSource} from '@steka/core';
 import {eq, sql} from 'drizzle-orm';
+import {chunk} from 'es-toolkit';
 import {followHalls} from '../matches/hallChanges.ts';
 import {newValuesOf} from '../platform/database/rowJson.ts';
-import type {Db, Transaction} from '../platform/index.ts';
+import {idsOf, type Db, type Transaction} from '../platform/index.ts';
 import {halls} from '../tables/index.ts';
 
 export type StoredHall = HallEntry & {id: string; source: HallSource};
@@ -28,10 +29,7 @@ export async function allHalls(db: Db): Promise<StoredHall[]> {
 
 export async function hallById(db: Db, id: string): Promise<StoredHall> {
   const [hall] = await db.select().from(halls).where(eq(halls.id, id));
-  if (!hall) {
-    throw new Refused('notFound');
-  }
-  return hall;
+  return orRefuse(hall, 'notFound');
 }
 
 /** Staff change the directory one at a time, so two imports cannot both add a hall. Players are not held up. */
@@ -45,10 +43,10 @@ export async function saveHalls(
   changed: StoredHall[],
   before: StoredHall[],
 ): Promise<void> {
-  for (let from = 0; from < changed.length; from += hallsPerStatement) {
+  for (const batch of chunk(changed, hallsPerStatement)) {
     await tx.db
       .insert(halls)
-      .values(changed.slice(from, from + hallsPerStatement))
+      .values(batch)
       .onConflictDoUpdate({target: halls.id, set: newValuesOf(halls, ['id'])});
   }
   if (changed.length > 0) {
@@ -59,8 +57,5 @@ export async function saveHalls(
     const {cityId, retired} = stored.get(hall.id) ?? hall;
     return cityId !== hall.cityId || retired !== hall.retired;
   });
-  await followHalls(
-    tx,
-    movedOrRetired.map(({id}) => id),
-  );
+  await followHalls(tx, idsOf(movedOrRetired));
 }

@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 // "My hall is missing": from the player's word to a listed hall.
 import {api, days, nameKey, Refused, toIso} from '@steka/core';
 import {and, eq} from 'drizzle-orm';
-import {logStaffAction} from '../audit/log.ts';
+import {omit} from 'es-toolkit';
+import {logStaffCall, type StaffCall} from '../audit/log.ts';
 import {sendNotices} from '../notices/send.ts';
 import {
   read,
@@ -10,7 +11,6 @@ import {
   write,
   type Allowance,
   type Route,
-  type Transaction,
 } from '../platform/index.ts';
 import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
 import {hallSuggestions, players} from '../tables/index.ts';
@@ -22,13 +22,11 @@ const isOpen = eq(hallSuggestions.state, 'open');
 
 /** With a hall it is accepted, and with none rejected. Of two moderators, the second is refused. */
 async function answer(
-  tx: Transaction,
+  call: StaffCall,
   id: string,
-  {
-    hallId,
-    ...author
-  }: {hallId: string | null; moderatorId: string; reason: string},
+  hallId: string | null,
 ): Promise<void> {
+  const {tx} = call;
   const isThis = eq(hallSuggestions.id, id);
   const [closed] = await tx.db
     .update(hallSuggestions)
@@ -39,20 +37,10 @@ async function answer(
     const exists = await tx.db.$count(hallSuggestions, isThis);
     throw new Refused(exists ? 'correctionClosed' : 'notFound');
   }
-  sendNotices(tx, [
-    {
-      playerId: closed.playerId,
-      kind: hallId ? 'hallListed' : 'hallNotListed',
-      matchId: null,
-      actorId: null,
-      detail: hallId,
-    },
-  ]);
-  await logStaffAction(tx, {
-    ...author,
-    hallId,
-    action: hallId ? 'suggestionAccepted' : 'suggestionRejected',
-  });
+  const kind = hallId ? 'hallListed' : 'hallNotListed';
+  sendNotices(tx, [{playerId: closed.playerId, kind, detail: hallId}]);
+  const action = hallId ? 'suggestionAccepted' : 'suggestionRejected';
+  await logStaffCall(call, action, {hallId});
 }
 
 export const suggestionRoutes: Route[] = [
@@ -72,12 +60,7 @@ export const suggestionRoutes: Route[] = [
     const id = earlier?.id ?? randomUUID();
     await tx.db
       .insert(hallSuggestions)
-      .values({
-        ...body,
-        id,
-        playerId: caller.id,
-        createdAt: tx.now,
-      })
+      .values({...body, id, playerId: caller.id, createdAt: tx.now})
       .onConflictDoUpdate({
         target: hallSuggestions.id,
         set: body,
@@ -110,25 +93,18 @@ export const suggestionRoutes: Route[] = [
     );
   }),
 
-  write(api.acceptHallSuggestion, async ({tx, caller, params, body}) => {
-    const {reason, ...entry} = body;
+  write(api.acceptHallSuggestion, async call => {
+    const {tx, params, body} = call;
+    const entry = omit(body, ['reason']);
     // Several players may have told of one hall.
     const same = await findSameHall(tx, entry);
     const hall = same && !same.retired ? same : await createHall(tx, entry);
-    await answer(tx, params.id, {
-      hallId: hall.id,
-      moderatorId: caller.id,
-      reason,
-    });
+    await answer(call, params.id, hall.id);
     return toHall(hall);
   }),
 
-  write(api.rejectHallSuggestion, async ({tx, caller, params, body}) => {
-    await answer(tx, params.id, {
-      ...body,
-      hallId: null,
-      moderatorId: caller.id,
-    });
+  write(api.rejectHallSuggestion, async call => {
+    await answer(call, call.params.id, null);
     return {};
   }),
 ];

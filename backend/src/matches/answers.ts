@@ -32,7 +32,7 @@ export async function detailAfter(
   return orRefuse(detail, 'notFound');
 }
 
-interface MatchCall<Body> {
+export interface MatchCall<Body> {
   tx: Transaction;
   caller: {id: string};
   params: {id: string};

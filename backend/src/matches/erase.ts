@@ -1,10 +1,9 @@
 import {applyCommand, forgetPlayer, type Command} from '@steka/core';
-import {eq} from 'drizzle-orm';
 import type {Transaction} from '../platform/index.ts';
 import {loadPerson} from '../players/person.ts';
-import {matches, matchSides} from '../tables/index.ts';
 import {runCommandOnAny} from './commands.ts';
 import {loadMatches} from './load.ts';
+import {allMatchIdsOf} from './sides.ts';
 
 export async function eraseFromMatches(
   tx: Transaction,
@@ -12,26 +11,10 @@ export async function eraseFromMatches(
 ): Promise<void> {
   const person = await loadPerson(tx.db, playerId);
   const forget: Command = update => forgetPlayer(update, playerId, person);
-  const sides = await tx.db
-    .select({id: matchSides.matchId})
-    .from(matchSides)
-    .where(eq(matchSides.playerId, playerId))
-    .union(
-      tx.db
-        .select({id: matches.id})
-        .from(matches)
-        .where(eq(matches.challengedId, playerId)),
-    );
+  const ids = await allMatchIdsOf(tx.db, playerId);
   // Tried first without locks: most matches hold no words, and their opponents need not wait.
-  const worded = (
-    await loadMatches(
-      tx.db,
-      sides.map(({id}) => id),
-    )
-  ).filter(whole => applyCommand(whole, tx.now, forget).match !== whole.match);
-  await runCommandOnAny(
-    tx,
-    worded.map(({match}) => match.id),
-    forget,
-  );
+  const worded = (await loadMatches(tx.db, ids))
+    .filter(whole => applyCommand(whole, tx.now, forget).match !== whole.match)
+    .map(({match}) => match.id);
+  await runCommandOnAny(tx, worded, forget);
 }

@@ -1,6 +1,6 @@
 import {followHall} from '@steka/core';
 import {and, eq, inArray, sql, type SQL} from 'drizzle-orm';
-import type {Db, Transaction} from '../platform/index.ts';
+import {idsOf, type Db, type Transaction} from '../platform/index.ts';
 import {halls, matches} from '../tables/index.ts';
 import {runCommandOnAny} from './commands.ts';
 
@@ -40,15 +40,11 @@ export async function followHalls(
     .select({id: matches.id})
     .from(matches)
     .where(aheadAt(hallIds));
-  await runCommandOnAny(
-    tx,
-    ahead.map(({id}) => id),
-    update => {
-      // A post may have been edited to another hall meanwhile.
-      const hall = byId.get(update.match.hallId);
-      if (hall) {
-        followHall(update, hall);
-      }
-    },
-  );
+  await runCommandOnAny(tx, idsOf(ahead), update => {
+    // A post may have been edited to another hall meanwhile.
+    const hall = byId.get(update.match.hallId);
+    if (hall) {
+      followHall(update, hall);
+    }
+  });
 }

@@ -22,7 +22,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import {countUnread} from '../notices/queries.ts';
-import {toPage, type Db} from '../platform/index.ts';
+import {idsOf, toPage, type Db} from '../platform/index.ts';
 import {timeKeyset} from '../platform/timeKeyset.ts';
 import {
   joinRequests,
@@ -34,20 +34,18 @@ import {loadVisibleMatches} from './load.ts';
 import {toRequestCards} from './requestCards.ts';
 import {toMatchDetail} from './views.ts';
 
-export interface Reader {
+interface Reader {
   db: Db;
   now: Instant;
-  playerId: string;
+  caller: {id: string};
 }
 
 async function detailsOf(
-  {db, now, playerId}: Reader,
+  {db, now, caller}: Reader,
   rows: {id: string}[],
 ): Promise<MatchDetail[]> {
-  const ids = rows.map(({id}) => id);
-  return (await loadVisibleMatches(db, ids, playerId)).map(loaded =>
-    toMatchDetail(loaded, playerId, now),
-  );
+  const games = await loadVisibleMatches(db, idsOf(rows), caller.id);
+  return games.map(game => toMatchDetail(game, caller.id, now));
 }
 
 export async function loadMyMatches(
@@ -66,7 +64,7 @@ export async function loadMyMatches(
     .from(matchSides)
     .where(
       and(
-        eq(matchSides.playerId, reader.playerId),
+        eq(matchSides.playerId, reader.caller.id),
         eq(matchSides.section, section),
         discipline && eq(matchSides.discipline, discipline),
         opponentId ? eq(matchSides.opponentId, opponentId) : undefined,
@@ -104,11 +102,9 @@ const challengeTo = (playerId: string): SQL | undefined =>
 /** Keeps one answer small however many strangers send challenges. */
 const mostListed = limits.openPosts + 2 * limits.pendingRequests;
 
-export async function loadMyRequests({
-  db,
-  now,
-  playerId,
-}: Reader): Promise<MyRequests> {
+export async function loadMyRequests(reader: Reader): Promise<MyRequests> {
+  const {db, now} = reader;
+  const playerId = reader.caller.id;
   const askedFor = (which: SQL | undefined) =>
     db
       .select({id: joinRequests.matchId})
@@ -138,11 +134,7 @@ export async function loadMyRequests({
     )
     .orderBy(matches.startAt, matches.id)
     .limit(mostListed);
-  const games = await loadVisibleMatches(
-    db,
-    rows.map(({id}) => id),
-    playerId,
-  );
+  const games = await loadVisibleMatches(db, idsOf(rows), playerId);
   const asked = games.filter(
     game => game.match.hostId === playerId && pendingRequests(game).length > 0,
   );
@@ -173,7 +165,8 @@ export async function loadMyRequests({
 }
 
 export async function loadSummary(reader: Reader): Promise<Summary> {
-  const {db, playerId} = reader;
+  const {db} = reader;
+  const playerId = reader.caller.id;
   const [requests, challenges, unreadNotices, sides] = await Promise.all([
     db.$count(
       joinRequests,

@@ -11,7 +11,13 @@ import {
   type ServerEvent,
 } from '@steka/core';
 import {and, eq} from 'drizzle-orm';
-import type {Db, Hub, Signal, Tell} from '../platform/index.ts';
+import {
+  idsOf,
+  type Db,
+  type Hub,
+  type Signal,
+  type Tell,
+} from '../platform/index.ts';
 import {playersHiddenFrom} from '../players/visibility.ts';
 import {matchSides} from '../tables/index.ts';
 import {loadMatches, type LoadedMatch} from './load.ts';
@@ -43,10 +49,7 @@ function newsOf(
   async function read() {
     const loaded = orRefuse((await loadMatches(db, [matchId]))[0], 'notFound');
     const {match, people} = loaded;
-    const hidden = await playersHiddenFrom(
-      db,
-      people.map(({id}) => id),
-    );
+    const hidden = await playersHiddenFrom(db, idsOf(people));
     function eventFor(viewerId: string | null): string | null {
       const hiddenIds = hidden.get(viewerId) ?? [];
       const seen = maySee(match, viewerId, hiddenIds);
@@ -101,10 +104,7 @@ async function tellOfProfile(
     .select({id: matchSides.matchId})
     .from(matchSides)
     .where(and(theirs, eq(matchSides.section, 'upcoming')));
-  for (const {match, requests} of await loadMatches(
-    db,
-    upcoming.map(({id}) => id),
-  )) {
+  for (const {match, requests} of await loadMatches(db, idsOf(upcoming))) {
     const askerIds = requests.map(request => request.playerId);
     await hub.announce(
       topicsOf(match),

@@ -14,7 +14,7 @@ import {
   type WholeMatch,
 } from '@steka/core';
 import {and, between, eq, inArray, isNull, max} from 'drizzle-orm';
-import type {Transaction} from '../platform/index.ts';
+import {type Transaction} from '../platform/index.ts';
 import {activePlayer, lockPlayers} from '../players/locks.ts';
 import {categoryAt} from '../players/pastCategories.ts';
 import {screen} from '../screening/index.ts';
@@ -23,6 +23,7 @@ import {commit} from './commands.ts';
 import {limitLog} from './limits.ts';
 import {loadMatches, lockMatches} from './load.ts';
 import {listedCity, postChecksOf, reachableOpponent} from './posting.ts';
+import {matchIdsWhere} from './sides.ts';
 import {storeUpdate} from './store.ts';
 
 /** Later than every match of theirs with this start, even if the clock has not moved on since. */
@@ -52,24 +53,17 @@ async function openNeighbours(
   opponentId: string,
   startAt: Instant,
 ): Promise<WholeMatch[]> {
-  const rows = await tx.db
-    .select({id: matches.id})
-    .from(matchSides)
-    .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(
-      and(
-        eq(matchSides.playerId, hostId),
-        eq(matchSides.opponentId, opponentId),
-        between(
-          matchSides.startAt,
-          startAt - windows.sameGame,
-          startAt + windows.sameGame,
-        ),
-        isNull(matches.ending),
-      ),
-    )
-    .orderBy(matches.createdAt);
-  const ids = rows.map(({id}) => id);
+  const ids = await matchIdsWhere(
+    tx.db,
+    eq(matchSides.playerId, hostId),
+    eq(matchSides.opponentId, opponentId),
+    between(
+      matchSides.startAt,
+      startAt - windows.sameGame,
+      startAt + windows.sameGame,
+    ),
+    isNull(matches.ending),
+  );
   lockMatches(tx, ids);
   return loadMatches(tx.db, ids);
 }

@@ -19,7 +19,7 @@ import {sql} from 'drizzle-orm';
 import {prepared, read, write, type Transaction} from '../platform/index.ts';
 import {activePlayer} from '../players/locks.ts';
 import {limitPending, limitTries} from './limits.ts';
-import {detailAfter} from './answers.ts';
+import {detailAfter, type MatchCall} from './answers.ts';
 import {loadMyRequests} from './lists.ts';
 import {loadVisibleMatch} from './load.ts';
 import {commit, openAs, runCommandAs} from './commands.ts';
@@ -55,15 +55,7 @@ async function answerWith(
 function onRequest(
   act: (tx: Transaction, playerId: string, ask: Ask) => Promise<MatchUpdate>,
 ) {
-  return async ({
-    tx,
-    caller,
-    params,
-  }: {
-    tx: Transaction;
-    caller: {id: string};
-    params: {id: string};
-  }): ReturnType<typeof answerWith> => {
+  return async ({tx, caller, params}: MatchCall<unknown>) => {
     const ask = orRefuse(
       (await loadAsk(tx.db, {id: params.id, playerId: caller.id}))[0],
       'notFound',
@@ -78,9 +70,7 @@ function onRequest(
 }
 
 export const requestRoutes = [
-  read(api.myRequests, ({db, now, caller}) =>
-    loadMyRequests({db, now, playerId: caller.id}),
-  ),
+  read(api.myRequests, loadMyRequests),
   read(api.matchRequests, async ({db, caller, params}) => {
     const {match, requests} = await loadVisibleMatch(db, params.id, caller.id);
     const shown = requests.filter(

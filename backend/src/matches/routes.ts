@@ -30,12 +30,8 @@ export const matchRoutes = [
       now,
     );
   }),
-  read(api.myMatches, ({db, now, caller, query}) =>
-    loadMyMatches({db, now, playerId: caller.id}, query),
-  ),
-  read(api.mySummary, ({db, now, caller}) =>
-    loadSummary({db, now, playerId: caller.id}),
-  ),
+  read(api.myMatches, input => loadMyMatches(input, input.query)),
+  read(api.mySummary, loadSummary),
   write(api.postMatch, async ({tx, caller, body}) =>
     detailAfter(tx, caller.id, await createPost(tx, caller.id, body, 'post')),
   ),

@@ -1,18 +1,14 @@
 // What other features may do to matches.
 import {
-  decide,
   isUndecided,
   lapseLogAwaiting,
   leaveMatch,
   noShowStates,
   partPlayers,
-  removeComment,
   withholdWaitingComments,
-  type DecisionInput,
-  type MatchUpdate,
 } from '@steka/core';
-import {and, eq, inArray, sql} from 'drizzle-orm';
-import {Retry, type Db, type Transaction} from '../platform/index.ts';
+import {and, eq, inArray, sql, type SQL} from 'drizzle-orm';
+import {idsOf, Retry, type Db, type Transaction} from '../platform/index.ts';
 import {lockPlayers} from '../players/locks.ts';
 import {
   joinRequests,
@@ -21,7 +17,8 @@ import {
   noShowReports,
   ratings,
 } from '../tables/index.ts';
-import {runCommandOnAll, runStaffCommand} from './commands.ts';
+import {runCommandOnAll} from './commands.ts';
+import {matchIdsWhere} from './sides.ts';
 
 export {loadDetails} from './answers.ts';
 export {createPost} from './posting.ts';
@@ -66,38 +63,14 @@ function loadGamesAhead(
   return playing.unionAll(challenged).unionAll(asking);
 }
 
-function loadWaitingLogs(
-  db: Db,
-  playerId: string,
-  opponentId: string,
-): Promise<{id: string}[]> {
-  return db
-    .select({id: matches.id})
-    .from(matchSides)
-    .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(
-      and(
-        inArray(matchSides.playerId, [playerId, opponentId]),
-        inArray(matchSides.opponentId, [playerId, opponentId]),
-        eq(matchSides.awaiting, true),
-        eq(matches.source, 'logged'),
-      ),
-    );
-}
-
-function loadLogsToConfirm(db: Db, playerId: string): Promise<{id: string}[]> {
-  return db
-    .select({id: matches.id})
-    .from(matchSides)
-    .innerJoin(matches, eq(matches.id, matchSides.matchId))
-    .where(
-      and(
-        eq(matchSides.playerId, playerId),
-        eq(matchSides.awaiting, true),
-        eq(matches.source, 'logged'),
-      ),
-    );
-}
+/** The logged games that wait for an answer from one of these sides. */
+const waitingLogIds = (db: Db, ...sides: SQL[]): Promise<string[]> =>
+  matchIdsWhere(
+    db,
+    ...sides,
+    eq(matchSides.awaiting, true),
+    eq(matches.source, 'logged'),
+  );
 
 function loadUndecidedReports(
   db: Db,
@@ -128,7 +101,11 @@ export async function endMatchesBetween(
   const shared = (await loadGamesAhead(tx.db, playerIds)).filter(
     ({otherId}) => otherId && playerIds.includes(otherId),
   );
-  const logs = await loadWaitingLogs(tx.db, blockerId, blockedId);
+  const logs = await waitingLogIds(
+    tx.db,
+    inArray(matchSides.playerId, playerIds),
+    inArray(matchSides.opponentId, playerIds),
+  );
   const rated = await tx.db
     .select({id: ratings.matchId})
     .from(ratings)
@@ -142,7 +119,7 @@ export async function endMatchesBetween(
   await runCommandOnAll(
     tx,
     locked,
-    [...new Set([...shared, ...logs, ...rated].map(({id}) => id))],
+    [...new Set([...idsOf(shared), ...logs, ...idsOf(rated)])],
     update => {
       partPlayers(update, blockerId, blockedId);
       withholdWaitingComments(update);
@@ -156,13 +133,14 @@ export async function leaveMatches(
   playerId: string,
   {deleted = false} = {},
 ): Promise<void> {
-  const findIds = async () =>
-    [
-      ...(await loadGamesAhead(tx.db, [playerId])),
-      ...(await loadUndecidedReports(tx.db, playerId)),
-      // A suspended player can still confirm these.
-      ...(deleted ? await loadLogsToConfirm(tx.db, playerId) : []),
-    ].map(({id}) => id);
+  const findIds = async () => [
+    ...idsOf(await loadGamesAhead(tx.db, [playerId])),
+    ...idsOf(await loadUndecidedReports(tx.db, playerId)),
+    // A suspended player can still confirm these.
+    ...(deleted
+      ? await waitingLogIds(tx.db, eq(matchSides.playerId, playerId))
+      : []),
+  ];
   const seen = await findIds();
   const locked = await lockPlayers(tx, [playerId], seen);
   if ((await findIds()).some(id => !seen.includes(id))) {
@@ -174,23 +152,4 @@ export async function leaveMatches(
       lapseLogAwaiting(update, playerId);
     }
   });
-}
-
-export function decideCase(
-  tx: Transaction,
-  moderatorId: string,
-  matchId: string,
-  decision: DecisionInput,
-): Promise<MatchUpdate> {
-  return runStaffCommand(tx, matchId, update =>
-    decide(update, moderatorId, decision),
-  );
-}
-
-export function deleteComment(
-  tx: Transaction,
-  matchId: string,
-  raterId: string,
-): Promise<MatchUpdate> {
-  return runStaffCommand(tx, matchId, update => removeComment(update, raterId));
 }

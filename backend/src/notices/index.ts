@@ -1,9 +1,10 @@
 import {api, days, enforce, limits} from '@steka/core';
-import {eq, lt, sql} from 'drizzle-orm';
+import {lt, sql} from 'drizzle-orm';
 import * as z from 'zod';
 import {
   daysKept,
   decodeCursor,
+  deleteRowsOf,
   read,
   toPage,
   write,
@@ -74,9 +75,7 @@ export const noticeFeature: Feature = {
     }
   },
 
-  async erase({db}, playerId) {
-    await db.delete(notices).where(eq(notices.playerId, playerId));
-  },
+  erase: (tx, playerId) => deleteRowsOf(tx, playerId, notices.playerId),
 
   async upkeep({db, now}) {
     const old = db

@@ -44,8 +44,11 @@ function announce(
   }
 }
 
+/** What is left out is null. */
+type Sent = Pick<NewNotice, 'playerId' | 'kind'> & Partial<NewNotice>;
+
 /** Stores the notices, in this order. They are pushed once the transaction has committed. */
-export function sendNotices(tx: Transaction, list: NewNotice[]): void {
+export function sendNotices(tx: Transaction, list: Sent[]): void {
   if (list.length > 0) {
     const batchId = randomUUID();
     const playerIds = [...new Set(list.map(one => one.playerId))];

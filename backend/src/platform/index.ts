@@ -13,6 +13,7 @@ export {
   type Allowance,
 } from './rateLimits.ts';
 export {daysKept} from './retention.ts';
+export {deleteRowsOf, idsOf} from './rows.ts';
 export {digest, newToken} from './secrets.ts';
 export {dropCachedSessions, type Caller} from './sessions.ts';
 export type {Signal} from './signals.ts';

@@ -1,7 +1,7 @@
 import {api} from '@steka/core';
-import {read, type Feature} from '../platform/index.ts';
+import {deleteRowsOf, read, type Feature} from '../platform/index.ts';
+import {pastCategories} from '../tables/index.ts';
 import {indexName, planReindex, reindexOutdated} from './nameIndex.ts';
-import {erasePastCategories} from './pastCategories.ts';
 import {searchPlayers} from './search.ts';
 
 export const playerSearch: Feature = {
@@ -16,6 +16,6 @@ export const playerSearch: Feature = {
   upkeep: planReindex,
   async erase(tx, playerId) {
     await indexName(tx, playerId, '');
-    await erasePastCategories(tx, playerId);
+    await deleteRowsOf(tx, playerId, pastCategories.playerId);
   },
 };

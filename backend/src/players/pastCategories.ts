@@ -34,10 +34,3 @@ export async function categoryAt(
     .limit(1);
   return (past ?? player).category;
 }
-
-export async function erasePastCategories(
-  {db}: Transaction,
-  id: string,
-): Promise<void> {
-  await db.delete(pastCategories).where(eq(playerId, id));
-}

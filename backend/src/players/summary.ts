@@ -5,40 +5,26 @@ import {
   type PlayerSummary,
 } from '@steka/core';
 import {sql} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
 import type {players} from '../tables/index.ts';
 
-type Field =
-  | 'id'
-  | 'displayName'
-  | 'category'
-  | 'completedCount'
-  | 'noShowCount'
-  | 'lateCancelCount'
-  | 'deleted';
+const fields = [
+  'id',
+  'displayName',
+  'category',
+  'completedCount',
+  'noShowCount',
+  'lateCancelCount',
+  'deleted',
+] as const;
+type Field = (typeof fields)[number];
 export type SummaryRow = Pick<typeof players.$inferSelect, Field>;
 
 /** Takes `players` or an alias of it. */
 export function summaryColumns<Table extends Record<Field, unknown>>(
   table: Table,
 ): Pick<Table, Field> {
-  const {
-    id,
-    displayName,
-    category,
-    completedCount,
-    noShowCount,
-    lateCancelCount,
-    deleted,
-  } = table;
-  return {
-    id,
-    displayName,
-    category,
-    completedCount,
-    noShowCount,
-    lateCancelCount,
-    deleted,
-  };
+  return pick(table, fields);
 }
 
 /** The same columns for SQL written by hand, in which `players` is called `p`. */

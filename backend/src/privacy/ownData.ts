@@ -1,14 +1,15 @@
 import {otherPlayer, toIso, type Instant} from '@steka/core';
-import {eq, getTableColumns, inArray, is, sql, type SQL} from 'drizzle-orm';
+import {getTableColumns, inArray, is, sql, type SQL} from 'drizzle-orm';
 import {PgBigInt53} from 'drizzle-orm/pg-core';
 import {identity, mapValues} from 'es-toolkit';
 import {loadVisibleMatches, type LoadedMatch} from '../matches/load.ts';
+import {allMatchIdsOf} from '../matches/sides.ts';
 import {toMatchDetail} from '../matches/views.ts';
 import {selectInbox, toNotice} from '../notices/queries.ts';
 import {jsonOfColumns} from '../platform/database/rowJson.ts';
 import {prepared, type Db} from '../platform/index.ts';
 import {loadCard} from '../records/card.ts';
-import {halls, matches, matchSides} from '../tables/index.ts';
+import {halls} from '../tables/index.ts';
 import {copiedRows, type OwnRows, type Row} from './ownTables.ts';
 
 const noLimit = Number.MAX_SAFE_INTEGER;
@@ -59,21 +60,8 @@ async function matchesOf(
   playerId: string,
   now: Instant,
 ): Promise<Row[]> {
-  const own = await db
-    .select({id: matchSides.matchId})
-    .from(matchSides)
-    .where(eq(matchSides.playerId, playerId))
-    .union(
-      db
-        .select({id: matches.id})
-        .from(matches)
-        .where(eq(matches.challengedId, playerId)),
-    );
-  const loaded = await loadVisibleMatches(
-    db,
-    own.map(({id}) => id),
-    playerId,
-  );
+  const ids = await allMatchIdsOf(db, playerId);
+  const loaded = await loadVisibleMatches(db, ids, playerId);
   return loaded
     .sort((one, other) => one.match.startAt - other.match.startAt)
     .map(whole => ({

@@ -7,20 +7,14 @@ import {leaveMatches} from '../matches/service.ts';
 import {
   dropCachedSessions,
   write,
-  type Caller,
   type Db,
   type Route,
   type Transaction,
 } from '../platform/index.ts';
 import {matches, playerReports, players} from '../tables/index.ts';
-import {logStaffAction} from '../audit/log.ts';
+import {logStaffCall, type StaffCall} from '../audit/log.ts';
 
-interface Order {
-  tx: Transaction;
-  caller: Caller;
-  params: {id: string};
-  body: {reason: string};
-}
+type Order = StaffCall & {params: {id: string}};
 
 const openReportsOn = (playerId: string): SQL | undefined =>
   and(eq(playerReports.targetId, playerId), isNull(playerReports.closedAt));
@@ -51,9 +45,10 @@ async function areAtOdds(
 
 /** Locks the account, checks that this moderator may act on it, and logs the action. */
 export async function beginAction(
-  {tx, caller, params, body}: Order,
+  order: Order,
   action: StaffAction,
 ): Promise<Account> {
+  const {tx, caller, params} = order;
   const [row] = await tx.db
     .select()
     .from(players)
@@ -64,12 +59,7 @@ export async function beginAction(
   enforce(player.deleted && action !== 'removedAsFake' ? 'notFound' : null);
   enforce(player.role === 'moderator' ? 'moderatorAccount' : null);
   enforce((await areAtOdds(tx.db, caller.id, player.id)) ? 'ownCase' : null);
-  await logStaffAction(tx, {
-    moderatorId: caller.id,
-    action,
-    playerId: player.id,
-    reason: body.reason,
-  });
+  await logStaffCall(order, action, {playerId: player.id});
   return player;
 }
 

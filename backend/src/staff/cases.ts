@@ -2,19 +2,21 @@ import {
   api,
   caseVersion,
   claimsOf,
+  decide,
   enforce,
-  orRefuse,
   hours,
+  orRefuse,
   outcomesFor,
   plays,
+  removeComment,
   toIso,
   type CaseFile,
   type MatchEntry,
 } from '@steka/core';
 import {and, between, eq, inArray, isNotNull} from 'drizzle-orm';
-import {logStaffAction} from '../audit/log.ts';
+import {logStaffCall} from '../audit/log.ts';
+import {runStaffCommand} from '../matches/commands.ts';
 import {loadMatches, type LoadedMatch} from '../matches/load.ts';
-import {decideCase, deleteComment} from '../matches/service.ts';
 import {toScore, toStaffMatchDetail} from '../matches/views.ts';
 import {read, write, type Db, type Route} from '../platform/index.ts';
 import {timeKeyset} from '../platform/timeKeyset.ts';
@@ -92,26 +94,24 @@ export const caseRoutes: Route[] = [
     };
   }),
 
-  write(api.decideCase, async ({tx, caller, params, body}) => {
-    await decideCase(tx, caller.id, params.id, body);
-    await logStaffAction(tx, {
-      moderatorId: caller.id,
-      action: body.outcome,
-      matchId: params.id,
-      reason: body.reason,
-    });
+  write(api.decideCase, async call => {
+    const {tx, caller, params, body} = call;
+    await runStaffCommand(tx, params.id, update =>
+      decide(update, caller.id, body),
+    );
+    await logStaffCall(call, body.outcome, {matchId: params.id});
     return {};
   }),
 
-  write(api.removeComment, async ({tx, caller, params, body}) => {
+  write(api.removeComment, async call => {
+    const {tx, caller, params, body} = call;
     await loadOthersMatch(tx.db, params.id, caller.id);
-    await deleteComment(tx, params.id, body.raterId);
-    await logStaffAction(tx, {
-      moderatorId: caller.id,
-      action: 'commentRemoved',
+    await runStaffCommand(tx, params.id, update =>
+      removeComment(update, body.raterId),
+    );
+    await logStaffCall(call, 'commentRemoved', {
       playerId: body.raterId,
       matchId: params.id,
-      reason: body.reason,
     });
     return {};
   }),

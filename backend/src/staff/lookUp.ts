@@ -21,7 +21,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {read, type Db, type Route} from '../platform/index.ts';
+import {idsOf, read, type Db, type Route} from '../platform/index.ts';
 import {searchPlayers} from '../players/search.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset} from '../platform/timeKeyset.ts';
@@ -49,10 +49,7 @@ async function matching(db: Db, text: string): Promise<SQL> {
     return eq(players.email, text.toLowerCase());
   }
   const {items} = await searchPlayers(db, null, {q: text});
-  return inArray(
-    players.id,
-    items.map(({id}) => id),
-  );
+  return inArray(players.id, idsOf(items));
 }
 
 async function loadPlayers(db: Db, which: SQL): Promise<StaffPlayer[]> {

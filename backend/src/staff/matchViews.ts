@@ -10,7 +10,7 @@ import {
 } from '@steka/core';
 import {loadMatches, type LoadedMatch} from '../matches/load.ts';
 import {toStaffMatchDetail} from '../matches/views.ts';
-import {toPage, type Caller, type Db} from '../platform/index.ts';
+import {idsOf, toPage, type Caller, type Db} from '../platform/index.ts';
 
 export function toStaffMatch(
   loaded: LoadedMatch,
@@ -48,10 +48,7 @@ export async function loadMatchPage(
   rows: {id: string; at: Instant | null}[],
 ): Promise<Page<StaffMatch>> {
   const {items, next} = toPage(rows, limits.pageSize, ({at, id}) => [at, id]);
-  const loaded = await loadMatches(
-    db,
-    items.map(({id}) => id),
-  );
+  const loaded = await loadMatches(db, idsOf(items));
   return {
     items: loaded.map(whole => toStaffMatch(whole, caller.id, now)),
     next,

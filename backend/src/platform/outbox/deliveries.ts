@@ -17,6 +17,7 @@ import {
   type DeliveryKind,
 } from '../../tables/index.ts';
 import type {Db} from '../database/engine.ts';
+import {idsOf} from '../rows.ts';
 import type {Settings} from '../settings.ts';
 import type {Transaction} from '../store.ts';
 import {daysKept} from '../retention.ts';
@@ -176,10 +177,7 @@ export async function postpone(
   batch: Delivery[],
 ): Promise<void> {
   const failures = Math.min(...batch.map(delivery => delivery.failures));
-  const inBatch = inArray(
-    deliveries.id,
-    batch.map(({id}) => id),
-  );
+  const inBatch = inArray(deliveries.id, idsOf(batch));
   await db
     .delete(deliveries)
     .where(and(inBatch, lt(deliveries.createdAt, now - giveUpAfter)));

@@ -5,6 +5,7 @@ import {
 import {deliveryKinds, type DeliveryKind} from '../../tables/index.ts';
 import {isDatabaseAway} from '../database/errors.ts';
 import {reportError, reportUnlessAway} from '../log.ts';
+import {idsOf} from '../rows.ts';
 import type {Store, Transaction} from '../store.ts';
 import {
   claimBatch,
@@ -25,8 +26,6 @@ const sendsAtOnce = 4;
 const longestSend = 60_000;
 /** How long sends in flight get to finish when the server stops. */
 const stopWithin = 5000;
-
-const idsOf = (batch: Delivery[]): string[] => batch.map(({id}) => id);
 
 /** Sends what is stored in `deliveries`: once across all processes, and apart from every request and timer. */
 export class Outbox {
