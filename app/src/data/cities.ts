@@ -1,5 +1,5 @@
 import {useRead, type Loading} from '@steka/client';
-import type {City, Locale} from '@steka/core';
+import {cityName, type City} from '@steka/core';
 import {useMemo} from 'react';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {localeOf} from './settings';
@@ -12,19 +12,17 @@ interface Cities extends Loading {
   cityName: (id: string | null | undefined) => string;
 }
 
-function nameOf(city: City, locale: Locale): string {
-  return locale === 'el' ? city.nameEl : city.nameEn;
-}
-
 export function useCities(): Cities {
   const locale = useAppSelector(localeOf);
   const {data, ...loading} = useRead('cities', {});
   const named = useMemo(() => {
     const {compare} = new Intl.Collator(locale);
     const cities = [...(data?.items ?? [])].sort((one, other) =>
-      compare(nameOf(one, locale), nameOf(other, locale)),
+      compare(cityName(one, locale), cityName(other, locale)),
     );
-    const names = new Map(cities.map(city => [city.id, nameOf(city, locale)]));
+    const names = new Map(
+      cities.map(city => [city.id, cityName(city, locale)]),
+    );
     return {
       cities,
       cityName: (id: string | null | undefined): string =>

@@ -1,4 +1,3 @@
-import {eq} from 'drizzle-orm';
 import {toMail, type Letter} from '../mail/letter.ts';
 import {issueMailLink} from '../mail/links.ts';
 import {
@@ -7,7 +6,7 @@ import {
   type Couriers,
   type Transaction,
 } from '../platform/index.ts';
-import {players} from '../tables/index.ts';
+import {findPlayer} from '../players/load.ts';
 import {
   emailChangedLetter,
   resetLetter,
@@ -27,10 +26,7 @@ const courierOf =
   ): Courier =>
   async (tx, batch) => {
     const {playerId, address} = batch.at(-1) ?? batch[0];
-    const [account] = await tx.db
-      .select()
-      .from(players)
-      .where(eq(players.id, playerId));
+    const account = await findPlayer(tx.db, playerId);
     if (!account || !address) {
       return null;
     }

@@ -19,10 +19,10 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import {sumBy} from 'es-toolkit';
+import {loadVisiblePlayers} from '../players/load.ts';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {idsOf, read, type Db} from '../platform/index.ts';
-import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {visibleTo} from '../players/visibility.ts';
+import {toPlayerSummary} from '../players/summary.ts';
 import {halls, matchSides, players} from '../tables/index.ts';
 
 /** Counting fewer matches than this is as quick as any other read, so it is done every time. */
@@ -148,16 +148,7 @@ export const rankingsRoute = read(api.rankings, async ({db, now, caller}) => {
       .select(hallSummaryColumns)
       .from(halls)
       .where(and(inArray(halls.id, idsOf(tally.halls)), not(halls.retired))),
-    db
-      .select(summaryColumns(players))
-      .from(players)
-      .where(
-        and(
-          inArray(players.id, idsOf(tally.players)),
-          isRanked,
-          visibleTo(caller?.id ?? null, players.id),
-        ),
-      ),
+    loadVisiblePlayers(db, caller?.id ?? null, idsOf(tally.players), isRanked),
   ]);
   const leading = ranked(tally.players, listedPlayers);
   return {

@@ -1,8 +1,8 @@
 import {api, days, limits, type SuggestedPlayer} from '@steka/core';
-import {and, desc, eq, gt, inArray, isNotNull, ne} from 'drizzle-orm';
+import {and, desc, eq, gt, isNotNull, not} from 'drizzle-orm';
 import {idsOf, read, type Db} from '../platform/index.ts';
-import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {visibleTo} from '../players/visibility.ts';
+import {loadVisiblePlayers} from '../players/load.ts';
+import {toPlayerSummary} from '../players/summary.ts';
 import {follows, matches, matchSides, players} from '../tables/index.ts';
 import {isPublicPost} from '../tables/matches.ts';
 
@@ -51,25 +51,17 @@ export const suggestionsRoute = read(
       .limit(rowsRead);
 
     const reasons = new Map<string, Reason>();
-    for (const [reason, ids] of [
+    for (const [reason, listed] of [
       ['opponent', opponents],
       ['followed', idsOf(followed)],
       ['host', idsOf(hosts)],
     ] as const) {
-      ids.forEach(id => reasons.set(id, reasons.get(id) ?? reason));
+      listed.forEach(id => reasons.set(id, reasons.get(id) ?? reason));
     }
-    const rows = await db
-      .select({...summaryColumns(players), cityId: players.cityId})
-      .from(players)
-      .where(
-        and(
-          inArray(players.id, [...reasons.keys()]),
-          ne(players.id, caller.id),
-          eq(players.deleted, false),
-          eq(players.suspended, false),
-          visibleTo(caller.id, players.id),
-        ),
-      );
+    reasons.delete(caller.id);
+    const active = not(players.suspended);
+    const ids = [...reasons.keys()];
+    const rows = await loadVisiblePlayers(db, caller.id, ids, active);
     const local = new Map(
       rows
         .filter(

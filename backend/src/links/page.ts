@@ -1,4 +1,10 @@
-import {aboutSteka, linkTo, locales, writtenPage} from '@steka/core';
+import {
+  aboutSteka,
+  languageNames,
+  linkTo,
+  locales,
+  writtenPage,
+} from '@steka/core';
 import {html, type Html} from './html.ts';
 import type {Preview} from './previews.ts';
 import {signUpForm} from './signUpForm.ts';
@@ -56,7 +62,7 @@ export function bodyOf(preview: Preview): Html {
     .map(
       other =>
         html`<a href="?${language}=${other}" lang="${other}"
-          >${words[other].language}</a
+          >${languageNames[other]}</a
         >`,
     );
   const button = step

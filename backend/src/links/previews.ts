@@ -1,6 +1,7 @@
 import {
   api,
   apiBase,
+  cityName,
   dataCredits,
   fullDayAndTime,
   hallName,
@@ -9,7 +10,6 @@ import {
   playerName,
   scoreLine,
   toHttpRequest,
-  type City,
   type Game,
   type HallSummary,
   type Instant,
@@ -19,7 +19,6 @@ import {
   type PlayerSummary,
   type WrittenJoin,
 } from '@steka/core';
-import {eq} from 'drizzle-orm';
 import {loadInvite} from '../community/invites.ts';
 import {cityList} from '../halls/cityList.ts';
 import {hallById} from '../halls/store.ts';
@@ -28,7 +27,7 @@ import {loadFeed} from '../matches/feed.ts';
 import {loadVisibleMatch} from '../matches/load.ts';
 import {toMatch} from '../matches/views.ts';
 import type {PageInput} from '../platform/index.ts';
-import {players} from '../tables/index.ts';
+import {findPlayer} from '../players/load.ts';
 import {words} from './words.ts';
 
 /** What a link says of itself, all of it plain text from what the API shows a guest. */
@@ -53,18 +52,8 @@ async function localeFor(
   {db, locale}: PageInput,
   authorId: string,
 ): Promise<Locale> {
-  if (locale) {
-    return locale;
-  }
-  const [author] = await db
-    .select({locale: players.locale})
-    .from(players)
-    .where(eq(players.id, authorId));
-  return author?.locale ?? 'en';
+  return locale ?? (await findPlayer(db, authorId))?.locale ?? 'en';
 }
-
-export const cityName = (city: City, locale: Locale): string =>
-  locale === 'el' ? city.nameEl : city.nameEn;
 
 function placeOf(hall: HallSummary, locale: Locale): string {
   const city = cityList.find(({id}) => id === hall.cityId);

@@ -1,13 +1,13 @@
 import {
   aboutLinkTo,
   categories,
+  cityName,
   signUpWords,
   writtenPage,
   type Locale,
 } from '@steka/core';
 import {cityList} from '../halls/cityList.ts';
 import {html, type Html} from './html.ts';
-import {cityName} from './previews.ts';
 import {words} from './words.ts';
 
 function cityOptions(locale: Locale, chosenId = ''): Html[] {

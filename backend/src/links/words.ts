@@ -1,7 +1,6 @@
 import type {Locale, MatchState} from '@steka/core';
 
 const en = {
-  language: 'English',
   ogLocale: 'en_GB',
   now: 'Now',
   looking: (name: string) => `${name} is looking for an opponent`,
@@ -36,7 +35,6 @@ const en = {
 };
 
 const el: typeof en = {
-  language: 'Ελληνικά',
   ogLocale: 'el_GR',
   now: 'Τώρα',
   looking: name => `${name} ψάχνει αντίπαλο`,

@@ -18,7 +18,8 @@ import {
   type Parcel,
   type Transaction,
 } from '../platform/index.ts';
-import {newGameMails, players} from '../tables/index.ts';
+import {findPlayer} from '../players/load.ts';
+import {newGameMails, type players} from '../tables/index.ts';
 import type {Push, PushGateway} from './pushGateway.ts';
 
 type Player = typeof players.$inferSelect;
@@ -92,10 +93,7 @@ async function pushesThatHold(
 const courierOf =
   (gateway: PushGateway): Courier =>
   async (tx, batch) => {
-    const [player] = await tx.db
-      .select()
-      .from(players)
-      .where(eq(players.id, batch[0].playerId));
+    const player = await findPlayer(tx.db, batch[0].playerId);
     if (!player?.email || !player.emailVerified) {
       return null;
     }

@@ -1,6 +1,6 @@
 import {applyCommand, forgetPlayer, type Command} from '@steka/core';
 import type {Transaction} from '../platform/index.ts';
-import {loadPerson} from '../players/person.ts';
+import {loadPerson} from '../players/load.ts';
 import {runCommandOnAny} from './commands.ts';
 import {loadMatches} from './load.ts';
 import {allMatchIdsOf} from './sides.ts';

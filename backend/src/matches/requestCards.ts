@@ -1,10 +1,8 @@
 import type {Game, RequestCard, RequestEntry} from '@steka/core';
-import {and, inArray, not} from 'drizzle-orm';
 import type {Db} from '../platform/index.ts';
-import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
-import {visibleTo} from '../players/visibility.ts';
+import {loadVisiblePlayers} from '../players/load.ts';
+import {toPlayerSummary} from '../players/summary.ts';
 import {loadAskerFacts} from '../records/askers.ts';
-import {players} from '../tables/index.ts';
 import {toJoinRequest} from './views.ts';
 
 /** Leaves out the requests of players whom the viewer may not see. */
@@ -16,25 +14,11 @@ export async function toRequestCards(
   if (asks.length === 0) {
     return [];
   }
+  const games = asks.map(({request: {playerId}, game}) => ({playerId, game}));
+  const askerIds = games.map(({playerId}) => playerId);
   const [askers, facts] = await Promise.all([
-    db
-      .select(summaryColumns(players))
-      .from(players)
-      .where(
-        and(
-          inArray(
-            players.id,
-            asks.map(({request}) => request.playerId),
-          ),
-          not(players.deleted),
-          visibleTo(viewerId, players.id),
-        ),
-      ),
-    loadAskerFacts(
-      db,
-      viewerId,
-      asks.map(({request, game}) => ({playerId: request.playerId, game})),
-    ),
+    loadVisiblePlayers(db, viewerId, askerIds),
+    loadAskerFacts(db, viewerId, games),
   ]);
   const byId = new Map(askers.map(player => [player.id, player]));
   return asks.flatMap(({request}, index) => {

@@ -4,15 +4,16 @@ import {
   askedPlayer,
   average,
   awaitingFrom,
-  orRefuse,
   hasStarted,
   isSettled,
   lateCancelFrom,
+  orRefuse,
   otherPlayer,
   pendingRequests,
   plays,
   requestOf,
   resultAppealOf,
+  scoreOf,
   sectionOf,
   seesOpponent,
   stillOnDueAt,
@@ -24,7 +25,6 @@ import {
   type Match,
   type MatchDetail,
   type MatchEntry,
-  type WholeMatch,
   type NoShow,
   type NoShowEntry,
   type PlayerSummary,
@@ -32,6 +32,7 @@ import {
   type Result,
   type Score,
   type ScoreView,
+  type WholeMatch,
 } from '@steka/core';
 import {pick} from 'es-toolkit';
 import {toHallSummary, type HallSummaryRow} from '../tables/hallSummary.ts';
@@ -53,30 +54,13 @@ export function toJoinRequest(request: RequestEntry): JoinRequest {
   };
 }
 
-export function toScore({
-  played,
-  winnerId,
-  scoreHost,
-  scoreOpp,
-  innings,
-  highRunHost,
-  highRunOpp,
-  sheet,
-}: Score): ScoreView {
+export function toScore(stored: Score): ScoreView {
   const averageOf = (points: number) =>
-    innings ? average(points, innings) : null;
+    stored.innings ? average(points, stored.innings) : null;
   return {
-    played,
-    winnerId,
-    scoreHost,
-    scoreOpp,
-    innings,
-    highRunHost,
-    highRunOpp,
-    // A counter-score stored by 0.1.0 has no such key.
-    sheet: sheet ?? null,
-    averageHost: averageOf(scoreHost),
-    averageOpp: averageOf(scoreOpp),
+    ...scoreOf(stored),
+    averageHost: averageOf(stored.scoreHost),
+    averageOpp: averageOf(stored.scoreOpp),
   };
 }
 
@@ -90,23 +74,15 @@ function toResult(
   if (!result) {
     return null;
   }
-  const {
-    matchId,
-    reporterId,
-    state,
-    reportedAt,
-    dueAt,
-    disputeReason,
-    counter,
-  } = result;
+  const {matchId, reporterId, state, disputeReason, counter} = result;
   return {
     ...toScore(result),
     matchId,
     reporterId,
     state,
     version: match.resultVersion,
-    reportedAt: toIso(reportedAt),
-    dueAt: toIsoOrNull(dueAt),
+    reportedAt: toIso(result.reportedAt),
+    dueAt: toIsoOrNull(result.dueAt),
     dispute:
       state === 'disputed'
         ? {

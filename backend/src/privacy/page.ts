@@ -2,13 +2,13 @@ import {
   aboutLinkTo,
   aboutPages,
   aboutRoot,
+  languageNames,
   locales,
   type AboutPage,
   type Locale,
 } from '@steka/core';
 import {html, type Html} from '../links/html.ts';
 import {palette} from '../links/style.ts';
-import {words} from '../links/words.ts';
 import type {PageInput, WrittenPage} from '../platform/index.ts';
 import {el} from './texts/el.ts';
 import {en} from './texts/en.ts';
@@ -67,7 +67,7 @@ function write(
     .map(
       other =>
         html`<a href="${aboutLinkTo('', page, other)}" lang="${other}"
-          >${words[other].language}</a
+          >${languageNames[other]}</a
         >`,
     );
   const others = aboutPages

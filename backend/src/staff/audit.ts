@@ -3,7 +3,7 @@ import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {hallSummaryColumns, toHallSummary} from '../tables/hallSummary.ts';
 import {read, type Db, type Transaction} from '../platform/index.ts';
-import {loadPerson} from '../players/person.ts';
+import {loadPerson} from '../players/load.ts';
 import {summaryColumns, toPlayerSummary} from '../players/summary.ts';
 import {timeKeyset, toTimePage} from '../platform/timeKeyset.ts';
 import {halls, matchSides, players, staffActions} from '../tables/index.ts';

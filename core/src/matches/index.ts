@@ -62,6 +62,7 @@ export * from './bookedHosts.ts';
 export {claimSeat} from './claiming.ts';
 export {followHall} from './hallChanges.ts';
 export {acceptMove, declineMove, proposeMove} from './proposals.ts';
+export {scoreOf} from './scores.ts';
 export {clashesWith, startIfSeated, type Pairing} from './seat.ts';
 export {
   confirmTwin,

@@ -1,4 +1,4 @@
-import type {HallSummary} from '../contract/halls.ts';
+import type {City, HallSummary} from '../contract/halls.ts';
 import type {MessageCode} from '../terms/matches.ts';
 import type {Badge, Locale, Tag, Title} from '../terms/players.ts';
 import {byLocale} from './byLocale.ts';
@@ -14,6 +14,9 @@ export function playerName(
 ): string {
   return player.former ? formerPlayer[locale] : player.displayName;
 }
+
+export const cityName = (city: City, locale: Locale): string =>
+  locale === 'el' ? city.nameEl : city.nameEn;
 
 /** A sample hall is stored as "Sample Hall 12", and says so in Greek too. */
 export function hallName(
