@@ -2,7 +2,7 @@ import {EventEmitter} from 'node:events';
 import {setTimeout as wait} from 'node:timers/promises';
 import {Refused, type Instant} from '@steka/core';
 import {openEmbedded} from './database/embedded/open.ts';
-import type {Db, Engine} from './database/engine.ts';
+import type {Db, Engine, Urgency} from './database/engine.ts';
 import {isLostRace} from './database/errors.ts';
 import {withMeanwhile, type Meanwhile} from './database/meanwhile.ts';
 import {migrate} from './database/migrate.ts';
@@ -64,11 +64,12 @@ export class Store extends EventEmitter<StoreEvents> {
   /** Inside `run`, use `tx.db` alone: on the embedded engine, `store.db` would wait for ever. */
   async transaction<Value>(
     run: (tx: Transaction) => Promise<Value>,
+    urgency?: Urgency,
   ): Promise<Value> {
     this.engine.requireRoom?.();
     for (let attempt = 0; attempt < maxAttempts; attempt++) {
       try {
-        return await this.#attempt(run);
+        return await this.#attempt(run, urgency);
       } catch (error) {
         if (!(error instanceof Retry || isLostRace(error))) {
           throw error;
@@ -81,6 +82,7 @@ export class Store extends EventEmitter<StoreEvents> {
 
   async #attempt<Value>(
     run: (tx: Transaction) => Promise<Value>,
+    urgency?: Urgency,
   ): Promise<Value> {
     const signals: Signal[] = [];
     const value = await withMeanwhile(withCommit =>
@@ -100,7 +102,7 @@ export class Store extends EventEmitter<StoreEvents> {
           withCommit(this.engine.broadcast(db, JSON.stringify(signals)));
         }
         return answer;
-      }),
+      }, urgency),
     );
     this.#deliver(signals);
     return value;

@@ -117,6 +117,9 @@ export async function claimBacklog(
   return {subjectIds: taken.map(({id}) => id), upTo: firstLeft?.runAt ?? now};
 }
 
+/** Waiting in line, timers would get one turn for each round of requests, which set them faster than that. */
+const aheadOfRequests = {urgent: true};
+
 /** False when no timer is left for this process to take. */
 async function runNext(
   store: Store,
@@ -132,7 +135,7 @@ async function runNext(
         await handlers[timer.kind]?.(tx, timer.subjectId, timer.dueAt);
         await tx.db.delete(timers).where(unchanged(timer));
       }
-    });
+    }, aheadOfRequests);
   } catch (error) {
     if (!timer || isDatabaseAway(error)) {
       throw error;
@@ -166,7 +169,7 @@ export async function runDueTimers(
     .limit(1);
   if (due.length > 0) {
     while (!stop.aborted && (await runNext(store, handlers))) {
-      // The embedded engine never waits, so a long backlog would shut requests out.
+      // A waiting request takes the connection meanwhile, so a long backlog shuts nobody out.
       await letOthersRun();
     }
   }

@@ -142,8 +142,9 @@ test('the feed lists nothing that is past, though the timers are behind', async 
 test('statements that are sent together are answered in turn, though one fails, also through the server', async () => {
   const relayed = await reachServer(server.environment.DATA_DIR);
   for (const engine of [server.store.engine, relayed]) {
-    const answers = await engine.transaction(db =>
-      Promise.all(
+    let answers;
+    const transaction = engine.transaction(async db => {
+      answers = await Promise.all(
         ['select 1 as n', 'select 2 as n', 'select 1 / 0', 'select 4'].map(
           text =>
             db.execute(sql.raw(text)).then(
@@ -151,8 +152,9 @@ test('statements that are sent together are answered in turn, though one fails, 
               error => rootCause(error).code,
             ),
         ),
-      ),
-    );
+      );
+    });
+    await expect(transaction).rejects.toThrow();
     expect(answers).toEqual([1, 2, '22012', '25P02']);
     expect((await engine.db.execute(sql`select 5 as n`)).rows).toEqual([
       {n: 5},

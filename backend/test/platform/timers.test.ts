@@ -179,3 +179,31 @@ test('a backlog is taken up to the first timer of another kind', async () => {
     await server.store.transaction(tx => claimBacklog(tx, ours.kind)),
   ).toEqual({subjectIds: ['first', 'second'], upTo: server.now() - 10});
 });
+
+// With one connection, the turns are exact.
+if (testEngine() === 'embedded') {
+  test('timers keep up with a crowd of requests, and do not shut them out', async () => {
+    const turns: string[] = [];
+    const {set, sweep} = newKind(async () => turns.push('timer'));
+    for (let count = 0; count < 10; count++) {
+      await set(`due ${count}`, 0);
+    }
+    let crowded = true;
+    const crowd = Array.from({length: 60}, async () => {
+      while (crowded) {
+        await server.store.transaction(async () => turns.push('request'));
+      }
+    });
+    await sweep();
+    crowded = false;
+    await Promise.all(crowd);
+    const between = turns.slice(
+      turns.indexOf('timer'),
+      turns.lastIndexOf('timer'),
+    );
+    const requests = between.filter(turn => turn === 'request').length;
+    expect(requests).toBeGreaterThanOrEqual(9);
+    // Waiting in line, the whole crowd would pass each timer.
+    expect(requests).toBeLessThan(crowd.length);
+  });
+}

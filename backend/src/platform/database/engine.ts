@@ -32,12 +32,20 @@ export interface Listener {
   onHearing(hearing: boolean): void;
 }
 
+export interface Urgency {
+  /** It takes the next free connection, ahead of all that wait. */
+  urgent?: boolean;
+}
+
 export interface Engine {
   name: EngineName;
   /** Tells this process from the others on the same database. */
   processName: string;
   db: Db;
-  transaction<Value>(run: (db: Db) => Promise<Value>): Promise<Value>;
+  transaction<Value>(
+    run: (db: Db) => Promise<Value>,
+    urgency?: Urgency,
+  ): Promise<Value>;
   /** Throws where the disk is too full to write to. */
   requireRoom?(): void;
   /** Sends an ASCII message to the other processes, if and when the transaction commits. */

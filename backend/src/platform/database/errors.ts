@@ -29,6 +29,6 @@ export const isDatabaseAway = (error: unknown): boolean =>
     error,
     /^(08...|53[13]00|57P0.|25P03|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)$/,
   ) ||
-  /^Connection terminated|timeout exceeded when trying to connect|is not queryable$|^Query read timeout|^connect ENOENT|^diskFull$/.test(
+  /^Connection terminated|timeout exceeded when trying to connect|is not queryable$|^Query read timeout|^connect ENOENT|^(diskFull|unavailable)$/.test(
     rootCause(error).message,
   );

@@ -1,8 +1,10 @@
 // Both engines speak PostgreSQL's protocol, so one driver serves both.
+import {Refused} from '@steka/core';
 import DataLoader from 'dataloader';
 import {drizzle} from 'drizzle-orm/node-postgres';
+import PQueue from 'p-queue';
 import pg from 'pg';
-import {dialectOptions, type Db, type Engine} from './engine.ts';
+import {dialectOptions, type Db, type Engine, type Urgency} from './engine.ts';
 
 // Instants and counts.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -52,8 +54,11 @@ async function inTransaction<Value>(
   }
 }
 
-export function openPool(config: pg.PoolConfig): Pool {
+export function openPool(
+  config: pg.PoolConfig & {max: number; connectionTimeoutMillis: number},
+): Pool {
   const pool = new pg.Pool({...config, idleTimeoutMillis: 0, pipeline: true});
+  const line = new PQueue({concurrency: config.max});
   const handles = new WeakMap<pg.PoolClient, Handle>();
   let longestWait: number | undefined;
   pool.on('error', leaveToQuery);
@@ -79,16 +84,28 @@ export function openPool(config: pg.PoolConfig): Pool {
     return handle;
   }
 
-  // The pool's own `query` throws the connection away after any error.
-  async function withConnection<Value>(
+  // The pool's own `query` throws the connection away after any error, and its own line lets nobody go first.
+  function withConnection<Value>(
     run: (handle: Handle) => Promise<Value>,
+    {urgent = false}: Urgency = {},
   ): Promise<Value> {
-    const client = await pool.connect();
-    try {
-      return await run(handles.get(client) ?? newHandle(client));
-    } finally {
-      client.release();
-    }
+    const waiting = new AbortController();
+    const giveUp = setTimeout(
+      () => waiting.abort(new Refused('unavailable')),
+      config.connectionTimeoutMillis,
+    );
+    return line.add(
+      async () => {
+        clearTimeout(giveUp);
+        const client = await pool.connect();
+        try {
+          return await run(handles.get(client) ?? newHandle(client));
+        } finally {
+          client.release();
+        }
+      },
+      {priority: Number(urgent), signal: waiting.signal},
+    );
   }
 
   const alone: Query = (statement, values) =>
@@ -106,7 +123,8 @@ export function openPool(config: pg.PoolConfig): Pool {
     db: dbOver(alone, statement =>
       statement.quick ? together.load(statement) : alone(statement),
     ),
-    transaction: run => withConnection(handle => inTransaction(handle, run)),
+    transaction: (run, urgency) =>
+      withConnection(handle => inTransaction(handle, run), urgency),
     limitWaits: ms => (longestWait = ms),
     close: () => pool.end(),
   };

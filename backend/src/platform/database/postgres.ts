@@ -1,5 +1,4 @@
 import {sql} from 'drizzle-orm';
-import type pg from 'pg';
 import {OperatorError} from '../operatorError.ts';
 import {broadcast, listen} from './channel.ts';
 import {newProcessName, type Engine} from './engine.ts';
@@ -11,7 +10,7 @@ const longestWait = 10_000;
 
 export async function openPostgres(connectionString: string): Promise<Engine> {
   const processName = newProcessName();
-  const config: pg.ClientConfig = {
+  const config = {
     connectionString,
     application_name: processName,
     connectionTimeoutMillis: longestWait,
