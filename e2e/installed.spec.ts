@@ -1,4 +1,11 @@
-import {cpSync, readFileSync, renameSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  cpSync,
+  globSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
 import {paths} from '../backend/src/paths.ts';
@@ -63,6 +70,16 @@ base(
     }
   },
 );
+
+base('the app’s scripts hold its own routes and none of the staff’s', () => {
+  const scripts = globSync(join(paths.app, 'assets/*.js'))
+    .map(file => readFileSync(file, 'utf8'))
+    .join();
+  const routes = ['/me/summary', '/staff/queues', '/staff/hall-export'];
+  expect(routes.filter(route => scripts.includes(route))).toEqual([
+    '/me/summary',
+  ]);
+});
 
 const test = base.extend<{site: string}>({
   // eslint-disable-next-line no-empty-pattern

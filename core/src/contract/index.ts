@@ -49,7 +49,12 @@ export const appApi = {
   ...communityApi,
 };
 
-/** Every route of the server. Validation, OpenAPI and both clients are made from this table. */
-export const api = {...appApi, ...staffApi, ...staffHallApi};
+/** Every route of the server. Validation, OpenAPI and both clients are made from this table. A spread would keep all of it in the app. */
+export const api = /* @__PURE__ */ Object.assign(
+  {},
+  appApi,
+  staffApi,
+  staffHallApi,
+);
 export type Api = typeof api;
 export type AppApi = typeof appApi;
