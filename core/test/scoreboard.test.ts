@@ -241,6 +241,7 @@ test('any taps and undos give a score that the server accepts, with the board’
           const innings = inningOf(rules, board);
           expect(withSheetDetails(sent)).toMatchObject({
             innings,
+            sheet: {opener: rules.opener === hosting ? 'host' : 'opp'},
             highRunHost: host.highRun,
             highRunOpp: opp.highRun,
           });

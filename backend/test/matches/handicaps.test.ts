@@ -63,6 +63,7 @@ test('a sheet gives the innings and high runs, and reaches the opponent and a mo
     [{scoreHost: 4}, 'sheetDiffers'],
     [{winnerId: anna.id}, 'largerShareWins'],
     [{sheet: {host: [5], opp: [1, 2, 1]}}, 'sheetUneven'],
+    [{sheet: {...sheet, host: [2, 3], opener: 'host'}}, 'sheetUneven'],
     [{sheet: {host: Array(1000).fill(0), opp: []}}, 'tooLarge'],
   ] as const) {
     expect(
@@ -85,7 +86,7 @@ test('a sheet gives the innings and high runs, and reaches the opponent and a mo
   expect(
     await babis.refusal('disputeResult', {...dispute, counter: report}),
   ).toMatchObject({code: 'sameScore'});
-  const other = {...sheet, opp: [1, 2, 2]};
+  const other = {...sheet, opp: [1, 2, 2], opener: 'opp' as const};
   await babis.call('disputeResult', {
     ...dispute,
     counter: {...win(babis, 5, 5), sheet: other},

@@ -1,5 +1,6 @@
 // A game counts once, however many times its two players enter it.
 import {enforce, type RefusalCode} from '../refusals/index.ts';
+import {withSeatsSwapped} from '../rules/scoresheet.ts';
 import {windows} from '../time/windows.ts';
 import {isOn} from './beforeTheGame.ts';
 import {isWaitingLog} from './cancelling.ts';
@@ -20,7 +21,7 @@ function scoreOn(other: MatchEntry, log: WholeMatch): Score {
         scoreOpp: score.scoreHost,
         highRunHost: score.highRunOpp,
         highRunOpp: score.highRunHost,
-        sheet: sheet && {host: sheet.opp, opp: sheet.host},
+        sheet: sheet && withSeatsSwapped(sheet),
       };
 }
 

@@ -74,8 +74,8 @@ export const resultRefusals = {
   ),
   sheetUneven: refusal(
     422,
-    'On a scoresheet, one player has at most one inning more than the other',
-    'Στο φύλλο αγώνα ο ένας έχει το πολύ μία στεκιά παραπάνω από τον άλλον',
+    'On a scoresheet, whoever opened has as many innings as the other player, or one more',
+    'Στο φύλλο αγώνα όποιος ξεκίνησε έχει όσες στεκιές και ο άλλος ή μία παραπάνω',
   ),
   sheetDiffers: refusal(
     422,

@@ -1,6 +1,6 @@
 import type {ScoreInput} from '../terms/scores.ts';
 import {average, distancesOf} from '../rules/score.ts';
-import {sheetTotals} from '../rules/scoresheet.ts';
+import {sheetTotals, withSeatsSwapped} from '../rules/scoresheet.ts';
 import {
   isInPlay,
   otherSide,
@@ -70,15 +70,16 @@ export function scoreOfBoard(
   playerIds: Record<Side, string>,
   hosting: Side,
 ): ScoreInput | null {
-  const joining = otherSide(hosting);
+  const kept = {...sheet, opener: rules.opener};
+  const seated = hosting === 'host' ? kept : withSeatsSwapped(kept);
   return (
     outcome && {
       winnerId: outcome === 'draw' ? null : playerIds[outcome],
       scoreHost: score[hosting],
-      scoreOpp: score[joining],
+      scoreOpp: score[otherSide(hosting)],
       sheet:
         rules.discipline === 'carom'
-          ? {host: sheet[hosting], opp: sheet[joining]}
+          ? seated
           : null,
     }
   );

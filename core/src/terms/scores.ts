@@ -2,6 +2,8 @@
 export interface Scoresheet {
   host: number[];
   opp: number[];
+  /** Who played first, with the white ball, if that is known. */
+  opener?: 'host' | 'opp';
 }
 
 /** A score as a player enters it. `winnerId` is null for a draw. */

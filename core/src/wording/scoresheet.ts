@@ -1,6 +1,7 @@
 // How a scoresheet is laid out, for the app and the console alike.
 import type {Distances} from '../rules/score.ts';
 import {runningTotals, sheetTotals} from '../rules/scoresheet.ts';
+import type {Side} from '../scoreboard/board.ts';
 import type {Scoresheet} from '../terms/scores.ts';
 
 /** Both from 0 to 1: how far into the game, and how far to the top of the chart. */
@@ -13,9 +14,9 @@ export interface RacePoint {
 export function raceLines(
   sheet: Scoresheet,
   distances: Distances | null,
-): Record<keyof Scoresheet, RacePoint[]> {
+): Record<Side, RacePoint[]> {
   const {innings, scoreHost, scoreOpp} = sheetTotals(sheet);
-  const line = (seat: keyof Scoresheet) => {
+  const line = (seat: Side) => {
     const top = distances?.[seat] ?? Math.max(scoreHost, scoreOpp, 1);
     return [0, ...runningTotals(sheet[seat])].map((points, inning) => ({
       x: inning / innings,

@@ -18,17 +18,16 @@ import {useScoreSides, type ScoreSide, type ShownScore} from './sides';
 
 interface TileProps {
   discipline: Discipline;
-  left: boolean;
   side: ScoreSide;
 }
 
-function Tile({discipline, left, side}: TileProps): ReactNode {
-  const {name, won, points, distance, average, run} = side;
+function Tile({discipline, side}: TileProps): ReactNode {
+  const {name, white, won, points, distance, average, run} = side;
   const styles = useStyles();
   const t = useT();
   const tight = useTightSpace();
   const locale = useLocale();
-  const {box, ink} = usePanelLook(discipline, left, won);
+  const {box, ink} = usePanelLook(discipline, white, won);
   const figures = [
     average && t('results.tile.average', {average: decimal(average, locale)}),
     run !== null && t('results.tile.run', {run}),
@@ -103,12 +102,11 @@ export function ScoreTiles(shown: ShownScore): ReactNode {
   return (
     <Stack gap="xs">
       <View style={[styles.pair, !tight && styles.abreast]}>
-        {sides.map((side, index) => (
+        {sides.map(side => (
           <Tile
             key={side.seat}
             side={side}
             discipline={match.discipline}
-            left={index === 0}
           />
         ))}
       </View>

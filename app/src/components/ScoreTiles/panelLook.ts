@@ -10,7 +10,7 @@ interface PanelLook {
 /** Carom players take the colours of their cue balls. In pool the winner's side turns red. */
 export function usePanelLook(
   discipline: Discipline,
-  left: boolean,
+  white: boolean,
   won: boolean,
 ): PanelLook {
   const {colors, scheme} = useTheme();
@@ -23,7 +23,7 @@ export function usePanelLook(
     ink,
   });
   if (discipline === 'carom') {
-    const ball = left ? 'white' : 'caromYellow';
+    const ball = white ? 'white' : 'caromYellow';
     return look(ball, scheme === 'light' ? 'outline' : ball, 'ink');
   }
   return won

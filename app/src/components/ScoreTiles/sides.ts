@@ -4,11 +4,14 @@ import {
   type Match,
   type PlayerSummary,
   type ScoreView,
+  type Side,
 } from '@steka/core';
 import {useLocale, useT} from 'i18n';
 
 export interface ScoreSide {
-  seat: 'host' | 'opp';
+  seat: Side;
+  /** In carom, has the white ball: whoever opened, or else the side that is shown first. */
+  white: boolean;
   name: string;
   won: boolean;
   points: number;
@@ -36,10 +39,12 @@ export function useScoreSides({
   const distances = distancesOf(match);
   const named =
     distances && (distances.host !== distances.opp || match.inningsLimit);
-  const side = (player: PlayerSummary, seat: 'host' | 'opp'): ScoreSide => {
+  const first = viewerId === match.opponentId ? 'opp' : 'host';
+  const side = (player: PlayerSummary, seat: Side): ScoreSide => {
     const suffix = seat === 'host' ? 'Host' : 'Opp';
     return {
       seat,
+      white: seat === (score.sheet?.opener ?? first),
       name:
         player.id === viewerId ? t('common.you') : playerName(player, locale),
       won: score.winnerId === player.id,
@@ -53,5 +58,5 @@ export function useScoreSides({
     return [];
   }
   const sides = [side(match.host, 'host'), side(match.opponent, 'opp')];
-  return viewerId === match.opponentId ? sides.reverse() : sides;
+  return first === 'opp' ? sides.reverse() : sides;
 }

@@ -12,7 +12,8 @@ export function Scoresheet({
   ...shown
 }: ShownScore & {title?: string}): ReactNode {
   const t = useT();
-  const sides = useScoreSides(shown);
+  // White comes first, as on paper.
+  const sides = useScoreSides(shown).sort(({white}) => (white ? -1 : 1));
   const {sheet} = shown.score;
   if (!sheet || sides.length === 0) {
     return null;

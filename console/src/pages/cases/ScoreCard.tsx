@@ -25,6 +25,7 @@ export function ScoreCard({
     ['Host', file.host],
     ['Opp', file.opponent],
   ] as const;
+  const yellow = score.sheet?.opener === 'opp' ? 'Host' : 'Opp';
   const winner = seats.find(([, player]) => player.id === score.winnerId)?.[1];
   return (
     <div className="stack tight">
@@ -38,7 +39,7 @@ export function ScoreCard({
             run !== null && t('sides.run', {run}),
           ];
           return (
-            <div key={seat} className="tile">
+            <div key={seat} className={seat === yellow ? 'tile yellow' : 'tile'}>
               <span>{playerName(player, locale)}</span>
               <strong>
                 {score[`score${seat}`]}

@@ -52,7 +52,7 @@
   color: var(--on-ball);
 }
 
-.carom .tile + .tile {
+.carom .tile.yellow {
   background: var(--yellow-ball);
 }
 
@@ -66,11 +66,11 @@
   background: var(--on-ball);
 }
 
-.scoresheet .host {
+.scoresheet .white {
   --ball: var(--white-ball);
 }
 
-.scoresheet .opp {
+.scoresheet .yellow {
   --ball: var(--yellow-ball);
 }
 
