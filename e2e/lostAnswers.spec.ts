@@ -102,7 +102,7 @@ test('the sheet of a proposal whose answer is lost closes once the proposal show
   await expect(button(page, 'Propose 21:30')).toHaveCount(0);
 });
 
-test('a post whose answer is lost is not posted again after a reload, and its key is settled', async ({
+test('a post whose answer is lost opens after a reload, and is not posted again', async ({
   anna,
   open,
 }) => {
@@ -115,10 +115,14 @@ test('a post whose answer is lost is not posted again after a reload, and its ke
   const address = page.url();
   await page.goto('about:blank');
   await giveSignalBack();
-  const upcoming = page.waitForResponse('**/me/matches?*');
   await page.goto(address);
-  await upcoming;
+  await expect(page).toHaveURL(/\/match\//);
   await expect.poll(unsettled).not.toContain('null');
+
+  // A phone's app starts again with no address.
+  const upcoming = page.waitForResponse('**/me/matches?*');
+  await page.goto(`/post?hallId=${sampleHallId}`);
+  await upcoming;
   await button(page, 'Post').tap();
   await expect(text(page, 'You have already posted this game')).toBeVisible();
   expect((await anna.call('myMatches')).items).toHaveLength(1);

@@ -1,4 +1,4 @@
-/** Orders what happens on this device, whatever its clock does.  */
+/** Orders what happens on this device, whatever its clock does. */
 export type Moment = number;
 
 /** The moment of all that an earlier run stored. */

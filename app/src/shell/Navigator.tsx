@@ -38,9 +38,9 @@ const frame = ({
   route: {name: string; params?: object};
   children: ReactNode;
 }): ReactElement => (
-  // A link or a notice may give the open scene another subject, and it then starts afresh.
+  // A link or a notice may give the open scene another subject, and it then starts afresh. What its form has sent is no subject.
   <SceneFrame
-    key={JSON.stringify(route.params)}
+    key={JSON.stringify({...route.params, sentFor: undefined})}
     route={route.name as StackRoute}>
     {children}
   </SceneFrame>

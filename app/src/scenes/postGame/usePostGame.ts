@@ -18,13 +18,14 @@ import {useAppNavigation, useParams} from 'navigation/hooks';
 import type {StackParams} from 'navigation/routes';
 import {timeOf} from 'parts/Dates';
 import {usualChoice} from 'parts/GamePicker';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {haptic} from 'services/haptics';
 import {
   draftOf,
   liveStartIn,
   nextStart,
   repeatProblem,
+  startMark,
   startProblem,
   toPost,
   type Draft,
@@ -115,6 +116,13 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   // Once this form has been sent, a post like it may be its own, which a second try edits.
   const [sent, setSent] = useState(false);
   const others = edited || sent ? [] : upcoming;
+  // A post that was sent before a reload, and did arrive, ends this form as its answer would have.
+  const arrivedId = others.find(match => match.hostId === myId && startMark(match) === params.sentFor)?.id;
+  useEffect(() => {
+    if (arrivedId) {
+      navigation.replace('Match', {id: arrivedId});
+    }
+  }, [arrivedId, navigation]);
 
   const form = useApiForm(edited ? 'editMatch' : 'postMatch', {
     defaultValues: first,
@@ -138,10 +146,16 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
     },
   });
 
-  if (form.busy && !sent) {
+  const {values, busy} = form;
+  if (busy && !sent) {
     setSent(true);
   }
-  const {values} = form;
+  const sentFor = busy && !edited && startMark(toPost(values));
+  useEffect(() => {
+    if (sentFor) {
+      navigation.setParams({sentFor});
+    }
+  }, [sentFor, navigation]);
   const moved =
     edited !== undefined &&
     (!keepsStart(
