@@ -104,7 +104,7 @@ test.each([
   },
 );
 
-test('a star reaches the player’s other open device, and is not told to the session that gave it', async () => {
+test('a star reaches the player’s other open device, and another tab of the session that gave it', async () => {
   const [ana, {id}] = [await server.player(), await server.hall()];
   const own = await ana.socket();
   const phone = startPhone(server.url, (await ana.signInAgain()).token);
@@ -122,5 +122,5 @@ test('a star reaches the player’s other open device, and is not told to the se
     await expect.poll(() => phone.shown(hall)).toMatchObject({starred});
   }
   await own.flush();
-  expect(own.events).toEqual([]);
+  expect(own.events).toEqual([{type: 'written', name: 'starHall'}, {type: 'written', name: 'unstarHall'}]);
 });

@@ -11,7 +11,7 @@ export type Signal =
   /** What these players, or with null everyone, may see has changed as a whole. */
   | {kind: 'refresh'; playerIds: string[] | null}
   /** A write that changes no match, and only what its player sees. */
-  | {kind: 'written'; playerId: string; sessionId: string; name: string}
+  | {kind: 'written'; playerId: string; name: string}
   /** What others see of this player has changed. */
   | {kind: 'profile'; playerId: string}
   /** A player's sessions, profile or standing have changed. */

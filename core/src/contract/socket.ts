@@ -46,7 +46,7 @@ export const serverEvents = {
     concernsReader: z.boolean(),
   }),
   notice: z.object({type: z.literal('notice'), notice, unreadNotices: count}),
-  /** The reader has made this write, of stars, follows, searches or the like, in another session. */
+  /** The reader has made this write, of stars, follows, searches or the like, perhaps elsewhere. */
   written: z.object({type: z.literal('written'), name: z.string()}),
   /** What the reader sees has changed as a whole. */
   refresh: z.object({type: z.literal('refresh')}),

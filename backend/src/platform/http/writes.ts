@@ -101,8 +101,7 @@ export async function runWrite(
     slot?.keep(tx, answer);
     const name = ownChoices.find(choice => api[choice] === endpoint);
     if (name && caller) {
-      const {id: playerId, sessionId} = caller;
-      tx.publish({kind: 'written', playerId, sessionId, name});
+      tx.publish({kind: 'written', playerId: caller.id, name});
     }
     return answer;
   });

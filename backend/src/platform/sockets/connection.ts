@@ -17,7 +17,6 @@ export class Connection implements Watcher {
   readonly address: string;
   playerId: string | null = null;
   token: string | undefined;
-  sessionId: string | undefined;
   topics: string[] = [];
   readonly #socket: WebSocket;
   #answered = true;

@@ -167,7 +167,6 @@ export class SocketServer implements Hub {
     if (caller) {
       connection.playerId = caller.id;
       connection.token = token;
-      connection.sessionId = caller.sessionId;
       this.#byPlayer.join(caller.id, connection);
       // A sign-out during the steps above found no socket to close.
       await this.#closeIfSignedOut(connection);
@@ -201,11 +200,7 @@ export class SocketServer implements Hub {
         signal.playerIds?.flatMap(id => this.#byPlayer.of(id)) ?? this.#all;
       readers.forEach(connection => connection.tell({type: 'refresh'}));
     } else if (signal.kind === 'written') {
-      this.#lastNews.note([signal.playerId]);
-      this.#byPlayer
-        .of(signal.playerId)
-        .filter(({sessionId}) => sessionId !== signal.sessionId)
-        .forEach(other => other.tell({type: 'written', name: signal.name}));
+      this.toPlayer(signal.playerId, {type: 'written', name: signal.name});
     } else if (signal.kind === 'notices') {
       this.#lastNews.note(signal.playerIds);
     } else if (signal.kind === 'account') {
