@@ -46,6 +46,23 @@ test('a change just before a watch begins is told, unless a block came between',
   socket.close();
 });
 
+test('what is told again to a new watcher never brings an old name back', async () => {
+  const [host, rival] = await games.pair();
+  const {id} = await games.seat(host, rival);
+  await host.call('cancelMatch', {id});
+  const watch = {type: 'watch' as const, topics: [topics.match(id)]};
+  const before = await rival.socket();
+  before.send(watch);
+  await before.next('match');
+  await host.call('editProfile', {displayName: 'Zenovia'});
+  await before.next('refresh');
+  const after = await rival.socket();
+  after.send(watch);
+  await after.flush();
+  expect(JSON.stringify(after.events)).not.toContain(host.me.displayName);
+  [before, after].forEach(socket => socket.close());
+});
+
 test('a new name reaches those who watch a post, and past opponents', async () => {
   const [host, rival] = await games.pair();
   await games.logWin(host, rival);

@@ -192,10 +192,12 @@ export class SocketServer implements Hub {
   }
 
   #onSignal(signal: Signal): void {
-    if (signal.kind === 'refresh') {
-      // It was read before this change, which may be a block.
+    if (signal.kind === 'refresh' || signal.kind === 'profile') {
+      // It was read before this change, which may be a block or a new name.
       this.#recent = new RecentNews();
       this.#lastNews.note(null);
+    }
+    if (signal.kind === 'refresh') {
       const readers =
         signal.playerIds?.flatMap(id => this.#byPlayer.of(id)) ?? this.#all;
       readers.forEach(connection => connection.tell({type: 'refresh'}));
