@@ -40,6 +40,24 @@ test('a shared link shows its match with at most 450 KB of script, and loads the
   await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
 });
 
+test('a Greek player’s link is never drawn in English', async ({
+  server,
+  open,
+  post,
+}) => {
+  const {id} = await post(await server.player());
+  const page = await open(await server.player({locale: 'el'}), `/match/${id}`);
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      if (document.body?.textContent?.includes('Hall details')) {
+        console.error('Drawn in English');
+      }
+    }).observe(document, {childList: true, subtree: true}),
+  );
+  await page.goto(`/match/${id}`);
+  await expect(button(page, 'Η αίθουσα')).toBeVisible();
+});
+
 test('a newcomer reads the game and fills in sign-up before the app has come, in Greek, and ends with the request made', async ({
   server,
   open,

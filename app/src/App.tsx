@@ -4,7 +4,7 @@ import {ErrorBoundary} from 'components/ErrorBoundary';
 import {OfflineContext} from 'components/Offline';
 import {ToastProvider} from 'components/Toast';
 import {useAppSelector} from 'data/hooks';
-import {useSettings} from 'data/settings';
+import {localeOf, useSettings} from 'data/settings';
 import {store, storeReady} from 'data/store';
 import {useAccountSync} from 'data/useAccountSync';
 import {i18n} from 'i18n';
@@ -70,8 +70,12 @@ function Shell({firstLink}: Props): ReactNode {
 export function App(props: Props): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    // As a transition, the first drawing does not keep a link's page from answering.
-    storeReady.then(() => startTransition(() => setReady(true)));
+    storeReady.then(() => {
+      // What is drawn first is not yet listening for a change of language.
+      i18n.changeLanguage(localeOf(store.getState()));
+      // As a transition, the first drawing does not keep a link's page from answering.
+      startTransition(() => setReady(true));
+    });
   }, []);
   return (
     <GestureRoot>
