@@ -122,5 +122,8 @@ test('a star reaches the player’s other open device, and another tab of the se
     await expect.poll(() => phone.shown(hall)).toMatchObject({starred});
   }
   await own.flush();
-  expect(own.events).toEqual([{type: 'written', name: 'starHall'}, {type: 'written', name: 'unstarHall'}]);
+  expect(own.events).toEqual([
+    {type: 'written', name: 'starHall'},
+    {type: 'written', name: 'unstarHall'},
+  ]);
 });

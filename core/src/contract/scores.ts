@@ -14,7 +14,10 @@ const runs = z.array(points).max(limits.score);
 
 const scoresheet = z
   .object({host: runs, opp: runs, opener: z.enum(['host', 'opp']).optional()})
-  .meta({id: 'Scoresheet', description: 'Each player’s points in each inning, and who played first'});
+  .meta({
+    id: 'Scoresheet',
+    description: 'Each player’s points in each inning, and who played first',
+  });
 
 export const scoreInput = z.object({
   winnerId: id.nullable(),

@@ -29,7 +29,9 @@ export function scoreOf(source: ScoreInput & {played?: boolean}): Score {
     highRunHost: source.highRunHost ?? null,
     highRunOpp: source.highRunOpp ?? null,
     // The database reorders keys, and scores are compared as JSON.
-    sheet: sheet ? {host: sheet.host, opp: sheet.opp, opener: sheet.opener} : null,
+    sheet: sheet
+      ? {host: sheet.host, opp: sheet.opp, opener: sheet.opener}
+      : null,
   };
 }
 

@@ -27,7 +27,11 @@ export function sheetTotals({host, opp}: Scoresheet): SheetTotals {
 
 /** The same sheet, where the other player hosts. */
 export function withSeatsSwapped({host, opp, opener}: Scoresheet): Scoresheet {
-  return {host: opp, opp: host, opener: opener && (opener === 'host' ? 'opp' : 'host')};
+  return {
+    host: opp,
+    opp: host,
+    opener: opener && (opener === 'host' ? 'opp' : 'host'),
+  };
 }
 
 /** Fills in the innings and the high runs from the score's sheet, if it has one. */
@@ -51,7 +55,8 @@ export function sheetRefusal(score: ScoreInput): Refusal | null {
   if (totals.innings === 0) {
     return {code: 'sheetEmpty', field: 'sheet'};
   }
-  const openerBehind = sheet.opener && sheet[sheet.opener].length < totals.innings;
+  const openerBehind =
+    sheet.opener && sheet[sheet.opener].length < totals.innings;
   if (openerBehind || Math.abs(sheet.host.length - sheet.opp.length) > 1) {
     return {code: 'sheetUneven', field: 'sheet'};
   }

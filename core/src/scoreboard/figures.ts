@@ -77,10 +77,7 @@ export function scoreOfBoard(
       winnerId: outcome === 'draw' ? null : playerIds[outcome],
       scoreHost: score[hosting],
       scoreOpp: score[otherSide(hosting)],
-      sheet:
-        rules.discipline === 'carom'
-          ? seated
-          : null,
+      sheet: rules.discipline === 'carom' ? seated : null,
     }
   );
 }

@@ -103,11 +103,7 @@ export function ScoreTiles(shown: ShownScore): ReactNode {
     <Stack gap="xs">
       <View style={[styles.pair, !tight && styles.abreast]}>
         {sides.map(side => (
-          <Tile
-            key={side.seat}
-            side={side}
-            discipline={match.discipline}
-          />
+          <Tile key={side.seat} side={side} discipline={match.discipline} />
         ))}
       </View>
       {notes.length > 0 && <Hint center>{notes.join(' · ')}</Hint>}

@@ -86,7 +86,7 @@ export const scoreboard = {
     open: 'Check {{count}} scores together',
     all_one: 'Confirm {{count}} game',
     all_other: 'Confirm {{count}} games',
-    right: 'Correct',
+    right: 'That’s right',
     tick: 'Tick the scores that are correct',
     details: 'See or dispute',
     done_one: '{{count}} game confirmed',

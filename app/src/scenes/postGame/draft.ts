@@ -128,4 +128,8 @@ export function repeatProblem(
   return repeats ? {code: 'alreadyPosted'} : null;
 }
 
-export const startMark = ({live, startAt}: Pick<Input<'postMatch'>, 'live' | 'startAt'>): string => (live || !startAt ? 'now' : startAt);
+export const startMark = ({
+  live,
+  startAt,
+}: Pick<Input<'postMatch'>, 'live' | 'startAt'>): string =>
+  live || !startAt ? 'now' : startAt;

@@ -117,7 +117,9 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   const [sent, setSent] = useState(false);
   const others = edited || sent ? [] : upcoming;
   // A post that was sent before a reload, and did arrive, ends this form as its answer would have.
-  const arrivedId = others.find(match => match.hostId === myId && startMark(match) === params.sentFor)?.id;
+  const arrivedId = others.find(
+    match => match.hostId === myId && startMark(match) === params.sentFor,
+  )?.id;
   useEffect(() => {
     if (arrivedId) {
       navigation.replace('Match', {id: arrivedId});

@@ -39,7 +39,9 @@ export function ScoreCard({
             run !== null && t('sides.run', {run}),
           ];
           return (
-            <div key={seat} className={seat === yellow ? 'tile yellow' : 'tile'}>
+            <div
+              key={seat}
+              className={seat === yellow ? 'tile yellow' : 'tile'}>
               <span>{playerName(player, locale)}</span>
               <strong>
                 {score[`score${seat}`]}

@@ -20,7 +20,8 @@ interface Props {
 /** The race, then every inning, in the colours of the tiles above it. */
 export function Scoresheet({sheet, distances, names}: Props): ReactElement {
   const {t} = useWords();
-  const seats: Side[] = sheet.opener === 'opp' ? ['opp', 'host'] : ['host', 'opp'];
+  const seats: Side[] =
+    sheet.opener === 'opp' ? ['opp', 'host'] : ['host', 'opp'];
   const lines = raceLines(sheet, distances);
   return (
     <div className="scoresheet stack tight">
@@ -40,7 +41,10 @@ export function Scoresheet({sheet, distances, names}: Props): ReactElement {
         ))}
       </svg>
       <div role="group" aria-label={t('sides.sheet')} tabIndex={0}>
-        {sheetBlocks(seats.map(seat => sheet[seat]), 10).map(({innings, totals}) => (
+        {sheetBlocks(
+          seats.map(seat => sheet[seat]),
+          10,
+        ).map(({innings, totals}) => (
           <table key={innings[0]}>
             <thead>
               <tr>
@@ -54,7 +58,10 @@ export function Scoresheet({sheet, distances, names}: Props): ReactElement {
             </thead>
             <tbody>
               {seats.map((seat, index) => (
-                <tr key={seat} className={balls[index]} aria-label={names[seat]}>
+                <tr
+                  key={seat}
+                  className={balls[index]}
+                  aria-label={names[seat]}>
                   {innings.map(inning => (
                     <td key={inning}>{sheet[seat][inning - 1]}</td>
                   ))}
