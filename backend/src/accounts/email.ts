@@ -75,7 +75,6 @@ export const emailRoutes: Route[] = [
     }
     // The link is often opened on another device, while the app still asks for it.
     tx.publish({kind: 'refresh', playerIds: [account.id]});
-    return {};
   }),
 
   slowWrite(api.changeEmail, async ({store, caller, body}) => {

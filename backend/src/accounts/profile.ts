@@ -58,7 +58,6 @@ export const profileRoutes: Route[] = [
       await updateAccount(tx, caller.id, {passwordHash});
       await withdrawResetLink(tx, caller.id);
       await endSessions(tx, caller.id, ne(sessions.id, caller.sessionId));
-      return {};
     };
   }),
 ];
@@ -70,6 +69,5 @@ export const deletionRoute = (others: Feature[]): Route =>
       // First, since it takes the players' locks in their order.
       await leaveMatches(tx, caller.id, {deleted: true});
       await eraseAccount(tx, await recheck(tx), others);
-      return {};
     };
   });

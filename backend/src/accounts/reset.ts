@@ -57,7 +57,6 @@ export async function replacePassword(
 
 const checkLink = write(api.checkResetLink, async ({tx, body}) => {
   await ownerOfResetLink(tx.db, body.token, tx.now);
-  return {};
 });
 
 const finishReset = slowWrite(
@@ -79,7 +78,6 @@ const finishReset = slowWrite(
       // Of two uses at once, the second finds the link gone.
       await ownerOfResetLink(tx.db, body.token, tx.now);
       await replacePassword(tx, account, passwordHash);
-      return {};
     };
   },
 );

@@ -84,7 +84,6 @@ export const signInRoutes: Route[] = [
   signIn,
   write(api.signOut, async ({tx, caller}) => {
     await endSessions(tx, caller.id, eq(sessions.id, caller.sessionId));
-    return {};
   }),
-  write(api.registerPushToken, async () => ({})),
+  write(api.registerPushToken, async () => {}),
 ];

@@ -63,7 +63,6 @@ export const blockRoutes = [
         or(followOf(blockerId, blockedId), followOf(blockedId, blockerId)),
       );
     tx.publish({kind: 'refresh', playerIds: [blockerId, blockedId]});
-    return {};
   }),
 
   write(api.unblock, async ({tx, caller, params}) => {
@@ -76,7 +75,6 @@ export const blockRoutes = [
     if (lifted.length > 0) {
       tx.publish({kind: 'refresh', playerIds: [caller.id, params.id]});
     }
-    return {};
   }),
 
   read(api.myBlocks, async ({db, caller, query}) => {

@@ -40,10 +40,8 @@ async function follow(
 export const followRoutes = [
   write(api.follow, async ({tx, caller, params}) => {
     await follow(tx, caller.id, params.id);
-    return {};
   }),
   write(api.unfollow, async ({tx, caller, params}) => {
     await tx.db.delete(follows).where(followOf(caller.id, params.id));
-    return {};
   }),
 ];

@@ -127,7 +127,6 @@ export const reportRoutes = [
           comment,
         );
       }
-      return {};
     },
   ),
 ];

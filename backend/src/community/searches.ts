@@ -123,6 +123,5 @@ export const searchRoutes = [
       )
       .returning();
     enforce(deleted.length > 0 ? null : 'notFound');
-    return {};
   }),
 ];

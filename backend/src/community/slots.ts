@@ -159,6 +159,5 @@ export const slotRoutes = [
     await lockMembers(tx, caller.id);
     const own = and(eq(slots.id, params.id), eq(slots.playerId, caller.id));
     enforce((await deleteSlots(tx, own)) ? null : 'notFound');
-    return {};
   }),
 ];

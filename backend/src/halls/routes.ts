@@ -101,7 +101,6 @@ export const routes: Route[] = [
       .insert(hallStars)
       .values({hallId: hall.id, playerId: caller.id})
       .onConflictDoNothing();
-    return {};
   }),
 
   write(api.unstarHall, async ({tx: {db}, caller, params}) => {
@@ -111,7 +110,6 @@ export const routes: Route[] = [
       .where(
         and(eq(hallStars.hallId, hall.id), eq(hallStars.playerId, caller.id)),
       );
-    return {};
   }),
 
   write(api.checkIn, async ({tx, caller, params, body}) => {
@@ -145,7 +143,6 @@ export const routes: Route[] = [
           gt(checkIns.at, tx.now - checkInLasts),
         ),
       );
-    return {};
   }),
 
   write(api.suggestCorrection, async ({tx, caller, params, body}) => {

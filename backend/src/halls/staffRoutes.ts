@@ -83,6 +83,5 @@ export const staffRoutes: Route[] = [
   write(api.rejectCorrection, async call => {
     const hallId = await closeCorrection(call.tx, call.params.id, 'rejected');
     await logStaffCall(call, 'correctionRejected', {hallId});
-    return {};
   }),
 ];

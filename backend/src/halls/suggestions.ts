@@ -105,6 +105,5 @@ export const suggestionRoutes: Route[] = [
 
   write(api.rejectHallSuggestion, async call => {
     await answer(call, call.params.id, null);
-    return {};
   }),
 ];

@@ -94,12 +94,10 @@ export const accountRoutes: Route[] = [
     await leaveMatches(tx, params.id);
     await setSuspended(order, true);
     await closeReportsOn(tx, params.id);
-    return {};
   }),
 
   write(api.restorePlayer, async order => {
     await setSuspended(order, false);
-    return {};
   }),
 
   write(api.issueResetLink, async order => {

@@ -100,7 +100,6 @@ export const caseRoutes: Route[] = [
       decide(update, caller.id, body),
     );
     await logStaffCall(call, body.outcome, {matchId: params.id});
-    return {};
   }),
 
   write(api.removeComment, async call => {
@@ -113,6 +112,5 @@ export const caseRoutes: Route[] = [
       playerId: body.raterId,
       matchId: params.id,
     });
-    return {};
   }),
 ];

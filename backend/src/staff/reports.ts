@@ -120,6 +120,5 @@ export const reportRoutes: Route[] = [
           ? withoutPerson(body.reason, {...report.evidence, email: null})
           : body.reason,
     });
-    return {};
   }),
 ];

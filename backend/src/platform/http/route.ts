@@ -33,7 +33,11 @@ export interface WriteInput<E extends Endpoint> {
   address: string;
 }
 
-type Commit<E extends Endpoint> = (tx: Transaction) => Promise<AnswerOf<E>>;
+/** Where the contract's answer is empty, a handler gives none. */
+type WriteAnswer<E extends Endpoint> =
+  AnswerOf<E> extends Record<string, never> ? void : AnswerOf<E>;
+
+type Commit<E extends Endpoint> = (tx: Transaction) => Promise<WriteAnswer<E>>;
 
 /** An answer that is JSON already, where encoding it for each request would be most of the work. */
 export class Encoded<Answer> {
@@ -73,7 +77,7 @@ export function write<E extends Endpoint>(
   endpoint: E,
   answer: (
     input: WriteInput<E> & {tx: Transaction},
-  ) => Promise<NoInfer<AnswerOf<E>>>,
+  ) => Promise<NoInfer<WriteAnswer<E>>>,
 ): Route {
   const route: WriteRoute<E> = {
     kind: 'write',

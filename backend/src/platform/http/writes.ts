@@ -97,7 +97,7 @@ export async function runWrite(
     if (standing === 'suspended' && !openToSuspended.includes(endpoint)) {
       throw new Refused('suspended');
     }
-    const answer = JSON.stringify(await commit(tx));
+    const answer = JSON.stringify((await commit(tx)) ?? {});
     slot?.keep(tx, answer);
     const name = ownChoices.find(choice => api[choice] === endpoint);
     if (name && caller) {
