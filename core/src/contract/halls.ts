@@ -106,7 +106,6 @@ export const hall = hallFacts
 export type Hall = z.output<typeof hall>;
 
 const hallDetail = hall.extend({checkedInAt: instant.nullable()});
-export type HallDetail = z.output<typeof hallDetail>;
 
 /** What a player knows of a hall that is not listed. */
 export const missingHall = z.object({

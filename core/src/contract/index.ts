@@ -57,4 +57,3 @@ export const api = /* @__PURE__ */ Object.assign(
   staffHallApi,
 );
 export type Api = typeof api;
-export type AppApi = typeof appApi;
