@@ -4,16 +4,18 @@ import {Field} from 'components/Field';
 import {MatchHeading} from 'components/MatchHeading';
 import {Screen} from 'components/Screen';
 import {SubmitBar} from 'components/SubmitBar';
-import type {ApiForm} from 'forms/useApiForm';
+import {useApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import type {FormProps} from '.';
+import {useSent} from './useSent';
+
+const textFields = {appealResult: 'reason', contestNoShow: 'contestText'};
 
 interface Props extends FormProps {
   title: string;
-  form: Pick<ApiForm<object>, 'busy' | 'error' | 'submit'>;
-  text: ReturnType<ApiForm<object>['field']>;
+  write: keyof typeof textFields;
   /** What the player answers. */
   children: ReactNode;
 }
@@ -23,12 +25,17 @@ export function StatementScreen({
   match,
   closed,
   title,
-  form,
-  text,
+  write,
   children,
 }: Props): ReactNode {
   const t = useT();
   const {lines} = useMySide(match);
+  const text = textFields[write];
+  const form = useApiForm(write, {
+    defaultValues: {id: match.id, [text]: ''},
+    guard: true,
+    onDone: useSent(t('results.noShow.sent')),
+  });
   return (
     <Screen
       title={title}
@@ -48,7 +55,7 @@ export function StatementScreen({
         hint={t('results.noShow.statementHint')}
         max={maxLength.statement}
         multiline
-        {...text}
+        {...form.field(text)}
       />
     </Screen>
   );

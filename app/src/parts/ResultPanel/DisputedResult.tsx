@@ -1,38 +1,13 @@
 import type {MatchDetail, Result} from '@steka/core';
 import {Banner} from 'components/Banner';
-import {Button, ButtonRow} from 'components/Button';
+import {Button} from 'components/Button';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
-import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
+import {Amend} from './Amend';
 import {useAgreement} from './useAgreement';
 import {useMySide} from './useMySide';
-
-function Amend({id}: {id: string}): ReactNode {
-  const t = useT();
-  const navigation = useAppNavigation();
-  return (
-    <ButtonRow>
-      <Button
-        label={t('results.dispute.change')}
-        onPress={() => navigation.navigate('DisputeResult', {id})}
-      />
-      <WriteButton
-        write="withdrawDispute"
-        input={{id}}
-        variant="danger"
-        label={t('results.pending.withdraw')}
-        question={{
-          title: t('results.dispute.withdrawTitle'),
-          text: t('results.dispute.withdrawText'),
-          confirmLabel: t('results.pending.withdraw'),
-        }}
-      />
-    </ButtonRow>
-  );
-}
 
 export function DisputedResult({
   match,
@@ -75,7 +50,9 @@ export function DisputedResult({
         </>
       )}
       <Banner tone="error" text={accept.error} />
-      {match.actions.includes('amendDispute') && <Amend id={match.id} />}
+      {match.actions.includes('amendDispute') && (
+        <Amend id={match.id} what="dispute" />
+      )}
       {counter && match.actions.includes('acceptCounter') && (
         <>
           <Button

@@ -1,45 +1,15 @@
 import type {MatchDetail, Result} from '@steka/core';
-import {Button, ButtonRow} from 'components/Button';
 import {ScoreTiles} from 'components/ScoreTiles';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
-import {WriteButton} from 'parts/WriteButton';
 import type {ReactNode} from 'react';
+import {Amend} from './Amend';
 import {Deadline} from './Deadline';
 import {useMySide} from './useMySide';
 
 interface Props {
   match: MatchDetail;
   result: Result;
-}
-
-function Amend({match: {id, source}}: Pick<Props, 'match'>): ReactNode {
-  const t = useT();
-  const navigation = useAppNavigation();
-  return (
-    <ButtonRow>
-      <Button
-        label={t('results.pending.correct')}
-        onPress={() => navigation.navigate('ReportResult', {id})}
-      />
-      <WriteButton
-        write="withdrawResult"
-        input={{id}}
-        variant="danger"
-        label={t('results.pending.withdraw')}
-        question={{
-          title: t('results.pending.withdrawTitle'),
-          text: t(
-            source === 'logged'
-              ? 'results.pending.withdrawLogText'
-              : 'results.pending.withdrawText',
-          ),
-          confirmLabel: t('results.pending.withdraw'),
-        }}
-      />
-    </ButtonRow>
-  );
 }
 
 /** A correction is named as one, since it can replace the score on an open screen. */
@@ -60,7 +30,8 @@ export function PendingResult({match, result}: Props): ReactNode {
   const t = useT();
   const {myId, name, when} = useMySide(match);
   const mine = result.reporterId === myId;
-  const clock = match.source === 'logged' ? 'lapsesAt' : 'confirmsAt';
+  const logged = match.source === 'logged';
+  const clock = logged ? 'lapsesAt' : 'confirmsAt';
   return (
     <>
       <Text variant="label">
@@ -76,7 +47,9 @@ export function PendingResult({match, result}: Props): ReactNode {
             : t('results.pending.stopped')
         }
       />
-      {match.actions.includes('withdrawResult') && <Amend match={match} />}
+      {match.actions.includes('withdrawResult') && (
+        <Amend id={match.id} what="pending" logged={logged} />
+      )}
     </>
   );
 }
