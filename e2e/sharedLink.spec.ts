@@ -17,6 +17,13 @@ async function holdBack(page: Page, files: string): Promise<() => void> {
   return resolve;
 }
 
+async function openForm(page: Page, matchId: string): Promise<void> {
+  const letAppCome = await holdBack(page, appScript);
+  await page.goto(`/match/${matchId}`);
+  await link(page, 'Ask to join').tap();
+  letAppCome();
+}
+
 test('a shared link shows its match with at most 450 KB of script, and loads the feed only on going back', async ({
   server,
   open,
@@ -138,6 +145,7 @@ test('the app does not take the form from under a newcomer’s fingers, and then
 
   await expect(page.locator(`#${writtenPage.id}`)).toHaveCount(0);
   await expect(text(page, 'Use at least 8 characters')).toBeVisible();
+  await expect(text(page, 'Check above: Password, Category')).toBeInViewport();
   await expect(field(page, 'Email')).toHaveValue('nora@example.com');
   await expect(button(page, /^Home city.*Athens/)).toBeVisible();
   await field(page, 'Password').fill('a made-up password');
@@ -157,7 +165,7 @@ test('a guest who leaves the page’s form finds what they typed in the app’s,
   const host = await server.player();
   const {id, hallId} = await post(host);
   const page = await open(null, '/favicon.svg', {firstRun: true});
-  await page.goto(`/match/${id}#${writtenPage.signUp}`);
+  await openForm(page, id);
   await field(page, 'Display name').fill('Nora New');
   await link(page, 'Back').tap();
   await button(page, 'Ελληνικά').tap();
@@ -167,7 +175,8 @@ test('a guest who leaves the page’s form finds what they typed in the app’s,
 
   const player = await server.player();
   const other = await open(null, '/favicon.svg', {firstRun: true});
-  await other.goto(`/match/${id}#${writtenPage.signUp}`);
+  await openForm(other, id);
+  await field(other, 'Password').fill(player.password);
   await host.call('editMatch', {
     id,
     ...(await gamesOn(server).terms({hallId})),
@@ -182,6 +191,57 @@ test('a guest who leaves the page’s form finds what they typed in the app’s,
   ).toBeVisible();
   await button(other, 'Ask to join').tap();
   await expect(text(other, 'Request sent')).toBeVisible();
+
+  // The password that was typed on the page does not wait for the next person.
+  await other.evaluate(() => {
+    history.pushState(null, '', '/sign-up');
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await expect(field(other, 'Display name')).toBeVisible();
+  await expect(field(other, 'Password')).toHaveValue('');
+});
+
+test('a page whose scripts do not come sends no password, says so, and keeps the rest for another try', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const {id} = await post(host);
+  const page = await open(null, '/favicon.svg', {firstRun: true});
+  const letScriptsCome = await holdBack(page, '**/assets/*');
+  const letAppCome = await holdBack(page, appScript);
+  await page.goto(`/match/${id}`, {waitUntil: 'commit'});
+  await link(page, 'Ask to join').tap();
+  const formUrl = page.url();
+  await field(page, 'Email').fill(host.email);
+  await radio(page, 'C').tap();
+  await field(page, 'Display name').fill('Nora New');
+  await field(page, 'Password').fill('a made-up password');
+  await page.keyboard.press('Enter');
+  letScriptsCome();
+  await expect(button(page, 'Create account')).toBeEnabled();
+  expect(page.url()).toBe(formUrl);
+  expect((await page.requests()).filter(one => one.postData())).toEqual([]);
+
+  await expect(link(page, 'slow to load')).toBeHidden();
+  await page.evaluate(() => document.getAnimations().map(one => one.finish()));
+  await link(page, 'slow to load').tap();
+  await link(page, 'Ask to join').tap();
+  await expect(field(page, 'Display name')).toHaveValue('Nora New');
+  await expect(field(page, 'Password')).toHaveValue('');
+
+  // Its address, passed on, shows the game and not a form that leads into it unseen.
+  const friend = await open(null, formUrl, {firstRun: true});
+  await expect(button(friend, 'Ask to join')).toBeVisible();
+
+  await field(page, 'Password').fill('a made-up password');
+  await button(page, 'Create account').dblclick();
+  letAppCome();
+  await expect(
+    text(page, refusalMessage({code: 'emailTaken'}, 'en')),
+  ).toBeInViewport();
+  await expect(radio(page, 'C')).toBeChecked();
 });
 
 test('a player’s tap is sent before the app has come, a refusal is told, and the page leaves where it is not for them', async ({
@@ -211,6 +271,14 @@ test('a player’s tap is sent before the app has come, a refusal is told, and t
   letAppCome = await follow(id);
   await expect(page.locator(`#${writtenPage.id}`)).toHaveCount(0);
   letAppCome();
+
+  // The line fails under the tap, and the app sends it again.
+  const lost = await post(await server.player());
+  letAppCome = await follow(lost.id);
+  await page.route('**/requests', route => route.abort(), {times: 1});
+  await link(page, 'Ask to join').tap();
+  letAppCome();
+  await expect(button(page, 'Withdraw request')).toBeVisible();
 
   const wanted = await post(await server.player(), {mode: 'open'});
   letAppCome = await follow(wanted.id);

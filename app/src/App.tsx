@@ -8,13 +8,7 @@ import {localeOf, useSettings} from 'data/settings';
 import {store, storeReady} from 'data/store';
 import {useAccountSync} from 'data/useAccountSync';
 import {i18n} from 'i18n';
-import {
-  startTransition,
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactNode,
-} from 'react';
+import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -73,8 +67,7 @@ export function App(props: Props): ReactNode {
     storeReady.then(() => {
       // What is drawn first is not yet listening for a change of language.
       i18n.changeLanguage(localeOf(store.getState()));
-      // As a transition, the first drawing does not keep a link's page from answering.
-      startTransition(() => setReady(true));
+      setReady(true);
     });
   }, []);
   return (

@@ -1,6 +1,20 @@
-import {writtenPage} from '@steka/core';
+import {attempt} from 'services/attempt';
 import {leaveEarlySignUp, type EarlyTap} from 'services/earlyTap';
 import type {LinkPage} from './linkPage';
+
+/** A reload or a change of language keeps what was typed, but for the password. */
+function keepAcrossLoads(form: HTMLFormElement): void {
+  for (const name of ['email', 'displayName', 'category']) {
+    const key = `steka.typed:${name}`;
+    form[name].value ||= sessionStorage.getItem(key) ?? '';
+    sessionStorage.removeItem(key);
+    window.addEventListener('pagehide', () => {
+      if (form.isConnected) {
+        sessionStorage.setItem(key, form[name].value);
+      }
+    });
+  }
+}
 
 /** The page's sign-up form is never swapped under someone's fingers: it stays until they send it or leave it. */
 export async function serveGuest({
@@ -16,7 +30,12 @@ export async function serveGuest({
   }
   let submitted = false;
   let moved = (): void => {};
-  window.addEventListener('hashchange', () => moved());
+  attempt(() => keepAcrossLoads(form));
+  window.addEventListener('hashchange', () => {
+    button.ariaBusy = 'false';
+    submitted = false;
+    moved();
+  });
   form.addEventListener('submit', event => {
     event.preventDefault();
     button.ariaBusy = 'true';
@@ -26,9 +45,7 @@ export async function serveGuest({
   button.disabled = false;
 
   await drawn;
-  const isAt = (id: string): boolean =>
-    page.querySelector(':target')?.id === id;
-  while (isAt(writtenPage.signUp) && !submitted) {
+  while (form.matches(':target') && !submitted) {
     await new Promise<void>(resolve => (moved = resolve));
   }
 
@@ -36,8 +53,8 @@ export async function serveGuest({
   if (submitted || values.email || values.password || values.displayName) {
     leaveEarlySignUp({...values, hearOfGames: 'hearOfGames' in values});
   }
-  const step = (['signUp', 'signIn'] as const).find(one =>
-    isAt(writtenPage[one]),
-  );
-  return step && {step, seen: join?.seen};
+  if (submitted || form.querySelector('a:target')) {
+    return {step: submitted ? 'signUp' : 'signIn', seen: join?.seen};
+  }
+  return undefined;
 }

@@ -1,5 +1,5 @@
 // It calls the server by itself, because starting the client is most of the wait.
-import type {MatchDetail, Refusal, WrittenJoin} from '@steka/core';
+import type {MatchDetail, WrittenJoin} from '@steka/core';
 import {attempt, orElse} from 'services/attempt';
 import type {EarlyTap} from 'services/earlyTap';
 import type {LinkPage} from './linkPage';
@@ -38,16 +38,15 @@ async function send(
   button: HTMLElement,
   token: string,
   join: WrittenJoin,
-): Promise<Refusal | undefined> {
+): Promise<boolean> {
   button.ariaBusy = 'true';
   const response = await call(token, join.writeUrl, {seen: join.seen});
-  if (!response.ok) {
-    return response.json();
+  if (response.ok) {
+    button.textContent = join.done;
+    button.ariaBusy = 'false';
+    button.ariaDisabled = 'true';
   }
-  button.textContent = join.done;
-  button.ariaBusy = 'false';
-  button.ariaDisabled = 'true';
-  return undefined;
+  return response.ok;
 }
 
 /**
@@ -63,11 +62,11 @@ export async function servePlayer(
   }
   page.querySelector('form')?.remove();
 
-  // Only a real tap counts, or an address with the button's fragment could put a player in a seat.
-  let sent: Promise<Refusal | undefined> | undefined;
+  // Only a real tap counts: a restored tab may still have the button's fragment in its address.
+  let sent: Promise<boolean> | undefined;
   button.addEventListener('click', event => {
     event.preventDefault();
-    sent ??= orElse({code: 'timedOut'}, () => send(button, token, join));
+    sent ??= orElse(false, () => send(button, token, join));
     goFirst(sent);
   });
   const checked = attempt(async () => {
@@ -80,5 +79,5 @@ export async function servePlayer(
   goFirst(checked);
 
   await drawn;
-  return sent && {step: 'sent', refusal: await sent};
+  return sent && {step: (await sent) ? 'sent' : 'tryAgain', seen: join.seen};
 }

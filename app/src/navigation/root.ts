@@ -2,6 +2,7 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
+import {takeEarlySignUp} from 'services/earlyTap';
 import type {StackParams} from './routes';
 
 export const root = createNavigationContainerRef<StackParams>();
@@ -43,6 +44,8 @@ export const cityOfVisit = (): string | undefined => resume?.cityId;
 
 export function leaveSignIn(): void {
   newcomer = false;
+  // A password typed on a link's page must not wait in sign-up for whoever holds the device next.
+  takeEarlySignUp();
   const routes = root.getRootState()?.routes ?? [];
   const beneath = routes.findLastIndex(
     ({name}) => !signInRoutes.includes(name),

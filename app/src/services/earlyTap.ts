@@ -1,13 +1,12 @@
 // What someone did on a link's page before the app could answer it. Only a browser has such a page.
 import type {Input} from '@steka/client';
-import type {Refusal, SeenPost} from '@steka/core';
+import type {SeenPost} from '@steka/core';
 
 export interface EarlyTap {
-  /** A guest has gone on to sign up or to sign in. A player's request or claim has been sent already. */
-  step: 'signUp' | 'signIn' | 'sent';
+  /** A guest has gone on to sign up or to sign in. A player's request or claim has arrived, or is not known to have. */
+  step: 'signUp' | 'signIn' | 'sent' | 'tryAgain';
   /** The match as that page showed it. */
   seen?: SeenPost;
-  refusal?: Refusal;
 }
 
 type EarlySignUp = Partial<Input<'signUp'>>;

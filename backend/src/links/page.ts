@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   aboutSteka,
   languageNames,
@@ -56,7 +57,9 @@ function gamesOf({games, locale}: Preview): Html | undefined {
 
 export function bodyOf(preview: Preview): Html {
   const {locale, title, facts, note, player, credit, step} = preview;
-  const {id, signUp, language} = writtenPage;
+  const {id, language} = writtenPage;
+  // Only the button knows this fragment, so no address can open the form in place of the game that it leads into.
+  const formId = randomUUID();
   const switches = locales
     .filter(other => other !== locale)
     .map(
@@ -68,7 +71,7 @@ export function bodyOf(preview: Preview): Html {
   const button = step
     ? html`<a
         class="hero"
-        href="#${signUp}"
+        href="#${formId}"
         aria-live="polite"
         ${step.join && html`data-join="${JSON.stringify(step.join)}"`}
         >${step.label}</a
@@ -98,6 +101,7 @@ export function bodyOf(preview: Preview): Html {
       </main>
       <footer>${button}</footer>
     </article>
-    ${step && signUpForm(locale, step.cityId)}
+    ${step && signUpForm(formId, locale, step.cityId)}
+    <a class="late" href="">${words[locale].late}</a>
   </div>`;
 }

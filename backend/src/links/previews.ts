@@ -8,7 +8,9 @@ import {
   joining,
   matchTitle,
   playerName,
+  rangeName,
   scoreLine,
+  tablePayerNames,
   toHttpRequest,
   type Game,
   type HallSummary,
@@ -83,6 +85,14 @@ function introduce(player: PlayerSummary, locale: Locale): Preview['player'] {
     : {name: player.displayName, record: record.join(' · ')};
 }
 
+/** The page's button commits its reader to these, so they stand above it. */
+function termsOf(match: Match, locale: Locale): string[] {
+  return [
+    match.mode === 'open' && words[locale].forCategories(rangeName(match)),
+    match.tablePayer && tablePayerNames[locale][match.tablePayer],
+  ].filter(term => typeof term === 'string');
+}
+
 function joinStep(match: Match, locale: Locale): Preview['step'] {
   const action = match.mode === 'pick' ? 'request' : 'claim';
   const endpoint = {request: api.askToJoin, claim: api.claimMatch}[action];
@@ -119,7 +129,9 @@ export async function previewMatch(input: PageInput): Promise<Preview> {
   return {
     ...common,
     title: game,
-    facts: [...facts, open ? say.looking(host) : say.states[match.state]],
+    facts: open
+      ? [...facts, say.looking(host), ...termsOf(match, locale)]
+      : [...facts, say.states[match.state]],
     note: match.note,
     player: introduce(match.host, locale),
     step: open ? joinStep(match, locale) : undefined,

@@ -3,7 +3,6 @@ import {
   categories,
   cityName,
   signUpWords,
-  writtenPage,
   type Locale,
 } from '@steka/core';
 import {cityList} from '../halls/cityList.ts';
@@ -27,7 +26,7 @@ function cityOptions(locale: Locale, chosenId = ''): Html[] {
  * The app's sign-up form, to be filled in while the app is on its way. It checks and sends nothing:
  * the app takes its values, and does both. The page's first script enables the button.
  */
-export function signUpForm(locale: Locale, cityId?: string): Html {
+export function signUpForm(id: string, locale: Locale, cityId?: string): Html {
   const say = {...words[locale], ...signUpWords[locale]};
   const field = (name: 'email' | 'password' | 'displayName', kind: Html) =>
     html`<div class="field">
@@ -54,16 +53,13 @@ export function signUpForm(locale: Locale, cityId?: string): Html {
         >${say[page]}</a
       >`,
   );
-  return html`<form id="${writtenPage.signUp}" method="post" novalidate>
+  return html`<form id="${id}" method="post" novalidate>
     <header>
       <a class="back" href="#" aria-label="${say.back}">‹</a>
       <h1>${say.createAccount}</h1>
     </header>
     <main>
-      <a
-        class="outline"
-        id="${writtenPage.signIn}"
-        href="#${writtenPage.signIn}"
+      <a class="outline" id="${id}-sign-in" href="#${id}-sign-in"
         >${say.haveAccount}</a
       >
       <h2>${say.signInDetails}</h2>

@@ -25,13 +25,20 @@ ${page} .card.switch{grid-template-columns:1fr auto;align-items:center;gap:12px}
 ${page} .switch input{width:28px;height:28px;accent-color:#c91d24}
 ${page} .link{display:flex;align-items:center;min-height:44px;color:var(--red);font-weight:700}`;
 
+/** It needs no script to appear, since it speaks of one that has not come. */
+const late = `
+${page} .late{height:0;overflow:hidden;visibility:hidden;color:var(--red);font-size:min(.875rem,21px);font-weight:700;text-align:center}
+${page}:has(~#root:empty) .late{animation:late 0s 15s forwards}
+@keyframes late{to{height:auto;padding:12px 0 4px;visibility:visible}}`;
+
 /** In the device's own typeface: Steka's would take the line from the app's script. */
 export const style = `${palette(page)}
-${page}{position:fixed;inset:0;z-index:1;padding:12px max(12px,50% - 228px);
+${page}{position:fixed;inset:0;z-index:1;display:flex;flex-direction:column;padding:12px max(12px,50% - 228px);
 background:var(--screen);color:var(--text);font:500 1rem/1.4 ui-rounded,system-ui,sans-serif;overflow-wrap:anywhere}
 ${page} *{margin:0;box-sizing:border-box}
-${page}>*{display:flex;flex-direction:column;gap:12px;height:100%}
-${page}:has(:target)>article,${page}>form:not(:target,:has(:target)){display:none}
+${page}~#root{visibility:hidden}
+${page}>:where(article,form){flex:1;display:flex;flex-direction:column;gap:12px;min-height:0}
+${page}:has(form:target,a:target)>article,${page}>form:not(:target,:has(a:target)){display:none}
 ${page} header{display:grid;place-items:center;min-height:52px;border:1px solid var(--edge);border-radius:24px;box-shadow:0 3px 14px var(--glow);background:var(--card);font-size:18px;font-weight:900}
 ${page} main{flex:1;display:grid;grid-auto-rows:max-content;gap:12px;overflow-y:auto}
 ${page} h1{font-size:1.375rem;font-weight:900}
@@ -47,8 +54,9 @@ ${page} footer{padding-bottom:env(safe-area-inset-bottom)}
 ${page} .hero,${page} .outline{display:flex;align-items:center;justify-content:center;gap:12px;width:100%;padding:8px;font:inherit;text-align:center;text-decoration:none}
 ${page} .hero{min-height:56px;border:1px solid #ff4229;border-radius:24px;
 background:linear-gradient(90deg,#650606,#bb140d,#770707);color:#f1d48d;font-size:min(1.125rem,27px);font-weight:900}
-${page} .hero[aria-disabled]{border-color:var(--line);background:var(--card);color:inherit}
+${page} .hero:is([aria-disabled],:disabled){border-color:var(--line);background:var(--card);color:inherit}
 ${form}
+${late}
 ${page} :is(a,button,.chip):active{opacity:.7}
 ${page} :is(a:target,[aria-busy=true])::after{content:"";flex:none;width:18px;height:18px;border:2px solid;border-top-color:transparent;border-radius:50%;animation:turn 1s linear infinite}
 @keyframes turn{to{rotate:1turn}}`;

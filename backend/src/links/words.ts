@@ -4,6 +4,7 @@ const en = {
   ogLocale: 'en_GB',
   now: 'Now',
   looking: (name: string) => `${name} is looking for an opponent`,
+  forCategories: (range: string) => `For category ${range}`,
   category: (name: string) => `Category ${name}`,
   reliable: (percent: number, matches: number) =>
     `Reliable ${percent}% of ${matches}`,
@@ -20,6 +21,7 @@ const en = {
   request: 'Ask to join',
   claim: 'Claim the seat',
   done: {request: 'Request sent', claim: 'The seat is yours'},
+  late: 'Steka is slow to load. Check your connection, and tap here to try again.',
   back: 'Back',
   rules: 'Community rules',
   privacy: 'Privacy notice',
@@ -38,6 +40,7 @@ const el: typeof en = {
   ogLocale: 'el_GR',
   now: 'Τώρα',
   looking: name => `${name} ψάχνει αντίπαλο`,
+  forCategories: range => `Για κατηγορία ${range}`,
   category: name => `Κατηγορία ${name}`,
   reliable: (percent, matches) =>
     `Αξιοπιστία ${percent}% · ${matches} ${matches === 1 ? 'αγώνας' : 'αγώνες'}`,
@@ -53,6 +56,7 @@ const el: typeof en = {
   request: 'Στείλε αίτημα',
   claim: 'Πάρε τη θέση',
   done: {request: 'Το αίτημα στάλθηκε', claim: 'Η θέση είναι δική σου'},
+  late: 'Το Steka αργεί να φορτώσει. Έλεγξε τη σύνδεσή σου και πάτα εδώ για να δοκιμάσεις ξανά.',
   back: 'Πίσω',
   rules: 'Κανόνες κοινότητας',
   privacy: 'Πολιτική απορρήτου',

@@ -63,6 +63,17 @@ test('a match’s link carries the game, in its preview and in the page, in the 
   }
 });
 
+test('an open challenge’s link says whom it is for and who pays', async () => {
+  const {id} = await games.post(await server.player({category: 'B'}), {
+    mode: 'open',
+    catMin: 'B',
+    catMax: 'C',
+    tablePayer: 'loser',
+  });
+  const {body} = await visit(`/match/${id}`);
+  expect(body).toMatch(/For category B–C.+Loser pays.+Claim the seat/s);
+});
+
 test('what users wrote stays text', async () => {
   const nasty = `"><b id='x'>$'$&`;
   const host = await server.player({displayName: nasty});

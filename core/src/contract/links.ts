@@ -66,10 +66,6 @@ export function readLink(
 export const writtenPage = {
   /** Of the element that the app removes. */
   id: 'written-page',
-  /** Of its sign-up form, which shows with no script once the button has put this fragment in the address. */
-  signUp: 'go',
-  /** Of the form's link for someone who has an account. */
-  signIn: 'sign-in',
   /** The query parameter that its language switch sets. */
   language: 'lang',
 } as const;

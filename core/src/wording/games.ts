@@ -75,3 +75,12 @@ export function rangeName({catMin, catMax}: CategoryRange): string {
 export function decimal(text: string, locale: Locale): string {
   return locale === 'el' ? text.replace('.', ',') : text;
 }
+
+export const tablePayerNames = {
+  en: {split: 'Split the table', loser: 'Loser pays', host: 'Host pays'},
+  el: {
+    split: 'Τραπέζι μισά μισά',
+    loser: 'Πληρώνει ο χαμένος',
+    host: 'Κερνάει ο διοργανωτής',
+  },
+};

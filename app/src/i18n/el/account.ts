@@ -12,6 +12,7 @@ export const account: Translation<typeof english> = {
     Profile: 'Προφίλ',
   },
   waiting: '{{label}}, {{count}} σε αναμονή',
+  checkFields: 'Έλεγξε παραπάνω: {{faulty}}',
   leave: {
     title: 'Να σβηστούν όσα έγραψες;',
     text: 'Δεν έχουν σταλεί.',

@@ -1,3 +1,4 @@
+import {tablePayerNames} from '@steka/core';
 import type {finding as english} from '../en/finding';
 import type {Translation} from '../translation';
 
@@ -21,11 +22,7 @@ export const finding: Translation<typeof english> = {
   table: {
     whoPays: 'Ποιος πληρώνει το τραπέζι',
     choices: {split: 'Μισά μισά', loser: 'Ο χαμένος', host: 'Κερνάω εγώ'},
-    pays: {
-      split: 'Τραπέζι μισά μισά',
-      loser: 'Πληρώνει ο χαμένος',
-      host: 'Κερνάει ο διοργανωτής',
-    },
+    pays: tablePayerNames.el,
     price: 'Τραπέζι: {{price}}',
     beginners: 'Και για αρχάριους',
   },

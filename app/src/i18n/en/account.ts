@@ -10,6 +10,7 @@ export const account = {
     Profile: 'Profile',
   },
   waiting: '{{label}}, {{count}} waiting',
+  checkFields: 'Check above: {{faulty}}',
   leave: {
     title: 'Discard what you wrote?',
     text: 'It has not been sent.',

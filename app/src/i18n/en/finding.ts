@@ -1,3 +1,5 @@
+import {tablePayerNames} from '@steka/core';
+
 export const finding = {
   chips: {
     cityId: 'City',
@@ -16,7 +18,7 @@ export const finding = {
   table: {
     whoPays: 'Who pays for the table',
     choices: {split: 'We split it', loser: 'The loser', host: 'I do'},
-    pays: {split: 'Split the table', loser: 'Loser pays', host: 'Host pays'},
+    pays: tablePayerNames.en,
     price: 'Table: {{price}}',
     beginners: 'Beginners welcome',
   },

@@ -14,14 +14,30 @@ import {ProfileFields} from 'parts/ProfileFields';
 import type {ReactNode} from 'react';
 import {useSignUp} from './useSignUp';
 
+const fields = [
+  'email',
+  'password',
+  'displayName',
+  'cityId',
+  'category',
+] as const;
+
 export function SignUpScene(): ReactNode {
   const t = useT();
   const {navigate} = useAppNavigation();
   const form = useSignUp();
+  // The form is longer than the screen, so a field's own error may be out of sight.
+  const faulty = fields
+    .filter(form.errorAt)
+    .map(field => t(`account.${field === 'cityId' ? 'homeCity' : field}`))
+    .join(', ');
+  const error = faulty ? t('account.checkFields', {faulty}) : form.error;
   return (
     <Screen
       title={t('account.createAccount')}
-      footer={<SubmitBar {...form} label={t('account.createAccount')} />}>
+      footer={
+        <SubmitBar {...form} error={error} label={t('account.createAccount')} />
+      }>
       <Button
         online={false}
         label={t('account.haveAccount')}
