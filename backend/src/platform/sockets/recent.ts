@@ -48,7 +48,7 @@ export class LastNews {
   #ofEveryone = performance.now();
 
   /** Null is everyone. */
-  note(playerIds: string[] | null): void {
+  markTold(playerIds: string[] | null): void {
     const now = performance.now();
     playerIds?.forEach(id => this.#ofPlayer.set(id, now));
     this.#ofEveryone = playerIds ? this.#ofEveryone : now;

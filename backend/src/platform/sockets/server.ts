@@ -59,13 +59,13 @@ export class SocketServer implements Hub {
   }
 
   toPlayer(playerId: string, event: ServerEvent): void {
-    this.#lastNews.note([playerId]);
+    this.#lastNews.markTold([playerId]);
     this.#byPlayer.get(playerId)?.forEach(connection => connection.tell(event));
   }
 
   announce(topics: string[], playerIds: string[], tell: Tell): Promise<void> {
     this.#recent.keep(topics, tell);
-    this.#lastNews.note(playerIds);
+    this.#lastNews.markTold(playerIds);
     const watchers = new Set([
       ...playerIds.flatMap(id => this.#byPlayer.of(id)),
       ...topics.flatMap(topic => this.#byTopic.of(topic)),
@@ -195,7 +195,7 @@ export class SocketServer implements Hub {
     if (signal.kind === 'refresh' || signal.kind === 'profile') {
       // It was read before this change, which may be a block or a new name.
       this.#recent = new RecentNews();
-      this.#lastNews.note(null);
+      this.#lastNews.markTold(null);
     }
     if (signal.kind === 'refresh') {
       const readers =
@@ -204,7 +204,7 @@ export class SocketServer implements Hub {
     } else if (signal.kind === 'written') {
       this.toPlayer(signal.playerId, {type: 'written', name: signal.name});
     } else if (signal.kind === 'notices') {
-      this.#lastNews.note(signal.playerIds);
+      this.#lastNews.markTold(signal.playerIds);
     } else if (signal.kind === 'account') {
       for (const connection of this.#byPlayer.of(signal.playerId)) {
         this.#guarded(connection, () => this.#closeIfSignedOut(connection));
@@ -214,7 +214,7 @@ export class SocketServer implements Hub {
 
   /** Signals were missed: any session may have ended, and any screen may be stale. */
   #catchUp(): void {
-    this.#lastNews.note(null);
+    this.#lastNews.markTold(null);
     for (const connection of this.#all) {
       this.#guarded(connection, async () => {
         await this.#closeIfSignedOut(connection);
