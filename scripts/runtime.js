@@ -98,8 +98,14 @@ export async function requireCurrentNode() {
 /** Left alone, V8 lets the heap grow with the machine's memory, to several times what the server needs. */
 const smallHeap = ['--max-semi-space-size=4', '--heap-growing-percent=30'];
 
-/** Turns this process into the bundled `steka`, with the same arguments. Nothing that it had loaded stays in memory. */
+/**
+ * Turns this process into the bundled `steka`, with the same arguments. Nothing that it had loaded stays in memory.
+ * Under a supervisor such as pm2 it returns instead, as their channel would be cut, and with it a cluster's shared port.
+ */
 export function becomeServer() {
+  if (process.channel) {
+    return;
+  }
   const {execPath, argv, env} = process;
   const steka = join(root, 'scripts/steka.js');
   process.execve?.(

@@ -28,3 +28,5 @@ try {
   }
   process.exitCode = 1;
 }
+// In a cluster, the channel to the supervisor would keep a stopped or failed server alive.
+process.channel?.unref();

@@ -10,6 +10,5 @@ if (process.argv[2] === 'serve') {
   buildPages();
   buildServer();
   becomeServer();
-} else {
-  await import('../../backend/src/cli.ts');
 }
+await import('../../backend/src/cli.ts');

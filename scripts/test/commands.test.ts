@@ -1,4 +1,5 @@
 import {spawn, spawnSync} from 'node:child_process';
+import cluster from 'node:cluster';
 import {once} from 'node:events';
 import fs from 'node:fs';
 import {join} from 'node:path';
@@ -71,6 +72,31 @@ test('`npm start` serves the data folder, and stops once npm is killed', async (
   await once(child.stdout, 'close');
   await expect(fetch(url)).rejects.toThrow('fetch failed');
 });
+
+test.each([['scripts/launch.js', 'steka'], [manifest.bin.steka]])(
+  "as a cluster's worker, %s serves on the shared port, and exits once stopped or unable to start",
+  async (script, ...args) => {
+    cluster.setupPrimary({
+      exec: join(root, script),
+      args: [...args, 'serve'],
+      execArgv: [],
+      silent: true,
+    });
+    const start = (PORT: string) => {
+      const worker = cluster.fork({PORT, DATA_DIR: join(folder, 'data')});
+      onTestFinished(() => void worker.process.kill('SIGKILL'));
+      return worker;
+    };
+    const worker = start('0');
+    let port = 0;
+    worker.on('listening', address => (port = address.port));
+    await until(() => port > 0, 'the shared port', 110_000);
+    expect((await fetch(`http://127.0.0.1:${port}`)).status).toBe(200);
+    worker.process.kill('SIGTERM');
+    expect(await once(worker, 'exit')).toEqual([0, null]);
+    expect(await once(start('no port'), 'exit')).toEqual([1, null]);
+  },
+);
 
 test('the demo is lively, leaves real data alone, and is gone once npm is killed', async () => {
   const [TMPDIR, DATA_DIR] = [join(folder, 'tmp'), join(folder, 'real')];
