@@ -40,11 +40,9 @@ addRoute();
 
 // A new release takes over at once. A tab that then misses an old script reloads itself.
 self.addEventListener('install', () => self.skipWaiting());
-self.addEventListener('activate', event => {
-  event.waitUntil(self.clients.claim());
-  // A page is then asked for while this worker is still waking.
-  event.waitUntil(self.registration.navigationPreload.enable());
-});
+self.addEventListener('activate', event =>
+  event.waitUntil(self.clients.claim()),
+);
 
 async function openTarget(target: {path: string}): Promise<void> {
   const tab = (await self.clients.matchAll({type: 'window'})).find(
