@@ -32,11 +32,7 @@ export function CitySheet(props: ChoiceSheetProps): ReactNode {
   );
 }
 
-export function CityPicker({
-  value,
-  onChange,
-  ...field
-}: PickerProps): ReactNode {
+export function CityPicker(field: PickerProps): ReactNode {
   const t = useT();
   const {cityName} = useCities();
   return (
@@ -44,11 +40,9 @@ export function CityPicker({
       {...field}
       name={t('play.pick.city')}
       icon="map-pin"
-      chosen={cityName(value)}
+      chosen={cityName(field.value)}
       placeholder={t('play.pick.chooseCity')}
-      renderSheet={close => (
-        <CitySheet value={value} onChange={onChange} onClose={close} />
-      )}
+      sheet={CitySheet}
     />
   );
 }

@@ -16,12 +16,9 @@ export function MissingHallButton({onPress}: {onPress: () => void}): ReactNode {
 
 export function HallSheet({
   cityId,
-  onMissing,
   ...props
-}: ChoiceSheetProps & {
-  cityId?: string;
-  onMissing?: (query: string) => void;
-}): ReactNode {
+}: ChoiceSheetProps & {cityId?: string}): ReactNode {
+  const suggestHall = useSuggestHallLink();
   const t = useT();
   const {choices, loading, error, onRetry} = useHallChoices();
   const offered = choices.filter(({hall}) => !cityId || hall.cityId === cityId);
@@ -35,7 +32,15 @@ export function HallSheet({
       clearLabel={t('play.pick.allHalls')}
       renderFooter={query => (
         <>
-          {onMissing && <MissingHallButton onPress={() => onMissing(query)} />}
+          {/* A sheet that can be cleared is a filter, where a new hall is of no use. */}
+          {!props.onClear && (
+            <MissingHallButton
+              onPress={() => {
+                props.onClose();
+                suggestHall(query);
+              }}
+            />
+          )}
           {offered.some(({hall}) => hall.source === 'osm') && <OsmCredit />}
         </>
       )}
@@ -43,14 +48,9 @@ export function HallSheet({
   );
 }
 
-export function HallPicker({
-  value,
-  onChange,
-  ...field
-}: PickerProps): ReactNode {
+export function HallPicker(field: PickerProps): ReactNode {
   const t = useT();
-  const suggestHall = useSuggestHallLink();
-  const chosen = useHallChoices().choices.find(({id}) => id === value);
+  const chosen = useHallChoices().choices.find(({id}) => id === field.value);
   return (
     <PickerField
       {...field}
@@ -59,17 +59,7 @@ export function HallPicker({
       chosen={chosen?.title}
       detail={chosen?.detail}
       placeholder={t('play.pick.chooseHall')}
-      renderSheet={close => (
-        <HallSheet
-          value={value}
-          onChange={onChange}
-          onClose={close}
-          onMissing={name => {
-            close();
-            suggestHall(name);
-          }}
-        />
-      )}
+      sheet={HallSheet}
     />
   );
 }

@@ -9,7 +9,6 @@ import {useT} from 'i18n';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
 import type {FormProps} from '.';
-import {useSent} from './useSent';
 
 const textFields = {appealResult: 'reason', contestNoShow: 'contestText'};
 
@@ -34,7 +33,7 @@ export function StatementScreen({
   const form = useApiForm(write, {
     defaultValues: {id: match.id, [text]: ''},
     guard: true,
-    onDone: useSent(t('results.noShow.sent')),
+    sent: t('results.noShow.sent'),
   });
   return (
     <Screen

@@ -8,10 +8,7 @@ import type {ReactNode} from 'react';
 import {PlayerList} from './PlayerList';
 import {usePlayerSearch} from './usePlayerSearch';
 
-function OpponentSheet({
-  onChange,
-  onClose,
-}: Pick<ChoiceSheetProps, 'onChange' | 'onClose'>): ReactNode {
+function OpponentSheet({onChange, onClose}: ChoiceSheetProps): ReactNode {
   const t = useT();
   const search = usePlayerSearch();
   return (
@@ -32,8 +29,6 @@ function OpponentSheet({
 }
 
 export function OpponentPicker({
-  value,
-  onChange,
   knownName,
   ...field
 }: PickerProps & {
@@ -41,7 +36,8 @@ export function OpponentPicker({
   knownName?: string;
 }): ReactNode {
   const t = useT();
-  const player = useRead('player', {id: value ?? ''}, {skip: !value}).data;
+  const id = field.value ?? '';
+  const player = useRead('player', {id}, {skip: !id}).data;
   return (
     <PickerField
       {...field}
@@ -50,9 +46,7 @@ export function OpponentPicker({
       chosen={player?.displayName ?? knownName}
       detail={player && t('common.category', {category: player.category})}
       placeholder={t('play.pick.chooseOpponent')}
-      renderSheet={close => (
-        <OpponentSheet onChange={onChange} onClose={close} />
-      )}
+      sheet={OpponentSheet}
     />
   );
 }

@@ -4,7 +4,8 @@ import {Stack} from 'components/Layout';
 import {RowWords} from 'components/ListRow';
 import {Tappable} from 'components/Tappable';
 import {Hint, Text} from 'components/Text';
-import {useState, type ReactNode} from 'react';
+import type {ChoiceSheetProps} from 'parts/SearchSheet';
+import {useState, type ComponentType, type ReactNode} from 'react';
 import {makeStyles, useTightSpace} from 'theme';
 
 export interface PickerProps {
@@ -15,15 +16,14 @@ export interface PickerProps {
   label?: string;
 }
 
-interface Props extends Pick<PickerProps, 'error' | 'label'> {
+interface Props extends PickerProps {
   /** What is being picked, for screen readers. */
   name: string;
   icon: IconName;
   chosen: string | undefined;
   detail?: string;
   placeholder: string;
-  /** Draws the sheet of choices. */
-  renderSheet: (close: () => void) => ReactNode;
+  sheet: ComponentType<ChoiceSheetProps>;
 }
 
 /** A field whose value is chosen in a sheet. */
@@ -35,7 +35,9 @@ export function PickerField({
   detail,
   placeholder,
   error,
-  renderSheet,
+  value,
+  onChange,
+  sheet: Choices,
 }: Props): ReactNode {
   const styles = useStyles();
   // With large text the choice needs the whole width.
@@ -59,7 +61,13 @@ export function PickerField({
         {!(tight && chosen) && <Icon name="chevron-down" tone="muted" />}
       </Tappable>
       <FieldError text={error} />
-      {open && renderSheet(() => setOpen(false))}
+      {open && (
+        <Choices
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </Stack>
   );
 }

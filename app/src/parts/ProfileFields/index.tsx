@@ -15,17 +15,12 @@ export interface ProfileValues {
   category: Category | '';
 }
 
-type Props = Pick<ApiForm<ProfileValues>, 'values' | 'field' | 'errorAt'> & {
-  change: (field: 'cityId' | 'category', value: string) => void;
-};
-
 /** What other players see of someone: name, home city and category. */
 export function ProfileFields({
-  values,
-  change,
   field,
+  choice,
   errorAt,
-}: Props): ReactNode {
+}: Pick<ApiForm<ProfileValues>, 'field' | 'choice' | 'errorAt'>): ReactNode {
   const t = useT();
   return (
     <Section title={t('account.profile')}>
@@ -36,19 +31,13 @@ export function ProfileFields({
         autoCapitalize="words"
         {...field('displayName')}
       />
-      <CityPicker
-        label={t('account.homeCity')}
-        value={values.cityId}
-        onChange={cityId => change('cityId', cityId)}
-        error={errorAt('cityId')}
-      />
+      <CityPicker label={t('account.homeCity')} {...choice('cityId')} />
       <Stack gap="xs">
         <Hint aria-hidden>{t('account.category')}</Hint>
         <ChipChoice
           label={t('account.category')}
           options={categories}
-          value={values.category || null}
-          onChange={category => change('category', category)}
+          {...choice('category')}
         />
         <FieldError text={errorAt('category')} />
         <Hint>{t('account.categoryHint')}</Hint>

@@ -1,7 +1,6 @@
 import {useMe} from 'data/account';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
 
 type ChangeEmail = ApiForm<{email: string; password: string}> & {
   present: string;
@@ -15,7 +14,7 @@ export function useChangeEmail(): ChangeEmail {
   const byLink = !!me?.canMail;
   const form = useApiForm('changeEmail', {
     defaultValues: {email: '', password: ''},
-    onDone: useSent(t(byLink ? 'mail.ask.sent' : 'mail.change.changed')),
+    sent: t(byLink ? 'mail.ask.sent' : 'mail.change.changed'),
   });
   return {...form, present: me?.email ?? '', byLink};
 }

@@ -3,7 +3,6 @@ import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
 import {PasswordField} from 'parts/PasswordField';
 import type {ReactNode} from 'react';
 
@@ -11,7 +10,7 @@ export function ChangePasswordScene(): ReactNode {
   const t = useT();
   const form = useApiForm('changePassword', {
     defaultValues: {password: '', newPassword: ''},
-    onDone: useSent(t('settings.passwordChanged')),
+    sent: t('settings.passwordChanged'),
   });
   return (
     <Screen

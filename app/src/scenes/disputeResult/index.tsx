@@ -20,7 +20,6 @@ function Dispute({match, closed}: FormProps): ReactNode {
   const {goBack} = useAppNavigation();
   const {myId, name, terms} = useMySide(match);
   const dispute = useDisputeResult(match);
-  const {withScore, score} = dispute.values;
   return (
     <Screen
       title={t(
@@ -52,15 +51,13 @@ function Dispute({match, closed}: FormProps): ReactNode {
       <SwitchRow
         label={t('results.dispute.giveScore')}
         detail={t('results.dispute.giveScoreHint', {name})}
-        value={withScore}
-        onChange={on => dispute.change('withScore', on)}
+        {...dispute.choice('withScore')}
       />
-      {withScore && (
+      {dispute.values.withScore && (
         <ScoreEditor
           scoring={terms}
           opponentName={name}
-          value={score}
-          onChange={draft => dispute.change('score', draft)}
+          {...dispute.choice('score')}
         />
       )}
     </Screen>

@@ -1,7 +1,6 @@
 import {refusalMessage, type MatchDetail} from '@steka/core';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import {toDraft, toScore, type ScoreDraft} from 'parts/ScoreEditor/draft';
 import {useScoreCheck, type ScoreCheck} from 'parts/ScoreEditor/useScoreCheck';
@@ -43,7 +42,7 @@ export function useDisputeResult(match: MatchDetail): DisputeForm {
       counter: withScore ? toScore(score, terms) : undefined,
     }),
     guard: ({reason}) => reason !== firstReason,
-    onDone: useSent(t(`results.dispute.${earlier ? 'corrected' : 'sent'}`)),
+    sent: t(`results.dispute.${earlier ? 'corrected' : 'sent'}`),
   });
   const {withScore, score} = form.values;
   return {

@@ -1,7 +1,6 @@
 import {useMe} from 'data/account';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
 import type {ProfileValues} from 'parts/ProfileFields';
 import {useState} from 'react';
 
@@ -19,6 +18,6 @@ export function useEditProfile(): ApiForm<ProfileValues> {
         ),
       ),
     guard: true,
-    onDone: useSent(t('settings.profileSaved')),
+    sent: t('settings.profileSaved'),
   });
 }

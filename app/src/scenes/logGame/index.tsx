@@ -15,7 +15,7 @@ import {useLogGame} from './useLogGame';
 export function LogGameScene(): ReactNode {
   const t = useT();
   const log = useLogGame();
-  const {values, change, errorAt} = log;
+  const {values, choice, errorAt} = log;
   return (
     <Screen
       title={t('results.log.title')}
@@ -41,21 +41,11 @@ export function LogGameScene(): ReactNode {
           label={t('scoreboard.log.recent')}
           options={[...log.rival.recent.keys()]}
           labelOf={id => log.rival.recent.get(id) ?? ''}
-          value={values.opponentId}
-          onChange={id => change('opponentId', id)}
+          {...choice('opponentId')}
         />
       )}
-      <OpponentPicker
-        knownName={log.rival.name}
-        value={values.opponentId || null}
-        onChange={id => change('opponentId', id)}
-        error={errorAt('opponentId')}
-      />
-      <HallPicker
-        value={values.hallId || null}
-        onChange={log.chooseHall}
-        error={errorAt('hallId')}
-      />
+      <OpponentPicker knownName={log.rival.name} {...choice('opponentId')} />
+      <HallPicker {...choice('hallId')} onChange={log.chooseHall} />
       <GamePicker
         value={values}
         onChange={log.chooseGame}
@@ -66,17 +56,11 @@ export function LogGameScene(): ReactNode {
         <ScoreEditor
           scoring={log.terms}
           opponentName={log.opponentName}
-          value={values.score}
-          onChange={score => change('score', score)}
+          {...choice('score')}
         />
       </Section>
       <Section title={t('play.post.when')}>
-        <WhenPicker
-          past
-          value={values.startAt}
-          onChange={when => change('startAt', when)}
-          error={errorAt('startAt')}
-        />
+        <WhenPicker past {...choice('startAt')} />
       </Section>
     </Screen>
   );

@@ -24,7 +24,7 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
   const t = useT();
   const locale = useLocale();
   const form = useNewSlot(edited);
-  const {values, change, changeTemplate, errorAt} = form;
+  const {values, choice, changeTemplate, errorAt} = form;
   return (
     <Screen
       title={t(edited ? 'finding.slots.editTitle' : 'community.slots.add')}
@@ -40,15 +40,12 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
           label={t('community.slots.weekday')}
           options={weekFromMonday}
           labelOf={value => weekdayNames[locale][value] ?? ''}
-          value={values.weekday}
-          onChange={weekday => change('weekday', weekday)}
+          {...choice('weekday')}
         />
         <DateTimeField
           mode="time"
           label={t('community.slots.time')}
-          value={values.time}
-          onChange={time => change('time', time)}
-          error={errorAt('time')}
+          {...choice('time')}
         />
         <Hint>
           {form.firstStart &&
@@ -59,11 +56,7 @@ function SlotForm({edited}: {edited?: RecurringSlot}): ReactNode {
         </Hint>
       </Section>
       <Section title={t('play.pick.hall')}>
-        <HallPicker
-          value={values.template.hallId || null}
-          onChange={hallId => changeTemplate({hallId})}
-          error={errorAt('template.hallId')}
-        />
+        <HallPicker {...choice('template.hallId')} />
       </Section>
       <GamePicker
         value={values.template}

@@ -25,8 +25,7 @@ export function WhenSection({post}: {post: PostGame}): ReactNode {
             ? 'play.post.playNowDirectHint'
             : 'play.post.playNowHint',
         )}
-        value={values.live}
-        onChange={live => change('live', live)}
+        {...post.choice('live')}
       />
       {!values.live && (
         <WhenPicker

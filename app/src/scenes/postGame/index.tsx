@@ -17,11 +17,10 @@ import {WhenSection} from './WhenSection';
 
 function OpponentSection({post}: {post: PostGame}): ReactNode {
   const t = useT();
-  const {values, change, changeAll, errorAt, edited, challenge} = post;
+  const {values, choice, changeAll, errorAt, edited, challenge} = post;
   const picker = (
     <OpponentPicker
-      value={values.challengedId}
-      onChange={id => change('challengedId', id)}
+      {...choice('challengedId')}
       error={errorAt('challengedId') ?? errorAt('mode')}
     />
   );
@@ -49,7 +48,7 @@ interface Props {
 function PostForm({title, source}: Props): ReactNode {
   const t = useT();
   const post = usePostGame(source);
-  const {values, change, changeAll, errorAt, field, challenge} = post;
+  const {values, choice, changeAll, errorAt, field, challenge} = post;
   return (
     <Screen title={title} footer={<PostFooter post={post} />}>
       {challenge && <OpponentSection post={post} />}
@@ -61,8 +60,7 @@ function PostForm({title, source}: Props): ReactNode {
       />
       <Section title={t('play.pick.hall')}>
         <HallPicker
-          value={values.hallId}
-          onChange={id => change('hallId', id)}
+          {...choice('hallId')}
           error={
             values.hallId
               ? errorAt('hallId')

@@ -1,7 +1,6 @@
 import type {Tag} from '@steka/core';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
 import {haptic} from 'services/haptics';
 
 interface Values {
@@ -21,7 +20,7 @@ export function useRate(id: string): RateForm {
     defaultValues: {stars: 0, tags: [], comment: ''},
     toInput: values => ({id, ...values}),
     guard: ({comment}) => comment !== '',
-    onDone: useSent(t('results.rate.sent')),
+    sent: t('results.rate.sent'),
   });
   const {tags} = form.values;
   return {

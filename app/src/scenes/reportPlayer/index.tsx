@@ -1,8 +1,7 @@
 import {maxLength, reportReasons} from '@steka/core';
-import {ChipChoice} from 'components/Chip';
-import {Field, FieldError} from 'components/Field';
+import {ChoiceSection} from 'components/Chip/ChoiceSection';
+import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
-import {Section} from 'components/Section';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
@@ -22,16 +21,12 @@ export function ReportPlayerScene(): ReactNode {
         </Text>
       )}
       <Text tone="muted">{t('community.report.intro')}</Text>
-      <Section title={t('community.report.reason')}>
-        <ChipChoice
-          label={t('community.report.reason')}
-          options={reportReasons}
-          labelOf={value => t(`community.report.reasons.${value}`)}
-          value={form.values.reason || null}
-          onChange={reason => form.change('reason', reason)}
-        />
-        <FieldError text={form.errorAt('reason')} />
-      </Section>
+      <ChoiceSection
+        label={t('community.report.reason')}
+        options={reportReasons}
+        labelOf={value => t(`community.report.reasons.${value}`)}
+        {...form.choice('reason')}
+      />
       <Field
         multiline
         label={t('community.report.text')}

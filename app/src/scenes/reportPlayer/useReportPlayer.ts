@@ -2,7 +2,6 @@ import {useRead, type Input} from '@steka/client';
 import type {ReportReason} from '@steka/core';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useT} from 'i18n';
-import {useSent} from 'parts/MatchForm/useSent';
 import {useParams} from 'navigation/hooks';
 import {buildInfo} from 'services/buildInfo';
 
@@ -28,7 +27,7 @@ export function useReportPlayer(): ApiForm<Values> & {
         appVersion: buildInfo.appVersion,
       }) as Input<'reportPlayer'>,
     guard: values => values.text !== '',
-    onDone: useSent(t('community.report.sent')),
+    sent: t('community.report.sent'),
   });
   // A block hides the card.
   return {...form, name: card?.displayName ?? name};

@@ -67,8 +67,7 @@ function Report({match, closed}: FormProps): ReactNode {
       <ScoreEditor
         scoring={terms}
         opponentName={name}
-        value={report.values.score}
-        onChange={score => report.change('score', score)}
+        {...report.choice('score')}
       />
       {tight && notPlayed}
     </Screen>

@@ -1,6 +1,5 @@
 import {Button} from 'components/Button';
-import {ChipChoice} from 'components/Chip';
-import {Section} from 'components/Section';
+import {ChoiceSection} from 'components/Chip/ChoiceSection';
 import {Sheet} from 'components/Sheet';
 import {SwitchRow} from 'components/SwitchRow';
 import {useT} from 'i18n';
@@ -23,15 +22,13 @@ export function Options({table, onClose}: Props): ReactNode {
   return (
     <Sheet title={t('scoreboard.options.title')} onClose={onClose}>
       {fresh && (
-        <Section title={t('scoreboard.options.opener')}>
-          <ChipChoice
-            label={t('scoreboard.options.opener')}
-            options={['host', 'opp'] as const}
-            labelOf={value => names[value]}
-            value={rules.opener}
-            onChange={opener => setHouse({opener})}
-          />
-        </Section>
+        <ChoiceSection
+          label={t('scoreboard.options.opener')}
+          options={['host', 'opp'] as const}
+          labelOf={value => names[value]}
+          value={rules.opener}
+          onChange={opener => setHouse({opener})}
+        />
       )}
       {playing && carom && !table.openEnded && (
         <SwitchRow
@@ -42,15 +39,13 @@ export function Options({table, onClose}: Props): ReactNode {
         />
       )}
       {playing && !carom && (
-        <Section title={t('scoreboard.options.breaks')}>
-          <ChipChoice
-            label={t('scoreboard.options.breaks')}
-            options={['alternate', 'winner'] as const}
-            labelOf={value => t(`scoreboard.options.${value}`)}
-            value={rules.breaks}
-            onChange={breaks => setHouse({breaks})}
-          />
-        </Section>
+        <ChoiceSection
+          label={t('scoreboard.options.breaks')}
+          options={['alternate', 'winner'] as const}
+          labelOf={value => t(`scoreboard.options.${value}`)}
+          value={rules.breaks}
+          onChange={breaks => setHouse({breaks})}
+        />
       )}
       <Button
         variant="danger"

@@ -1,5 +1,5 @@
 import {dataCredits, languageNames, localesGreekFirst} from '@steka/core';
-import {ChipChoice} from 'components/Chip';
+import {ChoiceSection} from 'components/Chip/ChoiceSection';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -28,24 +28,20 @@ export function SettingsScene(): ReactNode {
   const {me, version, locale, ...settings} = useSettingsScene();
   return (
     <Screen title={t('settings.title')}>
-      <Section title={t('account.language')}>
-        <ChipChoice
-          label={t('account.language')}
-          options={localesGreekFirst}
-          labelOf={value => languageNames[value]}
-          value={locale}
-          onChange={settings.setLocale}
-        />
-      </Section>
-      <Section title={t('settings.theme')}>
-        <ChipChoice
-          label={t('settings.theme')}
-          options={themes}
-          labelOf={value => t(`settings.themes.${value}`)}
-          value={settings.theme}
-          onChange={settings.setTheme}
-        />
-      </Section>
+      <ChoiceSection
+        label={t('account.language')}
+        options={localesGreekFirst}
+        labelOf={value => languageNames[value]}
+        value={locale}
+        onChange={settings.setLocale}
+      />
+      <ChoiceSection
+        label={t('settings.theme')}
+        options={themes}
+        labelOf={value => t(`settings.themes.${value}`)}
+        value={settings.theme}
+        onChange={settings.setTheme}
+      />
       {me?.canMail && <MailSwitches me={me} />}
       <Section title={t('settings.account')} aside={me?.email}>
         {me ? (

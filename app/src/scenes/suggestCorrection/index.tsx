@@ -1,10 +1,9 @@
 import {correctionFieldNames, correctionFields, maxLength} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
-import {ChipChoice} from 'components/Chip';
-import {Field, FieldError} from 'components/Field';
+import {ChoiceSection} from 'components/Chip/ChoiceSection';
+import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
-import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -30,18 +29,14 @@ export function SuggestCorrectionScene(): ReactNode {
         </>
       }>
       {!!name && <Text variant="heading">{name}</Text>}
-      <Section title={t('venues.correction.about')}>
-        <ChipChoice
-          label={t('venues.correction.about')}
-          options={correctionFields}
-          labelOf={value => names[value]}
-          value={field || null}
-          onChange={value => form.change('field', value)}
-        />
-        <FieldError
-          text={form.errorAt('field') && t('venues.correction.choose')}
-        />
-      </Section>
+      <ChoiceSection
+        label={t('venues.correction.about')}
+        options={correctionFields}
+        labelOf={value => names[value]}
+        value={field || null}
+        onChange={value => form.change('field', value)}
+        error={form.errorAt('field') && t('venues.correction.choose')}
+      />
       <Field
         multiline
         label={t(

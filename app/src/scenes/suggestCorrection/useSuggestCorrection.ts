@@ -3,7 +3,6 @@ import {hallName, type CorrectionField} from '@steka/core';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
-import {useSent} from 'parts/MatchForm/useSent';
 
 interface Values {
   field: CorrectionField | '';
@@ -23,7 +22,7 @@ export function useSuggestCorrection(): ApiForm<Values> & {name?: string} {
       proposed,
     }),
     guard: ({proposed}) => proposed.trim() !== '',
-    onDone: useSent(t('venues.correction.sent')),
+    sent: t('venues.correction.sent'),
   });
   return {...form, name: hall && hallName(hall, locale)};
 }

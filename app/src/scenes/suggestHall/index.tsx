@@ -47,12 +47,7 @@ export function SuggestHallScene(): ReactNode {
           hint={t('venues.missing.addressHint')}
           {...form.field('address')}
         />
-        <CityPicker
-          label={t('play.pick.city')}
-          value={form.values.cityId}
-          error={form.errorAt('cityId')}
-          onChange={id => form.change('cityId', id)}
-        />
+        <CityPicker label={t('play.pick.city')} {...form.choice('cityId')} />
       </Section>
     </Screen>
   );

@@ -12,7 +12,6 @@ import {usePosition} from 'data/position';
 import {useApiForm, type ApiForm} from 'forms/useApiForm';
 import {useLocale, useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
-import {useSent} from 'parts/MatchForm/useSent';
 import {useState} from 'react';
 import type {PositionOutcome} from 'services/types';
 
@@ -48,7 +47,7 @@ export function useSuggestHall(): SuggestHall {
     },
     toInput: values => ({...values, address: values.address.trim() || null}),
     guard: true,
-    onDone: useSent(t('venues.missing.sent')),
+    sent: t('venues.missing.sent'),
   });
 
   /** Takes the position, or says why not. */
