@@ -6,14 +6,12 @@ export interface Column<Row> {
 }
 
 /** In a narrow window each row becomes a card, with the titles beside its cells. */
-export function Table<Row>({
+export function Table<Row extends {id: string}>({
   columns,
   rows,
-  keyOf,
 }: {
   columns: Column<Row>[];
   rows: Row[];
-  keyOf: (row: Row) => string;
 }): ReactElement {
   return (
     <table className="table">
@@ -28,7 +26,7 @@ export function Table<Row>({
       </thead>
       <tbody>
         {rows.map(row => (
-          <tr key={keyOf(row)}>
+          <tr key={row.id}>
             {columns.map(({title, render}) => (
               <td key={title} data-title={title}>
                 <div>{render(row)}</div>

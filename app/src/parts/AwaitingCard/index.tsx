@@ -11,6 +11,7 @@ import {useJustStarted} from 'parts/KeepScore/useKeepScore';
 import {Denial} from 'parts/ResultPanel/Denial';
 import {NoShowNote} from 'parts/ResultPanel/NoShowNote';
 import {Score} from 'parts/ResultPanel/Score';
+import {Scoresheets} from 'parts/ResultPanel/Scoresheets';
 import {StepButtons} from 'parts/ResultPanel/StepButtons';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 import type {ReactNode} from 'react';
@@ -37,7 +38,10 @@ export function AwaitingCard({match}: {match: MatchDetail}): ReactNode {
       ) : justStarted ? (
         <JustStarted match={match} />
       ) : (
-        <Score match={match} />
+        <>
+          <Score match={match} />
+          <Scoresheets match={match} />
+        </>
       )}
       {justStarted && <KeepScoreButton match={match} variant="primary" />}
       <StepButtons

@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useRead} from '@steka/client';
 import type {MatchAction, MatchDetail} from '@steka/core';
-import {Screen} from 'components/Screen';
-import {StateView} from 'components/StateView';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {useT} from 'i18n';
 import type {ParseKeys} from 'i18next';
 import {useAppNavigation, useParams} from 'navigation/hooks';
@@ -47,21 +46,20 @@ export function matchFormScene(
       return <Form match={match} closed={open ? undefined : closed} />;
     }
     return (
-      <Screen title={t(title)}>
-        <StateView
-          {...read}
-          empty={{
-            icon: 'circle-check',
-            title: t('results.nothingToDo'),
-            text: t('results.nothingToDoHint'),
-            action: {
-              label: t('results.openMatch'),
-              online: false,
-              onPress: () => navigation.popTo('Match', {id}),
-            },
-          }}
-        />
-      </Screen>
+      <StateScreen
+        title={t(title)}
+        {...read}
+        empty={{
+          icon: 'circle-check',
+          title: t('results.nothingToDo'),
+          text: t('results.nothingToDoHint'),
+          action: {
+            label: t('results.openMatch'),
+            online: false,
+            onPress: () => navigation.popTo('Match', {id}),
+          },
+        }}
+      />
     );
   };
 }

@@ -4,10 +4,10 @@ import type {ReactNode} from 'react';
 import {DisputedResult} from './DisputedResult';
 import {PendingResult} from './PendingResult';
 import {ReportPrompt} from './ReportPrompt';
-import {Scoresheets} from './Scoresheets';
 import {useMySide} from './useMySide';
 
-function Standing({match}: {match: MatchDetail}): ReactNode {
+/** The score as it stands, or the call to report one. */
+export function Score({match}: {match: MatchDetail}): ReactNode {
   const {myId} = useMySide(match);
   const {result} = match;
   switch (result?.state) {
@@ -24,20 +24,4 @@ function Standing({match}: {match: MatchDetail}): ReactNode {
     default:
       return <ReportPrompt match={match} />;
   }
-}
-
-/** The score as it stands, or the call to report one. */
-export function Score({
-  match,
-  inlineSheets,
-}: {
-  match: MatchDetail;
-  inlineSheets?: boolean;
-}): ReactNode {
-  return (
-    <>
-      <Standing match={match} />
-      <Scoresheets match={match} inline={inlineSheets} />
-    </>
-  );
 }

@@ -12,19 +12,8 @@ interface Props {
   match: MatchDetail;
   /** Of the step's main button. */
   variant: 'hero' | 'primary' | 'outline';
-}
-
-function Contest({match, variant}: Props): ReactNode {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const upheld = useMySide(match).accusation?.state === 'upheld';
-  return (
-    <Button
-      variant={variant}
-      label={t(upheld ? 'results.noShow.appeal' : 'results.noShow.contest')}
-      onPress={() => navigation.navigate('ContestNoShow', {id: match.id})}
-    />
-  );
+  /** In place of the player's next step. */
+  step?: Step;
 }
 
 function Answer({match, variant}: Props): ReactNode {
@@ -50,61 +39,50 @@ function Answer({match, variant}: Props): ReactNode {
   );
 }
 
-function Report({match: {id}, variant}: Props): ReactNode {
+export function StepButtons({match, variant, step}: Props): ReactNode {
   const t = useT();
-  const navigation = useAppNavigation();
-  return (
-    <Button
-      variant={variant}
-      label={t('results.report')}
-      onPress={() => navigation.navigate('ReportResult', {id})}
-    />
-  );
-}
-
-function Afterwards({match, variant}: Props): ReactNode {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const {rival} = useMySide(match);
+  const {navigate} = useAppNavigation();
+  const {steps, accusation, rival} = useMySide(match);
   const {id} = match;
+  const upheld = accusation?.state === 'upheld';
   const mayRate = match.actions.includes('rate');
-  return (
-    <ButtonRow>
-      <Button
-        variant={match.ending || mayRate ? 'outline' : variant}
-        label={t('results.rematch')}
-        onPress={() =>
-          navigation.navigate('PostGame', {
-            againId: id,
-            challengedId: rival?.id,
-          })
-        }
-      />
-      {mayRate && (
+  switch (step ?? steps.next) {
+    case 'answer':
+      return <Answer match={match} variant={variant} />;
+    case 'contest':
+      return (
         <Button
           variant={variant}
-          label={t('results.rate.title')}
-          onPress={() => navigation.navigate('Rate', {id})}
+          label={t(upheld ? 'results.noShow.appeal' : 'results.noShow.contest')}
+          onPress={() => navigate('ContestNoShow', {id})}
         />
-      )}
-    </ButtonRow>
-  );
-}
-
-const buttons = {
-  contest: Contest,
-  answer: Answer,
-  report: Report,
-  afterwards: Afterwards,
-};
-
-/** The buttons for the player's next step, or for the one that is named. */
-export function StepButtons({
-  step,
-  ...props
-}: Props & {step?: Step}): ReactNode {
-  const {next} = useMySide(props.match).steps;
-  const shown = step ?? next;
-  const Buttons = shown && buttons[shown];
-  return Buttons && <Buttons {...props} />;
+      );
+    case 'report':
+      return (
+        <Button
+          variant={variant}
+          label={t('results.report')}
+          onPress={() => navigate('ReportResult', {id})}
+        />
+      );
+    case 'afterwards':
+      return (
+        <ButtonRow>
+          <Button
+            variant={match.ending || mayRate ? 'outline' : variant}
+            label={t('results.rematch')}
+            onPress={() =>
+              navigate('PostGame', {againId: id, challengedId: rival?.id})
+            }
+          />
+          {mayRate && (
+            <Button
+              variant={variant}
+              label={t('results.rate.title')}
+              onPress={() => navigate('Rate', {id})}
+            />
+          )}
+        </ButtonRow>
+      );
+  }
 }

@@ -9,6 +9,7 @@ import {Denial} from './Denial';
 import {NoShowNote} from './NoShowNote';
 import {OutcomeLabel} from './Outcome';
 import {Score} from './Score';
+import {Scoresheets} from './Scoresheets';
 import {StepButtons} from './StepButtons';
 import {useMySide} from './useMySide';
 import {usePinnedStep} from './usePinnedStep';
@@ -53,7 +54,8 @@ export function ResultPanel({match}: {match: MatchDetail}): ReactNode {
       {noShows.map(noShow => (
         <NoShowNote key={noShow.reporterId} match={match} noShow={noShow} />
       ))}
-      <Score match={match} inlineSheets />
+      <Score match={match} />
+      <Scoresheets match={match} inline />
       {ending && <Banner text={t(`results.ended.${ending}`)} />}
       <AppealNote match={match} />
       {match.withModerators && (

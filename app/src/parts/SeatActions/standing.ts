@@ -1,32 +1,8 @@
 import type {Instant, Match, MatchDetail} from '@steka/core';
+import type {en} from 'i18n/en';
 
 /** Where a match that has no result yet stands, from one viewer's side. */
-export type Standing =
-  | 'waitingForRequests'
-  | 'waitingForClaim'
-  | 'challengeSent'
-  | 'challenged'
-  | 'asked'
-  | 'askedForTime'
-  | 'timeDeclined'
-  | 'timePassed'
-  | 'seatFree'
-  | 'seatFreeToClaim'
-  | 'hidden'
-  | 'challengeOnHold'
-  | 'hostBooked'
-  | 'hallRetired'
-  | 'declined'
-  | 'seatFilled'
-  | 'postChanged'
-  | 'clashed'
-  | 'confirmed'
-  | 'taken'
-  | 'cancelled'
-  | 'challengeDeclined'
-  | 'released'
-  | 'noOpponent'
-  | 'over';
+export type Standing = keyof typeof en.play.standing;
 
 const byEnding: Partial<Record<string, Standing>> = {
   cancelled: 'cancelled',

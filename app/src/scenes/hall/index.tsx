@@ -5,7 +5,7 @@ import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
 import {OpenPill} from 'components/OpenPill';
 import {Screen} from 'components/Screen';
-import {StateView} from 'components/StateView';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {Newcomer} from 'parts/Newcomer';
@@ -24,11 +24,7 @@ export function HallScene(): ReactNode {
   const phone = hall?.phone;
 
   if (!hall) {
-    return (
-      <Screen title={t('venues.hall.title')}>
-        <StateView {...model.loading} />
-      </Screen>
-    );
+    return <StateScreen title={t('venues.hall.title')} {...model.loading} />;
   }
   return (
     <Screen

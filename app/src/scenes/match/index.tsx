@@ -2,7 +2,7 @@ import type {MatchDetail} from '@steka/core';
 import {Banner} from 'components/Banner';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
-import {StateView} from 'components/StateView';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useDates} from 'parts/Dates';
@@ -96,24 +96,22 @@ export function MatchScene(): ReactNode {
   if (read.data) {
     return <MatchScreen match={read.data} />;
   }
-  return (
-    <Screen title={t('play.match.title')}>
-      {read.refusal?.code === 'notFound' ? (
-        <StateView
-          empty={{
-            icon: 'compass',
-            title: t('play.match.missing'),
-            text: t('play.match.missingText'),
-            action: {
-              label: t('play.match.findAnother'),
-              online: false,
-              onPress: () => navigation.popTo('Tabs', {screen: 'Discover'}),
-            },
-          }}
-        />
-      ) : (
-        <StateView {...read} />
-      )}
-    </Screen>
+  const title = t('play.match.title');
+  return read.refusal?.code === 'notFound' ? (
+    <StateScreen
+      title={title}
+      empty={{
+        icon: 'compass',
+        title: t('play.match.missing'),
+        text: t('play.match.missingText'),
+        action: {
+          label: t('play.match.findAnother'),
+          online: false,
+          onPress: () => navigation.popTo('Tabs', {screen: 'Discover'}),
+        },
+      }}
+    />
+  ) : (
+    <StateScreen title={title} {...read} />
   );
 }

@@ -8,8 +8,8 @@ import {ChipChoice} from 'components/Chip';
 import {DateTimeField} from 'components/DateTimeField';
 import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {Section} from 'components/Section';
-import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
 import {Hint} from 'components/Text';
 import {useLocale, useT} from 'i18n';
@@ -79,12 +79,11 @@ export function NewSlotScene(): ReactNode {
   const t = useT();
   const {edited, awaited} = useEditedSlot();
   return awaited ? (
-    <Screen title={t('finding.slots.editTitle')}>
-      <StateView
-        {...awaited}
-        empty={{icon: 'repeat', title: t('finding.slots.gone')}}
-      />
-    </Screen>
+    <StateScreen
+      title={t('finding.slots.editTitle')}
+      {...awaited}
+      empty={{icon: 'repeat', title: t('finding.slots.gone')}}
+    />
   ) : (
     <SlotForm edited={edited} />
   );

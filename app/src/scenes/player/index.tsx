@@ -2,8 +2,8 @@ import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {RivalAverages} from 'components/RivalAverages';
 import {Screen} from 'components/Screen';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {Section} from 'components/Section';
-import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {HistoryCard} from 'parts/HistoryList/HistoryCard';
@@ -18,11 +18,7 @@ export function PlayerScene(): ReactNode {
   const {card, own, meetings, challenge, logGame, follow} = usePlayer();
   const player = card.data;
   if (!player) {
-    return (
-      <Screen title={t('players.player')}>
-        <StateView {...card} />
-      </Screen>
-    );
+    return <StateScreen title={t('players.player')} {...card} />;
   }
   const {
     wins = 0,

@@ -1,8 +1,8 @@
 import {maxLength, modes, type MatchDetail} from '@steka/core';
 import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {Section} from 'components/Section';
-import {StateView} from 'components/StateView';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
 import {GamePicker, targetError} from 'parts/GamePicker';
@@ -93,9 +93,7 @@ export function PostGameScene(): ReactNode {
     : 'play.post.title';
   const title = t(editId ? 'play.post.editTitle' : newTitle);
   return source && !source.data ? (
-    <Screen title={title}>
-      <StateView {...source} />
-    </Screen>
+    <StateScreen title={title} {...source} />
   ) : (
     <PostForm title={title} source={source?.data} />
   );

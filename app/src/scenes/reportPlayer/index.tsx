@@ -1,4 +1,4 @@
-import {maxLength, reportReasons} from '@steka/core';
+import {maxLength, reportReasons, type ReportReason} from '@steka/core';
 import {ChoiceSection} from 'components/Chip/ChoiceSection';
 import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
@@ -21,11 +21,12 @@ export function ReportPlayerScene(): ReactNode {
         </Text>
       )}
       <Text tone="muted">{t('community.report.intro')}</Text>
-      <ChoiceSection
+      <ChoiceSection<ReportReason>
         label={t('community.report.reason')}
         options={reportReasons}
         labelOf={value => t(`community.report.reasons.${value}`)}
         {...form.choice('reason')}
+        value={form.values.reason || null}
       />
       <Field
         multiline

@@ -1,5 +1,5 @@
 import {Screen} from 'components/Screen';
-import {StateView} from 'components/StateView';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
@@ -14,20 +14,19 @@ export function ResetPasswordScene(): ReactNode {
   const form = useResetPassword();
   if (form.link !== 'usable') {
     return (
-      <Screen title={t('settings.reset.title')}>
-        <StateView
-          loading={form.link === 'checking'}
-          empty={{
-            icon: 'circle-alert',
-            title: t('settings.reset.spent'),
-            text: t('settings.reset.spentText'),
-            action: {
-              label: t('settings.reset.again'),
-              onPress: () => replace('ForgotPassword'),
-            },
-          }}
-        />
-      </Screen>
+      <StateScreen
+        title={t('settings.reset.title')}
+        loading={form.link === 'checking'}
+        empty={{
+          icon: 'circle-alert',
+          title: t('settings.reset.spent'),
+          text: t('settings.reset.spentText'),
+          action: {
+            label: t('settings.reset.again'),
+            onPress: () => replace('ForgotPassword'),
+          },
+        }}
+      />
     );
   }
   return (

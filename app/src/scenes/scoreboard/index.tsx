@@ -1,6 +1,5 @@
 import {isInPlay, otherSide} from '@steka/core';
-import {Screen} from 'components/Screen';
-import {StateView} from 'components/StateView';
+import {StateScreen} from 'components/Screen/StateScreen';
 import type {KeptGame} from 'data/keptGames/game';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
@@ -85,19 +84,18 @@ export function ScoreboardScene(): ReactNode {
   return game ? (
     <Scoreboard game={game} />
   ) : (
-    <Screen title={t('scoreboard.title')}>
-      <StateView
-        empty={{
-          icon: 'compass',
-          title: t('scoreboard.missing'),
-          text: t('scoreboard.missingText'),
-          action: {
-            label: t('scoreboard.toMatches'),
-            online: false,
-            onPress: () => navigation.popTo('Tabs', {screen: 'Matches'}),
-          },
-        }}
-      />
-    </Screen>
+    <StateScreen
+      title={t('scoreboard.title')}
+      empty={{
+        icon: 'compass',
+        title: t('scoreboard.missing'),
+        text: t('scoreboard.missingText'),
+        action: {
+          label: t('scoreboard.toMatches'),
+          online: false,
+          onPress: () => navigation.popTo('Tabs', {screen: 'Matches'}),
+        },
+      }}
+    />
   );
 }

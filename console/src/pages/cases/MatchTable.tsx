@@ -67,5 +67,5 @@ export function MatchTable({
     {title: t('cases.state'), render: match => <MatchBadge match={match} />},
     last,
   ];
-  return <Table columns={columns} rows={matches} keyOf={match => match.id} />;
+  return <Table columns={columns} rows={matches} />;
 }

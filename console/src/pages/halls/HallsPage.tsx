@@ -88,7 +88,7 @@ function Directory({halls}: {halls: Hall[]}): ReactElement {
           <p className="muted small">
             {t('halls.count', {shown: shown.length, total: found.length})}
           </p>
-          <Table columns={columns} rows={shown} keyOf={hall => hall.id} />
+          <Table columns={columns} rows={shown} />
         </>
       )}
       {shown.length < found.length && (

@@ -33,5 +33,5 @@ export function LogTable({entries}: {entries: AuditEntry[]}): ReactElement {
       render: entry => <p className="typed">{entry.reason}</p>,
     },
   ];
-  return <Table columns={columns} rows={entries} keyOf={entry => entry.id} />;
+  return <Table columns={columns} rows={entries} />;
 }

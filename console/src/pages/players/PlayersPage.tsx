@@ -37,7 +37,7 @@ function Found({q}: {q: string}): ReactElement {
     <Paged pages={usePages('staffPlayers', {q})} empty={t('players.empty')}>
       {players => (
         <>
-          <Table columns={columns} rows={players} keyOf={player => player.id} />
+          <Table columns={columns} rows={players} />
           {players.length >= limits.pageSize && (
             <p className="muted">{t('players.narrow')}</p>
           )}
