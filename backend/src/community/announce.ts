@@ -6,7 +6,17 @@ import {
   limits,
   type NewNotice,
 } from '@steka/core';
-import {and, eq, inArray, isNull, ne, or, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import {sendNotices} from '../notices/send.ts';
 import {setTimer, trySpend, type Transaction} from '../platform/index.ts';
@@ -44,22 +54,10 @@ export async function announce(
   subject: string,
 ): Promise<void> {
   const [matchId = '', afterId = lowestId, counted] = subject.split(' ');
-  const {hostId, hallId, cityId, discipline, game, mode, catMin, catMax} =
-    matches;
   const [post] = await tx.db
-    .select({
-      hostId,
-      hallId,
-      cityId,
-      discipline,
-      game,
-      mode,
-      catMin,
-      catMax,
-      category: players.category,
-    })
+    .select({...getTableColumns(matches), category: players.category})
     .from(matches)
-    .innerJoin(players, eq(players.id, hostId))
+    .innerJoin(players, eq(players.id, matches.hostId))
     .where(
       and(
         eq(matches.id, matchId),

@@ -140,7 +140,7 @@ export async function loadFeed(
   viewerId: string | null,
   {cursor, ...filter}: FeedFilter & {cursor?: string},
 ): Promise<Encoded<Page<Match>>> {
-  const [afterRank, afterId] = cursor ? decodeCursor(cursor, keyset) : [];
+  const [afterRank, afterId] = decodeCursor(cursor, keyset) ?? [];
   const rows = await readRows(db, {
     ...filter,
     ...(filter.date && dayTerms(filter.date, now)),

@@ -13,7 +13,7 @@ import {
   type MatchUpdate,
 } from '@steka/core';
 import {and, eq, inArray} from 'drizzle-orm';
-import {isEqual, xorWith} from 'es-toolkit';
+import {isEqual, xor, xorWith} from 'es-toolkit';
 import {sendNotices} from '../notices/send.ts';
 import {setTimer, type Transaction} from '../platform/index.ts';
 import {refreshRecords} from '../records/refresh.ts';
@@ -116,11 +116,9 @@ function playersToRecount(before: WholeMatch, update: MatchUpdate): string[] {
     noShows
       .filter(({state}) => state === 'upheld')
       .map(({accusedId}) => accusedId);
-  const [wasUpheld, isUpheld] = [upheldAgainst(before), upheldAgainst(update)];
   return distinct([
     ...(scoreChanged ? [update.match.hostId, update.match.opponentId] : []),
-    ...changed(wasUpheld, isUpheld),
-    ...changed(isUpheld, wasUpheld),
+    ...xor(upheldAgainst(before), upheldAgainst(update)),
     ...changed(before.ratings, update.ratings).map(({rateeId}) => rateeId),
     update.lateCancelBy,
   ]);

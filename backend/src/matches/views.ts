@@ -74,12 +74,10 @@ function toResult(
   if (!result) {
     return null;
   }
-  const {matchId, reporterId, state, disputeReason, counter} = result;
+  const {reporterId, state, disputeReason, counter} = result;
   return {
     ...toScore(result),
-    matchId,
-    reporterId,
-    state,
+    ...pick(result, ['matchId', 'reporterId', 'state']),
     version: match.resultVersion,
     reportedAt: toIso(result.reportedAt),
     dueAt: toIsoOrNull(result.dueAt),
@@ -96,12 +94,8 @@ function toResult(
 }
 
 function toNoShow(noShow: NoShowEntry, withText: boolean): NoShow {
-  const {reporterId, accusedId, state, appealed} = noShow;
   return {
-    reporterId,
-    accusedId,
-    state,
-    appealed,
+    ...pick(noShow, ['reporterId', 'accusedId', 'state', 'appealed']),
     reportedAt: toIso(noShow.reportedAt),
     dueAt: toIsoOrNull(noShow.dueAt),
     appealUntil: toIsoOrNull(noShow.appealUntil),

@@ -7,17 +7,9 @@ export const encodeCursor = (values: CursorValues): string =>
   Buffer.from(JSON.stringify(values)).toString('base64url');
 
 export function decodeCursor<Shape extends z.ZodType>(
-  cursor: string,
-  shape: Shape,
-): z.output<Shape>;
-export function decodeCursor<Shape extends z.ZodType>(
   cursor: string | undefined,
   shape: Shape,
-): z.output<Shape> | undefined;
-export function decodeCursor(
-  cursor: string | undefined,
-  shape: z.ZodType,
-): unknown {
+): z.output<Shape> | undefined {
   if (cursor === undefined) {
     return undefined;
   }

@@ -1,11 +1,8 @@
 import {nameKeysOf, nameKeysVersion} from '@steka/core';
-import {eq, inArray, lt} from 'drizzle-orm';
-import {setTimer, type Transaction} from '../platform/index.ts';
+import {eq, inArray} from 'drizzle-orm';
+import type {Transaction} from '../platform/index.ts';
 import {nameKeys, players} from '../tables/index.ts';
-import {lockPlayers} from './locks.ts';
-
-/** These keys' players wait with their writes while their names are indexed again. */
-const keysInBatch = 200;
+import {remakeOutdated} from './outdatedRows.ts';
 
 /** Makes a player findable by this name and no earlier one. */
 export async function indexName(
@@ -25,26 +22,7 @@ export async function indexName(
   }
 }
 
-async function nextOutdated({db}: Transaction): Promise<string[]> {
-  const rows = await db
-    .select({playerId: nameKeys.playerId})
-    .from(nameKeys)
-    .where(lt(nameKeys.version, nameKeysVersion))
-    .orderBy(nameKeys.version)
-    .limit(keysInBatch);
-  return rows.map(({playerId}) => playerId);
-}
-
-/** Until their turn comes, players are found by their older keys. */
-export async function planReindex(tx: Transaction): Promise<void> {
-  if ((await nextOutdated(tx)).length > 0) {
-    setTimer(tx, 'reindexNames', 'outdated', tx.now);
-  }
-}
-
-export async function reindexOutdated(tx: Transaction): Promise<void> {
-  const playerIds = await nextOutdated(tx);
-  await lockPlayers(tx, playerIds);
+async function reindex(tx: Transaction, playerIds: string[]): Promise<void> {
   const named = await tx.db
     .select()
     .from(players)
@@ -52,5 +30,14 @@ export async function reindexOutdated(tx: Transaction): Promise<void> {
   for (const {id, displayName, deleted} of named) {
     await indexName(tx, id, deleted ? '' : displayName);
   }
-  await planReindex(tx);
 }
+
+/** Until their turn comes, players are found by their older keys. */
+export const reindexing = remakeOutdated({
+  timer: 'reindexNames',
+  playerId: nameKeys.playerId,
+  version: nameKeys.version,
+  current: nameKeysVersion,
+  atOnce: 200,
+  remake: reindex,
+});

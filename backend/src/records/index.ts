@@ -1,10 +1,11 @@
-import {api} from '@steka/core';
+import {api, recordRulesVersion} from '@steka/core';
 import {eq} from 'drizzle-orm';
 import {read, type Feature, type Transaction} from '../platform/index.ts';
+import {remakeOutdated} from '../players/outdatedRows.ts';
 import {records, rivalries} from '../tables/index.ts';
 import {loadCard} from './card.ts';
 import {loadEntries, loadEntry} from './entries.ts';
-import {planRecount, recountOutdated} from './outdated.ts';
+import {refreshRecords} from './refresh.ts';
 import {loadRivals} from './rivals.ts';
 
 /** Opponents keep their wins and losses, and the stars and tags that they were given. */
@@ -28,9 +29,13 @@ export const recordFeature: Feature = {
       loadRivals(db, caller.id, query.cursor),
     ),
   ],
-  timers: {recount: recountOutdated},
-  onStart: planRecount,
-  // During an upgrade, a process of the older release may still have stored some.
-  upkeep: planRecount,
+  ...remakeOutdated({
+    timer: 'recount',
+    playerId: records.playerId,
+    version: records.rulesVersion,
+    current: recordRulesVersion,
+    atOnce: 25,
+    remake: refreshRecords,
+  }),
   erase,
 };
