@@ -2,12 +2,13 @@ import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {socketPath} from '@steka/core';
-import {Background} from './background.ts';
+import PQueue from 'p-queue';
 import {rootCause} from './database/errors.ts';
 import {startDueWork} from './dueWork.ts';
 import {createApp} from './http/app.ts';
 import {sweepAnswers} from './http/idempotency.ts';
 import {messageClassesFor} from './http/messageClasses.ts';
+import {reportUnlessAway} from './log.ts';
 import {OperatorError} from './operatorError.ts';
 import {Outbox} from './outbox/outbox.ts';
 import {sweepRateCounts} from './rateLimits.ts';
@@ -62,15 +63,16 @@ export async function serve(
   store: Store,
   features: Feature[],
 ): Promise<RunningServer> {
-  const background = new Background();
+  // Work that no request waits for. A stopping server lets it finish.
+  const background = new PQueue();
   const callers = new Callers(store);
   const sockets = new SocketServer(store, callers, background);
 
   store.on('signal', signal => {
-    for (const {onSignal} of features) {
-      background.run(`signal ${signal.kind}`, () =>
-        onSignal?.(signal, sockets, store.db, store.clock()),
-      );
+    for (const hear of features.flatMap(({onSignal}) => onSignal ?? [])) {
+      background
+        .add(async () => hear(signal, sockets, store.db, store.clock()))
+        .catch(error => reportUnlessAway(error, `signal ${signal.kind}`));
     }
   });
 
@@ -124,7 +126,7 @@ export async function serve(
     async runDueWork() {
       await dueWork.run();
       await outbox.drain();
-      await background.finished();
+      await background.onIdle();
     },
     async close() {
       await Promise.all([
@@ -133,7 +135,7 @@ export async function serve(
         dueWork.stop(),
         outbox.stop(),
       ]);
-      await background.finished();
+      await background.onIdle();
       await store.close();
     },
   };

@@ -1,9 +1,10 @@
 import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
 import {socketClose, type ClientEvent, type ServerEvent} from '@steka/core';
+import type PQueue from 'p-queue';
 import {WebSocketServer, type ServerOptions, type WebSocket} from 'ws';
-import type {Background} from '../background.ts';
 import {addressOf} from '../http/address.ts';
+import {reportUnlessAway} from '../log.ts';
 import type {Callers} from '../sessions.ts';
 import type {Signal} from '../signals.ts';
 import type {Store} from '../store.ts';
@@ -27,10 +28,9 @@ export class SocketServer implements Hub {
   readonly places: SocketPlaces;
   readonly #store: Store;
   readonly #callers: Callers;
-  readonly #background: Background;
+  readonly #background: PQueue;
   readonly #server = new WebSocketServer({
     noServer: true,
-
     maxPayload: maxMessageBytes,
     // A client that never answers a close must not hold up a stop. The typings lack this option.
     closeTimeout: 2000,
@@ -49,7 +49,7 @@ export class SocketServer implements Hub {
     beatEvery,
   ).unref();
 
-  constructor(store: Store, callers: Callers, background: Background) {
+  constructor(store: Store, callers: Callers, background: PQueue) {
     this.#store = store;
     this.#callers = callers;
     this.#background = background;
@@ -116,12 +116,10 @@ export class SocketServer implements Hub {
 
   /** A socket whose step fails is closed, and its client tries again. */
   #guarded(connection: Connection, step: () => Promise<void>): Promise<void> {
-    return this.#background.run('socket', () =>
-      step().catch(error => {
-        connection.close(tryAgainLater);
-        throw error;
-      }),
-    );
+    return this.#background.add(step).catch(error => {
+      connection.close(tryAgainLater);
+      reportUnlessAway(error, 'socket');
+    });
   }
 
   async #onEvent(connection: Connection, event: ClientEvent): Promise<void> {
