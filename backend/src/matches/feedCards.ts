@@ -1,7 +1,7 @@
 // The database says for each request which posts are listed. Only the JSON of an unchanged card is used again.
 import {inFeed, type Match, type Page} from '@steka/core';
 import {LRUCache} from 'lru-cache';
-import {Encoded, type Db} from '../platform/index.ts';
+import {Encoded, idsOf, type Db} from '../platform/index.ts';
 import {loadMatches} from './load.ts';
 import {cardRowsOf, toCard} from './views.ts';
 
@@ -34,10 +34,11 @@ async function cardsOf(
     const card = cards.get(id);
     return card?.version === version ? card : undefined;
   });
-  const loaded = await loadMatches(
-    db,
-    listings.filter((_, index) => !kept[index]).map(({id}) => id),
-  );
+  const stale = listings.filter((_, index) => !kept[index]);
+  if (stale.length === 0) {
+    return kept;
+  }
+  const loaded = await loadMatches(db, idsOf(stale));
   return listings.map(({id, version}, index) => {
     // A seat that was taken between the two reads gets no card.
     const fresh = loaded.find(({match}) => match.id === id && inFeed(match));

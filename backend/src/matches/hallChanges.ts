@@ -1,5 +1,5 @@
 import {followHall} from '@steka/core';
-import {and, eq, inArray, sql, type SQL} from 'drizzle-orm';
+import {and, count, eq, inArray, sql, type SQL} from 'drizzle-orm';
 import {idsOf, type Db, type Transaction} from '../platform/index.ts';
 import {halls, matches} from '../tables/index.ts';
 import {runCommandOnAny} from './commands.ts';
@@ -16,9 +16,13 @@ export async function countGamesAhead(
   db: Db,
   hallIds: string[],
 ): Promise<{posts: number; matches: number}> {
-  const countIn = (state: 'open' | 'confirmed') =>
-    db.$count(matches, and(aheadAt(hallIds), eq(matches.state, state)));
-  return {posts: await countIn('open'), matches: await countIn('confirmed')};
+  const inState = (state: 'open' | 'confirmed') =>
+    count(sql`case when ${eq(matches.state, state)} then 1 end`);
+  const [ahead] = await db
+    .select({posts: inState('open'), matches: inState('confirmed')})
+    .from(matches)
+    .where(aheadAt(hallIds));
+  return ahead ?? {posts: 0, matches: 0};
 }
 
 /** Brings the games ahead in line with these halls, which have changed city, or were retired or reopened. */

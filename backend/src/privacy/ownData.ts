@@ -70,30 +70,29 @@ async function matchesOf(
     }));
 }
 
-/** One query at a time, so that a download never takes the whole pool. */
 export async function loadOwnData(
   db: Db,
   playerId: string,
   now: Instant,
 ): Promise<Row> {
-  const [stored] = await loadCopied(db, {playerId});
+  const [[stored], inbox, card, played] = await Promise.all([
+    loadCopied(db, {playerId}),
+    selectInbox(db, {playerId, before: noLimit, limit: noLimit}),
+    loadCard(db, playerId, playerId, now),
+    matchesOf(db, playerId, now),
+  ]);
   const copied = mapValues(copiedRows, (own, name) =>
     (stored?.[name] ?? []).map(row => readable(row, own)),
   );
   const hallIds = Object.values(copied)
     .flat()
     .flatMap(({hallId}) => (typeof hallId === 'string' ? [hallId] : []));
-  const inbox = await selectInbox(db, {
-    playerId,
-    before: noLimit,
-    limit: noLimit,
-  });
   return {
     exportedAt: toIso(now),
     ...copied,
     account: copied.account?.[0],
-    card: await loadCard(db, playerId, playerId, now),
-    matches: await matchesOf(db, playerId, now),
+    card,
+    matches: played,
     notices: inbox.map(toNotice),
     halls: await db
       .select({id: halls.id, name: halls.name})

@@ -124,13 +124,13 @@ export const lookUpRoutes: Route[] = [
     const player = orRefuse(row, 'notFound');
     enforce(player.id === caller.id ? 'ownCase' : null);
     const reportsOn = eq(playerReports.targetId, player.id);
-    return {
-      ...player,
-      origin: await loadRecordOrigin(db, player.id),
-      reports: await loadReports(db, caller.id, reportsOn, 'newest'),
-      comments: await loadComments(db, player.id, caller.id),
-      log: await loadLog(db, eq(staffActions.playerId, player.id)),
-    };
+    const [origin, reports, comments, log] = await Promise.all([
+      loadRecordOrigin(db, player.id),
+      loadReports(db, caller.id, reportsOn, 'newest'),
+      loadComments(db, player.id, caller.id),
+      loadLog(db, eq(staffActions.playerId, player.id)),
+    ]);
+    return {...player, origin, reports, comments, log};
   }),
 
   read(api.staffPlayerMatches, async input => {
