@@ -85,6 +85,10 @@ const savedCache = createTransform<Cache, SavedAnswer[], AppState>(
 
 const savedWrites = createTransform(saveWrites, null, {whitelist: ['writes']});
 
+function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
+
 export const store = configureStore({
   reducer: persistReducer<AppState>(
     {
@@ -107,6 +111,8 @@ export const store = configureStore({
     })
       .prepend(listeners.middleware)
       .concat(clientMiddleware),
+  enhancers: defaults =>
+    defaults({autoBatch: {type: 'callback', queueNotification: afterPaint}}),
 });
 
 export type AppDispatch = typeof store.dispatch;

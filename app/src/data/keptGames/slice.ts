@@ -27,7 +27,7 @@ function remember(
   );
 }
 
-const gameIn = ({games}: KeptGames, id: string): KeptGame | undefined =>
+export const gameIn = ({games}: KeptGames, id: string): KeptGame | undefined =>
   games.find(game => game.id === id);
 
 /** A game that may be on its way must not change, or a second try would not be the same write. */

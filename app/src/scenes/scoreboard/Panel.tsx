@@ -4,7 +4,6 @@ import {useLocale} from 'i18n';
 import {memo, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {useTheme} from 'theme';
-import {Numerals} from './Numerals';
 import {
   Mark,
   Name,
@@ -16,6 +15,7 @@ import {
 } from './PanelParts';
 import {usePanelStyles} from './panelStyles';
 import {pressOnLift} from './pressOnLift';
+import {Score} from './Score';
 import {usePanelWords} from './usePanelWords';
 
 interface PanelProps extends SideFigures {
@@ -101,7 +101,7 @@ export const Panel = memo((props: PanelProps): ReactNode => {
           {sideways && (action || run !== null) && runBall}
         </View>
         <View style={styles.middle}>
-          <Numerals value={score} tone={ink} />
+          <Score side={props.side} score={score} ink={ink} />
           {!sideways && (action || run !== null) && runBall}
           {printBeside && smallPrint}
         </View>

@@ -1,4 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
+import {SHOULD_AUTOBATCH} from '@reduxjs/toolkit';
 import {
   afterTap,
   distancesOf,
@@ -12,7 +13,7 @@ import {
 import {useMe} from 'data/account';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {boardOfGame, rulesOf, type KeptGame} from 'data/keptGames/game';
-import {keptGames} from 'data/keptGames/slice';
+import {gameIn, keptGames} from 'data/keptGames/slice';
 import type {AppThunk} from 'data/store';
 import {useT} from 'i18n';
 import {useParams} from 'navigation/hooks';
@@ -88,7 +89,7 @@ export function useShownGame(): KeptGame | undefined {
 const play =
   (id: string, tap: Tap): AppThunk<Board | null> =>
   (dispatch, getState) => {
-    const game = getState().keptGames.games.find(kept => kept.id === id);
+    const game = gameIn(getState().keptGames, id);
     if (!game) {
       return null;
     }
@@ -96,7 +97,13 @@ const play =
     const after = afterTap(rulesOf(game), before, tap);
     haptic(feelOf(before, after));
     if (after) {
-      dispatch(keptGames.actions.tapped({id, tap, at: Date.now()}));
+      dispatch({
+        ...keptGames.actions.tapped({id, tap, at: Date.now()}),
+        // The numerals listen for themselves, so the rest can wait until they are painted.
+        meta: {
+          [SHOULD_AUTOBATCH]: tap.kind === 'point' || tap.kind === 'frame',
+        },
+      });
     }
     return after;
   };
