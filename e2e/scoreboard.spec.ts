@@ -221,6 +221,35 @@ test('a pool race is kept from a player’s card, and waits for its own player t
   ]);
 });
 
+test('a tap is stored and shown before any timer or frame can run', async ({
+  open,
+  nikos,
+  eleni,
+  post,
+}) => {
+  const {id} = await post(eleni, {mode: 'open'});
+  await nikos.call('claimMatch', {id});
+  const page = await open(nikos, `/match/${id}`);
+  await button(page, keepScore).tap();
+  const his = panel(page, 'Νίκος');
+  await his.tap();
+  await expect(panel(page, 'Νίκος: 1 από')).toBeVisible();
+
+  const {x, y, width, height} = await his.boundingBox();
+  await page.evaluate(() => {
+    const never = () => 0;
+    Object.assign(window, {
+      setTimeout: never,
+      setInterval: never,
+      requestAnimationFrame: never,
+    });
+  });
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await expect(his.locator('..').locator('svg')).toHaveText('2');
+  await page.reload();
+  await expect(panel(page, 'Νίκος: 2 από')).toBeVisible();
+});
+
 test('a game finished before its start waits for it, and can be logged if the seat goes to another player meanwhile', async ({
   server,
   open,

@@ -19,6 +19,7 @@ import {appApi} from '@steka/core';
 import {
   createMigrate,
   createTransform,
+  FLUSH,
   persistReducer,
   persistStore,
 } from 'redux-persist';
@@ -26,7 +27,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {storage} from 'services/storage';
 import {feedChoices} from './feedChoices';
 import {keptGames} from './keptGames/slice';
-import {listeners} from './listeners';
+import {listen, listeners} from './listeners';
 import {migrations, storedVersion} from './migrations';
 import {server} from './server';
 import {followSession, restoreSession} from './session';
@@ -116,6 +117,14 @@ export const store = configureStore({
 });
 
 export type AppDispatch = typeof store.dispatch;
+
+// The store is saved a moment after it changes, in which a crash or a reload would lose a tap on the scoreboard.
+listen({
+  predicate: (_, now, before) => now.keptGames.games !== before.keptGames.games,
+  effect({meta}) {
+    store.dispatch({type: FLUSH, result() {}, meta});
+  },
+});
 
 /** Settles once what was stored on the device is back in the store. */
 export const storeReady: Promise<void> = new Promise<void>(resolve => {
