@@ -1,10 +1,18 @@
 // A write belongs to what the player meant: however often a form is sent, and whatever is changed between tries,
 // it makes one thing.
+import {fields, type Refusal} from '@steka/core';
 import equal from 'fast-deep-equal';
 import type {Call, Outcome, WriteName} from './calls.ts';
-import type {Thunk} from './state.ts';
+import type {Host, Thunk} from './state.ts';
 import {endpointOf} from './request.ts';
-import {findOut, isLost, newKey, sendWrite, writes} from './writes.ts';
+import {
+  findOut,
+  isLost,
+  newKey,
+  sendWrite,
+  willPass,
+  writes,
+} from './writes.ts';
 
 type Write = Call<WriteName>;
 
@@ -34,12 +42,9 @@ const editWith: Partial<Record<WriteName, [WriteName, ...fixed: string[]]>> = {
   signUp: ['editProfile', 'email', 'password', 'hearOfGames'],
 };
 
-/** These are changed by sending them again with the id of the first. */
-const replaceable: WriteName[] = [
-  'reportPlayer',
-  'suggestCorrection',
-  'suggestHall',
-];
+/** It is changed by sending it again with the id of the first. */
+const isReplaceable = (host: Host, name: WriteName): boolean =>
+  endpointOf(host, name).answer === fields.filed;
 
 export const canBeRedone = (name: WriteName): boolean =>
   name in undoWith || name in editWith;
@@ -58,10 +63,16 @@ const attempt =
   (intent: Intent, call: Write, key: string): Thunk<Promise<Outcome>> =>
   async (dispatch, getState, host) => {
     const keyed = {...call, idempotencyKey: key};
+    const makes = call.name in undoWith;
+    if (makes) {
+      dispatch(writes.actions.tried({name: call.name, key}));
+    }
     const outcome = await dispatch(sendWrite(keyed));
     const fate = getState().writes.lost[key];
-    intent.lost = isLost(outcome.error) ? keyed : undefined;
-    if (!intent.lost && fate === null) {
+    // A repeat that is turned away at the door says nothing of the first try.
+    const unanswered = intent.lost ? willPass : isLost;
+    intent.lost = unanswered(outcome.error) ? keyed : undefined;
+    if (!intent.lost && (fate === null || makes)) {
       dispatch(writes.actions.fateChanged({[key]: !outcome.error}));
     }
     // A guest cannot ask about a key, and can only repeat it.
@@ -75,13 +86,13 @@ const attempt =
 /** What is left to send, given what an earlier try has made. */
 const remainder =
   (intent: Intent, call: Write): Thunk<Promise<Outcome<Write>>> =>
-  async dispatch => {
+  async (dispatch, _, host) => {
     const {made} = intent;
     const edit = made && !intent.undoing && editFor(made.input, call);
     if (edit) {
       return {data: {name: edit, input: {...call.input, id: made.id}}};
     }
-    if (made && replaceable.includes(call.name)) {
+    if (made && isReplaceable(host, call.name)) {
       return {data: {...call, input: {...call.input, replaces: made.id}}};
     }
     const undo = undoWith[call.name];
@@ -99,9 +110,27 @@ const remainder =
     return {data: call};
   };
 
+/** Only the player knows whether a new form means the same thing, so they hear of the first before a second is made. */
+const settleLeftForm =
+  (name: WriteName): Thunk<Promise<Refusal | undefined>> =>
+  async (dispatch, getState) => {
+    const {lost, unseen} = getState().writes;
+    if (!unseen[name]?.left) {
+      return undefined;
+    }
+    const {key} = unseen[name];
+    dispatch(writes.actions.fateChanged({[key]: lost[key] ?? null}));
+    const failure = await dispatch(findOut());
+    return getState().writes.lost[key] ? {code: 'earlierArrived'} : failure;
+  };
+
 export const sendFor =
   (intent: Intent, call: Write): Thunk<Promise<Outcome>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, host) => {
+    const held = await dispatch(settleLeftForm(call.name));
+    if (held) {
+      return {error: held};
+    }
     const {lost} = intent;
     if (lost) {
       const key = lost.idempotencyKey;
@@ -116,11 +145,11 @@ export const sendFor =
       // A guest cannot find out, so their first try is repeated if it can then be edited.
       const stands = fate() ?? editFor(lost.input, call);
       const changeable =
-        canBeRedone(lost.name) || replaceable.includes(lost.name);
+        canBeRedone(lost.name) || isReplaceable(host, lost.name);
       if (intent.form && stands && changeable) {
         // Repeating a write that was done gives its answer.
         const {data, error} = await dispatch(sendWrite(lost));
-        if (error && (fate() || isLost(error))) {
+        if (error && (fate() || willPass(error))) {
           return {error};
         }
         intent.made = error

@@ -67,8 +67,17 @@ export function restoreCache(
   }, emptyCache);
 }
 
-/** The next run closes these keys before it sends a write, so that none of them arrives after it. */
-export function saveWrites({lost}: Writes): Pick<Writes, 'lost'> {
-  const unsettled = Object.entries(lost).filter(([, done]) => done === null);
-  return {lost: Object.fromEntries(unsettled)};
+/** The next run has no forms. It closes these keys before it sends a write, so that none of them arrives after it. */
+export function saveWrites({lost, unseen}: Writes): Omit<Writes, 'justSent'> {
+  const tries = Object.entries(unseen);
+  const keys = [
+    ...Object.keys(lost).filter(key => lost[key] === null),
+    ...tries.map(([, {key}]) => key),
+  ];
+  return {
+    lost: Object.fromEntries(keys.map(key => [key, lost[key] ?? null])),
+    unseen: Object.fromEntries(
+      tries.map(([name, {key}]) => [name, {key, left: true}]),
+    ),
+  };
 }

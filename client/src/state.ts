@@ -1,6 +1,6 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Api, Locale} from '@steka/core';
-import type {Call} from './calls.ts';
+import type {Call, WriteName} from './calls.ts';
 import type {Copy} from './copies.ts';
 import type {Place} from './lists.ts';
 import type {Moment} from './moments.ts';
@@ -33,6 +33,8 @@ export interface Cache {
 export interface Writes {
   /** By key, the writes whose answer was lost: whether each was done, or null until the server has said. */
   lost: Record<string, boolean | null>;
+  /** The last try at a post, a log or a slot, until the player has seen what it made. `left` once its form is gone. */
+  unseen: Partial<Record<WriteName, {key: string; left: boolean}>>;
   /** True just after a write was sent, while the second half of a double tap may still land. */
   justSent: boolean;
 }

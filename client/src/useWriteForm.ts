@@ -16,8 +16,9 @@ import {
 import type {Answer, Input, WriteName} from './calls.ts';
 import {canBeRedone} from './intent.ts';
 import {endpointOf} from './request.ts';
-import {useHost, useRefusalText} from './useClient.ts';
+import {useClientDispatch, useHost, useRefusalText} from './useClient.ts';
 import {useWrite} from './useWrite.ts';
+import {writes} from './writes.ts';
 
 export interface FormOptions<
   Name extends WriteName,
@@ -65,6 +66,7 @@ export function useWriteForm<
   const {defaultValues, rule, onDone} = options;
   const toInput =
     options.toInput ?? ((values: Values) => values as unknown as Input<Name>);
+  const dispatch = useClientDispatch();
   const textOf = useRefusalText();
   const endpoint = endpointOf(useHost(), name);
   const write = useWrite(name, undefined, {form: true});
@@ -108,10 +110,17 @@ export function useWriteForm<
   // After a render, so that a guard against leaving is down before `onDone` leaves.
   useEffect(() => {
     if (done) {
+      dispatch(writes.actions.seen(name));
       onDone?.(done[0], done[1]);
     }
     // eslint-disable-next-line react-hooks/exhaustive-deps
   }, [done]);
+  useEffect(
+    () => () => {
+      dispatch(writes.actions.formLeft(name));
+    },
+    [dispatch, name],
+  );
 
   const lastTry = useRef<{input: Input<Name>; typed: string}>(undefined);
   async function send(input: Input<Name>): Promise<void> {

@@ -10,24 +10,44 @@ import {signedIn, signedOut} from './session.ts';
 
 export const writes = createSlice({
   name: 'writes',
-  initialState: (): Writes => ({lost: {}, justSent: false}),
+  initialState: (): Writes => ({lost: {}, unseen: {}, justSent: false}),
   reducers: {
     fateChanged(state, {payload}: PayloadAction<Writes['lost']>) {
       Object.assign(state.lost, payload);
+    },
+    tried(state, {payload}: PayloadAction<{name: WriteName; key: string}>) {
+      state.unseen[payload.name] = {key: payload.key, left: false};
+    },
+    formLeft({unseen}, {payload}: PayloadAction<WriteName>) {
+      unseen[payload] &&= {...unseen[payload], left: true};
+    },
+    seen(state, {payload}: PayloadAction<WriteName>) {
+      delete state.unseen[payload];
     },
     tapped(state, {payload}: PayloadAction<boolean>) {
       state.justSent = payload;
     },
   },
   extraReducers: builder =>
-    builder.addCase(signedOut, (state, {payload}) => {
+    builder.addCase(signedOut, (state, {payload}) =>
       // After an expired session, the same player may sign in again and go on with their form.
-      state.lost = payload.expired ? state.lost : {};
-    }),
+      payload.expired ? state : {...state, lost: {}, unseen: {}},
+    ),
+  selectors: {
+    /** A write that was done, and that no form is there to tell of. */
+    lateArrival: ({lost, unseen}): WriteName | undefined =>
+      Object.entries(unseen).find(
+        ([, {key, left}]) => left && lost[key],
+      )?.[0] as WriteName | undefined,
+  },
 });
 
 export const isLost = (refusal: Refusal | undefined): boolean =>
   refusal !== undefined && refusalStatus(refusal.code) >= 500;
+
+/** Time, a signal or signing in again will cure it. */
+export const willPass = (refusal: Refusal | undefined): boolean =>
+  isLost(refusal) || ['tooFast', 'signInNeeded'].includes(refusal?.code ?? '');
 
 /** Unique, but no secret: it needs no Web Crypto, which Hermes and plain-http pages lack. */
 export const newKey = (): string => nanoid();

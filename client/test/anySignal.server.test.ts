@@ -6,6 +6,7 @@ import {gamesOn} from '../../backend/test/support/games.ts';
 import {useServer} from '../../backend/test/support/useServer.ts';
 import {sendFor} from '../src/intent.ts';
 import {fetchMore} from '../src/reads.ts';
+import {writes} from '../src/writes.ts';
 import {BadNetwork} from './badNetwork.ts';
 import {startPhone} from './phone.ts';
 
@@ -49,9 +50,15 @@ async function setScene() {
   };
   const act = (name: string) => (pick: number) =>
     other(pick).attempt(name, {id: anyId(pick), code: 'onMyWay'});
+  /** The form is empty again, and the player still wants the same game. */
+  const reopenForm = () => Object.assign(forms.at(-1), newForm());
 
   const steps = {
     async sendForm(pick: number) {
+      if (writes.selectors.lateArrival(phone.getState())) {
+        phone.dispatch(writes.actions.seen('postMatch'));
+        forms.push(newForm());
+      }
       const form = forms.at(-1);
       const direct = pick % 7 === 0 && {mode: 'direct', challengedId: rival.id};
       const note = `Form ${forms.length}, try ${pick}`;
@@ -62,11 +69,18 @@ async function setScene() {
         phone.dispatch(sendFor(form.intent, call)).then(({data}) => {
           form.busy = false;
           if (data) {
+            phone.dispatch(writes.actions.seen('postMatch'));
             form.sent = note;
             ids.push(data.id);
             forms.push(newForm());
           }
         });
+      }
+    },
+    leaveForm() {
+      if (!forms.at(-1).busy) {
+        phone.dispatch(writes.actions.formLeft('postMatch'));
+        reopenForm();
       }
     },
     ask: pick => tap('askToJoin', {id: anyId(pick)}),
@@ -113,7 +127,7 @@ async function setScene() {
           .splice(0)
           .flatMap(trip => (trip.answer ? [] : trip.config)),
       );
-      forms.push(newForm());
+      reopenForm();
       buttons = {};
       phone = startPhone(server.url, me.token, stored);
       screens.forEach(phone.open);
@@ -147,7 +161,8 @@ const step = fc.tuple(
     ...often(3, 'ask', 'claim', 'cancel', 'withdraw', 'openMatch', 'settle'),
     ...often(3, 'otherEdits', 'otherAsks', 'otherClaims', 'otherCancels'),
     ...often(2, 'otherAccepts', 'otherWrites', 'scroll', 'straggle'),
-    ...often(1, 'cutOff', 'breakSocket', 'reload'),
+    ...often(1, 'cutOff', 'breakSocket'),
+    ...often(3, 'reload', 'leaveForm'),
   ),
   fc.nat(99),
 );

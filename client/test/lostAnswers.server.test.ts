@@ -1,30 +1,100 @@
 import {cityFinder, emptyCells, fromCells} from '@steka/core';
 import axios, {AxiosError} from 'axios';
 import {expect, onTestFinished, test} from 'vitest';
+import {gamesOn} from '../../backend/test/support/games.ts';
 import {useServer} from '../../backend/test/support/useServer.ts';
 import {sendFor} from '../src/intent.ts';
+import {session} from '../src/session.ts';
+import {writes} from '../src/writes.ts';
 import {startPhone} from './phone.ts';
 
 const server = useServer();
 const http = axios.getAdapter('http');
 
-/** Sends a form, loses the answer, and sends it again with changes. */
-async function sendTwice(token: string | null, name, input, changes) {
-  const phone = startPhone(server.url, token);
+function phoneOf(token: string | null, stored?: string) {
+  const phone = startPhone(server.url, token, stored);
   onTestFinished(() => void phone.stop());
+  return phone;
+}
+
+/** Sends a form and loses the answer. */
+async function sendUnheard(token: string | null, call, {arrives = true} = {}) {
+  const phone = phoneOf(token);
   const intent = {form: true};
   axios.defaults.adapter = async config => {
     axios.defaults.adapter = http;
-    await http(config).catch(() => {});
+    await (arrives && http(config).catch(() => {}));
     throw new AxiosError('lost', AxiosError.ETIMEDOUT);
   };
-  const first = await phone.dispatch(sendFor(intent, {name, input}));
+  const first = await phone.dispatch(sendFor(intent, call));
   expect(first.error).toEqual({code: 'timedOut'});
+  return {phone, intent};
+}
+
+/** The same, and then sends it again with changes. */
+async function sendTwice(token: string | null, name, input, changes) {
+  const {phone, intent} = await sendUnheard(token, {name, input});
   const call = {name, input: {...input, ...changes}};
   const {error} = await phone.dispatch(sendFor(intent, call));
   expect(error).toBeUndefined();
   return phone;
 }
+
+const post = async (note: string) =>
+  ({name: 'postMatch', input: await gamesOn(server).terms({note})}) as const;
+const notesOf = async player =>
+  (await player.call('myMatches')).items.map(({note}) => note).sort();
+
+test.each([
+  [true, {code: 'earlierArrived'}, ['first']],
+  [false, undefined, ['second']],
+])(
+  'after a restart, a new post waits to hear whether the last one arrived: %s',
+  async (arrives, refusal, notes) => {
+    const ana = await server.player();
+    const before = await sendUnheard(ana.token, await post('first'), {arrives});
+    const second = await post('second');
+    const phone = phoneOf(ana.token, before.phone.stop());
+    const {error} = await phone.dispatch(sendFor({form: true}, second));
+    expect(error).toEqual(refusal);
+    expect(await notesOf(ana)).toEqual(notes);
+  },
+);
+
+test('a post whose form is left while it hangs is told of before another is made, and then another can be', async () => {
+  const ana = await server.player();
+  const phone = phoneOf(ana.token);
+  axios.defaults.adapter = async config => {
+    axios.defaults.adapter = http;
+    await http(config);
+    return new Promise(() => {});
+  };
+  phone.dispatch(sendFor({form: true}, await post('first')));
+  await expect.poll(() => notesOf(ana)).toEqual(['first']);
+  phone.dispatch(writes.actions.formLeft('postMatch'));
+
+  const sendSecond = sendFor({form: true}, await post('second'));
+  expect((await phone.dispatch(sendSecond)).error?.code).toBe('earlierArrived');
+  expect(writes.selectors.lateArrival(phone.getState())).toBe('postMatch');
+  phone.dispatch(writes.actions.seen('postMatch'));
+  await phone.dispatch(sendSecond);
+  expect(await notesOf(ana)).toEqual(['first', 'second']);
+});
+
+test('a post whose answer is lost, and whose repeat meets an expired session, is one game after signing in', async () => {
+  const ana = await server.player();
+  const call = await post('only');
+  const {phone, intent} = await sendUnheard(ana.token, call);
+  // Its own search for the answer must not come first.
+  phone.stop();
+  const again = await ana.signInAgain();
+  await ana.call('signOut');
+  const {error} = await phone.dispatch(sendFor(intent, call));
+  expect(error?.code).toBe('signInNeeded');
+  phone.dispatch(session.actions.restored(again.token));
+  expect((await phone.dispatch(sendFor(intent, call))).error).toBeUndefined();
+  expect(await notesOf(again)).toEqual(['only']);
+});
 
 test.each([
   ['was done', 'Nikos'],

@@ -6,6 +6,7 @@ import {
   goLive,
   restoreCache,
   saveCache,
+  saveWrites,
   type Call,
   type ReadName,
 } from '../src/index.ts';
@@ -16,14 +17,16 @@ import {shownFor} from '../src/shown.ts';
 export function startPhone(
   serverUrl: string,
   token: string | null,
-  stored = '[]',
+  stored = '{"cache": []}',
 ) {
   const host = {serverUrl, endpoints: api, timeout: 0, localeOf: () => 'en'};
+  const {cache, writes} = JSON.parse(stored);
   const store = configureStore({
     reducer: clientReducers,
     preloadedState: {
       session: {token},
-      cache: restoreCache(JSON.parse(stored), api),
+      cache: restoreCache(cache, api),
+      writes,
     },
     middleware: defaults =>
       defaults({
@@ -44,7 +47,10 @@ export function startPhone(
       shownFor(call, store.getState().cache, store.getState().connection),
     stop() {
       live.stop();
-      return JSON.stringify(saveCache(store.getState().cache, () => false));
+      return JSON.stringify({
+        cache: saveCache(store.getState().cache, () => false),
+        writes: saveWrites(store.getState().writes),
+      });
     },
   };
 }

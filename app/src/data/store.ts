@@ -118,9 +118,12 @@ export const store = configureStore({
 
 export type AppDispatch = typeof store.dispatch;
 
-// The store is saved a moment after it changes, in which a crash or a reload would lose a tap on the scoreboard.
+// The store is saved a moment after it changes, in which a crash or a reload would lose a tap on the scoreboard,
+// or all knowledge of a post that is on its way.
 listen({
-  predicate: (_, now, before) => now.keptGames.games !== before.keptGames.games,
+  predicate: (_, now, before) =>
+    now.keptGames.games !== before.keptGames.games ||
+    now.writes.unseen !== before.writes.unseen,
   effect({meta}) {
     store.dispatch({type: FLUSH, result() {}, meta});
   },

@@ -72,8 +72,6 @@ type Prefilled = {
   againId?: string;
   challengedId?: string;
   hallId?: string;
-  /** The start of the post that this form has sent. A reload keeps the address, and nothing else of the form. */
-  sentFor?: string;
 };
 
 const {match, hall, invite, reset} = linkRoots;

@@ -24,6 +24,7 @@ import {
 import {View} from 'react-native';
 import {screens} from 'scenes/screens';
 import {makeStyles, useTheme, widest} from 'theme';
+import {LateArrival} from './LateArrival';
 import {linking, stackRoutes} from './linking';
 import {NotificationTaps} from './NotificationTaps';
 import {SceneFrame} from './SceneFrame';
@@ -38,9 +39,9 @@ const frame = ({
   route: {name: string; params?: object};
   children: ReactNode;
 }): ReactElement => (
-  // A link or a notice may give the open scene another subject, and it then starts afresh. What its form has sent is no subject.
+  // A link or a notice may give the open scene another subject, and it then starts afresh.
   <SceneFrame
-    key={JSON.stringify({...route.params, sentFor: undefined})}
+    key={JSON.stringify(route.params)}
     route={route.name as StackRoute}>
     {children}
   </SceneFrame>
@@ -109,6 +110,7 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
             ))}
           </Stack.Navigator>
           {ready && <NotificationTaps />}
+          {ready && <LateArrival />}
         </NavigationContainer>
       </View>
     </View>

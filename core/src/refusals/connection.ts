@@ -16,6 +16,10 @@ export const connectionRefusals = {
     'Your first try did arrive. Send again to finish: it will not count twice',
     'Η πρώτη προσπάθεια τελικά έφτασε. Στείλε ξανά για να ολοκληρωθεί: δεν θα μετρήσει δύο φορές',
   ),
+  earlierArrived: conflict(
+    'The one you sent earlier did arrive, so this one was not sent. Send it again if you want both',
+    'Αυτό που έστειλες νωρίτερα τελικά έφτασε, γι’ αυτό το νέο δεν στάλθηκε. Στείλε το ξανά αν θέλεις και τα δύο',
+  ),
   alreadyPosted: conflict(
     'You have already posted this game. It is under Matches',
     'Έχεις ήδη δημοσιεύσει αυτό το παιχνίδι. Θα το βρεις στο «Οι αγώνες μου»',

@@ -2,11 +2,11 @@ import {
   connection,
   request,
   sendWrite,
+  willPass,
   type Call,
   type Outcome,
 } from '@steka/client';
 import {
-  refusalStatus,
   scoreOfBoard,
   toIso,
   windows,
@@ -68,14 +68,6 @@ function writeOf(
       };
 }
 
-/** Time, a signal or signing in again will cure it. */
-function willPass({code}: Refusal): boolean {
-  return (
-    ['notStarted', 'tooFast', 'signInNeeded'].includes(code) ||
-    refusalStatus(code) >= 500
-  );
-}
-
 function sentAs(answer: Result | MatchDetail): Delivery {
   const result = 'matchId' in answer ? answer : answer.result;
   return {state: 'sent', result: result?.state ?? 'pending'};
@@ -113,7 +105,7 @@ const send =
       ? {error: refusal}
       : await dispatch(sendWrite(write));
     onTheirWay.delete(id);
-    if (!error || !willPass(error)) {
+    if (!willPass(error) && error?.code !== 'notStarted') {
       const delivery: Delivery = error
         ? {state: 'refused', refusal: error}
         : sentAs(data as Result | MatchDetail);

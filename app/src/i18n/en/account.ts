@@ -17,6 +17,13 @@ export const account = {
     discard: 'Discard',
     stay: 'Keep writing',
   },
+  arrived: {
+    postMatch: 'Your game did go out',
+    logGame: 'Your game was logged',
+    createSlot: 'Your weekly slot was saved',
+    text: 'Only the answer was lost, so there is no need to send it again.',
+    show: 'Show it',
+  },
   tagline: 'Find a game tonight',
   promise: {
     post: 'Post a pool or carom game, or join one in your city',

@@ -113,7 +113,7 @@ export function startProblem(
   return startRefusal(at, Boolean(post.live), now);
 }
 
-/** A reload empties the form, so a player who never heard that a post arrived may fill it in again. */
+/** The form opens on the terms of the last post, so one tap too many would post it twice. */
 export function repeatProblem(
   post: Input<'postMatch'>,
   upcoming: MatchDetail[],
@@ -127,9 +127,3 @@ export function repeatProblem(
   );
   return repeats ? {code: 'alreadyPosted'} : null;
 }
-
-export const startMark = ({
-  live,
-  startAt,
-}: Pick<Input<'postMatch'>, 'live' | 'startAt'>): string =>
-  live || !startAt ? 'now' : startAt;

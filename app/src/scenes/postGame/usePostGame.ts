@@ -18,14 +18,13 @@ import {useAppNavigation, useParams} from 'navigation/hooks';
 import type {StackParams} from 'navigation/routes';
 import {timeOf} from 'parts/Dates';
 import {usualChoice} from 'parts/GamePicker';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {haptic} from 'services/haptics';
 import {
   draftOf,
   liveStartIn,
   nextStart,
   repeatProblem,
-  startMark,
   startProblem,
   toPost,
   type Draft,
@@ -116,15 +115,6 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   // Once this form has been sent, a post like it may be its own, which a second try edits.
   const [sent, setSent] = useState(false);
   const others = edited || sent ? [] : upcoming;
-  // A post that was sent before a reload, and did arrive, ends this form as its answer would have.
-  const arrivedId = others.find(
-    match => match.hostId === myId && startMark(match) === params.sentFor,
-  )?.id;
-  useEffect(() => {
-    if (arrivedId) {
-      navigation.replace('Match', {id: arrivedId});
-    }
-  }, [arrivedId, navigation]);
 
   const form = useApiForm(edited ? 'editMatch' : 'postMatch', {
     defaultValues: first,
@@ -152,12 +142,6 @@ export function usePostGame(source: MatchDetail | undefined): PostGame {
   if (busy && !sent) {
     setSent(true);
   }
-  const sentFor = busy && !edited && startMark(toPost(values));
-  useEffect(() => {
-    if (sentFor) {
-      navigation.setParams({sentFor});
-    }
-  }, [sentFor, navigation]);
   const moved =
     edited !== undefined &&
     (!keepsStart(
