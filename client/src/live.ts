@@ -9,7 +9,13 @@ import {heard} from './cache.ts';
 import type {Call, Input} from './calls.ts';
 import type {ClientState, Thunk} from './state.ts';
 import {earlierRun, thisMoment} from './moments.ts';
-import {askedWithin, reads, refetch, refetchEverything} from './reads.ts';
+import {
+  askedWithin,
+  reads,
+  refetch,
+  refetchEverything,
+  timedOutReads,
+} from './reads.ts';
 import {request} from './request.ts';
 import {connection} from './session.ts';
 import {openSocket, type LiveSocket} from './socket.ts';
@@ -41,7 +47,7 @@ function topicsShown(state: ClientState): string[] {
 
 /** It is asked after every action, and most leave the reads alone. */
 const topicsKey = createSelector(
-  (state: ClientState) => (state as ClientState & {reads: unknown}).reads,
+  (state: ClientState) => state.reads,
   readsState => topicsShown({reads: readsState} as never).join(),
 );
 
@@ -119,7 +125,7 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
     !offline(state) && Object.values(state.writes.lost).includes(null);
   const seeking = (state: ClientState): boolean =>
     state.connection.deviceOnline && offline(state);
-  const until = (needed: typeof seeking, step: Thunk<Promise<unknown>>) =>
+  const until = (needed: typeof seeking, step: Thunk<unknown>) =>
     onChange(needed, async pause => {
       for (let failures = 0; needed(getState()); failures++) {
         await pause(waitAfter(failures));
@@ -141,6 +147,11 @@ export const goLive: Thunk<Live> = (dispatch, getState, {serverUrl}) => {
     onChange(topicsKey, () => socket?.watch()),
     until(seeking, probe),
     until(unsettled, findOut()),
+    // A timeout does not count as being offline, so no return of the signal would fetch these again.
+    until(
+      state => timedOutReads(state).length > 0,
+      () => dispatch(refetch(timedOutReads(getState()))),
+    ),
   ];
   const ticking = setInterval(() => set({}), minutes(0.25));
   reconnect();

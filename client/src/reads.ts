@@ -101,17 +101,21 @@ export const reads = createApi({
   }),
 });
 
+const queriesIn = (state: ClientState) =>
+  Object.values(state.reads.queries).flatMap(query => query ?? []);
+
 /** Whether every read left within the last so many milliseconds. */
-export function askedWithin(ms: number, state: ClientState): boolean {
-  return reads.util
-    .selectCachedArgsForQuery(state as never, 'read')
-    .every(call => {
-      const {startedTimeStamp = 0} = reads.endpoints.read.select(call)(
-        state as never,
-      );
-      return Math.abs(Date.now() - startedTimeStamp) < ms;
-    });
-}
+export const askedWithin = (ms: number, state: ClientState): boolean =>
+  queriesIn(state).every(
+    ({startedTimeStamp = 0}) => Math.abs(Date.now() - startedTimeStamp) < ms,
+  );
+
+export const timedOutReads = (state: ClientState): ReadName[] =>
+  queriesIn(state).flatMap(({status, error, originalArgs}) =>
+    status === 'rejected' && (error as Refusal).code === 'timedOut'
+      ? (originalArgs as Call<ReadName>).name
+      : [],
+  );
 
 /** For a client with no socket, where what was fetched earlier may be stale without anyone saying so. */
 export function forgetUnshownAnswers(): void {

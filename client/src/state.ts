@@ -1,4 +1,5 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {CombinedState, EndpointDefinitions} from '@reduxjs/toolkit/query';
 import type {Api, Locale} from '@steka/core';
 import type {Call, WriteName} from './calls.ts';
 import type {Copy} from './copies.ts';
@@ -11,6 +12,7 @@ export interface ClientState {
   connection: Connection;
   cache: Cache;
   writes: Writes;
+  reads: Pick<CombinedState<EndpointDefinitions, never, 'reads'>, 'queries'>;
 }
 
 export interface KeptAnswer {

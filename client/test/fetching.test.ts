@@ -81,6 +81,15 @@ test('a slow answer about the account does not undo a later save', async () => {
   expect(phone.shown(me)).toMatchObject({displayName: 'New'});
 });
 
+test('a read that timed out is fetched again by itself, until it is answered', async () => {
+  const timeout = () => Promise.reject({code: 'ETIMEDOUT'});
+  const answers = [timeout, timeout, emptyPage];
+  const phone = await phoneOnFakeServer(() => answers.shift()());
+  phone.open(inbox);
+  expect(await phone.settle(120_000)).toEqual(Array(3).fill('/me/notices'));
+  expect(phone.shown(inbox)).toMatchObject(emptyPage());
+});
+
 test('a quiet socket is written to, which is how a dead line comes to close', async () => {
   const phone = await phoneOnFakeServer(emptyPage);
   await phone.settle(65_000);
