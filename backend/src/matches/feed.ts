@@ -14,12 +14,13 @@ import {
   type Match,
   type Page,
 } from '@steka/core';
-import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 import {
   decodeCursor,
   prepared,
   toPage,
+  unseen,
   type Db,
   type Encoded,
 } from '../platform/index.ts';
@@ -39,12 +40,6 @@ interface Terms extends FeedFilter {
   afterId?: string;
 }
 
-/**
- * Keeps a value from the planner. Seeing none, it settles on one plan for all callers instead of planning each call,
- * and, not knowing the limit, on the one that reads an index in order.
- */
-const unseen = (value: SQLWrapper, type: string): SQL =>
-  sql`(select ${value}::${sql.raw(type)})`;
 const term = (name: keyof Terms, type = 'text'): SQL =>
   unseen(sql.placeholder(name), type);
 
@@ -99,6 +94,7 @@ export function feedQuery(terms: Terms): SQL {
     sql`coalesce(m.live_until, m.start_at) > ${term('now', 'bigint')}`,
     ...conditionsOf(terms).map(name => conditions[name]),
   ];
+  // Not knowing the limit, the planner reads an index in order.
   return sql`select m.id, m.feed_rank as rank, concat_ws(' ', m.xmin, p.xmin, ${ofHall('xmin', sql`m.hall_id`)}) as version,
       m.id = any(array(select match_id from join_requests where player_id = ${viewer} and state = 'pending')) as asked
     from matches m join players p on p.id = m.host_id

@@ -1,5 +1,5 @@
 export type {Db} from './database/engine.ts';
-export {builtOnce, idList, prepared} from './database/prepared.ts';
+export {builtOnce, idList, prepared, unseen} from './database/prepared.ts';
 export {Encoded, read, slowWrite, write, type Route} from './http/route.ts';
 export type {PageInput, WrittenPage} from './http/writtenPages.ts';
 export {log, reportError} from './log.ts';

@@ -14,7 +14,6 @@ import {Outbox} from './outbox/outbox.ts';
 import {sweepRateCounts} from './rateLimits.ts';
 import {Callers} from './sessions.ts';
 import {localUrlOf, type Settings} from './settings.ts';
-
 import {SocketServer} from './sockets/server.ts';
 import type {Store} from './store.ts';
 import type {Feature} from './feature.ts';
@@ -68,8 +67,9 @@ export async function serve(
   const callers = new Callers(store);
   const sockets = new SocketServer(store, callers, background);
 
+  const hearers = features.flatMap(({onSignal}) => onSignal ?? []);
   store.on('signal', signal => {
-    for (const hear of features.flatMap(({onSignal}) => onSignal ?? [])) {
+    for (const hear of hearers) {
       background
         .add(async () => hear(signal, sockets, store.db, store.clock()))
         .catch(error => reportUnlessAway(error, `signal ${signal.kind}`));

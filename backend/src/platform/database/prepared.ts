@@ -10,9 +10,12 @@ import type {Db} from './engine.ts';
 /** PostgreSQL cuts longer names, which would make two statements one. */
 const longestName = 63;
 
-/** A list of ids whose length the planner cannot see. Otherwise it plans the statement anew for every call. */
+/** Keeps a value from the planner. Seeing none, it settles on one plan for all callers instead of planning each call. */
+export const unseen = (value: SQLWrapper, type: string): SQL =>
+  sql`(select ${value}::${sql.raw(type)})`;
+
 export const idList = (placeholder: string): SQL =>
-  sql`(select ${sql.placeholder(placeholder)}::uuid[])::uuid[]`;
+  sql`${unseen(sql.placeholder(placeholder), 'uuid[]')}::uuid[]`;
 
 /** For a hot query of Drizzle's own, which takes longer to build than to run: it is built once for each connection. */
 export function builtOnce<Built>(build: (db: Db) => Built): (db: Db) => Built {
