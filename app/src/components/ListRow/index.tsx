@@ -9,7 +9,7 @@ interface Props {
   title: string;
   detail?: string;
   icon?: IconName;
-  /** Replaces the chevron.  */
+  /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Makes it one of a list of choices, ticked when true. */
