@@ -13,7 +13,7 @@ interface Reading {
 /** The part of the Geolocation API that phones and browsers share. */
 interface Geolocator {
   getCurrentPosition(
-    found: (reading: Reading) => void,
+    onReading: (reading: Reading) => void,
     failed: (error: {code: number}) => void,
     options: {enableHighAccuracy: boolean; timeout: number; maximumAge: number},
   ): void;

@@ -1,5 +1,4 @@
-import {Screen} from 'components/Screen';
-import {StateView} from 'components/StateView';
+import {StateScreen} from 'components/Screen/StateScreen';
 import {useT} from 'i18n';
 import {Component, type ReactNode} from 'react';
 
@@ -11,9 +10,11 @@ interface Props {
 function Failure(props: {onRetry: () => void}): ReactNode {
   const t = useT();
   return (
-    <Screen title={t('account.appName')}>
-      <StateView error={t('account.crashed')} onRetry={props.onRetry} />
-    </Screen>
+    <StateScreen
+      {...props}
+      title={t('account.appName')}
+      error={t('account.crashed')}
+    />
   );
 }
 

@@ -31,7 +31,8 @@ export function StateView({
   refusal,
   onRetry,
   empty,
-}: LoadState & {empty?: EmptyState}): ReactNode {
+  gone,
+}: LoadState & {empty?: EmptyState; gone?: EmptyState}): ReactNode {
   const styles = useStyles();
   const {colors} = useTheme();
   useVoiceOver(error);
@@ -48,14 +49,14 @@ export function StateView({
     );
   }
   // Trying again cannot bring back what is gone.
-  const gone = refusal?.code === 'notFound';
+  const missing = refusal?.code === 'notFound';
   const shown: EmptyState | undefined = error
-    ? {
+    ? (missing && gone) || {
         icon: 'circle-alert',
-        title: t(gone ? 'common.notFound' : 'common.loadFailed'),
+        title: t(missing ? 'common.notFound' : 'common.loadFailed'),
         text: error,
         action:
-          onRetry && !gone
+          onRetry && !missing
             ? {label: t('common.retry'), onPress: onRetry, online: false}
             : undefined,
       }

@@ -5,11 +5,10 @@ import {
   type TagCounts,
 } from '@steka/core';
 import {Card} from 'components/Card';
-import {PlayerLine} from 'components/PlayerLine';
 import {TagPills} from 'components/TagPills';
 import {Hint} from 'components/Text';
 import {useLocale, useT} from 'i18n';
-import {useAppNavigation} from 'navigation/hooks';
+import {PlayerLink} from 'parts/PlayerLink';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
 import {makeStyles} from 'theme';
@@ -40,7 +39,6 @@ export function TrustCard({
   const styles = useStyles();
   const t = useT();
   const locale = useLocale();
-  const navigation = useAppNavigation();
   const {noShows, lateCancels} = player.reliability;
   const met =
     headToHead && headToHead.wins + headToHead.draws + headToHead.losses > 0;
@@ -55,9 +53,8 @@ export function TrustCard({
   ].filter(Boolean);
   return (
     <Card style={styles.card}>
-      <PlayerLine
+      <PlayerLink
         player={player}
-        onPress={() => navigation.navigate('Player', {id: player.id})}
         trailing={
           <PlayerMenu
             player={player}

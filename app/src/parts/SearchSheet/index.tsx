@@ -49,10 +49,10 @@ export function SearchSheet({
 }: Props): ReactNode {
   const t = useT();
   const [query, setQuery] = useState('');
-  const found = choices.filter(({words}) => hasWords(words, query));
+  const matching = choices.filter(({words}) => hasWords(words, query));
   const footer = renderFooter?.(query);
   // With large text it follows the choices, or it would leave them no room.
-  const footerScrolls = useTightSpace() && found.length > 0;
+  const footerScrolls = useTightSpace() && matching.length > 0;
   return (
     <Sheet
       fixed
@@ -68,7 +68,7 @@ export function SearchSheet({
       }>
       <PagedList
         dense
-        items={found}
+        items={matching}
         footer={footerScrolls ? footer : undefined}
         keyOf={({id}) => id}
         loading={loading}

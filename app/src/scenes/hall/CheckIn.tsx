@@ -2,6 +2,7 @@ import {Banner} from 'components/Banner';
 import {Button, ButtonRow} from 'components/Button';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
+import {PhoneSettingsButton} from 'parts/PhoneSettingsButton';
 import type {ReactNode} from 'react';
 import {useCheckIn} from './useCheckIn';
 
@@ -12,7 +13,7 @@ interface Props {
 
 export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
   const t = useT();
-  const {denied, busy, error, when, checkIn, undo, openSettings} = useCheckIn(
+  const {denied, busy, error, when, checkIn, undo} = useCheckIn(
     hallId,
     checkedInAt,
   );
@@ -39,13 +40,7 @@ export function CheckIn({hallId, checkedInAt}: Props): ReactNode {
       {denied && (
         <Banner tone="warning" text={t('venues.hall.locationDenied')}>
           <ButtonRow>
-            {openSettings && (
-              <Button
-                label={t('device.openSettings')}
-                online={false}
-                onPress={openSettings}
-              />
-            )}
+            <PhoneSettingsButton />
             <Button label={t('common.retry')} onPress={checkIn} />
           </ButtonRow>
         </Banner>

@@ -4,7 +4,6 @@ import {usePosition} from 'data/position';
 import {useT} from 'i18n';
 import {useSignedIn} from 'navigation/hooks';
 import {useDates} from 'parts/Dates';
-import {openAppSettings} from 'services/appSettings';
 import {haptic} from 'services/haptics';
 
 interface CheckInModel {
@@ -15,7 +14,6 @@ interface CheckInModel {
   when: string | undefined;
   checkIn: () => void;
   undo: () => void;
-  openSettings: (() => void) | null;
 }
 
 export function useCheckIn(
@@ -33,9 +31,11 @@ export function useCheckIn(
   async function checkIn(): Promise<void> {
     write.reset();
     undo.reset();
-    const found = await locate();
-    if (found.status === 'granted') {
-      haptic((await write.run({id, ...found.position})) ? 'success' : 'error');
+    const located = await locate();
+    if (located.status === 'granted') {
+      haptic(
+        (await write.run({id, ...located.position})) ? 'success' : 'error',
+      );
     }
   }
 
@@ -49,6 +49,5 @@ export function useCheckIn(
     when: now - at < checkInLasts ? when(at) : undefined,
     checkIn: () => signedIn(checkIn),
     undo: () => undo.run({id}),
-    openSettings: openAppSettings,
   };
 }

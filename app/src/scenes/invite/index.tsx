@@ -1,6 +1,5 @@
 import {Banner} from 'components/Banner';
 import {Card} from 'components/Card';
-import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {SubmitBar} from 'components/SubmitBar';
@@ -8,13 +7,14 @@ import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {Newcomer} from 'parts/Newcomer';
+import {PlayerLink} from 'parts/PlayerLink';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
 import {useInvite} from './useInvite';
 
 export function InviteScene(): ReactNode {
   const t = useT();
-  const {goBack, navigate} = useAppNavigation();
+  const {goBack} = useAppNavigation();
   const {invite, obstacle, form} = useInvite();
   const inviter = invite.data?.inviter;
   return (
@@ -33,9 +33,8 @@ export function InviteScene(): ReactNode {
             <Text variant="heading">
               {t('community.invite.from', {name: inviter.displayName})}
             </Text>
-            <PlayerLine
+            <PlayerLink
               player={inviter}
-              onPress={() => navigate('Player', {id: inviter.id})}
               trailing={
                 <PlayerMenu
                   player={inviter}

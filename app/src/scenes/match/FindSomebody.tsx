@@ -1,11 +1,11 @@
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Row} from 'components/Layout';
-import {PlayerLine} from 'components/PlayerLine';
 import {Section} from 'components/Section';
 import {Hint} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {PlayerLink} from 'parts/PlayerLink';
 import type {ReactNode} from 'react';
 import type {MatchView} from './useMatch';
 import {useSuggestedPlayers} from './useMatchReads';
@@ -32,10 +32,7 @@ export function FindSomebody({
       )}
       {players.map(player => (
         <Card key={player.id}>
-          <PlayerLine
-            player={player}
-            onPress={() => navigate('Player', {id: player.id})}
-          />
+          <PlayerLink player={player} />
           <Row wrap spread>
             <Hint>{t(`hearing.find.${player.reason}`)}</Hint>
             <Button

@@ -11,6 +11,7 @@ import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useDates} from 'parts/Dates';
 import {OtherTimeChip} from 'parts/OtherTime';
+import {PhoneSettingsButton} from 'parts/PhoneSettingsButton';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {TableLine} from 'parts/TableTerms/TableLine';
 import type {ReactNode} from 'react';
@@ -28,7 +29,7 @@ export function MatchSummary({
   const t = useT();
   const navigation = useAppNavigation();
   const {when} = useDates();
-  const {match, place, playing, openSettings} = view;
+  const {match, place, playing} = view;
   const open = match.state === 'open';
   const range = match.mode === 'open' ? ` · ${rangeName(match)}` : '';
   return (
@@ -90,13 +91,7 @@ export function MatchSummary({
           tone="warning"
           icon="calendar"
           text={t('play.match.calendarDenied')}>
-          {openSettings && (
-            <Button
-              online={false}
-              label={t('device.openSettings')}
-              onPress={openSettings}
-            />
-          )}
+          <PhoneSettingsButton />
         </Banner>
       )}
     </>

@@ -96,11 +96,11 @@ export function MatchScene(): ReactNode {
   if (read.data) {
     return <MatchScreen match={read.data} />;
   }
-  const title = t('play.match.title');
-  return read.refusal?.code === 'notFound' ? (
+  return (
     <StateScreen
-      title={title}
-      empty={{
+      {...read}
+      title={t('play.match.title')}
+      gone={{
         icon: 'compass',
         title: t('play.match.missing'),
         text: t('play.match.missingText'),
@@ -111,7 +111,5 @@ export function MatchScene(): ReactNode {
         },
       }}
     />
-  ) : (
-    <StateScreen title={title} {...read} />
   );
 }

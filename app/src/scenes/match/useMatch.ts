@@ -18,7 +18,6 @@ import {useLocale, useT} from 'i18n';
 import {useDates} from 'parts/Dates';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {useState} from 'react';
-import {openAppSettings} from 'services/appSettings';
 import {buildInfo} from 'services/buildInfo';
 import {addToCalendar} from 'services/calendar';
 import {shareLink} from 'services/share';
@@ -40,7 +39,6 @@ export interface MatchView {
   /** The start that was put in the calendar, where the match has moved since. */
   staleInCalendar: string | undefined;
   calendarDenied: boolean;
-  openSettings: typeof openAppSettings;
 }
 
 export function useMatch(match: MatchDetail): MatchView {
@@ -124,6 +122,5 @@ export function useMatch(match: MatchDetail): MatchView {
         ? inCalendar
         : undefined,
     calendarDenied,
-    openSettings: openAppSettings,
   };
 }

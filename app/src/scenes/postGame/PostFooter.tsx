@@ -79,7 +79,7 @@ export function PostFooter({post}: {post: PostGame}): ReactNode {
         center
         maxScale={1.3}>
         {wrong.length
-          ? t('play.post.check', {fields: wrong.join(', ')})
+          ? t('play.post.check', {fields: [...new Set(wrong)].join(', ')})
           : summary.filter(Boolean).join(' · ')}
       </Text>
       <Button

@@ -2,13 +2,13 @@ import {hallName} from '@steka/core';
 import {Row} from 'components/Layout';
 import {RowWords} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
-import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {Segmented} from 'components/Segmented';
 import {Tappable} from 'components/Tappable';
 import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
+import {PlayerLink} from 'parts/PlayerLink';
 import {PlayerMenu} from 'parts/PlayerMenu';
 import type {ReactNode} from 'react';
 import {RankRow} from './RankRow';
@@ -42,11 +42,7 @@ export function RankingsScene(): ReactNode {
         {...entry}
         own={player.id === myId}
         menu={<PlayerMenu player={player} context="rankings" />}>
-        <PlayerLine
-          nameOnly
-          player={player}
-          onPress={() => navigate('Player', {id: player.id})}
-        />
+        <PlayerLink nameOnly player={player} />
       </RankRow>
     );
   }

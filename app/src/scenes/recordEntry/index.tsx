@@ -3,13 +3,13 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Divider} from 'components/Layout';
-import {PlayerLine} from 'components/PlayerLine';
 import {Screen} from 'components/Screen';
 import {StateView} from 'components/StateView';
 import {Hint, Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useDates} from 'parts/Dates';
+import {PlayerLink} from 'parts/PlayerLink';
 import type {ReactNode} from 'react';
 import {useRecordEntry} from './useRecordEntry';
 
@@ -33,10 +33,7 @@ function Explained({entry}: {entry: RecordEntry}): ReactNode {
         {opponent && (
           <>
             <Divider />
-            <PlayerLine
-              player={opponent}
-              onPress={() => navigation.navigate('Player', {id: opponent.id})}
-            />
+            <PlayerLink player={opponent} />
           </>
         )}
       </Card>
@@ -65,22 +62,20 @@ function Explained({entry}: {entry: RecordEntry}): ReactNode {
 export function RecordEntryScene(): ReactNode {
   const t = useT();
   const {data: entry, ...read} = useRecordEntry();
-  // It has left the record, as an overturned no-show does.
-  const gone = read.refusal?.code === 'notFound';
   return (
     <Screen title={t('players.entry.title')}>
-      {gone ? (
+      {entry ? (
+        <Explained entry={entry} />
+      ) : (
         <StateView
-          empty={{
+          {...read}
+          // It has left the record, as an overturned no-show does.
+          gone={{
             icon: 'shield-check',
             title: t('players.entry.gone'),
             text: t('players.entry.goneText'),
           }}
         />
-      ) : entry ? (
-        <Explained entry={entry} />
-      ) : (
-        <StateView {...read} />
       )}
     </Screen>
   );

@@ -60,8 +60,7 @@ export function SignUpScene(): ReactNode {
       <SwitchRow
         label={t('account.hearOfGames')}
         detail={t('account.hearOfGamesHint')}
-        value={form.values.hearOfGames}
-        onChange={on => form.change('hearOfGames', on)}
+        {...form.choice('hearOfGames')}
       />
       <Hint>{t('account.agreement')}</Hint>
       <AboutLinks pages={['rules', 'privacy']} />

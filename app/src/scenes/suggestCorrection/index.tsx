@@ -1,9 +1,8 @@
 import {correctionFieldNames, correctionFields, maxLength} from '@steka/core';
-import {Banner} from 'components/Banner';
-import {Button} from 'components/Button';
 import {ChoiceSection} from 'components/Chip/ChoiceSection';
 import {Field} from 'components/Field';
 import {Screen} from 'components/Screen';
+import {SubmitBar} from 'components/SubmitBar';
 import {Text} from 'components/Text';
 import {useLocale, useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -17,17 +16,7 @@ export function SuggestCorrectionScene(): ReactNode {
   return (
     <Screen
       title={t('venues.correction.title')}
-      footer={
-        <>
-          <Banner tone="error" text={form.error} />
-          <Button
-            variant="hero"
-            label={t('common.send')}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
-      }>
+      footer={<SubmitBar {...form} label={t('common.send')} />}>
       {!!name && <Text variant="heading">{name}</Text>}
       <ChoiceSection
         label={t('venues.correction.about')}

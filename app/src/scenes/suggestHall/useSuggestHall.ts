@@ -51,14 +51,14 @@ export function useSuggestHall(): SuggestHall {
   });
 
   /** Takes the position, or says why not. */
-  function take(found: PositionOutcome): string | undefined {
-    if (found.status !== 'granted') {
-      return t(`venues.noPosition.${found.status}`);
+  function take(outcome: PositionOutcome): string | undefined {
+    if (outcome.status !== 'granted') {
+      return t(`venues.noPosition.${outcome.status}`);
     }
-    if (found.position.accuracy > preciseWithinMetres) {
+    if (outcome.position.accuracy > preciseWithinMetres) {
       return refusalMessage({code: 'positionTooRough'}, locale);
     }
-    const checked = check(positionInGreece, found.position);
+    const checked = check(positionInGreece, outcome.position);
     if (checked.refusals) {
       return t('venues.missing.abroad');
     }

@@ -28,13 +28,13 @@ export function VenuesScene(): ReactNode {
   const credits = dataCredits[locale];
   const styles = useStyles();
   const venues = useVenues();
-  const {found, cityId, query, caromOnly, openOnly, narrow, now} = venues;
+  const {matching, cityId, query, caromOnly, openOnly, narrow, now} = venues;
   const {navigate} = useAppNavigation();
   const suggestHall = useSuggestHallLink();
   const openHall = (id: string): void => navigate('Hall', {id});
   const [choosingCity, setChoosingCity] = useState(false);
 
-  const osmCredit = found.some(({hall}) => hall.source === 'osm') && (
+  const osmCredit = matching.some(({hall}) => hall.source === 'osm') && (
     <OsmCredit />
   );
   const filters = (
@@ -115,11 +115,11 @@ export function VenuesScene(): ReactNode {
           />
         )
       }>
-      {venues.view === 'map' && found.length > 0 ? (
+      {venues.view === 'map' && matching.length > 0 ? (
         <ScrollView contentContainerStyle={styles.mapPage}>
           {filters}
           <HallMap
-            pins={found.map(({hall, title}) => ({...hall, name: title}))}
+            pins={matching.map(({hall, title}) => ({...hall, name: title}))}
             places={venues.places}
             centre={venues.centre}
             onOpen={openHall}
@@ -133,7 +133,7 @@ export function VenuesScene(): ReactNode {
         <PagedList
           {...venues.directory}
           error={venues.directoryEmpty ? venues.directory.error : undefined}
-          items={found}
+          items={matching}
           keyOf={({id}) => id}
           empty={empty}
           header={

@@ -38,7 +38,7 @@ interface Venues extends Filters {
   directory: Loading;
   directoryEmpty: boolean;
   /** The nearest first, where the player's position is known. */
-  found: FoundHall[];
+  matching: FoundHall[];
   view: VenuesView;
   changeView: (view: VenuesView) => void;
   narrow: (filters: Partial<Filters>) => void;
@@ -69,7 +69,7 @@ export function useVenues(): Venues {
 
   const now = useNow();
 
-  const found = useMemo(() => {
+  const matching = useMemo(() => {
     const named = choices.filter(({words}) => hasWords(words, query));
     const local = named.filter(({hall}) => !cityId || hall.cityId === cityId);
     // A hall that is asked for by name is found in another city too.
@@ -84,14 +84,14 @@ export function useVenues(): Venues {
   }, [choices, cityId, query, caromOnly, openOnly, now, here]);
 
   function centre(): Position | null {
-    if (query.trim() && found[0]) {
-      const {hall} = found[0];
-      return found.every(other => other.hall.cityId === hall.cityId)
+    if (query.trim() && matching[0]) {
+      const {hall} = matching[0];
+      return matching.every(other => other.hall.cityId === hall.cityId)
         ? hall
         : null;
     }
     return here &&
-      found.some(({hall}) => metresBetween(hall, here) < nearHallsMetres)
+      matching.some(({hall}) => metresBetween(hall, here) < nearHallsMetres)
       ? here
       : (cities.find(({id}) => id === (cityId ?? homeCityId)) ?? null);
   }
@@ -100,7 +100,7 @@ export function useVenues(): Venues {
     now,
     directory,
     directoryEmpty: choices.length === 0,
-    found,
+    matching,
     view,
     changeView(next) {
       tab.setParams({view: next});
