@@ -58,6 +58,8 @@ test('acceptance check 4: claim outside category range', async ({
   await expect(page.getByRole('alert')).toContainText(
     'This challenge is for categories B–D, and you are A',
   );
+  await expect(button(page, 'Find another game')).toBeVisible();
+  await expect(button(page, 'Claim the seat')).toBeHidden();
   expect(await host.call('match', {id})).toMatchObject({state: 'open'});
 });
 

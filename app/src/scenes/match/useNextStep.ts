@@ -1,5 +1,6 @@
 import {useWrite} from '@steka/client';
-import {joining, type MatchAction, type SeenPost} from '@steka/core';
+import {inRange, joining, type MatchAction, type SeenPost} from '@steka/core';
+import {useMe} from 'data/account';
 import {useSignedIn} from 'navigation/hooks';
 import {useKeepScore, type KeepScore} from 'parts/KeepScore/useKeepScore';
 import {useOwnClash} from 'parts/PlanWarnings/useOwnClash';
@@ -53,9 +54,17 @@ export function useNextStep({
     match.id,
   );
 
+  const category = useMe()?.category;
+  // Once the range has been explained, another tap would only repeat it.
+  const turnedAway =
+    join.refusal?.code === 'outsideRange' &&
+    category &&
+    !inRange(category, match);
+
   const steps: [NextStep['kind'], unknown][] = [
     ['withdraw', may('withdrawRequest')],
     ['otherTime', match.hostBooked && may('askForTime')],
+    ['findAnother', turnedAway && may('claim')],
     ['join', !match.hostBooked && (may('request') || may('claim'))],
     ['edit', may('edit')],
     ['postAgain', hosting && posted && match.ending && standingOf(match, myId)],
