@@ -139,10 +139,6 @@ export const play: Translation<typeof english> = {
     between: 'Μεταξύ σας {{wins}}–{{losses}}',
     firstMeeting: 'Πρώτη συνάντηση',
     average: 'Μέσος όρος {{average}}',
-    noShows_one: '1 απουσία',
-    noShows_other: '{{count}} απουσίες',
-    lateCancels_one: '1 ακύρωση τελευταίας στιγμής',
-    lateCancels_other: '{{count}} ακυρώσεις τελευταίας στιγμής',
   },
   asker: {
     accept: 'Αποδοχή',

@@ -132,10 +132,6 @@ export const play = {
     between: 'Between you {{wins}}–{{losses}}',
     firstMeeting: 'First meeting',
     average: 'Average {{average}}',
-    noShows_one: '1 no-show',
-    noShows_other: '{{count}} no-shows',
-    lateCancels_one: '1 late cancel',
-    lateCancels_other: '{{count}} late cancels',
   },
   asker: {
     accept: 'Accept',

@@ -48,8 +48,8 @@ export function TrustCard({
         ? t('play.trust.between', {...headToHead})
         : t('play.trust.firstMeeting')),
     average && t('play.trust.average', {average: decimal(average, locale)}),
-    noShows && t('play.trust.noShows', {count: noShows}),
-    lateCancels && t('play.trust.lateCancels', {count: lateCancels}),
+    noShows && t('players.reliability.noShows', {count: noShows}),
+    lateCancels && t('players.reliability.lateCancels', {count: lateCancels}),
   ].filter(Boolean);
   return (
     <Card style={styles.card}>

@@ -8,7 +8,7 @@ import {TimeSheet} from './TimeSheet';
 
 interface OtherTime {
   /** Absent where the player can neither ask for another time nor propose one. */
-  opener: {label: string; onPress: () => void} | undefined;
+  offer: {label: string; onPress: () => void} | undefined;
   sheet: ReactNode;
 }
 
@@ -25,7 +25,7 @@ export function useOtherTime(match: MatchDetail): OtherTime {
     setOpenFor(undefined);
   }
   return {
-    opener: purpose && {
+    offer: purpose && {
       label: t(`times.${purpose}.open`),
       onPress: () => signedIn(() => setOpenFor(purpose)),
     },
@@ -39,24 +39,16 @@ export function useOtherTime(match: MatchDetail): OtherTime {
   };
 }
 
-export function OtherTimeChip({match}: {match: MatchDetail}): ReactNode {
-  const {opener, sheet} = useOtherTime(match);
-  return (
-    <>
-      {opener && <Chip icon="clock" {...opener} />}
-      {sheet}
-    </>
-  );
-}
-
+/** Without a variant it is a chip. */
 export function OtherTimeButton({
   match,
   variant,
 }: {match: MatchDetail} & Pick<ButtonProps, 'variant'>): ReactNode {
-  const {opener, sheet} = useOtherTime(match);
+  const {offer, sheet} = useOtherTime(match);
   return (
     <>
-      {opener && <Button variant={variant} {...opener} />}
+      {offer && variant && <Button variant={variant} {...offer} />}
+      {offer && !variant && <Chip icon="clock" {...offer} />}
       {sheet}
     </>
   );

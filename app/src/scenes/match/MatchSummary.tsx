@@ -10,7 +10,7 @@ import {Hint, Text} from 'components/Text';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useDates} from 'parts/Dates';
-import {OtherTimeChip} from 'parts/OtherTime';
+import {OtherTimeButton} from 'parts/OtherTime';
 import {PhoneSettingsButton} from 'parts/PhoneSettingsButton';
 import {waitsAtTable} from 'parts/SeatActions/standing';
 import {TableLine} from 'parts/TableTerms/TableLine';
@@ -54,7 +54,7 @@ export function MatchSummary({
         {liesAhead(match) && <TableLine post={match} />}
         {!!match.note && <Text>{match.note}</Text>}
         <ChipRow>
-          {!match.hostBooked && <OtherTimeChip match={match} />}
+          {!match.hostBooked && <OtherTimeButton match={match} />}
           <Chip
             icon="map-pin"
             label={t('play.match.hall')}

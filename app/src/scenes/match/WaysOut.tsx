@@ -16,7 +16,7 @@ interface Props {
 /** What follows "Can't make it": first another time, and only then Cancel. */
 export function WaysOut({match, visible, onClose}: Props): ReactNode {
   const t = useT();
-  const {opener, sheet} = useOtherTime(match);
+  const {offer, sheet} = useOtherTime(match);
   const cancel = useCancel(match);
   const closing = (next: () => void) => () => {
     onClose();
@@ -30,12 +30,12 @@ export function WaysOut({match, visible, onClose}: Props): ReactNode {
         onClose={onClose}
         footer={
           <>
-            {opener && (
+            {offer && (
               <Button
                 variant="primary"
                 icon="clock"
                 label={t('times.cantMake.propose')}
-                onPress={closing(opener.onPress)}
+                onPress={closing(offer.onPress)}
               />
             )}
             <Button {...cancel} onPress={closing(cancel.onPress)} />
