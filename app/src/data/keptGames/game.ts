@@ -74,6 +74,10 @@ export function boardOfGame(game: KeptGame): Board {
 export const isUnsent = ({taps, delivery}: KeptGame): boolean =>
   taps.length > 0 && delivery?.state !== 'sent';
 
+/** Sent, or waiting to be. */
+export const isHandedIn = ({delivery}: KeptGame): boolean =>
+  delivery !== null && delivery.state !== 'refused';
+
 /** Null unless the player has an opponent in the match who can still be played. */
 export function pairingOf(match: Match, myId: string): Pairing | null {
   const hosting = match.hostId === myId;

@@ -1,7 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {signedOut, writeAnswered} from '@steka/client';
 import {type HouseRules, type Instant, type Tap} from '@steka/core';
-import {isUnsent, type Delivery, type KeptGame, type Pairing} from './game';
+import {
+  isHandedIn,
+  isUnsent,
+  type Delivery,
+  type KeptGame,
+  type Pairing,
+} from './game';
 
 interface KeptGames {
   /** Each stays with its player through a sign-out or an expired session, and is shown to nobody else. */
@@ -33,9 +39,7 @@ export const gameIn = ({games}: KeptGames, id: string): KeptGame | undefined =>
 /** A game that may be on its way must not change, or a second try would not be the same write. */
 function openGameIn(state: KeptGames, id: string): KeptGame | undefined {
   const game = gameIn(state, id);
-  return !game?.delivery || game.delivery.state === 'refused'
-    ? game
-    : undefined;
+  return game && !isHandedIn(game) ? game : undefined;
 }
 
 export const keptGames = createSlice({

@@ -13,13 +13,7 @@ import {useDiscard, useEnding} from './useEnding';
 import type {Table} from './useTable';
 
 /** What the score leaves to the two players: a draw or a shoot-out, or the winner of a game with no distance. */
-function Choices({
-  table,
-  disabled,
-}: {
-  table: Table;
-  disabled: boolean;
-}): ReactNode {
+function Choices({table}: {table: Table}): ReactNode {
   const styles = useStyles();
   const t = useT();
   const choices: [string, Tap][] = [
@@ -34,12 +28,7 @@ function Choices({
         .filter(([, tap]) => table.allows(tap))
         .map(([label, tap]) => (
           <Row key={JSON.stringify(tap)} style={styles.choice}>
-            <Key
-              size="small"
-              label={label}
-              disabled={disabled}
-              onPress={() => table.tap(tap)}
-            />
+            <Key size="small" label={label} onPress={() => table.tap(tap)} />
           </Row>
         ))}
     </Row>
@@ -51,9 +40,9 @@ export function Ending({table}: {table: Table}): ReactNode {
   const styles = useStyles();
   const t = useT();
   const {game, board, sideways} = table;
-  const ending = useEnding(game, board.phase);
+  const ending = useEnding(game);
   const discard = useDiscard(game);
-  const {news, handedIn, settling} = ending;
+  const {news, handedIn} = ending;
   const refused = game.delivery?.state === 'refused';
   const iconsOnly = refused && sideways;
   const sendLabel = ending.asAnother
@@ -82,7 +71,6 @@ export function Ending({table}: {table: Table}): ReactNode {
             icon="undo-2"
             face={iconsOnly ? '' : undefined}
             label={t('scoreboard.undo')}
-            disabled={settling}
             onPress={table.undo}
           />
         )}
@@ -100,12 +88,11 @@ export function Ending({table}: {table: Table}): ReactNode {
         <Button
           variant={refused ? 'primary' : 'hero'}
           online={false}
-          disabled={settling}
           label={t(handedIn ? 'scoreboard.another' : sendLabel)}
           onPress={handedIn ? ending.playAnother : ending.send}
         />
       ) : (
-        <Choices table={table} disabled={settling} />
+        <Choices table={table} />
       )}
     </ScrollView>
   );

@@ -7,6 +7,7 @@ import {useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {Key} from './Key';
 import {useStyles} from './styles';
+import {TapGuard} from './TapGuard';
 import type {Table} from './useTable';
 
 interface Props {
@@ -86,6 +87,7 @@ export function RunPad({table, onClose}: Props): ReactNode {
           ))}
         </Row>
       ))}
+      <TapGuard against="doubleTap" />
     </Sheet>
   );
 }

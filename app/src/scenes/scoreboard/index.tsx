@@ -1,6 +1,6 @@
 import {isInPlay, otherSide} from '@steka/core';
 import {StateScreen} from 'components/Screen/StateScreen';
-import type {KeptGame} from 'data/keptGames/game';
+import {isHandedIn, type KeptGame} from 'data/keptGames/game';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useState, type ReactNode} from 'react';
@@ -14,6 +14,7 @@ import {PlayerSide} from './PlayerSide';
 import {Progress} from './Progress';
 import {RunPad} from './RunPad';
 import {useStyles} from './styles';
+import {TapGuard} from './TapGuard';
 import {useShownGame, useTable} from './useTable';
 
 function Scoreboard({game}: {game: KeptGame}): ReactNode {
@@ -70,6 +71,17 @@ function Scoreboard({game}: {game: KeptGame}): ReactNode {
           {second}
           {controls}
         </View>
+      )}
+      {/* A sheet has closed. */}
+      {!sheet && <TapGuard against="doubleTap" />}
+      {/* An undo has put the keys back in the ending's place. */}
+      {inPlay && <TapGuard against="counting" />}
+      {/* Points or undos have gone as far as they can. */}
+      {(table.fresh || board.phase !== 'playing') && (
+        <TapGuard
+          key={`${board.phase} ${isHandedIn(game)}`}
+          against="counting"
+        />
       )}
       {sheet === 'options' && <Options table={table} onClose={closeSheet} />}
       {sheet === 'run' && <RunPad table={table} onClose={closeSheet} />}

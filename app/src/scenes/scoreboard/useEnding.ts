@@ -2,7 +2,6 @@ import {
   otherSide,
   refusalMessage,
   repeatRefusals,
-  type Board,
   type RefusalCode,
 } from '@steka/core';
 import {useConfirm} from 'components/Confirm';
@@ -10,7 +9,7 @@ import type {IconName} from 'components/Icon';
 import {useOffline} from 'components/Offline';
 import type {Tone} from 'components/Text';
 import {useAppDispatch} from 'data/hooks';
-import {isEarly, type KeptGame} from 'data/keptGames/game';
+import {isEarly, isHandedIn, type KeptGame} from 'data/keptGames/game';
 import {newGame} from 'data/keptGames/opening';
 import {keptGames} from 'data/keptGames/slice';
 import {useLocale, useT} from 'i18n';
@@ -27,11 +26,8 @@ interface News {
 }
 
 interface Ending {
-  /** Sent, or waiting to be. */
   handedIn: boolean;
   news: News | undefined;
-  /** The buttons have just taken the place of others, and a tap meant for those may still land. */
-  settling: boolean;
   /** The server will take it only as a logged game of its own. */
   asAnother: boolean;
   send: () => void;
@@ -49,8 +45,6 @@ const looks = {
   sending: {tone: 'muted', icon: 'hourglass'},
 } as const;
 
-const doubleTapTime = 500;
-
 /** Its match can no longer take it. */
 const matchIsClosed: RefusalCode[] = [
   'matchOver',
@@ -58,15 +52,6 @@ const matchIsClosed: RefusalCode[] = [
   'forbidden',
   'underDispute',
 ];
-
-function useSettling(stage: string): boolean {
-  const [settled, setSettled] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(stage), doubleTapTime);
-    return () => clearTimeout(timer);
-  }, [stage]);
-  return settled !== stage;
-}
 
 function useNews(game: KeptGame): News | undefined {
   const t = useT();
@@ -89,20 +74,18 @@ function useNews(game: KeptGame): News | undefined {
   };
 }
 
-export function useEnding(game: KeptGame, phase: Board['phase']): Ending {
+export function useEnding(game: KeptGame): Ending {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const open = useOpenScoreboard('replace');
   const {id, delivery, house} = game;
   const refusal = delivery?.state === 'refused' ? delivery.refusal : null;
-  const handedIn = delivery !== null && !refusal;
   const asAnother =
     refusal !== null &&
     (game.match ? matchIsClosed : repeatRefusals).includes(refusal.code);
   return {
-    handedIn,
+    handedIn: isHandedIn(game),
     news: useNews(game),
-    settling: useSettling(`${phase} ${handedIn}`),
     asAnother,
     send() {
       haptic('success');

@@ -97,12 +97,12 @@ const play =
     const after = afterTap(rulesOf(game), before, tap);
     haptic(feelOf(before, after));
     if (after) {
+      const scores = tap.kind === 'point' || tap.kind === 'frame';
       dispatch({
         ...keptGames.actions.tapped({id, tap, at: Date.now()}),
         // The numerals listen for themselves, so the rest can wait until they are painted.
-        meta: {
-          [SHOULD_AUTOBATCH]: tap.kind === 'point' || tap.kind === 'frame',
-        },
+        // A new phase cannot: its guard must be up before the next tap.
+        meta: {[SHOULD_AUTOBATCH]: scores && after.phase === before.phase},
       });
     }
     return after;
