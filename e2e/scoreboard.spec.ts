@@ -267,6 +267,38 @@ test('fast taps all count, but none lands on what has just come under the thumb'
   await shows('Ελένη: 0 από 5. Παίζει');
 });
 
+test('a small phone on its side, with large text, shows every key whole', async ({
+  open,
+  nikos,
+  eleni,
+  post,
+}) => {
+  const {id} = await post(eleni, {
+    mode: 'open',
+    game: '3cushion',
+    targetKind: 'custom',
+    targetValue: null,
+    targetText: 'Μία ώρα',
+  });
+  await nikos.call('claimMatch', {id});
+  const page = await open(nikos, `/match/${id}`, {textScale: 2});
+  await button(page, keepScore).tap();
+  await page.setViewportSize({width: 568, height: 320});
+  for (const name of [
+    'Γράψε σερί',
+    '6',
+    'Πέρασε το σερί',
+    '+1 Πόντος',
+    'Τέλος παιχνιδιού',
+    'Ισοπαλία',
+    send,
+    'Άλλο ένα',
+  ]) {
+    await expect(button(page, name)).toBeInViewport({ratio: 1});
+    await drum(button(page, name), 1);
+  }
+});
+
 test('a point or an undo is stored and shown before any timer or frame can run', async ({
   open,
   nikos,

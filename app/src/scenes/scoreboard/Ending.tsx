@@ -84,9 +84,13 @@ export function Ending({table}: {table: Table}): ReactNode {
           />
         )}
       </Row>
-      {board.phase === 'over' ? (
+      {refused ? (
+        <Row style={styles.smallKeys}>
+          <Key red size="small" label={t(sendLabel)} onPress={ending.send} />
+        </Row>
+      ) : board.phase === 'over' ? (
         <Button
-          variant={refused ? 'primary' : 'hero'}
+          variant="hero"
           online={false}
           label={t(handedIn ? 'scoreboard.another' : sendLabel)}
           onPress={handedIn ? ending.playAnother : ending.send}

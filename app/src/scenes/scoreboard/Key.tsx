@@ -11,8 +11,9 @@ interface Props {
   /** Shown in place of the label, which a screen reader still says. */
   face?: string;
   icon?: IconName;
-  /** `main` is the red one; a `small` one is for what is seldom needed. */
+  /** A `small` one is for what is seldom needed. */
   size?: 'main' | 'large' | 'small';
+  red?: boolean;
   disabled?: boolean;
   /** It changes the score, and lies in nothing that scrolls. */
   scores?: boolean;
@@ -25,23 +26,25 @@ export function Key({
   face = label,
   icon,
   size = 'large',
+  red,
   disabled,
   scores,
 }: Props): ReactNode {
   const styles = useStyles();
   const variants = {main: 'score', large: 'title', small: 'label'} as const;
+  const tone = red ? 'onAccent' : 'text';
   return (
     <Tappable
       aria-label={label}
       onPress={onPress}
       {...(scores && pressOnLift(onPress))}
       disabled={disabled}
-      style={[styles.key, size === 'main' && styles.main]}>
-      {icon && <Icon name={icon} />}
+      style={[styles.key, red && styles.red]}>
+      {icon && <Icon name={icon} tone={tone} />}
       {face !== '' && (
         <Text
           variant={variants[size]}
-          tone={size === 'main' ? 'onAccent' : 'text'}
+          tone={tone}
           maxScale={size === 'main' ? 1 : 1.15}
           center>
           {face}
@@ -63,5 +66,5 @@ const useStyles = makeStyles(({colors, frames, space, radius}) => ({
     borderRadius: radius.lg,
     userSelect: 'none',
   },
-  main: {borderColor: colors.accent, backgroundColor: colors.accent},
+  red: {borderColor: colors.accent, backgroundColor: colors.accent},
 }));

@@ -20,7 +20,18 @@ export const Keys = memo((props: Props): ReactNode => {
   const styles = useStyles();
   const t = useT();
   const {carom, fresh, sideways, tap} = props;
-  const face = sideways && carom ? '' : undefined;
+  const iconsOnly = sideways && carom;
+  const face = iconsOnly ? '' : undefined;
+  const stop = props.openEnded && (
+    <Key
+      size="small"
+      face={face}
+      icon="flag"
+      label={t('scoreboard.stop')}
+      disabled={!props.mayStop}
+      onPress={() => tap({kind: 'stop'})}
+    />
+  );
   return (
     <>
       <Row style={[styles.smallKeys, !carom && styles.atFoot]}>
@@ -40,17 +51,9 @@ export const Keys = memo((props: Props): ReactNode => {
             onPress={() => props.onOpen('run')}
           />
         )}
+        {iconsOnly && stop}
       </Row>
-      {props.openEnded && (
-        <Row>
-          <Key
-            size="small"
-            label={t('scoreboard.stop')}
-            disabled={!props.mayStop}
-            onPress={() => tap({kind: 'stop'})}
-          />
-        </Row>
-      )}
+      {!iconsOnly && stop && <Row>{stop}</Row>}
       {carom && (
         <View
           style={
@@ -63,6 +66,7 @@ export const Keys = memo((props: Props): ReactNode => {
           />
           <Key
             scores
+            red
             size="main"
             face="+1"
             label={`+1 ${t('scoreboard.point')}`}

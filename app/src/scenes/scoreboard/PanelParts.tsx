@@ -49,13 +49,15 @@ export function Mark({
   return (
     <View style={styles.mark}>
       {mark === 'winner' && <Icon name="trophy" size={16} tone="onAccent" />}
-      <Text
-        variant={small ? 'small' : 'label'}
-        weight="bold"
-        tone="onAccent"
-        maxScale={1}>
-        {words[mark]}
-      </Text>
+      {!(small && mark === 'winner') && (
+        <Text
+          variant={small ? 'small' : 'label'}
+          weight="bold"
+          tone="onAccent"
+          maxScale={1}>
+          {words[mark]}
+        </Text>
+      )}
     </View>
   );
 }

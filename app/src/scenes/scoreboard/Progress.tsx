@@ -43,12 +43,14 @@ const Strip = memo((props: Props): ReactNode => {
   useVoiceOver(headline);
   const unit =
     discipline === 'pool' ? 'frame' : counting ? 'inning' : 'innings';
+  // The three answers to who won need the count's room.
+  const crowded = small && sideways && phase === 'stopped';
   return (
     <View
       role="status"
       aria-live="polite"
       style={[styles.progress, sideways && styles.stacked]}>
-      {(counting || discipline === 'carom') && (
+      {(counting || (discipline === 'carom' && !crowded)) && (
         <View style={styles.count}>
           <Text variant="small" weight="bold" tone="muted" maxScale={1.15}>
             {t(`scoreboard.${unit}`)}

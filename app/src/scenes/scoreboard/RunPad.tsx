@@ -30,22 +30,19 @@ export function RunPad({table, onClose}: Props): ReactNode {
   const points = typed ?? board.run;
   const longest = longestRun(rules, board);
   const tooLong = points > longest;
+  const enter = {
+    label: t('scoreboard.run.enter'),
+    disabled: tooLong,
+    onPress(): void {
+      onClose();
+      table.tap({kind: 'run', points});
+    },
+  };
   return (
     <Sheet
       title={t('scoreboard.run.title', {name: names[board.turn]})}
       onClose={onClose}
-      footer={
-        <Button
-          variant="hero"
-          online={false}
-          label={t('scoreboard.run.enter')}
-          disabled={tooLong}
-          onPress={() => {
-            onClose();
-            table.tap({kind: 'run', points});
-          }}
-        />
-      }>
+      footer={!sideways && <Button variant="hero" online={false} {...enter} />}>
       <Row role="status" aria-live="polite" gap="md">
         <Text
           variant="score"
@@ -66,7 +63,7 @@ export function RunPad({table, onClose}: Props): ReactNode {
             )
           )}
         </Stack>
-        <Row style={styles.erase}>
+        <Row style={styles.padKey}>
           <Key
             label={t('scoreboard.run.erase')}
             face=""
@@ -75,18 +72,27 @@ export function RunPad({table, onClose}: Props): ReactNode {
           />
         </Row>
       </Row>
-      {rows[sideways ? 'sideways' : 'upright'].map(row => (
-        <Row key={row} style={!sideways && styles.digits}>
-          {[...row].map(digit => (
-            <Key
-              key={digit}
-              label={digit}
-              disabled={tooLong}
-              onPress={() => setTyped((typed ?? 0) * 10 + Number(digit))}
-            />
+      <Row>
+        <Stack grow gap="sm">
+          {rows[sideways ? 'sideways' : 'upright'].map(row => (
+            <Row key={row} style={!sideways && styles.digits}>
+              {[...row].map(digit => (
+                <Key
+                  key={digit}
+                  label={digit}
+                  disabled={tooLong}
+                  onPress={() => setTyped((typed ?? 0) * 10 + Number(digit))}
+                />
+              ))}
+            </Row>
           ))}
-        </Row>
-      ))}
+        </Stack>
+        {sideways && (
+          <Row style={[styles.padKey, styles.tall]}>
+            <Key red face="" icon="check" {...enter} />
+          </Row>
+        )}
+      </Row>
       <TapGuard against="doubleTap" />
     </Sheet>
   );

@@ -58,7 +58,8 @@ function Scoreboard({game}: {game: KeptGame}): ReactNode {
           {first}
           <View style={[styles.column, !inPlay && styles.wideColumn]}>
             {bar}
-            {progress}
+            {/* On a small phone, the news of the sending needs its room. */}
+            {!(table.small && game.delivery) && progress}
             {controls}
           </View>
           {second}
