@@ -89,6 +89,7 @@ test('a 30 to 25 handicap in 40 innings outlives a reload and a cut network, and
     const taps = await countTaps(his);
     await button(his, 'Αλλαγή').tap();
     await expect(text(his, 'Νίκη: Νίκος')).toBeVisible();
+    await expect(text(his, 'Κρίθηκε στο ποσοστό')).toBeVisible();
     await button(his, send).tap();
     await expect(text(his, 'Θα σταλεί μόλις βρεις σήμα')).toBeVisible();
     expect(await taps()).toBe(2);

@@ -39,7 +39,7 @@ export const results: Translation<typeof english> = {
     winner: 'Νικητής',
     draw: 'Ισοπαλία',
     level: 'Έφτασαν και οι δύο. Αν παίξατε πέναλτι, διάλεξε τον νικητή.',
-    shootOut: 'Νίκη στα πέναλτι',
+    shootOut: 'Κρίθηκε στα πέναλτι',
     stopped: 'Έληξε στις {{limit}} στεκιές',
     sheetDropped:
       'Τα νούμερα διαφέρουν από το φύλλο αγώνα, οπότε στέλνονται χωρίς αυτό.',
@@ -68,7 +68,7 @@ export const results: Translation<typeof english> = {
   },
   tile: {
     outOf: '{{points}} από {{distance}}',
-    largerShare: 'Νίκη με το μεγαλύτερο ποσοστό του στόχου',
+    largerShare: 'Κρίθηκε στο ποσοστό του στόχου',
     average: 'Μ.ό. {{average}}',
     run: 'Σερί {{run}}',
     innings_one: '{{count}} στεκιά',

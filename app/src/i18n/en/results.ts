@@ -34,7 +34,7 @@ export const results = {
     winner: 'Winner',
     draw: 'Draw',
     level: 'Both got there. If you played a shoot-out, choose its winner.',
-    shootOut: 'Won in the shoot-out',
+    shootOut: 'Decided by a shoot-out',
     stopped: 'Stopped at {{limit}} innings',
     sheetDropped:
       'These figures differ from the scoresheet, so they are sent without it.',
@@ -63,7 +63,7 @@ export const results = {
   },
   tile: {
     outOf: '{{points}} of {{distance}}',
-    largerShare: 'Won on the larger share of the distance',
+    largerShare: 'Decided on share of the distance',
     average: 'Avg {{average}}',
     run: 'Run {{run}}',
     innings_one: '{{count}} inning',

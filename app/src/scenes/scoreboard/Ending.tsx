@@ -1,8 +1,8 @@
-import type {Tap} from '@steka/core';
+import {distancesOf, type Tap} from '@steka/core';
 import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Layout';
-import {Text} from 'components/Text';
+import {Hint, Text} from 'components/Text';
 import {useVoiceOver} from 'components/Text/useVoiceOver';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -35,6 +35,25 @@ function Choices({table}: {table: Table}): ReactNode {
   );
 }
 
+/** Why the winner won, where the two scores do not show it. */
+function Reason({table: {rules, board}}: {table: Table}): ReactNode {
+  const t = useT();
+  const {outcome, score, shootOut} = board;
+  const distances = distancesOf(rules);
+  if (!distances || !outcome || outcome === 'draw') {
+    return null;
+  }
+  const onShares =
+    distances.host !== distances.opp && score[outcome] < distances[outcome];
+  return (
+    (shootOut || onShares) && (
+      <Hint center maxScale={1.15}>
+        {t(shootOut ? 'results.editor.shootOut' : 'results.tile.largerShare')}
+      </Hint>
+    )
+  );
+}
+
 /** Takes the keys' place after the last shot: how it ended, sending it, and the next game. */
 export function Ending({table}: {table: Table}): ReactNode {
   const styles = useStyles();
@@ -54,6 +73,7 @@ export function Ending({table}: {table: Table}): ReactNode {
       tabIndex={0}
       style={sideways ? styles.endingBeside : styles.ending}
       contentContainerStyle={styles.endingContent}>
+      {!news && !(sideways && table.small) && <Reason table={table} />}
       {news && (
         <Row role="status" aria-live="polite" style={styles.news}>
           <Icon name={news.icon} tone={news.tone} />
