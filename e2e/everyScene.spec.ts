@@ -40,6 +40,7 @@ async function visit(page: Page, [path, shows, ...taps]: View) {
   }
   await expect(text(page, shows).first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByTestId('tapGuard')).toHaveCount(0);
   await nextFrame(page);
 }
 

@@ -1,5 +1,16 @@
 import type {Locator, Page} from '@playwright/test';
-import {button} from './index.ts';
+import type {Player} from '../../backend/test/support/index.ts';
+import {button, test as base} from './index.ts';
+
+export const test = base.extend<{nikos: Player; eleni: Player}>({
+  nikos: async ({server}, use) =>
+    use(await server.player({displayName: 'Νίκος', locale: 'el'})),
+  eleni: async ({server}, use) =>
+    use(await server.player({displayName: 'Ελένη', locale: 'el'})),
+});
+
+export const send = 'Στείλε το σκορ';
+export const keepScore = 'Κράτα σκορ';
 
 /** A player's half of the board, by the start of what a screen reader says of it. */
 export const panel = (page: Page, start: string) =>

@@ -15,6 +15,7 @@ export function TapGuard({against}: {against: keyof typeof gaps}): ReactNode {
   return (
     !paused && (
       <View
+        testID="tapGuard"
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderGrant={() => setCaught(caught + 1)}

@@ -16,7 +16,6 @@ import {useLocale, useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useDates} from 'parts/Dates';
 import {useOpenScoreboard} from 'parts/KeepScore/useKeepScore';
-import {useEffect, useState} from 'react';
 import {haptic} from 'services/haptics';
 
 interface News {

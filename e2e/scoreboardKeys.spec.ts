@@ -1,0 +1,116 @@
+import {button, expect} from './support/index.ts';
+import {drum, keepScore, panel, send, test} from './support/scoreboard.ts';
+
+test('fast taps all count, but none lands on what has just come under the thumb', async ({
+  open,
+  nikos,
+  eleni,
+  post,
+}) => {
+  const {id} = await post(eleni, {
+    mode: 'open',
+    game: '3cushion',
+    targetKind: 'custom',
+    targetValue: null,
+    distanceHost: 5,
+    distanceOpp: 6,
+  });
+  await nikos.call('claimMatch', {id});
+  const page = await open(nikos, `/match/${id}`);
+  const point = button(page, '+1 Πόντος');
+  const shows = (start: string) => expect(panel(page, start)).toBeVisible();
+
+  await button(page, keepScore).tap();
+  await drum(point, 2);
+  await drum(button(page, 'Αναίρεση'), 3);
+  await shows('Νίκος: 0 από 6. Παίζει');
+  await drum(point, 7);
+  await shows('Ελένη: 0 από 5. Παίζει');
+  await drum(button(page, 'Αναίρεση'), 2);
+  await shows('Νίκος: 4 από 6. Παίζει');
+
+  await drum(button(page, 'Γράψε σερί'), 2);
+  await expect(page.getByRole('dialog').getByRole('status')).toHaveText(/^4/);
+  await button(page, '6').tap();
+  await drum(button(page, 'Πέρασε το σερί'), 2);
+  await shows('Ελένη: 0 από 5. Παίζει');
+  await drum(point, 6);
+  await drum(button(page, 'Πέναλτι'), 2);
+  await shows('Νίκος: 6 από 6. Παίζει. Σερί 0');
+  await drum(button(page, 'Γράψε σερί'), 1);
+  await drum(button(page, 'Πέρασε το σερί'), 2);
+  await shows('Ελένη: 5 από 5. Παίζει. Σερί 0');
+
+  await drum(point, 7);
+  await drum(button(page, send), 2);
+  await drum(button(page, 'Άλλο ένα'), 2);
+  await shows('Ελένη: 0 από 5. Παίζει');
+});
+
+test('a small phone on its side, with large text, shows every key whole', async ({
+  open,
+  nikos,
+  eleni,
+  post,
+}) => {
+  const {id} = await post(eleni, {
+    mode: 'open',
+    game: '3cushion',
+    targetKind: 'custom',
+    targetValue: null,
+    targetText: 'Μία ώρα',
+  });
+  await nikos.call('claimMatch', {id});
+  const page = await open(nikos, `/match/${id}`, {textScale: 2});
+  await button(page, keepScore).tap();
+  await page.setViewportSize({width: 568, height: 320});
+  for (const name of [
+    'Γράψε σερί',
+    '6',
+    'Πέρασε το σερί',
+    '+1 Πόντος',
+    'Τέλος παιχνιδιού',
+    'Ισοπαλία',
+    send,
+    'Άλλο ένα',
+  ]) {
+    await expect(button(page, name)).toBeInViewport({ratio: 1});
+    await drum(button(page, name), 1);
+  }
+});
+
+test('a point or an undo is stored and shown before any timer or frame can run', async ({
+  open,
+  nikos,
+  eleni,
+  post,
+}) => {
+  const {id} = await post(eleni, {mode: 'open'});
+  await nikos.call('claimMatch', {id});
+  const page = await open(nikos, `/match/${id}`);
+  await button(page, keepScore).tap();
+  const his = panel(page, 'Νίκος');
+  await his.tap();
+  await expect(panel(page, 'Νίκος: 1 από')).toBeVisible();
+
+  const point = await his.boundingBox();
+  const undo = await button(page, 'Αναίρεση').boundingBox();
+  await page.evaluate(() => {
+    const never = () => 0;
+    Object.assign(window, {
+      setTimeout: never,
+      setInterval: never,
+      requestAnimationFrame: never,
+    });
+  });
+  for (const [{x, y, width, height}, score] of [
+    [point, '2'],
+    [undo, '1'],
+    [point, '2'],
+  ] as const) {
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await expect(his.locator('..').locator('svg')).toHaveText(score);
+  }
+  await page.reload();
+  await expect(panel(page, 'Νίκος: 2 από')).toBeVisible();
+});
