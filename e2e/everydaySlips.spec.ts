@@ -88,6 +88,18 @@ test('a double tap turns a switch on, and not off again', async ({
   }
 });
 
+test('a double tap does not answer the question that its first tap asks', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const page = await open(host, `/match/${(await post(host)).id}`);
+  const writes = await doubleTap(page, button(page, 'Cancel game'));
+  await button(page, 'Yes, cancel').click({trial: true, timeout: 5000});
+  expect(writes).toEqual([]);
+});
+
 test('a script that a release has removed costs one reload, and then only its own part', async ({
   open,
 }) => {

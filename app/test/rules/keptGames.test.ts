@@ -5,7 +5,7 @@ import {expect, test} from 'vitest';
 import type {KeptGame} from '../../src/data/keptGames/game';
 import {keptGames} from '../../src/data/keptGames/slice';
 
-const {opened, tapped, undone, queued, answered, ownerDeleted} =
+const {opened, ruled, tapped, undone, queued, answered, ownerDeleted} =
   keptGames.actions;
 const id = 'first';
 
@@ -63,6 +63,19 @@ test('opening a game drops only those that are blank or sent', () => {
   expect(after(opened(game()), frame, next).games).toHaveLength(2);
   expect(after(opened(game()), next).games).toHaveLength(1);
   expect(after(opened(game()), frame, sent, next).games).toHaveLength(1);
+});
+
+test('another game keeps the house rules of the last with that rival, and the other player opens', () => {
+  const house = {opener: 'host', equalising: false, breaks: 'winner'} as const;
+  const played = [opened(game()), ruled({id, house}), frame];
+  const another = (changes = {}) =>
+    opened(game({id: 'next', another: true, ...changes}));
+  const houseAfter = (...actions: UnknownAction[]) =>
+    after(...played, ...actions).games.at(-1)?.house;
+  expect(houseAfter(another())).toEqual({...house, opener: 'opp'});
+  expect(houseAfter(another(), another())).toEqual({...house, opener: 'opp'});
+  expect(houseAfter(another({rival: {id: 'cleo'}}))).toEqual(usualHouseRules);
+  expect(houseAfter(another({another: false}))).toEqual(usualHouseRules);
 });
 
 test('signing out or a block forgets the rival; only deleting the account drops an unsent game', () => {

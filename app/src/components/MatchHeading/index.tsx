@@ -65,7 +65,9 @@ export function MatchHeading({
   return (
     <>
       <Row gap="md">
-        <BallMark game={match.game} size={large && !tight ? 52 : 42} />
+        {!(large && tight) && (
+          <BallMark game={match.game} size={large ? 52 : 42} />
+        )}
         <View style={styles.words}>
           <Text variant={large ? 'heading' : 'label'} weight="black">
             {matchTitle(match, locale)}

@@ -1,5 +1,6 @@
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Layout';
+import {TapGuard} from 'components/TapGuard';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -79,6 +80,7 @@ export function Sheet({
           )}
           {footer && <View style={styles.part}>{footer}</View>}
         </View>
+        <TapGuard against="doubleTap" />
       </KeyboardAvoidingView>
     </Layer>
   );

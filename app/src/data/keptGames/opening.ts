@@ -5,7 +5,7 @@ import type {KeptGame, Pairing} from './game';
 /** A game with no taps. Unless `details` names a match, it will be logged. */
 export function newGame(
   {ownerId, rival, hallId, terms}: Pairing,
-  details: Partial<Pick<KeptGame, 'match' | 'another' | 'house'>> = {},
+  details: Partial<Pick<KeptGame, 'match' | 'another'>> = {},
 ): KeptGame {
   return {
     id: randomId(),

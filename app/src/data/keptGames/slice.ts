@@ -1,6 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {signedOut, writeAnswered} from '@steka/client';
-import {type HouseRules, type Instant, type Tap} from '@steka/core';
+import {
+  otherSide,
+  type HouseRules,
+  type Instant,
+  type Side,
+  type Tap,
+} from '@steka/core';
 import {
   isHandedIn,
   isUnsent,
@@ -20,13 +26,15 @@ type About<Payload = object> = PayloadAction<{id: string} & Payload>;
 
 const pairingsKept = 30;
 
-function remember(
-  state: KeptGames,
-  {ownerId, rival, hallId, terms}: Pairing,
-): void {
-  const others = state.pairings.filter(
-    known => known.ownerId !== ownerId || known.rival.id !== rival.id,
-  );
+const samePlayers = (one: Pairing, other: Pairing): boolean =>
+  one.ownerId === other.ownerId && one.rival.id === other.rival.id;
+
+const nextOpener = ({taps, house}: KeptGame): Side =>
+  taps.length > 0 ? otherSide(house.opener) : house.opener;
+
+function remember(state: KeptGames, pairing: Pairing): void {
+  const {ownerId, rival, hallId, terms} = pairing;
+  const others = state.pairings.filter(known => !samePlayers(known, pairing));
   state.pairings = [{ownerId, rival, hallId, terms}, ...others].slice(
     0,
     pairingsKept,
@@ -47,7 +55,13 @@ export const keptGames = createSlice({
   initialState: (): KeptGames => ({games: [], pairings: []}),
   reducers: {
     opened(state, {payload}: PayloadAction<KeptGame>) {
-      state.games = [...state.games.filter(isUnsent), payload];
+      const last = state.games.findLast(game => samePlayers(game, payload));
+      // The next game of an evening is played by the same rules, and the other player opens it.
+      const house =
+        payload.another && last
+          ? {...last.house, opener: nextOpener(last)}
+          : payload.house;
+      state.games = [...state.games.filter(isUnsent), {...payload, house}];
       remember(state, payload);
     },
     paired(state, {payload}: PayloadAction<Pairing>) {

@@ -7,7 +7,6 @@ import {useT} from 'i18n';
 import {useState, type ReactNode} from 'react';
 import {Key} from './Key';
 import {useStyles} from './styles';
-import {TapGuard} from './TapGuard';
 import type {Table} from './useTable';
 
 interface Props {
@@ -93,7 +92,6 @@ export function RunPad({table, onClose}: Props): ReactNode {
           </Row>
         )}
       </Row>
-      <TapGuard against="doubleTap" />
     </Sheet>
   );
 }

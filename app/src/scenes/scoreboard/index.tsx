@@ -1,5 +1,6 @@
 import {isInPlay, otherSide} from '@steka/core';
 import {StateScreen} from 'components/Screen/StateScreen';
+import {TapGuard} from 'components/TapGuard';
 import {isHandedIn, type KeptGame} from 'data/keptGames/game';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
@@ -14,7 +15,6 @@ import {PlayerSide} from './PlayerSide';
 import {Progress} from './Progress';
 import {RunPad} from './RunPad';
 import {useStyles} from './styles';
-import {TapGuard} from './TapGuard';
 import {useShownGame, useTable} from './useTable';
 
 function Scoreboard({game}: {game: KeptGame}): ReactNode {

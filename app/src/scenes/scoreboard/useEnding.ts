@@ -1,9 +1,4 @@
-import {
-  otherSide,
-  refusalMessage,
-  repeatRefusals,
-  type RefusalCode,
-} from '@steka/core';
+import {refusalMessage, repeatRefusals, type RefusalCode} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import type {IconName} from 'components/Icon';
 import {useOffline} from 'components/Offline';
@@ -77,7 +72,7 @@ export function useEnding(game: KeptGame): Ending {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const open = useOpenScoreboard('replace');
-  const {id, delivery, house} = game;
+  const {id, delivery} = game;
   const refusal = delivery?.state === 'refused' ? delivery.refusal : null;
   const asAnother =
     refusal !== null &&
@@ -90,13 +85,7 @@ export function useEnding(game: KeptGame): Ending {
       haptic('success');
       dispatch(keptGames.actions.queued({id, asAnother, at: Date.now()}));
     },
-    playAnother() {
-      const next = newGame(game, {
-        another: true,
-        house: {...house, opener: otherSide(house.opener)},
-      });
-      open(next);
-    },
+    playAnother: () => open(newGame(game, {another: true})),
     leave: navigation.goBack,
   };
 }

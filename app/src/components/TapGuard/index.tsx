@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 /** The longest gap between two taps of each habit. */
-const gaps = {doubleTap: 300, counting: 600};
+const gaps = {doubleTap: 350, counting: 600};
 
 /** Covers what has just come under the thumb, from when it mounts until the thumb has paused. */
 export function TapGuard({against}: {against: keyof typeof gaps}): ReactNode {
