@@ -31,16 +31,16 @@ export function CorrectionsPage(): ReactElement {
       {() => (
         <div className="stack">
           {items.map(item => {
-            const turn = {
+            const controls = {
               editing: item.id === edited?.id,
               waiting: Boolean(edited ?? pages.fetching),
               onEdit: (editing: boolean) =>
                 setEdited(editing ? item : undefined),
             };
             return 'hall' in item ? (
-              <CorrectionCard key={item.id} correction={item} {...turn} />
+              <CorrectionCard key={item.id} correction={item} {...controls} />
             ) : (
-              <SuggestionCard key={item.id} suggestion={item} {...turn} />
+              <SuggestionCard key={item.id} suggestion={item} {...controls} />
             );
           })}
           <OsmCredit

@@ -14,14 +14,14 @@ import {useCityName} from '../../data/cities.ts';
 import {useWords} from '../../i18n/index.ts';
 import {HallForm} from './HallForm.tsx';
 
-interface Turn {
+interface EditControls {
   editing: boolean;
   /** Another card's form is open. Opening this one would lose what was typed there. */
   waiting: boolean;
   onEdit: (editing: boolean) => void;
 }
 
-interface Props extends Turn {
+interface Props extends EditControls {
   kind: 'corrections' | 'suggestions';
   item: {id: string; playerName: string; createdAt: string};
   name: ReactNode;
@@ -90,13 +90,13 @@ function QueueCard({
 
 export function CorrectionCard({
   correction,
-  ...turn
-}: Turn & {correction: HallCorrection}): ReactElement {
+  ...controls
+}: EditControls & {correction: HallCorrection}): ReactElement {
   const {locale} = useWords();
   const {hall, field, proposed} = correction;
   return (
     <QueueCard
-      {...turn}
+      {...controls}
       kind="corrections"
       item={correction}
       name={<Link to={`/halls/${hall.id}`}>{hallName(hall, locale)}</Link>}
@@ -114,8 +114,8 @@ export function CorrectionCard({
 
 export function SuggestionCard({
   suggestion,
-  ...turn
-}: Turn & {suggestion: HallSuggestion}): ReactElement {
+  ...controls
+}: EditControls & {suggestion: HallSuggestion}): ReactElement {
   const {t} = useWords();
   const {name, cityId, address, position} = suggestion;
   const [lat = '', lng = ''] = position
@@ -126,7 +126,7 @@ export function SuggestionCard({
     : t('halls.suggestions.noPosition');
   return (
     <QueueCard
-      {...turn}
+      {...controls}
       kind="suggestions"
       item={suggestion}
       name={<strong>{name}</strong>}
