@@ -115,9 +115,9 @@ test('a post whose answer is lost is told of after a restart, once, and is chang
   await giveSignalBack();
   // A phone's app starts again with no address.
   await page.goto('/');
-  await expect(text(page, 'Your game did go out')).toBeVisible();
+  await expect(text(page, 'Your earlier game was posted')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('Today, 20:00');
   await button(page, 'Show it').tap();
-  await button(page, /Race to/).tap();
   await expect(page).toHaveURL(/\/match\//);
   const address = page.url();
 
@@ -153,7 +153,7 @@ test('a post that is on its way as the page reloads is told of, and one that was
   await button(page, 'Post').tap();
   await arrived.promise;
   await page.reload();
-  await expect(text(page, 'Your game did go out')).toBeVisible();
+  await expect(text(page, 'Your earlier game was posted')).toBeVisible();
   await page.keyboard.press('Escape');
 
   await radio(page, '21:00').tap();

@@ -21,6 +21,8 @@ export interface Call<Name extends EndpointName = EndpointName> {
   idempotencyKey?: string;
 }
 
+export type KeyedWrite = Required<Call<WriteName>>;
+
 export type Outcome<Data = unknown> =
   {data: Data; error?: undefined} | {data?: undefined; error: Refusal};
 

@@ -22,4 +22,4 @@ export {useFetch} from './useFetch.ts';
 export * from './useRead.ts';
 export * from './useWrite.ts';
 export * from './useWriteForm.ts';
-export {sendWrite, willPass, writes} from './writes.ts';
+export {recallAnswer, sendWrite, willPass, writes} from './writes.ts';

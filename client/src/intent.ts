@@ -2,7 +2,7 @@
 // it makes one thing.
 import {fields, type Refusal} from '@steka/core';
 import equal from 'fast-deep-equal';
-import type {Call, Outcome, WriteName} from './calls.ts';
+import type {Call, KeyedWrite, Outcome, WriteName} from './calls.ts';
 import type {Host, Thunk} from './state.ts';
 import {endpointOf} from './request.ts';
 import {
@@ -21,7 +21,7 @@ export interface Intent {
   /** A form's next try is the same wish. A button's is a new one, once the screen has shown what became of the last. */
   form: boolean;
   /** The last try, if its answer was lost. */
-  lost?: Write & {idempotencyKey: string};
+  lost?: KeyedWrite;
   /** What an earlier try turned out to have made. */
   made?: {id: string; input: Call['input']};
   /** Set while that is being taken back. */
@@ -65,7 +65,7 @@ const attempt =
     const keyed = {...call, idempotencyKey: key};
     const makes = call.name in undoWith;
     if (makes) {
-      dispatch(writes.actions.tried({name: call.name, key}));
+      dispatch(writes.actions.tried(keyed));
     }
     const outcome = await dispatch(sendWrite(keyed));
     const fate = getState().writes.lost[key];
@@ -99,6 +99,7 @@ const remainder =
     if (!made || !undo) {
       return {data: call};
     }
+    dispatch(writes.actions.seen(call.name));
     intent.undoing ??= {form: true};
     const {error} = await dispatch(
       sendFor(intent.undoing, {name: undo, input: {id: made.id}}),
@@ -118,7 +119,7 @@ const settleLeftForm =
     if (!unseen[name]?.left) {
       return undefined;
     }
-    const {key} = unseen[name];
+    const key = unseen[name].call.idempotencyKey;
     dispatch(writes.actions.fateChanged({[key]: lost[key] ?? null}));
     const failure = await dispatch(findOut());
     return getState().writes.lost[key] ? {code: 'earlierArrived'} : failure;

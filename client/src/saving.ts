@@ -72,12 +72,12 @@ export function saveWrites({lost, unseen}: Writes): Omit<Writes, 'justSent'> {
   const tries = Object.entries(unseen);
   const keys = [
     ...Object.keys(lost).filter(key => lost[key] === null),
-    ...tries.map(([, {key}]) => key),
+    ...tries.map(([, {call}]) => call.idempotencyKey),
   ];
   return {
     lost: Object.fromEntries(keys.map(key => [key, lost[key] ?? null])),
     unseen: Object.fromEntries(
-      tries.map(([name, {key}]) => [name, {key, left: true}]),
+      tries.map(([name, {call}]) => [name, {call, left: true}]),
     ),
   };
 }

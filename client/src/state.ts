@@ -1,7 +1,7 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {CombinedState, EndpointDefinitions} from '@reduxjs/toolkit/query';
 import type {Api, Locale} from '@steka/core';
-import type {Call, WriteName} from './calls.ts';
+import type {Call, KeyedWrite, WriteName} from './calls.ts';
 import type {Copy} from './copies.ts';
 import type {Place} from './lists.ts';
 import type {Moment} from './moments.ts';
@@ -36,7 +36,7 @@ export interface Writes {
   /** By key, the writes whose answer was lost: whether each was done, or null until the server has said. */
   lost: Record<string, boolean | null>;
   /** The last try at a post, a log or a slot, until the player has seen what it made. `left` once its form is gone. */
-  unseen: Partial<Record<WriteName, {key: string; left: boolean}>>;
+  unseen: Partial<Record<WriteName, {call: KeyedWrite; left: boolean}>>;
   /** True just after a write was sent, while the second half of a double tap may still land. */
   justSent: boolean;
 }

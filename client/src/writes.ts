@@ -1,7 +1,7 @@
 // Sends a write, and finds out what became of one whose answer was lost before sending any other.
 import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
 import {refusalStatus, type Refusal, type Session} from '@steka/core';
-import type {Answer, Call, Outcome, WriteName} from './calls.ts';
+import type {Answer, Call, KeyedWrite, Outcome, WriteName} from './calls.ts';
 import type {Thunk, Writes} from './state.ts';
 import {thisMoment} from './moments.ts';
 import {refetch, takeRead} from './reads.ts';
@@ -15,8 +15,8 @@ export const writes = createSlice({
     fateChanged(state, {payload}: PayloadAction<Writes['lost']>) {
       Object.assign(state.lost, payload);
     },
-    tried(state, {payload}: PayloadAction<{name: WriteName; key: string}>) {
-      state.unseen[payload.name] = {key: payload.key, left: false};
+    tried(state, {payload}: PayloadAction<KeyedWrite>) {
+      state.unseen[payload.name] = {call: payload, left: false};
     },
     formLeft({unseen}, {payload}: PayloadAction<WriteName>) {
       unseen[payload] &&= {...unseen[payload], left: true};
@@ -35,10 +35,10 @@ export const writes = createSlice({
     ),
   selectors: {
     /** A write that was done, and that no form is there to tell of. */
-    lateArrival: ({lost, unseen}): WriteName | undefined =>
-      Object.entries(unseen).find(
-        ([, {key, left}]) => left && lost[key],
-      )?.[0] as WriteName | undefined,
+    lateArrival: ({lost, unseen}): KeyedWrite | undefined =>
+      Object.values(unseen).find(
+        ({call, left}) => left && lost[call.idempotencyKey],
+      )?.call,
   },
 });
 
@@ -74,6 +74,15 @@ export const findOut =
       }
     }
     return undefined;
+  };
+
+/** Repeating a write that was done gives its answer. The key is closed first, in case the server has forgotten it. */
+export const recallAnswer =
+  (call: KeyedWrite): Thunk<Promise<Outcome>> =>
+  async dispatch => {
+    const input = {key: call.idempotencyKey};
+    const closed = await dispatch(request({name: 'closeWrite', input}));
+    return closed.error ? closed : dispatch(request(call));
   };
 
 const takeAnswer =

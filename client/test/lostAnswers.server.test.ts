@@ -1,11 +1,11 @@
-import {cityFinder, emptyCells, fromCells} from '@steka/core';
+import {cityFinder, days, emptyCells, fromCells} from '@steka/core';
 import axios, {AxiosError} from 'axios';
 import {expect, onTestFinished, test} from 'vitest';
 import {gamesOn} from '../../backend/test/support/games.ts';
 import {useServer} from '../../backend/test/support/useServer.ts';
 import {sendFor} from '../src/intent.ts';
 import {session} from '../src/session.ts';
-import {writes} from '../src/writes.ts';
+import {recallAnswer, writes} from '../src/writes.ts';
 import {startPhone} from './phone.ts';
 
 const server = useServer();
@@ -75,10 +75,46 @@ test('a post whose form is left while it hangs is told of before another is made
 
   const sendSecond = sendFor({form: true}, await post('second'));
   expect((await phone.dispatch(sendSecond)).error?.code).toBe('earlierArrived');
-  expect(writes.selectors.lateArrival(phone.getState())).toBe('postMatch');
+  expect(writes.selectors.lateArrival(phone.getState())).toMatchObject({
+    input: {note: 'first'},
+  });
   phone.dispatch(writes.actions.seen('postMatch'));
   await phone.dispatch(sendSecond);
   expect(await notesOf(ana)).toEqual(['first', 'second']);
+});
+
+test('a lost answer is recalled, and once the server has forgotten it nothing is made again', async () => {
+  const ana = await server.player();
+  const input = await gamesOn(server).terms({
+    note: 'only',
+    startAt: server.in(days(6)),
+  });
+  const {phone} = await sendUnheard(ana.token, {name: 'postMatch', input});
+  const {call} = JSON.parse(phone.stop()).writes.unseen.postMatch;
+  const recall = () => phone.dispatch(recallAnswer(call));
+  expect((await recall()).data).toMatchObject({note: 'only'});
+  await server.advance(days(4));
+  expect((await recall()).error?.code).toBe('keyClosed');
+  expect(await notesOf(ana)).toEqual(['only']);
+});
+
+test('what a changed form took back, unheard, is not told of as having arrived', async () => {
+  const [ana, ben] = await gamesOn(server).pair();
+  const first = await post('first');
+  const {phone, intent} = await sendUnheard(ana.token, first);
+  axios.defaults.adapter = async config => {
+    const response = await http(config);
+    if (config.url?.endsWith('/cancel')) {
+      axios.defaults.adapter = http;
+      throw new AxiosError('lost', AxiosError.ETIMEDOUT);
+    }
+    return response;
+  };
+  const input = {...first.input, mode: 'direct', challengedId: ben.id};
+  await phone.dispatch(sendFor(intent, {...first, input}));
+  phone.dispatch(writes.actions.formLeft('postMatch'));
+  expect(await notesOf(ana)).toEqual([]);
+  expect(writes.selectors.lateArrival(phone.getState())).toBeUndefined();
 });
 
 test('a post whose answer is lost, and whose repeat meets an expired session, is one game after signing in', async () => {

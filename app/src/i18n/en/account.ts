@@ -18,10 +18,10 @@ export const account = {
     stay: 'Keep writing',
   },
   arrived: {
-    postMatch: 'Your game did go out',
-    logGame: 'Your game was logged',
+    postMatch: 'Your earlier game was posted',
+    logGame: 'Your earlier game was logged',
     createSlot: 'Your weekly slot was saved',
-    text: 'Only the answer was lost, so there is no need to send it again.',
+    text: 'There is no need to send it again.',
     show: 'Show it',
   },
   tagline: 'Find a game tonight',
