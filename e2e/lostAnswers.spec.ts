@@ -182,3 +182,32 @@ test('a slot whose form is left without an answer is told of once the signal is 
   await button(page, 'Δες το').tap();
   await expect(text(page, 'Παρασκευή 21:00')).toHaveCount(1);
 });
+
+test('leaving a logged game that had no answer says that it may have arrived, and then leads to that game', async ({
+  anna,
+  babis,
+  open,
+  completed,
+}) => {
+  await completed();
+  const page = await open(anna, `/log-game?opponentId=${babis.id}`);
+  await expect(button(page, /Sample Hall 1/)).toBeVisible();
+  await radio(page, /^3-Cushion/).tap();
+  await radio(page, 'Draw').tap();
+  await box(page, 'Your score').fill('30');
+  await box(page, 'Their score').fill('30');
+  const giveSignalBack = await loseAnswerTo(page, '/logged-games');
+  await button(page, 'Send result').tap();
+  await expect(text(page, 'No connection')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByRole('dialog')).toContainText('may have arrived');
+  await button(page, 'Discard').tap();
+  await giveSignalBack();
+  await expect(page.getByRole('dialog')).toContainText('3-Cushion');
+  await button(page, 'Show it').tap();
+  const {items} = await anna.call('myMatches', {
+    section: 'history',
+    discipline: 'carom',
+  });
+  await expect(page).toHaveURL(`/match/${items[0]!.id}`);
+});

@@ -24,6 +24,8 @@ export interface Write<Name extends WriteName> {
   error: string | undefined;
   refusal: Refusal | undefined;
   reset: () => void;
+  /** A try has had no answer, and is not known to have failed. */
+  mayHaveArrived: boolean;
 }
 
 const doubleTapTime = 500;
@@ -97,5 +99,7 @@ export function useWrite<Name extends WriteName>(
     error: refusal && textOf(refusal),
     refusal,
     reset: () => setFailure(undefined),
+    mayHaveArrived:
+      busy || !!intent.made || (!!intent.lost && arrived !== false),
   };
 }

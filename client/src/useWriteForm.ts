@@ -17,7 +17,7 @@ import type {Answer, Input, WriteName} from './calls.ts';
 import {canBeRedone} from './intent.ts';
 import {endpointOf} from './request.ts';
 import {useClientDispatch, useHost, useRefusalText} from './useClient.ts';
-import {useWrite} from './useWrite.ts';
+import {useWrite, type Write} from './useWrite.ts';
 import {writes} from './writes.ts';
 
 export interface FormOptions<
@@ -35,7 +35,10 @@ export interface FormOptions<
   onDone?: (answer: Answer<Name>, input: Input<Name>) => void;
 }
 
-export interface WriteForm<Values extends FieldValues> {
+export interface WriteForm<Values extends FieldValues> extends Omit<
+  Write<WriteName>,
+  'run' | 'reset'
+> {
   form: UseFormReturn<Values>;
   values: Values;
   /** Sets a field as the player would: its error follows. */
@@ -47,10 +50,7 @@ export interface WriteForm<Values extends FieldValues> {
   errorAt: (field: Path<Values>) => string | undefined;
   /** A refusal that belongs to no field. */
   error: string | undefined;
-  refusal: Refusal | undefined;
   submit: () => void;
-  busy: boolean;
-  disabled: boolean;
   /** The values on show are those that were saved. */
   saved: boolean;
 }
@@ -69,7 +69,7 @@ export function useWriteForm<
   const dispatch = useClientDispatch();
   const textOf = useRefusalText();
   const endpoint = endpointOf(useHost(), name);
-  const write = useWrite(name, undefined, {form: true});
+  const {run, reset, ...write} = useWrite(name, undefined, {form: true});
   const [done, setDone] = useState<[Answer<Name>, Input<Name>, Values]>();
 
   function placeOf({field}: Refusal): string {
@@ -125,7 +125,7 @@ export function useWriteForm<
   const lastTry = useRef<{input: Input<Name>; typed: string}>(undefined);
   async function send(input: Input<Name>): Promise<void> {
     lastTry.current = {input, typed: JSON.stringify(form.getValues())};
-    const answer = await write.run(input);
+    const answer = await run(input);
     if (answer) {
       setDone([answer, input, form.getValues()]);
     }
@@ -151,13 +151,14 @@ export function useWriteForm<
 
   const change: WriteForm<Values>['change'] = (field, value) => {
     form.setValue(field, value, {shouldDirty: true});
-    write.reset();
+    reset();
     if (isSubmitted) {
       form.trigger();
     }
   };
 
   return {
+    ...write,
     form,
     values,
     change,
@@ -167,10 +168,7 @@ export function useWriteForm<
       ),
     errorAt,
     error: errorAt(wholeForm),
-    refusal: write.refusal,
     submit: form.handleSubmit(checked => send(toInput(checked))),
-    busy: write.busy,
-    disabled: write.disabled,
     saved: done !== undefined && equal(done[2], values),
   };
 }

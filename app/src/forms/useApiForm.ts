@@ -61,7 +61,7 @@ export function useApiForm<Name extends WriteName, Values extends FieldValues>(
   const {values, saved} = form;
   const {isDirty} = form.form.formState;
   const typed = typeof guard === 'function' ? guard(values) : guard && isDirty;
-  useLeaveGuard(Boolean(typed) && !saved);
+  useLeaveGuard(Boolean(typed) && !saved, form.mayHaveArrived);
 
   return {
     ...form,

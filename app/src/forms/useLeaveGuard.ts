@@ -5,7 +5,7 @@ import {useEffect} from 'react';
 import {guardPage} from 'services/pageGuard';
 
 /** While `typed`, leaving the scene or the browser's page asks first. */
-export function useLeaveGuard(typed: boolean): void {
+export function useLeaveGuard(typed: boolean, mayHaveArrived: boolean): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const t = useT();
@@ -13,7 +13,7 @@ export function useLeaveGuard(typed: boolean): void {
   usePreventRemove(typed, async ({data}) => {
     const discard = await confirm({
       title: t('account.leave.title'),
-      text: t('account.leave.text'),
+      text: t(`account.leave.${mayHaveArrived ? 'mayHaveArrived' : 'text'}`),
       confirmLabel: t('account.leave.discard'),
       cancelLabel: t('account.leave.stay'),
       danger: true,

@@ -16,6 +16,8 @@ export const account: Translation<typeof english> = {
   leave: {
     title: 'Να σβηστούν όσα έγραψες;',
     text: 'Δεν έχουν σταλεί.',
+    mayHaveArrived:
+      'Ό,τι έστειλες ήδη ίσως έχει φτάσει, και δεν ακυρώνεται αν φύγεις.',
     discard: 'Σβήσ’ τα',
     stay: 'Συνεχίζω',
   },

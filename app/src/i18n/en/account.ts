@@ -14,6 +14,8 @@ export const account = {
   leave: {
     title: 'Discard what you wrote?',
     text: 'It has not been sent.',
+    mayHaveArrived:
+      'What you already sent may have arrived. Discarding does not take it back.',
     discard: 'Discard',
     stay: 'Keep writing',
   },

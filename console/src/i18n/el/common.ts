@@ -10,7 +10,7 @@ export const common: typeof english = {
     reason: 'Αιτιολογία',
     reasonHint: 'Γράφεται στο αρχείο ενεργειών.',
     leaveTitle: 'Θέλεις να φύγεις;',
-    leaveHint: 'Ό,τι συμπλήρωσες δεν έχει σταλεί και θα χαθεί.',
+    leaveHint: 'Ό,τι συμπλήρωσες εδώ θα χαθεί.',
     stay: 'Μένω',
     leave: 'Φεύγω',
     verified: 'Επαληθευμένο προφίλ',

@@ -8,7 +8,7 @@ export const common = {
     reason: 'Reason',
     reasonHint: 'It goes into the audit log.',
     leaveTitle: 'Leave this page?',
-    leaveHint: 'What you have entered has not been sent, and will be lost.',
+    leaveHint: 'What you have entered here will be lost.',
     stay: 'Stay',
     leave: 'Leave',
     verified: 'Verified',
