@@ -30,6 +30,18 @@ function listed(
     .sort((one, other) => compare(placeOf(one), placeOf(other)));
 }
 
+/** Stands in for a filtered feed that was never fetched: the latest one that holds all of its games. */
+function widerFeed(call: Call, {answers}: Cache): KeptAnswer | undefined {
+  const wider = Object.values(answers).findLast(
+    ({call: {name, input}}) =>
+      name === 'feed' &&
+      Object.entries(input).every(([term, value]) =>
+        [undefined, call.input[term]].includes(value),
+      ),
+  );
+  return wider && {...wider, call, answer: {next: null}};
+}
+
 export function shownFor(
   call: Call,
   cache: Cache,
@@ -48,7 +60,9 @@ export function shownFor(
   if (call.name === 'match') {
     return matchOf(String(call.input.id));
   }
-  const kept = cache.answers[keyOf(call)];
+  const cutOff = call.name === 'feed' && hearingSince === null;
+  const kept =
+    cache.answers[keyOf(call)] ?? (cutOff ? widerFeed(call, cache) : undefined);
   const items = kept && listed(kept, cache, matchOf);
   if (items) {
     return {...(kept.answer as Page<unknown>), items};

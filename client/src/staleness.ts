@@ -1,9 +1,9 @@
 // What has to be fetched again. Matches never do: they arrive in answers and events.
 import type {Middleware} from '@reduxjs/toolkit';
-import type {Match, ServerEvent} from '@steka/core';
+import type {Match, MatchDetail, ServerEvent} from '@steka/core';
 import {heard, inbox, summary} from './cache.ts';
 import type {ReadName, WriteName} from './calls.ts';
-import type {ClientState, Dispatch, Thunk} from './state.ts';
+import type {Cache, ClientState, Dispatch, Thunk} from './state.ts';
 import {reads, refetch, refetchEverything} from './reads.ts';
 import {writeAnswered, type Answered} from './request.ts';
 import {signedIn, signedOut} from './session.ts';
@@ -82,11 +82,25 @@ const afterWrite =
     }
   };
 
+/** A quick message may also answer "Still on?", but changes no request and no record. */
+const addsOnlyMessage = (
+  before?: MatchDetail | null,
+  after?: MatchDetail | null,
+): boolean =>
+  !!before &&
+  after?.revision === before.revision + 1 &&
+  after.messages.length > before.messages.length;
+
 const afterEvent =
-  (event: ServerEvent): Thunk<void> =>
+  (event: ServerEvent, before: Cache): Thunk<void> =>
   dispatch => {
     if (event.type === 'match' && event.concernsReader) {
-      dispatch(refetchOwnGames(event.matchId, event.revision));
+      const {matchId, revision, match} = event;
+      if (addsOnlyMessage(before.matches[matchId]?.match, match)) {
+        dispatch(refetch(['mySummary']));
+      } else {
+        dispatch(refetchOwnGames(matchId, revision));
+      }
     } else if (event.type === 'notice') {
       dispatch(refetchNoticesInFlight);
     } else if (event.type === 'written') {
@@ -97,14 +111,15 @@ const afterEvent =
   };
 
 export const refetchWhatIsStale: Middleware<object, ClientState, Dispatch> =
-  ({dispatch}) =>
+  ({dispatch, getState}) =>
   next =>
   action => {
+    const before = getState().cache;
     const result = next(action);
     if (writeAnswered.match(action)) {
       dispatch(afterWrite(action.payload));
     } else if (heard.match(action)) {
-      dispatch(afterEvent(action.payload.event));
+      dispatch(afterEvent(action.payload.event, before));
     } else if (signedIn.match(action)) {
       dispatch(refetchEverything);
     } else if (signedOut.match(action)) {

@@ -67,6 +67,49 @@ test.each(['answer', 'event'])(
   },
 );
 
+test.each([
+  [3, ['/me/summary']],
+  [4, ['/me/requests', '/me/summary']],
+])(
+  'a message that also says "still on", and takes revision 2 to %i, fetches %j',
+  async (revision, paths) => {
+    const phone = await phoneOnFakeServer(() => ({}));
+    phone.open({name: 'myRequests', input: {}});
+    phone.open({name: 'mySummary', input: {}});
+    phone.tell(changed);
+    await phone.settle();
+    phone.tell({
+      ...changed,
+      revision,
+      match: {...match, revision, messages: [{code: 'onMyWay'}]},
+      concernsReader: true,
+    });
+    expect((await phone.settle()).sort()).toEqual(paths);
+  },
+);
+
+test('offline, a filter narrows the feed that is kept, and says nothing of any other', async () => {
+  const post = {
+    ...match,
+    state: 'open',
+    mode: 'pick',
+    startAt: '2099-01-01T18:00:00Z',
+    hall: {cityId: 'kos'},
+    host: {category: 'C'},
+  };
+  const items = ['8ball', '9ball'].map(game => ({...post, id: game, game}));
+  const phone = await phoneOnFakeServer(() => ({items, next: null}));
+  phone.open({name: 'feed', input: {cityId: 'kos', game: undefined}});
+  await phone.settle();
+  phone.dispatch(connection.actions.changed({deviceOnline: false}));
+  const feed = (input: object) => phone.shown({name: 'feed', input});
+  expect(feed({cityId: 'kos', game: '9ball'})).toMatchObject({
+    items: [{id: '9ball'}],
+  });
+  expect(feed({cityId: 'volos', game: '9ball'})).toBeUndefined();
+  expect(feed({game: '9ball'})).toBeUndefined();
+});
+
 test('a slow answer about the account does not undo a later save', async () => {
   const slow = Promise.withResolvers();
   const answers = [slow.promise, {displayName: 'New'}, new Promise(() => {})];
