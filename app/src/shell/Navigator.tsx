@@ -14,13 +14,7 @@ import {
   expectNewcomer,
 } from 'navigation/root';
 import type {StackParams, StackRoute} from 'navigation/routes';
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {screens} from 'scenes/screens';
 import {makeStyles, useTheme, widest} from 'theme';
@@ -31,6 +25,12 @@ import {SceneFrame} from './SceneFrame';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+listen({actionCreator: signInWanted, effect: () => openSignIn()});
+listen({
+  actionCreator: signedOut,
+  effect: ({payload}) => leaveAccountScenes(payload.expired),
+});
 
 const frame = ({
   route,
@@ -57,19 +57,6 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {...base, colors: {...base.colors, background: colors.screen}};
   }, [scheme, colors]);
-
-  useEffect(
-    () => listen({actionCreator: signInWanted, effect: () => openSignIn()}),
-    [],
-  );
-  useEffect(
-    () =>
-      listen({
-        actionCreator: signedOut,
-        effect: ({payload}) => leaveAccountScenes(payload.expired),
-      }),
-    [],
-  );
 
   // The scoreboard is read from across the table, so it alone takes the whole window.
   const fitWidth = (): void =>
