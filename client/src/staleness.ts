@@ -82,13 +82,14 @@ const afterWrite =
     }
   };
 
-/** A quick message may also answer "Still on?", but changes no request and no record. */
+/** A quick message may also answer "Still on?", but changes nothing outside its match. */
 const addsOnlyMessage = (
   before?: MatchDetail | null,
   after?: MatchDetail | null,
 ): boolean =>
   !!before &&
   after?.revision === before.revision + 1 &&
+  after.awaiting?.kind === before.awaiting?.kind &&
   after.messages.length > before.messages.length;
 
 const afterEvent =
@@ -96,9 +97,7 @@ const afterEvent =
   dispatch => {
     if (event.type === 'match' && event.concernsReader) {
       const {matchId, revision, match} = event;
-      if (addsOnlyMessage(before.matches[matchId]?.match, match)) {
-        dispatch(refetch(['mySummary']));
-      } else {
+      if (!addsOnlyMessage(before.matches[matchId]?.match, match)) {
         dispatch(refetchOwnGames(matchId, revision));
       }
     } else if (event.type === 'notice') {

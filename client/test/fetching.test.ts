@@ -68,7 +68,7 @@ test.each(['answer', 'event'])(
 );
 
 test.each([
-  [3, ['/me/summary']],
+  [3, []],
   [4, ['/me/requests', '/me/summary']],
 ])(
   'a message that also says "still on", and takes revision 2 to %i, fetches %j',
