@@ -145,6 +145,7 @@ test('offline, the home feed, its cards and one’s own match open, and past gam
   await card(page, '10-Ball').tap();
   await expect(text(page, 'Your match')).toBeVisible();
   await expect(text(page, 'That didn’t load')).toHaveCount(0);
+  await expect(text(page, 'We’ll ask “Still on?”')).toBeVisible();
 
   await page.clock.setSystemTime(server.now() + hours(4));
   await page.goto('/');
@@ -155,6 +156,10 @@ test('offline, the home feed, its cards and one’s own match open, and past gam
   await page.reload();
   await expect(text(page, 'Opening hours')).toBeVisible();
   await expect(button(page, /Race to/)).toHaveCount(0);
+  await page.clock.setSystemTime(Date.parse(at(3, '19:00')));
+  await page.goto(`/match/${own.id}`);
+  await expect(text(page, 'Your match')).toBeVisible();
+  await expect(text(page, 'We’ll ask “Still on?”')).toHaveCount(0);
 });
 
 test('a hall and a match in another city update, as does the directory', async ({

@@ -1,6 +1,13 @@
 import {beforeEach, describe, expect, jest, test} from '@jest/globals';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
 import {Banner} from 'components/Banner';
+import {ConfirmProvider, useConfirm} from 'components/Confirm';
 import {DateTimeField} from 'components/DateTimeField';
 import {Field} from 'components/Field';
 import {HallMap, mapAvailable} from 'components/HallMap';
@@ -205,4 +212,20 @@ test('an input has no line height on iOS, where it would push the text off centr
     const style = StyleSheet.flatten(screen.getByLabelText(label).props.style);
     expect('lineHeight' in style).toBe(android);
   }
+});
+
+test('a second question waits for the answer to the first, and is asked once', async () => {
+  const {result} = await renderHook(useConfirm, {wrapper: ConfirmProvider});
+  const answers: string[] = [];
+  await act(() => {
+    for (const title of ['Leave?', 'Show it?', 'Show it?']) {
+      result
+        .current({title, confirmLabel: 'Yes', cancelLabel: 'No'})
+        .then(agreed => answers.push(`${title} ${agreed}`));
+    }
+  });
+  await fireEvent.press(screen.getByRole('button', {name: 'No'}));
+  await fireEvent.press(screen.getByRole('button', {name: 'Yes'}));
+  expect(answers).toEqual(['Leave? false', 'Show it? true']);
+  expect(screen.queryByRole('button', {name: 'Yes'})).toBeNull();
 });

@@ -30,22 +30,29 @@ export function useConfirm(): Ask {
 
 export function ConfirmProvider({children}: {children: ReactNode}): ReactNode {
   const t = useT();
-  const [open, setOpen] = useState<
-    (Question & {resolve: (agreed: boolean) => void}) | null
-  >(null);
+  // A second question waits its turn, so that it cannot take the answer meant for the first.
+  const [[open, ...waiting], setAsked] = useState<
+    (Question & {resolve: (agreed: boolean) => void})[]
+  >([]);
   const ask = useCallback<Ask>(question => {
     Keyboard.dismiss();
-    return new Promise(resolve => setOpen({...question, resolve}));
+    return new Promise(resolve =>
+      setAsked(asked => [
+        ...asked.filter(({title}) => title !== question.title),
+        {...question, resolve},
+      ]),
+    );
   }, []);
   const answer = (agreed: boolean): void => {
     open?.resolve(agreed);
-    setOpen(null);
+    setAsked(waiting);
   };
   return (
     <ConfirmContext value={ask}>
       {children}
       {open && (
         <Sheet
+          key={open.title}
           overSheets
           title={open.title}
           onClose={() => answer(false)}

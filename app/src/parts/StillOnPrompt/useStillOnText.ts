@@ -1,4 +1,5 @@
 import type {MatchDetail} from '@steka/core';
+import {useNow} from 'data/clock';
 import {useT} from 'i18n';
 import {useMySide} from 'parts/ResultPanel/useMySide';
 
@@ -7,14 +8,16 @@ export function useStillOnText(match: MatchDetail): string | undefined {
   const t = useT();
   const {myId, name, when} = useMySide(match);
   const {stillOn, stillOnAt} = match;
+  // An offline copy can outlive the hour that it names.
+  const ahead = Date.parse(stillOnAt ?? '') > useNow();
   const side =
     myId === (stillOn?.playerId ?? match.opponentId) ? 'mine' : 'theirs';
   if (stillOn?.confirmedAt) {
-    return side === 'mine' && stillOnAt
+    return side === 'mine' && stillOnAt && ahead
       ? t('play.stillOn.answered.early', {when: when(stillOnAt)})
       : t(`play.stillOn.answered.${side}`, {name});
   }
-  if (stillOnAt) {
+  if (stillOnAt && ahead) {
     return t(`play.stillOn.planned.${side}`, {name, when: when(stillOnAt)});
   }
   return stillOn ? t('play.stillOn.unanswered', {name}) : undefined;
