@@ -58,10 +58,10 @@ function Reason({table: {rules, board}}: {table: Table}): ReactNode {
 export function Ending({table}: {table: Table}): ReactNode {
   const styles = useStyles();
   const t = useT();
-  const {game, board, sideways} = table;
+  const {game, board, sideways, handedIn} = table;
   const ending = useEnding(game);
   const discard = useDiscard(game);
-  const {news, handedIn} = ending;
+  const {news} = ending;
   const refused = game.delivery?.state === 'refused';
   const iconsOnly = refused && sideways;
   const sendLabel = ending.asAnother

@@ -1,7 +1,7 @@
 import {isInPlay, otherSide} from '@steka/core';
 import {StateScreen} from 'components/Screen/StateScreen';
 import {TapGuard} from 'components/TapGuard';
-import {isHandedIn, type KeptGame} from 'data/keptGames/game';
+import type {KeptGame} from 'data/keptGames/game';
 import {useT} from 'i18n';
 import {useAppNavigation} from 'navigation/hooks';
 import {useState, type ReactNode} from 'react';
@@ -79,10 +79,7 @@ function Scoreboard({game}: {game: KeptGame}): ReactNode {
       {inPlay && <TapGuard against="counting" />}
       {/* Points or undos have gone as far as they can. */}
       {(table.fresh || board.phase !== 'playing') && (
-        <TapGuard
-          key={`${board.phase} ${isHandedIn(game)}`}
-          against="counting"
-        />
+        <TapGuard key={`${board.phase} ${table.handedIn}`} against="counting" />
       )}
       {sheet === 'options' && <Options table={table} onClose={closeSheet} />}
       {sheet === 'run' && <RunPad table={table} onClose={closeSheet} />}

@@ -4,7 +4,7 @@ import type {IconName} from 'components/Icon';
 import {useOffline} from 'components/Offline';
 import type {Tone} from 'components/Text';
 import {useAppDispatch} from 'data/hooks';
-import {isEarly, isHandedIn, type KeptGame} from 'data/keptGames/game';
+import {isEarly, type KeptGame} from 'data/keptGames/game';
 import {newGame} from 'data/keptGames/opening';
 import {keptGames} from 'data/keptGames/slice';
 import {useLocale, useT} from 'i18n';
@@ -20,7 +20,6 @@ interface News {
 }
 
 interface Ending {
-  handedIn: boolean;
   news: News | undefined;
   /** The server will take it only as a logged game of its own. */
   asAnother: boolean;
@@ -78,7 +77,6 @@ export function useEnding(game: KeptGame): Ending {
     refusal !== null &&
     (game.match ? matchIsClosed : repeatRefusals).includes(refusal.code);
   return {
-    handedIn: isHandedIn(game),
     news: useNews(game),
     asAnother,
     send() {

@@ -12,7 +12,12 @@ import {
 } from '@steka/core';
 import {useMe} from 'data/account';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {boardOfGame, rulesOf, type KeptGame} from 'data/keptGames/game';
+import {
+  boardOfGame,
+  isHandedIn,
+  rulesOf,
+  type KeptGame,
+} from 'data/keptGames/game';
 import {gameIn, keptGames} from 'data/keptGames/slice';
 import type {AppThunk} from 'data/store';
 import {useT} from 'i18n';
@@ -38,6 +43,7 @@ export interface Table extends TableActions {
   names: Record<Side, string>;
   /** Nothing has been tapped yet. */
   fresh: boolean;
+  handedIn: boolean;
   /** The target is in words, so the players say when it is over. */
   openEnded: boolean;
   sideways: boolean;
@@ -148,6 +154,7 @@ export function useTable(game: KeptGame): Table {
     board,
     names: {host, opp},
     fresh: game.taps.length === 0,
+    handedIn: isHandedIn(game),
     openEnded: !distancesOf(rules),
     sideways: width > height,
     small: Math.max(width, height) < roomyLength,
