@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {dirname, join} from 'node:path';
 import {gunzipSync, gzipSync} from 'node:zlib';
-import {recordRulesVersion} from '@steka/core';
+import {noHandicap, recordRulesVersion} from '@steka/core';
 import {eq, sql} from 'drizzle-orm';
 import {
   afterAll,
@@ -68,7 +68,12 @@ test.each(releases)('the data of %s opens and can be played on', async name => {
     const {id, result} = awaiting.find(match => match.result)!;
     await nikos.call('confirmResult', {id, version: result!.version});
     expect(await played()).toBe(before + 1);
-    expect((await nikos.call('feed')).items[0]).toMatchObject({live: true});
+    const {items} = await nikos.call('feed');
+    expect(items[0]).toMatchObject({live: true});
+    // A target in words stays words, even where it reads like a handicap.
+    expect(
+      items.find(({targetText}) => targetText === 'Race to 9, I give 3'),
+    ).toMatchObject({targetKind: 'custom', ...noHandicap});
   } finally {
     await server.close();
   }
