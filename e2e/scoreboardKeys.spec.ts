@@ -1,26 +1,35 @@
+import type {Page} from '@playwright/test';
 import {button, expect} from './support/index.ts';
-import {drum, keepScore, panel, send, test} from './support/scoreboard.ts';
+import {
+  drum,
+  keepScore,
+  panel,
+  send,
+  test as base,
+} from './support/scoreboard.ts';
+
+const custom = {game: '3cushion', targetKind: 'custom', targetValue: null};
+
+const test = base.extend<{
+  openBoard: (terms?: object, phone?: object) => Promise<Page>;
+}>({
+  openBoard: ({open, nikos, eleni, post}, use) =>
+    use(async (terms, phone) => {
+      const {id} = await post(eleni, {mode: 'open', ...terms});
+      await nikos.call('claimMatch', {id});
+      const page = await open(nikos, `/match/${id}`, phone);
+      await button(page, keepScore).tap();
+      return page;
+    }),
+});
 
 test('fast taps all count, but none lands on what has just come under the thumb', async ({
-  open,
-  nikos,
-  eleni,
-  post,
+  openBoard,
 }) => {
-  const {id} = await post(eleni, {
-    mode: 'open',
-    game: '3cushion',
-    targetKind: 'custom',
-    targetValue: null,
-    distanceHost: 5,
-    distanceOpp: 6,
-  });
-  await nikos.call('claimMatch', {id});
-  const page = await open(nikos, `/match/${id}`);
+  const page = await openBoard({...custom, distanceHost: 5, distanceOpp: 6});
   const point = button(page, '+1 Πόντος');
   const shows = (start: string) => expect(panel(page, start)).toBeVisible();
 
-  await button(page, keepScore).tap();
   await drum(point, 2);
   await drum(button(page, 'Αναίρεση'), 3);
   await shows('Νίκος: 0 από 6. Παίζει');
@@ -48,21 +57,12 @@ test('fast taps all count, but none lands on what has just come under the thumb'
 });
 
 test('a small phone on its side, with large text, shows every key whole', async ({
-  open,
-  nikos,
-  eleni,
-  post,
+  openBoard,
 }) => {
-  const {id} = await post(eleni, {
-    mode: 'open',
-    game: '3cushion',
-    targetKind: 'custom',
-    targetValue: null,
-    targetText: 'Μία ώρα',
-  });
-  await nikos.call('claimMatch', {id});
-  const page = await open(nikos, `/match/${id}`, {textScale: 2});
-  await button(page, keepScore).tap();
+  const page = await openBoard(
+    {...custom, targetText: 'Μία ώρα'},
+    {textScale: 2},
+  );
   await page.setViewportSize({width: 568, height: 320});
   for (const name of [
     'Γράψε σερί',
@@ -80,15 +80,9 @@ test('a small phone on its side, with large text, shows every key whole', async 
 });
 
 test('a point or an undo is stored and shown before any timer or frame can run', async ({
-  open,
-  nikos,
-  eleni,
-  post,
+  openBoard,
 }) => {
-  const {id} = await post(eleni, {mode: 'open'});
-  await nikos.call('claimMatch', {id});
-  const page = await open(nikos, `/match/${id}`);
-  await button(page, keepScore).tap();
+  const page = await openBoard();
   const his = panel(page, 'Νίκος');
   await his.tap();
   await expect(panel(page, 'Νίκος: 1 από')).toBeVisible();

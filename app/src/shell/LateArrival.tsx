@@ -1,6 +1,6 @@
 import {useLinkTo} from '@react-navigation/native';
 import {recallAnswer, writes, type KeyedWrite} from '@steka/client';
-import {matchTitle, type MatchDetail} from '@steka/core';
+import {linkRoots, matchTitle, type MatchDetail} from '@steka/core';
 import {useConfirm} from 'components/Confirm';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {useLocale, useT} from 'i18n';
@@ -37,7 +37,7 @@ export function LateArrival(): null {
       cancelLabel: t('common.close'),
     });
     if (show) {
-      linkTo(match ? `/match/${match.id}` : listOf[name]);
+      linkTo(match ? `/${linkRoots.match}/${match.id}` : listOf[name]);
     }
   });
   const arrived = useAppSelector(writes.selectors.lateArrival);

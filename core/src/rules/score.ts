@@ -50,6 +50,13 @@ export function leaderOf(
   return lead === 0 ? null : lead > 0 ? 'host' : 'opp';
 }
 
+/** The innings limit ended a handicap, so the winner may be the one with fewer points. */
+export const wonOnShare = (
+  distances: Distances,
+  winner: keyof Distances,
+  points: number,
+): boolean => distances.host !== distances.opp && points < distances[winner];
+
 /** What the score says by itself. Null while the game is not over, and under a target in words. */
 export function verdictOf(
   terms: GameTerms,

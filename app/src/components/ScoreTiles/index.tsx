@@ -3,6 +3,7 @@ import {
   distancesOf,
   oddityOf,
   verdictOf,
+  wonOnShare,
   type Discipline,
 } from '@steka/core';
 import {Banner} from 'components/Banner';
@@ -89,8 +90,9 @@ export function ScoreTiles(shown: ShownScore): ReactNode {
   const shootOut = score.winnerId && verdictOf(match, score) === 'level';
   const onShares =
     distances &&
-    distances.host !== distances.opp &&
-    sides.some(({won, points, seat}) => won && points < distances[seat]);
+    sides.some(
+      ({won, points, seat}) => won && wonOnShare(distances, seat, points),
+    );
   const oddity = oddityOf(match, score);
   const notes = [
     !score.winnerId && !oddity && t('results.editor.draw'),

@@ -8,17 +8,18 @@ export function useStillOnText(match: MatchDetail): string | undefined {
   const t = useT();
   const {myId, name, when} = useMySide(match);
   const {stillOn, stillOnAt} = match;
+  const now = useNow();
   // An offline copy can outlive the hour that it names.
-  const ahead = Date.parse(stillOnAt ?? '') > useNow();
+  const plannedAt = stillOnAt && Date.parse(stillOnAt) > now ? stillOnAt : null;
   const side =
     myId === (stillOn?.playerId ?? match.opponentId) ? 'mine' : 'theirs';
   if (stillOn?.confirmedAt) {
-    return side === 'mine' && stillOnAt && ahead
-      ? t('play.stillOn.answered.early', {when: when(stillOnAt)})
+    return side === 'mine' && plannedAt
+      ? t('play.stillOn.answered.early', {when: when(plannedAt)})
       : t(`play.stillOn.answered.${side}`, {name});
   }
-  if (stillOnAt && ahead) {
-    return t(`play.stillOn.planned.${side}`, {name, when: when(stillOnAt)});
+  if (plannedAt) {
+    return t(`play.stillOn.planned.${side}`, {name, when: when(plannedAt)});
   }
   return stillOn ? t('play.stillOn.unanswered', {name}) : undefined;
 }

@@ -1,4 +1,4 @@
-import {distancesOf, type Tap} from '@steka/core';
+import {distancesOf, wonOnShare, type Tap} from '@steka/core';
 import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Layout';
@@ -43,8 +43,7 @@ function Reason({table: {rules, board}}: {table: Table}): ReactNode {
   if (!distances || !outcome || outcome === 'draw') {
     return null;
   }
-  const onShares =
-    distances.host !== distances.opp && score[outcome] < distances[outcome];
+  const onShares = wonOnShare(distances, outcome, score[outcome]);
   return (
     (shootOut || onShares) && (
       <Hint center maxScale={1.15}>
