@@ -1,5 +1,5 @@
 import {hours} from '@steka/core';
-import {gamesOn, win} from '../backend/test/support/games.ts';
+import {gamesOn, handicap, sheet, win} from '../backend/test/support/games.ts';
 import {deskWidth, signInToConsole} from './support/console.ts';
 import {button, expect, test, text} from './support/index.ts';
 
@@ -84,4 +84,39 @@ test('a guest reads only that the seat is taken', async ({
   await joiner.call('claimMatch', {id});
   await expect(text(page, 'Seat taken')).toBeVisible();
   await expect(page.getByText('Xenophon')).toHaveCount(0);
+});
+
+test('a moderator sees a disputed scoresheet inning by inning, and as a race', async ({
+  server,
+  open,
+}) => {
+  const games = gamesOn(server);
+  const [host, guest] = await games.pair();
+  const id = await games.start(host, guest, handicap);
+  const {version} = await host.call('reportResult', {
+    id,
+    ...win(guest, 5, 4),
+    sheet,
+  });
+  await guest.call('disputeResult', {id, version, reason: 'I made one more'});
+
+  const desk = await open(null, `/staff/cases/${id}`, {width: deskWidth});
+  await signInToConsole(desk, await server.moderator());
+  // A row has room for ten innings, then the total.
+  const unplayed = Array(7).fill('');
+  await expect(
+    desk.getByRole('group', {name: 'Scoresheet'}).getByRole('cell'),
+  ).toHaveText([
+    '2',
+    '0',
+    '3',
+    ...unplayed,
+    '5',
+    '1',
+    '2',
+    '1',
+    ...unplayed,
+    '4',
+  ]);
+  await expect(desk.getByRole('img', {name: /race/i})).toBeVisible();
 });
