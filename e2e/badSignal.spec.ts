@@ -1,8 +1,9 @@
 import {minutes} from '@steka/core';
-import {button, expect, tab, test, text} from './support/index.ts';
+import {nextFrame} from './support/access.ts';
+import {button, expect, radio, tab, test, text} from './support/index.ts';
 import {untilSaved} from './support/signal.ts';
 
-test('offline, the feed stays and actions wait; the app then recovers by itself', async ({
+test('offline, the feed stays in its place and actions wait; the app then recovers by itself', async ({
   server,
   open,
   post,
@@ -12,9 +13,12 @@ test('offline, the feed stays and actions wait; the app then recovers by itself'
   const page = await open(await server.player());
   const cards = button(page, /Race to/);
   await expect(cards).toHaveCount(1);
+  await nextFrame(page);
+  const place = await cards.boundingBox();
 
   await page.context().setOffline(true);
   await expect(text(page, 'Offline')).toBeVisible();
+  expect(await cards.boundingBox()).toEqual(place);
   await expect(button(page, 'Post game')).toBeDisabled();
   await post(host, {game: '8ball'});
   await expect(cards).toHaveCount(1);
@@ -72,6 +76,27 @@ test('a read that takes 15 seconds gives up, and can be tried again', async ({
   await page.evaluate(() => (document.title = 'Steka'));
   await button(page, 'Try again').tap();
   await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
+});
+
+test('a change of language that the server fails to take is sent again', async ({
+  server,
+  open,
+  advance,
+}) => {
+  const player = await server.player();
+  const page = await open(player, '/settings');
+  await page.route('**/api/v1/me', route =>
+    route.request().method() === 'GET'
+      ? route.continue()
+      : route.fulfill({status: 408}),
+  );
+  await Promise.all([
+    page.waitForResponse(response => response.status() === 408),
+    radio(page, 'Ελληνικά').tap(),
+  ]);
+  await page.unrouteAll({behavior: 'wait'});
+  await advance(minutes(1));
+  await expect.poll(() => player.call('me', {})).toMatchObject({locale: 'el'});
 });
 
 test('after a restart of the server the socket returns and catches up', async ({

@@ -152,6 +152,7 @@ test('offline, a hall that was never opened still shows, with its actions off', 
   await page.context().setOffline(true);
   await hallCard(page, 'Sample Hall 2').click();
   await expect(text(page, '17:00–03:00').first()).toBeVisible();
+  await expect(text(page, 'once you have a signal')).toBeVisible();
   await expect(button(page, 'Star')).toBeDisabled();
   await expect(button(page, 'Directions')).toBeEnabled();
 });

@@ -1,4 +1,4 @@
-import {connection, sendWrite, useRead} from '@steka/client';
+import {connection, sendWrite, useRead, willPass} from '@steka/client';
 import {useEffect} from 'react';
 import {useMe} from './account';
 import {useAppDispatch, useAppSelector} from './hooks';
@@ -7,6 +7,8 @@ import {stayConnected} from './live';
 import {followPushPermission} from './pushPermission';
 import {useSettings} from './settings';
 import {useClosedAppSync} from './useClosedAppSync';
+
+const retryPause = 30_000;
 
 /** Keeps the device and the server in step for as long as the app is open. */
 export function useAccountSync(): void {
@@ -26,9 +28,20 @@ export function useAccountSync(): void {
   // Only a change on this device is sent, so two phones in different languages do not undo each other.
   const stale = writable && me?.locale !== locale;
   useEffect(() => {
-    if (stale) {
-      dispatch(sendWrite({name: 'editProfile', input: {locale}}));
+    if (!stale) {
+      return;
     }
+    async function send(): Promise<void> {
+      const {error} = await dispatch(
+        sendWrite({name: 'editProfile', input: {locale}}),
+      );
+      if (!willPass(error)) {
+        clearInterval(timer);
+      }
+    }
+    const timer = setInterval(send, retryPause);
+    send();
+    return () => clearInterval(timer);
     // eslint-disable-next-line react-hooks/exhaustive-deps
   }, [dispatch, playerId, writable, locale]);
 }

@@ -41,7 +41,12 @@ export function Header({
           <View style={slot}>{leading}</View>
         )}
       </View>
-      <Text role="heading" variant="heading" center maxScale={1.4}>
+      <Text
+        role="heading"
+        variant="heading"
+        center
+        maxScale={1.4}
+        style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, styles.end]}>

@@ -1,11 +1,9 @@
 import {NavigationContext} from '@react-navigation/native';
-import {Banner} from 'components/Banner';
-import {useOffline} from 'components/Offline';
-import {useT} from 'i18n';
 import {useContext, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Header, type HeaderProps} from './Header';
+import {OfflineBanner} from './OfflineBanner';
 import {useStyles} from './styles';
 
 interface Props extends Omit<HeaderProps, 'onBack'> {
@@ -35,9 +33,7 @@ export function Screen({
   ...header
 }: Props): ReactNode {
   const styles = useStyles();
-  const t = useT();
   const insets = useSafeAreaInsets();
-  const offline = useOffline();
   // The screen of a crash may stand outside the navigator.
   const navigation = useContext(NavigationContext);
   const safeArea = {
@@ -53,16 +49,7 @@ export function Screen({
           {...header}
           onBack={tab || first ? undefined : navigation?.goBack}
         />
-        {offline && (
-          <View style={styles.top}>
-            <Banner
-              tone="warning"
-              icon="wifi-off"
-              title={t('common.offline')}
-              text={t('common.offlineHint')}
-            />
-          </View>
-        )}
+        <OfflineBanner />
         {top && <View style={styles.top}>{top}</View>}
         <View style={styles.body}>
           {fixed ? (

@@ -15,6 +15,8 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
     backgroundColor: colors.header,
     boxShadow: `0 3px 14px ${colors.glow}`,
   },
+  // A title of two lines stays clear of the Offline banner.
+  title: {marginVertical: space.sm},
   side: {flexDirection: 'row', flexGrow: 1, flexShrink: 0},
   // As wide as the back button, so the title stays in the middle.
   slot: {flexDirection: 'row', minWidth: 60},

@@ -12,8 +12,6 @@ export const common: Translation<typeof english> = {
   notFound: 'Δεν βρέθηκε',
   loadFailed: 'Η φόρτωση απέτυχε',
   offline: 'Εκτός σύνδεσης',
-  offlineHint:
-    'Βλέπεις ό,τι έχει ήδη φορτώσει. Για τα υπόλοιπα χρειάζεται σήμα.',
   optional: 'προαιρετικά',
   you: 'Εσύ',
   category: 'Κατηγορία {{category}}',

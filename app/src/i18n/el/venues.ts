@@ -59,6 +59,7 @@ export const venues: Translation<typeof english> = {
     locationDenied:
       'Δεν γίνεται check-in, γιατί το Steka δεν βλέπει την τοποθεσία σου. Επίτρεψέ την από τις ρυθμίσεις.',
     games: 'Ανοιχτά παιχνίδια',
+    gamesNeedSignal: 'Τα παιχνίδια εδώ θα φανούν μόλις βρεις σήμα.',
     noGames: 'Δεν υπάρχουν ανοιχτά παιχνίδια εδώ. Δημοσίευσε το πρώτο.',
     moreGames: 'Περισσότερα παιχνίδια',
     details: 'Τραπέζια και τιμές',

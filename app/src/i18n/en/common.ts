@@ -9,7 +9,6 @@ export const common = {
   notFound: 'Not found',
   loadFailed: 'That didn’t load',
   offline: 'Offline',
-  offlineHint: 'You can look around. Actions return with your connection.',
   optional: 'optional',
   you: 'You',
   category: 'Category {{category}}',

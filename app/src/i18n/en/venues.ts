@@ -51,6 +51,7 @@ export const venues = {
     locationDenied:
       'Check-in is off because Steka cannot see your location. Allow it in your settings.',
     games: 'Open games',
+    gamesNeedSignal: 'The games here show once you have a signal.',
     noGames: 'No open games here yet. Post the first one.',
     moreGames: 'More games',
     details: 'Tables and prices',

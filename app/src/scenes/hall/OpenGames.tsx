@@ -18,16 +18,18 @@ export function OpenGames({
   const t = useT();
   const offline = useOffline();
   const {games, state, showMore, loadingMore} = useOpenGames(hallId);
-  if (games.length === 0 && (retired || offline)) {
+  if (games.length === 0 && retired) {
     return null;
   }
   return (
     <Section title={t('venues.hall.games')}>
       {games.length === 0 &&
-        (state.loading || state.error ? (
+        (!offline && (state.loading || state.error) ? (
           <StateView {...state} />
         ) : (
-          <Text tone="muted">{t('venues.hall.noGames')}</Text>
+          <Text tone="muted">
+            {t(offline ? 'venues.hall.gamesNeedSignal' : 'venues.hall.noGames')}
+          </Text>
         ))}
       {games.map(({match, day}) => (
         <Fragment key={match.id}>
