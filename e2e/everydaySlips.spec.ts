@@ -100,6 +100,26 @@ test('a double tap does not answer the question that its first tap asks', async 
   expect(writes).toEqual([]);
 });
 
+test('a tap goes to the card that the finger came down on, though another takes its place', async ({
+  server,
+  open,
+  post,
+  at,
+}) => {
+  const {id} = await post(await server.player());
+  await post(await server.player(), {game: '8ball', startAt: at(0, '19:00')});
+  const page = await open(await server.player());
+  const card = button(page, /9-Ball · Race to/);
+  // As when a new game arrives above them, the earlier card is there by the time the finger has lifted.
+  await card.evaluate(touched =>
+    touched.addEventListener('touchend', () => {
+      document.body.style.marginTop = `${touched.clientHeight}px`;
+    }),
+  );
+  await card.tap();
+  await expect(page).toHaveURL(`/match/${id}`);
+});
+
 test('a script that a release has removed costs one reload, and then only its own part', async ({
   open,
 }) => {

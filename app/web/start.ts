@@ -2,6 +2,7 @@ import {App} from 'App';
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';
 import {attempt} from 'services/attempt';
+import './steadyTaps';
 
 export function start(root: HTMLElement): void {
   // Asked for only now, the fonts come while the app starts, and do not slow its script on the way.
