@@ -1,7 +1,7 @@
 import {minutes} from '@steka/core';
 import {nextFrame} from './support/access.ts';
 import {button, expect, radio, tab, test, text} from './support/index.ts';
-import {untilSaved} from './support/signal.ts';
+import {reloadUntilHearing, untilSaved} from './support/signal.ts';
 
 test('offline, the feed stays in its place and actions wait; the app then recovers by itself', async ({
   server,
@@ -56,6 +56,7 @@ test('a read that takes 15 seconds gives up, and can be tried again', async ({
 }) => {
   await post(await server.player());
   const page = await open(null, '/venues');
+  await reloadUntilHearing(page);
   // A browser times its requests by the real clock, so the test shortens the wait that the app sets.
   await page.evaluate(() => {
     const {send} = XMLHttpRequest.prototype;
@@ -68,13 +69,23 @@ test('a read that takes 15 seconds gives up, and can be tried again', async ({
     document.title = 'slow';
   });
   await page.route('**/api/v1/feed*', () => {});
-  await tab(page, 'Discover').tap();
+  // Time all but stands still, or the app would try again by itself before the button is tapped.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await Promise.all([
+    page.waitForEvent('requestfailed', read => read.url().includes('=pool')),
+    tab(page, 'Discover').tap(),
+  ]);
+  await page.clock.runFor(100);
   await expect(button(page, 'Try again')).toBeVisible();
   await expect(text(page, 'Offline')).toBeHidden();
 
   await page.unrouteAll();
   await page.evaluate(() => (document.title = 'Steka'));
-  await button(page, 'Try again').tap();
+  await Promise.all([
+    page.waitForResponse('**/api/v1/feed*'),
+    button(page, 'Try again').tap(),
+  ]);
+  await page.clock.resume();
   await expect(button(page, /9-Ball · Race to 5/)).toBeVisible();
 });
 

@@ -250,6 +250,7 @@ test('a logged game counts once the opponent confirms it, offers a rematch, and 
 
   await button(hers, 'Rematch').tap();
   await button(hers, 'Send challenge').tap();
+  await expect(text(hers, 'Challenge sent')).toBeVisible();
   await expect
     .poll(async () => (await babis.call('myRequests')).challenges)
     .toMatchObject([{game: '8ball', targetValue: 9, hostId: anna.id}]);
@@ -296,4 +297,16 @@ test('"We didn’t play" is confirmed like a result and marks nobody', async ({
   await expect(button(his, /Not played.*Against Anna/)).toBeVisible();
   await tab(his, 'Profile').tap();
   await expect(button(his, /^New No completed matches yet$/)).toBeVisible();
+});
+
+test('on a short screen, Confirm comes into sight only after the score', async ({
+  open,
+  babis,
+  reported,
+}) => {
+  const page = await open(babis, `/match/${await reported()}`);
+  await expect(button(page, 'Confirm')).toBeInViewport();
+  await page.setViewportSize({width: 667, height: 340});
+  await expect(button(page, 'Confirm')).not.toBeInViewport();
+  await button(page, 'Confirm').tap({trial: true});
 });

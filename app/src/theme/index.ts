@@ -7,4 +7,9 @@ export {
   type TextVariant,
   type Weight,
 } from './tokens';
-export {inputTypeStyle, typeStyle, useTightSpace} from './typography';
+export {
+  inputTypeStyle,
+  typeStyle,
+  useShortSpace,
+  useTightSpace,
+} from './typography';

@@ -29,3 +29,10 @@ const narrowestRoomyWidth = 280;
 export function useTightSpace(): boolean {
   return useWindowDimensions().width / useTextScale() < narrowestRoomyWidth;
 }
+
+const shortestRoomyHeight = 640;
+
+/** True where the screen is so short for its text that little more than a first card shows. */
+export function useShortSpace(): boolean {
+  return useWindowDimensions().height / useTextScale() < shortestRoomyHeight;
+}

@@ -1,10 +1,12 @@
 import type {MatchDetail} from '@steka/core';
-import {useTightSpace} from 'theme';
+import {useShortSpace, useTightSpace} from 'theme';
 import type {Step} from './steps';
 import {useMySide} from './useMySide';
 
-/** With large text nothing is pinned: Confirm would be on show while the score is still out of sight. */
+/** Confirm must not be on show while the score is out of sight, as it is with large text or on a short screen. */
 export function usePinnedStep(match: MatchDetail): Step | undefined {
   const {next} = useMySide(match).steps;
-  return useTightSpace() ? undefined : next;
+  const tight = useTightSpace();
+  const short = useShortSpace();
+  return tight || (short && next === 'answer') ? undefined : next;
 }
