@@ -56,6 +56,35 @@ test('fast taps all count, but none lands on what has just come under the thumb'
   await shows('Ελένη: 0 από 5. Παίζει');
 });
 
+test('two fingers, or a thumb that slides, press a key once', async ({
+  openBoard,
+}) => {
+  const page = await openBoard({...custom, distanceHost: 5, distanceOpp: 6});
+  const screen = await page.context().newCDPSession(page);
+  /** Each step says how far each finger is from the key's left edge. */
+  async function touch(name: string, ...steps: number[][]) {
+    await button(page, name).tap({trial: true});
+    const {x, y} = await button(page, name).boundingBox();
+    for (const [index, fingers] of steps.entries()) {
+      await screen.send('Input.dispatchTouchEvent', {
+        type: index === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: fingers.map((far, id) => ({id, x: x + far, y: y + 20})),
+      });
+    }
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+  }
+
+  await touch('+1 Πόντος', [30, 70]);
+  await expect(panel(page, 'Νίκος: 1 από 6')).toBeVisible();
+  await touch('+1 Πόντος', [30], [50], [70]);
+  await expect(panel(page, 'Νίκος: 2 από 6')).toBeVisible();
+  await touch('Αναίρεση', [30], [50], [70]);
+  await expect(panel(page, 'Νίκος: 1 από 6')).toBeVisible();
+});
+
 test('a small phone on its side, with large text, shows every key whole', async ({
   openBoard,
 }) => {

@@ -23,6 +23,10 @@ body {
   flex-direction: column;
 }
 
+[data-press-on-lift] {
+  touch-action: none !important;
+}
+
 /* The navigator hides a covered scene with `display: none`, after which Back must style and lay out a whole list again. */
 @supports (content-visibility: hidden) {
   #root [aria-hidden='true'][style*='display: none'] {

@@ -36,6 +36,7 @@ export const Keys = memo((props: Props): ReactNode => {
     <>
       <Row style={[styles.smallKeys, !carom && styles.atFoot]}>
         <Key
+          scores
           size="small"
           face={face}
           icon={fresh ? 'arrow-left-right' : 'undo-2'}
