@@ -43,6 +43,9 @@ export const useStyles = makeStyles(({colors, space, radius}) => ({
     right: space.md,
     bottom: space.md,
     maxWidth: '90%',
+    // A disabled button fades, and the list must not show through it.
+    borderRadius: radius.lg,
+    backgroundColor: colors.screen,
   },
   footer: {gap: space.sm, padding: space.md, paddingTop: space.sm},
 }));

@@ -1,3 +1,4 @@
+import type {Loading} from '@steka/client';
 import {Button} from 'components/Button';
 import {useOffline} from 'components/Offline';
 import {Section} from 'components/Section';
@@ -8,6 +9,19 @@ import {MatchCard} from 'parts/MatchCard';
 import {Fragment, type ReactNode} from 'react';
 import {useOpenGames} from './useOpenGames';
 
+function NoGames(state: Loading): ReactNode {
+  const t = useT();
+  const offline = useOffline();
+  if (!state.loading && !state.error) {
+    return <Text tone="muted">{t('venues.hall.noGames')}</Text>;
+  }
+  return offline ? (
+    <Text tone="muted">{t('venues.hall.gamesNeedSignal')}</Text>
+  ) : (
+    <StateView {...state} />
+  );
+}
+
 export function OpenGames({
   hallId,
   retired,
@@ -16,21 +30,13 @@ export function OpenGames({
   retired: boolean;
 }): ReactNode {
   const t = useT();
-  const offline = useOffline();
   const {games, state, showMore, loadingMore} = useOpenGames(hallId);
   if (games.length === 0 && retired) {
     return null;
   }
   return (
     <Section title={t('venues.hall.games')}>
-      {games.length === 0 &&
-        (!offline && (state.loading || state.error) ? (
-          <StateView {...state} />
-        ) : (
-          <Text tone="muted">
-            {t(offline ? 'venues.hall.gamesNeedSignal' : 'venues.hall.noGames')}
-          </Text>
-        ))}
+      {games.length === 0 && <NoGames {...state} />}
       {games.map(({match, day}) => (
         <Fragment key={match.id}>
           {!!day && (
