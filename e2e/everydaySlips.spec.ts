@@ -40,7 +40,7 @@ async function doubleTap(page: Page, control: Locator): Promise<string[]> {
   });
   await control.click({trial: true});
   const {x, y, width, height} = (await control.boundingBox())!;
-  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await tap();
   for (let step = 0; step < 6; step += 1) {
@@ -100,7 +100,37 @@ test('a double tap does not answer the question that its first tap asks', async 
   expect(writes).toEqual([]);
 });
 
-test('a tap goes to the card that the finger came down on, though another takes its place', async ({
+test('a double tap that closes a scene or a sheet presses nothing beneath it', async ({
+  server,
+  open,
+  post,
+}) => {
+  const host = await server.player();
+  const {id} = await post(host);
+  const page = await open(host);
+  await button(page, /9-Ball · Race to/).tap();
+  await button(page, 'Cancel game').tap();
+  // Edit lies beneath the one, and Rankings beneath the other.
+  await doubleTap(page, button(page, 'Keep it'));
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page).toHaveURL(`/match/${id}`);
+  await doubleTap(page, button(page, 'Back'));
+  await expect(page.getByRole('heading', {name: 'Discover'})).toBeVisible();
+});
+
+/** The page moves down between the touch and its click, as when something arrives at its top. */
+async function tapAsItDrops(control: Locator, drop: number) {
+  await control.evaluate(
+    (touched, by) =>
+      touched.addEventListener('touchend', () => {
+        document.body.style.marginTop = `${by}px`;
+      }),
+    drop,
+  );
+  await control.tap();
+}
+
+test('a tap goes to the card or field that the finger came down on, though another takes its place', async ({
   server,
   open,
   post,
@@ -109,15 +139,13 @@ test('a tap goes to the card that the finger came down on, though another takes 
   const {id} = await post(await server.player());
   await post(await server.player(), {game: '8ball', startAt: at(0, '19:00')});
   const page = await open(await server.player());
-  const card = button(page, /9-Ball · Race to/);
-  // As when a new game arrives above them, the earlier card is there by the time the finger has lifted.
-  await card.evaluate(touched =>
-    touched.addEventListener('touchend', () => {
-      document.body.style.marginTop = `${touched.clientHeight}px`;
-    }),
-  );
-  await card.tap();
+  await tapAsItDrops(button(page, /9-Ball · Race to/), 140);
   await expect(page).toHaveURL(`/match/${id}`);
+
+  await page.goto('/settings/password');
+  const field = page.getByRole('textbox', {name: 'New password'});
+  await tapAsItDrops(field, 84);
+  await expect(field).toBeFocused();
 });
 
 test('a script that a release has removed costs one reload, and then only its own part', async ({

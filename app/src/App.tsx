@@ -2,6 +2,7 @@ import {connection} from '@steka/client';
 import {ConfirmProvider} from 'components/Confirm';
 import {ErrorBoundary} from 'components/ErrorBoundary';
 import {OfflineContext} from 'components/Offline';
+import {SpotGuardProvider} from 'components/TapGuard/SpotGuard';
 import {ToastProvider} from 'components/Toast';
 import {useAppSelector} from 'data/hooks';
 import {localeOf, useSettings} from 'data/settings';
@@ -50,10 +51,12 @@ function Shell({firstLink}: Props): ReactNode {
       <OfflineContext value={offline}>
         <ErrorBoundary onError={crashReports.report}>
           <ToastProvider>
-            <ConfirmProvider>
-              <AccountSync />
-              <Navigator firstLink={firstLink} />
-            </ConfirmProvider>
+            <SpotGuardProvider>
+              <ConfirmProvider>
+                <AccountSync />
+                <Navigator firstLink={firstLink} />
+              </ConfirmProvider>
+            </SpotGuardProvider>
           </ToastProvider>
         </ErrorBoundary>
       </OfflineContext>

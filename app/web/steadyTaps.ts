@@ -3,10 +3,10 @@
 
 const topOf = (element: Element): number => element.getBoundingClientRect().top;
 
-let touched: {element: Element; top: number} | undefined;
+let touched: {element: HTMLElement; top: number} | undefined;
 
 function noteTouch({target, pointerType}: PointerEvent): void {
-  const element = target as Element;
+  const element = target as HTMLElement;
   touched =
     pointerType === 'touch' ? {element, top: topOf(element)} : undefined;
 }
@@ -15,21 +15,35 @@ function forgetTouch(): void {
   touched = undefined;
 }
 
-function steer(click: MouseEvent): void {
+/** What the finger came down on, if it has since moved out from under this event. */
+function movedAway({detail, target}: MouseEvent): HTMLElement | undefined {
   // A keyboard's or a screen reader's click counts no presses.
-  if (!touched || click.detail === 0) {
-    return;
+  if (!touched || detail === 0 || touched.element.contains(target as Node)) {
+    return undefined;
   }
-  const {element, top} = touched;
-  forgetTouch();
   // Where nothing moved, the browser has only rounded a near miss to a button.
-  if (!element.contains(click.target as Node) && topOf(element) !== top) {
+  return topOf(touched.element) === touched.top ? undefined : touched.element;
+}
+
+function steerFocus(press: MouseEvent): void {
+  const meant = movedAway(press);
+  if (meant) {
+    press.preventDefault();
+    meant.focus();
+  }
+}
+
+function steerClick(click: MouseEvent): void {
+  const meant = movedAway(click);
+  forgetTouch();
+  if (meant) {
     click.stopPropagation();
     click.preventDefault();
-    element.dispatchEvent(new MouseEvent('click', click));
+    meant.dispatchEvent(new MouseEvent('click', click));
   }
 }
 
 window.addEventListener('pointerdown', noteTouch, {capture: true});
 window.addEventListener('pointercancel', forgetTouch, {capture: true});
-window.addEventListener('click', steer, {capture: true});
+window.addEventListener('mousedown', steerFocus, {capture: true});
+window.addEventListener('click', steerClick, {capture: true});

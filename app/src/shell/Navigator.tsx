@@ -2,9 +2,11 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {signedOut, signInWanted} from '@steka/client';
+import {SpotGuard} from 'components/TapGuard/SpotGuard';
 import {useAppSelector} from 'data/hooks';
 import {listen} from 'data/listeners';
 import {
@@ -47,6 +49,19 @@ const frame = ({
   </SceneFrame>
 );
 
+const guarded = ({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement => (
+  <>
+    {children}
+    <SpotGuard key={state.routes[state.index]?.key} />
+  </>
+);
+
 export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
   const styles = useStyles();
   const {scheme, colors} = useTheme();
@@ -84,7 +99,9 @@ export function Navigator({firstLink}: {firstLink?: string}): ReactNode {
           documentTitle={{enabled: false}}
           onStateChange={fitWidth}
           onReady={start}>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Navigator
+            layout={guarded}
+            screenOptions={{headerShown: false}}>
             <Stack.Screen name="Tabs" component={Tabs} />
             {stackRoutes.map(name => (
               <Stack.Screen

@@ -1,6 +1,7 @@
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Layout';
 import {TapGuard} from 'components/TapGuard';
+import {SpotGuard} from 'components/TapGuard/SpotGuard';
 import {Text} from 'components/Text';
 import {useT} from 'i18n';
 import type {ReactNode} from 'react';
@@ -81,6 +82,7 @@ export function Sheet({
           {footer && <View style={styles.part}>{footer}</View>}
         </View>
         <TapGuard against="doubleTap" />
+        <SpotGuard />
       </KeyboardAvoidingView>
     </Layer>
   );

@@ -73,8 +73,6 @@ function Scoreboard({game}: {game: KeptGame}): ReactNode {
           {controls}
         </View>
       )}
-      {/* A sheet has closed. */}
-      {!sheet && <TapGuard against="doubleTap" />}
       {/* An undo has put the keys back in the ending's place. */}
       {inPlay && <TapGuard against="counting" />}
       {/* Points or undos have gone as far as they can. */}
