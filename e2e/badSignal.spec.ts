@@ -1,6 +1,7 @@
 import {minutes} from '@steka/core';
 import {nextFrame} from './support/access.ts';
 import {button, expect, radio, tab, test, text} from './support/index.ts';
+import {stopClock} from './support/phone.ts';
 import {reloadUntilHearing, untilSaved} from './support/signal.ts';
 
 test('offline, the feed stays in its place and actions wait; the app then recovers by itself', async ({
@@ -70,7 +71,7 @@ test('a read that takes 15 seconds gives up, and can be tried again', async ({
   });
   await page.route('**/api/v1/feed*', () => {});
   // Time all but stands still, or the app would try again by itself before the button is tapped.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await stopClock(page);
   await Promise.all([
     page.waitForEvent('requestfailed', read => read.url().includes('=pool')),
     tab(page, 'Discover').tap(),

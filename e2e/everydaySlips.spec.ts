@@ -8,6 +8,7 @@ import {
   test,
   text,
 } from './support/index.ts';
+import {stopClock} from './support/phone.ts';
 
 test('a name saved on one device outlives a category saved on another', async ({
   server,
@@ -41,7 +42,7 @@ async function doubleTap(page: Page, control: Locator): Promise<string[]> {
   await control.click({trial: true});
   const {x, y, width, height} = (await control.boundingBox())!;
   const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await stopClock(page);
   await tap();
   for (let step = 0; step < 6; step += 1) {
     await page.waitForTimeout(100);

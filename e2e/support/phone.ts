@@ -90,3 +90,8 @@ export async function newPhone(
   }
   return page;
 }
+
+/** The clock runs on while it is read, and cannot be stopped in its own past. */
+export async function stopClock(page: Page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+}

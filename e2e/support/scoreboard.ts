@@ -1,6 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import type {Player} from '../../backend/test/support/index.ts';
 import {button, test as base} from './index.ts';
+import {stopClock} from './phone.ts';
 
 export const test = base.extend<{nikos: Player; eleni: Player}>({
   nikos: async ({server}, use) =>
@@ -25,7 +26,7 @@ export async function drum(target: Locator, times: number) {
   await pause(page);
   await target.tap({trial: true});
   const {x, y, width, height} = await target.boundingBox();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await stopClock(page);
   for (let tap = 0; tap < times; tap++) {
     await page.touchscreen.tap(x + width * 0.6, y + height / 2);
     await page.clock.runFor(200);
