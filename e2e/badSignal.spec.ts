@@ -1,6 +1,14 @@
 import {minutes} from '@steka/core';
 import {nextFrame} from './support/access.ts';
-import {button, expect, radio, tab, test, text} from './support/index.ts';
+import {
+  button,
+  expect,
+  radio,
+  sampleHallId,
+  tab,
+  test,
+  text,
+} from './support/index.ts';
 import {stopClock} from './support/phone.ts';
 import {reloadUntilHearing, untilSaved} from './support/signal.ts';
 
@@ -21,12 +29,28 @@ test('offline, the feed stays in its place and actions wait; the app then recove
   await expect(text(page, 'Offline')).toBeVisible();
   expect(await cards.boundingBox()).toEqual(place);
   await expect(button(page, 'Post game')).toBeDisabled();
+  // The list does not show through the faded button.
+  await expect(button(page, 'Post game').locator('..')).toHaveCSS(
+    'background-color',
+    'rgb(0, 0, 0)',
+  );
   await post(host, {game: '8ball'});
   await expect(cards).toHaveCount(1);
 
   await page.context().setOffline(false);
   await expect(cards).toHaveCount(2);
   await expect(button(page, 'Post game')).toBeEnabled();
+});
+
+test('a hall with no games still says so when the signal drops', async ({
+  open,
+}) => {
+  const page = await open(null, `/hall/${sampleHallId}`);
+  const noGames = text(page, 'No open games here yet');
+  await expect(noGames).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expect(noGames).toBeVisible();
 });
 
 test('with the server out of reach, a cold start shows the saved feed and halls', async ({
